@@ -1,0 +1,36 @@
+import NetInfo from '@react-native-community/netinfo';
+import { randomUUID } from 'expo-crypto';
+import { getCalendars } from 'expo-localization';
+import { fetch } from 'expo/fetch';
+import type { Network, Services } from '../services/services.ts';
+import { NativeDateTimePicker } from './native-date-time-picker.tsx';
+import { nativeFeedback } from './native-feedback.ts';
+import { nativeFileStorage } from './native-file-storage.ts';
+import { nativeImagePicker } from './native-image-picker.ts';
+import { nativePdfViewer } from './native-pdf-viewer.ts';
+import { nativeSecureStorage } from './native-secure-storage.ts';
+import { openSqliteDatabase } from './open-sqlite-database.ts';
+
+/** The real adapters for everything on the device. The entry point adds the server's address and sign-in. */
+export function createDeviceServices(): Omit<Services, 'serverUrl' | 'authProviders'> {
+  return {
+    fetch,
+    clock: { now: () => new Date().toISOString() },
+    createId: randomUUID,
+    getDeviceTimezone: () => getCalendars()[0].timeZone,
+    openDatabase: openSqliteDatabase,
+    secureStorage: nativeSecureStorage,
+    fileStorage: nativeFileStorage,
+    network: createNetwork(),
+    imagePicker: nativeImagePicker,
+    pdfViewer: nativePdfViewer,
+    feedback: nativeFeedback,
+    DateTimePicker: NativeDateTimePicker,
+  };
+}
+
+function createNetwork(): Network {
+  // NetInfo would probe a third party's server. A failed sync already shows whether ours can be reached.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+  return { subscribe: (listener) => NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false)) };
+}

@@ -1,0 +1,34 @@
+import { DateTimePicker } from '@expo/ui/community/datetime-picker';
+import { DateTime } from 'luxon';
+import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
+import type { DateTimePickerProps } from '../services/services.ts';
+import { useColors } from '../ui/theme.ts';
+
+const displays = {
+  date: 'inline',
+  time: Platform.OS === 'ios' ? 'spinner' : 'clock',
+} as const;
+
+/** The picker works in the phone's time zone, so wall-clock values go in and come out in that zone. */
+export function NativeDateTimePicker({ mode, value, onChange }: DateTimePickerProps): ReactElement {
+  const colors = useColors();
+  // A time is placed on a day with no daylight saving change, where every time exists.
+  const localText = mode === 'date' ? `${value}T12:00` : `2001-01-15T${value}`;
+  return (
+    <DateTimePicker
+      mode={mode}
+      display={displays[mode]}
+      presentation="inline"
+      accentColor={colors.primary}
+      value={DateTime.fromISO(localText).toJSDate()}
+      onValueChange={(_event, date) =>
+        onChange(
+          DateTime.fromJSDate(date)
+            .setLocale('en-US')
+            .toFormat(mode === 'date' ? 'yyyy-MM-dd' : 'HH:mm'),
+        )
+      }
+    />
+  );
+}

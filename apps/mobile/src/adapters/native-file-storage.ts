@@ -1,0 +1,30 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import type { FileStorage } from '../services/services.ts';
+
+export const nativeFileStorage: FileStorage = {
+  async write(path, content) {
+    const file = new File(Paths.document, path);
+    // Writing beside the file and renaming means that an interrupted write leaves no partial file at `path`.
+    const partialFile = new File(Paths.document, `${path}.partial`);
+    partialFile.create({ intermediates: true, overwrite: true });
+    await partialFile.write(content);
+    await partialFile.move(file, { overwrite: true });
+    return file.uri;
+  },
+
+  async read(path) {
+    const file = new File(Paths.document, path);
+    return file.exists ? file.bytes() : null;
+  },
+
+  getUri(path) {
+    const file = new File(Paths.document, path);
+    return Promise.resolve(file.exists ? file.uri : null);
+  },
+
+  deleteDirectory(path) {
+    const directory = new Directory(Paths.document, path);
+    if (directory.exists) directory.delete();
+    return Promise.resolve();
+  },
+};

@@ -1,0 +1,16 @@
+import { File } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import type { PdfViewer } from '../services/services.ts';
+
+const mimeType = 'application/pdf';
+
+export const nativePdfViewer: PdfViewer = {
+  async preview(uri) {
+    const file = new File(uri);
+    // An Android phone may have no PDF app.
+    if (await file.canPreview({ mimeType })) await file.preview({ mimeType });
+    else await nativePdfViewer.share(uri);
+  },
+
+  share: (uri) => shareAsync(uri, { mimeType, UTI: 'com.adobe.pdf' }).then(() => undefined),
+};

@@ -1,0 +1,1 @@
+export { ClientListScreen as default } from '../../../features/clients/client-list-screen.tsx';

@@ -1,0 +1,1 @@
+export { BankDetailsScreen as default } from '../../../features/business/bank-details-screen.tsx';

@@ -1,0 +1,1 @@
+export { InvoicingScreen as default } from '../../../features/business/invoicing-screen.tsx';

@@ -1,0 +1,1 @@
+export { ProfileScreen as default } from '../../../features/business/profile-screen.tsx';

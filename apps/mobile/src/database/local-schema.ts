@@ -1,0 +1,52 @@
+import type { Cursor, PullPage, Rows, TableName } from '@trade-service/domain';
+import type { Generated, Kysely } from 'kysely';
+import type { JsonText } from './json-text.ts';
+
+/** A synced row is stored as JSON. `Fields` are also generated columns, for indexes and filters. */
+type SyncedTable<Table extends TableName, Fields extends keyof Rows[Table]> = Pick<Rows[Table], Fields> & {
+  id: string;
+  data: JsonText<Rows[Table]>;
+  searchText: string;
+};
+
+type SqliteBoolean = 0 | 1;
+
+export interface LocalSchema {
+  businesses: SyncedTable<'businesses', never>;
+  clients: SyncedTable<'clients', 'name'> & { isArchived: SqliteBoolean };
+  locations: SyncedTable<'locations', 'clientId' | 'address' | 'createdAt'> & { isArchived: SqliteBoolean };
+  quotes: SyncedTable<'quotes', 'clientId' | 'number' | 'status' | 'expiresOn' | 'createdAt'>;
+  jobs: SyncedTable<'jobs', 'clientId' | 'locationId' | 'status' | 'startAt' | 'createdAt'>;
+  visits: SyncedTable<'visits', 'jobId' | 'startAt' | 'state'>;
+  invoices: SyncedTable<
+    'invoices',
+    'clientId' | 'jobId' | 'number' | 'status' | 'dueDate' | 'totalCents' | 'paidCents' | 'createdAt'
+  >;
+  payments: SyncedTable<'payments', 'invoiceId' | 'receivedAt' | 'amountCents'>;
+  deliveries: SyncedTable<'deliveries', 'documentId' | 'status' | 'createdAt'>;
+
+  outbox: StoredMutation & {
+    sequence: Generated<number>;
+    isPushed: Generated<SqliteBoolean>;
+    failureCount: Generated<number>;
+  };
+  syncIssues: StoredMutation & { sequence: Generated<number>; errorCode: string };
+  /** The server's value of each row that a pending mutation has written. Null if the server has no such row. */
+  priorRows: { tableName: TableName; id: string; data: string | null; searchText: string | null };
+  stagedPages: { sequence: Generated<number>; page: JsonText<PullPage> };
+  /** One row. The cursor is that of the last page received, whether staged or applied. */
+  syncState: { cursor: JsonText<Cursor> | null; lastSyncedAt: string | null };
+  uploads: { fileId: string };
+}
+
+export interface StoredMutation {
+  id: string;
+  name: string;
+  input: JsonText<unknown>;
+  createdAt: string;
+  /** The ids of the rows that it wrote when it ran on the phone. */
+  writtenIds: JsonText<string[]>;
+}
+
+export type LocalTransaction = Kysely<LocalSchema>;
+export type LocalReader = Pick<Kysely<LocalSchema>, 'selectFrom'>;

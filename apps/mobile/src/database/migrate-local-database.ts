@@ -1,0 +1,72 @@
+import { sql } from 'kysely';
+import type { LocalTransaction } from './local-schema.ts';
+
+/**
+ * Each entry is one schema version. Append only.
+ * A version that adds a synced table also sets `syncState.cursor` to null, to fetch the rows that earlier pulls ignored.
+ */
+const migrations: string[][] = [
+  [
+    ...defineSyncedTable('businesses', [], []),
+    ...defineSyncedTable('clients', ['name', 'isArchived'], ['isArchived, searchText']),
+    ...defineSyncedTable('locations', ['clientId', 'address', 'isArchived', 'createdAt'], ['clientId, createdAt']),
+    ...defineSyncedTable(
+      'quotes',
+      ['clientId', 'number', 'status', 'expiresOn', 'createdAt'],
+      ['clientId, createdAt', 'number', 'status, createdAt', 'createdAt'],
+    ),
+    ...defineSyncedTable(
+      'jobs',
+      ['clientId', 'locationId', 'status', 'startAt', 'createdAt'],
+      ['clientId, createdAt', 'status, startAt', 'createdAt'],
+    ),
+    ...defineSyncedTable('visits', ['jobId', 'startAt', 'state'], ['jobId', 'startAt', 'state, startAt']),
+    ...defineSyncedTable(
+      'invoices',
+      ['clientId', 'jobId', 'number', 'status', 'dueDate', 'totalCents', 'paidCents', 'createdAt'],
+      ['clientId, createdAt', 'jobId', 'number', 'status, createdAt', 'createdAt'],
+    ),
+    ...defineSyncedTable(
+      'payments',
+      ['invoiceId', 'receivedAt', 'amountCents'],
+      ['invoiceId', 'receivedAt, amountCents'],
+    ),
+    ...defineSyncedTable('deliveries', ['documentId', 'status', 'createdAt'], ['documentId, createdAt', 'status']),
+    `create table outbox (
+      sequence integer primary key autoincrement, id text not null unique, name text not null, input text not null,
+      createdAt text not null, writtenIds text not null,
+      isPushed integer not null default 0, failureCount integer not null default 0
+    )`,
+    `create table syncIssues (
+      sequence integer primary key autoincrement, id text not null unique, name text not null, input text not null,
+      createdAt text not null, writtenIds text not null, errorCode text not null
+    )`,
+    'create table priorRows (id text, tableName text, data text, searchText text, primary key (id, tableName))',
+    'create table stagedPages (sequence integer primary key autoincrement, page text not null)',
+    'create table syncState (cursor text, lastSyncedAt text)',
+    'insert into syncState values (null, null)',
+    'create table uploads (fileId text primary key)',
+  ],
+];
+
+export async function migrateLocalDatabase(transaction: LocalTransaction): Promise<void> {
+  const { rows } = await sql<{ user_version: number }>`pragma user_version`.execute(transaction);
+  const pendingMigrations = migrations.slice(rows[0]?.user_version);
+  if (pendingMigrations.length === 0) return;
+
+  for (const statement of pendingMigrations.flat()) await sql.raw(statement).execute(transaction);
+  await sql`pragma user_version = ${sql.lit(migrations.length)}`.execute(transaction);
+}
+
+function defineSyncedTable(table: string, generatedFields: string[], indexes: string[]): string[] {
+  const columns = [
+    'id text primary key',
+    'data text not null',
+    'searchText text not null',
+    ...generatedFields.map((field) => `${field} generated always as (data ->> '${field}')`),
+  ];
+  return [
+    `create table ${table} (${columns.join(', ')})`,
+    ...indexes.map((fields) => `create index ${table}_${fields.replaceAll(', ', '_')} on ${table} (${fields})`),
+  ];
+}

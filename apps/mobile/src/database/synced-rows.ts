@@ -1,0 +1,47 @@
+import type { IndexedFields, Rows, TableName } from '@trade-service/domain';
+import { sql } from 'kysely';
+import { parseJsonText, type JsonText } from './json-text.ts';
+import type { LocalReader, LocalTransaction } from './local-schema.ts';
+import { buildSearchText } from './search-text.ts';
+
+export async function findRow<Table extends TableName>(
+  reader: LocalReader,
+  table: Table,
+  id: string | null,
+): Promise<Rows[Table] | null> {
+  if (id === null) return null;
+  const [row] = await listRows(reader, table, 'id', id);
+  return row ?? null;
+}
+
+export async function listRows<Table extends TableName>(
+  reader: LocalReader,
+  table: Table,
+  field: IndexedFields[Table] | 'id',
+  value: string,
+): Promise<Rows[Table][]> {
+  const rows = await reader
+    .selectFrom<TableName>(table)
+    .select(sql<JsonText<Rows[Table]>>`data`.as('data'))
+    .where(sql.ref(field), '=', value)
+    .orderBy('id')
+    .execute();
+  return rows.map(({ data }) => parseJsonText(data));
+}
+
+/** Inserts or replaces `rows` in one statement, so a page of any size crosses the native bridge once. */
+export async function upsertRows(
+  transaction: LocalTransaction,
+  table: TableName,
+  rows: { id: string }[],
+): Promise<void> {
+  const entries = JSON.stringify(rows.map((row) => [row.id, row, buildSearchText(table, row)]));
+  await sql`
+    insert or replace into ${sql.table(table)} (id, data, searchText)
+    select value ->> 0, value -> 1, value ->> 2 from json_each(${entries})
+  `.execute(transaction);
+}
+
+export async function deleteRow(transaction: LocalTransaction, table: TableName, id: string): Promise<void> {
+  await transaction.deleteFrom(table).where('id', '=', id).execute();
+}

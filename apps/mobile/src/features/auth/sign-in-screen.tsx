@@ -1,0 +1,91 @@
+import { DomainError, errorWording } from '@trade-service/domain';
+import { radii, sizes, spacing } from '@trade-service/theme';
+import { StatusBar } from 'expo-status-bar';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Wrench from 'lucide-react-native/icons/wrench';
+import { useState, type ReactElement } from 'react';
+import { ActivityIndicator, ScrollView, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { useServices } from '../../services/services-context.ts';
+import type { AuthProvider } from '../../services/services.ts';
+import { Icon } from '../../ui/icon.tsx';
+import { Notice } from '../../ui/notice.tsx';
+import { Text } from '../../ui/text.tsx';
+import { createStyles, useColors } from '../../ui/theme.ts';
+import { useAction } from '../../ui/use-action.ts';
+import { useSessionManager, useSessionState } from './session-context.ts';
+import { SignInIllustration } from './sign-in-illustration.tsx';
+
+const EXPIRED_MESSAGE = 'Your sign-in has expired. Sign in again and your work will still be here.';
+
+export function SignInScreen(): ReactElement {
+  const styles = useStyles();
+  const colors = useColors();
+  const { authProviders } = useServices();
+  const sessionManager = useSessionManager();
+  const sessionState = useSessionState();
+  const hasExpired = sessionState.status === 'signedOut' && sessionState.hasExpired;
+  const [problem, setProblem] = useState(hasExpired ? EXPIRED_MESSAGE : null);
+
+  const signIn = useAction(async (provider: AuthProvider) => {
+    setProblem(null);
+    try {
+      if (!(await sessionManager.signIn(provider))) setProblem('Sign-in was cancelled. Try again when you are ready.');
+    } catch (error) {
+      if (!(error instanceof DomainError)) console.warn(`Sign-in with ${provider.name} failed`, error);
+      setProblem(errorWording[error instanceof DomainError ? error.code : 'invalid_identity']);
+    }
+  });
+
+  return (
+    <SafeAreaView style={styles.screen}>
+      <StatusBar style="light" />
+      <ScrollView contentContainerStyle={styles.content}>
+        <View style={styles.brand}>
+          <View style={styles.mark}>
+            <Icon glyph={Wrench} color="onAccent" size={22} />
+          </View>
+          <Text variant="heading" color="onBrand">
+            Trade Service
+          </Text>
+        </View>
+        <Text variant="display" color="onBrand" role="heading">
+          Quote it. Book it.{'\n'}
+          <Text variant="display" color="accent">
+            Get paid.
+          </Text>
+        </Text>
+        <Text color="onBrandSecondary">Run your whole business from the ute, with or without reception.</Text>
+        <SignInIllustration />
+      </ScrollView>
+      <View style={styles.actions}>
+        {problem !== null && <Notice tone="warning" icon={CircleAlert} title={problem} />}
+        {authProviders.map((provider, index) => (
+          <provider.Button key={index} onPress={() => signIn.run(provider)} />
+        ))}
+        <View style={styles.footnote}>
+          {signIn.isRunning && <ActivityIndicator color={colors.onBrand} />}
+          <Text variant="secondary" color="onBrandSecondary" isCentered>
+            {signIn.isRunning ? 'Signing in…' : 'Free for 7 days. Cancel anytime.'}
+          </Text>
+        </View>
+      </View>
+    </SafeAreaView>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.brandSurface },
+  content: { flexGrow: 1, gap: spacing.md, padding: spacing.xl, paddingTop: spacing.xxl },
+  brand: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, marginBottom: spacing.lg },
+  mark: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: sizes.tile,
+    height: sizes.tile,
+    borderRadius: radii.field,
+    backgroundColor: colors.accent,
+  },
+  actions: { gap: spacing.md, padding: spacing.xl, paddingTop: spacing.sm },
+  footnote: { flexDirection: 'row', justifyContent: 'center', gap: spacing.sm, marginTop: spacing.xs },
+}));

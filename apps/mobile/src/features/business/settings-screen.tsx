@@ -1,0 +1,106 @@
+import {
+  countDaysBetween,
+  formatAbn,
+  formatBsb,
+  formatNextNumber,
+  getLocalDate,
+  type Business,
+} from '@trade-service/domain';
+import { router } from 'expo-router';
+import FileText from 'lucide-react-native/icons/file-text';
+import Landmark from 'lucide-react-native/icons/landmark';
+import LogOut from 'lucide-react-native/icons/log-out';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import type { ReactElement } from 'react';
+import { useBusiness, useToday } from '../../sync/account-context.ts';
+import { getSyncSummary, type SyncSummary } from '../../sync/sync-summary.ts';
+import { useLiveQuery } from '../../sync/use-live-query.ts';
+
+import { formatCount } from '../../ui/format-count.ts';
+import { IconTile } from '../../ui/icon-tile.tsx';
+import { BackHeader } from '../../ui/layout/headers.tsx';
+import { Screen, ScrollBody } from '../../ui/layout/screen.tsx';
+import { Card } from '../../ui/lists/card.tsx';
+import { Row } from '../../ui/lists/row.tsx';
+import { Section } from '../../ui/lists/section.tsx';
+import { Notice } from '../../ui/notice.tsx';
+import { useSignInEmail } from '../auth/session-context.ts';
+import { useSignOut } from '../auth/use-sign-out.ts';
+import { BusinessLogo } from './business-logo.tsx';
+
+export function SettingsScreen(): ReactElement {
+  const business = useBusiness();
+  const signInEmail = useSignInEmail();
+  const syncQuery = useLiveQuery(getSyncSummary, null);
+  const signOut = useSignOut();
+
+  return (
+    <Screen header={<BackHeader title="Settings" />}>
+      <ScrollBody>
+        <Card>
+          <Row
+            leading={<BusinessLogo name={business.name} fileId={business.logoFileId} size={56} />}
+            title={business.name}
+            subtitle={`ABN ${formatAbn(business.abn)}`}
+            lineCount={2}
+            onPress={() => router.push('/settings/profile')}
+          />
+        </Card>
+        <TrialNotice />
+        <Section title="Getting paid">
+          <Card>
+            <Row
+              leading={<IconTile icon={Landmark} tone="success" />}
+              title="Bank details"
+              subtitle={describeBankDetails(business)}
+              onPress={() => router.push('/settings/bank')}
+            />
+            <Row
+              leading={<IconTile icon={FileText} tone="info" />}
+              title="GST and invoicing"
+              subtitle={`Next invoice ${formatNextNumber(business, 'invoices')}`}
+              onPress={() => router.push('/settings/invoicing')}
+            />
+          </Card>
+        </Section>
+        <Section title="Account">
+          <Card>
+            <Row
+              leading={<IconTile icon={RefreshCw} />}
+              title="Sync"
+              subtitle={syncQuery.status === 'success' ? describeSync(syncQuery.data) : ' '}
+              onPress={() => router.push('/settings/sync')}
+            />
+            <Row
+              leading={<IconTile icon={LogOut} tone="danger" />}
+              title="Sign out"
+              titleColor="danger"
+              subtitle={signInEmail ?? undefined}
+              trailing={null}
+              onPress={signOut.run}
+            />
+          </Card>
+        </Section>
+      </ScrollBody>
+    </Screen>
+  );
+}
+
+function TrialNotice(): ReactElement | null {
+  const { subscriptionState, trialEndsAt, timezone } = useBusiness();
+  const dayCount = countDaysBetween(useToday(), getLocalDate(trialEndsAt, timezone));
+  if (subscriptionState !== 'trial' || dayCount < 0) return null;
+  const detail = dayCount === 0 ? 'Ends today' : `${formatCount(dayCount, 'day')} left`;
+  return <Notice tone="info" icon={Sparkles} title="Free trial" detail={detail} />;
+}
+
+function describeBankDetails({ bankAccount, payId }: Business): string {
+  if (bankAccount) return `${formatBsb(bankAccount.bsb)} · ${bankAccount.number}`;
+  return payId ? `PayID ${payId}` : 'Show clients how to pay you';
+}
+
+function describeSync({ pendingCount, issueCount }: SyncSummary): string {
+  if (issueCount > 0) return formatCount(issueCount, 'sync issue');
+  return pendingCount > 0 ? `${formatCount(pendingCount, 'change')} waiting` : 'Everything is backed up';
+}

@@ -1,0 +1,63 @@
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import Users from 'lucide-react-native/icons/users';
+import { useState, type ReactElement } from 'react';
+import { useLiveQuery, usePagedQuery } from '../../sync/use-live-query.ts';
+import { Chips } from '../../ui/inputs/chips.tsx';
+import { SearchField } from '../../ui/inputs/search-field.tsx';
+import { CardList } from '../../ui/lists/card-list.tsx';
+import { EmptyState, NoResultsState } from '../../ui/states/empty-state.tsx';
+import { TabScreen } from '../shell/tab-screen.tsx';
+import { useCreateRecord } from '../shell/use-create-record.ts';
+import { useSyncRefreshControl } from '../sync-status/sync-refresh-control.tsx';
+import { hasArchivedClients, listClients } from './client-queries.ts';
+import { ClientRow } from './client-row.tsx';
+
+const archiveOptions = [
+  { value: false, label: 'Active' },
+  { value: true, label: 'Archived' },
+];
+
+export function ClientListScreen(): ReactElement {
+  const { openNewClient } = useCreateRecord();
+  const [search, setSearch] = useState('');
+  const [isArchiveSelected, setIsArchiveSelected] = useState(false);
+  const archiveQuery = useLiveQuery(hasArchivedClients, null);
+  const hasArchive = archiveQuery.status === 'success' && archiveQuery.data;
+  const isSearching = search.trim() !== '';
+  const query = usePagedQuery(listClients, {
+    search,
+    isArchived: isSearching ? null : hasArchive && isArchiveSelected,
+  });
+
+  const emptyState = (
+    <EmptyState
+      icon={Users}
+      title="No clients yet"
+      message="Add a client once, and their details fill in every quote, job and invoice."
+      action={{ label: 'Add a client', icon: Plus, onPress: openNewClient }}
+    />
+  );
+
+  return (
+    <TabScreen
+      title="Clients"
+      toolbar={<SearchField label="Name, phone or address" value={search} onChangeText={setSearch} />}
+    >
+      <CardList
+        query={query}
+        getKey={({ client }) => client.id}
+        renderRow={(summary) => (
+          <ClientRow summary={summary} onPress={() => router.push(`/clients/${summary.client.id}`)} />
+        )}
+        header={
+          hasArchive && !isSearching ? (
+            <Chips label="Show" options={archiveOptions} value={isArchiveSelected} onChange={setIsArchiveSelected} />
+          ) : undefined
+        }
+        emptyState={isSearching ? <NoResultsState search={search} /> : emptyState}
+        refreshControl={useSyncRefreshControl()}
+      />
+    </TabScreen>
+  );
+}

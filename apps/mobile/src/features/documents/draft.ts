@@ -1,0 +1,72 @@
+import { DomainError, getChangedFields } from '@trade-service/domain';
+import type { z } from 'zod';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { serializeRuns } from '../../sync/serialize-runs.ts';
+
+export interface DraftState<Fields> {
+  /** What the editor shows. */
+  fields: Fields;
+  /** The stored values that the edits started from, or the prefilled ones of a new record. */
+  base: Fields;
+  isStored: boolean;
+  hasSaveFailed: boolean;
+}
+
+export interface DraftOptions<Fields> {
+  schema: z.ZodType<Fields>;
+  initialFields: Fields;
+  isStored: boolean;
+  create: (fields: Fields) => Promise<void>;
+  update: (changes: Partial<Fields>, base: Fields) => Promise<void>;
+}
+
+export interface Draft<Fields> {
+  state: StoreApi<DraftState<Fields>>;
+  edit: (changes: Partial<Fields>) => void;
+  /** Shows the stored value of each field that has no unsaved edit, so that changes from another device appear. */
+  receiveStored: (storedFields: Fields) => void;
+  /** Creates the record, or writes what changed. Rejects if the fields are invalid or the write is refused. */
+  save: () => Promise<void>;
+}
+
+/** The state of an editor whose record can be saved many times while it is open. */
+export function createDraft<Fields extends object>(options: DraftOptions<Fields>): Draft<Fields> {
+  const { schema, initialFields, create, update } = options;
+  const state = createStore<DraftState<Fields>>(() => ({
+    fields: initialFields,
+    base: initialFields,
+    isStored: options.isStored,
+    hasSaveFailed: false,
+  }));
+
+  async function write(): Promise<void> {
+    const { fields, base, isStored } = state.getState();
+    const { data: validFields, error } = schema.safeParse(fields);
+    if (error) throw new DomainError('invalid_input', error.message);
+    const changes = getChangedFields(base, validFields);
+    if (!isStored) await create(validFields);
+    else if (Object.keys(changes).length > 0) await update(changes, base);
+    state.setState((current) => ({ base: { ...current.base, ...changes }, isStored: true, hasSaveFailed: false }));
+  }
+
+  return {
+    state,
+
+    edit: (changes) => state.setState(({ fields }) => ({ fields: { ...fields, ...changes } })),
+
+    receiveStored: (storedFields) =>
+      state.setState(({ fields, base }) => {
+        const edits = getChangedFields(base, fields);
+        // An edited field keeps its old base, so that a save can tell that the stored value has moved on.
+        const editedBase = getChangedFields(fields, base);
+        return { fields: { ...storedFields, ...edits }, base: { ...storedFields, ...editedBase } };
+      }),
+
+    save: serializeRuns(() =>
+      write().catch((error: unknown) => {
+        state.setState({ hasSaveFailed: true });
+        throw error;
+      }),
+    ),
+  };
+}

@@ -1,0 +1,37 @@
+import type { Client } from '@trade-service/domain';
+import FileText from 'lucide-react-native/icons/file-text';
+import Send from 'lucide-react-native/icons/send';
+import Share from 'lucide-react-native/icons/share';
+import { useState, type ReactElement } from 'react';
+import { QuickActions } from '../../ui/buttons/quick-actions.tsx';
+import { useContactActions } from '../clients/use-contact-actions.ts';
+import type { DocumentReference } from './document-commands.ts';
+import { SendSheet } from './send-sheet.tsx';
+import { useDocumentActions } from './use-document-actions.ts';
+
+interface IssuedActionsProps {
+  reference: DocumentReference;
+  contentHash: string;
+  client: Client;
+  canSend: boolean;
+}
+
+/** The action tiles of a quote or invoice that is no longer a draft. */
+export function IssuedActions({ reference, contentHash, client, canSend }: IssuedActionsProps): ReactElement {
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { previewPdf, send } = useDocumentActions(reference, () => Promise.resolve(contentHash));
+  const { call } = useContactActions(client, null);
+  return (
+    <>
+      <QuickActions
+        actions={[
+          { label: previewPdf.isRunning ? 'Opening…' : 'View PDF', icon: FileText, onPress: previewPdf.run },
+          canSend && { label: send.isRunning ? 'Sending…' : 'Send', icon: Send, onPress: () => setIsSheetOpen(true) },
+          canSend && { label: 'Share', icon: Share, onPress: () => send.run({ channel: 'share', recipient: '' }) },
+          call,
+        ]}
+      />
+      {isSheetOpen && <SendSheet clientId={client.id} onSend={send.run} onClose={() => setIsSheetOpen(false)} />}
+    </>
+  );
+}

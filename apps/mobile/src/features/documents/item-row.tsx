@@ -1,0 +1,26 @@
+import { calculateLineAmount, describeLine, formatMoney, type LineItem } from '@trade-service/domain';
+import type { ReactElement } from 'react';
+import { Row } from '../../ui/lists/row.tsx';
+import { Text } from '../../ui/text.tsx';
+
+interface ItemRowProps {
+  item: LineItem;
+  gstRegistered: boolean;
+  onPress?: () => void;
+}
+
+export function ItemRow({ item, gstRegistered, onPress }: ItemRowProps): ReactElement {
+  return (
+    <Row
+      title={item.description}
+      subtitle={describeLine(item, gstRegistered)}
+      lineCount={onPress ? 3 : 0}
+      trailing={
+        <Text variant="bodyStrong" isNumeric>
+          {formatMoney(calculateLineAmount(item))}
+        </Text>
+      }
+      onPress={onPress}
+    />
+  );
+}

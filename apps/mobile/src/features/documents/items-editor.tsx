@@ -1,0 +1,70 @@
+import { assertValidTotals, limits, type DocumentContent, type LineItem, type Pricing } from '@trade-service/domain';
+import CirclePlus from 'lucide-react-native/icons/circle-plus';
+import { useState, type ReactElement } from 'react';
+import { useBusiness } from '../../sync/account-context.ts';
+import { SelectRow } from '../../ui/inputs/select-row.tsx';
+import { Card } from '../../ui/lists/card.tsx';
+import { LinkRow, Row } from '../../ui/lists/row.tsx';
+import { Section } from '../../ui/lists/section.tsx';
+import { useAction } from '../../ui/use-action.ts';
+import { taxModeOptions } from '../business/business-options.ts';
+import { ItemModal } from './item-modal.tsx';
+import { ItemRow } from './item-row.tsx';
+
+type PricedFields = Pick<DocumentContent, 'items' | 'taxMode'>;
+
+interface ItemsEditorProps extends PricedFields {
+  onChange: (changes: Partial<PricedFields>) => void;
+}
+
+export function ItemsEditor({ items, taxMode, onChange }: ItemsEditorProps): ReactElement {
+  const { gstRegistered } = useBusiness();
+  const pricing: Pricing = { items, taxMode, gstRegistered };
+  // The list is captured on opening, so that a sync cannot shift `index` onto another line.
+  const [editing, setEditing] = useState<{ items: LineItem[]; index: number } | null>(null);
+
+  const remove = useAction((remainingItems: LineItem[]) => {
+    assertValidTotals({ ...pricing, items: remainingItems });
+    onChange({ items: remainingItems });
+    setEditing(null);
+  });
+
+  return (
+    <>
+      <Section title="Items">
+        <Card>
+          {items.map((item, index) => (
+            <ItemRow
+              key={index}
+              item={item}
+              gstRegistered={gstRegistered}
+              onPress={() => setEditing({ items, index })}
+            />
+          ))}
+          {items.length < limits.lineCount ? (
+            <LinkRow label="Add item" icon={CirclePlus} onPress={() => setEditing({ items, index: items.length })} />
+          ) : (
+            <Row title="That's the limit of 500 items" titleColor="textSecondary" />
+          )}
+          {gstRegistered && (
+            <SelectRow
+              label="Prices"
+              options={taxModeOptions}
+              value={taxMode}
+              onChange={(chosenMode) => onChange({ taxMode: chosenMode })}
+            />
+          )}
+        </Card>
+      </Section>
+      {editing && (
+        <ItemModal
+          item={editing.items[editing.index] ?? null}
+          otherPricing={{ ...pricing, items: editing.items.toSpliced(editing.index, 1) }}
+          onSave={(item) => onChange({ items: editing.items.toSpliced(editing.index, 1, item) })}
+          onRemove={() => remove.run(editing.items.toSpliced(editing.index, 1))}
+          onClose={() => setEditing(null)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,54 @@
+import { formatPhone, isAustralianMobile, type Client, type Destination } from '@trade-service/domain';
+import { router } from 'expo-router';
+import Mail from 'lucide-react-native/icons/mail';
+import MessageSquare from 'lucide-react-native/icons/message-square';
+import Share from 'lucide-react-native/icons/share';
+import type { ReactElement } from 'react';
+import { useLiveQuery } from '../../sync/use-live-query.ts';
+import type { Action } from '../../ui/buttons/quick-actions.tsx';
+import { ActionSheet } from '../../ui/overlays/action-sheet.tsx';
+import { findClientDetail } from '../clients/client-queries.ts';
+
+interface SendSheetProps {
+  clientId: string;
+  subtitle?: string;
+  onSend: (destination: Destination) => void;
+  onClose: () => void;
+}
+
+export function SendSheet({ clientId, subtitle, onSend, onClose }: SendSheetProps): ReactElement | null {
+  const query = useLiveQuery(findClientDetail, { clientId });
+  if (query.status !== 'success' || !query.data) return null;
+  const { client } = query.data;
+  return (
+    <ActionSheet
+      title={`Send to ${client.name}`}
+      subtitle={subtitle}
+      actions={getActions(client, onSend)}
+      onClose={onClose}
+    />
+  );
+}
+
+function getActions({ id, email, phone }: Client, onSend: SendSheetProps['onSend']): Action[] {
+  const editClient = (): void => router.push(`/clients/${id}/edit`);
+  return [
+    email !== null
+      ? { label: 'Email', subtitle: email, icon: Mail, onPress: () => onSend({ channel: 'email', recipient: email }) }
+      : { label: 'Email', subtitle: 'Add their email address first', icon: Mail, onPress: editClient },
+    phone !== null && isAustralianMobile(phone)
+      ? {
+          label: 'Text message',
+          subtitle: formatPhone(phone),
+          icon: MessageSquare,
+          onPress: () => onSend({ channel: 'sms', recipient: phone }),
+        }
+      : { label: 'Text message', subtitle: 'Add their mobile number first', icon: MessageSquare, onPress: editClient },
+    {
+      label: 'Share PDF',
+      subtitle: 'Send it with another app',
+      icon: Share,
+      onPress: () => onSend({ channel: 'share', recipient: '' }),
+    },
+  ];
+}

@@ -1,0 +1,92 @@
+import { getChangedFields } from '@trade-service/domain';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useStore } from 'zustand';
+import { useServices } from '../../services/services-context.ts';
+import { useConfirmDiscard, useLeaveGuard } from '../../ui/forms/use-leave-guard.ts';
+import { describeFailure } from '../../ui/use-action.ts';
+import { createDraft, type DraftOptions } from './draft.ts';
+
+const AUTOSAVE_DELAY_MS = 600;
+
+export interface DraftEditor<Fields> {
+  fields: Fields;
+  /** The first error of each invalid field. A new record shows them only once it has been edited there or submitted. */
+  errors: Partial<Record<string, string>>;
+  saveState: 'new' | 'unsaved' | 'saved' | 'failed';
+  edit: (changes: Partial<Fields>) => void;
+  /** Resolves with the saved fields. */
+  save: () => Promise<Fields>;
+  /** Navigates away without saving or asking. */
+  leave: (navigate: () => void) => void;
+}
+
+interface UseDraftOptions<Fields> extends DraftOptions<Fields> {
+  /** Saves shortly after each edit and on leaving. Otherwise leaving asks before it discards. */
+  shouldAutosave: boolean;
+}
+
+/** Edits a record. While `isStored`, `initialFields` is its live stored value. The callbacks are read once. */
+export function useDraft<Fields extends object>({
+  shouldAutosave,
+  ...options
+}: UseDraftOptions<Fields>): DraftEditor<Fields> {
+  const { feedback } = useServices();
+  const confirmDiscard = useConfirmDiscard();
+  const [draft] = useState(() => createDraft(options));
+  const { fields, base, isStored, hasSaveFailed } = useStore(draft.state);
+  const [isLeaving, setIsLeaving] = useState(false);
+
+  const storedFields = options.isStored ? options.initialFields : null;
+  useEffect(() => {
+    if (storedFields) draft.receiveStored(storedFields);
+  }, [draft, storedFields]);
+
+  const validation = options.schema.safeParse(fields);
+  const editedFields = getChangedFields(base, validation.data ?? fields);
+  const hasUnsavedEdits = Object.keys(editedFields).length > 0;
+  const errors: DraftEditor<Fields>['errors'] = {};
+  for (const { path, message } of validation.error?.issues ?? []) {
+    const field = String(path[0]);
+    if (hasSaveFailed || field in editedFields) errors[field] ??= message;
+  }
+
+  async function trySave(): Promise<boolean> {
+    try {
+      await draft.save();
+      return true;
+    } catch (error) {
+      feedback.showToast(describeFailure(error), 'error');
+      return false;
+    }
+  }
+
+  const autosave = useEffectEvent(() => void trySave());
+  const isAutosaveDue = shouldAutosave && hasUnsavedEdits && validation.success && !isLeaving;
+  useEffect(() => {
+    if (!isAutosaveDue) return;
+    const timer = setTimeout(autosave, AUTOSAVE_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [isAutosaveDue, fields]);
+
+  const leave = useLeaveGuard(hasUnsavedEdits, async () => (isAutosaveDue && (await trySave())) || confirmDiscard());
+
+  function getSaveState(): DraftEditor<Fields>['saveState'] {
+    if (hasUnsavedEdits) return hasSaveFailed || !validation.success ? 'failed' : 'unsaved';
+    return isStored ? 'saved' : 'new';
+  }
+
+  return {
+    fields,
+    errors,
+    saveState: getSaveState(),
+    edit: draft.edit,
+    async save() {
+      await draft.save();
+      return draft.state.getState().base;
+    },
+    leave(navigate) {
+      setIsLeaving(true);
+      leave(navigate);
+    },
+  };
+}

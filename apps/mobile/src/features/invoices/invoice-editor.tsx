@@ -1,0 +1,88 @@
+import {
+  assertHasItems,
+  getInvoiceHeading,
+  hashContent,
+  invoiceFieldsSchema,
+  resolveDueDate,
+  type Invoice,
+  type InvoiceFields,
+} from '@trade-service/domain';
+import { router } from 'expo-router';
+import Banknote from 'lucide-react-native/icons/banknote';
+import type { ReactElement } from 'react';
+import { useAccount, useBusiness, useToday } from '../../sync/account-context.ts';
+import { DateRow } from '../../ui/inputs/picker-row.tsx';
+import { useAction } from '../../ui/use-action.ts';
+import { DocumentEditor } from '../documents/document-editor.tsx';
+import { DraftButtons } from '../documents/draft-buttons.tsx';
+import { useDeleteDraft } from '../documents/use-delete-draft.ts';
+import { useDocumentActions } from '../documents/use-document-actions.ts';
+import { useDraft } from '../documents/use-draft.ts';
+import { useGuardedUpdate } from '../documents/use-guarded-update.ts';
+
+export interface InvoiceEditorProps {
+  invoiceId: string;
+  /** Null until the first save. */
+  invoice: Invoice | null;
+  jobId: string | null;
+  initialFields: InvoiceFields;
+}
+
+export function InvoiceEditor({ invoiceId, invoice, jobId, initialFields }: InvoiceEditorProps): ReactElement {
+  const { mutate } = useAccount();
+  const business = useBusiness();
+  const today = useToday();
+  const guardUpdate = useGuardedUpdate();
+
+  const draft = useDraft<InvoiceFields>({
+    schema: invoiceFieldsSchema,
+    initialFields,
+    isStored: invoice !== null,
+    shouldAutosave: true,
+    create: (fields) => mutate('createInvoice', { ...fields, invoiceId, jobId }),
+    update: (changes, base) =>
+      guardUpdate(base.items, (baseItemsHash) => mutate('updateInvoice', { invoiceId, changes, baseItemsHash })),
+  });
+  const actions = useDocumentActions({ table: 'invoices', documentId: invoiceId }, async () =>
+    hashContent(await draft.save(), business.gstRegistered),
+  );
+  const deleteAction = useDeleteDraft(draft.leave, () => mutate('deleteInvoice', { invoiceId }));
+  const recordPayment = useAction(async () => {
+    assertHasItems(draft.fields);
+    await draft.save();
+    router.push(`/invoices/${invoiceId}/payment`);
+  });
+
+  return (
+    <DocumentEditor
+      title={getInvoiceHeading(business.gstRegistered)}
+      draft={draft}
+      isDraft
+      dateRow={
+        <DateRow
+          label="Due"
+          today={today}
+          dayOffsets={[0, 7, 14, 30]}
+          value={resolveDueDate(draft.fields.dueDate, today, business)}
+          onChange={(dueDate) => draft.edit({ dueDate })}
+        />
+      }
+      menuActions={[
+        {
+          label: 'Record payment',
+          subtitle: 'Paid on the spot. Works offline.',
+          icon: Banknote,
+          onPress: recordPayment.run,
+        },
+        deleteAction,
+      ]}
+      buttons={
+        <DraftButtons
+          content={draft.fields}
+          actions={actions}
+          sendSubtitle="Once sent, it's numbered and can't be edited."
+        />
+      }
+    />
+  );
+}

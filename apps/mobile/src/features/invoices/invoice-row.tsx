@@ -1,0 +1,53 @@
+import {
+  calculateTotals,
+  countDaysBetween,
+  formatDate,
+  formatMoney,
+  getBalanceCents,
+  getDisplayTitle,
+  getInvoiceDisplayStatus,
+  getInvoicePricing,
+  joinDetails,
+  type Invoice,
+  type InvoiceDisplayStatus,
+} from '@trade-service/domain';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useBusiness, useToday } from '../../sync/account-context.ts';
+import type { BadgeProps } from '../../ui/badge.tsx';
+import { formatCount } from '../../ui/format-count.ts';
+import { Row } from '../../ui/lists/row.tsx';
+import { AmountBadge } from '../documents/amount-badge.tsx';
+
+export const invoiceBadges: Record<InvoiceDisplayStatus, BadgeProps> = {
+  draft: { label: 'Draft', tone: 'neutral' },
+  sent: { label: 'Sent', tone: 'info' },
+  partially_paid: { label: 'Part paid', tone: 'warning' },
+  overdue: { label: 'Overdue', tone: 'danger' },
+  paid: { label: 'Paid', tone: 'success' },
+  void: { label: 'Void', tone: 'neutral' },
+};
+
+/** Leads with the client's name if it is given, and otherwise with the invoice's title. */
+export function InvoiceRow({ invoice, clientName }: { invoice: Invoice; clientName?: string }): ReactElement {
+  const today = useToday();
+  const { totalCents } = calculateTotals(getInvoicePricing(invoice, useBusiness()));
+  const title = getDisplayTitle(invoice);
+  return (
+    <Row
+      title={clientName ?? title}
+      subtitle={joinDetails(invoice.number, describeAmountOwed(invoice, today) ?? (clientName && title))}
+      trailing={<AmountBadge amountCents={totalCents} badge={invoiceBadges[getInvoiceDisplayStatus(invoice, today)]} />}
+      onPress={() => router.push(`/invoices/${invoice.id}`)}
+    />
+  );
+}
+
+function describeAmountOwed(invoice: Invoice, today: string): string | null {
+  const balanceCents = getBalanceCents(invoice);
+  if (balanceCents === 0 || invoice.dueDate === null) return null;
+  if (balanceCents < 0) return `${formatMoney(-balanceCents)} overpaid`;
+  if (invoice.paidCents > 0) return `${formatMoney(balanceCents)} left`;
+  const lateDayCount = countDaysBetween(invoice.dueDate, today);
+  return lateDayCount > 0 ? `${formatCount(lateDayCount, 'day')} late` : `Due ${formatDate(invoice.dueDate, 'short')}`;
+}

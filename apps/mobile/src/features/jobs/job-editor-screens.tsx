@@ -1,0 +1,50 @@
+import type { Job } from '@trade-service/domain';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useAccount, useBusiness } from '../../sync/account-context.ts';
+import { useLiveQuery } from '../../sync/use-live-query.ts';
+import { goBack } from '../../ui/layout/headers.tsx';
+import { RecordView } from '../../ui/states/query-view.tsx';
+import { NewContent } from '../documents/new-content.tsx';
+import { JobEditor } from './job-editor.tsx';
+import { findJobDetail } from './job-queries.ts';
+import { suggestSchedule } from './suggest-schedule.ts';
+
+export function NewJobScreen(): ReactElement {
+  const { clientId, date } = useLocalSearchParams<{ clientId?: string; date?: string }>();
+  const { createId, clock } = useAccount();
+  const { timezone } = useBusiness();
+  const [jobId] = useState(createId);
+  const [schedule] = useState(() => suggestSchedule({ now: clock.now(), date, timezone }));
+
+  return (
+    <NewContent clientId={clientId}>
+      {(content) => (
+        <JobEditor
+          jobId={jobId}
+          job={null}
+          initialFields={{ ...content, schedule }}
+          onSaved={() => router.replace(`/jobs/${jobId}`)}
+        />
+      )}
+    </NewContent>
+  );
+}
+
+export function EditJobScreen(): ReactElement {
+  const { jobId } = useLocalSearchParams<{ jobId: string }>();
+  const query = useLiveQuery(findJobDetail, { jobId });
+  return (
+    <RecordView query={query} noun="job">
+      {({ job }) => <StoredJobEditor job={job} />}
+    </RecordView>
+  );
+}
+
+function StoredJobEditor({ job }: { job: Job }): ReactElement {
+  const storedFields = useMemo(
+    () => ({ ...job, schedule: job.startAt && job.endAt ? { startAt: job.startAt, endAt: job.endAt } : null }),
+    [job],
+  );
+  return <JobEditor jobId={job.id} job={job} initialFields={storedFields} onSaved={goBack} />;
+}

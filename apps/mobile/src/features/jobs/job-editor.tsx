@@ -1,0 +1,112 @@
+import { createJobInputSchema, isJobOpen, type Job, type Schedule } from '@trade-service/domain';
+
+import { useLocalSearchParams } from 'expo-router';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
+
+import type { z } from 'zod';
+import { useAccount, useBusiness } from '../../sync/account-context.ts';
+import { Button } from '../../ui/buttons/button.tsx';
+import { TextButton } from '../../ui/buttons/text-button.tsx';
+import { FieldError } from '../../ui/inputs/field.tsx';
+import { TextField } from '../../ui/inputs/text-field.tsx';
+import { EditorHeader } from '../../ui/layout/headers.tsx';
+import { Screen, ScrollBody } from '../../ui/layout/screen.tsx';
+import { Card } from '../../ui/lists/card.tsx';
+import { LinkRow } from '../../ui/lists/row.tsx';
+import { Section } from '../../ui/lists/section.tsx';
+import { useAction } from '../../ui/use-action.ts';
+import { ClientCard } from '../documents/client-card.tsx';
+import { ItemsEditor } from '../documents/items-editor.tsx';
+import { useDraft } from '../documents/use-draft.ts';
+import { useGuardedUpdate } from '../documents/use-guarded-update.ts';
+import { ScheduleCard } from './schedule-card.tsx';
+import { suggestSchedule } from './suggest-schedule.ts';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+
+const jobFormSchema = createJobInputSchema.omit({ jobId: true });
+type JobFormFields = z.infer<typeof jobFormSchema>;
+
+interface JobEditorProps {
+  jobId: string;
+  /** Null for a new job. */
+  job: Job | null;
+  initialFields: JobFormFields;
+  onSaved: () => void;
+}
+
+export function JobEditor({ jobId, job, initialFields, onSaved }: JobEditorProps): ReactElement {
+  const { mutate, clock } = useAccount();
+  const { timezone } = useBusiness();
+  const { shouldSchedule } = useLocalSearchParams<{ shouldSchedule?: string }>();
+  const guardUpdate = useGuardedUpdate();
+
+  const { fields, errors, edit, save, leave } = useDraft<JobFormFields>({
+    schema: jobFormSchema,
+    initialFields,
+    isStored: job !== null,
+    shouldAutosave: false,
+    create: (validFields) => mutate('createJob', { ...validFields, jobId }),
+    async update({ schedule, ...changes }, base) {
+      if (Object.keys(changes).length > 0) {
+        await guardUpdate(base.items, (baseItemsHash) => mutate('updateJob', { jobId, changes, baseItemsHash }));
+      }
+      if (schedule) await mutate('scheduleJob', { jobId, schedule });
+    },
+  });
+  const saveJob = useAction(async () => {
+    await save();
+    leave(onSaved);
+  });
+
+  const setSchedule = (schedule: Schedule | null): void => edit({ schedule });
+  const addSchedule = (): void => setSchedule(suggestSchedule({ now: clock.now(), timezone }));
+  const addScheduleIfMissing = useEffectEvent(() => fields.schedule ?? addSchedule());
+  useEffect(() => {
+    if (shouldSchedule) addScheduleIfMissing();
+  }, [shouldSchedule]);
+  const canUnschedule = fields.schedule !== null && !job?.startAt;
+
+  return (
+    <Screen
+      header={<EditorHeader title={job ? 'Edit job' : 'New job'} />}
+      footer={<Button label="Save job" isBusy={saveJob.isRunning} onPress={saveJob.run} />}
+    >
+      <ScrollBody>
+        <ClientCard selection={fields} onChange={edit} />
+        <TextField
+          label="Title"
+          kind="sentence"
+          placeholder="What the work is"
+          autoFocus={!job}
+          value={fields.title}
+          error={errors.title}
+          onChangeText={(title) => edit({ title })}
+        />
+        {(!job || isJobOpen(job)) && (
+          <Section
+            title="When"
+            trailing={canUnschedule && <TextButton label="Schedule later" onPress={() => setSchedule(null)} />}
+          >
+            {fields.schedule ? (
+              <ScheduleCard schedule={fields.schedule} onChange={setSchedule} />
+            ) : (
+              <Card>
+                <LinkRow label="Choose a time" icon={CalendarPlus} onPress={addSchedule} />
+              </Card>
+            )}
+            {errors.schedule !== undefined && <FieldError message={errors.schedule} />}
+          </Section>
+        )}
+        <ItemsEditor items={fields.items} taxMode={fields.taxMode} onChange={edit} />
+        <TextField
+          label="Notes"
+          kind="paragraph"
+          placeholder="Only you see these"
+          value={fields.notes}
+          error={errors.notes}
+          onChangeText={(notes) => edit({ notes })}
+        />
+      </ScrollBody>
+    </Screen>
+  );
+}

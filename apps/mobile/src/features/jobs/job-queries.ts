@@ -1,0 +1,68 @@
+import type { Invoice, Job, Quote, Visit } from '@trade-service/domain';
+import { sql } from 'kysely';
+import { parseJsonText } from '../../database/json-text.ts';
+import type { LocalReader } from '../../database/local-schema.ts';
+import { matchSearch } from '../../database/search-text.ts';
+import { findRow } from '../../database/synced-rows.ts';
+import { findParties, type DocumentListOptions, type Parties } from '../documents/document-queries.ts';
+
+export interface JobSummary {
+  job: Job;
+  clientName: string;
+}
+
+interface JobListOptions extends DocumentListOptions {
+  statuses?: Job['status'][];
+}
+
+/** Returns open jobs soonest first when `statuses` asks for them, and otherwise the newest first. */
+export async function listJobs(
+  reader: LocalReader,
+  { clientId, search, statuses, limit }: JobListOptions,
+): Promise<JobSummary[]> {
+  let query = reader
+    .selectFrom('jobs')
+    .innerJoin('clients', 'clients.id', 'jobs.clientId')
+    .select(['jobs.data', 'clients.name as clientName'])
+    .limit(limit);
+  if (clientId) query = query.where('clientId', '=', clientId);
+  if (search) query = query.where(matchSearch(sql`jobs.searchText || ' ' || clients.searchText`, search));
+  query = statuses
+    ? query.where('status', 'in', statuses).orderBy('startAt', statuses.includes('scheduled') ? 'asc' : 'desc')
+    : query.orderBy('jobs.createdAt', 'desc');
+
+  const rows = await query.execute();
+  return rows.map(({ data, clientName }) => ({ job: parseJsonText(data), clientName }));
+}
+
+export interface JobDetail extends Parties {
+  job: Job;
+  quote: Quote | null;
+  visits: Visit[];
+  invoices: Invoice[];
+}
+
+export async function findJobDetail(reader: LocalReader, { jobId }: { jobId: string }): Promise<JobDetail | null> {
+  const job = await findRow(reader, 'jobs', jobId);
+  const parties = job && (await findParties(reader, job));
+  if (!parties) return null;
+  const visits = await reader
+    .selectFrom('visits')
+    .select('data')
+    .where('jobId', '=', jobId)
+    .orderBy('startAt')
+    .execute();
+  const invoices = await reader
+    .selectFrom('invoices')
+    .select('data')
+    .where('jobId', '=', jobId)
+    .orderBy('createdAt')
+    .execute();
+  return {
+    ...parties,
+    job,
+    quote: await findRow(reader, 'quotes', job.quoteId),
+    visits: visits.map(({ data }) => parseJsonText(data)),
+    invoices: invoices.map(({ data }) => parseJsonText(data)),
+  };
+}

@@ -1,0 +1,15 @@
+import { addDays, addMinutes, getLocalDate, getLocalTime, toInstant, type Schedule } from '@trade-service/domain';
+
+const FIRST_HOUR = 8;
+const LAST_HOUR = 17;
+
+/** Suggests an hour on `date`, or with no date, the next whole hour of the working day. */
+export function suggestSchedule({ now, date, timezone }: { now: string; date?: string; timezone: string }): Schedule {
+  const today = getLocalDate(now, timezone);
+  const nextHour = Number(getLocalTime(now, timezone).slice(0, 2)) + 1;
+  const startDate = date ?? (nextHour > LAST_HOUR ? addDays(today, 1) : today);
+  const startHour = startDate === today ? Math.min(Math.max(nextHour, FIRST_HOUR), 23) : FIRST_HOUR;
+
+  const startAt = toInstant(startDate, `${String(startHour).padStart(2, '0')}:00`, timezone);
+  return { startAt, endAt: addMinutes(startAt, 60) };
+}

@@ -1,0 +1,45 @@
+import { addDays, toInstant, type Job, type Visit } from '@trade-service/domain';
+import { parseJsonText } from '../../database/json-text.ts';
+import type { LocalReader } from '../../database/local-schema.ts';
+import type { Parties } from '../documents/document-queries.ts';
+
+export interface VisitSummary extends Parties {
+  visit: Visit;
+  job: Job;
+}
+
+interface VisitListOptions {
+  /** The first local date, or null for no lower bound. */
+  firstDate: string | null;
+  /** The last local date, or null for no upper bound. */
+  lastDate: string | null;
+  timezone: string;
+  states?: Visit['state'][];
+  limit?: number;
+}
+
+/** Returns the visits that start in a range of dates, in time order. Skipped visits are left out by default. */
+export async function listVisits(
+  reader: LocalReader,
+  { firstDate, lastDate, timezone, states, limit }: VisitListOptions,
+): Promise<VisitSummary[]> {
+  let query = reader
+    .selectFrom('visits')
+    .innerJoin('jobs', 'jobs.id', 'visits.jobId')
+    .innerJoin('clients', 'clients.id', 'jobs.clientId')
+    .leftJoin('locations', 'locations.id', 'jobs.locationId')
+    .select(['visits.data as visit', 'jobs.data as job', 'clients.data as client', 'locations.data as location'])
+    .orderBy('visits.startAt');
+  query = states ? query.where('state', 'in', states) : query.where('state', '!=', 'skipped');
+  if (firstDate) query = query.where('visits.startAt', '>=', toInstant(firstDate, '00:00', timezone));
+  if (lastDate) query = query.where('visits.startAt', '<', toInstant(addDays(lastDate, 1), '00:00', timezone));
+  if (limit) query = query.limit(limit);
+
+  const rows = await query.execute();
+  return rows.map(({ visit, job, client, location }) => ({
+    visit: parseJsonText(visit),
+    job: parseJsonText(job),
+    client: parseJsonText(client),
+    location: parseJsonText(location),
+  }));
+}

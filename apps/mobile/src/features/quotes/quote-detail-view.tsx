@@ -1,0 +1,113 @@
+import {
+  formatDate,
+  formatDayAndTime,
+  getDisplayTitle,
+  getQuoteDisplayStatus,
+  getQuotePricing,
+  hashContent,
+  joinDetails,
+  type Quote,
+} from '@trade-service/domain';
+import { router } from 'expo-router';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import Check from 'lucide-react-native/icons/check';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import type { ReactElement } from 'react';
+import { useServices } from '../../services/services-context.ts';
+import { useAccount, useBusiness, useToday } from '../../sync/account-context.ts';
+import { Button } from '../../ui/buttons/button.tsx';
+import { TextButton } from '../../ui/buttons/text-button.tsx';
+import { BackHeader, RecordHeading } from '../../ui/layout/headers.tsx';
+import { Screen, ScrollBody } from '../../ui/layout/screen.tsx';
+import { Card } from '../../ui/lists/card.tsx';
+import { MoreMenu } from '../../ui/overlays/action-sheet.tsx';
+import { useAction } from '../../ui/use-action.ts';
+import { ClientRow } from '../clients/client-row.tsx';
+import { DeliverySection, FailedDeliveryNotice } from '../documents/delivery-section.tsx';
+import { IssuedActions } from '../documents/issued-actions.tsx';
+import { NotesSection } from '../documents/notes-section.tsx';
+import { ItemsSection } from '../documents/totals.tsx';
+import { useCreateRecord } from '../shell/use-create-record.ts';
+import { UnsyncedNotice } from '../sync-status/unsynced-notice.tsx';
+import type { QuoteDetail } from './quote-queries.ts';
+import { quoteBadges } from './quote-row.tsx';
+
+export function QuoteDetailView({ quote, job, client, location, deliveries }: QuoteDetail): ReactElement {
+  const business = useBusiness();
+  const { openNewInvoice } = useCreateRecord();
+  const status = getQuoteDisplayStatus(quote, useToday());
+  const pricing = getQuotePricing(quote, business);
+
+  const headerActions = (
+    <>
+      {status !== 'accepted' && <TextButton label="Edit" onPress={() => router.push(`/quotes/${quote.id}/edit`)} />}
+      <MoreMenu
+        title={getDisplayTitle(quote)}
+        actions={[
+          {
+            label: 'Create invoice',
+            subtitle: 'With the same items',
+            icon: ReceiptText,
+            onPress: () => openNewInvoice({ quoteId: quote.id }),
+          },
+        ]}
+      />
+    </>
+  );
+
+  return (
+    <Screen header={<BackHeader trailing={headerActions} />} footer={<NextStepButton quote={quote} job={job} />}>
+      <ScrollBody>
+        <RecordHeading
+          badge={quoteBadges[status]}
+          note={joinDetails(`Quote ${quote.number ?? ''}`.trim(), quote.revision > 1 && `Revision ${quote.revision}`)}
+          title={getDisplayTitle(quote)}
+          subtitle={describeTiming(quote, business.timezone)}
+        />
+        <FailedDeliveryNotice deliveries={deliveries} />
+        <UnsyncedNotice recordId={quote.id} />
+        <IssuedActions
+          reference={{ table: 'quotes', documentId: quote.id }}
+          contentHash={hashContent(quote, pricing.gstRegistered)}
+          client={client}
+          canSend={status !== 'expired'}
+        />
+        <Card>
+          <ClientRow summary={{ client, location }} onPress={() => router.push(`/clients/${client.id}`)} />
+        </Card>
+        <ItemsSection pricing={pricing} />
+        <NotesSection title="Notes for the client" notes={quote.notes} />
+        <DeliverySection deliveries={deliveries} />
+      </ScrollBody>
+    </Screen>
+  );
+}
+
+function NextStepButton({ quote, job }: Pick<QuoteDetail, 'quote' | 'job'>): ReactElement {
+  const { feedback } = useServices();
+  const { mutate } = useAccount();
+  const today = useToday();
+  const markAccepted = useAction(async () => {
+    await mutate('acceptQuote', { quoteId: quote.id });
+    feedback.playSuccessHaptic();
+  });
+
+  if (job?.status === 'draft')
+    return (
+      <Button
+        label="Schedule job"
+        icon={CalendarPlus}
+        onPress={() => router.push(`/jobs/${job.id}/edit?shouldSchedule=true`)}
+      />
+    );
+  if (job) return <Button label="View job" variant="secondary" onPress={() => router.push(`/jobs/${job.id}`)} />;
+  if (quote.expiresOn < today)
+    return <Button label="Extend quote" icon={CalendarPlus} onPress={() => router.push(`/quotes/${quote.id}/edit`)} />;
+  return <Button label="Mark accepted" icon={Check} onPress={markAccepted.run} />;
+}
+
+function describeTiming({ acceptedAt, expiresOn }: Quote, timezone: string): string {
+  return acceptedAt
+    ? `Accepted ${formatDayAndTime(acceptedAt, timezone)}`
+    : `Valid until ${formatDate(expiresOn, 'day')}`;
+}

@@ -1,0 +1,52 @@
+import { addDays, DEFAULT_QUOTE_VALIDITY_DAYS } from '@trade-service/domain';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useToday } from '../../sync/account-context.ts';
+import { useLiveQuery } from '../../sync/use-live-query.ts';
+import { RecordView } from '../../ui/states/query-view.tsx';
+import { NewContent } from '../documents/new-content.tsx';
+import { QuoteDetailView } from './quote-detail-view.tsx';
+import { QuoteEditor } from './quote-editor.tsx';
+import { findQuoteDetail } from './quote-queries.ts';
+
+/** The editor while a quote is new or a draft, and its detail from then on. */
+export function QuoteScreen(): ReactElement {
+  const { quoteId, isNew, clientId } = useLocalSearchParams<{ quoteId: string; isNew?: string; clientId?: string }>();
+  const today = useToday();
+  const query = useLiveQuery(findQuoteDetail, { quoteId });
+  const quote = query.status === 'success' ? query.data?.quote : undefined;
+
+  // A new quote stays in this branch after its first save, so that the editor keeps its state.
+  if (isNew && query.status === 'success' && (!quote || quote.status === 'draft')) {
+    const expiresOn = addDays(today, DEFAULT_QUOTE_VALIDITY_DAYS);
+    return (
+      <NewContent clientId={clientId}>
+        {(content) => (
+          <QuoteEditor quoteId={quoteId} quote={quote ?? null} initialFields={quote ?? { ...content, expiresOn }} />
+        )}
+      </NewContent>
+    );
+  }
+  return (
+    <RecordView query={query} noun="quote">
+      {(detail) =>
+        detail.quote.status === 'draft' ? (
+          <QuoteEditor quoteId={quoteId} quote={detail.quote} initialFields={detail.quote} />
+        ) : (
+          <QuoteDetailView {...detail} />
+        )
+      }
+    </RecordView>
+  );
+}
+
+/** The editor of a quote that has been sent. */
+export function EditQuoteScreen(): ReactElement {
+  const { quoteId } = useLocalSearchParams<{ quoteId: string }>();
+  const query = useLiveQuery(findQuoteDetail, { quoteId });
+  return (
+    <RecordView query={query} noun="quote">
+      {({ quote }) => <QuoteEditor quoteId={quoteId} quote={quote} initialFields={quote} />}
+    </RecordView>
+  );
+}

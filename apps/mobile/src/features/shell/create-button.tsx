@@ -1,0 +1,31 @@
+import FileText from 'lucide-react-native/icons/file-text';
+import Plus from 'lucide-react-native/icons/plus';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import Wrench from 'lucide-react-native/icons/wrench';
+import { useState, type ReactElement } from 'react';
+import { IconButton } from '../../ui/buttons/icon-button.tsx';
+import { ActionSheet } from '../../ui/overlays/action-sheet.tsx';
+import { useCreateRecord } from './use-create-record.ts';
+
+export function CreateButton(): ReactElement {
+  const [isOpen, setIsOpen] = useState(false);
+  const { openNewQuote, openNewJob, openNewInvoice, openNewClient } = useCreateRecord();
+  return (
+    <>
+      <IconButton label="Create" icon={Plus} variant="primary" onPress={() => setIsOpen(true)} />
+      {isOpen && (
+        <ActionSheet
+          title="Create"
+          onClose={() => setIsOpen(false)}
+          actions={[
+            { label: 'Quote', subtitle: 'Price a job for a client', icon: FileText, onPress: openNewQuote },
+            { label: 'Job', subtitle: 'Book in some work', icon: Wrench, onPress: openNewJob },
+            { label: 'Invoice', subtitle: 'Bill for work done', icon: ReceiptText, onPress: openNewInvoice },
+            { label: 'Client', subtitle: 'Add a person or business', icon: UserPlus, onPress: openNewClient },
+          ]}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,23 @@
+import { router } from 'expo-router';
+import { useServices } from '../../services/services-context.ts';
+
+interface RecordCreators {
+  openNewClient: () => void;
+  openNewQuote: (prefill?: { clientId: string }) => void;
+  openNewJob: (prefill?: { clientId: string } | { date: string }) => void;
+  openNewInvoice: (prefill?: { clientId: string } | { jobId: string } | { quoteId: string }) => void;
+}
+
+/** The one way into each "new record" screen. */
+export function useCreateRecord(): RecordCreators {
+  const { createId } = useServices();
+  // A quote or invoice opens at its final address, so the same screen carries on after it is saved and sent.
+  return {
+    openNewClient: () => router.push('/clients/new'),
+    openNewQuote: (prefill) =>
+      router.push({ pathname: `/quotes/${createId()}`, params: { ...prefill, isNew: 'true' } }),
+    openNewJob: (prefill) => router.push({ pathname: '/jobs/new', params: prefill }),
+    openNewInvoice: (prefill) =>
+      router.push({ pathname: `/invoices/${createId()}`, params: { ...prefill, isNew: 'true' } }),
+  };
+}

@@ -1,0 +1,151 @@
+import {
+  describeLine,
+  errorWording,
+  formatDate,
+  formatDayAndTime,
+  formatMoney,
+  isErrorCode,
+  lineItemsSchema,
+  type MutationName,
+} from '@trade-service/domain';
+import { flattenObject } from 'es-toolkit/object';
+import { z } from 'zod';
+import { parseJsonText } from '../../database/json-text.ts';
+import type { LocalReader } from '../../database/local-schema.ts';
+import { findRow } from '../../database/synced-rows.ts';
+import type { UPLOAD_ISSUE_NAME } from '../../sync/files.ts';
+
+export interface SyncIssueDescription {
+  id: string;
+  title: string;
+  reason: string;
+  retryLabel: string;
+  /** What the user entered, so that they can copy it if a retry cannot work. */
+  entries: Entry[];
+}
+
+interface Entry {
+  label: string;
+  text: string;
+}
+
+const titles: Record<string, string> = {
+  updateBusiness: 'Business settings not saved',
+  createClient: 'New client not saved',
+  updateClient: 'Client changes not saved',
+  deleteClient: 'Client not deleted',
+  createLocation: 'New address not saved',
+  updateLocation: 'Address changes not saved',
+  createQuote: 'New quote not saved',
+  updateQuote: 'Quote changes not saved',
+  deleteQuote: 'Quote not deleted',
+  acceptQuote: 'Quote not marked accepted',
+  createJob: 'New job not saved',
+  updateJob: 'Job changes not saved',
+  scheduleJob: 'Job time not saved',
+  cancelJob: 'Job not cancelled',
+  startVisit: 'Visit not started',
+  completeVisit: 'Visit not completed',
+  reopenVisit: 'Visit not reopened',
+  createInvoice: 'New invoice not saved',
+  updateInvoice: 'Invoice changes not saved',
+  deleteInvoice: 'Invoice not deleted',
+  voidInvoice: 'Invoice not voided',
+  recordPayment: 'Payment not recorded',
+  reversePayment: 'Payment not reversed',
+  uploadFile: 'Picture not uploaded',
+} satisfies Record<MutationName | typeof UPLOAD_ISSUE_NAME, string>;
+
+/** The input fields that the user typed or picked, by the last segment of their path. */
+const fieldLabels: Record<string, string> = {
+  name: 'Name',
+  title: 'Title',
+  abn: 'ABN',
+  email: 'Email',
+  phone: 'Phone',
+  label: 'Label',
+  address: 'Address',
+  accessNotes: 'Access notes',
+  notes: 'Notes',
+  licence: 'Licence',
+  bsb: 'BSB',
+  number: 'Account number',
+  payId: 'PayID',
+  invoicePrefix: 'Invoice prefix',
+  nextInvoiceNo: 'Next invoice number',
+  nextQuoteNo: 'Next quote number',
+  amountCents: 'Amount',
+  startAt: 'Start',
+  endAt: 'Finish',
+  receivedAt: 'Received',
+  expiresOn: 'Valid until',
+  dueDate: 'Due',
+};
+
+const inputSchema = z.looseObject({
+  clientId: z.string().optional(),
+  quoteId: z.string().optional(),
+  jobId: z.string().optional(),
+  invoiceId: z.string().optional(),
+  items: lineItemsSchema.optional(),
+  changes: z.looseObject({ items: lineItemsSchema.optional() }).optional(),
+});
+type Input = z.infer<typeof inputSchema>;
+
+export async function listSyncIssues(
+  reader: LocalReader,
+  { timezone }: { timezone: string },
+): Promise<SyncIssueDescription[]> {
+  const issues = await reader.selectFrom('syncIssues').selectAll().orderBy('sequence').execute();
+  return Promise.all(
+    issues.map(async ({ id, name, input: inputText, errorCode }) => {
+      const input = inputSchema.safeParse(parseJsonText(inputText)).data ?? {};
+      return {
+        id,
+        title: titles[name] ?? 'Change not saved',
+        reason: errorWording[isErrorCode(errorCode) ? errorCode : 'internal_error'],
+        retryLabel: errorCode === 'stale_items' ? 'Use my items' : 'Retry',
+        entries: [
+          ...(await describeSubject(reader, input)),
+          ...describeFields(input, timezone),
+          ...describeItems(input),
+        ],
+      };
+    }),
+  );
+}
+
+async function describeSubject(reader: LocalReader, input: Input): Promise<Entry[]> {
+  const document =
+    (await findRow(reader, 'invoices', input.invoiceId ?? null)) ??
+    (await findRow(reader, 'quotes', input.quoteId ?? null)) ??
+    (await findRow(reader, 'jobs', input.jobId ?? null));
+  const client = await findRow(reader, 'clients', input.clientId ?? document?.clientId ?? null);
+  const text = [client?.name, document && 'number' in document && document.number, document?.title]
+    .filter(Boolean)
+    .join(' · ');
+  return text ? [{ label: 'For', text }] : [];
+}
+
+function describeFields(input: Input, timezone: string): Entry[] {
+  return Object.entries<unknown>(flattenObject(input)).flatMap(([path, value]) => {
+    const field = path.slice(path.lastIndexOf('.') + 1);
+    const label = fieldLabels[field];
+    const text = label && formatValue(field, value, timezone);
+    return label && text ? [{ label, text }] : [];
+  });
+}
+
+function formatValue(field: string, value: unknown, timezone: string): string {
+  if (typeof value === 'number') return field.endsWith('Cents') ? formatMoney(value) : String(value);
+  if (typeof value !== 'string') return '';
+  if (field.endsWith('At')) return formatDayAndTime(value, timezone);
+  return field.endsWith('On') || field.endsWith('Date') ? formatDate(value, 'full') : value;
+}
+
+function describeItems({ items, changes }: Input): Entry[] {
+  return (items ?? changes?.items ?? []).map((item, index) => ({
+    label: `Item ${index + 1}`,
+    text: `${item.description}, ${describeLine(item, true)}`,
+  }));
+}

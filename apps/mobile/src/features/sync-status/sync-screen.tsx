@@ -1,0 +1,85 @@
+import { formatDayAndTime } from '@trade-service/domain';
+import CloudCheck from 'lucide-react-native/icons/cloud-check';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import type { ReactElement } from 'react';
+import { useAccount, useBusiness } from '../../sync/account-context.ts';
+import { getSyncSummary, type SyncSummary } from '../../sync/sync-summary.ts';
+import { useLiveQuery } from '../../sync/use-live-query.ts';
+import { Button } from '../../ui/buttons/button.tsx';
+import { formatCount } from '../../ui/format-count.ts';
+import { IconTile } from '../../ui/icon-tile.tsx';
+import { BackHeader } from '../../ui/layout/headers.tsx';
+import { Screen, ScrollBody } from '../../ui/layout/screen.tsx';
+import { Card, CardBody } from '../../ui/lists/card.tsx';
+import { Row } from '../../ui/lists/row.tsx';
+import { Section } from '../../ui/lists/section.tsx';
+import { QueryView } from '../../ui/states/query-view.tsx';
+import { Text } from '../../ui/text.tsx';
+import { useAction } from '../../ui/use-action.ts';
+import { listSyncIssues } from './describe-sync-issue.ts';
+import { useConnectionProblem } from './offline-banner.tsx';
+import { SyncIssueCard } from './sync-issue-card.tsx';
+
+export function SyncScreen(): ReactElement {
+  const { sync } = useAccount();
+  const { timezone } = useBusiness();
+  const summaryQuery = useLiveQuery(getSyncSummary, null);
+  const issuesQuery = useLiveQuery(listSyncIssues, { timezone });
+  const syncNow = useAction(() => sync.flush());
+
+  return (
+    <Screen
+      header={<BackHeader title="Sync" />}
+      footer={
+        <Button
+          label="Sync now"
+          icon={RefreshCw}
+          variant="secondary"
+          isBusy={syncNow.isRunning}
+          onPress={syncNow.run}
+        />
+      }
+    >
+      <ScrollBody>
+        <QueryView query={summaryQuery}>{(summary) => <StatusCard summary={summary} />}</QueryView>
+        <QueryView query={issuesQuery}>
+          {(issues) => (
+            <Section title="Sync issues">
+              {issues.length === 0 && (
+                <Card>
+                  <CardBody>
+                    <Text color="textSecondary">None. If a change can't be saved, what you typed is kept here.</Text>
+                  </CardBody>
+                </Card>
+              )}
+              {issues.map((issue) => (
+                <SyncIssueCard key={issue.id} issue={issue} />
+              ))}
+            </Section>
+          )}
+        </QueryView>
+      </ScrollBody>
+    </Screen>
+  );
+}
+
+function StatusCard({ summary: { pendingCount, lastSyncedAt } }: { summary: SyncSummary }): ReactElement {
+  const { timezone } = useBusiness();
+  const problem = useConnectionProblem();
+  const progress = pendingCount > 0 ? `${formatCount(pendingCount, 'change')} waiting to sync` : 'No changes waiting';
+  const lastSync =
+    lastSyncedAt === null ? 'Still downloading' : `Last synced ${formatDayAndTime(lastSyncedAt, timezone)}`;
+  return (
+    <Card>
+      <Row
+        leading={
+          problem === null ? <IconTile icon={CloudCheck} tone="success" /> : <IconTile icon={CloudOff} tone="warning" />
+        }
+        title={problem ?? 'Connected'}
+        subtitle={`${progress}\n${lastSync}`}
+        lineCount={0}
+      />
+    </Card>
+  );
+}

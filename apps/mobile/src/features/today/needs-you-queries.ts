@@ -1,0 +1,110 @@
+import { addDays, toInstant, type Delivery, type Job } from '@trade-service/domain';
+import { parseJsonText } from '../../database/json-text.ts';
+import type { LocalReader } from '../../database/local-schema.ts';
+import { findRow } from '../../database/synced-rows.ts';
+import { getSyncSummary } from '../../sync/sync-summary.ts';
+import { listInvoices, type InvoiceSummary } from '../invoices/invoice-queries.ts';
+import { listJobs, type JobSummary } from '../jobs/job-queries.ts';
+import { listVisits, type VisitSummary } from '../jobs/visit-queries.ts';
+import { getAmountsOwed, type AmountsOwed } from '../money/money-queries.ts';
+import { listQuotes, type QuoteSummary } from '../quotes/quote-queries.ts';
+
+const ROWS_PER_KIND = 10;
+
+/** A finished job with no invoice after this long, such as warranty work, is taken to need none. */
+const INVOICE_REMINDER_DAYS = 60;
+
+export interface FailedDelivery {
+  delivery: Delivery;
+  number: string | null;
+}
+
+export interface NeedsYou {
+  syncIssueCount: number;
+  failedDeliveries: FailedDelivery[];
+  unscheduledJobs: JobSummary[];
+  unfinishedVisits: VisitSummary[];
+  uninvoicedJobs: JobSummary[];
+  draftInvoices: InvoiceSummary[];
+  draftQuotes: QuoteSummary[];
+  owed: AmountsOwed;
+}
+
+export async function getNeedsYou(
+  reader: LocalReader,
+  { today, timezone }: { today: string; timezone: string },
+): Promise<NeedsYou> {
+  const limit = ROWS_PER_KIND;
+  return {
+    syncIssueCount: (await getSyncSummary(reader)).issueCount,
+    failedDeliveries: await listFailedDeliveries(reader),
+    unscheduledJobs: await listJobs(reader, { statuses: ['draft'], limit }),
+    unfinishedVisits: await listVisits(reader, {
+      firstDate: null,
+      lastDate: addDays(today, -1),
+      timezone,
+      states: ['planned', 'started'],
+      limit,
+    }),
+    uninvoicedJobs: await listUninvoicedJobs(
+      reader,
+      toInstant(addDays(today, -INVOICE_REMINDER_DAYS), '00:00', timezone),
+    ),
+    draftInvoices: await listInvoices(reader, { filter: { status: 'draft', today }, limit }),
+    draftQuotes: await listQuotes(reader, { filter: { status: 'draft', today }, limit }),
+    owed: await getAmountsOwed(reader, { today }),
+  };
+}
+
+/** Returns the failed deliveries that are the latest of a document which still awaits the client. */
+async function listFailedDeliveries(reader: LocalReader): Promise<FailedDelivery[]> {
+  const rows = await reader
+    .selectFrom('deliveries')
+    .select('data')
+    .where('status', '=', 'failed')
+    .where(({ not, exists, selectFrom }) =>
+      not(
+        exists(
+          selectFrom('deliveries as later')
+            .select('later.id')
+            .whereRef('later.documentId', '=', 'deliveries.documentId')
+            .whereRef('later.createdAt', '>', 'deliveries.createdAt'),
+        ),
+      ),
+    )
+    .execute();
+
+  const failedDeliveries: FailedDelivery[] = [];
+  for (const delivery of rows.map(({ data }) => parseJsonText(data))) {
+    const document = await findRow(reader, delivery.documentTable, delivery.documentId);
+    if (document?.status === 'sent' || document?.status === 'partially_paid')
+      failedDeliveries.push({ delivery, number: document.number });
+  }
+  return failedDeliveries;
+}
+
+async function listUninvoicedJobs(
+  reader: LocalReader,
+  earliestStartAt: string,
+): Promise<{ job: Job; clientName: string }[]> {
+  const rows = await reader
+    .selectFrom('jobs')
+    .innerJoin('clients', 'clients.id', 'jobs.clientId')
+    .select(['jobs.data', 'clients.name as clientName'])
+    .where('jobs.status', '=', 'completed')
+    .where('jobs.startAt', '>=', earliestStartAt)
+    .where(({ not, exists, selectFrom }) =>
+      not(
+        exists(
+          selectFrom('invoices')
+            .select('invoices.id')
+            .whereRef('invoices.jobId', '=', 'jobs.id')
+            .where('invoices.status', '!=', 'void'),
+        ),
+      ),
+    )
+    .orderBy('jobs.startAt', 'desc')
+    .limit(ROWS_PER_KIND)
+    .execute();
+  return rows.map(({ data, clientName }) => ({ job: parseJsonText(data), clientName }));
+}

@@ -1,0 +1,20 @@
+import { registerRootComponent } from 'expo';
+import { ExpoRoot } from 'expo-router';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import type { ReactElement } from 'react';
+import { ServicesContext } from './services/services-context.ts';
+import type { Services } from './services/services.ts';
+
+const routes = require.context('./app', true, /\.tsx$/);
+
+/** Starts the app with the services of an entry point. */
+export function registerApp(services: Services): void {
+  void preventAutoHideAsync();
+  registerRootComponent(function App(): ReactElement {
+    return (
+      <ServicesContext value={services}>
+        <ExpoRoot context={routes} />
+      </ServicesContext>
+    );
+  });
+}

@@ -1,0 +1,99 @@
+import type { IdentityProvider } from '@trade-service/domain';
+import type { ComponentType } from 'react';
+import type { SqlConnection } from '../database/sql-connection.ts';
+
+/** The device features and outside services that an entry point injects. */
+export interface Services {
+  serverUrl: string;
+  fetch: Fetch;
+  clock: Clock;
+  createId: () => string;
+  getDeviceTimezone: () => string | null;
+  openDatabase: (name: string) => Promise<SqlConnection>;
+  secureStorage: SecureStorage;
+  fileStorage: FileStorage;
+  network: Network;
+  authProviders: AuthProvider[];
+  imagePicker: ImagePicker;
+  pdfViewer: PdfViewer;
+  feedback: Feedback;
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+}
+
+export type Bytes = Uint8Array<ArrayBuffer>;
+
+export type Fetch = (
+  url: string,
+  options: { method: string; headers: Record<string, string>; body?: string | Bytes; signal: AbortSignal },
+) => Promise<Pick<Response, 'ok' | 'status' | 'json' | 'arrayBuffer'>>;
+
+export interface Clock {
+  /** Returns the current instant as ISO 8601 in UTC. */
+  now(): string;
+}
+
+export interface SecureStorage {
+  get(key: string): Promise<string | null>;
+  set(key: string, value: string): Promise<void>;
+  delete(key: string): Promise<void>;
+}
+
+/** Permanent storage, addressed by relative path because iOS moves the app's directory on update. */
+export interface FileStorage {
+  /** Returns the file's URI. */
+  write(path: string, content: Bytes): Promise<string>;
+  /** Returns null if the file does not exist. */
+  read(path: string): Promise<Bytes | null>;
+  /** Returns a URI that an image or a viewer can open, or null if the file does not exist. */
+  getUri(path: string): Promise<string | null>;
+  deleteDirectory(path: string): Promise<void>;
+}
+
+export interface Network {
+  /** Calls `listener` with the current state and on each change. Returns the unsubscribe function. */
+  subscribe(listener: (isOnline: boolean) => void): () => void;
+}
+
+export interface SignInButtonProps {
+  onPress: () => void;
+}
+
+export interface AuthProvider {
+  name: IdentityProvider;
+  /** The provider's own button, as its brand rules require. */
+  Button: ComponentType<SignInButtonProps>;
+  /** Returns an ID token that embeds `nonce`, or null if the user cancelled. */
+  signIn(nonce: string): Promise<{ idToken: string } | null>;
+}
+
+export interface ImagePicker {
+  /** Returns a JPEG or PNG no larger than the image limits, or null if the user cancelled. */
+  pickFromLibrary(): Promise<Bytes | null>;
+}
+
+export interface PdfViewer {
+  preview(uri: string): Promise<void>;
+  share(uri: string): Promise<void>;
+}
+
+export interface Confirmation {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel: string;
+  isDestructive: boolean;
+}
+
+export interface Feedback {
+  showToast(message: string, kind: 'success' | 'error'): void;
+  /** Resolves true if the user confirms. */
+  confirm(confirmation: Confirmation): Promise<boolean>;
+  playSuccessHaptic(): void;
+}
+
+export interface DateTimePickerProps {
+  mode: 'date' | 'time';
+  /** `YYYY-MM-DD` or `HH:mm`, with no time zone. */
+  value: string;
+  onChange: (value: string) => void;
+}

@@ -1,0 +1,41 @@
+import type { MutationInput, MutationName, Session } from '@trade-service/domain';
+import { openLocalDatabase } from '../database/local-database.ts';
+import type { Services } from '../services/services.ts';
+import { createApiClient } from './api-client.ts';
+import { enqueueMutation } from './outbox.ts';
+import type { SyncDependencies } from './sync-dependencies.ts';
+import { createSyncEngine, type SyncEngine } from './sync-engine.ts';
+
+/** The signed-in user's database, API client and sync engine. */
+export interface Account extends SyncDependencies {
+  sync: SyncEngine;
+  /** Applies an edit on the phone and queues it for the server. Never waits for the network. */
+  mutate: <Name extends MutationName>(name: Name, input: MutationInput<Name>) => Promise<void>;
+}
+
+export interface AccountOptions {
+  services: Pick<Services, 'serverUrl' | 'fetch' | 'clock' | 'createId' | 'fileStorage' | 'openDatabase'>;
+  session: Pick<Session, 'token' | 'userId'>;
+  /** Stops the account's requests and retries. */
+  signal: AbortSignal;
+  onUnauthenticated: () => void;
+}
+
+export async function openAccount({ services, session, signal, onUnauthenticated }: AccountOptions): Promise<Account> {
+  const { serverUrl, fetch, clock, createId, fileStorage } = services;
+  const { token, userId } = session;
+  const database = await openLocalDatabase(await services.openDatabase(`${userId}.db`));
+  const api = createApiClient({ serverUrl, fetch, token, signal, onUnauthenticated });
+  const dependencies = { userId, database, api, clock, createId, fileStorage };
+  const sync = createSyncEngine(dependencies, signal);
+
+  return {
+    ...dependencies,
+    sync,
+    async mutate(name, input) {
+      const mutation = { id: createId(), name, input, createdAt: clock.now() };
+      await database.write((transaction) => enqueueMutation(transaction, mutation));
+      sync.requestSync();
+    },
+  };
+}

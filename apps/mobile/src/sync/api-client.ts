@@ -1,0 +1,92 @@
+import { DomainError, errorResponseSchema, isErrorCode } from '@trade-service/domain';
+import type { z } from 'zod';
+import type { Bytes, Fetch } from '../services/services.ts';
+
+const DEFAULT_TIMEOUT_MS = 40_000;
+const FILE_TIMEOUT_MS = 120_000;
+
+export interface ApiClientOptions {
+  serverUrl: string;
+  fetch: Fetch;
+  token: string | null;
+  /** Aborts the requests in flight, and fails later ones. */
+  signal?: AbortSignal;
+  onUnauthenticated?: () => void;
+}
+
+/** Each method throws a `DomainError`: the server's, or `server_unavailable` if no complete answer arrived. */
+export interface ApiClient {
+  post<Result>(path: string, body: object, responseSchema: z.ZodType<Result>): Promise<Result>;
+  upload(path: string, content: Bytes): Promise<void>;
+  download(path: string): Promise<Bytes>;
+}
+
+interface Request<Body> {
+  method: string;
+  path: string;
+  content?: { type: string; body: string | Bytes };
+  timeoutMs: number;
+  readBody: (response: Awaited<ReturnType<Fetch>>) => Promise<Body>;
+}
+
+export function createApiClient({ serverUrl, fetch, token, signal, onUnauthenticated }: ApiClientOptions): ApiClient {
+  async function sendRequest<Body>({ method, path, content, timeoutMs, readBody }: Request<Body>): Promise<Body> {
+    const controller = new AbortController();
+    const abort = (): void => controller.abort();
+    const timer = setTimeout(abort, timeoutMs);
+    signal?.addEventListener('abort', abort);
+    if (signal?.aborted) abort();
+
+    const headers = {
+      ...(token !== null && { authorization: `Bearer ${token}` }),
+      ...(content && { 'content-type': content.type }),
+    };
+    try {
+      const response = await fetch(serverUrl + path, {
+        method,
+        headers,
+        body: content?.body,
+        signal: controller.signal,
+      });
+      if (response.ok) return await readBody(response);
+
+      const { code, message } = errorResponseSchema.parse(await response.json());
+      if (code === 'unauthenticated') onUnauthenticated?.();
+      throw new DomainError(isErrorCode(code) ? code : 'internal_error', message);
+    } catch (error) {
+      if (error instanceof DomainError) throw error;
+      throw new DomainError('server_unavailable', `${method} ${path} got no valid response`, { cause: error });
+    } finally {
+      clearTimeout(timer);
+      signal?.removeEventListener('abort', abort);
+    }
+  }
+
+  return {
+    post: (path, body, responseSchema) =>
+      sendRequest({
+        method: 'POST',
+        path,
+        content: { type: 'application/json', body: JSON.stringify(body) },
+        timeoutMs: DEFAULT_TIMEOUT_MS,
+        readBody: async (response) => responseSchema.parse(await response.json()),
+      }),
+
+    upload: (path, body) =>
+      sendRequest({
+        method: 'PUT',
+        path,
+        content: { type: 'application/octet-stream', body },
+        timeoutMs: FILE_TIMEOUT_MS,
+        readBody: async (response) => void (await response.json()),
+      }),
+
+    download: (path) =>
+      sendRequest({
+        method: 'GET',
+        path,
+        timeoutMs: FILE_TIMEOUT_MS,
+        readBody: async (response) => new Uint8Array(await response.arrayBuffer()),
+      }),
+  };
+}

@@ -1,0 +1,82 @@
+import { isTableName, pullPageSchema, tableNames, type Cursor, type PullPage } from '@trade-service/domain';
+import { parseJsonText, toJsonText } from '../database/json-text.ts';
+import type { LocalReader, LocalTransaction } from '../database/local-schema.ts';
+import { restorePriorRows } from '../database/prior-rows.ts';
+import { deleteRow, upsertRows } from '../database/synced-rows.ts';
+import { moveToSyncIssues, replayOutbox } from './outbox.ts';
+import type { SyncDependencies } from './sync-dependencies.ts';
+
+/** Pulls pages until the phone is current. They are staged and applied together, so screens never see half a sync. */
+export async function pullChanges({ database, api, clock }: SyncDependencies): Promise<void> {
+  for (let hasMore = true; hasMore;) {
+    const { cursor, lastSyncedAt } = await getSyncState(database.reader);
+    const pendingMutations = await database.reader.selectFrom('outbox').select('id').execute();
+    const pendingMutationIds = pendingMutations.map(({ id }) => id);
+    const page = await api.post('/api/sync/pull', { cursor, pendingMutationIds }, pullPageSchema);
+    hasMore = page.hasMore;
+
+    await database.write(async (transaction) => {
+      // A first sync has no earlier state to keep consistent, so it applies each page as it arrives.
+      if (page.hasMore && lastSyncedAt !== null) await stagePage(transaction, page);
+      else await applyPages(transaction, page);
+      await transaction
+        .updateTable('syncState')
+        .set({ cursor: toJsonText(page.cursor), lastSyncedAt: page.hasMore ? lastSyncedAt : clock.now() })
+        .execute();
+    });
+  }
+}
+
+export async function getSyncState(
+  reader: LocalReader,
+): Promise<{ cursor: Cursor | null; lastSyncedAt: string | null }> {
+  const { cursor, lastSyncedAt } = await reader.selectFrom('syncState').selectAll().executeTakeFirstOrThrow();
+  return { cursor: parseJsonText(cursor), lastSyncedAt };
+}
+
+async function stagePage(transaction: LocalTransaction, page: PullPage): Promise<void> {
+  await transaction
+    .insertInto('stagedPages')
+    .values({ page: toJsonText(page) })
+    .execute();
+}
+
+/** Restores the server's rows, writes the staged pages and `lastPage` over them, and replays what is still pending. */
+async function applyPages(transaction: LocalTransaction, lastPage: PullPage): Promise<void> {
+  await restorePriorRows(transaction);
+
+  for (let page = await takeStagedPage(transaction); page; page = await takeStagedPage(transaction)) {
+    await writePage(transaction, page);
+  }
+  await writePage(transaction, lastPage);
+
+  for (const { id, rejection } of lastPage.results) {
+    if (rejection) await moveToSyncIssues(transaction, id, rejection.code);
+    else await transaction.deleteFrom('outbox').where('id', '=', id).execute();
+  }
+  // A pushed mutation without a result was lost in a restore of the server, and is pushed again.
+  await transaction.updateTable('outbox').set({ isPushed: 0 }).where('isPushed', '=', 1).execute();
+  await replayOutbox(transaction);
+}
+
+async function takeStagedPage(transaction: LocalTransaction): Promise<PullPage | null> {
+  const row = await transaction
+    .deleteFrom('stagedPages')
+    .where('sequence', '=', transaction.selectFrom('stagedPages').select('sequence').orderBy('sequence').limit(1))
+    .returning('page')
+    .executeTakeFirst();
+  return parseJsonText(row?.page ?? null);
+}
+
+async function writePage(transaction: LocalTransaction, { isReset, deletions, rowsByTable }: PullPage): Promise<void> {
+  if (isReset) {
+    for (const table of tableNames) await transaction.deleteFrom(table).execute();
+  }
+  // Deletions go first: a row that is present was inserted again after its tombstone.
+  for (const { tableName, id } of deletions) {
+    if (isTableName(tableName)) await deleteRow(transaction, tableName, id);
+  }
+  for (const [tableName, rows] of Object.entries(rowsByTable)) {
+    if (isTableName(tableName)) await upsertRows(transaction, tableName, rows);
+  }
+}

@@ -1,0 +1,49 @@
+import { radii, spacing } from '@trade-service/theme';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Icon, type IconGlyph } from '../icon.tsx';
+import { Text } from '../text.tsx';
+import { createStyles } from '../theme.ts';
+import { Touchable } from '../touchable.tsx';
+
+export interface Action {
+  label: string;
+  icon: IconGlyph;
+  onPress: () => void;
+  subtitle?: string;
+  isDestructive?: boolean;
+}
+
+/** An entry is false when its action does not apply to the record. */
+export type ActionList = (Action | false)[];
+
+/** A row of equal tiles for a record's most used actions. */
+export function QuickActions({ actions }: { actions: ActionList }): ReactElement | null {
+  const styles = useStyles();
+  const availableActions = actions.filter((action) => action !== false);
+  if (availableActions.length === 0) return null;
+  return (
+    <View style={styles.row}>
+      {availableActions.map(({ label, icon, onPress }) => (
+        <Touchable key={label} onPress={onPress} style={styles.tile}>
+          <Icon glyph={icon} color="primary" />
+          <Text variant="caption" numberOfLines={1} adjustsFontSizeToFit>
+            {label}
+          </Text>
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  row: { flexDirection: 'row', gap: spacing.sm },
+  tile: {
+    flex: 1,
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingVertical: spacing.md,
+    borderRadius: radii.button,
+    backgroundColor: colors.surface,
+  },
+}));

@@ -1,0 +1,69 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import { Button } from '../buttons/button.tsx';
+import { EditorHeader, goBack } from '../layout/headers.tsx';
+import { Screen, ScrollBody } from '../layout/screen.tsx';
+import { PageModal } from '../overlays/page-modal.tsx';
+import { useAction } from '../use-action.ts';
+import { useConfirmDiscard, useLeaveGuard } from './use-leave-guard.ts';
+
+interface FormProps<Values extends FieldValues, Output> {
+  title: string;
+  submitLabel: string;
+  form: UseFormReturn<Values, unknown, Output>;
+  /** Receives valid values. If it throws, the form stays open with what was typed. */
+  onSubmit: (values: Output) => unknown;
+  children: ReactNode;
+}
+
+/** A route that holds one form. It asks before discarding edits, and calls `onSaved` after a successful submit. */
+export function FormScreen<Values extends FieldValues, Output>({
+  onSaved = goBack,
+  ...props
+}: FormProps<Values, Output> & { onSaved?: () => void }): ReactElement {
+  const { isDirty } = useFormState({ control: props.form.control });
+  const leave = useLeaveGuard(isDirty, useConfirmDiscard());
+  return <FormLayout {...props} onCancel={goBack} onSaved={() => leave(onSaved)} />;
+}
+
+/** The same form in a modal over an editor. */
+export function FormModal<Values extends FieldValues, Output>({
+  onClose,
+  ...props
+}: FormProps<Values, Output> & { onClose: () => void }): ReactElement {
+  const { isDirty } = useFormState({ control: props.form.control });
+  const confirmDiscard = useConfirmDiscard();
+  const cancel = useAction(async () => {
+    if (!isDirty || (await confirmDiscard())) onClose();
+  });
+  return (
+    <PageModal onRequestClose={cancel.run}>
+      <FormLayout {...props} onCancel={cancel.run} onSaved={onClose} />
+    </PageModal>
+  );
+}
+
+function FormLayout<Values extends FieldValues, Output>({
+  title,
+  submitLabel,
+  form,
+  onSubmit,
+  onCancel,
+  onSaved,
+  children,
+}: FormProps<Values, Output> & { onCancel: () => void; onSaved: () => void }): ReactElement {
+  const submit = useAction(
+    form.handleSubmit(async (values) => {
+      await onSubmit(values);
+      onSaved();
+    }),
+  );
+  return (
+    <Screen
+      header={<EditorHeader title={title} onClose={onCancel} />}
+      footer={<Button label={submitLabel} isBusy={submit.isRunning} onPress={submit.run} />}
+    >
+      <ScrollBody>{children}</ScrollBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,39 @@
+import { usePreventRemove } from 'expo-router';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useServices } from '../../services/services-context.ts';
+
+/**
+ * While `hasUnsavedEdits`, holds back swipe, Android back and header navigation until `canLeave` resolves true.
+ * Returns a function that navigates without asking, for use after a save.
+ */
+export function useLeaveGuard(
+  hasUnsavedEdits: boolean,
+  canLeave: () => Promise<boolean>,
+): (navigate: () => void) => void {
+  // Navigation waits for the render in which the guard is off.
+  const [departure, setDeparture] = useState<{ navigate: () => void } | null>(null);
+  const disablePrevention = usePreventRemove(hasUnsavedEdits && !departure, ({ repeat }) => {
+    void canLeave().then((isAllowed) => isAllowed && setDeparture({ navigate: repeat }));
+  });
+  const depart = useEffectEvent(() => {
+    disablePrevention();
+    departure?.navigate();
+  });
+  useEffect(() => {
+    if (departure) depart();
+  }, [departure]);
+
+  return (navigate) => setDeparture({ navigate });
+}
+
+export function useConfirmDiscard(): () => Promise<boolean> {
+  const { feedback } = useServices();
+  return () =>
+    feedback.confirm({
+      title: 'Discard your changes?',
+      message: "They haven't been saved.",
+      confirmLabel: 'Discard',
+      cancelLabel: 'Keep editing',
+      isDestructive: true,
+    });
+}

@@ -1,0 +1,68 @@
+import { addDays, formatDate, formatRelativeDate, joinDetails } from '@trade-service/domain';
+import { useState, type ReactElement } from 'react';
+import { useServices } from '../../services/services-context.ts';
+import type { DateTimePickerProps } from '../../services/services.ts';
+import { Button } from '../buttons/button.tsx';
+import { ValueRow } from '../lists/row.tsx';
+import { Sheet, useCloseSheet } from '../overlays/sheet.tsx';
+import { Chips } from './chips.tsx';
+import type { Option } from './choice.ts';
+
+interface PickerRowProps extends DateTimePickerProps {
+  label: string;
+  displayValue: string;
+  shortcuts: Option<string>[];
+}
+
+/** A card row that opens the platform's date or time picker, below shortcuts that choose in one tap. */
+export function PickerRow({ label, displayValue, ...pickerProps }: PickerRowProps): ReactElement {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <ValueRow label={label} value={displayValue} onPress={() => setIsOpen(true)} />
+      {isOpen && (
+        <Sheet title={label} onClose={() => setIsOpen(false)}>
+          <PickerContent {...pickerProps} />
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+interface DateRowProps extends Omit<DateTimePickerProps, 'mode'> {
+  label: string;
+  today: string;
+  /** The shortcuts, as days from today. */
+  dayOffsets: number[];
+}
+
+export function DateRow({ today, dayOffsets, ...props }: DateRowProps): ReactElement {
+  const shortcutDates = dayOffsets.map((dayOffset) => addDays(today, dayOffset));
+  return (
+    <PickerRow
+      mode="date"
+      displayValue={joinDetails(formatRelativeDate(props.value, today), formatDate(props.value, 'day'))}
+      shortcuts={shortcutDates.map((date) => ({ value: date, label: formatRelativeDate(date, today) }))}
+      {...props}
+    />
+  );
+}
+
+function PickerContent({
+  mode,
+  value,
+  onChange,
+  shortcuts,
+}: Omit<PickerRowProps, 'label' | 'displayValue'>): ReactElement {
+  const { DateTimePicker } = useServices();
+  const closeSheet = useCloseSheet();
+  const [pickedValue, setPickedValue] = useState(value);
+  const choose = (chosenValue: string): void => closeSheet(() => onChange(chosenValue));
+  return (
+    <>
+      <Chips label="Shortcuts" options={shortcuts} value={pickedValue} onChange={choose} />
+      <DateTimePicker mode={mode} value={pickedValue} onChange={setPickedValue} />
+      <Button label="Done" onPress={() => choose(pickedValue)} />
+    </>
+  );
+}

@@ -1,0 +1,114 @@
+import { sizes, spacing } from '@trade-service/theme';
+import { router } from 'expo-router';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Badge, type BadgeProps } from '../badge.tsx';
+import { TextButton } from '../buttons/text-button.tsx';
+import { Icon } from '../icon.tsx';
+import { Text } from '../text.tsx';
+import { Touchable } from '../touchable.tsx';
+
+/** Goes back, or to Today if the screen was opened by a link. */
+export function goBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+/** The header of a screen that shows a record. */
+export function BackHeader({ title, trailing }: { title?: string; trailing?: ReactNode }): ReactElement {
+  const backButton = (
+    <Touchable aria-label="Back" onPress={goBack} style={styles.backButton}>
+      <Icon glyph={ChevronLeft} color="primary" size={26} />
+      <Text variant="bodyStrong" color="primary">
+        Back
+      </Text>
+    </Touchable>
+  );
+  return <HeaderBar leading={backButton} title={title} trailing={trailing} />;
+}
+
+interface EditorHeaderProps {
+  title: string;
+  closeLabel?: string;
+  onClose?: () => void;
+  trailing?: ReactNode;
+}
+
+/** The header of a screen that edits or picks something. */
+export function EditorHeader({
+  title,
+  closeLabel = 'Cancel',
+  onClose = goBack,
+  trailing,
+}: EditorHeaderProps): ReactElement {
+  return <HeaderBar leading={<TextButton label={closeLabel} onPress={onClose} />} title={title} trailing={trailing} />;
+}
+
+interface RecordHeadingProps {
+  badge: BadgeProps;
+  note?: string;
+  title: string;
+  subtitle?: string;
+}
+
+/** The status and name at the top of a record's content. */
+export function RecordHeading({ badge, note, title, subtitle }: RecordHeadingProps): ReactElement {
+  return (
+    <View style={styles.heading}>
+      <View style={styles.statusLine}>
+        <Badge {...badge} />
+        <Text variant="secondary" color="textSecondary">
+          {note}
+        </Text>
+      </View>
+      <Text variant="title" role="heading" style={styles.recordTitle}>
+        {title}
+      </Text>
+      {subtitle ? (
+        <Text variant="secondary" color="textSecondary">
+          {subtitle}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+function HeaderBar({
+  leading,
+  title,
+  trailing,
+}: {
+  leading: ReactNode;
+  title?: string;
+  trailing: ReactNode;
+}): ReactElement {
+  return (
+    <View style={styles.bar}>
+      <View style={styles.side}>{leading}</View>
+      {title !== undefined && (
+        <Text variant="heading" role="heading" numberOfLines={1} style={styles.title}>
+          {title}
+        </Text>
+      )}
+      <View style={[styles.side, styles.trailingSide]}>{trailing}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: 56,
+    paddingHorizontal: spacing.sm,
+    marginBottom: spacing.xs,
+  },
+  side: { flex: 1, flexDirection: 'row', alignItems: 'center', minWidth: 80 },
+  trailingSide: { justifyContent: 'flex-end' },
+  title: { flexShrink: 1 },
+  backButton: { flexDirection: 'row', alignItems: 'center', minHeight: sizes.touchTarget, paddingRight: spacing.sm },
+  heading: { gap: spacing.xs },
+  statusLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  recordTitle: { marginTop: spacing.xs, fontSize: 26, lineHeight: 32 },
+});

@@ -1,0 +1,76 @@
+import { spacing } from '@trade-service/theme';
+import { use, useState, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import { View, type RefreshControlProps } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Snackbar } from '../overlays/snackbar.tsx';
+import { createStyles } from '../theme.ts';
+import { FooterHeightContext } from './footer-height-context.ts';
+
+interface ScreenProps {
+  header: ReactNode;
+  /** The main actions, kept at the bottom above the keyboard and the home indicator. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+export function Screen({ header, footer, children }: ScreenProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  return (
+    <View style={[styles.screen, { paddingTop: insets.top }]}>
+      {header}
+      <FooterHeightContext value={footer ? footerHeight : 0}>
+        <View style={styles.body}>
+          {children}
+          <Snackbar bottomInset={footer ? 0 : insets.bottom} />
+        </View>
+      </FooterHeightContext>
+      {footer ? (
+        <KeyboardStickyView offset={{ opened: insets.bottom }}>
+          <View
+            onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height - insets.bottom)}
+            style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}
+          >
+            {footer}
+          </View>
+        </KeyboardStickyView>
+      ) : null}
+    </View>
+  );
+}
+
+/** The scrolling content of a screen. It keeps the focused field above the keyboard and the footer. */
+export function ScrollBody({
+  refreshControl,
+  children,
+}: PropsWithChildren<{ refreshControl?: ReactElement<RefreshControlProps> }>): ReactElement {
+  const styles = useStyles();
+  const footerHeight = use(FooterHeightContext);
+  return (
+    <KeyboardAwareScrollView
+      bottomOffset={footerHeight + spacing.xxl}
+      keyboardShouldPersistTaps="handled"
+      refreshControl={refreshControl}
+      contentContainerStyle={styles.content}
+    >
+      {children}
+    </KeyboardAwareScrollView>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  body: { flex: 1 },
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: 48 },
+  footer: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+}));

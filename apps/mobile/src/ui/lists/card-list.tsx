@@ -1,0 +1,66 @@
+import { FlashList } from '@shopify/flash-list';
+import { radii, spacing } from '@trade-service/theme';
+import type { ReactElement } from 'react';
+import { View, type RefreshControlProps } from 'react-native';
+import { ErrorState } from '../states/empty-state.tsx';
+import type { QueryState } from '../states/query-view.tsx';
+import { Skeleton } from '../states/skeleton.tsx';
+import { createStyles } from '../theme.ts';
+import { Divider } from './card.tsx';
+
+interface CardListProps<Item> {
+  query: QueryState<Item[]> & { loadMore: () => void };
+  getKey: (item: Item) => string;
+  renderRow: (item: Item) => ReactElement;
+  emptyState: ReactElement;
+  header?: ReactElement;
+  refreshControl?: ReactElement<RefreshControlProps>;
+}
+
+/** A virtualised, paged list whose rows look like one card. */
+export function CardList<Item>({
+  query,
+  getKey,
+  renderRow,
+  emptyState,
+  header,
+  refreshControl,
+}: CardListProps<Item>): ReactElement {
+  const styles = useStyles();
+  const items = query.status === 'success' ? query.data : [];
+
+  function renderPlaceholder(): ReactElement {
+    if (query.status === 'loading') return <Skeleton />;
+    return query.status === 'error' ? <ErrorState onRetry={query.retry} /> : emptyState;
+  }
+
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={getKey}
+      renderItem={({ item, index }) => (
+        <View style={[styles.row, index === 0 && styles.firstRow, index === items.length - 1 && styles.lastRow]}>
+          {index > 0 && <Divider />}
+          {renderRow(item)}
+        </View>
+      )}
+      ListHeaderComponent={header && <View style={styles.header}>{header}</View>}
+      ListEmptyComponent={renderPlaceholder()}
+      onEndReached={query.loadMore}
+      refreshControl={refreshControl}
+      // New rows arrive at the top, where they should be seen.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  content: { paddingHorizontal: spacing.lg, paddingBottom: 48 },
+  header: { gap: spacing.sm, paddingBottom: spacing.sm },
+  row: { backgroundColor: colors.surface },
+  firstRow: { borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
+  lastRow: { borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
+}));

@@ -1,0 +1,82 @@
+import { radii, spacing } from '@trade-service/theme';
+import { useIsFocused } from 'expo-router';
+import { createContext, useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
+import Animated, { FadeInDown } from 'react-native-reanimated';
+import { useRequiredContext } from '../../services/services-context.ts';
+import { TextButton } from '../buttons/text-button.tsx';
+import { Text } from '../text.tsx';
+import { createStyles } from '../theme.ts';
+import { useAction } from '../use-action.ts';
+
+const VISIBLE_DURATION_MS = 6000;
+
+interface UndoOffer {
+  message: string;
+  undo: () => Promise<void>;
+}
+
+const OfferContext = createContext<{ offer: UndoOffer | null } | null>(null);
+const SetOfferContext = createContext<((offer: UndoOffer | null) => void) | null>(null);
+
+/** Holds the offer above the navigator, so that it survives the screen that made it. */
+export function SnackbarProvider({ children }: PropsWithChildren): ReactElement {
+  const [offer, setOffer] = useState<UndoOffer | null>(null);
+  useEffect(() => {
+    if (!offer) return;
+    const timer = setTimeout(() => setOffer(null), VISIBLE_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [offer]);
+
+  return (
+    <SetOfferContext value={setOffer}>
+      <OfferContext value={{ offer }}>{children}</OfferContext>
+    </SetOfferContext>
+  );
+}
+
+/** Returns the function that shows a message with Undo, or hides it when given null. */
+export function useOfferUndo(): (offer: UndoOffer | null) => void {
+  return useRequiredContext(SetOfferContext, 'SetOfferContext');
+}
+
+export function Snackbar({ bottomInset }: { bottomInset: number }): ReactElement | null {
+  const styles = useStyles();
+  const isFocused = useIsFocused();
+  const { offer } = useRequiredContext(OfferContext, 'OfferContext');
+  const offerUndo = useOfferUndo();
+  const undo = useAction(async () => {
+    offerUndo(null);
+    await offer?.undo();
+  });
+  if (!offer || !isFocused) return null;
+
+  return (
+    <Animated.View
+      entering={FadeInDown}
+      role="alert"
+      aria-live="polite"
+      style={[styles.snackbar, { bottom: bottomInset + spacing.md }]}
+    >
+      <Text color="onInverse" numberOfLines={2} style={styles.message}>
+        {offer.message}
+      </Text>
+      <TextButton label="Undo" color="accent" onPress={undo.run} />
+    </Animated.View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  snackbar: {
+    position: 'absolute',
+    left: spacing.lg,
+    right: spacing.lg,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.sm,
+    paddingVertical: 2,
+    borderRadius: radii.button,
+    backgroundColor: colors.inverseSurface,
+  },
+  message: { flex: 1 },
+}));

@@ -1,0 +1,29 @@
+import { z } from 'zod';
+
+const requiredText = z.string().min(1);
+
+const environmentSchema = z.object({
+  DATABASE_URL: z.url(),
+  PUBLIC_URL: z.url({ protocol: /^https?$/ }).transform((url) => new URL(url).origin),
+  HOST: requiredText.default('127.0.0.1'),
+  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  STORAGE_DIRECTORY: requiredText,
+  SMTP_URL: z.url({ protocol: /^smtps?$/ }),
+  EMAIL_FROM_ADDRESS: z.email(),
+  TWILIO_BASE_URL: z.url().default('https://api.twilio.com'),
+  TWILIO_ACCOUNT_SID: requiredText,
+  TWILIO_AUTH_TOKEN: requiredText,
+  TWILIO_FROM_NUMBER: z.e164(),
+  APPLE_JWKS_URL: z.url().default('https://appleid.apple.com/auth/keys'),
+  APPLE_BUNDLE_ID: requiredText,
+  GOOGLE_JWKS_URL: z.url().default('https://www.googleapis.com/oauth2/v3/certs'),
+  GOOGLE_CLIENT_IDS: requiredText.transform((text) => text.split(',').map((clientId) => clientId.trim())),
+});
+
+export type Configuration = z.infer<typeof environmentSchema>;
+
+export function parseConfiguration(environment: NodeJS.ProcessEnv): Configuration {
+  const result = environmentSchema.safeParse(environment);
+  if (!result.success) throw new Error(`Invalid environment variables:\n${z.prettifyError(result.error)}`);
+  return result.data;
+}

@@ -1,0 +1,13 @@
+import { Migrator } from 'kysely/migration';
+import type { Database } from './database-schema.ts';
+import * as createAccounts from './migrations/001-create-accounts.ts';
+import * as createRecords from './migrations/002-create-records.ts';
+
+const migrations = { '001-create-accounts': createAccounts, '002-create-records': createRecords };
+
+/** Applies the pending migrations, under a lock that makes concurrent starts safe. */
+export async function migrateDatabase(database: Database): Promise<void> {
+  const migrator = new Migrator({ db: database, provider: { getMigrations: () => Promise.resolve(migrations) } });
+  const { error } = await migrator.migrateToLatest();
+  if (error) throw new Error('Database migration failed', { cause: error });
+}

@@ -1,0 +1,15 @@
+import type { Logger } from 'pino';
+import type { Database } from './database/database-schema.ts';
+import type { Services } from './services/services.ts';
+import type { ChangeListener } from './sync/change-listener.ts';
+import type { TaskQueue } from './tasks/task-queue.ts';
+
+/** Everything that routes and task handlers use. `createServer` constructs it once. */
+export interface Dependencies extends Services {
+  database: Database;
+  taskQueue: TaskQueue;
+  changeListener: ChangeListener;
+  logger: Logger;
+  /** The origin of the links that clients receive. */
+  publicUrl: string;
+}

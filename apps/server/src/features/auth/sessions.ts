@@ -1,0 +1,46 @@
+import { hash, randomBytes } from 'node:crypto';
+import { addMinutes, countMinutesBetween, DomainError } from '@trade-service/domain';
+import type { FastifyRequest } from 'fastify';
+import type { Dependencies } from '../../dependencies.ts';
+
+const DAY_MINUTES = 24 * 60;
+const SESSION_LIFETIME_MINUTES = 90 * DAY_MINUTES;
+
+/** Returns a new bearer token. Only its hash is stored. */
+export async function createSession({ database, clock }: Dependencies, userId: string): Promise<string> {
+  const token = randomBytes(32).toString('base64url');
+  const expiresAt = addMinutes(clock.now(), SESSION_LIFETIME_MINUTES);
+  await database
+    .insertInto('sessions')
+    .values({ tokenHash: hashToken(token), userId, expiresAt })
+    .execute();
+  return token;
+}
+
+/** Sets `request.session` from the bearer token, and extends the session at most once a day. */
+export async function authenticateRequest({ database, clock }: Dependencies, request: FastifyRequest): Promise<void> {
+  const now = clock.now();
+  const tokenHash = hashToken(request.headers.authorization?.replace(/^Bearer /, '') ?? '');
+  const session = await database
+    .selectFrom('sessions')
+    .leftJoin('businesses', 'businesses.ownerUid', 'sessions.userId')
+    .select(['sessions.userId', 'sessions.expiresAt', 'businesses.id as businessId'])
+    .where('tokenHash', '=', tokenHash)
+    .where('expiresAt', '>', now)
+    .executeTakeFirst();
+  if (!session) throw new DomainError('unauthenticated', 'The bearer token is missing, unknown or expired');
+
+  const expiresAt = addMinutes(now, SESSION_LIFETIME_MINUTES);
+  if (countMinutesBetween(session.expiresAt, expiresAt) > DAY_MINUTES) {
+    await database.updateTable('sessions').set({ expiresAt }).where('tokenHash', '=', tokenHash).execute();
+  }
+  request.session = { tokenHash, userId: session.userId, businessId: session.businessId };
+}
+
+export async function deleteSession({ database }: Dependencies, tokenHash: string): Promise<void> {
+  await database.deleteFrom('sessions').where('tokenHash', '=', tokenHash).execute();
+}
+
+function hashToken(token: string): string {
+  return hash('sha256', token);
+}

@@ -1,0 +1,76 @@
+import {
+  calculateLineAmount,
+  calculateTotals,
+  describeLine,
+  getSubtotalRows,
+  type AmountRow,
+  type Buyer,
+  type GstCode,
+  type Pricing,
+  type Seller,
+  type TaxMode,
+} from '@trade-service/domain';
+
+/** All that a client may see of a quote or an invoice. PDFs, pages and messages are built from this alone. */
+export interface DocumentView extends PricingView {
+  noun: 'quote' | 'invoice';
+  heading: string;
+  /** Null on a draft. */
+  number: string | null;
+  /** Null on a draft. */
+  link: string | null;
+  seller: Seller;
+  buyer: Buyer;
+  title: string;
+  notes: string;
+  issueDate: string;
+  deadline: { label: string; date: string };
+  /** The amount that the document leads with. */
+  headline: AmountRow;
+  /** The rows below the total: what was paid and what is left. */
+  balanceRows: AmountRow[];
+  /** What the client is asked to do, if anything. */
+  requestedAction: 'accept' | 'pay' | null;
+  isVoid: boolean;
+  /** Where the PDF is kept, if this view of the document can never change. */
+  frozenPdfPath: string | null;
+}
+
+interface PricingView {
+  lines: LineView[];
+  taxMode: TaxMode;
+  subtotalRows: AmountRow[];
+  totalCents: number;
+}
+
+export interface LineView {
+  description: string;
+  summary: string;
+  qty: number;
+  unitPriceCents: number;
+  gstCode: GstCode;
+  amountCents: number;
+}
+
+/** Copies line fields one by one, so that `unitCostCents` cannot reach a client. */
+export function buildPricingView(pricing: Pricing): PricingView {
+  const totals = calculateTotals(pricing);
+  return {
+    lines: pricing.items.map((item) => ({
+      description: item.description,
+      summary: describeLine(item, pricing.gstRegistered),
+      qty: item.qty,
+      unitPriceCents: item.unitPriceCents,
+      gstCode: item.gstCode,
+      amountCents: calculateLineAmount(item),
+    })),
+    taxMode: pricing.taxMode,
+    subtotalRows: getSubtotalRows(totals, pricing),
+    totalCents: totals.totalCents,
+  };
+}
+
+/** Returns "Tax Invoice INV-0042", or "Draft Tax Invoice". */
+export function getDocumentName({ heading, number }: DocumentView): string {
+  return number === null ? `Draft ${heading}` : `${heading} ${number}`;
+}

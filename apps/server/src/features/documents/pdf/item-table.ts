@@ -1,0 +1,77 @@
+import { formatMoney, NO_GST_NOTICE, type AmountRow, type GstCode } from '@trade-service/domain';
+import { lightColors as colors } from '@trade-service/theme';
+import type { Content, TableCell } from 'pdfmake/interfaces.js';
+import { splitByFont } from '../../../pdf/fonts.ts';
+import { CONTENT_WIDTH } from '../../../pdf/render-pdf.ts';
+import type { DocumentView, LineView } from '../document-view.ts';
+
+const TOTALS_WIDTH = 220;
+
+const gstColumnLabels: Record<GstCode, string> = { GST: '10%', FREE: 'Free', NONE: 'None' };
+
+interface FigureColumn {
+  heading: string;
+  width: number;
+  isBold?: boolean;
+  format(line: LineView): string;
+}
+
+export function buildItemTable(view: DocumentView): Content {
+  const columns = getFigureColumns(view);
+  const descriptionWidth = columns.reduce((width, column) => width - column.width, CONTENT_WIDTH);
+  const headingStyle = { fontSize: 8.5, color: colors.textSecondary };
+
+  const headingRow: TableCell[] = [
+    { text: 'Description', ...headingStyle },
+    ...columns.map(({ heading }): TableCell => ({ text: heading, alignment: 'right', ...headingStyle })),
+  ];
+  const lineRows = view.lines.map((line): TableCell[] => [
+    { text: splitByFont(line.description) },
+    ...columns.map((column): TableCell => ({ text: column.format(line), alignment: 'right', bold: column.isBold })),
+  ]);
+
+  return {
+    layout: 'ruled',
+    table: {
+      headerRows: 1,
+      widths: [descriptionWidth, ...columns.map(({ width }) => width)],
+      body: [headingRow, ...lineRows],
+    },
+  };
+}
+
+export function buildTotals({ subtotalRows, totalCents, balanceRows, seller }: DocumentView): Content {
+  return {
+    unbreakable: true,
+    marginTop: 12,
+    marginLeft: CONTENT_WIDTH - TOTALS_WIDTH,
+    stack: [
+      ...subtotalRows.map(buildAmountRow),
+      subtotalRows.length > 0
+        ? { canvas: [{ type: 'line', x1: 0, y1: 2, x2: TOTALS_WIDTH, y2: 2, lineWidth: 0.75 }], marginBottom: 8 }
+        : [],
+      { stack: [buildAmountRow({ label: 'Total (AUD)', amountCents: totalCents })], bold: true, fontSize: 11.5 },
+      ...balanceRows.map(buildAmountRow),
+      seller.gstRegistered ? [] : { text: NO_GST_NOTICE, color: colors.textSecondary },
+    ],
+  };
+}
+
+function getFigureColumns({ seller, taxMode }: DocumentView): FigureColumn[] {
+  const quantity: FigureColumn = { heading: 'Qty', width: 60, format: (line) => String(line.qty) };
+  const price: FigureColumn = { heading: 'Price', width: 84, format: (line) => formatMoney(line.unitPriceCents) };
+  const gst: FigureColumn = { heading: 'GST', width: 38, format: (line) => gstColumnLabels[line.gstCode] };
+  const amount: FigureColumn = {
+    heading: 'Amount',
+    width: 88,
+    isBold: true,
+    format: (line) => formatMoney(line.amountCents),
+  };
+
+  if (!seller.gstRegistered) return [quantity, price, amount];
+  return [quantity, { ...price, heading: taxMode === 'inclusive' ? 'Price inc GST' : 'Price ex GST' }, gst, amount];
+}
+
+function buildAmountRow({ label, amountCents }: AmountRow): Content {
+  return { marginBottom: 5, columns: [label, { text: formatMoney(amountCents), alignment: 'right' }] };
+}

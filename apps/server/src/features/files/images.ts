@@ -1,0 +1,72 @@
+import { DomainError, limits } from '@trade-service/domain';
+import sharp from 'sharp';
+import type { FileStorage } from '../../services/file-storage.ts';
+
+export interface FileKey {
+  businessId: string;
+  fileId: string;
+}
+
+const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp'];
+const LOGO_EDGE_PIXELS = 240;
+
+/** Stores an upload upright, reduced and without metadata. A file never changes, so a repeated upload does nothing. */
+export async function saveImage(
+  fileStorage: FileStorage,
+  { businessId, fileId }: FileKey,
+  upload: Buffer,
+): Promise<void> {
+  if (await fileStorage.read(businessId, getImagePath(fileId))) return;
+  const content = await normalizeImage(upload).catch((error: unknown) => {
+    throw new DomainError('invalid_image', `The body is not a usable image: ${String(error)}`, { cause: error });
+  });
+  await fileStorage.write(businessId, getImagePath(fileId), content);
+}
+
+export async function readImage(
+  fileStorage: FileStorage,
+  { businessId, fileId }: FileKey,
+): Promise<{ content: Buffer; contentType: string }> {
+  const content = await fileStorage.read(businessId, getImagePath(fileId));
+  if (!content) throw new DomainError('not_found', `No file has id ${fileId}`);
+  const { format } = await sharp(content).metadata();
+  return { content, contentType: `image/${format}` };
+}
+
+/** Returns a small PNG of a logo for PDFs, emails and pages, or null if there is none or it has not been uploaded. */
+export async function readLogo(
+  fileStorage: FileStorage,
+  businessId: string,
+  fileId: string | null,
+): Promise<Buffer | null> {
+  if (fileId === null) return null;
+  const logoPath = `logos/${fileId}.png`;
+  const storedLogo = await fileStorage.read(businessId, logoPath);
+  if (storedLogo) return storedLogo;
+
+  const image = await fileStorage.read(businessId, getImagePath(fileId));
+  if (!image) return null;
+  // A PDF embeds an opaque PNG as it is, whereas one with alpha is decoded on every render.
+  const logo = await sharp(image)
+    .resize(LOGO_EDGE_PIXELS, LOGO_EDGE_PIXELS, { fit: 'inside' })
+    .flatten({ background: 'white' })
+    .png()
+    .toBuffer();
+  await fileStorage.write(businessId, logoPath, logo);
+  return logo;
+}
+
+async function normalizeImage(upload: Buffer): Promise<Buffer> {
+  const image = sharp(upload, { limitInputPixels: limits.imagePixels });
+  const { format } = await image.metadata();
+  if (!ACCEPTED_FORMATS.includes(format))
+    throw new Error(`format is ${format}; expected ${ACCEPTED_FORMATS.join(', ')}`);
+  return image
+    .autoOrient()
+    .resize(limits.imageEdgePixels, limits.imageEdgePixels, { fit: 'inside', withoutEnlargement: true })
+    .toBuffer();
+}
+
+function getImagePath(fileId: string): string {
+  return `images/${fileId}`;
+}

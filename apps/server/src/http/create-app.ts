@@ -1,0 +1,43 @@
+import compress from '@fastify/compress';
+import { limits } from '@trade-service/domain';
+import {
+  fastify,
+  type FastifyBaseLogger,
+  type FastifyInstance,
+  type FastifyRequest,
+  type RawReplyDefaultExpression,
+  type RawRequestDefaultExpression,
+  type RawServerDefault,
+} from 'fastify';
+import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import { describeError } from './describe-error.ts';
+
+export type App = FastifyInstance<
+  RawServerDefault,
+  RawRequestDefaultExpression,
+  RawReplyDefaultExpression,
+  FastifyBaseLogger,
+  ZodTypeProvider
+>;
+
+export function createApp(logger: FastifyBaseLogger): App {
+  const app = fastify({
+    bodyLimit: limits.requestBytes,
+    loggerInstance: logger.child({}, { serializers: { req: serializeRequest } }),
+  }).withTypeProvider<ZodTypeProvider>();
+
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.register(compress, { encodings: ['gzip'], globalDecompression: false });
+
+  app.setErrorHandler((error, request, reply) => {
+    const { statusCode, ...body } = describeError(error, request.log);
+    return reply.status(statusCode).send(body);
+  });
+  return app;
+}
+
+// The route pattern is logged in place of the URL, which can hold a public token.
+function serializeRequest(request: FastifyRequest): object {
+  return { method: request.method, route: request.routeOptions.url };
+}

@@ -1,0 +1,35 @@
+import { pino } from 'pino';
+import { createDiskFileStorage } from './adapters/disk-file-storage.ts';
+import { createOidcIdentityVerifier } from './adapters/oidc-identity-verifier.ts';
+import { createSmtpEmailSender } from './adapters/smtp-email-sender.ts';
+import { systemClock } from './adapters/system-clock.ts';
+import { createTwilioSmsSender } from './adapters/twilio-sms-sender.ts';
+import { parseConfiguration } from './configuration.ts';
+import { createServer } from './create-server.ts';
+
+const configuration = parseConfiguration(process.env);
+
+const { app } = await createServer({
+  databaseUrl: configuration.DATABASE_URL,
+  publicUrl: configuration.PUBLIC_URL,
+  logger: pino(),
+  services: {
+    clock: systemClock,
+    fileStorage: createDiskFileStorage(configuration.STORAGE_DIRECTORY),
+    emailSender: createSmtpEmailSender({ url: configuration.SMTP_URL, fromAddress: configuration.EMAIL_FROM_ADDRESS }),
+    smsSender: createTwilioSmsSender({
+      baseUrl: configuration.TWILIO_BASE_URL,
+      accountSid: configuration.TWILIO_ACCOUNT_SID,
+      authToken: configuration.TWILIO_AUTH_TOKEN,
+      fromNumber: configuration.TWILIO_FROM_NUMBER,
+    }),
+    identityVerifier: createOidcIdentityVerifier({
+      apple: { jwksUrl: configuration.APPLE_JWKS_URL, clientIds: [configuration.APPLE_BUNDLE_ID] },
+      google: { jwksUrl: configuration.GOOGLE_JWKS_URL, clientIds: configuration.GOOGLE_CLIENT_IDS },
+    }),
+  },
+});
+
+await app.listen({ host: configuration.HOST, port: configuration.PORT });
+
+for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void app.close());

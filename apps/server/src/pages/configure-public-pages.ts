@@ -1,0 +1,60 @@
+import { hash } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
+import helmet from '@fastify/helmet';
+import type { FastifyReply } from 'fastify';
+import { z } from 'zod';
+import type { App } from '../http/create-app.ts';
+import { describeError } from '../http/describe-error.ts';
+import { renderMessagePage, stylesheet } from './render-page.ts';
+
+export const tokenParamsSchema = z.object({ token: z.string().regex(/^[\w-]{22}$/) });
+
+const FONT_SUBSETS = ['latin', 'latin-ext', 'vietnamese'];
+
+/** Gives a scope the headers, fonts and error pages that every page behind a private link needs. */
+export async function configurePublicPages(app: App): Promise<void> {
+  await app.register(helmet, {
+    // The TLS proxy decides on HSTS, since it knows which domains it covers.
+    strictTransportSecurity: false,
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: {
+        defaultSrc: ["'none'"],
+        styleSrc: [`'sha256-${hash('sha256', stylesheet, 'base64')}'`],
+        imgSrc: ["'self'", 'data:'],
+        fontSrc: ["'self'"],
+        formAction: ["'self'"],
+        baseUri: ["'none'"],
+        frameAncestors: ["'none'"],
+      },
+    },
+  });
+  app.addHook('onRequest', (_request, reply, done) => {
+    reply.headers({ 'x-robots-tag': 'noindex, nofollow', 'cache-control': 'no-store' });
+    done();
+  });
+
+  app.setNotFoundHandler((_request, reply) => sendUnknownLinkPage(reply));
+  app.setErrorHandler((error, request, reply) => {
+    const { statusCode } = describeError(error, request.log);
+    if (statusCode < 500) return sendUnknownLinkPage(reply);
+    return sendPage(reply.status(500), renderMessagePage('Something went wrong', 'Please try again in a moment.'));
+  });
+
+  for (const subset of FONT_SUBSETS) {
+    const fontUrl = import.meta.resolve(`@fontsource-variable/inter/files/inter-${subset}-wght-normal.woff2`);
+    const font = await readFile(new URL(fontUrl));
+    app.get(`/fonts/inter-${subset}.woff2`, (_request, reply) =>
+      reply.type('font/woff2').header('cache-control', 'public, max-age=2592000').send(font),
+    );
+  }
+}
+
+export function sendPage(reply: FastifyReply, pageHtml: string): FastifyReply {
+  return reply.type('text/html; charset=utf-8').send(pageHtml);
+}
+
+function sendUnknownLinkPage(reply: FastifyReply): FastifyReply {
+  const message = 'Check that you opened the whole link, or ask the sender for a new one.';
+  return sendPage(reply.status(404), renderMessagePage("This link doesn't work", message));
+}

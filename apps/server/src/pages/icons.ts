@@ -1,0 +1,14 @@
+import { readFileSync } from 'node:fs';
+
+/** Inline SVG markup for the public pages. */
+export const icons = {
+  check: readIcon('check'),
+  download: readIcon('download'),
+  phone: readIcon('phone'),
+  unlink: readIcon('unlink'),
+};
+
+function readIcon(name: string): string {
+  const svg = readFileSync(new URL(import.meta.resolve(`lucide-static/icons/${name}.svg`)), 'utf8');
+  return svg.replace('<svg', '<svg aria-hidden="true"');
+}

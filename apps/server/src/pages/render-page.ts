@@ -1,0 +1,33 @@
+import { readFileSync } from 'node:fs';
+import { lightColors } from '@trade-service/theme';
+import { html } from 'ghtml';
+import { icons } from './icons.ts';
+
+// ghtml escapes every `${value}`. Only `!${markup}`, which takes the result of another template, is inserted as it is.
+
+const colorVariables = Object.entries(lightColors).map(([name, value]) => `--${name}: ${value};`);
+
+/** Inlined in every page, which saves a round trip on a slow connection. */
+export const stylesheet = `:root { ${colorVariables.join(' ')} }\n${readFileSync(new URL('page.css', import.meta.url), 'utf8')}`;
+
+export function renderPage(title: string, bodyHtml: string): string {
+  return html`<!doctype html>
+    <html lang="en-AU">
+      <head>
+        <meta charset="utf-8" />
+        <meta name="viewport" content="width=device-width, initial-scale=1" />
+        <meta name="format-detection" content="telephone=no" />
+        <title>${title}</title>
+        <link rel="icon" href="data:," />
+        <style>!${stylesheet}</style>
+      </head>
+      <body>!${bodyHtml}</body>
+    </html>`;
+}
+
+export function renderMessagePage(heading: string, message: string): string {
+  return renderPage(
+    heading,
+    html`<main class="card message"><span class="emblem">!${icons.unlink}</span><h1>${heading}</h1><p>${message}</p></main>`,
+  );
+}

@@ -1,0 +1,39 @@
+import formBody from '@fastify/formbody';
+import type { Dependencies } from './dependencies.ts';
+import { registerSignInRoutes, registerSignOutRoute } from './features/auth/auth-routes.ts';
+import { authenticateRequest } from './features/auth/sessions.ts';
+import { registerBusinessRoutes } from './features/business/business-routes.ts';
+import { registerDocumentRoutes, registerPublicDocumentRoutes } from './features/documents/document-routes.ts';
+import { registerFileRoutes } from './features/files/file-routes.ts';
+import { invoiceKind } from './features/invoices/invoice-kind.ts';
+import { registerPublicInvoiceRoutes } from './features/invoices/public-invoice-routes.ts';
+import { registerPublicQuoteRoutes } from './features/quotes/public-quote-routes.ts';
+import { quoteKind } from './features/quotes/quote-kind.ts';
+import type { App } from './http/create-app.ts';
+import { configurePublicPages } from './pages/configure-public-pages.ts';
+import { registerSyncRoutes } from './sync/sync-routes.ts';
+
+/** Registers every route in one of three scopes: sign-in, the owner's, and the public pages. */
+export function registerRoutes(app: App, dependencies: Dependencies): void {
+  registerSignInRoutes(app, dependencies);
+
+  app.register(async (ownerScope: App) => {
+    ownerScope.decorateRequest('session');
+    ownerScope.addHook('onRequest', (request) => authenticateRequest(dependencies, request));
+    registerSignOutRoute(ownerScope, dependencies);
+    registerBusinessRoutes(ownerScope, dependencies);
+    registerSyncRoutes(ownerScope, dependencies);
+    registerDocumentRoutes(ownerScope, dependencies, quoteKind);
+    registerDocumentRoutes(ownerScope, dependencies, invoiceKind);
+    await registerFileRoutes(ownerScope, dependencies);
+  });
+
+  app.register(async (publicScope: App) => {
+    await publicScope.register(formBody);
+    await configurePublicPages(publicScope);
+    registerPublicQuoteRoutes(publicScope, dependencies);
+    registerPublicInvoiceRoutes(publicScope, dependencies);
+    registerPublicDocumentRoutes(publicScope, dependencies, quoteKind);
+    registerPublicDocumentRoutes(publicScope, dependencies, invoiceKind);
+  });
+}

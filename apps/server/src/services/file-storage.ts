@@ -1,0 +1,7 @@
+/** Files under a directory per business. `path` is built by the server, never taken from a request. */
+export interface FileStorage {
+  /** Returns null if the file does not exist. */
+  read(businessId: string, path: string): Promise<Buffer | null>;
+  /** Resolves once the whole file is durable. */
+  write(businessId: string, path: string, content: Buffer): Promise<void>;
+}

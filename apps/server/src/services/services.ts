@@ -1,0 +1,18 @@
+import type { EmailSender } from './email-sender.ts';
+import type { FileStorage } from './file-storage.ts';
+import type { IdentityVerifier } from './identity-verifier.ts';
+import type { SmsSender } from './sms-sender.ts';
+
+export interface Clock {
+  /** Returns the current instant as ISO 8601 in UTC. */
+  now(): string;
+}
+
+/** The outside services that an entry point injects. */
+export interface Services {
+  clock: Clock;
+  emailSender: EmailSender;
+  smsSender: SmsSender;
+  identityVerifier: IdentityVerifier;
+  fileStorage: FileStorage;
+}

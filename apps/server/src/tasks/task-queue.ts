@@ -1,0 +1,45 @@
+import type { Task } from '@trade-service/domain';
+import { fromKysely, PgBoss } from 'pg-boss';
+import type { Logger } from 'pino';
+import type { Database } from '../database/database-schema.ts';
+
+type TaskName = Task['name'];
+export type QueuedTask<Name extends TaskName> = Extract<Task, { name: Name }> & { businessId: string };
+
+export interface TaskQueue {
+  /** The task exists only if `transaction` commits. */
+  enqueue(transaction: Database, businessId: string, task: Task): Promise<void>;
+  /** A task whose handler throws is retried with backoff. */
+  startWorker<Name extends TaskName>(name: Name, handle: (task: QueuedTask<Name>) => Promise<void>): Promise<void>;
+  stop(): Promise<void>;
+}
+
+const startDelaySeconds: Record<TaskName, number> = {
+  emailBankDetailsChange: 0,
+  // Longer than a delivery can take, given the email and SMS timeouts.
+  expireDelivery: 120,
+};
+
+export async function startTaskQueue(databaseUrl: string, logger: Logger): Promise<TaskQueue> {
+  const boss = new PgBoss({ connectionString: databaseUrl, max: 3 });
+  boss.on('error', (error) => logger.error({ err: error }, 'Task queue failed'));
+  await boss.start();
+  for (const name of Object.keys(startDelaySeconds)) {
+    await boss.createQueue(name, { retryLimit: 12, retryDelay: 5, retryBackoff: true });
+  }
+
+  return {
+    async enqueue(transaction, businessId, task) {
+      const options = { startAfter: startDelaySeconds[task.name], db: fromKysely(transaction.withoutPlugins()) };
+      await boss.send(task.name, { ...task, businessId }, options);
+    },
+
+    async startWorker<Name extends TaskName>(name: Name, handle: (task: QueuedTask<Name>) => Promise<void>) {
+      await boss.work<QueuedTask<Name>>(name, async (queuedTasks) => {
+        for (const { data } of queuedTasks) await handle(data);
+      });
+    },
+
+    stop: () => boss.stop(),
+  };
+}

@@ -1,0 +1,111 @@
+import { answerQuote, getQuoteJobId } from '@trade-service/domain';
+import type { DemoClientIds } from './demo-clients.ts';
+import { buildMaterial, buildService, type DemoWork, type DemoWriter } from './demo-writer.ts';
+
+/** Six months of invoices: mostly paid, two overdue, one part paid and one just sent. */
+export async function seedInvoices(demo: DemoWriter, clients: DemoClientIds): Promise<void> {
+  async function billJob(day: number, clientId: string, title: string, priceDollars: number): Promise<string> {
+    const work = { clientId, title, items: [buildService(title, 1, priceDollars)] };
+    const jobId = await demo.addJob(work);
+    await demo.scheduleJob(jobId, { day, time: day % 2 === 0 ? '08:00' : '13:00', minutes: 120, isDone: true });
+    const invoiceId = await demo.addInvoice(day, work, jobId);
+    await demo.send(day, 'invoices', invoiceId);
+    return invoiceId;
+  }
+
+  const paidJobs: [day: number, clientId: string, title: string, priceDollars: number][] = [
+    [-150, clients.strata, 'Annual valve service', 2400],
+    [-120, clients.cafe, 'Grease trap replacement', 3900],
+    [-90, clients.priya, 'Laundry rough-in', 3100],
+    [-60, clients.dev, 'Stormwater line', 4600],
+    [-32, clients.sam, 'Kitchen replumb', 5400],
+    [-24, clients.ana, 'Shower mixer', 180],
+    [-22, clients.tom, 'Toilet cistern', 350],
+  ];
+  for (const [day, ...job] of paidJobs) await demo.pay(day + 2, await billJob(day, ...job), { method: 'transfer' });
+
+  await billJob(-19, clients.mia, 'Burst pipe repair', 400);
+  await billJob(-16, clients.cafe, 'Dishwasher connection', 900);
+  await demo.pay(-2, await billJob(-4, clients.strata, 'Pump replacement', 3600), {
+    method: 'transfer',
+    amountCents: 132_000,
+  });
+  await billJob(-1, clients.dev, 'Outdoor tap', 240);
+}
+
+/** A quote in each state, and a week of visits around today. */
+export async function seedWeek(demo: DemoWriter, clients: DemoClientIds): Promise<void> {
+  async function sendQuote(day: number, work: DemoWork, answer?: 'accept' | 'decline'): Promise<string> {
+    const quoteId = await demo.addQuote(day, work);
+    await demo.send(day, 'quotes', quoteId);
+    if (answer)
+      await demo.write(demo.getInstant(day + 1, '08:12'), (context) =>
+        answerQuote(context, { quoteId, revision: 1, answer }),
+      );
+    return quoteId;
+  }
+  const callOut = buildService('Call-out and first hour', 1, 160);
+
+  await sendQuote(-45, {
+    clientId: clients.cafe,
+    title: 'Water filter',
+    items: [buildService('Supply and fit water filter', 1, 680)],
+  });
+  await sendQuote(
+    -12,
+    { clientId: clients.tom, title: 'Reline sewer', items: [buildService('Pipe relining, per metre', 9, 520)] },
+    'decline',
+  );
+  const hotWaterQuoteId = await sendQuote(
+    -6,
+    {
+      clientId: clients.priya,
+      title: 'Hot water replacement',
+      items: [
+        buildService('Labour', 3, 120),
+        buildMaterial('250 L electric hot water unit', 1180, 820),
+        buildMaterial('Tempering valve', 95, 58),
+      ],
+      notes: 'Includes taking the old unit away.',
+    },
+    'accept',
+  );
+  await sendQuote(
+    -3,
+    {
+      clientId: clients.lena,
+      title: 'Gas bayonet for the deck',
+      items: [buildService('Labour', 2, 120), buildMaterial('Bayonet and copper', 140, 85)],
+    },
+    'accept',
+  );
+  await sendQuote(-2, {
+    clientId: clients.dev,
+    title: 'Two toilets and a laundry tub',
+    items: [
+      buildService('Labour', 5, 120),
+      { ...buildMaterial('Back-to-wall toilet suite', 420, 290), qty: 2 },
+      buildMaterial('45 L laundry tub', 310, 205),
+    ],
+    notes: 'We can usually start within a week of your go-ahead.',
+  });
+  await demo.addQuote(-1, {
+    clientId: clients.sam,
+    title: 'Ensuite rough-in',
+    items: [buildService('Labour', 14, 120), buildMaterial('Pipe and fittings', 640, 410)],
+  });
+
+  await demo.scheduleJob(getQuoteJobId(hotWaterQuoteId), { day: 0, time: '10:00', minutes: 180 });
+  const visits = [
+    { clientId: clients.tom, title: 'Blocked drain', day: 0, time: '07:30', minutes: 90, isDone: true },
+    { clientId: clients.strata, title: 'Backflow test', day: 0, time: '13:45', minutes: 60 },
+    { clientId: clients.ana, title: 'Leaking tap', day: 0, time: '15:30', minutes: 45 },
+    { clientId: clients.cafe, title: 'Slow floor waste', day: 1, time: '11:00', minutes: 60 },
+    { clientId: clients.sam, title: 'Measure up ensuite', day: 1, time: '14:00', minutes: 45 },
+    { clientId: clients.mia, title: 'Replace mixer', day: 2, time: '09:00', minutes: 90 },
+    { clientId: clients.strata, title: 'Roof gutter leak', day: 3, time: '08:00', minutes: 240 },
+  ];
+  for (const { clientId, title, ...schedule } of visits) {
+    await demo.scheduleJob(await demo.addJob({ clientId, title, items: [callOut] }), schedule);
+  }
+}

@@ -1,0 +1,10 @@
+import { createDeviceServices } from '@trade-service/mobile/src/adapters/device-services.ts';
+import { registerApp } from '@trade-service/mobile/src/register-app.tsx';
+import { z } from 'zod';
+import { createFakeAuthProviders } from '../fakes/device/fake-auth-providers.tsx';
+
+registerApp({
+  ...createDeviceServices(),
+  serverUrl: z.url().parse(process.env.EXPO_PUBLIC_SERVER_URL),
+  authProviders: createFakeAuthProviders(z.string().parse(process.env.EXPO_PUBLIC_DEV_ACCOUNT)),
+});

@@ -1,0 +1,42 @@
+import { openSqliteDatabase } from '@trade-service/mobile/src/adapters/open-sqlite-database.ts';
+import { registerApp } from '@trade-service/mobile/src/register-app.tsx';
+import { z } from 'zod';
+import { createFakeAuthProviders } from '../fakes/device/fake-auth-providers.tsx';
+import { DEMO_ACCOUNT } from '../fakes/fake-id-token.ts';
+import { BrowserDateTimePicker } from './browser-date-time-picker.tsx';
+import { browserFeedback } from './browser-feedback.ts';
+import { browserFileStorage, browserImagePicker, browserPdfViewer } from './browser-files.ts';
+import './preview.css';
+
+// The exported preview that tests use has neither variable, and is served by the server itself.
+const serverUrl = z.url().default(location.origin).parse(process.env.EXPO_PUBLIC_SERVER_URL);
+const defaultAccount = z.string().default(DEMO_ACCOUNT).parse(process.env.EXPO_PUBLIC_DEV_ACCOUNT);
+
+registerApp({
+  serverUrl,
+  fetch: (url, options) => fetch(url, options),
+  clock: { now: () => new Date().toISOString() },
+  createId: () => crypto.randomUUID(),
+  getDeviceTimezone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
+  openDatabase: openSqliteDatabase,
+  secureStorage: {
+    get: (key) => Promise.resolve(localStorage.getItem(key)),
+    set: (key, value) => Promise.resolve(localStorage.setItem(key, value)),
+    delete: (key) => Promise.resolve(localStorage.removeItem(key)),
+  },
+  network: {
+    subscribe(listener) {
+      const controller = new AbortController();
+      addEventListener('online', () => listener(true), { signal: controller.signal });
+      addEventListener('offline', () => listener(false), { signal: controller.signal });
+      listener(navigator.onLine);
+      return () => controller.abort();
+    },
+  },
+  authProviders: createFakeAuthProviders(new URLSearchParams(location.search).get('account') ?? defaultAccount),
+  fileStorage: browserFileStorage,
+  imagePicker: browserImagePicker,
+  pdfViewer: browserPdfViewer,
+  feedback: browserFeedback,
+  DateTimePicker: BrowserDateTimePicker,
+});

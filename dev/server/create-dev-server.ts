@@ -1,0 +1,55 @@
+import cors from '@fastify/cors';
+import type { Logger } from 'pino';
+import { createDiskFileStorage } from '../../apps/server/src/adapters/disk-file-storage.ts';
+import { createSmtpEmailSender } from '../../apps/server/src/adapters/smtp-email-sender.ts';
+import { createServer } from '../../apps/server/src/create-server.ts';
+import type { Dependencies } from '../../apps/server/src/dependencies.ts';
+import type { App } from '../../apps/server/src/http/create-app.ts';
+import type { Clock } from '../../apps/server/src/services/services.ts';
+import { fakeIdentityVerifier } from '../fakes/server/fake-identity-verifier.ts';
+import { createFakeSmsSender } from '../fakes/server/fake-sms-sender.ts';
+import { startFakeSmtpServer } from '../fakes/server/fake-smtp-server.ts';
+import type { Inbox } from '../fakes/server/inbox.ts';
+import { registerInboxPage } from './inbox-page.ts';
+
+export interface DevServerOptions {
+  databaseUrl: string;
+  storageDirectory: string;
+  publicUrl: string;
+  /** The origin of the preview, when the bundler serves it and not this server. */
+  previewOrigin?: string;
+  clock: Clock;
+  logger: Logger;
+}
+
+export interface DevServer {
+  app: App;
+  dependencies: Dependencies;
+  inbox: Inbox;
+}
+
+/** Returns the real server, not yet listening, with fake sign-in and SMS, and email going to a local SMTP server. */
+export async function createDevServer({
+  storageDirectory,
+  previewOrigin,
+  clock,
+  ...options
+}: DevServerOptions): Promise<DevServer> {
+  const inbox: Inbox = { messages: [], isDown: false };
+  const smtpServer = await startFakeSmtpServer(inbox);
+  const { app, dependencies } = await createServer({
+    ...options,
+    services: {
+      clock,
+      fileStorage: createDiskFileStorage(storageDirectory),
+      emailSender: createSmtpEmailSender({ url: smtpServer.url, fromAddress: 'documents@example.com' }),
+      smsSender: createFakeSmsSender(inbox),
+      identityVerifier: fakeIdentityVerifier,
+    },
+  });
+
+  if (previewOrigin) app.register(cors, { origin: previewOrigin, methods: ['GET', 'POST', 'PUT'], maxAge: 3600 });
+  registerInboxPage(app, inbox);
+  app.addHook('onClose', smtpServer.close);
+  return { app, dependencies, inbox };
+}

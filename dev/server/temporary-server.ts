@@ -1,0 +1,51 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import getPort from 'get-port';
+import { pino, type Logger } from 'pino';
+import type { App } from '../../apps/server/src/http/create-app.ts';
+import type { Clock } from '../../apps/server/src/services/services.ts';
+import { createDevServer, type DevServer } from './create-dev-server.ts';
+import { createTemporaryDatabase, dropDatabase } from './databases.ts';
+
+export interface TemporaryServer extends DevServer {
+  url: string;
+  storageDirectory: string;
+  close: () => Promise<void>;
+}
+
+interface TemporaryServerOptions {
+  clock: Clock;
+  logger?: Logger;
+  /** Adds routes or hooks before the server listens. */
+  configure?: (app: App) => void;
+}
+
+/** Starts the dev server on loopback, with a database and a storage directory that `close` removes. */
+export async function startTemporaryServer({
+  clock,
+  logger = pino({ level: 'error' }),
+  configure,
+}: TemporaryServerOptions): Promise<TemporaryServer> {
+  const databaseUrl = await createTemporaryDatabase();
+  const storageDirectory = await mkdtemp(join(tmpdir(), 'trade-service-'));
+  const host = '127.0.0.1';
+  const port = await getPort({ host });
+  const url = `http://${host}:${port}`;
+
+  const server = await createDevServer({ databaseUrl, storageDirectory, publicUrl: url, clock, logger });
+  configure?.(server.app);
+  await server.app.listen({ host, port });
+
+  return {
+    ...server,
+    url,
+    storageDirectory,
+    async close() {
+      server.app.server.closeAllConnections();
+      await server.app.close();
+      await dropDatabase(databaseUrl);
+      await rm(storageDirectory, { recursive: true });
+    },
+  };
+}

@@ -1,0 +1,23 @@
+import { addMinutes } from '../time/local-time.ts';
+import type { Business, BusinessSetup } from './business.ts';
+
+const TRIAL_MINUTES = 7 * 24 * 60;
+
+/** Returns a new business with default settings, whose trial starts at `createdAt`. */
+export function buildBusiness(id: string, setup: BusinessSetup, createdAt: string): Business {
+  return {
+    ...setup,
+    id,
+    address: '',
+    licence: '',
+    bankAccount: null,
+    payId: '',
+    paymentTermsDays: 7,
+    defaultTaxMode: 'exclusive',
+    gstBasis: 'cash',
+    nextInvoiceNo: 1,
+    nextQuoteNo: 1,
+    subscriptionState: 'trial',
+    trialEndsAt: addMinutes(createdAt, TRIAL_MINUTES),
+  };
+}

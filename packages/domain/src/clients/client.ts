@@ -1,0 +1,40 @@
+import { z } from 'zod';
+import { emailSchema } from '../fields/email.ts';
+import { idSchema } from '../fields/id.ts';
+import { phoneSchema } from '../fields/phone.ts';
+import { allowBlank, shortTextSchema, textSchema } from '../fields/text.ts';
+import { instantSchema } from '../time/time-schemas.ts';
+
+export const clientFieldsSchema = z.object({
+  name: shortTextSchema.min(1, "Enter the client's name."),
+  email: allowBlank(emailSchema),
+  phone: allowBlank(phoneSchema),
+  notes: textSchema,
+});
+
+export const clientSchema = clientFieldsSchema.extend({
+  id: idSchema,
+  isArchived: z.boolean(),
+  createdAt: instantSchema,
+});
+export type Client = z.infer<typeof clientSchema>;
+
+export const locationFieldsSchema = z.object({
+  label: shortTextSchema,
+  address: shortTextSchema.min(1, 'Enter the address.'),
+  accessNotes: textSchema,
+});
+
+export const locationSchema = locationFieldsSchema.extend({
+  id: idSchema,
+  clientId: idSchema,
+  /** A removed location is archived, because past work still refers to it. */
+  isArchived: z.boolean(),
+  createdAt: instantSchema,
+});
+export type Location = z.infer<typeof locationSchema>;
+
+/** Shortens "14 Kent St, Newtown NSW 2042" to "14 Kent St, Newtown". */
+export function formatShortAddress(address: string): string {
+  return address.replace(/,?\s+(NSW|VIC|QLD|SA|WA|TAS|NT|ACT),?(\s+\d{4})?$/, '');
+}

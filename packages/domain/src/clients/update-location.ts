@@ -1,0 +1,16 @@
+import { z } from 'zod';
+import { idSchema } from '../fields/id.ts';
+import type { MutationContext } from '../mutations/mutation-context.ts';
+import { locationFieldsSchema } from './client.ts';
+
+export const updateLocationInputSchema = z.object({
+  locationId: idSchema,
+  changes: locationFieldsSchema.extend({ isArchived: z.boolean() }).partial(),
+});
+
+export async function updateLocation(
+  { store }: MutationContext,
+  { locationId, changes }: z.infer<typeof updateLocationInputSchema>,
+): Promise<void> {
+  await store.update('locations', locationId, changes);
+}

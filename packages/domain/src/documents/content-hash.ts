@@ -1,0 +1,40 @@
+import { NIL as NIL_UUID, v5 as uuidV5 } from 'uuid';
+import { z } from 'zod';
+import { DomainError } from '../errors/domain-error.ts';
+import type { LineItem } from '../money/line-item.ts';
+import type { DocumentContent } from './document-content.ts';
+
+// Staleness is detected by hash, not by a counter: two offline phones can reach the same count with different items.
+
+/** The `hashItems` of the list that an edit started from. Null overwrites, after the user has chosen to. */
+export const baseItemsHashSchema = z.string().nullable();
+
+export function hashItems(items: readonly LineItem[]): string {
+  return hashValues(
+    items.map((item) => [item.description, item.kind, item.qty, item.unitPriceCents, item.gstCode, item.unitCostCents]),
+  );
+}
+
+/** Identifies the content that the user saw when they sent or issued a document. */
+export function hashContent(content: DocumentContent, gstRegistered: boolean): string {
+  const { clientId, locationId, title, items, taxMode, notes } = content;
+  return hashValues([clientId, locationId, title, hashItems(items), taxMode, notes, gstRegistered]);
+}
+
+export function assertItemsUnchanged(items: readonly LineItem[], baseItemsHash: string | null): void {
+  const itemsHash = hashItems(items);
+  if (baseItemsHash !== null && baseItemsHash !== itemsHash) {
+    throw new DomainError('stale_items', `baseItemsHash is ${baseItemsHash}; expected ${itemsHash}`);
+  }
+}
+
+export function assertContentUnchanged(content: DocumentContent, gstRegistered: boolean, contentHash: string): void {
+  const currentHash = hashContent(content, gstRegistered);
+  if (contentHash !== currentHash) {
+    throw new DomainError('stale_document', `contentHash is ${contentHash}; expected ${currentHash}`);
+  }
+}
+
+function hashValues(values: unknown[]): string {
+  return uuidV5(JSON.stringify(values), NIL_UUID);
+}

@@ -1,0 +1,28 @@
+import type { z } from 'zod';
+import { assertValidContent } from '../documents/document-content.ts';
+import { idSchema } from '../fields/id.ts';
+import type { MutationContext } from '../mutations/mutation-context.ts';
+import { invoiceFieldsSchema } from './invoice.ts';
+
+export const createInvoiceInputSchema = invoiceFieldsSchema.extend({ invoiceId: idSchema, jobId: idSchema.nullable() });
+
+export async function createInvoice(
+  context: MutationContext,
+  { invoiceId, ...fields }: z.infer<typeof createInvoiceInputSchema>,
+): Promise<void> {
+  await assertValidContent(context, fields);
+  if (fields.jobId !== null) await context.store.get('jobs', fields.jobId);
+  await context.store.insert('invoices', {
+    ...fields,
+    id: invoiceId,
+    status: 'draft',
+    paidCents: 0,
+    createdAt: context.createdAt,
+    number: null,
+    publicToken: null,
+    issueDate: null,
+    totalCents: null,
+    seller: null,
+    buyer: null,
+  });
+}

@@ -1,0 +1,16 @@
+import { z } from 'zod';
+import { idSchema } from '../fields/id.ts';
+import type { MutationContext } from '../mutations/mutation-context.ts';
+import { assertInvoiceIsDraft } from './invoice.ts';
+
+export const deleteInvoiceInputSchema = z.object({ invoiceId: idSchema });
+
+export async function deleteInvoice(
+  { store }: MutationContext,
+  { invoiceId }: z.infer<typeof deleteInvoiceInputSchema>,
+): Promise<void> {
+  const invoice = await store.find('invoices', invoiceId);
+  if (!invoice) return;
+  assertInvoiceIsDraft(invoice);
+  await store.delete('invoices', invoiceId);
+}

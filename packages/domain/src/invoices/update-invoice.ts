@@ -1,0 +1,23 @@
+import { z } from 'zod';
+import { assertItemsUnchanged, baseItemsHashSchema } from '../documents/content-hash.ts';
+import { assertValidContent } from '../documents/document-content.ts';
+import { idSchema } from '../fields/id.ts';
+import type { MutationContext } from '../mutations/mutation-context.ts';
+import { assertInvoiceIsDraft, invoiceFieldsSchema } from './invoice.ts';
+
+export const updateInvoiceInputSchema = z.object({
+  invoiceId: idSchema,
+  changes: invoiceFieldsSchema.partial(),
+  baseItemsHash: baseItemsHashSchema,
+});
+
+export async function updateInvoice(
+  context: MutationContext,
+  { invoiceId, changes, baseItemsHash }: z.infer<typeof updateInvoiceInputSchema>,
+): Promise<void> {
+  const invoice = await context.store.get('invoices', invoiceId);
+  assertInvoiceIsDraft(invoice);
+  if (changes.items) assertItemsUnchanged(invoice.items, baseItemsHash);
+  await assertValidContent(context, { ...invoice, ...changes });
+  await context.store.update('invoices', invoiceId, changes);
+}

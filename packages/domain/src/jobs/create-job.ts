@@ -1,0 +1,17 @@
+import type { z } from 'zod';
+import { assertValidContent } from '../documents/document-content.ts';
+import { idSchema } from '../fields/id.ts';
+import type { MutationContext } from '../mutations/mutation-context.ts';
+import { buildDraftJob, jobFieldsSchema, scheduleSchema } from './job.ts';
+import { scheduleJob } from './schedule-job.ts';
+
+export const createJobInputSchema = jobFieldsSchema.extend({ jobId: idSchema, schedule: scheduleSchema.nullable() });
+
+export async function createJob(
+  context: MutationContext,
+  { jobId, schedule, ...fields }: z.infer<typeof createJobInputSchema>,
+): Promise<void> {
+  await assertValidContent(context, fields);
+  await context.store.insert('jobs', buildDraftJob(jobId, fields, context.createdAt));
+  if (schedule) await scheduleJob(context, { jobId, schedule });
+}

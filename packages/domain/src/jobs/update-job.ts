@@ -1,0 +1,22 @@
+import { z } from 'zod';
+import { assertItemsUnchanged, baseItemsHashSchema } from '../documents/content-hash.ts';
+import { assertValidContent } from '../documents/document-content.ts';
+import { idSchema } from '../fields/id.ts';
+import type { MutationContext } from '../mutations/mutation-context.ts';
+import { jobFieldsSchema } from './job.ts';
+
+export const updateJobInputSchema = z.object({
+  jobId: idSchema,
+  changes: jobFieldsSchema.partial(),
+  baseItemsHash: baseItemsHashSchema,
+});
+
+export async function updateJob(
+  context: MutationContext,
+  { jobId, changes, baseItemsHash }: z.infer<typeof updateJobInputSchema>,
+): Promise<void> {
+  const job = await context.store.get('jobs', jobId);
+  if (changes.items) assertItemsUnchanged(job.items, baseItemsHash);
+  await assertValidContent(context, { ...job, ...changes });
+  await context.store.update('jobs', jobId, changes);
+}

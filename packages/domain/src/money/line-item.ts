@@ -1,0 +1,40 @@
+import { z } from 'zod';
+import { textSchema } from '../fields/text.ts';
+import { limits } from '../limits.ts';
+
+export const gstCodeSchema = z.enum(['GST', 'FREE', 'NONE']);
+export type GstCode = z.infer<typeof gstCodeSchema>;
+
+export const taxModeSchema = z.enum(['exclusive', 'inclusive']);
+export type TaxMode = z.infer<typeof taxModeSchema>;
+
+const AMOUNT_LIMIT_MESSAGE = "An amount can't be more than $10,000,000.";
+
+export const amountCentsSchema = z
+  .int()
+  .min(-limits.amountCents, AMOUNT_LIMIT_MESSAGE)
+  .max(limits.amountCents, AMOUNT_LIMIT_MESSAGE);
+
+const quantitySchema = z
+  .number()
+  .positive()
+  .max(limits.quantity)
+  .refine((qty) => Number(qty.toFixed(3)) === qty, 'Use at most 3 decimal places.');
+
+export const lineItemSchema = z
+  .object({
+    description: textSchema.min(1, 'Describe the item.'),
+    kind: z.enum(['service', 'material']),
+    qty: quantitySchema,
+    unitPriceCents: amountCentsSchema,
+    gstCode: gstCodeSchema,
+    /** What the business paid. Never shown to a client. */
+    unitCostCents: amountCentsSchema.nonnegative("A cost can't be less than $0.").optional(),
+  })
+  .refine((item) => Math.abs(item.qty * item.unitPriceCents) <= limits.amountCents, {
+    path: ['unitPriceCents'],
+    message: "A line can't come to more than $10,000,000.",
+  });
+export type LineItem = z.infer<typeof lineItemSchema>;
+
+export const lineItemsSchema = z.array(lineItemSchema).max(limits.lineCount, 'You can have up to 500 items.');

@@ -1,0 +1,95 @@
+import { z } from 'zod';
+import { updateBusiness, updateBusinessInputSchema } from '../business/update-business.ts';
+import { createClient, createClientInputSchema } from '../clients/create-client.ts';
+import { createLocation, createLocationInputSchema } from '../clients/create-location.ts';
+import { deleteClient, deleteClientInputSchema } from '../clients/delete-client.ts';
+import { updateClient, updateClientInputSchema } from '../clients/update-client.ts';
+import { updateLocation, updateLocationInputSchema } from '../clients/update-location.ts';
+import { DomainError } from '../errors/domain-error.ts';
+import { createInvoice, createInvoiceInputSchema } from '../invoices/create-invoice.ts';
+import { deleteInvoice, deleteInvoiceInputSchema } from '../invoices/delete-invoice.ts';
+import { recordPayment, recordPaymentInputSchema } from '../invoices/record-payment.ts';
+import { reversePayment, reversePaymentInputSchema } from '../invoices/reverse-payment.ts';
+import { updateInvoice, updateInvoiceInputSchema } from '../invoices/update-invoice.ts';
+import { voidInvoice, voidInvoiceInputSchema } from '../invoices/void-invoice.ts';
+import { cancelJob, cancelJobInputSchema } from '../jobs/cancel-job.ts';
+import { createJob, createJobInputSchema } from '../jobs/create-job.ts';
+import { scheduleJob, scheduleJobInputSchema } from '../jobs/schedule-job.ts';
+import { updateJob, updateJobInputSchema } from '../jobs/update-job.ts';
+import { completeVisit, reopenVisit, startVisit, visitInputSchema } from '../jobs/visit-progress.ts';
+import { limits } from '../limits.ts';
+import { acceptQuote, acceptQuoteInputSchema } from '../quotes/accept-quote.ts';
+import { createQuote, createQuoteInputSchema } from '../quotes/create-quote.ts';
+import { deleteQuote, deleteQuoteInputSchema } from '../quotes/delete-quote.ts';
+import { updateQuote, updateQuoteInputSchema } from '../quotes/update-quote.ts';
+import type { MutationContext } from './mutation-context.ts';
+
+/** The only mutations that a phone can push. Outboxes store these names, so a released name is never removed. */
+export const phoneMutations = {
+  updateBusiness: defineMutation(updateBusinessInputSchema, updateBusiness),
+  createClient: defineMutation(createClientInputSchema, createClient),
+  updateClient: defineMutation(updateClientInputSchema, updateClient),
+  deleteClient: defineMutation(deleteClientInputSchema, deleteClient),
+  createLocation: defineMutation(createLocationInputSchema, createLocation),
+  updateLocation: defineMutation(updateLocationInputSchema, updateLocation),
+  createQuote: defineMutation(createQuoteInputSchema, createQuote),
+  updateQuote: defineMutation(updateQuoteInputSchema, updateQuote),
+  deleteQuote: defineMutation(deleteQuoteInputSchema, deleteQuote),
+  acceptQuote: defineMutation(acceptQuoteInputSchema, acceptQuote),
+  createJob: defineMutation(createJobInputSchema, createJob),
+  updateJob: defineMutation(updateJobInputSchema, updateJob),
+  scheduleJob: defineMutation(scheduleJobInputSchema, scheduleJob),
+  cancelJob: defineMutation(cancelJobInputSchema, cancelJob),
+  startVisit: defineMutation(visitInputSchema, startVisit),
+  completeVisit: defineMutation(visitInputSchema, completeVisit),
+  reopenVisit: defineMutation(visitInputSchema, reopenVisit),
+  createInvoice: defineMutation(createInvoiceInputSchema, createInvoice),
+  updateInvoice: defineMutation(updateInvoiceInputSchema, updateInvoice),
+  deleteInvoice: defineMutation(deleteInvoiceInputSchema, deleteInvoice),
+  voidInvoice: defineMutation(voidInvoiceInputSchema, voidInvoice),
+  recordPayment: defineMutation(recordPaymentInputSchema, recordPayment),
+  reversePayment: defineMutation(reversePaymentInputSchema, reversePayment),
+};
+
+export type MutationName = keyof typeof phoneMutations;
+export type MutationInput<Name extends MutationName> = z.input<(typeof phoneMutations)[Name]['inputSchema']>;
+
+/** Validates `input` and runs the phone mutation called `name`. */
+export async function runMutation(context: MutationContext, name: string, input: unknown): Promise<void> {
+  if (!isMutationName(name)) throw new DomainError('unknown_mutation', `${name} is not a phone mutation`);
+  const byteCount = countJsonBytes(input);
+  if (byteCount > limits.mutationBytes) {
+    throw new DomainError(
+      'too_large',
+      `${name} input has ${byteCount} bytes; expected at most ${limits.mutationBytes}`,
+    );
+  }
+  await phoneMutations[name].run(context, input);
+}
+
+export function countJsonBytes(value: unknown): number {
+  return new TextEncoder().encode(JSON.stringify(value)).length;
+}
+
+function isMutationName(name: string): name is MutationName {
+  return Object.hasOwn(phoneMutations, name);
+}
+
+interface MutationDefinition<Schema> {
+  inputSchema: Schema;
+  run(context: MutationContext, input: unknown): Promise<void>;
+}
+
+function defineMutation<Schema extends z.ZodType>(
+  inputSchema: Schema,
+  mutate: (context: MutationContext, input: z.output<Schema>) => Promise<void>,
+): MutationDefinition<Schema> {
+  return {
+    inputSchema,
+    async run(context, input) {
+      const result = inputSchema.safeParse(input);
+      if (!result.success) throw new DomainError('invalid_input', z.prettifyError(result.error));
+      await mutate(context, result.data);
+    },
+  };
+}

@@ -1,0 +1,40 @@
+import { z } from 'zod';
+import { deliverySchema, destinationSchema } from '../documents/delivery.ts';
+import { idSchema } from '../fields/id.ts';
+
+export const errorResponseSchema = z.object({ code: z.string(), message: z.string() });
+
+export const emptyResponseSchema = z.object({});
+
+export const identityProviderSchema = z.enum(['apple', 'google']);
+export type IdentityProvider = z.infer<typeof identityProviderSchema>;
+
+export const nonceResponseSchema = z.object({ nonce: z.string() });
+
+export const signInRequestSchema = z.object({
+  provider: identityProviderSchema,
+  idToken: z.string().max(10_000),
+  nonce: z.hex().length(64),
+});
+export type SignInRequest = z.infer<typeof signInRequestSchema>;
+
+export const sessionSchema = z.object({
+  token: z.string(),
+  userId: idSchema,
+  email: z.string().nullable(),
+  hasBusiness: z.boolean(),
+});
+export type Session = z.infer<typeof sessionSchema>;
+
+export const sendRequestSchema = z.object({
+  /** The idempotency key: a repeat returns the first attempt's delivery and sends nothing. */
+  deliveryId: idSchema,
+  contentHash: z.string().max(100),
+  destination: destinationSchema,
+});
+export type SendRequest = z.infer<typeof sendRequestSchema>;
+
+export const sendResponseSchema = deliverySchema
+  .pick({ status: true, failureCode: true })
+  .extend({ number: z.string() });
+export type SendResponse = z.infer<typeof sendResponseSchema>;

@@ -1,0 +1,28 @@
+import { DomainError } from '../errors/domain-error.ts';
+import { getMutationDate, type MutationContext } from '../mutations/mutation-context.ts';
+import { acceptQuote } from './accept-quote.ts';
+import { assertQuoteNotAccepted, assertQuoteNotExpired } from './quote.ts';
+
+export interface AnswerQuoteInput {
+  quoteId: string;
+  /** The revision that the client's page showed. */
+  revision: number;
+  answer: 'accept' | 'decline';
+}
+
+/** Records the client's answer from the public page. */
+export async function answerQuote(
+  context: MutationContext,
+  { quoteId, revision, answer }: AnswerQuoteInput,
+): Promise<void> {
+  const quote = await context.store.get('quotes', quoteId);
+  assertQuoteNotAccepted(quote);
+  if (quote.status === 'declined') throw new DomainError('quote_declined', `Quote ${quoteId} has status declined`);
+  assertQuoteNotExpired(quote, getMutationDate(context));
+  if (revision !== quote.revision) {
+    throw new DomainError('quote_revised', `revision is ${revision}; expected ${quote.revision}`);
+  }
+
+  if (answer === 'accept') await acceptQuote(context, { quoteId });
+  else await context.store.update('quotes', quoteId, { status: 'declined' });
+}

@@ -1,0 +1,42 @@
+import type { z } from 'zod';
+import { businessSchema } from '../business/business.ts';
+import { clientSchema, locationSchema } from '../clients/client.ts';
+import { deliverySchema } from '../documents/delivery.ts';
+import { invoiceSchema, paymentSchema } from '../invoices/invoice.ts';
+import { jobSchema, visitSchema } from '../jobs/job.ts';
+import { quoteSchema } from '../quotes/quote.ts';
+
+/** The tables that sync. A row holds exactly the fields of its schema, on both sides. */
+export const rowSchemas = {
+  businesses: businessSchema,
+  clients: clientSchema,
+  locations: locationSchema,
+  quotes: quoteSchema,
+  jobs: jobSchema,
+  visits: visitSchema,
+  invoices: invoiceSchema,
+  payments: paymentSchema,
+  deliveries: deliverySchema,
+};
+
+export type TableName = keyof typeof rowSchemas;
+export type Rows = { [Table in TableName]: z.infer<(typeof rowSchemas)[Table]> };
+
+export function isTableName(name: string): name is TableName {
+  return Object.hasOwn(rowSchemas, name);
+}
+
+export const tableNames = Object.keys(rowSchemas).filter(isTableName);
+
+/** The fields that `Store.list` accepts. Each has an index in both databases. */
+export interface IndexedFields {
+  businesses: never;
+  clients: never;
+  locations: 'clientId';
+  quotes: 'clientId' | 'number';
+  jobs: 'clientId';
+  visits: 'jobId';
+  invoices: 'clientId' | 'number';
+  payments: 'invoiceId';
+  deliveries: never;
+}

@@ -1,0 +1,51 @@
+import { v4 as createId } from 'uuid';
+import type { BusinessSetup } from '../business/business.ts';
+import type { DocumentContent } from '../documents/document-content.ts';
+import type { LineItem } from '../money/line-item.ts';
+import type { MutationInput } from '../mutations/phone-mutations.ts';
+
+/** Tuesday 12 January 2027, 9:00 am in Sydney, when it is still the 11th in UTC. */
+export const TEST_NOW = '2027-01-11T22:00:00.000Z';
+
+export const businessSetup: BusinessSetup = {
+  name: 'Harbour Plumbing',
+  abn: '51824753556',
+  gstRegistered: true,
+  defaultGstCode: 'GST',
+  logoFileId: null,
+  email: 'hello@example.com',
+  phone: '+61491570006',
+  invoicePrefix: 'INV-',
+  timezone: 'Australia/Sydney',
+};
+
+/** By default, $100.00 plus $10.00 GST. */
+export function buildItem(overrides: Partial<LineItem> = {}): LineItem {
+  return { description: 'Labour', kind: 'service', qty: 1, unitPriceCents: 10_000, gstCode: 'GST', ...overrides };
+}
+
+export function buildContent(clientId: string, overrides: Partial<DocumentContent> = {}): DocumentContent {
+  return {
+    clientId,
+    locationId: null,
+    title: 'Hot water replacement',
+    items: [buildItem()],
+    taxMode: 'exclusive',
+    notes: '',
+    ...overrides,
+  };
+}
+
+export function buildClientInput(
+  overrides: Partial<MutationInput<'createClient'>> = {},
+): MutationInput<'createClient'> {
+  return {
+    clientId: createId(),
+    name: 'Priya Raman',
+    email: 'priya@example.com',
+    phone: '+61491570156',
+    notes: '',
+    location: { label: '', address: '14 Kent St, Newtown NSW 2042', accessNotes: '' },
+    ...overrides,
+  };
+}

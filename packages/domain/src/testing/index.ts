@@ -1,0 +1,3 @@
+export * from './builders.ts';
+export * from './memory-store.ts';
+export * from './test-context.ts';
