@@ -1,6 +1,6 @@
-import { answerQuote, getQuoteJobId } from '@trade-service/domain';
 import type { DemoClientIds } from './demo-clients.ts';
 import { buildMaterial, buildService, type DemoWork, type DemoWriter } from './demo-writer.ts';
+import { answerQuote, getQuoteJobId } from '@trade-service/domain';
 
 /** Six months of invoices: mostly paid, two overdue, one part paid and one just sent. */
 export async function seedInvoices(demo: DemoWriter, clients: DemoClientIds): Promise<void> {

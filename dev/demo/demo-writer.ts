@@ -1,4 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import type { Dependencies } from '../../apps/server/src/dependencies.ts';
+import { invoiceKind } from '../../apps/server/src/features/invoices/invoice-kind.ts';
+import { quoteKind } from '../../apps/server/src/features/quotes/quote-kind.ts';
+import { writeBusiness } from '../../apps/server/src/sync/write-business.ts';
 import {
   addDays,
   addMinutes,
@@ -16,10 +20,6 @@ import {
   type MutationName,
   type Payment,
 } from '@trade-service/domain';
-import type { Dependencies } from '../../apps/server/src/dependencies.ts';
-import { invoiceKind } from '../../apps/server/src/features/invoices/invoice-kind.ts';
-import { quoteKind } from '../../apps/server/src/features/quotes/quote-kind.ts';
-import { writeBusiness } from '../../apps/server/src/sync/write-business.ts';
 
 export const DEMO_TIMEZONE = 'Australia/Sydney';
 

@@ -1,6 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { buildBusiness, type BusinessSetup } from '@trade-service/domain';
-import { lightColors } from '@trade-service/theme';
 import type { Dependencies } from '../../apps/server/src/dependencies.ts';
 import { saveImage } from '../../apps/server/src/features/files/images.ts';
 import { getFakeEmail } from '../fakes/fake-id-token.ts';
@@ -8,6 +6,8 @@ import { renderGlyph } from '../scripts/render-glyph.ts';
 import { seedClients } from './demo-clients.ts';
 import { seedInvoices, seedWeek } from './demo-work.ts';
 import { DEMO_TIMEZONE, DemoWriter } from './demo-writer.ts';
+import { buildBusiness, type BusinessSetup } from '@trade-service/domain';
+import { lightColors } from '@trade-service/theme';
 
 /** Gives the fake sign-in's `accountName` a plumbing business with work dated around today, unless the account exists. */
 export async function seedDemoBusiness(dependencies: Dependencies, accountName: string): Promise<void> {

@@ -16,5 +16,5 @@ export function runExpo(
     stdout: 'inherit',
     stderr: 'inherit',
     env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1', BROWSER: 'none', ...environment },
-  }) as ResultPromise;
+  });
 }

@@ -1,8 +1,8 @@
 // Writes the app icon, the Android adaptive icon and the splash image. Run it with Node after changing the brand colours.
 import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { lightColors } from '@trade-service/theme';
 import { renderGlyph } from './render-glyph.ts';
+import { lightColors } from '@trade-service/theme';
 
 const outputDirectory = join(import.meta.dirname, '../../apps/mobile/assets');
 const { accent, brandSurface } = lightColors;

@@ -1,7 +1,7 @@
 import { parseArgs } from 'node:util';
+import { retry } from 'es-toolkit';
 import { execaNode } from 'execa';
 import getPort, { portNumbers } from 'get-port';
-import { retry } from 'es-toolkit';
 import { DEMO_ACCOUNT } from '../fakes/fake-id-token.ts';
 import {
   createDatabaseIfMissing,

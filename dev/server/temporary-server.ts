@@ -42,7 +42,7 @@ export async function startTemporaryServer({
     url,
     storageDirectory,
     async close() {
-      server.app.server.closeAllConnections();
+      server.app.server.close().closeAllConnections();
       await server.app.close();
       await dropDatabase(databaseUrl);
       await rm(storageDirectory, { recursive: true });

@@ -1,10 +1,10 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { buildFakeIdToken } from '../fake-id-token.ts';
 import type { AuthProvider, SignInButtonProps } from '@trade-service/mobile/src/services/services.ts';
 import { Text } from '@trade-service/mobile/src/ui/text.tsx';
 import { Touchable } from '@trade-service/mobile/src/ui/touchable.tsx';
 import { lightColors, radii, sizes } from '@trade-service/theme';
-import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { buildFakeIdToken } from '../fake-id-token.ts';
 
 /** Stand-ins for the Apple and Google buttons. Both report one provider, so that both open `accountName`. */
 export function createFakeAuthProviders(accountName: string): AuthProvider[] {

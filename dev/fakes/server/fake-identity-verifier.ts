@@ -1,6 +1,6 @@
-import { DomainError } from '@trade-service/domain';
 import type { IdentityVerifier } from '../../../apps/server/src/services/identity-verifier.ts';
 import { buildFakeIdToken, getFakeEmail } from '../fake-id-token.ts';
+import { DomainError } from '@trade-service/domain';
 
 /** Accepts the tokens of the fake sign-in, for any account name. */
 export const fakeIdentityVerifier: IdentityVerifier = {

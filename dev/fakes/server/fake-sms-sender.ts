@@ -1,6 +1,6 @@
-import { DomainError } from '@trade-service/domain';
 import type { SmsSender } from '../../../apps/server/src/services/sms-sender.ts';
 import type { Inbox } from './inbox.ts';
+import { DomainError } from '@trade-service/domain';
 
 /** 0491 579 455, which the fake refuses as a provider would a disconnected number. */
 export const REFUSED_MOBILE = '+61491579455';

@@ -1,7 +1,7 @@
 import NetInfo from '@react-native-community/netinfo';
+import { fetch } from 'expo/fetch';
 import { randomUUID } from 'expo-crypto';
 import { getCalendars } from 'expo-localization';
-import { fetch } from 'expo/fetch';
 import type { Network, Services } from '../services/services.ts';
 import { NativeDateTimePicker } from './native-date-time-picker.tsx';
 import { nativeFeedback } from './native-feedback.ts';

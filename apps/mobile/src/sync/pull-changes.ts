@@ -1,4 +1,11 @@
-import { isTableName, pullPageSchema, tableNames, type Cursor, type PullPage } from '@trade-service/domain';
+import {
+  isTableName,
+  pullPageSchema,
+  tableNames,
+  type Cursor,
+  type MutationResult,
+  type PullPage,
+} from '@trade-service/domain';
 import { parseJsonText, toJsonText } from '../database/json-text.ts';
 import type { LocalReader, LocalTransaction } from '../database/local-schema.ts';
 import { restorePriorRows } from '../database/prior-rows.ts';
@@ -50,13 +57,20 @@ async function applyPages(transaction: LocalTransaction, lastPage: PullPage): Pr
   }
   await writePage(transaction, lastPage);
 
-  for (const { id, rejection } of lastPage.results) {
-    if (rejection) await moveToSyncIssues(transaction, id, rejection.code);
-    else await transaction.deleteFrom('outbox').where('id', '=', id).execute();
-  }
+  await removeProcessedMutations(transaction, lastPage.results);
   // A pushed mutation without a result was lost in a restore of the server, and is pushed again.
   await transaction.updateTable('outbox').set({ isPushed: 0 }).where('isPushed', '=', 1).execute();
   await replayOutbox(transaction);
+}
+
+async function removeProcessedMutations(transaction: LocalTransaction, results: MutationResult[]): Promise<void> {
+  const resultsById = new Map(results.map((result) => [result.id, result]));
+  // Sync issues keep the outbox's order, which a retry relies on.
+  for (const { id } of await transaction.selectFrom('outbox').select('id').orderBy('sequence').execute()) {
+    const result = resultsById.get(id);
+    if (result?.rejection) await moveToSyncIssues(transaction, id, result.rejection.code);
+    else if (result) await transaction.deleteFrom('outbox').where('id', '=', id).execute();
+  }
 }
 
 async function takeStagedPage(transaction: LocalTransaction): Promise<PullPage | null> {

@@ -12,6 +12,8 @@ import {
 import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import { describeError } from './describe-error.ts';
 
+const SHUTDOWN_GRACE_MS = 20_000;
+
 export type App = FastifyInstance<
   RawServerDefault,
   RawRequestDefaultExpression,
@@ -29,6 +31,12 @@ export function createApp(logger: FastifyBaseLogger): App {
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.register(compress, { encodings: ['gzip'], globalDecompression: false });
+
+  // A connection that is still open after its request would otherwise hold up shutdown until it times out.
+  app.addHook('preClose', (done) => {
+    setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_GRACE_MS).unref();
+    done();
+  });
 
   app.setErrorHandler((error, request, reply) => {
     const { statusCode, ...body } = describeError(error, request.log);

@@ -34,6 +34,11 @@ export const locationSchema = locationFieldsSchema.extend({
 });
 export type Location = z.infer<typeof locationSchema>;
 
+/** Shortens "14 Kent St, Newtown NSW 2042" to "14 Kent St". */
+export function formatStreet(address: string): string {
+  return formatShortAddress(address).replace(/,[^,\d]*$/, '');
+}
+
 /** Shortens "14 Kent St, Newtown NSW 2042" to "14 Kent St, Newtown". */
 export function formatShortAddress(address: string): string {
   return address.replace(/,?\s+(NSW|VIC|QLD|SA|WA|TAS|NT|ACT),?(\s+\d{4})?$/, '');

@@ -1,7 +1,7 @@
+import { joinDetails } from '../fields/text.ts';
 import type { Totals } from '../money/calculate-totals.ts';
 import { formatMoney } from '../money/format-money.ts';
 import type { GstCode, LineItem, TaxMode } from '../money/line-item.ts';
-import { joinDetails } from '../fields/text.ts';
 
 // Wording that the app, the PDFs and the public pages share.
 

@@ -1,8 +1,13 @@
 import { createDuplicateIdError, createNotFoundError, type Store } from '../store/store.ts';
-import type { Rows, TableName } from '../store/tables.ts';
+import { tableNames, type Rows, type TableName } from '../store/tables.ts';
+
+export interface MemoryStore extends Store {
+  /** Returns every row, by table and in id order. */
+  getAllRows(): Record<string, { id: string }[]>;
+}
 
 /** A store for tests of the rules alone. It passes the same contract test as the SQLite and PostgreSQL stores. */
-export function createMemoryStore(): Store {
+export function createMemoryStore(): MemoryStore {
   const tables = new Map<TableName, Map<string, unknown>>();
 
   function getTable<Table extends TableName>(table: Table): Map<string, Rows[Table]> {
@@ -10,7 +15,12 @@ export function createMemoryStore(): Store {
     return tables.get(table) as Map<string, Rows[Table]>;
   }
 
-  const store: Store = {
+  function listAll<Table extends TableName>(table: Table): Rows[Table][] {
+    return [...getTable(table).values()].sort((left, right) => (left.id < right.id ? -1 : 1));
+  }
+
+  const store: MemoryStore = {
+    getAllRows: () => Object.fromEntries(tableNames.map((table) => [table, listAll(table)])),
     find: (table, id) => Promise.resolve(structuredClone(getTable(table).get(id) ?? null)),
 
     async get(table, id) {
@@ -19,10 +29,8 @@ export function createMemoryStore(): Store {
       return row;
     },
 
-    list(table, field, value) {
-      const rows = [...getTable(table).values()].filter((row) => Reflect.get(row, field) === value);
-      return Promise.resolve(structuredClone(rows.sort((left, right) => (left.id < right.id ? -1 : 1))));
-    },
+    list: (table, field, value) =>
+      Promise.resolve(structuredClone(listAll(table).filter((row) => Reflect.get(row, field) === value))),
 
     async insert(table, row) {
       if (await store.find(table, row.id)) throw createDuplicateIdError(table, row.id);

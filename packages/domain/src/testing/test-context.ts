@@ -12,9 +12,10 @@ import { runMutation } from '../mutations/phone-mutations.ts';
 import { issueQuote } from '../quotes/issue-quote.ts';
 import type { Quote, QuoteFields } from '../quotes/quote.ts';
 import { buildClientInput, buildContent, businessSetup, TEST_NOW } from './builders.ts';
-import { createMemoryStore } from './memory-store.ts';
+import { createMemoryStore, type MemoryStore } from './memory-store.ts';
 
 export interface TestContext extends MutationContext {
+  store: MemoryStore;
   enqueuedTasks: Task[];
 }
 

@@ -3,14 +3,18 @@ import BadgeDollarSign from 'lucide-react-native/icons/badge-dollar-sign';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import FileCheck from 'lucide-react-native/icons/file-check';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { IconTile } from '../../ui/icon-tile.tsx';
 import { Row } from '../../ui/lists/row.tsx';
 import { createStyles } from '../../ui/theme.ts';
 
+// On a shorter phone the cards would be cut off by the buttons.
+const MIN_WINDOW_HEIGHT = 740;
+
 /** Three tilted cards that show a job's path from quote to payment. */
-export function SignInIllustration(): ReactElement {
+export function SignInIllustration(): ReactElement | null {
   const styles = useStyles();
+  if (useWindowDimensions().height < MIN_WINDOW_HEIGHT) return null;
   return (
     <View aria-hidden style={styles.stack}>
       <View style={[styles.card, styles.firstCard]}>

@@ -50,7 +50,7 @@ export function SignInScreen(): ReactElement {
           </Text>
         </View>
         <Text variant="display" color="onBrand" role="heading">
-          Quote it. Book it.{'\n'}
+          {'Quote it. Book\u00a0it.\n'}
           <Text variant="display" color="accent">
             Get paid.
           </Text>

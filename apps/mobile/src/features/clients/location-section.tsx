@@ -1,4 +1,4 @@
-import { joinDetails, type Location } from '@trade-service/domain';
+import { formatShortAddress, joinDetails, type Location } from '@trade-service/domain';
 import CirclePlus from 'lucide-react-native/icons/circle-plus';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState, type ReactElement } from 'react';
@@ -17,7 +17,7 @@ export function LocationSection({ clientId, locations }: { clientId: string; loc
           <Row
             key={location.id}
             leading={<IconTile icon={MapPin} />}
-            title={location.address}
+            title={formatShortAddress(location.address)}
             subtitle={joinDetails(location.label, location.accessNotes)}
             lineCount={3}
             onPress={() => setEditing({ location })}

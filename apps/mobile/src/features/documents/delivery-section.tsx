@@ -20,6 +20,12 @@ const statusBadges: Record<Delivery['status'], BadgeProps> = {
   failed: { label: 'Not sent', tone: 'danger' },
 };
 
+/** Replaces the Sent badge of a document whose every delivery failed. */
+export function correctSentBadge(badge: BadgeProps, deliveries: Delivery[]): BadgeProps {
+  const isUndelivered = deliveries.length > 0 && deliveries.every(({ status }) => status === 'failed');
+  return isUndelivered && badge.label === statusBadges.sent.label ? statusBadges.failed : badge;
+}
+
 // Both components take the deliveries newest first.
 
 export function FailedDeliveryNotice({ deliveries }: { deliveries: Delivery[] }): ReactElement | null {

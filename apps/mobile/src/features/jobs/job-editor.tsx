@@ -1,6 +1,7 @@
 import { createJobInputSchema, isJobOpen, type Job, type Schedule } from '@trade-service/domain';
 
 import { useLocalSearchParams } from 'expo-router';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 
 import type { z } from 'zod';
@@ -21,7 +22,6 @@ import { useDraft } from '../documents/use-draft.ts';
 import { useGuardedUpdate } from '../documents/use-guarded-update.ts';
 import { ScheduleCard } from './schedule-card.tsx';
 import { suggestSchedule } from './suggest-schedule.ts';
-import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 
 const jobFormSchema = createJobInputSchema.omit({ jobId: true });
 type JobFormFields = z.infer<typeof jobFormSchema>;

@@ -1,4 +1,4 @@
-import { formatShortAddress, formatTime, joinDetails, type Visit } from '@trade-service/domain';
+import { formatStreet, formatTime, joinDetails, type Visit } from '@trade-service/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useBusiness } from '../../sync/account-context.ts';
@@ -35,7 +35,7 @@ export function VisitRow({
         </View>
       }
       title={job.title}
-      subtitle={joinDetails(client.name, location && formatShortAddress(location.address))}
+      subtitle={joinDetails(client.name, location && formatStreet(location.address))}
       trailing={<Badge {...visitBadges[visit.state]} />}
       onPress={onPress}
     />

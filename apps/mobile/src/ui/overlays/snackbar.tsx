@@ -1,5 +1,5 @@
 import { radii, spacing } from '@trade-service/theme';
-import { useIsFocused } from 'expo-router';
+import { useIsFocused, usePathname } from 'expo-router';
 import { createContext, useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useRequiredContext } from '../../services/services-context.ts';
@@ -18,7 +18,7 @@ interface UndoOffer {
 const OfferContext = createContext<{ offer: UndoOffer | null } | null>(null);
 const SetOfferContext = createContext<((offer: UndoOffer | null) => void) | null>(null);
 
-/** Holds the offer above the navigator, so that it survives the screen that made it. */
+/** Holds the current offer, until it times out or the user moves to another screen. */
 export function SnackbarProvider({ children }: PropsWithChildren): ReactElement {
   const [offer, setOffer] = useState<UndoOffer | null>(null);
   useEffect(() => {
@@ -26,6 +26,9 @@ export function SnackbarProvider({ children }: PropsWithChildren): ReactElement 
     const timer = setTimeout(() => setOffer(null), VISIBLE_DURATION_MS);
     return () => clearTimeout(timer);
   }, [offer]);
+
+  const pathname = usePathname();
+  useEffect(() => () => setOffer(null), [pathname]);
 
   return (
     <SetOfferContext value={setOffer}>

@@ -68,11 +68,10 @@ function renderSellerHeader({ seller }: DocumentView, path: string): string {
 }
 
 function renderItems(view: DocumentView): string {
-  const subtitle = joinDetails(view.buyer.address, view.seller.gstRegistered && describePrices(view));
   return html`
     <section class="card">
       <h2>${view.title || 'Items'}</h2>
-      <p class="secondary-text">${subtitle}</p>
+      <p class="secondary-text">${view.buyer.address}</p>
       <ul class="lines">!${view.lines.map(renderLine)}</ul>
       <dl>
         !${view.subtotalRows.map((row) => renderAmountRow(row, ''))}
@@ -82,10 +81,6 @@ function renderItems(view: DocumentView): string {
       !${view.seller.gstRegistered ? '' : html`<p class="secondary-text">${NO_GST_NOTICE}</p>`}
     </section>
   `;
-}
-
-function describePrices({ taxMode }: DocumentView): string {
-  return taxMode === 'inclusive' ? 'Prices include GST' : 'Prices exclude GST';
 }
 
 function renderLine({ description, summary, amountCents }: LineView): string {

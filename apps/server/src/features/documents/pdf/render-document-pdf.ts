@@ -1,8 +1,8 @@
 import { formatDate, formatMoney, formatPhone, joinDetails } from '@trade-service/domain';
 import { lightColors as colors } from '@trade-service/theme';
 import type { Column, Content } from 'pdfmake/interfaces.js';
-import { CONTENT_WIDTH, PAGE_MARGIN, renderPdf } from '../../../pdf/render-pdf.ts';
 import { splitByFont } from '../../../pdf/fonts.ts';
+import { CONTENT_WIDTH, PAGE_MARGIN, renderPdf } from '../../../pdf/render-pdf.ts';
 import { getDocumentName, type DocumentView } from '../document-view.ts';
 import { formatRegistration, getTransferDetails } from '../seller-details.ts';
 import { buildItemTable, buildTotals } from './item-table.ts';

@@ -1,0 +1,59 @@
+import { shortTextSchema } from '@trade-service/domain';
+import { expect, test, vi } from 'vitest';
+import { z } from 'zod';
+import { createDraft } from './draft.ts';
+
+function setUpDraft({ isStored }: { isStored: boolean }) {
+  const create = vi.fn(() => Promise.resolve());
+  const update = vi.fn(() => Promise.resolve());
+  const schema = z.object({ title: shortTextSchema, notes: shortTextSchema });
+  return {
+    draft: createDraft({ schema, initialFields: { title: 'Old', notes: '' }, isStored, create, update }),
+    create,
+    update,
+  };
+}
+
+test('overlapping saves of a new draft create it once', async () => {
+  const { draft, create } = setUpDraft({ isStored: false });
+
+  await Promise.all([draft.save(), draft.save()]);
+  await draft.save();
+
+  expect(create).toHaveBeenCalledTimes(1);
+});
+
+test('a save writes the changed fields only', async () => {
+  const { draft, update } = setUpDraft({ isStored: true });
+  draft.edit({ title: 'New ' });
+
+  await draft.save();
+
+  expect(update).toHaveBeenCalledWith({ title: 'New' }, { title: 'Old', notes: '' });
+});
+
+test('a stored change shows in unedited fields, and leaves typing alone', () => {
+  const { draft } = setUpDraft({ isStored: true });
+  draft.edit({ title: 'Typing ' });
+
+  draft.receiveStored({ title: 'Remote', notes: 'Remote' });
+
+  expect(draft.state.getState()).toMatchObject({
+    fields: { title: 'Typing ', notes: 'Remote' },
+    base: { title: 'Old', notes: 'Remote' },
+  });
+});
+
+test('a failed save keeps the edit', async () => {
+  const { draft, update } = setUpDraft({ isStored: true });
+  update.mockRejectedValueOnce(new Error('disk full'));
+  draft.edit({ title: 'New' });
+
+  await expect(draft.save()).rejects.toThrow('disk full');
+
+  expect(draft.state.getState()).toMatchObject({
+    fields: { title: 'New' },
+    base: { title: 'Old' },
+    hasSaveFailed: true,
+  });
+});

@@ -1,0 +1,67 @@
+import { screen } from '@testing-library/react-native';
+import { fill, press, pressLabelled, renderDemoApp } from '../../../test/render-app.tsx';
+
+beforeEach(() => renderDemoApp());
+
+test.each([
+  [['Calendar'], 'Tue 12 Jan'],
+  [['Work', 'Dev Patel'], 'Quote Q-0033'],
+  [['Work', 'Jobs', 'Backflow test'], 'Key safe beside the bin room.'],
+  [['Money'], '$4,334.00'],
+  [['Money', 'Part paid', 'Record payment'], 'INV-0140 · $2,640.00 owing'],
+  [['Clients', 'Bay Strata'], '12 Evans St, Rozelle'],
+  [['Schedule Lena Kovač'], '1 h · 11:00 am'],
+  [['2 invoices overdue'], 'INV-0138 · 12 days late'],
+])('pressing %j shows "%s"', async (texts, expected) => {
+  await press(...texts);
+
+  expect(await screen.findByText(expected)).toBeOnTheScreen();
+});
+
+test.each([
+  ['Harbour Plumbing', 'Licence'],
+  ['Bank details', 'PayID'],
+  ['GST and invoicing', 'Next quote number'],
+  ['Sync', 'Sync issues'],
+])('the setting %s shows "%s"', async (row, expected) => {
+  await pressLabelled('Settings');
+
+  await press(row);
+
+  expect(await screen.findByText(expected)).toBeOnTheScreen();
+});
+
+test('search finds an invoice by its number', async () => {
+  await pressLabelled('Search');
+
+  await fill({ 'Search everything': 'inv-0139' });
+
+  expect(await screen.findByText('INV-0139 · 9 days late')).toBeOnTheScreen();
+});
+
+test('Undo reverses completing a visit', async () => {
+  await press('Complete');
+  await screen.findByText('2 of 4 done');
+
+  await press('Undo');
+
+  expect(await screen.findByText('1 of 4 done')).toBeOnTheScreen();
+});
+
+test('a discount is typed without a minus key, and lowers the total', async () => {
+  await press('Send quote to Sam O’Brien', 'Add item', 'Discount');
+
+  await fill({ Description: 'Neighbour', 'Amount off ex GST': '20' });
+  await press('Save item');
+
+  expect(await screen.findByLabelText('Total $2,530.00')).toBeOnTheScreen();
+});
+
+test('a discount above the total is refused beside its field', async () => {
+  await press('Send quote to Sam O’Brien', 'Add item', 'Discount');
+
+  await fill({ Description: 'Neighbour', 'Amount off ex GST': '5000' });
+  await press('Save item');
+
+  expect(await screen.findByText("The total can't be less than $0.")).toBeOnTheScreen();
+});

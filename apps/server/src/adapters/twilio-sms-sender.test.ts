@@ -1,0 +1,48 @@
+import formBody from '@fastify/formbody';
+import { fastify } from 'fastify';
+import { expect, onTestFinished, test } from 'vitest';
+import type { SmsSender } from '../services/sms-sender.ts';
+import { createTwilioSmsSender } from './twilio-sms-sender.ts';
+
+const sms = { to: '+61491570156', body: 'Quote for $1 & more' };
+
+async function startTwilio(
+  statusCode: number,
+  responseBody: object,
+): Promise<{ sender: SmsSender; requests: object[] }> {
+  const requests: object[] = [];
+  const app = fastify().register(formBody);
+  app.post('/2010-04-01/Accounts/AC1/Messages.json', ({ headers, body }, reply) => {
+    requests.push({ authorization: headers.authorization, body });
+    return reply.status(statusCode).send(responseBody);
+  });
+  const baseUrl = await app.listen({ host: '127.0.0.1', port: 0 });
+  onTestFinished(() => app.close());
+  return {
+    sender: createTwilioSmsSender({ baseUrl, accountSid: 'AC1', authToken: 'secret', fromNumber: '+61491570006' }),
+    requests,
+  };
+}
+
+test('send posts the message as a form with basic credentials', async () => {
+  const { sender, requests } = await startTwilio(201, { sid: 'SM1', status: 'queued' });
+
+  await sender.send(sms);
+
+  expect(requests).toEqual([
+    {
+      authorization: 'Basic QUMxOnNlY3JldA==',
+      body: { To: sms.to, From: '+61491570006', Body: sms.body, SmartEncoded: 'true' },
+    },
+  ]);
+});
+
+test.each([
+  [400, 21211, 'recipient_refused'],
+  [400, 21610, 'recipient_refused'],
+  [401, 20003, 'delivery_failed'],
+])('HTTP %i with code %i throws %s', async (statusCode, twilioCode, code) => {
+  const { sender } = await startTwilio(statusCode, { code: twilioCode, message: 'Refused' });
+
+  await expect(sender.send(sms)).rejects.toMatchObject({ code });
+});

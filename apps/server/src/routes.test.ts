@@ -1,0 +1,160 @@
+import { randomUUID } from 'node:crypto';
+import { getOneOffVisitId, phoneMutations, type MutationInput, type MutationName } from '@trade-service/domain';
+import {
+  buildClientInput,
+  buildContent,
+  businessSetup,
+  insertClient,
+  insertDraftInvoice,
+  insertDraftQuote,
+  insertIssuedInvoice,
+  insertJob,
+  insertPaymentFor,
+  TEST_NOW,
+} from '@trade-service/domain/testing';
+import { expect } from 'vitest';
+import { buildImage } from '../../../dev/testing/build-image.ts';
+import { test } from '../../../dev/testing/server-test.ts';
+import { sendRequest, signIn, type TestOwner } from '../../../dev/testing/test-owner.ts';
+
+// The sign-in routes are registered at the root, before the test server starts recording routes.
+const listPrivateRoutes = (routes: string[]): string[] =>
+  routes.filter((route) => route.includes(' /api/') && !route.startsWith('HEAD'));
+
+test.for([undefined, 'unknown-token'])('every private route refuses the token %s', async (token, { server }) => {
+  const routes = listPrivateRoutes(server.routes);
+  const statuses = new Map<string, number>();
+
+  for (const route of routes) {
+    const [method = '', path = ''] = route.split(' ');
+    const response = await sendRequest(server.url + path.replace(/:\w+/g, randomUUID()), { method, token });
+    statuses.set(route, response.status);
+  }
+
+  expect(routes).toContain('POST /api/sync/push');
+  expect(statuses).toEqual(new Map(routes.map((route) => [route, 401])));
+});
+
+test("every route with an id refuses another business's id", async ({ server, owner, otherOwner }) => {
+  const quote = await owner.write(insertDraftQuote);
+  const invoice = await owner.write(insertDraftInvoice);
+  const fileId = randomUUID();
+  const image = await buildImage().png().toBuffer();
+  await owner.request('PUT', `/api/files/${fileId}`, image);
+
+  const responses = {
+    'POST /api/quotes/:documentId/send': await otherOwner.send('quotes', quote),
+    'GET /api/quotes/:documentId/pdf': await otherOwner.request('GET', `/api/quotes/${quote.id}/pdf`),
+    'POST /api/invoices/:documentId/send': await otherOwner.send('invoices', invoice),
+    'GET /api/invoices/:documentId/pdf': await otherOwner.request('GET', `/api/invoices/${invoice.id}/pdf`),
+    'GET /api/files/:fileId': await otherOwner.request('GET', `/api/files/${fileId}`),
+  };
+
+  // An upload names a new file of the caller's own, and has its own test.
+  const routesWithId = listPrivateRoutes(server.routes).filter(
+    (route) => route.includes(':') && route !== 'PUT /api/files/:fileId',
+  );
+  expect(
+    Object.entries(responses)
+      .map(([route, { status }]) => `${route} ${status}`)
+      .sort(),
+  ).toEqual(routesWithId.map((route) => `${route} 404`).sort());
+});
+
+test("no mutation reads or changes another business's rows", async ({ owner, otherOwner }) => {
+  const inputs = await buildInputsForRowsOf(owner);
+  const rowsBefore = await owner.getAllRows();
+  const names = Object.keys(phoneMutations) as MutationName[];
+
+  const results = await otherOwner.push(...names.map((name) => otherOwner.buildMutation(name, inputs[name])));
+
+  // These take no id, or treat a missing row as already deleted.
+  const appliedNames = ['updateBusiness', 'createClient', 'deleteClient', 'deleteQuote', 'deleteInvoice'];
+  expect(results.map(({ rejection }, index) => [names[index], rejection?.code])).toEqual(
+    names.map((name) => [name, appliedNames.includes(name) ? undefined : 'not_found']),
+  );
+  expect(await owner.getAllRows()).toEqual(rowsBefore);
+});
+
+test("a pull holds nothing of another business's", async ({ owner, otherOwner }) => {
+  const mutation = owner.buildMutation('createClient', buildClientInput());
+  await owner.push(mutation);
+
+  const response = await otherOwner.request('POST', '/api/sync/pull', {
+    cursor: null,
+    pendingMutationIds: [mutation.id],
+  });
+
+  const business = await otherOwner.store.get('businesses', otherOwner.businessId);
+  expect(await response.json()).toEqual(
+    expect.objectContaining({ rowsByTable: { businesses: [business] }, results: [] }),
+  );
+});
+
+test('a user with no business cannot sync', async ({ server }) => {
+  const { token } = await signIn(server.url, randomUUID());
+
+  const response = await sendRequest(`${server.url}/api/sync/pull`, {
+    token,
+    body: { cursor: null, pendingMutationIds: [] },
+  });
+
+  expect(response.status).toBe(403);
+});
+
+test('the log holds no public token or bearer token', async ({ server, owner }) => {
+  const { publicToken } = await owner.write(insertIssuedInvoice);
+
+  await fetch(`${server.url}/i/${publicToken}`);
+  await fetch(`${server.url}/i/${publicToken}/unknown`);
+
+  const log = server.logLines.join('');
+  expect(log).toContain('/i/:token');
+  expect(log).not.toContain(publicToken);
+  expect(log).not.toContain(owner.session.token);
+});
+
+async function buildInputsForRowsOf(owner: TestOwner): Promise<{ [Name in MutationName]: MutationInput<Name> }> {
+  const schedule = { startAt: TEST_NOW, endAt: '2027-01-11T23:00:00.000Z' };
+  const { id: quoteId, clientId, locationId } = await owner.write(insertDraftQuote);
+  const { id: jobId } = await owner.write((context) => insertJob(context, schedule));
+  const { id: draftId } = await owner.write(insertDraftInvoice);
+  const invoice = await owner.write(insertIssuedInvoice);
+  const paymentId = await owner.write((context) => insertPaymentFor(context, invoice, 100));
+  const content = buildContent(clientId);
+  const update = { changes: { title: 'Changed' }, baseItemsHash: null };
+  const visit = { visitId: getOneOffVisitId(jobId) };
+
+  return {
+    updateBusiness: { changes: { name: `Not ${businessSetup.name}` } },
+    createClient: buildClientInput(),
+    updateClient: { clientId, changes: { name: 'Changed' } },
+    deleteClient: { clientId: await owner.write(insertClient) },
+    createLocation: { locationId: randomUUID(), clientId, label: '', address: '1 Other St', accessNotes: '' },
+    updateLocation: { locationId: String(locationId), changes: { address: '1 Other St' } },
+    createQuote: { ...content, quoteId: randomUUID(), expiresOn: '2027-02-11' },
+    updateQuote: { ...update, quoteId },
+    deleteQuote: { quoteId },
+    acceptQuote: { quoteId },
+    createJob: { ...content, jobId: randomUUID(), schedule },
+    updateJob: { ...update, jobId },
+    scheduleJob: { jobId, schedule },
+    cancelJob: { jobId },
+    startVisit: visit,
+    completeVisit: visit,
+    reopenVisit: visit,
+    createInvoice: { ...content, invoiceId: randomUUID(), jobId, dueDate: null },
+    updateInvoice: { ...update, invoiceId: draftId },
+    deleteInvoice: { invoiceId: draftId },
+    voidInvoice: { invoiceId: invoice.id },
+    recordPayment: {
+      paymentId: randomUUID(),
+      invoiceId: invoice.id,
+      amountCents: 100,
+      method: 'cash',
+      receivedAt: TEST_NOW,
+      contentHash: '',
+    },
+    reversePayment: { paymentId },
+  };
+}

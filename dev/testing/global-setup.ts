@@ -1,0 +1,1 @@
+export { exitUnlessPostgresIsReachable as setup } from '../server/databases.ts';

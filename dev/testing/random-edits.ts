@@ -1,0 +1,106 @@
+import { randomUUID } from 'node:crypto';
+import * as fc from 'fast-check';
+import type { TestPhone } from './test-phone.ts';
+import {
+  addMinutes,
+  hashContent,
+  hashItems,
+  phoneMutations,
+  type MutationInput,
+  type MutationName,
+  type Rows,
+  type Schedule,
+  type TableName,
+} from '@trade-service/domain';
+import { buildClientInput, buildContent, buildItem, TEST_NOW } from '@trade-service/domain/testing';
+
+export interface RandomEdit {
+  name: MutationName;
+  /** Picks the row to edit, and varies the values. */
+  choice: number;
+}
+
+const mutationNames = Object.keys(phoneMutations) as MutationName[];
+// Creations are weighted, so that the other mutations have rows to work on.
+const weightedNames = mutationNames.flatMap((name) => (name.startsWith('create') ? [name, name] : [name]));
+
+export const editArbitrary: fc.Arbitrary<RandomEdit> = fc.record({
+  name: fc.noBias(fc.constantFrom(...weightedNames)),
+  choice: fc.nat(999),
+});
+
+/** Makes an edit to the rows that `phone` has. If it lacks a row that the edit needs, it adds a client instead. */
+export async function makeRandomEdit(phone: TestPhone, { name, choice }: RandomEdit): Promise<void> {
+  const rowsByTable = await phone.getAllRows();
+  function pickRow<Table extends TableName>(table: Table): Rows[Table] | undefined {
+    // Ids are random, so rows are ordered by their other fields to make a seed repeatable.
+    const getSortKey = (row: object): string => JSON.stringify(row).replace(/[\da-f-]{36}/g, '');
+    const rows = (rowsByTable[table] ?? []).sort((left, right) => getSortKey(left).localeCompare(getSortKey(right)));
+    return rows[choice % Math.min(rows.length, 3)] as Rows[Table] | undefined;
+  }
+
+  const input = buildInputs(pickRow, choice)[name];
+  if (input) await phone.mutate(name, input);
+  else await phone.mutate('createClient', buildClientInput({ name: `Client ${choice}` }));
+}
+
+function buildInputs(
+  pickRow: <Table extends TableName>(table: Table) => Rows[Table] | undefined,
+  choice: number,
+): { [Name in MutationName]: MutationInput<Name> | undefined } {
+  const [client, location, quote, job, visit] = [
+    pickRow('clients'),
+    pickRow('locations'),
+    pickRow('quotes'),
+    pickRow('jobs'),
+    pickRow('visits'),
+  ];
+  const [invoice, payment] = [pickRow('invoices'), pickRow('payments')];
+  const text = `Text ${choice}`;
+  const changes = choice % 2 === 0 ? { title: text } : { items: [buildItem({ qty: choice / 8 })] };
+  const schedule: Schedule = {
+    startAt: addMinutes(TEST_NOW, choice * 15),
+    endAt: addMinutes(TEST_NOW, choice * 15 + 60),
+  };
+  const content = client && buildContent(client.id, { title: text });
+  const visitInput = visit && { visitId: visit.id };
+
+  return {
+    updateBusiness: { changes: choice % 2 === 0 ? { licence: text } : { nextInvoiceNo: (choice % 5) + 1 } },
+    createClient: buildClientInput({ name: text }),
+    updateClient: client && { clientId: client.id, changes: choice % 2 === 0 ? { name: text } : { notes: text } },
+    deleteClient: client && { clientId: client.id },
+    createLocation: client && {
+      locationId: randomUUID(),
+      clientId: client.id,
+      label: '',
+      address: text,
+      accessNotes: '',
+    },
+    updateLocation: location && { locationId: location.id, changes: { accessNotes: text } },
+    createQuote: content && { ...content, quoteId: randomUUID(), expiresOn: '2027-02-11' },
+    updateQuote: quote && { quoteId: quote.id, changes, baseItemsHash: hashItems(quote.items) },
+    deleteQuote: quote && { quoteId: quote.id },
+    acceptQuote: quote && { quoteId: quote.id },
+    createJob: content && { ...content, jobId: randomUUID(), schedule },
+    updateJob: job && { jobId: job.id, changes, baseItemsHash: hashItems(job.items) },
+    scheduleJob: job && { jobId: job.id, schedule },
+    cancelJob: job && { jobId: job.id },
+    startVisit: visitInput,
+    completeVisit: visitInput,
+    reopenVisit: visitInput,
+    createInvoice: content && { ...content, invoiceId: randomUUID(), jobId: job?.id ?? null, dueDate: null },
+    updateInvoice: invoice && { invoiceId: invoice.id, changes, baseItemsHash: hashItems(invoice.items) },
+    deleteInvoice: invoice && { invoiceId: invoice.id },
+    voidInvoice: invoice && { invoiceId: invoice.id },
+    recordPayment: invoice && {
+      paymentId: randomUUID(),
+      invoiceId: invoice.id,
+      amountCents: (choice + 1) * 20,
+      method: 'cash',
+      receivedAt: TEST_NOW,
+      contentHash: hashContent(invoice, true),
+    },
+    reversePayment: payment && { paymentId: payment.id },
+  };
+}

@@ -1,0 +1,37 @@
+import { join } from 'node:path';
+import type { Page } from '@playwright/test';
+import { rootDirectory } from '../../dev/scripts/expo-cli.ts';
+
+export const screenshotDirectory = join(rootDirectory, 'screenshots');
+
+const PHONE = { width: 390, height: 844 };
+
+const appVariants = [
+  { directory: 'dark', colorScheme: 'dark', viewport: PHONE },
+  { directory: 'narrow', colorScheme: 'light', viewport: { width: 320, height: 568 } },
+  { directory: 'light', colorScheme: 'light', viewport: PHONE },
+] as const;
+
+// There is no event for the end of a modal's transition or of the re-layout after a resize.
+const SETTLE_MS = 450;
+
+/** Saves the app's screen in dark, at 320 pt wide, and in light. */
+export async function captureScreen(page: Page, name: string): Promise<void> {
+  for (const { directory, colorScheme, viewport } of appVariants) {
+    await page.emulateMedia({ colorScheme });
+    await page.setViewportSize(viewport);
+    await page.waitForTimeout(SETTLE_MS);
+    await page.screenshot({ path: join(screenshotDirectory, directory, `${name}.png`) });
+  }
+}
+
+/** Saves a whole public page or email, on a phone and on a desktop. */
+export async function capturePage(page: Page, name: string): Promise<void> {
+  for (const [directory, viewport] of Object.entries({
+    'public-desktop': { width: 1280, height: 800 },
+    'public-phone': PHONE,
+  })) {
+    await page.setViewportSize(viewport);
+    await page.screenshot({ path: join(screenshotDirectory, directory, `${name}.png`), fullPage: true });
+  }
+}

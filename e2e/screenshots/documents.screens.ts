@@ -1,0 +1,119 @@
+import { INBOX_PATH } from '../../dev/server/inbox-page.ts';
+import { expect, test } from '../support/fixtures.ts';
+import { capturePage, captureScreen } from './capture.ts';
+
+test('a quote', async ({ phone, page, server }) => {
+  await phone.signInToDemo();
+  await phone.tap('Send quote to Sam O’Brien');
+  await captureScreen(page, 'quote-editor');
+  await phone.tap('Pipe and fittings');
+  await captureScreen(page, 'item-editor');
+  await phone.fill({ Quantity: '0', 'Price ex GST': '1.005' });
+  await phone.tap('Save item');
+  await captureScreen(page, 'item-editor-invalid');
+  await phone.tap('Cancel');
+  await phone.confirm('Discard');
+  await phone.tap('Send');
+  await captureScreen(page, 'send-sheet');
+  await phone.pick('Email');
+  await expect(phone.getButton('Mark accepted')).toBeVisible();
+  await captureScreen(page, 'quote-sent');
+
+  const clientPage = await phone.openLatestLink();
+  await capturePage(clientPage, 'quote');
+  await phone.tap('Edit');
+  await phone.addItem({ description: 'Returning client', price: '100', options: ['Discount'] });
+  await captureScreen(page, 'quote-editor-sent');
+  await phone.tap('Save changes', 'View PDF');
+  await page.waitForEvent('popup');
+  await clientPage.getByRole('button', { name: 'Accept quote' }).click();
+  await capturePage(clientPage, 'quote-revised');
+  await clientPage.getByRole('button', { name: 'Accept quote' }).click();
+  await capturePage(clientPage, 'quote-accepted');
+  await expect(phone.getButton('Schedule job')).toBeVisible();
+  await captureScreen(page, 'quote-accepted');
+
+  await clientPage.goto(`${server.url}${INBOX_PATH}`);
+  await capturePage(clientPage, 'dev-inbox');
+  await clientPage.getByRole('link', { name: 'HTML version' }).click();
+  await capturePage(clientPage, 'quote-email');
+  await clientPage.goto(`${server.url}/q/unknown`);
+  await capturePage(clientPage, 'unknown-link');
+});
+
+test('an invoice', async ({ phone, page, server }) => {
+  await phone.signInToDemo();
+  await phone.tap('Complete', 'Invoice Priya Raman');
+  await captureScreen(page, 'invoice-editor');
+  server.inbox.isDown = true;
+  await phone.send('Email');
+  await expect(phone.getButton('Record payment')).toBeVisible();
+  await captureScreen(page, 'invoice-not-sent');
+  server.inbox.isDown = false;
+  await phone.send('Email');
+  const clientPage = await phone.openLatestLink();
+  await capturePage(clientPage, 'invoice');
+  await captureScreen(page, 'invoice-sent');
+
+  await phone.tap('Record payment');
+  await captureScreen(page, 'payment');
+  await phone.tap('Save payment');
+  await captureScreen(page, 'invoice-paid');
+  await clientPage.reload();
+  await capturePage(clientPage, 'invoice-paid');
+
+  await phone.tap('Reverse');
+  await phone.confirm('Reverse payment');
+  await phone.tap('More');
+  await phone.pick('Void invoice');
+  await phone.confirm('Void invoice');
+  await captureScreen(page, 'invoice-void');
+  await clientPage.reload();
+  await capturePage(clientPage, 'invoice-void');
+});
+
+test('public pages of old documents', async ({ phone, page, server }) => {
+  await phone.signInToDemo();
+  const { database } = server.dependencies;
+  const documents = [
+    { table: 'quotes', path: 'q', title: 'Water filter', name: 'quote-expired' },
+    { table: 'quotes', path: 'q', title: 'Reline sewer', name: 'quote-declined' },
+    { table: 'invoices', path: 'i', title: 'Burst pipe repair', name: 'invoice-overdue' },
+    { table: 'invoices', path: 'i', title: 'Pump replacement', name: 'invoice-part-paid' },
+  ] as const;
+  for (const { table, path, title, name } of documents) {
+    const { publicToken } = await database
+      .selectFrom(table)
+      .select('publicToken')
+      .where('title', '=', title)
+      .executeTakeFirstOrThrow();
+    await page.goto(`${server.url}/${path}/${publicToken}`);
+    await capturePage(page, name);
+  }
+});
+
+test('long names and the largest amount', async ({ phone, page }) => {
+  await phone.signInToDemo();
+  await phone.create('Invoice');
+  await captureScreen(page, 'client-picker');
+  await phone.tap('New client');
+  await phone.fill({
+    Name: 'The Owners Corporation of Strata Plan 104872 Woolloomooloo Wharf',
+    Email: 'accounts.payable.woolloomooloo.wharf@example.com',
+    Address: 'Level 14, Suite 1402, 6 Cowper Wharf Roadway, Woolloomooloo NSW 2011',
+  });
+  await phone.tap('Save client');
+  await phone.fill({ Title: 'Complete replacement of the hydraulic services in all residential towers' });
+  await phone.addItem({
+    description: 'Design, supply and installation of all hydraulic services',
+    price: '10,000,000',
+    options: ['GST-free'],
+  });
+  await captureScreen(page, 'long-invoice-editor');
+  await phone.send('Email');
+  await capturePage(await phone.openLatestLink(), 'long-invoice');
+  await captureScreen(page, 'long-invoice');
+  await phone.tap('Back');
+  await phone.openTab('Money');
+  await captureScreen(page, 'long-money');
+});

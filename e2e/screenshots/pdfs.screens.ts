@@ -1,0 +1,64 @@
+import { mkdir, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { test } from '@playwright/test';
+import { renderDocumentPdf } from '../../apps/server/src/features/documents/pdf/render-document-pdf.ts';
+import { invoiceKind } from '../../apps/server/src/features/invoices/invoice-kind.ts';
+import { renderGlyph } from '../../dev/scripts/render-glyph.ts';
+import { screenshotDirectory } from './capture.ts';
+import type { Business, LineItem } from '@trade-service/domain';
+import { buildItem, createTestContext, insertIssuedInvoice } from '@trade-service/domain/testing';
+import { lightColors } from '@trade-service/theme';
+
+const sellerDetails: Partial<Business> = {
+  licence: '000000C',
+  address: 'PO Box 12, Newtown NSW 2042',
+  bankAccount: { name: 'Harbour Plumbing', bsb: '000000', number: '00000000' },
+  payId: 'hello@example.com',
+};
+
+const samples: Record<string, { clientName: string; items: LineItem[]; business?: Partial<Business> }> = {
+  'one-line': { clientName: 'Priya Raman', items: [buildItem()] },
+  '300-lines': {
+    clientName: 'Bay Strata',
+    items: Array.from({ length: 300 }, (_, index) =>
+      buildItem({ description: `Unit ${index + 1}: replace tap washers`, gstCode: index % 9 ? 'GST' : 'FREE' }),
+    ),
+  },
+  'long-description': {
+    clientName: 'Nguyễn Thị',
+    items: [
+      buildItem({
+        description: `${'W'.repeat(200)} ${'Cut out and replace the damaged copper. '.repeat(120)}`.slice(0, 5000),
+      }),
+      buildItem(),
+    ],
+  },
+  'not-registered': {
+    clientName: '王伟',
+    items: [
+      buildItem({ description: '更换热水器 🔧 Thị', qty: 0.125, unitPriceCents: 800_000 }),
+      buildItem({ qty: 1, unitPriceCents: 999_900_000 }),
+    ],
+    business: { gstRegistered: false },
+  },
+};
+
+for (const [name, { clientName, items, business }] of Object.entries(samples)) {
+  test(`PDF: ${name}`, async () => {
+    const context = await createTestContext({ business: { ...sellerDetails, ...business } });
+    const invoice = await insertIssuedInvoice(context, { items, clientName, notes: 'Thanks for your business.' });
+    const view = await invoiceKind.getView(
+      { ...context, today: '2027-01-12', publicUrl: 'https://app.example.com' },
+      invoice.id,
+    );
+    const logo = await renderGlyph('droplets', {
+      size: 240,
+      glyphSize: 135,
+      color: lightColors.accent,
+      background: lightColors.brandSurface,
+    });
+
+    await mkdir(join(screenshotDirectory, 'pdf'), { recursive: true });
+    await writeFile(join(screenshotDirectory, 'pdf', `${name}.pdf`), await renderDocumentPdf(view, logo));
+  });
+}

@@ -1,0 +1,56 @@
+import { buildImage } from '../dev/testing/build-image.ts';
+import { expect, test } from './support/fixtures.ts';
+
+test('acceptance check 1: setup rejects a changed ABN digit and completes with the valid ABN', async ({ phone }) => {
+  await phone.signIn();
+  await phone.fill({ 'Business name': 'Sunny Sparks', ABN: '51 824 753 557' });
+  await phone.tap('Continue');
+  await expect(phone.getText("That ABN isn't valid. Check each digit.")).toBeVisible();
+
+  await phone.fill({ ABN: '51 824 753 556' });
+  await phone.tap('Continue');
+  await phone.fill({ Phone: '0491 570 006' });
+  await phone.tap('Start 7-day free trial');
+
+  await expect(phone.getText('No visits today')).toBeVisible();
+  await phone.tap('Settings');
+  await expect(phone.getText('7 days left')).toBeVisible();
+});
+
+test('a logo chosen in settings appears on the public page', async ({ phone, page }) => {
+  await phone.signInToDemo();
+  await phone.tap('Settings', 'Harbour Plumbing');
+  const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), phone.tap('Change logo')]);
+  const upload = page.waitForRequest((request) => request.method() === 'PUT');
+  await fileChooser.setFiles({
+    name: 'logo.webp',
+    mimeType: 'image/webp',
+    buffer: await buildImage(480, 240).webp().toBuffer(),
+  });
+  await expect.poll(() => phone.getButton('Change logo').isEnabled()).toBe(true);
+  await phone.tap('Save', 'Back', 'Send quote to Sam O’Brien');
+  await phone.send('Email');
+  await upload;
+
+  const clientPage = await phone.openLatestLink();
+
+  await expect(clientPage.locator('img.logo')).toHaveJSProperty('naturalHeight', 120);
+});
+
+test('a used invoice number is refused beside its field', async ({ phone }) => {
+  await phone.signInToDemo();
+  await phone.tap('Settings', 'GST and invoicing');
+
+  await phone.fill({ 'Next invoice number': '140' });
+  await phone.tap('Save');
+
+  await expect(phone.getText('That number has already been used. Choose another.')).toBeVisible();
+});
+
+test('after signing out and in again, the business is back', async ({ phone }) => {
+  await phone.signInToDemo();
+
+  await phone.tap('Settings', 'Sign out', 'Continue with Apple');
+
+  await expect(phone.getText('Backflow test')).toBeVisible();
+});

@@ -1,0 +1,132 @@
+import { expect, type Locator, type Page } from '@playwright/test';
+import { seedDemoBusiness } from '../../dev/demo/seed-demo-business.ts';
+import type { TemporaryServer } from '../../dev/server/temporary-server.ts';
+
+export interface ItemInput {
+  description: string;
+  qty?: string;
+  price: string;
+  /** The labels of the options to pick, such as "GST-free" or "Discount". */
+  options?: string[];
+}
+
+/** Uses the app's preview as its owner would, by what is on the screen. */
+export class PhoneDriver {
+  readonly page: Page;
+  readonly server: TemporaryServer;
+  readonly accountName: string;
+
+  constructor(page: Page, server: TemporaryServer, accountName: string) {
+    this.page = page;
+    this.server = server;
+    this.accountName = accountName;
+  }
+
+  /** Matches a label exactly, or a row by its first line. */
+  getButton(name: string): Locator {
+    const exactButton = this.page.getByRole('button', { name, exact: true });
+    const row = this.page.getByRole('button').filter({ has: this.page.getByText(name, { exact: true }) });
+    return this.getTopmost(exactButton.or(row));
+  }
+
+  getText(text: string | RegExp): Locator {
+    return this.getTopmost(this.page.getByText(text, { exact: true }));
+  }
+
+  getLabelled(label: string): Locator {
+    return this.getTopmost(this.page.getByLabel(label, { exact: true }));
+  }
+
+  /** Leaves out matches in the other tabs, which stay in the page, and under a modal, which comes last. */
+  private getTopmost(locator: Locator): Locator {
+    return locator.and(this.page.locator(':not([inert] *)')).filter({ visible: true }).last();
+  }
+
+  /** Taps each button in turn. */
+  async tap(...names: string[]): Promise<void> {
+    for (const name of names) await this.getButton(name).click();
+  }
+
+  async choose(option: string): Promise<void> {
+    await this.getTopmost(this.page.getByRole('radio', { name: option, exact: true })).click();
+  }
+
+  async openTab(name: string): Promise<void> {
+    await this.page.getByRole('tab', { name }).click();
+  }
+
+  async fill(valuesByLabel: Record<string, string>): Promise<void> {
+    for (const [label, value] of Object.entries(valuesByLabel)) await this.getLabelled(label).fill(value);
+  }
+
+  async confirm(label: string): Promise<void> {
+    await this.page.getByRole('alertdialog').getByRole('button', { name: label, exact: true }).click();
+  }
+
+  /** Picks a row of the open sheet, and waits for the sheet to close. */
+  async pick(name: string): Promise<void> {
+    const sheet = this.page.locator('dialog[open]:not([role=alertdialog])');
+    await sheet.getByText(name, { exact: true }).last().click();
+    await expect(sheet).toHaveCount(0);
+  }
+
+  async create(kind: 'Quote' | 'Job' | 'Invoice' | 'Client'): Promise<void> {
+    await this.tap('Create');
+    await this.pick(kind);
+  }
+
+  async open(): Promise<void> {
+    await this.page.goto(`${this.server.url}/?account=${this.accountName}`);
+  }
+
+  async signIn(): Promise<void> {
+    await this.open();
+    await this.tap('Continue with Google');
+  }
+
+  async signInToDemo(): Promise<void> {
+    await seedDemoBusiness(this.server.dependencies, this.accountName);
+    await this.signIn();
+    await expect(this.getText('Also today')).toBeVisible();
+  }
+
+  async setUpBusiness({ isGstRegistered = true } = {}): Promise<void> {
+    await this.signIn();
+    await this.fill({ 'Business name': 'Sunny Sparks', ABN: '51 824 753 556' });
+    if (!isGstRegistered) await this.choose('No');
+    await this.tap('Continue');
+    await this.fill({ Phone: '0491 570 006' });
+    await this.tap('Start 7-day free trial');
+    await expect(this.getText('No visits today')).toBeVisible();
+  }
+
+  async addItem({ description, qty = '1', price, options = [] }: ItemInput): Promise<void> {
+    await this.tap('Add item');
+    await this.fill({ Description: description, Quantity: qty });
+    await this.page.getByLabel(/^Price( |$)/).fill(price);
+    for (const option of options) await this.choose(option);
+    await this.tap('Save item');
+    await expect(this.getLabelled('Description')).toBeHidden();
+  }
+
+  async send(channel: 'Email' | 'Text message' | 'Share PDF'): Promise<void> {
+    await this.tap('Send');
+    await this.pick(channel);
+  }
+
+  async setOffline(isOffline: boolean): Promise<void> {
+    await this.page.context().setOffline(isOffline);
+  }
+
+  /** Opens the link in the latest message, in a separate browser with no JavaScript, as the client. */
+  async openLatestLink(): Promise<Page> {
+    const { messages } = this.server.inbox;
+    await expect.poll(() => messages.length).toBeGreaterThan(0);
+    const link = /http\S+/.exec(messages.at(-1)?.text ?? '')?.[0];
+    const clientPage = await this.page.context().browser()?.newPage({ javaScriptEnabled: false });
+    if (!link || !clientPage) throw new Error('The latest message has no link');
+    this.page.once('close', () => void clientPage.close());
+    await clientPage.goto(link);
+    return clientPage;
+  }
+}
