@@ -96,16 +96,30 @@ export async function seedWeek(demo: DemoWriter, clients: DemoClientIds): Promis
   });
 
   await demo.scheduleJob(getQuoteJobId(hotWaterQuoteId), { day: 0, time: '10:00', minutes: 180 });
+  await demo.answerBooking(getQuoteJobId(hotWaterQuoteId));
   const visits = [
     { clientId: clients.tom, title: 'Blocked drain', day: 0, time: '07:30', minutes: 90, isDone: true },
     { clientId: clients.strata, title: 'Backflow test', day: 0, time: '13:45', minutes: 60 },
     { clientId: clients.ana, title: 'Leaking tap', day: 0, time: '15:30', minutes: 45 },
     { clientId: clients.cafe, title: 'Slow floor waste', day: 1, time: '11:00', minutes: 60 },
     { clientId: clients.sam, title: 'Measure up ensuite', day: 1, time: '14:00', minutes: 45 },
-    { clientId: clients.mia, title: 'Replace mixer', day: 2, time: '09:00', minutes: 90 },
+
     { clientId: clients.strata, title: 'Roof gutter leak', day: 3, time: '08:00', minutes: 240 },
   ];
   for (const { clientId, title, ...schedule } of visits) {
     await demo.scheduleJob(await demo.addJob({ clientId, title, items: [callOut] }), schedule);
   }
+
+  const mixerJobId = await demo.addJob({ clientId: clients.mia, title: 'Replace mixer', items: [callOut] });
+  await demo.scheduleJob(mixerJobId, { day: 2, time: '14:00', minutes: 90 });
+  await demo.answerBooking(mixerJobId, demo.getInstant(2, '09:00'));
+
+  await demo.addWeeklyJob(
+    { clientId: clients.cafe, title: 'Grease trap service', items: [buildService('Pump out and clean', 1, 140)] },
+    { day: -13, time: '08:00' },
+  );
+  await demo.addWeeklyJob(
+    { clientId: clients.strata, title: 'Pump room check', items: [buildService('Inspection', 1, 90)] },
+    { day: -11, time: '14:00' },
+  );
 }

@@ -1,11 +1,16 @@
 import { randomUUID } from 'node:crypto';
+import { createPostgresReader } from '../../apps/server/src/database/postgres-store.ts';
 import type { Dependencies } from '../../apps/server/src/dependencies.ts';
 import { invoiceKind } from '../../apps/server/src/features/invoices/invoice-kind.ts';
 import { quoteKind } from '../../apps/server/src/features/quotes/quote-kind.ts';
 import { writeBusiness } from '../../apps/server/src/sync/write-business.ts';
 import {
+  acceptBooking,
   addDays,
   addMinutes,
+  buildOneOffSchedule,
+  requestReschedule,
+  type Schedule,
   getFirstLocationId,
   getLocalDate,
   getOneOffVisitId,
@@ -92,10 +97,53 @@ export class DemoWriter {
   ): Promise<void> {
     const startAt = this.getInstant(day, time);
     const endAt = addMinutes(startAt, minutes);
-    await this.mutate(this.getInstant(-3, '12:00'), 'scheduleJob', { jobId, schedule: { startAt, endAt } });
+    await this.mutate(this.getInstant(-3, '12:00'), 'scheduleJob', {
+      jobId,
+      schedule: buildOneOffSchedule({ startAt, endAt }),
+    });
     if (!isDone) return;
-    await this.mutate(addMinutes(startAt, 4), 'startVisit', { visitId: getOneOffVisitId(jobId) });
-    await this.mutate(addMinutes(endAt, -10), 'completeVisit', { visitId: getOneOffVisitId(jobId) });
+    await this.completePastVisits(jobId, day);
+  }
+
+  /** Adds a weekly job, billed monthly, whose visits before today are done. */
+  async addWeeklyJob(work: DemoWork, { day, time }: { day: number; time: string }): Promise<void> {
+    const jobId = randomUUID();
+    const startAt = this.getInstant(day, time);
+    const schedule: Schedule = {
+      scheduleType: 'recurring',
+      rrule: 'FREQ=WEEKLY',
+      dates: [],
+      startAt,
+      endAt: addMinutes(startAt, 60),
+    };
+    await this.mutate(this.getInstant(-1, '12:00'), 'createJob', {
+      ...buildContent(work),
+      jobId,
+      billing: 'monthly',
+      schedule,
+    });
+    await this.completePastVisits(jobId, -1);
+  }
+
+  /** Answers the booking of a one-off job as its client: accepts it, or asks for `requestedTime`. */
+  answerBooking(jobId: string, requestedTime?: string): Promise<void> {
+    return this.write(this.getInstant(-1, requestedTime ? '19:20' : '12:30'), async (context) => {
+      const { id: visitId, startAt, endAt } = await context.store.get('visits', getOneOffVisitId(jobId));
+      if (requestedTime) await requestReschedule(context, { visitId, startAt, endAt, requestedTime });
+      else await acceptBooking(context, { visitId, startAt, endAt });
+    });
+  }
+
+  private async completePastVisits(jobId: string, lastDay: number): Promise<void> {
+    const visits = await createPostgresReader(this.dependencies.database, this.businessId).list(
+      'visits',
+      'jobId',
+      jobId,
+    );
+    for (const visit of visits.filter(({ startAt }) => startAt < this.getInstant(lastDay + 1, '00:00'))) {
+      await this.mutate(addMinutes(visit.startAt, 4), 'startVisit', { visit });
+      await this.mutate(addMinutes(visit.endAt, -10), 'completeVisit', { visit });
+    }
   }
 
   async addInvoice(day: number, work: DemoWork, jobId: string | null): Promise<string> {
@@ -120,6 +168,7 @@ export class DemoWriter {
         id: randomUUID(),
         documentTable: table,
         documentId,
+        purpose: 'document',
         channel: email ? 'email' : 'share',
         recipient: email ?? '',
         status: 'sent',

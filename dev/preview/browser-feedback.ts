@@ -38,6 +38,7 @@ export const browserFeedback: Feedback = {
     }),
 
   playSuccessHaptic: () => undefined,
+  playSelectionHaptic: () => undefined,
 };
 
 function createElement<Tag extends keyof HTMLElementTagNameMap>(

@@ -6,6 +6,7 @@ import { DEMO_ACCOUNT } from '../fakes/fake-id-token.ts';
 import { BrowserDateTimePicker } from './browser-date-time-picker.tsx';
 import { browserFeedback } from './browser-feedback.ts';
 import { browserFileStorage, browserImagePicker, browserPdfViewer } from './browser-files.ts';
+import { createBrowserLocation } from './browser-location.ts';
 import './preview.css';
 
 // The exported preview that tests use has neither variable, and is served by the server itself.
@@ -38,5 +39,13 @@ registerApp({
   imagePicker: browserImagePicker,
   pdfViewer: browserPdfViewer,
   feedback: browserFeedback,
+  location: createBrowserLocation(),
+  // Pushes show in the dev inbox.
+  push: {
+    getPermission: () => Promise.resolve('granted'),
+    requestPermission: () => Promise.resolve('granted'),
+    getToken: () => Promise.resolve('ExpoPushToken[preview]'),
+    subscribeToTaps: () => () => undefined,
+  },
   DateTimePicker: BrowserDateTimePicker,
 });

@@ -7,6 +7,8 @@ import type { Dependencies } from '../../apps/server/src/dependencies.ts';
 import type { App } from '../../apps/server/src/http/create-app.ts';
 import type { Clock } from '../../apps/server/src/services/services.ts';
 import { fakeIdentityVerifier } from '../fakes/server/fake-identity-verifier.ts';
+import { getFakeMapTiles, registerFakeMapTiles } from '../fakes/server/fake-map-tiles.ts';
+import { createFakePushSender } from '../fakes/server/fake-push-sender.ts';
 import { createFakeSmsSender } from '../fakes/server/fake-sms-sender.ts';
 import { startFakeSmtpServer } from '../fakes/server/fake-smtp-server.ts';
 import type { Inbox } from '../fakes/server/inbox.ts';
@@ -35,21 +37,25 @@ export async function createDevServer({
   clock,
   ...options
 }: DevServerOptions): Promise<DevServer> {
-  const inbox: Inbox = { messages: [], isDown: false };
+  const inbox: Inbox = { messages: [], pushes: [], isDown: false };
   const smtpServer = await startFakeSmtpServer(inbox);
   const { app, dependencies } = await createServer({
     ...options,
+    mapTiles: getFakeMapTiles(options.publicUrl),
     services: {
       clock,
       fileStorage: createDiskFileStorage(storageDirectory),
       emailSender: createSmtpEmailSender({ url: smtpServer.url, fromAddress: 'documents@example.com' }),
       smsSender: createFakeSmsSender(inbox),
+      pushSender: createFakePushSender(inbox),
+      routePlanner: null,
       identityVerifier: fakeIdentityVerifier,
     },
   });
 
   if (previewOrigin) app.register(cors, { origin: previewOrigin, methods: ['GET', 'POST', 'PUT'], maxAge: 3600 });
   registerInboxPage(app, inbox);
+  registerFakeMapTiles(app);
   app.addHook('onClose', smtpServer.close);
   return { app, dependencies, inbox };
 }

@@ -9,15 +9,21 @@ export const INBOX_PATH = '/dev/inbox';
 
 const indexSchema = z.coerce.number().int();
 
-export function registerInboxPage(app: App, { messages }: Inbox): void {
+export function registerInboxPage(app: App, { messages, pushes }: Inbox): void {
   app.get(INBOX_PATH, (_request, reply) => {
     const cards = messages.map(renderMessage).reverse();
+    const pushCards = pushes
+      .map(
+        ({ title, body }) =>
+          html`<section class="card"><p class="caption">Push to the owner</p><h2>${title}</h2><p>${body}</p></section>`,
+      )
+      .reverse();
     const emptyCard = html`<section class="card"><p>Nothing yet. Send a quote or an invoice from the app, then reload.</p></section>`;
     return sendPage(
       reply,
       renderPage(
         'Dev inbox',
-        html`<main class="stack"><h1>Dev inbox</h1>!${cards.length > 0 ? cards : emptyCard}</main>`,
+        html`<main class="stack"><h1>Dev inbox</h1>!${cards.length > 0 ? cards : emptyCard}!${pushCards}</main>`,
       ),
     );
   });

@@ -9,10 +9,17 @@ import {
   type MutationInput,
   type MutationName,
   type Rows,
-  type Schedule,
+  buildOneOffSchedule,
+  toVisitReference,
   type TableName,
 } from '@trade-service/domain';
-import { buildClientInput, buildContent, buildItem, TEST_NOW } from '@trade-service/domain/testing';
+import {
+  buildClientInput,
+  buildContent,
+  buildItem,
+  buildSeriesSchedule,
+  TEST_NOW,
+} from '@trade-service/domain/testing';
 
 export interface RandomEdit {
   name: MutationName;
@@ -58,12 +65,13 @@ function buildInputs(
   const [invoice, payment] = [pickRow('invoices'), pickRow('payments')];
   const text = `Text ${choice}`;
   const changes = choice % 2 === 0 ? { title: text } : { items: [buildItem({ qty: choice / 8 })] };
-  const schedule: Schedule = {
-    startAt: addMinutes(TEST_NOW, choice * 15),
-    endAt: addMinutes(TEST_NOW, choice * 15 + 60),
-  };
+  const times = { startAt: addMinutes(TEST_NOW, choice * 15), endAt: addMinutes(TEST_NOW, choice * 15 + 60) };
+  const schedule =
+    choice % 3 === 0
+      ? buildOneOffSchedule(times)
+      : buildSeriesSchedule(`FREQ=${choice % 3 === 1 ? 'DAILY' : 'WEEKLY'};COUNT=3`, times);
   const content = client && buildContent(client.id, { title: text });
-  const visitInput = visit && { visitId: visit.id };
+  const visitInput = visit && { visit: toVisitReference(visit) };
 
   return {
     updateBusiness: { changes: choice % 2 === 0 ? { licence: text } : { nextInvoiceNo: (choice % 5) + 1 } },
@@ -89,7 +97,20 @@ function buildInputs(
     startVisit: visitInput,
     completeVisit: visitInput,
     reopenVisit: visitInput,
-    createInvoice: content && { ...content, invoiceId: randomUUID(), jobId: job?.id ?? null, dueDate: null },
+    skipVisit: visitInput,
+    addVisit: job && { ...times, visitId: randomUUID(), jobId: job.id },
+    moveVisits: visitInput && { moves: [{ ...visitInput, ...times }] },
+    undoVisitMoves: visit && { priorVisits: [{ ...visit, ...times }] },
+    acceptRequestedTime: visit && { visitId: visit.id, requestedTime: visit.requestedTime ?? times.startAt },
+    endSeries: job && { jobId: job.id },
+    markNotificationsRead: { notificationIds: [] },
+    createInvoice: content && {
+      ...content,
+      invoiceId: randomUUID(),
+      jobId: job?.id ?? null,
+      visitIds: visit && choice % 2 === 0 ? [visit.id] : [],
+      dueDate: null,
+    },
     updateInvoice: invoice && { invoiceId: invoice.id, changes, baseItemsHash: hashItems(invoice.items) },
     deleteInvoice: invoice && { invoiceId: invoice.id },
     voidInvoice: invoice && { invoiceId: invoice.id },

@@ -45,7 +45,9 @@ export const test = baseTest.extend<Fixtures>({
 
   server: async ({ fileServer }, provide) => {
     fileServer.time.now = TEST_NOW;
-    Object.assign(fileServer.inbox, { isDown: false }).messages.length = 0;
+    fileServer.inbox.isDown = false;
+    fileServer.inbox.messages.length = 0;
+    fileServer.inbox.pushes.length = 0;
     await provide(fileServer);
   },
 

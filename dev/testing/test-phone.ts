@@ -2,7 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { parseJsonText } from '../../apps/mobile/src/database/json-text.ts';
 import { createSqliteReader } from '../../apps/mobile/src/database/sqlite-store.ts';
 import type { Fetch } from '../../apps/mobile/src/services/services.ts';
-import { openAccount, type Account, type AccountOptions } from '../../apps/mobile/src/sync/account.ts';
+import {
+  createAccount,
+  openUserDatabase,
+  type Account,
+  type AccountOptions,
+} from '../../apps/mobile/src/sync/account.ts';
 import { syncOnce } from '../../apps/mobile/src/sync/sync-once.ts';
 import { createMemoryFileStorage } from '../fakes/node/memory-file-storage.ts';
 import { createSqliteOpener } from '../fakes/node/node-sqlite.ts';
@@ -23,6 +28,7 @@ export class TestPhone {
   hasSessionExpired = false;
   account!: Account;
   private readonly options: Pick<AccountOptions, 'services' | 'session'>;
+  private readonly storage = { openDatabase: createSqliteOpener() };
   private controller = new AbortController();
 
   private constructor({ server, session }: TestOwner) {
@@ -32,7 +38,6 @@ export class TestPhone {
       clock: server.dependencies.clock,
       createId: randomUUID,
       fileStorage: createMemoryFileStorage(),
-      openDatabase: createSqliteOpener(),
     };
     this.options = { services, session };
   }
@@ -52,8 +57,10 @@ export class TestPhone {
   async restart(): Promise<void> {
     this.stop();
     this.controller = new AbortController();
-    this.account = await openAccount({
+    const database = await openUserDatabase(this.storage, this.options.session.userId);
+    this.account = createAccount({
       ...this.options,
+      database,
       signal: this.controller.signal,
       onUnauthenticated: () => (this.hasSessionExpired = true),
     });

@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ReactElement } from 'react';
+import { reportPosition } from './features/visits/tracking.ts';
 import { ServicesContext } from './services/services-context.ts';
 import type { Services } from './services/services.ts';
 
@@ -10,6 +11,7 @@ const routes = require.context('./app', true, /\.tsx$/);
 /** Starts the app with the services of an entry point. */
 export function registerApp(services: Services): void {
   void preventAutoHideAsync();
+  services.location.setPositionHandler((position) => reportPosition(services, position));
   registerRootComponent(function App(): ReactElement {
     return (
       <ServicesContext value={services}>

@@ -7,13 +7,18 @@ import { createMemoryFileStorage } from '../../../dev/fakes/node/memory-file-sto
 import { createSqliteOpener } from '../../../dev/fakes/node/node-sqlite.ts';
 import { NativeDateTimePicker } from '../src/adapters/native-date-time-picker.tsx';
 import { ServicesContext } from '../src/services/services-context.ts';
-import type { Fetch, Services } from '../src/services/services.ts';
+import type { Fetch, Permission, Services } from '../src/services/services.ts';
 
 declare const nodeFetch: Fetch;
 
 configure({ asyncUtilTimeout: 30_000 });
 
 const serverUrl = String(process.env.TEST_SERVER_URL);
+
+const grantedPermission: Permission = {
+  getPermission: () => Promise.resolve('granted'),
+  requestPermission: () => Promise.resolve('granted'),
+};
 
 export interface TestDevice {
   accountName: string;
@@ -49,7 +54,24 @@ export function createTestDevice(): TestDevice {
     authProviders: createFakeAuthProviders(accountName),
     imagePicker: { pickFromLibrary: () => Promise.resolve(null) },
     pdfViewer: { preview: jest.fn(), share: jest.fn() },
-    feedback: { showToast: jest.fn(), confirm: jest.fn(() => Promise.resolve(true)), playSuccessHaptic: jest.fn() },
+    feedback: {
+      showToast: jest.fn(),
+      confirm: jest.fn(() => Promise.resolve(true)),
+      playSuccessHaptic: jest.fn(),
+      playSelectionHaptic: jest.fn(),
+    },
+    location: {
+      ...grantedPermission,
+      geocode: () => Promise.resolve(null),
+      setPositionHandler: jest.fn(),
+      startUpdates: jest.fn(),
+      stopUpdates: jest.fn(),
+    },
+    push: {
+      ...grantedPermission,
+      getToken: () => Promise.resolve(`ExpoPushToken[${accountName}]`),
+      subscribeToTaps: jest.fn(() => () => undefined),
+    },
     DateTimePicker: NativeDateTimePicker,
   };
 

@@ -14,6 +14,16 @@ const environmentSchema = z.object({
   TWILIO_ACCOUNT_SID: requiredText,
   TWILIO_AUTH_TOKEN: requiredText,
   TWILIO_FROM_NUMBER: z.e164(),
+  EXPO_PUSH_BASE_URL: z.url().default('https://exp.host'),
+  EXPO_ACCESS_TOKEN: z.string().optional(),
+  OSRM_URL: z.url().optional(),
+  MAP_TILE_URL: z
+    .string()
+    .regex(/^https?:\/\/[^{}/]+\/.*\{z\}/)
+    .default('https://tile.openstreetmap.org/{z}/{x}/{y}.png'),
+  MAP_ATTRIBUTION: requiredText.default(
+    '© <a href="https://www.openstreetmap.org/copyright">OpenStreetMap</a> contributors',
+  ),
   APPLE_JWKS_URL: z.url().default('https://appleid.apple.com/auth/keys'),
   APPLE_BUNDLE_ID: requiredText,
   GOOGLE_JWKS_URL: z.url().default('https://www.googleapis.com/oauth2/v3/certs'),

@@ -1,9 +1,12 @@
 import type { Logger } from 'pino';
 import { connectDatabase } from './database/connect-database.ts';
 import { migrateDatabase } from './database/migrate-database.ts';
-import type { Dependencies } from './dependencies.ts';
+import type { Dependencies, MapTiles } from './dependencies.ts';
 import { emailBankDetailsChange } from './features/business/email-bank-details-change.ts';
 import { expireDelivery } from './features/documents/finish-delivery.ts';
+import { enqueueSeriesExtensions, EXTEND_SERIES_CRON, extendBusinessSeries } from './features/jobs/extend-series.ts';
+import { checkPushReceipts, pushNotification } from './features/notifications/push-notifications.ts';
+import { endTracking } from './features/visits/tracking-sessions.ts';
 import { createApp, type App } from './http/create-app.ts';
 import { registerRoutes } from './routes.ts';
 import type { Services } from './services/services.ts';
@@ -13,6 +16,7 @@ import { startTaskQueue } from './tasks/task-queue.ts';
 export interface ServerOptions {
   databaseUrl: string;
   publicUrl: string;
+  mapTiles: MapTiles;
   logger: Logger;
   services: Services;
 }
@@ -20,18 +24,24 @@ export interface ServerOptions {
 /** Migrates the database, starts the task workers and returns the app, not yet listening. Closing it stops them all. */
 export async function createServer({
   databaseUrl,
-  publicUrl,
   logger,
   services,
+  ...settings
 }: ServerOptions): Promise<{ app: App; dependencies: Dependencies }> {
   const database = connectDatabase(databaseUrl, logger);
   await migrateDatabase(database);
   const taskQueue = await startTaskQueue(databaseUrl, logger);
   const changeListener = await startChangeListener(databaseUrl, logger);
-  const dependencies = { ...services, database, taskQueue, changeListener, logger, publicUrl };
+  const dependencies = { ...services, ...settings, database, taskQueue, changeListener, logger };
 
   await taskQueue.startWorker('emailBankDetailsChange', (task) => emailBankDetailsChange(dependencies, task));
   await taskQueue.startWorker('expireDelivery', (task) => expireDelivery(dependencies, task));
+  await taskQueue.startWorker('pushNotification', (task) => pushNotification(dependencies, task));
+  await taskQueue.startWorker('checkPushReceipts', (task) => checkPushReceipts(dependencies, task));
+  await taskQueue.startWorker('endTracking', (task) => endTracking(dependencies, task));
+  await taskQueue.startWorker('expireTracking', (task) => endTracking(dependencies, task));
+  await taskQueue.startWorker('extendBusinessSeries', (task) => extendBusinessSeries(dependencies, task));
+  await taskQueue.schedule('enqueueSeriesExtensions', EXTEND_SERIES_CRON, () => enqueueSeriesExtensions(dependencies));
 
   const app = createApp(logger);
   registerRoutes(app, dependencies);

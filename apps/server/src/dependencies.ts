@@ -12,4 +12,11 @@ export interface Dependencies extends Services {
   logger: Logger;
   /** The origin of the links that clients receive. */
   publicUrl: string;
+  mapTiles: MapTiles;
+}
+
+export interface MapTiles {
+  /** The URL of a raster tile, with `{z}`, `{x}` and `{y}` in its path. */
+  urlTemplate: string;
+  attribution: string;
 }

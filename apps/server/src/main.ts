@@ -1,6 +1,8 @@
 import { pino } from 'pino';
 import { createDiskFileStorage } from './adapters/disk-file-storage.ts';
 import { createOidcIdentityVerifier } from './adapters/oidc-identity-verifier.ts';
+import { createExpoPushSender } from './adapters/expo-push-sender.ts';
+import { createOsrmRoutePlanner } from './adapters/osrm-route-planner.ts';
 import { createSmtpEmailSender } from './adapters/smtp-email-sender.ts';
 import { systemClock } from './adapters/system-clock.ts';
 import { createTwilioSmsSender } from './adapters/twilio-sms-sender.ts';
@@ -12,9 +14,15 @@ const configuration = parseConfiguration(process.env);
 const { app } = await createServer({
   databaseUrl: configuration.DATABASE_URL,
   publicUrl: configuration.PUBLIC_URL,
+  mapTiles: { urlTemplate: configuration.MAP_TILE_URL, attribution: configuration.MAP_ATTRIBUTION },
   logger: pino(),
   services: {
     clock: systemClock,
+    pushSender: createExpoPushSender({
+      baseUrl: configuration.EXPO_PUSH_BASE_URL,
+      accessToken: configuration.EXPO_ACCESS_TOKEN,
+    }),
+    routePlanner: configuration.OSRM_URL ? createOsrmRoutePlanner(configuration.OSRM_URL) : null,
     fileStorage: createDiskFileStorage(configuration.STORAGE_DIRECTORY),
     emailSender: createSmtpEmailSender({ url: configuration.SMTP_URL, fromAddress: configuration.EMAIL_FROM_ADDRESS }),
     smsSender: createTwilioSmsSender({

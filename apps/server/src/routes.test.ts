@@ -1,5 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { getOneOffVisitId, phoneMutations, type MutationInput, type MutationName } from '@trade-service/domain';
+import {
+  acceptBooking,
+  buildOneOffSchedule,
+  getOneOffVisitId,
+  phoneMutations,
+  type MutationInput,
+  type MutationName,
+} from '@trade-service/domain';
 import {
   buildClientInput,
   buildContent,
@@ -10,12 +17,14 @@ import {
   insertIssuedInvoice,
   insertJob,
   insertPaymentFor,
+  insertVisit,
   TEST_NOW,
+  TEST_TIMES,
 } from '@trade-service/domain/testing';
 import { expect } from 'vitest';
 import { buildImage } from '../../../dev/testing/build-image.ts';
 import { test } from '../../../dev/testing/server-test.ts';
-import { sendRequest, signIn, type TestOwner } from '../../../dev/testing/test-owner.ts';
+import { EMAIL_DESTINATION, sendRequest, signIn, type TestOwner } from '../../../dev/testing/test-owner.ts';
 
 // The sign-in routes are registered at the root, before the test server starts recording routes.
 const listPrivateRoutes = (routes: string[]): string[] =>
@@ -42,7 +51,22 @@ test("every route with an id refuses another business's id", async ({ server, ow
   const image = await buildImage().png().toBuffer();
   await owner.request('PUT', `/api/files/${fileId}`, image);
 
+  const visit = await owner.write(insertVisit);
+  const message = { ...TEST_TIMES, deliveryId: randomUUID(), destination: EMAIL_DESTINATION, shouldTrack: true };
+  await owner.request('POST', `/api/visits/${visit.id}/on-my-way`, message);
+
   const responses = {
+    'POST /api/visits/:visitId/booking': await otherOwner.request('POST', `/api/visits/${visit.id}/booking`, message),
+    'POST /api/visits/:visitId/on-my-way': await otherOwner.request(
+      'POST',
+      `/api/visits/${visit.id}/on-my-way`,
+      message,
+    ),
+    'POST /api/tracking/:sessionId/position': await otherOwner.request(
+      'POST',
+      `/api/tracking/${message.deliveryId}/position`,
+      { lat: 0, lng: 0 },
+    ),
     'POST /api/quotes/:documentId/send': await otherOwner.send('quotes', quote),
     'GET /api/quotes/:documentId/pdf': await otherOwner.request('GET', `/api/quotes/${quote.id}/pdf`),
     'POST /api/invoices/:documentId/send': await otherOwner.send('invoices', invoice),
@@ -115,7 +139,7 @@ test('the log holds no public token or bearer token', async ({ server, owner }) 
 });
 
 async function buildInputsForRowsOf(owner: TestOwner): Promise<{ [Name in MutationName]: MutationInput<Name> }> {
-  const schedule = { startAt: TEST_NOW, endAt: '2027-01-11T23:00:00.000Z' };
+  const schedule = buildOneOffSchedule(TEST_TIMES);
   const { id: quoteId, clientId, locationId } = await owner.write(insertDraftQuote);
   const { id: jobId } = await owner.write((context) => insertJob(context, schedule));
   const { id: draftId } = await owner.write(insertDraftInvoice);
@@ -123,7 +147,9 @@ async function buildInputsForRowsOf(owner: TestOwner): Promise<{ [Name in Mutati
   const paymentId = await owner.write((context) => insertPaymentFor(context, invoice, 100));
   const content = buildContent(clientId);
   const update = { changes: { title: 'Changed' }, baseItemsHash: null };
-  const visit = { visitId: getOneOffVisitId(jobId) };
+  const visit = { visit: await owner.store.get('visits', getOneOffVisitId(jobId)) };
+  await owner.write((context) => acceptBooking(context, { ...TEST_TIMES, visitId: visit.visit.id }));
+  const notificationIds = ((await owner.getAllRows()).notifications ?? []).map(({ id }) => id);
 
   return {
     updateBusiness: { changes: { name: `Not ${businessSetup.name}` } },
@@ -143,6 +169,13 @@ async function buildInputsForRowsOf(owner: TestOwner): Promise<{ [Name in Mutati
     startVisit: visit,
     completeVisit: visit,
     reopenVisit: visit,
+    skipVisit: visit,
+    addVisit: { ...TEST_TIMES, visitId: randomUUID(), jobId },
+    moveVisits: { moves: [{ ...visit, ...TEST_TIMES }] },
+    undoVisitMoves: { priorVisits: [visit.visit] },
+    acceptRequestedTime: { visitId: visit.visit.id, requestedTime: TEST_NOW },
+    endSeries: { jobId },
+    markNotificationsRead: { notificationIds },
     createInvoice: { ...content, invoiceId: randomUUID(), jobId, dueDate: null },
     updateInvoice: { ...update, invoiceId: draftId },
     deleteInvoice: { invoiceId: draftId },

@@ -9,6 +9,10 @@ import { invoiceKind } from './features/invoices/invoice-kind.ts';
 import { registerPublicInvoiceRoutes } from './features/invoices/public-invoice-routes.ts';
 import { registerPublicQuoteRoutes } from './features/quotes/public-quote-routes.ts';
 import { quoteKind } from './features/quotes/quote-kind.ts';
+import { registerPushTokenRoute } from './features/notifications/push-notifications.ts';
+import { registerPublicBookingRoutes } from './features/visits/public-booking-routes.ts';
+import { registerPublicTrackingRoutes } from './features/visits/public-tracking-routes.ts';
+import { registerVisitRoutes } from './features/visits/visit-routes.ts';
 import type { App } from './http/create-app.ts';
 import { configurePublicPages } from './pages/configure-public-pages.ts';
 import { registerSyncRoutes } from './sync/sync-routes.ts';
@@ -25,6 +29,8 @@ export function registerRoutes(app: App, dependencies: Dependencies): void {
     registerSyncRoutes(ownerScope, dependencies);
     registerDocumentRoutes(ownerScope, dependencies, quoteKind);
     registerDocumentRoutes(ownerScope, dependencies, invoiceKind);
+    registerVisitRoutes(ownerScope, dependencies);
+    registerPushTokenRoute(ownerScope, dependencies);
     await registerFileRoutes(ownerScope, dependencies);
   });
 
@@ -35,5 +41,7 @@ export function registerRoutes(app: App, dependencies: Dependencies): void {
     registerPublicInvoiceRoutes(publicScope, dependencies);
     registerPublicDocumentRoutes(publicScope, dependencies, quoteKind);
     registerPublicDocumentRoutes(publicScope, dependencies, invoiceKind);
+    registerPublicBookingRoutes(publicScope, dependencies);
+    await registerPublicTrackingRoutes(publicScope, dependencies);
   });
 }

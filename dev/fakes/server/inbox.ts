@@ -1,3 +1,5 @@
+import type { PushMessage } from '../../../apps/server/src/services/push-sender.ts';
+
 export interface InboxMessage {
   channel: 'email' | 'sms';
   to: string;
@@ -9,9 +11,10 @@ export interface InboxMessage {
   attachments: { filename: string; contentType: string; content: Buffer }[];
 }
 
-/** What the fake SMTP server and SMS sender have received, oldest first. */
+/** What the fake SMTP server, SMS sender and push sender have received, oldest first. */
 export interface Inbox {
   messages: InboxMessage[];
-  /** While true, both fail as in an outage. */
+  pushes: (PushMessage & { token: string })[];
+  /** While true, email and SMS fail as in an outage. */
   isDown: boolean;
 }

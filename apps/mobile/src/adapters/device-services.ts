@@ -7,6 +7,8 @@ import { NativeDateTimePicker } from './native-date-time-picker.tsx';
 import { nativeFeedback } from './native-feedback.ts';
 import { nativeFileStorage } from './native-file-storage.ts';
 import { nativeImagePicker } from './native-image-picker.ts';
+import { nativeLocation } from './native-location.ts';
+import { createNativePush } from './native-push.ts';
 import { nativePdfViewer } from './native-pdf-viewer.ts';
 import { nativeSecureStorage } from './native-secure-storage.ts';
 import { openSqliteDatabase } from './open-sqlite-database.ts';
@@ -25,6 +27,8 @@ export function createDeviceServices(): Omit<Services, 'serverUrl' | 'authProvid
     imagePicker: nativeImagePicker,
     pdfViewer: nativePdfViewer,
     feedback: nativeFeedback,
+    location: nativeLocation,
+    push: createNativePush(),
     DateTimePicker: NativeDateTimePicker,
   };
 }

@@ -1,5 +1,5 @@
 import { toast } from 'burnt';
-import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import { notificationAsync, NotificationFeedbackType, selectionAsync } from 'expo-haptics';
 import { Alert } from 'react-native';
 import type { Feedback } from '../services/services.ts';
 
@@ -21,6 +21,10 @@ export const nativeFeedback: Feedback = {
         { cancelable: true, onDismiss: () => resolve(false) },
       );
     }),
+
+  playSelectionHaptic() {
+    void selectionAsync();
+  },
 
   playSuccessHaptic() {
     void notificationAsync(NotificationFeedbackType.Success);

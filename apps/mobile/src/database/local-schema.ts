@@ -16,14 +16,18 @@ export interface LocalSchema {
   clients: SyncedTable<'clients', 'name'> & { isArchived: SqliteBoolean };
   locations: SyncedTable<'locations', 'clientId' | 'address' | 'createdAt'> & { isArchived: SqliteBoolean };
   quotes: SyncedTable<'quotes', 'clientId' | 'number' | 'status' | 'expiresOn' | 'createdAt'>;
-  jobs: SyncedTable<'jobs', 'clientId' | 'locationId' | 'status' | 'startAt' | 'createdAt'>;
-  visits: SyncedTable<'visits', 'jobId' | 'startAt' | 'state'>;
+  jobs: SyncedTable<
+    'jobs',
+    'clientId' | 'locationId' | 'status' | 'scheduleType' | 'billing' | 'startAt' | 'createdAt'
+  >;
+  visits: SyncedTable<'visits', 'jobId' | 'startAt' | 'state' | 'bookingStatus' | 'invoiceId'>;
   invoices: SyncedTable<
     'invoices',
     'clientId' | 'jobId' | 'number' | 'status' | 'dueDate' | 'totalCents' | 'paidCents' | 'createdAt'
   >;
   payments: SyncedTable<'payments', 'invoiceId' | 'receivedAt' | 'amountCents'>;
   deliveries: SyncedTable<'deliveries', 'documentId' | 'status' | 'createdAt'>;
+  notifications: SyncedTable<'notifications', 'createdAt'> & { isRead: SqliteBoolean };
 
   outbox: StoredMutation & {
     sequence: Generated<number>;

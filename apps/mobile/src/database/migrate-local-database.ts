@@ -17,10 +17,15 @@ const migrations: string[][] = [
     ),
     ...defineSyncedTable(
       'jobs',
-      ['clientId', 'locationId', 'status', 'startAt', 'createdAt'],
-      ['clientId, createdAt', 'status, startAt', 'createdAt'],
+      ['clientId', 'locationId', 'status', 'scheduleType', 'billing', 'startAt', 'createdAt'],
+      ['clientId, createdAt', 'status, startAt', 'scheduleType', 'createdAt'],
     ),
-    ...defineSyncedTable('visits', ['jobId', 'startAt', 'state'], ['jobId', 'startAt', 'state, startAt']),
+    ...defineSyncedTable(
+      'visits',
+      ['jobId', 'startAt', 'state', 'bookingStatus', 'invoiceId'],
+      ['jobId, startAt', 'startAt', 'state, startAt', 'bookingStatus', 'invoiceId, state'],
+    ),
+    ...defineSyncedTable('notifications', ['isRead', 'createdAt'], ['isRead', 'createdAt']),
     ...defineSyncedTable(
       'invoices',
       ['clientId', 'jobId', 'number', 'status', 'dueDate', 'totalCents', 'paidCents', 'createdAt'],

@@ -1,4 +1,4 @@
-import type { IdentityProvider } from '@trade-service/domain';
+import type { Coordinates, IdentityProvider } from '@trade-service/domain';
 import type { ComponentType } from 'react';
 import type { SqlConnection } from '../database/sql-connection.ts';
 
@@ -17,6 +17,8 @@ export interface Services {
   imagePicker: ImagePicker;
   pdfViewer: PdfViewer;
   feedback: Feedback;
+  location: LocationService;
+  push: PushService;
   DateTimePicker: ComponentType<DateTimePickerProps>;
 }
 
@@ -89,6 +91,31 @@ export interface Feedback {
   /** Resolves true if the user confirms. */
   confirm(confirmation: Confirmation): Promise<boolean>;
   playSuccessHaptic(): void;
+  playSelectionHaptic(): void;
+}
+
+export type PermissionStatus = 'granted' | 'denied' | 'undetermined';
+
+export interface Permission {
+  getPermission(): Promise<PermissionStatus>;
+  /** Shows the system's prompt, unless the user has already answered it. */
+  requestPermission(): Promise<PermissionStatus>;
+}
+
+export interface LocationService extends Permission {
+  /** Returns null if the address is not found. */
+  geocode(address: string): Promise<Coordinates | null>;
+  /** Call once at start-up, outside React: the system can deliver a position while no screen exists. */
+  setPositionHandler(handle: (position: Coordinates) => Promise<void>): void;
+  /** Delivers a position every 30 seconds, also behind another app or a locked screen. */
+  startUpdates(): Promise<void>;
+  stopUpdates(): Promise<void>;
+}
+
+export interface PushService extends Permission {
+  getToken(): Promise<string>;
+  /** Calls `listener` with the data of each tapped push, including one that launched the app. Returns the unsubscribe function. */
+  subscribeToTaps(listener: (data: unknown) => void): () => void;
 }
 
 export interface DateTimePickerProps {

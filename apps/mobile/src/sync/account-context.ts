@@ -10,6 +10,8 @@ export const BusinessContext = createContext<Business | null>(null);
 
 export const TodayContext = createContext<string | null>(null);
 
+export const NowContext = createContext<string | null>(null);
+
 export function useAccount(): Account {
   return useRequiredContext(AccountContext, 'AccountContext');
 }
@@ -21,6 +23,11 @@ export function useBusiness(): Business {
 /** Returns the date in the business's time zone. */
 export function useToday(): string {
   return useRequiredContext(TodayContext, 'TodayContext');
+}
+
+/** Returns the current instant, which advances every 30 seconds. */
+export function useNow(): string {
+  return useRequiredContext(NowContext, 'NowContext');
 }
 
 export function useSyncStatus<Value>(select: (status: SyncStatus) => Value): Value {

@@ -1,5 +1,5 @@
 import type { MutationInput, MutationName, Session } from '@trade-service/domain';
-import { openLocalDatabase } from '../database/local-database.ts';
+import { openLocalDatabase, type LocalDatabase } from '../database/local-database.ts';
 import type { Services } from '../services/services.ts';
 import { createApiClient } from './api-client.ts';
 import { enqueueMutation } from './outbox.ts';
@@ -14,17 +14,25 @@ export interface Account extends SyncDependencies {
 }
 
 export interface AccountOptions {
-  services: Pick<Services, 'serverUrl' | 'fetch' | 'clock' | 'createId' | 'fileStorage' | 'openDatabase'>;
+  services: Pick<Services, 'serverUrl' | 'fetch' | 'clock' | 'createId' | 'fileStorage'>;
+  database: LocalDatabase;
   session: Pick<Session, 'token' | 'userId'>;
   /** Stops the account's requests and retries. */
   signal: AbortSignal;
   onUnauthenticated: () => void;
 }
 
-export async function openAccount({ services, session, signal, onUnauthenticated }: AccountOptions): Promise<Account> {
+export async function openUserDatabase(
+  { openDatabase }: Pick<Services, 'openDatabase'>,
+  userId: string,
+): Promise<LocalDatabase> {
+  return openLocalDatabase(await openDatabase(`${userId}.db`));
+}
+
+export function createAccount({ services, session, database, signal, onUnauthenticated }: AccountOptions): Account {
   const { serverUrl, fetch, clock, createId, fileStorage } = services;
   const { token, userId } = session;
-  const database = await openLocalDatabase(await services.openDatabase(`${userId}.db`));
+
   const api = createApiClient({ serverUrl, fetch, token, signal, onUnauthenticated });
   const dependencies = { userId, database, api, clock, createId, fileStorage };
   const sync = createSyncEngine(dependencies, signal);

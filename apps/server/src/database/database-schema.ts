@@ -1,4 +1,4 @@
-import type { IdentityProvider, Rows, TableName } from '@trade-service/domain';
+import type { Coordinates, IdentityProvider, Rows, TableName } from '@trade-service/domain';
 import type { Generated, GeneratedAlways, Kysely } from 'kysely';
 
 type SyncedTables = {
@@ -18,6 +18,22 @@ export interface DatabaseSchema extends SyncedTables {
   users: { id: Generated<string>; provider: IdentityProvider; subject: string; email: string | null };
   sessions: { tokenHash: string; userId: string; expiresAt: string };
   signInNonces: { nonce: string; expiresAt: string };
+  pushTokens: { token: string; sessionTokenHash: string };
+  trackingSessions: {
+    businessId: string;
+    id: string;
+    visitId: string;
+    token: string;
+    expiresAt: string;
+    isEnded: Generated<boolean>;
+    position: TrackedPosition | null;
+  };
+}
+
+export interface TrackedPosition extends Coordinates {
+  updatedAt: string;
+  /** Null if the address has no coordinates. `isEstimate` marks one from straight-line distance. */
+  arrival: { arrivesAt: string; isEstimate: boolean } | null;
 }
 
 /** A connection pool or a transaction. */

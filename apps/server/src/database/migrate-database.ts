@@ -3,7 +3,13 @@ import type { Database } from './database-schema.ts';
 import * as createAccounts from './migrations/001-create-accounts.ts';
 import * as createRecords from './migrations/002-create-records.ts';
 
-const migrations = { '001-create-accounts': createAccounts, '002-create-records': createRecords };
+import * as createScheduling from './migrations/003-create-scheduling.ts';
+
+const migrations = {
+  '001-create-accounts': createAccounts,
+  '002-create-records': createRecords,
+  '003-create-scheduling': createScheduling,
+};
 
 /** Applies the pending migrations, under a lock that makes concurrent starts safe. */
 export async function migrateDatabase(database: Database): Promise<void> {

@@ -11,6 +11,17 @@ export const tokenParamsSchema = z.object({ token: z.string().regex(/^[\w-]{22}$
 
 const FONT_SUBSETS = ['latin', 'latin-ext', 'vietnamese'];
 
+/** The policy of every public page. A route that needs more extends it in its `helmet` option. */
+export const contentSecurityDirectives = {
+  defaultSrc: ["'none'"],
+  styleSrc: [`'sha256-${hash('sha256', stylesheet, 'base64')}'`],
+  imgSrc: ["'self'", 'data:'],
+  fontSrc: ["'self'"],
+  formAction: ["'self'"],
+  baseUri: ["'none'"],
+  frameAncestors: ["'none'"],
+};
+
 /** Gives a scope the headers, fonts and error pages that every page behind a private link needs. */
 export async function configurePublicPages(app: App): Promise<void> {
   await app.register(helmet, {
@@ -18,15 +29,7 @@ export async function configurePublicPages(app: App): Promise<void> {
     strictTransportSecurity: false,
     contentSecurityPolicy: {
       useDefaults: false,
-      directives: {
-        defaultSrc: ["'none'"],
-        styleSrc: [`'sha256-${hash('sha256', stylesheet, 'base64')}'`],
-        imgSrc: ["'self'", 'data:'],
-        fontSrc: ["'self'"],
-        formAction: ["'self'"],
-        baseUri: ["'none'"],
-        frameAncestors: ["'none'"],
-      },
+      directives: contentSecurityDirectives,
     },
   });
   app.addHook('onRequest', (_request, reply, done) => {

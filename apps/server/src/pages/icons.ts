@@ -2,9 +2,13 @@ import { readFileSync } from 'node:fs';
 
 /** Inline SVG markup for the public pages. */
 export const icons = {
+  calendarPlus: readIcon('calendar-plus'),
   check: readIcon('check'),
   download: readIcon('download'),
+  house: readIcon('house'),
+  mapPinOff: readIcon('map-pin-off'),
   phone: readIcon('phone'),
+  truck: readIcon('truck'),
   unlink: readIcon('unlink'),
 };
 

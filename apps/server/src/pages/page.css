@@ -142,7 +142,18 @@ footer {
   letter-spacing: -0.03em;
   line-height: 1.1;
 }
-.amount.void {
+.day {
+  font-size: clamp(1.5rem, 7.5vw, 2rem);
+  font-weight: 700;
+  letter-spacing: -0.025em;
+  line-height: 1.15;
+}
+.time {
+  margin-bottom: 12px;
+  font-size: 1.125rem;
+  font-weight: 600;
+}
+.summary .void {
   color: var(--textSecondary);
   text-decoration: line-through;
 }
@@ -223,6 +234,39 @@ summary::-webkit-details-marker {
   display: none;
 }
 
+.fields {
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(140px, 1fr));
+  gap: 8px;
+  margin-top: 8px;
+}
+label {
+  display: grid;
+  gap: 6px;
+  font-size: 0.875rem;
+  font-weight: 600;
+  text-align: left;
+}
+input {
+  width: 100%;
+  min-height: 48px;
+  padding: 0 12px;
+  border: 1.5px solid var(--textSecondary);
+  border-radius: 12px;
+  background: var(--surface);
+  color: inherit;
+  font:
+    1rem Inter,
+    system-ui,
+    sans-serif;
+}
+details .field-error {
+  margin: 0;
+  color: var(--danger);
+  font-size: 0.875rem;
+  text-align: left;
+}
+
 .lines {
   margin: 12px 0;
   list-style: none;
@@ -269,6 +313,14 @@ dl .total {
   margin: 15vh auto 0;
   padding: 40px 24px;
   text-align: center;
+}
+.message.flush {
+  max-width: none;
+  margin: 0;
+}
+.narrow {
+  max-width: 480px;
+  margin: 0 auto;
 }
 .message h1 {
   font-size: 1.375rem;

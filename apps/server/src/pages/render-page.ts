@@ -10,7 +10,7 @@ const colorVariables = Object.entries(lightColors).map(([name, value]) => `--${n
 /** Inlined in every page, which saves a round trip on a slow connection. */
 export const stylesheet = `:root { ${colorVariables.join(' ')} }\n${readFileSync(new URL('page.css', import.meta.url), 'utf8')}`;
 
-export function renderPage(title: string, bodyHtml: string): string {
+export function renderPage(title: string, bodyHtml: string, headHtml = ''): string {
   return html`<!doctype html>
     <html lang="en-AU">
       <head>
@@ -20,6 +20,7 @@ export function renderPage(title: string, bodyHtml: string): string {
         <title>${title}</title>
         <link rel="icon" href="data:," />
         <style>!${stylesheet}</style>
+        !${headHtml}
       </head>
       <body>!${bodyHtml}</body>
     </html>`;

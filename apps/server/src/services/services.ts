@@ -1,6 +1,8 @@
 import type { EmailSender } from './email-sender.ts';
 import type { FileStorage } from './file-storage.ts';
 import type { IdentityVerifier } from './identity-verifier.ts';
+import type { PushSender } from './push-sender.ts';
+import type { RoutePlanner } from './route-planner.ts';
 import type { SmsSender } from './sms-sender.ts';
 
 export interface Clock {
@@ -13,6 +15,9 @@ export interface Services {
   clock: Clock;
   emailSender: EmailSender;
   smsSender: SmsSender;
+  pushSender: PushSender;
+  /** Null if no routing service is configured. */
+  routePlanner: RoutePlanner | null;
   identityVerifier: IdentityVerifier;
   fileStorage: FileStorage;
 }

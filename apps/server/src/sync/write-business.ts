@@ -1,4 +1,4 @@
-import { randomBytes } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 import { createNotFoundError, type Business, type MutationContext } from '@trade-service/domain';
 import { sql } from 'kysely';
 import type { Database } from '../database/database-schema.ts';
@@ -22,12 +22,17 @@ export async function writeBusiness<Result>(
       business,
       createdAt: clock.now(),
       server: {
-        createPublicToken: () => randomBytes(16).toString('base64url'),
+        createId: randomUUID,
+        createPublicToken,
         enqueueTask: (task) => taskQueue.enqueue(transaction, businessId, task),
       },
     };
     return write(context, transaction);
   });
+}
+
+export function createPublicToken(): string {
+  return randomBytes(16).toString('base64url');
 }
 
 /** Increments the change counter, and queues a notification that PostgreSQL delivers on commit. */

@@ -1,4 +1,4 @@
-import type { Task } from '@trade-service/domain';
+import { TRACKING_DURATION_MINUTES, type Task } from '@trade-service/domain';
 import { fromKysely, PgBoss } from 'pg-boss';
 import type { Logger } from 'pino';
 import type { Database } from '../database/database-schema.ts';
@@ -11,22 +11,30 @@ export interface TaskQueue {
   enqueue(transaction: Database, businessId: string, task: Task): Promise<void>;
   /** A task whose handler throws is retried with backoff. */
   startWorker<Name extends TaskName>(name: Name, handle: (task: QueuedTask<Name>) => Promise<void>): Promise<void>;
+  /** Runs `handle` at each time of `cron`, in UTC, in one of the server's processes. */
+  schedule(name: string, cron: string, handle: () => Promise<void>): Promise<void>;
   stop(): Promise<void>;
 }
+
+const retryOptions = { retryLimit: 12, retryDelay: 5, retryBackoff: true };
 
 const startDelaySeconds: Record<TaskName, number> = {
   emailBankDetailsChange: 0,
   // Longer than a delivery can take, given the email and SMS timeouts.
   expireDelivery: 120,
+  pushNotification: 0,
+  // Expo advises this wait, for Apple and Google to answer.
+  checkPushReceipts: 15 * 60,
+  extendBusinessSeries: 0,
+  endTracking: 0,
+  expireTracking: TRACKING_DURATION_MINUTES * 60 + 5,
 };
 
 export async function startTaskQueue(databaseUrl: string, logger: Logger): Promise<TaskQueue> {
   const boss = new PgBoss({ connectionString: databaseUrl, max: 3 });
   boss.on('error', (error) => logger.error({ err: error }, 'Task queue failed'));
   await boss.start();
-  for (const name of Object.keys(startDelaySeconds)) {
-    await boss.createQueue(name, { retryLimit: 12, retryDelay: 5, retryBackoff: true });
-  }
+  for (const name of Object.keys(startDelaySeconds)) await boss.createQueue(name, retryOptions);
 
   return {
     async enqueue(transaction, businessId, task) {
@@ -35,9 +43,17 @@ export async function startTaskQueue(databaseUrl: string, logger: Logger): Promi
     },
 
     async startWorker<Name extends TaskName>(name: Name, handle: (task: QueuedTask<Name>) => Promise<void>) {
-      await boss.work<QueuedTask<Name>>(name, async (queuedTasks) => {
+      // A worker takes one task at a time, and otherwise waits for its next poll before taking another.
+      const workerId: string = await boss.work<QueuedTask<Name>>(name, async (queuedTasks) => {
         for (const { data } of queuedTasks) await handle(data);
+        boss.notifyWorker(workerId);
       });
+    },
+
+    async schedule(name, cron, handle) {
+      await boss.createQueue(name, retryOptions);
+      await boss.schedule(name, cron);
+      await boss.work(name, { pollingIntervalSeconds: 30 }, handle);
     },
 
     stop: () => boss.stop(),

@@ -25,7 +25,12 @@ export const locationFieldsSchema = z.object({
   accessNotes: textSchema,
 });
 
+export const coordinatesSchema = z.object({ lat: z.number().min(-90).max(90), lng: z.number().min(-180).max(180) });
+export type Coordinates = z.infer<typeof coordinatesSchema>;
+
 export const locationSchema = locationFieldsSchema.extend({
+  /** Null until a phone has geocoded the address. */
+  coordinates: coordinatesSchema.nullable(),
   id: idSchema,
   clientId: idSchema,
   /** A removed location is archived, because past work still refers to it. */

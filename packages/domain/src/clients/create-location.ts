@@ -10,5 +10,5 @@ export async function createLocation(
   { locationId, ...fields }: z.infer<typeof createLocationInputSchema>,
 ): Promise<void> {
   await store.get('clients', fields.clientId);
-  await store.insert('locations', { ...fields, id: locationId, isArchived: false, createdAt });
+  await store.insert('locations', { ...fields, id: locationId, coordinates: null, isArchived: false, createdAt });
 }

@@ -1,16 +1,20 @@
 import { z } from 'zod';
 import { idSchema } from '../fields/id.ts';
 import type { MutationContext } from '../mutations/mutation-context.ts';
-import { locationFieldsSchema } from './client.ts';
+import { locationSchema } from './client.ts';
 
 export const updateLocationInputSchema = z.object({
   locationId: idSchema,
-  changes: locationFieldsSchema.extend({ isArchived: z.boolean() }).partial(),
+  changes: locationSchema.omit({ id: true, clientId: true, createdAt: true }).partial(),
 });
 
 export async function updateLocation(
   { store }: MutationContext,
   { locationId, changes }: z.infer<typeof updateLocationInputSchema>,
 ): Promise<void> {
-  await store.update('locations', locationId, changes);
+  await store.update(
+    'locations',
+    locationId,
+    changes.address === undefined ? changes : { coordinates: null, ...changes },
+  );
 }

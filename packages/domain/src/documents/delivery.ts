@@ -1,21 +1,36 @@
 import { z } from 'zod';
+import type { Client } from '../clients/client.ts';
 import { emailSchema } from '../fields/email.ts';
 import { idSchema } from '../fields/id.ts';
-import { mobilePhoneSchema } from '../fields/phone.ts';
+import { isAustralianMobile, mobilePhoneSchema } from '../fields/phone.ts';
 import { instantSchema } from '../time/time-schemas.ts';
 
-export const destinationSchema = z.discriminatedUnion('channel', [
+export const messageDestinationSchema = z.discriminatedUnion('channel', [
   z.object({ channel: z.literal('email'), recipient: emailSchema }),
   z.object({ channel: z.literal('sms'), recipient: mobilePhoneSchema }),
+]);
+export type MessageDestination = z.infer<typeof messageDestinationSchema>;
+
+export const destinationSchema = z.discriminatedUnion('channel', [
+  ...messageDestinationSchema.options,
   z.object({ channel: z.literal('share'), recipient: z.literal('') }),
 ]);
 export type Destination = z.infer<typeof destinationSchema>;
 
-/** One attempt to send a quote or an invoice. */
+/** Returns the ways to reach a client, SMS first. */
+export function listDestinations({ phone, email }: Client): MessageDestination[] {
+  const destinations: MessageDestination[] = [];
+  if (phone !== null && isAustralianMobile(phone)) destinations.push({ channel: 'sms', recipient: phone });
+  if (email !== null) destinations.push({ channel: 'email', recipient: email });
+  return destinations;
+}
+
+/** One attempt to send a client a quote, an invoice or a message about a visit. */
 export const deliverySchema = z.object({
   id: idSchema,
-  documentTable: z.enum(['quotes', 'invoices']),
+  documentTable: z.enum(['quotes', 'invoices', 'visits']),
   documentId: idSchema,
+  purpose: z.enum(['document', 'booking', 'on_my_way']),
   channel: z.enum(['email', 'sms', 'share']),
   recipient: z.string(),
   status: z.enum(['sending', 'sent', 'failed']),

@@ -1,14 +1,21 @@
-import type { z } from 'zod';
+import { z } from 'zod';
 import { assertValidContent } from '../documents/document-content.ts';
 import { idSchema } from '../fields/id.ts';
+import { linkVisits } from '../jobs/visit-billing.ts';
+import { limits } from '../limits.ts';
 import type { MutationContext } from '../mutations/mutation-context.ts';
 import { invoiceFieldsSchema } from './invoice.ts';
 
-export const createInvoiceInputSchema = invoiceFieldsSchema.extend({ invoiceId: idSchema, jobId: idSchema.nullable() });
+export const createInvoiceInputSchema = invoiceFieldsSchema.extend({
+  invoiceId: idSchema,
+  jobId: idSchema.nullable(),
+  /** The visits that the invoice bills. */
+  visitIds: z.array(idSchema).max(limits.lineCount).default([]),
+});
 
 export async function createInvoice(
   context: MutationContext,
-  { invoiceId, ...fields }: z.infer<typeof createInvoiceInputSchema>,
+  { invoiceId, visitIds, ...fields }: z.infer<typeof createInvoiceInputSchema>,
 ): Promise<void> {
   await assertValidContent(context, fields);
   if (fields.jobId !== null) await context.store.get('jobs', fields.jobId);
@@ -25,4 +32,5 @@ export async function createInvoice(
     seller: null,
     buyer: null,
   });
+  await linkVisits(context.store, invoiceId, visitIds);
 }

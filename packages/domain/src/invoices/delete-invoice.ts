@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { idSchema } from '../fields/id.ts';
+import { unlinkVisits } from '../jobs/visit-billing.ts';
 import type { MutationContext } from '../mutations/mutation-context.ts';
 import { assertInvoiceIsDraft } from './invoice.ts';
 
@@ -12,5 +13,6 @@ export async function deleteInvoice(
   const invoice = await store.find('invoices', invoiceId);
   if (!invoice) return;
   assertInvoiceIsDraft(invoice);
+  await unlinkVisits(store, invoiceId);
   await store.delete('invoices', invoiceId);
 }

@@ -2,10 +2,15 @@ import type { z } from 'zod';
 import { assertValidContent } from '../documents/document-content.ts';
 import { idSchema } from '../fields/id.ts';
 import type { MutationContext } from '../mutations/mutation-context.ts';
-import { buildDraftJob, jobFieldsSchema, scheduleSchema } from './job.ts';
+import { buildDraftJob, jobFieldsSchema } from './job.ts';
 import { scheduleJob } from './schedule-job.ts';
+import { scheduleSchema } from './schedule.ts';
 
-export const createJobInputSchema = jobFieldsSchema.extend({ jobId: idSchema, schedule: scheduleSchema.nullable() });
+export const createJobInputSchema = jobFieldsSchema.extend({
+  jobId: idSchema,
+  billing: jobFieldsSchema.shape.billing.default('per_visit'),
+  schedule: scheduleSchema.nullable(),
+});
 
 export async function createJob(
   context: MutationContext,

@@ -3,40 +3,55 @@ import { documentContentSchema, type DocumentContent } from '../documents/docume
 import { DomainError } from '../errors/domain-error.ts';
 import { idSchema } from '../fields/id.ts';
 import { shortTextSchema } from '../fields/text.ts';
-import { instantSchema } from '../time/time-schemas.ts';
+import { dateSchema, instantSchema } from '../time/time-schemas.ts';
+import type { Recurrence } from './expand-recurrence.ts';
+import { scheduleTypeSchema, type Schedule } from './schedule.ts';
 
-/** A job's notes are private, unlike those of a quote or an invoice. */
-export const jobFieldsSchema = documentContentSchema.extend({ title: shortTextSchema.min(1, 'Say what the job is.') });
+/** A job's notes are private, unlike those of a quote or an invoice. A recurring job's items are those of one visit. */
+export const jobFieldsSchema = documentContentSchema.extend({
+  title: shortTextSchema.min(1, 'Say what the job is.'),
+  /** How a recurring job is invoiced. */
+  billing: z.enum(['per_visit', 'monthly']),
+});
 
 export const jobSchema = jobFieldsSchema.extend({
   id: idSchema,
   quoteId: idSchema.nullable(),
   status: z.enum(['draft', 'scheduled', 'in_progress', 'completed', 'cancelled']),
+  scheduleType: scheduleTypeSchema,
+  rrule: z.string().nullable(),
+  dates: z.array(dateSchema),
   startAt: instantSchema.nullable(),
   endAt: instantSchema.nullable(),
   createdAt: instantSchema,
 });
 export type Job = z.infer<typeof jobSchema>;
 
-export const scheduleSchema = z
-  .object({ startAt: instantSchema, endAt: instantSchema })
-  .refine(({ startAt, endAt }) => startAt < endAt, { path: ['endAt'], message: 'The finish must be after the start.' });
-export type Schedule = z.infer<typeof scheduleSchema>;
-
-export const visitSchema = z.object({
-  id: idSchema,
-  jobId: idSchema,
-  startAt: instantSchema,
-  endAt: instantSchema,
-  state: z.enum(['planned', 'started', 'done', 'skipped']),
-  startedAt: instantSchema.nullable(),
-  completedAt: instantSchema.nullable(),
-});
-export type Visit = z.infer<typeof visitSchema>;
-
 export function buildDraftJob(id: string, content: DocumentContent, createdAt: string): Job {
-  const fields = jobFieldsSchema.parse(content);
-  return { ...fields, id, quoteId: null, status: 'draft', startAt: null, endAt: null, createdAt };
+  return {
+    ...jobFieldsSchema.parse({ billing: 'per_visit', ...content }),
+    id,
+    quoteId: null,
+    status: 'draft',
+    scheduleType: 'oneoff',
+    rrule: null,
+    dates: [],
+    startAt: null,
+    endAt: null,
+    createdAt,
+  };
+}
+
+/** Returns null for a job that needs scheduling. */
+export function getJobSchedule({ status, scheduleType, rrule, dates, startAt, endAt }: Job): Schedule | null {
+  return status === 'draft' || startAt === null || endAt === null
+    ? null
+    : { scheduleType, rrule, dates, startAt, endAt };
+}
+
+/** Returns null unless the job or schedule is recurring. */
+export function getRecurrence({ rrule, startAt }: Pick<Job, 'rrule' | 'startAt'>, timezone: string): Recurrence | null {
+  return rrule === null || startAt === null ? null : { rrule, startAt, timezone };
 }
 
 export function isJobOpen({ status }: Job): boolean {
@@ -45,4 +60,8 @@ export function isJobOpen({ status }: Job): boolean {
 
 export function assertJobOpen(job: Job): void {
   if (!isJobOpen(job)) throw new DomainError('job_closed', `Job ${job.id} has status ${job.status}`);
+}
+
+export function assertJobNotCancelled({ id, status }: Job): void {
+  if (status === 'cancelled') throw new DomainError('job_closed', `Job ${id} has status cancelled`);
 }

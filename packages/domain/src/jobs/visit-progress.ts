@@ -1,41 +1,39 @@
 import { z } from 'zod';
 import { DomainError } from '../errors/domain-error.ts';
-import { idSchema } from '../fields/id.ts';
 import type { MutationContext } from '../mutations/mutation-context.ts';
-import type { Store } from '../store/store.ts';
-import type { Job, Visit } from './job.ts';
+import { refreshJobStatus } from './job-status.ts';
+import { isVisitMovable, visitReferenceSchema, type Visit } from './visit.ts';
+import { getOrRecreateVisit, updateVisit } from './write-visit.ts';
 
-export const visitInputSchema = z.object({ visitId: idSchema });
+export const visitInputSchema = z.object({ visit: visitReferenceSchema });
 type VisitInput = z.infer<typeof visitInputSchema>;
 
-export async function startVisit({ store, createdAt }: MutationContext, { visitId }: VisitInput): Promise<void> {
-  const visit = await store.get('visits', visitId);
+export async function startVisit(context: MutationContext, input: VisitInput): Promise<void> {
+  const visit = await getOrRecreateVisit(context, input.visit);
   if (visit.state === 'started' || visit.state === 'done') return;
-  await updateProgress(store, visit, { state: 'started', startedAt: createdAt });
+  await updateProgress(context, visit, { state: 'started', startedAt: context.createdAt });
 }
 
-export async function completeVisit({ store, createdAt }: MutationContext, { visitId }: VisitInput): Promise<void> {
-  const visit = await store.get('visits', visitId);
+export async function completeVisit(context: MutationContext, input: VisitInput): Promise<void> {
+  const visit = await getOrRecreateVisit(context, input.visit);
   if (visit.state === 'done') return;
-  await updateProgress(store, visit, { state: 'done', completedAt: createdAt });
+  await updateProgress(context, visit, { state: 'done', completedAt: context.createdAt });
 }
 
-/** Undoes `completeVisit`. */
-export async function reopenVisit({ store }: MutationContext, { visitId }: VisitInput): Promise<void> {
-  const visit = await store.get('visits', visitId);
-  if (visit.state !== 'done') return;
-  await updateProgress(store, visit, { state: visit.startedAt ? 'started' : 'planned', completedAt: null });
+export async function skipVisit(context: MutationContext, input: VisitInput): Promise<void> {
+  const visit = await getOrRecreateVisit(context, input.visit);
+  if (visit.state === 'done') throw new DomainError('visit_finished', `Visit ${visit.id} has state done`);
+  await updateProgress(context, visit, { state: 'skipped' });
 }
 
-async function updateProgress(store: Store, { id, jobId }: Visit, changes: Partial<Visit>): Promise<void> {
-  const job = await store.get('jobs', jobId);
-  if (job.status === 'cancelled') throw new DomainError('job_closed', `Job ${jobId} has status cancelled`);
-  await store.update('visits', id, changes);
-  await store.update('jobs', jobId, { status: getJobStatus(await store.list('visits', 'jobId', jobId)) });
+/** Undoes `completeVisit` or `skipVisit`. */
+export async function reopenVisit(context: MutationContext, input: VisitInput): Promise<void> {
+  const visit = await getOrRecreateVisit(context, input.visit);
+  const changes: Partial<Visit> = { state: visit.startedAt ? 'started' : 'planned', completedAt: null };
+  await updateProgress(context, visit, isVisitMovable(visit) ? {} : changes);
 }
 
-function getJobStatus(visits: Visit[]): Job['status'] {
-  const states = visits.map((visit) => visit.state).filter((state) => state !== 'skipped');
-  if (states.every((state) => state === 'done')) return 'completed';
-  return states.every((state) => state === 'planned') ? 'scheduled' : 'in_progress';
+async function updateProgress(context: MutationContext, visit: Visit, changes: Partial<Visit>): Promise<void> {
+  await updateVisit(context, visit, changes);
+  await refreshJobStatus(context, visit.jobId);
 }

@@ -13,13 +13,20 @@ export interface MutationContext {
 }
 
 export interface ServerCapabilities {
+  createId(): string;
   createPublicToken(): string;
   /** Enqueues `task` in the mutation's transaction. */
   enqueueTask(task: Task): Promise<void>;
 }
 
 export type Task =
-  { name: 'emailBankDetailsChange'; previousEmail: string } | { name: 'expireDelivery'; deliveryId: string };
+  | { name: 'emailBankDetailsChange'; previousEmail: string }
+  | { name: 'expireDelivery'; deliveryId: string }
+  | { name: 'pushNotification'; notificationId: string }
+  | { name: 'checkPushReceipts'; tokensByTicketId: Record<string, string> }
+  | { name: 'extendBusinessSeries' }
+  | { name: 'endTracking' }
+  | { name: 'expireTracking' };
 
 /** Returns the business's calendar date at the time of the mutation. */
 export function getMutationDate({ createdAt, business }: MutationContext): string {

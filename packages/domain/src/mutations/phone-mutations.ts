@@ -16,7 +16,12 @@ import { cancelJob, cancelJobInputSchema } from '../jobs/cancel-job.ts';
 import { createJob, createJobInputSchema } from '../jobs/create-job.ts';
 import { scheduleJob, scheduleJobInputSchema } from '../jobs/schedule-job.ts';
 import { updateJob, updateJobInputSchema } from '../jobs/update-job.ts';
-import { completeVisit, reopenVisit, startVisit, visitInputSchema } from '../jobs/visit-progress.ts';
+import { addVisit, addVisitInputSchema } from '../jobs/add-visit.ts';
+import { acceptRequestedTime, acceptRequestedTimeInputSchema } from '../jobs/booking.ts';
+import { moveVisits, moveVisitsInputSchema, undoVisitMoves, undoVisitMovesInputSchema } from '../jobs/move-visits.ts';
+import { endSeries, seriesInputSchema } from '../jobs/series.ts';
+import { markNotificationsRead, markNotificationsReadInputSchema } from '../notifications/mark-notifications-read.ts';
+import { completeVisit, reopenVisit, skipVisit, startVisit, visitInputSchema } from '../jobs/visit-progress.ts';
 import { limits } from '../limits.ts';
 import { acceptQuote, acceptQuoteInputSchema } from '../quotes/accept-quote.ts';
 import { createQuote, createQuoteInputSchema } from '../quotes/create-quote.ts';
@@ -43,6 +48,13 @@ export const phoneMutations = {
   startVisit: defineMutation(visitInputSchema, startVisit),
   completeVisit: defineMutation(visitInputSchema, completeVisit),
   reopenVisit: defineMutation(visitInputSchema, reopenVisit),
+  skipVisit: defineMutation(visitInputSchema, skipVisit),
+  addVisit: defineMutation(addVisitInputSchema, addVisit),
+  moveVisits: defineMutation(moveVisitsInputSchema, moveVisits),
+  undoVisitMoves: defineMutation(undoVisitMovesInputSchema, undoVisitMoves),
+  acceptRequestedTime: defineMutation(acceptRequestedTimeInputSchema, acceptRequestedTime),
+  endSeries: defineMutation(seriesInputSchema, endSeries),
+  markNotificationsRead: defineMutation(markNotificationsReadInputSchema, markNotificationsRead),
   createInvoice: defineMutation(createInvoiceInputSchema, createInvoice),
   updateInvoice: defineMutation(updateInvoiceInputSchema, updateInvoice),
   deleteInvoice: defineMutation(deleteInvoiceInputSchema, deleteInvoice),

@@ -1,7 +1,11 @@
+import { getDisplayTitle } from '../documents/document-content.ts';
 import { DomainError } from '../errors/domain-error.ts';
+import { calculateTotals } from '../money/calculate-totals.ts';
+import { formatMoney } from '../money/format-money.ts';
 import { getMutationDate, type MutationContext } from '../mutations/mutation-context.ts';
+import { notifyOwner } from '../notifications/notify-owner.ts';
 import { acceptQuote } from './accept-quote.ts';
-import { assertQuoteNotAccepted, assertQuoteNotExpired } from './quote.ts';
+import { assertQuoteNotAccepted, assertQuoteNotExpired, getQuotePricing } from './quote.ts';
 
 export interface AnswerQuoteInput {
   quoteId: string;
@@ -25,4 +29,14 @@ export async function answerQuote(
 
   if (answer === 'accept') await acceptQuote(context, { quoteId });
   else await context.store.update('quotes', quoteId, { status: 'declined' });
+
+  const client = await context.store.get('clients', quote.clientId);
+  const { totalCents } = calculateTotals(getQuotePricing(quote, context.business));
+  await notifyOwner(context, {
+    kind: answer === 'accept' ? 'quote_accepted' : 'quote_declined',
+    title: `${client.name} ${answer === 'accept' ? 'accepted' : 'declined'} your quote`,
+    body: `${getDisplayTitle(quote)}, ${formatMoney(totalCents)}`,
+    targetTable: 'quotes',
+    targetId: quoteId,
+  });
 }

@@ -3,7 +3,9 @@ import { businessSchema } from '../business/business.ts';
 import { clientSchema, locationSchema } from '../clients/client.ts';
 import { deliverySchema } from '../documents/delivery.ts';
 import { invoiceSchema, paymentSchema } from '../invoices/invoice.ts';
-import { jobSchema, visitSchema } from '../jobs/job.ts';
+import { jobSchema } from '../jobs/job.ts';
+import { visitSchema } from '../jobs/visit.ts';
+import { notificationSchema } from '../notifications/notification.ts';
 import { quoteSchema } from '../quotes/quote.ts';
 
 /** The tables that sync. A row holds exactly the fields of its schema, on both sides. */
@@ -17,6 +19,7 @@ export const rowSchemas = {
   invoices: invoiceSchema,
   payments: paymentSchema,
   deliveries: deliverySchema,
+  notifications: notificationSchema,
 };
 
 export type TableName = keyof typeof rowSchemas;
@@ -35,8 +38,9 @@ export interface IndexedFields {
   locations: 'clientId';
   quotes: 'clientId' | 'number';
   jobs: 'clientId';
-  visits: 'jobId';
+  visits: 'jobId' | 'invoiceId';
   invoices: 'clientId' | 'number';
   payments: 'invoiceId';
   deliveries: never;
+  notifications: never;
 }

@@ -1,11 +1,19 @@
 import { v4 as createId } from 'uuid';
 import type { BusinessSetup } from '../business/business.ts';
 import type { DocumentContent } from '../documents/document-content.ts';
+import type { Schedule, TimeRange } from '../jobs/schedule.ts';
 import type { LineItem } from '../money/line-item.ts';
 import type { MutationInput } from '../mutations/phone-mutations.ts';
 
 /** Tuesday 12 January 2027, 9:00 am in Sydney, when it is still the 11th in UTC. */
 export const TEST_NOW = '2027-01-11T22:00:00.000Z';
+
+/** 10 to 11 am on the day of `TEST_NOW`. */
+export const TEST_TIMES: TimeRange = { startAt: '2027-01-11T23:00:00.000Z', endAt: '2027-01-12T00:00:00.000Z' };
+
+export function buildSeriesSchedule(rrule: string, times = TEST_TIMES): Schedule {
+  return { ...times, scheduleType: 'recurring', rrule, dates: [] };
+}
 
 export const businessSetup: BusinessSetup = {
   name: 'Harbour Plumbing',

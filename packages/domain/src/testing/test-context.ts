@@ -6,12 +6,16 @@ import { hashContent } from '../documents/content-hash.ts';
 import type { DocumentContent } from '../documents/document-content.ts';
 import type { Invoice, InvoiceFields } from '../invoices/invoice.ts';
 import { issueInvoice } from '../invoices/issue-invoice.ts';
-import type { Job, Schedule } from '../jobs/job.ts';
+import type { Job } from '../jobs/job.ts';
+import { buildOneOffSchedule, type Schedule, type TimeRange } from '../jobs/schedule.ts';
+import type { Visit } from '../jobs/visit.ts';
 import type { MutationContext, Task } from '../mutations/mutation-context.ts';
 import { runMutation } from '../mutations/phone-mutations.ts';
 import { issueQuote } from '../quotes/issue-quote.ts';
 import type { Quote, QuoteFields } from '../quotes/quote.ts';
-import { buildClientInput, buildContent, businessSetup, TEST_NOW } from './builders.ts';
+import { getOneOffVisitId } from '../jobs/schedule-job.ts';
+import type { StoreReader } from '../store/store.ts';
+import { buildClientInput, buildContent, businessSetup, TEST_NOW, TEST_TIMES } from './builders.ts';
 import { createMemoryStore, type MemoryStore } from './memory-store.ts';
 
 export interface TestContext extends MutationContext {
@@ -32,7 +36,11 @@ export async function createTestContext({
     business,
     createdAt: TEST_NOW,
     enqueuedTasks,
-    server: { createPublicToken: createId, enqueueTask: (task) => Promise.resolve(void enqueuedTasks.push(task)) },
+    server: {
+      createId,
+      createPublicToken: createId,
+      enqueueTask: (task) => Promise.resolve(void enqueuedTasks.push(task)),
+    },
   };
 }
 
@@ -70,6 +78,18 @@ export async function insertJob(context: MutationContext, schedule: Schedule | n
   const jobId = createId();
   await runMutation(context, 'createJob', { jobId, schedule, ...(await prepareContent(context, {})) });
   return context.store.get('jobs', jobId);
+}
+
+/** Returns a job's visits in time order. */
+export async function listJobVisits(store: StoreReader, jobId: string): Promise<Visit[]> {
+  const visits = await store.list('visits', 'jobId', jobId);
+  return visits.sort((left, right) => left.startAt.localeCompare(right.startAt));
+}
+
+/** Inserts a one-off job, by default today from 10 to 11 am, and returns its visit. */
+export async function insertVisit(context: MutationContext, times: TimeRange = TEST_TIMES): Promise<Visit> {
+  const job = await insertJob(context, buildOneOffSchedule(times));
+  return context.store.get('visits', getOneOffVisitId(job.id));
 }
 
 export async function insertDraftInvoice(

@@ -22,6 +22,11 @@ export function addDays(date: string, dayCount: number): string {
   return new Date(Date.parse(date) + dayCount * DAY_MS).toISOString().slice(0, 10);
 }
 
+/** A day that the resulting month lacks becomes its last day. */
+export function addMonths(date: string, monthCount: number): string {
+  return toZonedDateTime(date, 'utc').plus({ months: monthCount }).toFormat('yyyy-MM-dd');
+}
+
 export function addMinutes(instant: string, minuteCount: number): string {
   return new Date(Date.parse(instant) + minuteCount * 60_000).toISOString();
 }
@@ -36,7 +41,12 @@ export function countMinutesBetween(startAt: string, endAt: string): number {
 
 /** Returns the Monday on or before `date`. */
 export function getWeekStart(date: string): string {
-  return addDays(date, -((new Date(date).getUTCDay() + 6) % 7));
+  return addDays(date, -getWeekdayIndex(date));
+}
+
+/** Returns 0 for a Monday, through 6 for a Sunday. */
+export function getWeekdayIndex(date: string): number {
+  return (new Date(date).getUTCDay() + 6) % 7;
 }
 
 // luxon has built-in en-US names. Other locales call Intl, whose output differs between platforms.

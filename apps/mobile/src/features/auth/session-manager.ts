@@ -3,11 +3,11 @@ import { noop } from 'es-toolkit/function';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { eraseLocalDatabase } from '../../database/erase-local-database.ts';
 import type { AuthProvider, Services } from '../../services/services.ts';
-import { openAccount, type Account } from '../../sync/account.ts';
+import type { LocalDatabase } from '../../database/local-database.ts';
+import { createAccount, openUserDatabase, type Account } from '../../sync/account.ts';
+import { readStoredSession, storeSession } from './stored-session.ts';
 import { createApiClient } from '../../sync/api-client.ts';
 import { getSyncSummary } from '../../sync/sync-summary.ts';
-
-const SESSION_KEY = 'session';
 
 export type SessionState =
   | { status: 'loading' }
@@ -29,21 +29,33 @@ export interface SessionManager {
 }
 
 export function createSessionManager(services: Services): SessionManager {
-  const { serverUrl, fetch, secureStorage, fileStorage } = services;
+  const { serverUrl, fetch, secureStorage } = services;
   const state = createStore<SessionState>(() => ({ status: 'loading' }));
   let accountController = new AbortController();
+  // The erasure that the last sign-out began. A new sign-in waits for it.
+  let erasure = Promise.resolve();
+  // Two instances on one file would interleave their transactions, so each user's database is opened once.
+  const databasesByUserId = new Map<string, LocalDatabase>();
 
   async function openSession(session: Session): Promise<void> {
     accountController.abort();
     accountController = new AbortController();
     const { signal } = accountController;
-    const account = await openAccount({ services, session, signal, onUnauthenticated: () => void closeSession(true) });
+    const database = databasesByUserId.get(session.userId) ?? (await openUserDatabase(services, session.userId));
+    databasesByUserId.set(session.userId, database);
+    const account = createAccount({
+      services,
+      session,
+      database,
+      signal,
+      onUnauthenticated: () => void closeSession(true),
+    });
     if (!signal.aborted) state.setState({ status: 'signedIn', session, account }, true);
   }
 
   async function closeSession(hasExpired: boolean): Promise<void> {
     accountController.abort();
-    await secureStorage.delete(SESSION_KEY);
+    await storeSession(secureStorage, null);
     state.setState({ status: 'signedOut', hasExpired }, true);
   }
 
@@ -52,9 +64,9 @@ export function createSessionManager(services: Services): SessionManager {
 
     async restore() {
       try {
-        const sessionText = await secureStorage.get(SESSION_KEY);
-        if (sessionText === null) state.setState({ status: 'signedOut', hasExpired: false }, true);
-        else await openSession(sessionSchema.parse(JSON.parse(sessionText)));
+        const session = await readStoredSession(secureStorage);
+        if (session) await openSession(session);
+        else state.setState({ status: 'signedOut', hasExpired: false }, true);
       } catch (error) {
         console.error('The stored session could not be opened', error);
         state.setState({ status: 'error' }, true);
@@ -72,7 +84,8 @@ export function createSessionManager(services: Services): SessionManager {
         { ...identity, provider: provider.name, nonce },
         sessionSchema,
       );
-      await secureStorage.set(SESSION_KEY, JSON.stringify(session));
+      await erasure.catch(noop);
+      await storeSession(secureStorage, session);
       await openSession(session);
       return true;
     },
@@ -81,7 +94,7 @@ export function createSessionManager(services: Services): SessionManager {
       const current = state.getState();
       if (current.status !== 'signedIn') return;
       const session = { ...current.session, hasBusiness: true };
-      await secureStorage.set(SESSION_KEY, JSON.stringify(session));
+      await storeSession(secureStorage, session);
       state.setState({ ...current, session }, true);
     },
 
@@ -95,14 +108,19 @@ export function createSessionManager(services: Services): SessionManager {
         .post('/api/auth/sign-out', {}, emptyResponseSchema)
         .catch(noop);
 
-      // A sync that was in flight must finish first, or it would write rows into the erased database.
-      await account.sync.flush().catch(noop);
-      const { pendingCount, issueCount } = await getSyncSummary(account.database.reader);
-      if (pendingCount + issueCount > 0) return;
-      await account.database.write(eraseLocalDatabase);
-      await fileStorage.deleteDirectory(session.userId);
+      erasure = eraseIfSynced(account);
+      await erasure;
     },
 
     stop: () => accountController.abort(),
   };
+}
+
+async function eraseIfSynced({ sync, database, fileStorage, userId }: Account): Promise<void> {
+  // A sync that was in flight must finish first, or it would write rows into the erased database.
+  await sync.flush().catch(noop);
+  const { pendingCount, issueCount } = await getSyncSummary(database.reader);
+  if (pendingCount + issueCount > 0) return;
+  await database.write(eraseLocalDatabase);
+  await fileStorage.deleteDirectory(userId);
 }

@@ -27,6 +27,7 @@ import { Section } from '../../ui/lists/section.tsx';
 import { Notice } from '../../ui/notice.tsx';
 import { useSignInEmail } from '../auth/session-context.ts';
 import { useSignOut } from '../auth/use-sign-out.ts';
+import { NotificationsRow } from '../notifications/notifications-row.tsx';
 import { BusinessLogo } from './business-logo.tsx';
 
 export function SettingsScreen(): ReactElement {
@@ -66,6 +67,7 @@ export function SettingsScreen(): ReactElement {
         </Section>
         <Section title="Account">
           <Card>
+            <NotificationsRow />
             <Row
               leading={<IconTile icon={RefreshCw} />}
               title="Sync"

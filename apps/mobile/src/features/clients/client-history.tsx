@@ -14,10 +14,12 @@ import { listJobs } from '../jobs/job-queries.ts';
 import { JobRow } from '../jobs/job-row.tsx';
 import { listQuotes } from '../quotes/quote-queries.ts';
 import { QuoteRow } from '../quotes/quote-row.tsx';
+import { ClientVisits } from './client-visits.tsx';
 import { useCreateRecord } from '../shell/use-create-record.ts';
 
 const tabOptions = [
   { value: 'jobs', label: 'Jobs' },
+  { value: 'visits', label: 'Visits' },
   { value: 'quotes', label: 'Quotes' },
   { value: 'invoices', label: 'Invoices' },
 ] as const;
@@ -40,6 +42,7 @@ export function ClientHistory({ clientId }: { clientId: string }): ReactElement 
           onAdd={() => openNewJob({ clientId })}
         />
       )}
+      {tab === 'visits' && <ClientVisits clientId={clientId} />}
       {tab === 'quotes' && (
         <HistoryCard
           query={quotesQuery}

@@ -14,10 +14,11 @@ import { ItemRow } from './item-row.tsx';
 type PricedFields = Pick<DocumentContent, 'items' | 'taxMode'>;
 
 interface ItemsEditorProps extends PricedFields {
+  title?: string;
   onChange: (changes: Partial<PricedFields>) => void;
 }
 
-export function ItemsEditor({ items, taxMode, onChange }: ItemsEditorProps): ReactElement {
+export function ItemsEditor({ title = 'Items', items, taxMode, onChange }: ItemsEditorProps): ReactElement {
   const { gstRegistered } = useBusiness();
   const pricing: Pricing = { items, taxMode, gstRegistered };
   // The list is captured on opening, so that a sync cannot shift `index` onto another line.
@@ -31,7 +32,7 @@ export function ItemsEditor({ items, taxMode, onChange }: ItemsEditorProps): Rea
 
   return (
     <>
-      <Section title="Items">
+      <Section title={title}>
         <Card>
           {items.map((item, index) => (
             <ItemRow

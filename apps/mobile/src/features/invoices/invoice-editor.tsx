@@ -25,10 +25,18 @@ export interface InvoiceEditorProps {
   /** Null until the first save. */
   invoice: Invoice | null;
   jobId: string | null;
+  /** The visits that a new invoice bills. */
+  visitIds?: string[];
   initialFields: InvoiceFields;
 }
 
-export function InvoiceEditor({ invoiceId, invoice, jobId, initialFields }: InvoiceEditorProps): ReactElement {
+export function InvoiceEditor({
+  invoiceId,
+  invoice,
+  jobId,
+  visitIds,
+  initialFields,
+}: InvoiceEditorProps): ReactElement {
   const { mutate } = useAccount();
   const business = useBusiness();
   const today = useToday();
@@ -39,7 +47,7 @@ export function InvoiceEditor({ invoiceId, invoice, jobId, initialFields }: Invo
     initialFields,
     isStored: invoice !== null,
     shouldAutosave: true,
-    create: (fields) => mutate('createInvoice', { ...fields, invoiceId, jobId }),
+    create: (fields) => mutate('createInvoice', { ...fields, invoiceId, jobId, visitIds }),
     update: (changes, base) =>
       guardUpdate(base.items, (baseItemsHash) => mutate('updateInvoice', { invoiceId, changes, baseItemsHash })),
   });

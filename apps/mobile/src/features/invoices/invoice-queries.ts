@@ -1,4 +1,5 @@
 import {
+  buildVisitInvoiceContent,
   documentContentSchema,
   type Delivery,
   type Invoice,
@@ -10,7 +11,7 @@ import { sql } from 'kysely';
 import { parseJsonText } from '../../database/json-text.ts';
 import type { LocalReader } from '../../database/local-schema.ts';
 import { matchSearch } from '../../database/search-text.ts';
-import { findRow } from '../../database/synced-rows.ts';
+import { findRow, listRows } from '../../database/synced-rows.ts';
 import { findParties, listDeliveries, type DocumentListOptions, type Parties } from '../documents/document-queries.ts';
 
 export type InvoiceFilter = 'draft' | 'sent' | 'overdue' | 'paid' | 'void';
@@ -80,21 +81,30 @@ export async function findInvoiceDetail(
 
 export interface InvoicePrefill {
   jobId: string | null;
+  visitIds: string[];
   fields: InvoiceFields;
 }
 
-/** Returns the fields of a new invoice for a job or a quote. Notes stay behind: a job's are private. */
+/**
+ * Returns the fields of a new invoice for a job. Notes stay behind, because a job's are private.
+ * A recurring job's invoice lists the visit `visitId`, or by default each completed visit that is on no invoice.
+ */
 export async function findInvoicePrefill(
   reader: LocalReader,
-  { jobId, quoteId }: { jobId?: string; quoteId?: string },
+  { jobId, visitId, timezone }: { jobId?: string; visitId?: string; timezone: string },
 ): Promise<InvoicePrefill | null> {
   const job = await findRow(reader, 'jobs', jobId ?? null);
-  const quote = await findRow(reader, 'quotes', quoteId ?? null);
-  const source = job ?? quote;
-  return (
-    source && {
-      jobId: job?.id ?? quote?.jobId ?? null,
-      fields: { ...documentContentSchema.parse(source), notes: '', dueDate: null },
-    }
-  );
+  if (!job) return null;
+  const visits = (await listRows(reader, 'visits', 'jobId', job.id))
+    .filter(
+      ({ id, state, invoiceId }) => invoiceId === null && (visitId === undefined ? state === 'done' : id === visitId),
+    )
+    .sort((left, right) => left.startAt.localeCompare(right.startAt));
+  const [firstVisit, ...otherVisits] = visits.map((visit) => ({ job, visit }));
+
+  const content =
+    job.scheduleType === 'recurring' && firstVisit
+      ? buildVisitInvoiceContent([firstVisit, ...otherVisits], timezone)
+      : { ...documentContentSchema.parse(job), notes: '' };
+  return { jobId: job.id, visitIds: visits.map(({ id }) => id), fields: { ...content, dueDate: null } };
 }

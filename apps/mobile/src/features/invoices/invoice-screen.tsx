@@ -1,5 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useBusiness } from '../../sync/account-context.ts';
 import { useLiveQuery } from '../../sync/use-live-query.ts';
 import { RecordView } from '../../ui/states/query-view.tsx';
 import { NewContent } from '../documents/new-content.tsx';
@@ -36,10 +37,10 @@ export function InvoiceScreen(): ReactElement {
 }
 
 function NewInvoice(props: Pick<InvoiceEditorProps, 'invoiceId' | 'invoice'>): ReactElement {
-  const { clientId, jobId, quoteId } = useLocalSearchParams<{ clientId?: string; jobId?: string; quoteId?: string }>();
-  const prefillQuery = useLiveQuery(findInvoicePrefill, { jobId, quoteId });
+  const { clientId, jobId, visitId } = useLocalSearchParams<{ clientId?: string; jobId?: string; visitId?: string }>();
+  const prefillQuery = useLiveQuery(findInvoicePrefill, { jobId, visitId, timezone: useBusiness().timezone });
 
-  if (jobId === undefined && quoteId === undefined) {
+  if (jobId === undefined) {
     return (
       <NewContent clientId={clientId}>
         {(content) => (
@@ -49,8 +50,15 @@ function NewInvoice(props: Pick<InvoiceEditorProps, 'invoiceId' | 'invoice'>): R
     );
   }
   return (
-    <RecordView query={prefillQuery} noun={jobId === undefined ? 'quote' : 'job'}>
-      {(prefill) => <InvoiceEditor {...props} jobId={prefill.jobId} initialFields={props.invoice ?? prefill.fields} />}
+    <RecordView query={prefillQuery} noun="job">
+      {(prefill) => (
+        <InvoiceEditor
+          {...props}
+          jobId={prefill.jobId}
+          visitIds={prefill.visitIds}
+          initialFields={props.invoice ?? prefill.fields}
+        />
+      )}
     </RecordView>
   );
 }

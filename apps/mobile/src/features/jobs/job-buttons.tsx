@@ -1,23 +1,24 @@
+import { getLocalDate, isBookingOpen, isVisitMovable } from '@trade-service/domain';
 import { router } from 'expo-router';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Check from 'lucide-react-native/icons/check';
 import Play from 'lucide-react-native/icons/play';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import Send from 'lucide-react-native/icons/send';
 import type { ReactElement } from 'react';
+import { useBusiness, useNow, useToday } from '../../sync/account-context.ts';
 import { ButtonRow } from '../../ui/buttons/button-row.tsx';
 import { Button } from '../../ui/buttons/button.tsx';
+import { DoubleTapGuard } from '../../ui/buttons/double-tap-guard.tsx';
 import { useCreateRecord } from '../shell/use-create-record.ts';
 import type { JobDetail } from './job-queries.ts';
-import { useVisitActions } from './use-visit-actions.ts';
+import { useVisitActions } from './visit-actions-context.ts';
+import type { VisitSummary } from './visit-queries.ts';
 
-/** The footer of a job, which leads with its next step: schedule, start, complete, then invoice. */
-export function JobButtons({ job, visits, invoices }: JobDetail): ReactElement {
-  const { openNewInvoice } = useCreateRecord();
-  const { startVisit, completeVisit } = useVisitActions();
-  const visit = visits.find(({ state }) => state === 'planned' || state === 'started');
-  const invoice = invoices.findLast(({ status }) => status !== 'void');
-  const openInvoice = (): void =>
-    invoice ? router.push(`/invoices/${invoice.id}`) : openNewInvoice({ jobId: job.id });
+/** The footer of a job, which leads with its next step: schedule, confirm, start, complete, then invoice. */
+export function JobButtons(detail: JobDetail): ReactElement {
+  const { job, client, location, visits } = detail;
+  const visit = visits.find(({ state }) => state === 'started') ?? visits.find(isVisitMovable);
 
   if (job.status === 'draft') {
     return (
@@ -28,28 +29,54 @@ export function JobButtons({ job, visits, invoices }: JobDetail): ReactElement {
       />
     );
   }
-  if (!visit) {
-    return (
-      <Button
-        label={invoice ? 'View invoice' : 'Create invoice'}
-        icon={ReceiptText}
-        variant={invoice ? 'secondary' : 'primary'}
-        onPress={openInvoice}
-      />
-    );
-  }
-  if (visit.state === 'planned') {
+  return (
+    <DoubleTapGuard stepKey={`${visit?.id} ${visit?.state}`}>
+      {visit ? <VisitButtons summary={{ visit, job, client, location }} /> : <InvoiceButton {...detail} />}
+    </DoubleTapGuard>
+  );
+}
+
+function VisitButtons({ summary }: { summary: VisitSummary }): ReactElement {
+  const { visit } = summary;
+  const { startVisit, completeVisit, openBookingSheet, openMoveSheet } = useVisitActions();
+  const isDue = getLocalDate(visit.startAt, useBusiness().timezone) <= useToday();
+  const canConfirm = isBookingOpen(visit, useNow());
+
+  if (visit.state === 'started')
+    return <Button label="Complete visit" icon={Check} onPress={() => completeVisit(summary)} />;
+  if (!isDue) {
     return (
       <ButtonRow>
-        <Button label="Complete" variant="secondary" onPress={() => completeVisit(visit.id)} />
-        <Button label="Start visit" icon={Play} shouldGrow onPress={() => startVisit(visit.id)} />
+        <Button label="Move" variant="secondary" onPress={() => openMoveSheet(summary)} />
+        <Button label="Send confirmation" icon={Send} shouldGrow onPress={() => openBookingSheet(summary)} />
       </ButtonRow>
     );
   }
   return (
     <ButtonRow>
-      <Button label="Invoice" variant="secondary" onPress={openInvoice} />
-      <Button label="Complete visit" icon={Check} shouldGrow onPress={() => completeVisit(visit.id)} />
+      {canConfirm && visit.bookingStatus === 'unconfirmed' ? (
+        <Button label="Send confirmation" variant="secondary" onPress={() => openBookingSheet(summary)} />
+      ) : (
+        <Button label="Complete" variant="secondary" onPress={() => completeVisit(summary)} />
+      )}
+      <Button label="Start visit" icon={Play} shouldGrow onPress={() => startVisit(summary)} />
     </ButtonRow>
   );
+}
+
+function InvoiceButton({ job, visits, invoices }: JobDetail): ReactElement {
+  const { openNewInvoice } = useCreateRecord();
+  const hasUnbilledVisit =
+    job.scheduleType === 'recurring' && visits.some(({ state, invoiceId }) => state === 'done' && invoiceId === null);
+  const invoice = hasUnbilledVisit ? undefined : invoices.findLast(({ status }) => status !== 'void');
+  if (invoice)
+    return (
+      <Button
+        label="View invoice"
+        icon={ReceiptText}
+        variant="secondary"
+        onPress={() => router.push(`/invoices/${invoice.id}`)}
+      />
+    );
+  return <Button label="Create invoice" icon={ReceiptText} onPress={() => openNewInvoice({ jobId: job.id })} />;
 }

@@ -1,4 +1,4 @@
-import type { Job } from '@trade-service/domain';
+import { buildOneOffSchedule, getJobSchedule, type Job } from '@trade-service/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useAccount, useBusiness } from '../../sync/account-context.ts';
@@ -8,14 +8,14 @@ import { RecordView } from '../../ui/states/query-view.tsx';
 import { NewContent } from '../documents/new-content.tsx';
 import { JobEditor } from './job-editor.tsx';
 import { findJobDetail } from './job-queries.ts';
-import { suggestSchedule } from './suggest-schedule.ts';
+import { suggestTimes } from './suggest-times.ts';
 
 export function NewJobScreen(): ReactElement {
-  const { clientId, date } = useLocalSearchParams<{ clientId?: string; date?: string }>();
+  const { clientId, date, time } = useLocalSearchParams<{ clientId?: string; date?: string; time?: string }>();
   const { createId, clock } = useAccount();
   const { timezone } = useBusiness();
   const [jobId] = useState(createId);
-  const [schedule] = useState(() => suggestSchedule({ now: clock.now(), date, timezone }));
+  const [schedule] = useState(() => buildOneOffSchedule(suggestTimes({ now: clock.now(), date, time, timezone })));
 
   return (
     <NewContent clientId={clientId}>
@@ -23,7 +23,7 @@ export function NewJobScreen(): ReactElement {
         <JobEditor
           jobId={jobId}
           job={null}
-          initialFields={{ ...content, schedule }}
+          initialFields={{ ...content, billing: 'per_visit', schedule }}
           onSaved={() => router.replace(`/jobs/${jobId}`)}
         />
       )}
@@ -42,9 +42,6 @@ export function EditJobScreen(): ReactElement {
 }
 
 function StoredJobEditor({ job }: { job: Job }): ReactElement {
-  const storedFields = useMemo(
-    () => ({ ...job, schedule: job.startAt && job.endAt ? { startAt: job.startAt, endAt: job.endAt } : null }),
-    [job],
-  );
+  const storedFields = useMemo(() => ({ ...job, schedule: getJobSchedule(job) }), [job]);
   return <JobEditor jobId={job.id} job={job} initialFields={storedFields} onSaved={goBack} />;
 }

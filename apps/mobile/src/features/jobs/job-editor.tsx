@@ -1,4 +1,11 @@
-import { createJobInputSchema, isJobOpen, type Job, type Schedule } from '@trade-service/domain';
+import {
+  buildOneOffSchedule,
+  canBeOneOff,
+  createJobInputSchema,
+  isJobOpen,
+  type Job,
+  type Schedule,
+} from '@trade-service/domain';
 
 import { useLocalSearchParams } from 'expo-router';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
@@ -20,11 +27,17 @@ import { ClientCard } from '../documents/client-card.tsx';
 import { ItemsEditor } from '../documents/items-editor.tsx';
 import { useDraft } from '../documents/use-draft.ts';
 import { useGuardedUpdate } from '../documents/use-guarded-update.ts';
-import { ScheduleCard } from './schedule-card.tsx';
-import { suggestSchedule } from './suggest-schedule.ts';
+import { SelectRow } from '../../ui/inputs/select-row.tsx';
+import { ScheduleEditor } from './schedule-editor.tsx';
+import { suggestTimes } from './suggest-times.ts';
 
 const jobFormSchema = createJobInputSchema.omit({ jobId: true });
 type JobFormFields = z.infer<typeof jobFormSchema>;
+
+const billingOptions = [
+  { value: 'per_visit', label: 'After each visit' },
+  { value: 'monthly', label: 'Once a month' },
+] as const;
 
 interface JobEditorProps {
   jobId: string;
@@ -59,12 +72,13 @@ export function JobEditor({ jobId, job, initialFields, onSaved }: JobEditorProps
   });
 
   const setSchedule = (schedule: Schedule | null): void => edit({ schedule });
-  const addSchedule = (): void => setSchedule(suggestSchedule({ now: clock.now(), timezone }));
+  const addSchedule = (): void => setSchedule(buildOneOffSchedule(suggestTimes({ now: clock.now(), timezone })));
   const addScheduleIfMissing = useEffectEvent(() => fields.schedule ?? addSchedule());
   useEffect(() => {
     if (shouldSchedule) addScheduleIfMissing();
   }, [shouldSchedule]);
-  const canUnschedule = fields.schedule !== null && !job?.startAt;
+  const isRecurring = fields.schedule?.scheduleType === 'recurring';
+  const canUnschedule = fields.schedule !== null && (!job || job.status === 'draft');
 
   return (
     <Screen
@@ -88,7 +102,11 @@ export function JobEditor({ jobId, job, initialFields, onSaved }: JobEditorProps
             trailing={canUnschedule && <TextButton label="Schedule later" onPress={() => setSchedule(null)} />}
           >
             {fields.schedule ? (
-              <ScheduleCard schedule={fields.schedule} onChange={setSchedule} />
+              <ScheduleEditor
+                canBeOneOff={!job || canBeOneOff(job)}
+                schedule={fields.schedule}
+                onChange={setSchedule}
+              />
             ) : (
               <Card>
                 <LinkRow label="Choose a time" icon={CalendarPlus} onPress={addSchedule} />
@@ -97,7 +115,22 @@ export function JobEditor({ jobId, job, initialFields, onSaved }: JobEditorProps
             {errors.schedule !== undefined && <FieldError message={errors.schedule} />}
           </Section>
         )}
-        <ItemsEditor items={fields.items} taxMode={fields.taxMode} onChange={edit} />
+        {isRecurring && (
+          <Card>
+            <SelectRow
+              label="Invoice"
+              options={billingOptions}
+              value={fields.billing}
+              onChange={(billing) => edit({ billing })}
+            />
+          </Card>
+        )}
+        <ItemsEditor
+          title={isRecurring ? 'Items for each visit' : undefined}
+          items={fields.items}
+          taxMode={fields.taxMode}
+          onChange={edit}
+        />
         <TextField
           label="Notes"
           kind="paragraph"

@@ -14,6 +14,7 @@ import { JobRow } from './job-row.tsx';
 interface JobFilter {
   label: string;
   statuses: Job['status'][];
+  scheduleType?: Job['scheduleType'];
   emptyTitle: string;
 }
 
@@ -25,6 +26,12 @@ const openFilter: JobFilter = {
 const filters: JobFilter[] = [
   openFilter,
   { label: 'Needs scheduling', statuses: ['draft'], emptyTitle: 'Nothing to schedule' },
+  {
+    label: 'Recurring',
+    statuses: ['scheduled', 'in_progress'],
+    scheduleType: 'recurring',
+    emptyTitle: 'No recurring jobs',
+  },
   { label: 'Done', statuses: ['completed'], emptyTitle: 'No finished jobs yet' },
   { label: 'Cancelled', statuses: ['cancelled'], emptyTitle: 'No cancelled jobs' },
 ];
@@ -33,7 +40,7 @@ const filterOptions = filters.map((filter) => ({ value: filter, label: filter.la
 export function JobList(): ReactElement {
   const { openNewJob } = useCreateRecord();
   const [filter, setFilter] = useState(openFilter);
-  const query = usePagedQuery(listJobs, { statuses: filter.statuses });
+  const query = usePagedQuery(listJobs, { statuses: filter.statuses, scheduleType: filter.scheduleType });
 
   return (
     <CardList

@@ -1,4 +1,4 @@
-import type { Invoice, Job, Quote, Visit } from '@trade-service/domain';
+import { UNFINISHED_STATES, type Invoice, type Job, type Quote, type Visit } from '@trade-service/domain';
 import { sql } from 'kysely';
 import { parseJsonText } from '../../database/json-text.ts';
 import type { LocalReader } from '../../database/local-schema.ts';
@@ -13,12 +13,16 @@ export interface JobSummary {
 
 interface JobListOptions extends DocumentListOptions {
   statuses?: Job['status'][];
+  scheduleType?: Job['scheduleType'];
 }
+
+// Null, which sorts first, for a job that needs scheduling.
+const nextVisitStart = sql`(select min(startAt) from ${sql.table('visits')} where jobId = jobs.id and +state in (${sql.join(UNFINISHED_STATES)}))`;
 
 /** Returns open jobs soonest first when `statuses` asks for them, and otherwise the newest first. */
 export async function listJobs(
   reader: LocalReader,
-  { clientId, search, statuses, limit }: JobListOptions,
+  { clientId, search, statuses, scheduleType, limit }: JobListOptions,
 ): Promise<JobSummary[]> {
   let query = reader
     .selectFrom('jobs')
@@ -26,10 +30,13 @@ export async function listJobs(
     .select(['jobs.data', 'clients.name as clientName'])
     .limit(limit);
   if (clientId) query = query.where('clientId', '=', clientId);
+  if (scheduleType) query = query.where('scheduleType', '=', scheduleType);
   if (search) query = query.where(matchSearch(sql`jobs.searchText || ' ' || clients.searchText`, search));
-  query = statuses
-    ? query.where('status', 'in', statuses).orderBy('startAt', statuses.includes('scheduled') ? 'asc' : 'desc')
-    : query.orderBy('jobs.createdAt', 'desc');
+  if (statuses) query = query.where('status', 'in', statuses);
+
+  if (!statuses) query = query.orderBy('jobs.createdAt', 'desc');
+  else if (statuses.includes('scheduled')) query = query.orderBy(nextVisitStart);
+  else query = query.orderBy('jobs.startAt', 'desc');
 
   const rows = await query.execute();
   return rows.map(({ data, clientName }) => ({ job: parseJsonText(data), clientName }));
@@ -55,7 +62,18 @@ export async function findJobDetail(reader: LocalReader, { jobId }: { jobId: str
   const invoices = await reader
     .selectFrom('invoices')
     .select('data')
-    .where('jobId', '=', jobId)
+    .where(({ or, eb, selectFrom }) =>
+      or([
+        eb('jobId', '=', jobId),
+        eb(
+          'id',
+          'in',
+          selectFrom('visits')
+            .select(sql<string>`invoiceId`.as('id'))
+            .where('visits.jobId', '=', jobId),
+        ),
+      ]),
+    )
     .orderBy('createdAt')
     .execute();
   return {

@@ -15,13 +15,18 @@ interface VisitListOptions {
   lastDate: string | null;
   timezone: string;
   states?: Visit['state'][];
+  clientId?: string;
+  bookingStatus?: Visit['bookingStatus'];
+  /** Keeps the visits that are on no invoice, of recurring jobs with one of these kinds of billing. */
+  unbilled?: Job['billing'][];
+  isNewestFirst?: boolean;
   limit?: number;
 }
 
 /** Returns the visits that start in a range of dates, in time order. Skipped visits are left out by default. */
 export async function listVisits(
   reader: LocalReader,
-  { firstDate, lastDate, timezone, states, limit }: VisitListOptions,
+  { firstDate, lastDate, timezone, states, clientId, bookingStatus, unbilled, isNewestFirst, limit }: VisitListOptions,
 ): Promise<VisitSummary[]> {
   let query = reader
     .selectFrom('visits')
@@ -29,10 +34,17 @@ export async function listVisits(
     .innerJoin('clients', 'clients.id', 'jobs.clientId')
     .leftJoin('locations', 'locations.id', 'jobs.locationId')
     .select(['visits.data as visit', 'jobs.data as job', 'clients.data as client', 'locations.data as location'])
-    .orderBy('visits.startAt');
+    .orderBy('visits.startAt', isNewestFirst ? 'desc' : 'asc');
   query = states ? query.where('state', 'in', states) : query.where('state', '!=', 'skipped');
   if (firstDate) query = query.where('visits.startAt', '>=', toInstant(firstDate, '00:00', timezone));
   if (lastDate) query = query.where('visits.startAt', '<', toInstant(addDays(lastDate, 1), '00:00', timezone));
+  if (clientId) query = query.where('jobs.clientId', '=', clientId);
+  if (bookingStatus) query = query.where('bookingStatus', '=', bookingStatus);
+  if (unbilled)
+    query = query
+      .where('invoiceId', 'is', null)
+      .where('scheduleType', '=', 'recurring')
+      .where('billing', 'in', unbilled);
   if (limit) query = query.limit(limit);
 
   const rows = await query.execute();

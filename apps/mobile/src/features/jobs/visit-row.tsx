@@ -7,12 +7,24 @@ import { Row } from '../../ui/lists/row.tsx';
 import { Text } from '../../ui/text.tsx';
 import type { VisitSummary } from './visit-queries.ts';
 
-export const visitBadges: Record<Visit['state'], BadgeProps> = {
-  planned: { label: 'Scheduled', tone: 'info' },
+const stateBadges: Record<Exclude<Visit['state'], 'planned'>, BadgeProps> = {
+  on_way: { label: 'On the way', tone: 'warning' },
   started: { label: 'In progress', tone: 'warning' },
   done: { label: 'Done', tone: 'success' },
   skipped: { label: 'Skipped', tone: 'neutral' },
 };
+
+const bookingBadges: Record<Visit['bookingStatus'], BadgeProps> = {
+  unconfirmed: { label: 'Unconfirmed', tone: 'neutral' },
+  sent: { label: 'Sent', tone: 'info' },
+  accepted: { label: 'Confirmed', tone: 'info' },
+  reschedule_requested: { label: 'Asked to move', tone: 'warning' },
+};
+
+/** A planned visit shows its booking status, and any other its progress. */
+export function getVisitBadge({ state, bookingStatus }: Visit): BadgeProps {
+  return state === 'planned' ? bookingBadges[bookingStatus] : stateBadges[state];
+}
 
 export function VisitRow({
   summary: { visit, job, client, location },
@@ -36,7 +48,7 @@ export function VisitRow({
       }
       title={job.title}
       subtitle={joinDetails(client.name, location && formatStreet(location.address))}
-      trailing={<Badge {...visitBadges[visit.state]} />}
+      trailing={<Badge {...getVisitBadge(visit)} />}
       onPress={onPress}
     />
   );

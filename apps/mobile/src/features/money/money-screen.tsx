@@ -8,6 +8,7 @@ import { Chips } from '../../ui/inputs/chips.tsx';
 import type { Option } from '../../ui/inputs/choice.ts';
 import { CardList } from '../../ui/lists/card-list.tsx';
 import { EmptyState } from '../../ui/states/empty-state.tsx';
+import { BillingRow } from '../billing/billing-row.tsx';
 import { listInvoices, type InvoiceFilter } from '../invoices/invoice-queries.ts';
 import { invoiceBadges, InvoiceRow } from '../invoices/invoice-row.tsx';
 import { TabScreen } from '../shell/tab-screen.tsx';
@@ -39,6 +40,7 @@ export function MoneyScreen(): ReactElement {
         header={
           <>
             <OwedCard />
+            <BillingRow />
             <Chips
               label="Status"
               options={filterOptions}

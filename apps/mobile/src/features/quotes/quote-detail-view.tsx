@@ -3,6 +3,7 @@ import {
   formatDayAndTime,
   getDisplayTitle,
   getQuoteDisplayStatus,
+  getQuoteJobId,
   getQuotePricing,
   hashContent,
   joinDetails,
@@ -27,14 +28,20 @@ import { correctSentBadge, DeliverySection, FailedDeliveryNotice } from '../docu
 import { IssuedActions } from '../documents/issued-actions.tsx';
 import { NotesSection } from '../documents/notes-section.tsx';
 import { ItemsSection } from '../documents/totals.tsx';
-import { useCreateRecord } from '../shell/use-create-record.ts';
+import { useOpenJobInvoice } from '../jobs/use-open-job-invoice.ts';
 import { UnsyncedNotice } from '../sync-status/unsynced-notice.tsx';
 import type { QuoteDetail } from './quote-queries.ts';
 import { quoteBadges } from './quote-row.tsx';
 
 export function QuoteDetailView({ quote, job, client, location, deliveries }: QuoteDetail): ReactElement {
   const business = useBusiness();
-  const { openNewInvoice } = useCreateRecord();
+  const { mutate } = useAccount();
+  const openJobInvoice = useOpenJobInvoice();
+  // An invoice always goes through the quote's job, so that the job is not billed a second time.
+  const createInvoice = useAction(async () => {
+    if (!job) await mutate('acceptQuote', { quoteId: quote.id });
+    await openJobInvoice(getQuoteJobId(quote.id));
+  });
   const status = getQuoteDisplayStatus(quote, useToday());
   const pricing = getQuotePricing(quote, business);
 
@@ -44,11 +51,11 @@ export function QuoteDetailView({ quote, job, client, location, deliveries }: Qu
       <MoreMenu
         title={getDisplayTitle(quote)}
         actions={[
-          {
+          status !== 'expired' && {
             label: 'Create invoice',
-            subtitle: 'With the same items',
+            subtitle: job ? 'From its job' : 'Also marks the quote accepted',
             icon: ReceiptText,
-            onPress: () => openNewInvoice({ quoteId: quote.id }),
+            onPress: createInvoice.run,
           },
         ]}
       />

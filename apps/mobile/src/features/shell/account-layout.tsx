@@ -8,6 +8,8 @@ import { useLiveQuery } from '../../sync/use-live-query.ts';
 import { ErrorState } from '../../ui/states/empty-state.tsx';
 import { useSessionState } from '../auth/session-context.ts';
 import { SetupScreen } from '../business/setup-screen.tsx';
+import { VisitActionsProvider } from '../jobs/visit-actions-provider.tsx';
+import { PushListener } from '../notifications/push-listener.tsx';
 import { FirstSyncScreen } from '../sync-status/first-sync-screen.tsx';
 import { BusinessProvider } from './business-provider.tsx';
 import { CenteredScreen } from './centered-screen.tsx';
@@ -38,9 +40,12 @@ function BusinessStack(): ReactElement | null {
 
   return (
     <BusinessProvider business={query.data}>
-      <Stack screenOptions={{ headerShown: false }}>
-        <Stack.Screen name="(tabs)" />
-      </Stack>
+      <VisitActionsProvider>
+        <Stack screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="(tabs)" />
+        </Stack>
+      </VisitActionsProvider>
+      <PushListener />
     </BusinessProvider>
   );
 }

@@ -2,7 +2,7 @@ import { getLocalDate, type Business } from '@trade-service/domain';
 import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { AppState } from 'react-native';
 import { useServices } from '../../services/services-context.ts';
-import { BusinessContext, TodayContext } from '../../sync/account-context.ts';
+import { BusinessContext, NowContext, TodayContext } from '../../sync/account-context.ts';
 
 const CHECK_INTERVAL_MS = 30_000;
 
@@ -22,7 +22,9 @@ export function BusinessProvider({ business, children }: PropsWithChildren<{ bus
 
   return (
     <BusinessContext value={business}>
-      <TodayContext value={getLocalDate(now, business.timezone)}>{children}</TodayContext>
+      <TodayContext value={getLocalDate(now, business.timezone)}>
+        <NowContext value={now}>{children}</NowContext>
+      </TodayContext>
     </BusinessContext>
   );
 }

@@ -4,8 +4,8 @@ import { useServices } from '../../services/services-context.ts';
 interface RecordCreators {
   openNewClient: () => void;
   openNewQuote: (prefill?: { clientId: string }) => void;
-  openNewJob: (prefill?: { clientId: string } | { date: string }) => void;
-  openNewInvoice: (prefill?: { clientId: string } | { jobId: string } | { quoteId: string }) => void;
+  openNewJob: (prefill?: { clientId: string } | { date: string; time?: string }) => void;
+  openNewInvoice: (prefill?: { clientId: string } | { jobId: string; visitId?: string }) => void;
 }
 
 /** The one way into each "new record" screen. */

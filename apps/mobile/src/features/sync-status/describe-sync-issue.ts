@@ -6,6 +6,7 @@ import {
   formatMoney,
   isErrorCode,
   lineItemsSchema,
+  visitReferenceSchema,
   type MutationName,
 } from '@trade-service/domain';
 import { flattenObject } from 'es-toolkit/object';
@@ -47,6 +48,13 @@ const titles: Record<string, string> = {
   startVisit: 'Visit not started',
   completeVisit: 'Visit not completed',
   reopenVisit: 'Visit not reopened',
+  skipVisit: 'Visit not skipped',
+  addVisit: 'New visit not saved',
+  moveVisits: 'Visit not moved',
+  undoVisitMoves: 'Visit not moved back',
+  acceptRequestedTime: 'Requested time not accepted',
+  endSeries: 'Series not ended',
+  markNotificationsRead: 'Notifications not marked read',
   createInvoice: 'New invoice not saved',
   updateInvoice: 'Invoice changes not saved',
   deleteInvoice: 'Invoice not deleted',
@@ -87,6 +95,8 @@ const inputSchema = z.looseObject({
   quoteId: z.string().optional(),
   jobId: z.string().optional(),
   invoiceId: z.string().optional(),
+  visit: visitReferenceSchema.optional(),
+  moves: z.array(z.looseObject({ visit: visitReferenceSchema })).optional(),
   items: lineItemsSchema.optional(),
   changes: z.looseObject({ items: lineItemsSchema.optional() }).optional(),
 });
@@ -119,7 +129,7 @@ async function describeSubject(reader: LocalReader, input: Input): Promise<Entry
   const document =
     (await findRow(reader, 'invoices', input.invoiceId ?? null)) ??
     (await findRow(reader, 'quotes', input.quoteId ?? null)) ??
-    (await findRow(reader, 'jobs', input.jobId ?? null));
+    (await findRow(reader, 'jobs', input.jobId ?? (input.visit ?? input.moves?.[0]?.visit)?.jobId ?? null));
   const client = await findRow(reader, 'clients', input.clientId ?? document?.clientId ?? null);
   const text = [client?.name, document && 'number' in document && document.number, document?.title]
     .filter(Boolean)
@@ -130,7 +140,8 @@ async function describeSubject(reader: LocalReader, input: Input): Promise<Entry
 function describeFields(input: Input, timezone: string): Entry[] {
   return Object.entries<unknown>(flattenObject(input)).flatMap(([path, value]) => {
     const field = path.slice(path.lastIndexOf('.') + 1);
-    const label = fieldLabels[field];
+    // A visit reference repeats the stored times; the user did not enter them.
+    const label = /(^|\.)visit\./.test(path) ? undefined : fieldLabels[field];
     const text = label && formatValue(field, value, timezone);
     return label && text ? [{ label, text }] : [];
   });

@@ -1,4 +1,4 @@
-import { addDays, toInstant, type Delivery, type Job } from '@trade-service/domain';
+import { addDays, toInstant, UNFINISHED_STATES, type Delivery, type Job } from '@trade-service/domain';
 import { parseJsonText } from '../../database/json-text.ts';
 import type { LocalReader } from '../../database/local-schema.ts';
 import { findRow } from '../../database/synced-rows.ts';
@@ -22,9 +22,11 @@ export interface FailedDelivery {
 export interface NeedsYou {
   syncIssueCount: number;
   failedDeliveries: FailedDelivery[];
+  rescheduleRequests: VisitSummary[];
   unscheduledJobs: JobSummary[];
   unfinishedVisits: VisitSummary[];
   uninvoicedJobs: JobSummary[];
+  uninvoicedVisits: VisitSummary[];
   draftInvoices: InvoiceSummary[];
   draftQuotes: QuoteSummary[];
   owed: AmountsOwed;
@@ -38,18 +40,34 @@ export async function getNeedsYou(
   return {
     syncIssueCount: (await getSyncSummary(reader)).issueCount,
     failedDeliveries: await listFailedDeliveries(reader),
+    rescheduleRequests: await listVisits(reader, {
+      firstDate: null,
+      lastDate: null,
+      timezone,
+      states: ['planned', 'on_way'],
+      bookingStatus: 'reschedule_requested',
+      limit,
+    }),
     unscheduledJobs: await listJobs(reader, { statuses: ['draft'], limit }),
     unfinishedVisits: await listVisits(reader, {
       firstDate: null,
       lastDate: addDays(today, -1),
       timezone,
-      states: ['planned', 'started'],
+      states: UNFINISHED_STATES,
       limit,
     }),
     uninvoicedJobs: await listUninvoicedJobs(
       reader,
       toInstant(addDays(today, -INVOICE_REMINDER_DAYS), '00:00', timezone),
     ),
+    uninvoicedVisits: await listVisits(reader, {
+      firstDate: addDays(today, -INVOICE_REMINDER_DAYS),
+      lastDate: null,
+      timezone,
+      states: ['done'],
+      unbilled: ['per_visit'],
+      limit,
+    }),
     draftInvoices: await listInvoices(reader, { filter: { status: 'draft', today }, limit }),
     draftQuotes: await listQuotes(reader, { filter: { status: 'draft', today }, limit }),
     owed: await getAmountsOwed(reader, { today }),
@@ -76,6 +94,7 @@ async function listFailedDeliveries(reader: LocalReader): Promise<FailedDelivery
 
   const failedDeliveries: FailedDelivery[] = [];
   for (const delivery of rows.map(({ data }) => parseJsonText(data))) {
+    if (delivery.documentTable === 'visits') continue;
     const document = await findRow(reader, delivery.documentTable, delivery.documentId);
     if (document?.status === 'sent' || document?.status === 'partially_paid')
       failedDeliveries.push({ delivery, number: document.number });
@@ -92,6 +111,7 @@ async function listUninvoicedJobs(
     .innerJoin('clients', 'clients.id', 'jobs.clientId')
     .select(['jobs.data', 'clients.name as clientName'])
     .where('jobs.status', '=', 'completed')
+    .where('jobs.scheduleType', '!=', 'recurring')
     .where('jobs.startAt', '>=', earliestStartAt)
     .where(({ not, exists, selectFrom }) =>
       not(

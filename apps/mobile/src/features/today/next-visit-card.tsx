@@ -1,9 +1,9 @@
 import { formatShortAddress, formatTime, formatTimeRange } from '@trade-service/domain';
-import { spacing } from '@trade-service/theme';
+import { radii, sizes, spacing } from '@trade-service/theme';
 import { router } from 'expo-router';
-import Check from 'lucide-react-native/icons/check';
+
 import KeyRound from 'lucide-react-native/icons/key-round';
-import Play from 'lucide-react-native/icons/play';
+
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useBusiness } from '../../sync/account-context.ts';
@@ -16,14 +16,19 @@ import { Text } from '../../ui/text.tsx';
 import { createStyles } from '../../ui/theme.ts';
 import { Touchable } from '../../ui/touchable.tsx';
 import { useContactActions } from '../clients/use-contact-actions.ts';
-import { useVisitActions } from '../jobs/use-visit-actions.ts';
+import { DoubleTapGuard } from '../../ui/buttons/double-tap-guard.tsx';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import { useVisitActions } from '../jobs/visit-actions-context.ts';
+import { useProgressActions } from '../jobs/visit-sheet.tsx';
 import type { VisitSummary } from '../jobs/visit-queries.ts';
-import { visitBadges } from '../jobs/visit-row.tsx';
+import { getVisitBadge } from '../jobs/visit-row.tsx';
 
-export function NextVisitCard({ visit, job, client, location }: VisitSummary): ReactElement {
+export function NextVisitCard({ summary }: { summary: VisitSummary }): ReactElement {
+  const { visit, job, client, location } = summary;
   const styles = useStyles();
   const { timezone } = useBusiness();
-  const { startVisit, completeVisit } = useVisitActions();
+  const { openVisitSheet } = useVisitActions();
+  const [nextStep, laterStep] = useProgressActions(summary);
   const { call, directions } = useContactActions(client, location);
   const openJob = (): void => router.push(`/jobs/${job.id}`);
 
@@ -36,7 +41,7 @@ export function NextVisitCard({ visit, job, client, location }: VisitSummary): R
               ? `Now · started ${formatTime(visit.startedAt, timezone)}`
               : `Next · ${formatTimeRange(visit, timezone)}`}
           </Text>
-          <Badge label={visitBadges[visit.state].label} tone="brand" />
+          <Badge label={getVisitBadge(visit).label} tone="brand" />
         </View>
         <Text variant="title" color="onBrand" numberOfLines={2}>
           {job.title}
@@ -65,17 +70,15 @@ export function NextVisitCard({ visit, job, client, location }: VisitSummary): R
         </View>
       ) : null}
       <View style={styles.buttons}>
-        {visit.state === 'planned' ? (
+        <DoubleTapGuard stepKey={`${visit.id} ${visit.state}`}>
           <ButtonRow>
-            <Button label="Start" icon={Play} variant="accent" shouldGrow onPress={() => startVisit(visit.id)} />
-            <Button label="Complete" icon={Check} variant="onBrand" onPress={() => completeVisit(visit.id)} />
+            {nextStep && <Button {...nextStep} variant="accent" shouldGrow />}
+            {laterStep && <Button {...laterStep} variant="onBrand" />}
+            <Touchable aria-label="More actions" onPress={() => openVisitSheet(summary)} style={styles.moreButton}>
+              <Icon glyph={Ellipsis} color="onBrand" />
+            </Touchable>
           </ButtonRow>
-        ) : (
-          <ButtonRow>
-            <Button label="Complete" icon={Check} variant="accent" shouldGrow onPress={() => completeVisit(visit.id)} />
-            <Button label="Open job" variant="onBrand" onPress={openJob} />
-          </ButtonRow>
-        )}
+        </DoubleTapGuard>
       </View>
     </View>
   );
@@ -87,4 +90,12 @@ const useStyles = createStyles((colors) => ({
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   growing: { flex: 1 },
   buttons: { marginTop: spacing.sm },
+  moreButton: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.button,
+    borderRadius: radii.button,
+    backgroundColor: colors.brandSurfaceRaised,
+  },
 }));

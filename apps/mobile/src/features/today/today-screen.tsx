@@ -16,6 +16,7 @@ import { Text } from '../../ui/text.tsx';
 import { Touchable } from '../../ui/touchable.tsx';
 import { BusinessLogo } from '../business/business-logo.tsx';
 import { listVisits, type VisitSummary } from '../jobs/visit-queries.ts';
+import { UnreadDot } from '../notifications/notifications-row.tsx';
 import { TabScreen } from '../shell/tab-screen.tsx';
 import { useCreateRecord } from '../shell/use-create-record.ts';
 import { useSyncRefreshControl } from '../sync-status/sync-refresh-control.tsx';
@@ -45,6 +46,7 @@ function TodayTitle(): ReactElement {
     <View style={styles.title}>
       <Touchable aria-label="Settings" onPress={() => router.push('/settings')}>
         <BusinessLogo name={name} fileId={logoFileId} size={sizes.touchTarget} />
+        <UnreadDot />
       </Touchable>
       <View style={styles.titleTexts}>
         <Text variant="caption" color="textSecondary" numberOfLines={1}>
@@ -59,8 +61,9 @@ function TodayTitle(): ReactElement {
 }
 
 function DayVisits({ visits }: { visits: VisitSummary[] }): ReactElement {
-  const nextVisit =
-    visits.find(({ visit }) => visit.state === 'started') ?? visits.find(({ visit }) => visit.state === 'planned');
+  const nextVisit = (['started', 'on_way', 'planned'] as const).flatMap((state) =>
+    visits.filter(({ visit }) => visit.state === state),
+  )[0];
   const otherVisits = visits.filter((summary) => summary !== nextVisit);
   const doneCount = visits.filter(({ visit }) => visit.state === 'done').length;
   const progress = (
@@ -71,7 +74,7 @@ function DayVisits({ visits }: { visits: VisitSummary[] }): ReactElement {
 
   return (
     <>
-      {nextVisit && <NextVisitCard key={nextVisit.visit.id} {...nextVisit} />}
+      {nextVisit && <NextVisitCard summary={nextVisit} />}
       {otherVisits.length > 0 && (
         <Section title={nextVisit ? 'Also today' : 'All done for today'} trailing={progress}>
           <Card>

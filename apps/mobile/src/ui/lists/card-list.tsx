@@ -9,10 +9,10 @@ import { createStyles } from '../theme.ts';
 import { Divider } from './card.tsx';
 
 interface CardListProps<Item> {
-  query: QueryState<Item[]> & { loadMore: () => void };
+  query: QueryState<Item[]> & { loadMore?: () => void };
   getKey: (item: Item) => string;
   renderRow: (item: Item) => ReactElement;
-  emptyState: ReactElement;
+  emptyState?: ReactElement;
   header?: ReactElement;
   refreshControl?: ReactElement<RefreshControlProps>;
 }
@@ -29,7 +29,7 @@ export function CardList<Item>({
   const styles = useStyles();
   const items = query.status === 'success' ? query.data : [];
 
-  function renderPlaceholder(): ReactElement {
+  function renderPlaceholder(): ReactElement | undefined {
     if (query.status === 'loading') return <Skeleton />;
     return query.status === 'error' ? <ErrorState onRetry={query.retry} /> : emptyState;
   }

@@ -43,6 +43,7 @@ export function Sheet({ title, subtitle, onClose, children }: SheetProps): React
           style={{ maxHeight: height * 0.85 }}
           contentContainerStyle={styles.content}
           alwaysBounceVertical={false}
+          nestedScrollEnabled
         >
           <View style={styles.heading}>
             <Text variant="title" role="heading" numberOfLines={2}>

@@ -13,6 +13,8 @@ const VISIBLE_DURATION_MS = 6000;
 interface UndoOffer {
   message: string;
   undo: () => Promise<void>;
+  /** A next step to offer beside Undo. */
+  followUp?: { label: string; onPress: () => void };
 }
 
 const OfferContext = createContext<{ offer: UndoOffer | null } | null>(null);
@@ -52,6 +54,7 @@ export function Snackbar({ bottomInset }: { bottomInset: number }): ReactElement
     await offer?.undo();
   });
   if (!offer || !isFocused) return null;
+  const { followUp } = offer;
 
   return (
     <Animated.View
@@ -60,9 +63,19 @@ export function Snackbar({ bottomInset }: { bottomInset: number }): ReactElement
       aria-live="polite"
       style={[styles.snackbar, { bottom: bottomInset + spacing.md }]}
     >
-      <Text color="onInverse" numberOfLines={2} style={styles.message}>
+      <Text variant={followUp ? 'secondary' : 'body'} color="onInverse" numberOfLines={2} style={styles.message}>
         {offer.message}
       </Text>
+      {followUp && (
+        <TextButton
+          label={followUp.label}
+          color="onInverse"
+          onPress={() => {
+            offerUndo(null);
+            followUp.onPress();
+          }}
+        />
+      )}
       <TextButton label="Undo" color="accent" onPress={undo.run} />
     </Animated.View>
   );

@@ -5,6 +5,7 @@ import {
   joinDetails,
   NO_GST_NOTICE,
   type AmountRow,
+  type Seller,
 } from '@trade-service/domain';
 import type { Tone } from '@trade-service/theme';
 import { html } from 'ghtml';
@@ -31,7 +32,7 @@ export function renderDocumentPage({ view, path, badge, actionsHtml, asideHtml =
   return renderPage(
     `${name} from ${seller.name}`,
     html`
-      !${renderSellerHeader(view, path)}
+      !${renderSellerHeader(seller, path)}
       <main class="document">
         <div class="stack">
           <section class="card summary">
@@ -54,14 +55,15 @@ export function renderNotice(tone: Tone, heading: string, message: string): stri
   return html`<div class="notice ${tone}" role="status"><h2>${heading}</h2><p>${message}</p></div>`;
 }
 
-function renderSellerHeader({ seller }: DocumentView, path: string): string {
+/** `path` is the page's own, under which its logo is served. */
+export function renderSellerHeader(seller: Seller, path: string, caption = formatRegistration(seller)): string {
   const logo = seller.logoFileId
     ? html`<img class="logo" src="${path}/logo" alt="" />`
     : html`<span class="logo initials" aria-hidden="true">${getInitials(seller.name)}</span>`;
   return html`
     <header>
       !${logo}
-      <div class="grow"><strong>${seller.name}</strong><p class="caption">${formatRegistration(seller)}</p></div>
+      <div class="grow"><strong>${seller.name}</strong><p class="caption">${caption}</p></div>
       <a class="icon-button" href="tel:${seller.phone}" aria-label="Call ${seller.name}">!${icons.phone}</a>
     </header>
   `;

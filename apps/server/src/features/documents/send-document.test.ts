@@ -17,6 +17,7 @@ function buildDelivery(overrides: Partial<Delivery>): Delivery {
     ...smsDestination,
     id: randomUUID(),
     documentTable: 'quotes',
+    purpose: 'document',
     documentId: randomUUID(),
     status: 'sent',
     failureCode: null,

@@ -1,0 +1,67 @@
+import { completeVisit, getOccurrenceVisitId, voidInvoice } from '@trade-service/domain';
+import { buildSeriesSchedule, insertJob } from '@trade-service/domain/testing';
+import { expect } from 'vitest';
+import { test } from '../../../../../dev/testing/server-test.ts';
+import type { TestOwner } from '../../../../../dev/testing/test-owner.ts';
+import type { TestPhone } from '../../../../../dev/testing/test-phone.ts';
+import { listPlannedInvoices, type PlannedInvoice } from './billing-queries.ts';
+import { sendPlannedInvoice, type BillingResult } from './send-planned-invoice.ts';
+
+/** A weekly job of $110.00 a visit, with its visits of 12 and 19 January done. */
+async function insertServicedJob(owner: TestOwner): Promise<void> {
+  await owner.write(async (context) => {
+    const job = await insertJob(context, buildSeriesSchedule('FREQ=WEEKLY;COUNT=3'));
+    for (const date of ['2027-01-12', '2027-01-19'])
+      await completeVisit(context, { visit: await context.store.get('visits', getOccurrenceVisitId(job.id, date)) });
+  });
+}
+
+async function planInvoices(phone: TestPhone, lastDate: string | null = null): Promise<PlannedInvoice[]> {
+  await phone.sync();
+  return listPlannedInvoices(phone.account.database.reader, {
+    lastDate,
+    timezone: 'Australia/Sydney',
+    gstRegistered: true,
+  });
+}
+
+function sendAll(phone: TestPhone, invoices: PlannedInvoice[]): Promise<BillingResult[]> {
+  phone.account.sync.setConditions({ isOnline: true });
+  return Promise.all(invoices.map((invoice) => sendPlannedInvoice(phone.account, invoice, true)));
+}
+
+test.for([
+  [null, 22_000],
+  ['2027-01-18', 11_000],
+] as const)('the completed visits through %s come to %i cents', async ([lastDate, totalCents], { owner, phone }) => {
+  await insertServicedJob(owner);
+
+  expect(await planInvoices(phone, lastDate)).toMatchObject([{ totalCents }]);
+});
+
+test('two phones that bill at once send one invoice', async ({ server, owner, phone, otherPhone }) => {
+  await insertServicedJob(owner);
+  const [invoices, otherInvoices] = [await planInvoices(phone), await planInvoices(otherPhone)];
+
+  const results = await Promise.all([sendAll(phone, invoices), sendAll(otherPhone, otherInvoices)]);
+
+  expect(
+    results
+      .flat()
+      .map(({ outcome }) => outcome)
+      .sort(),
+  ).toEqual(['failed', 'sent']);
+  expect((await owner.getAllRows()).invoices).toHaveLength(1);
+  expect(server.inbox.messages).toHaveLength(1);
+});
+
+test('voiding the invoice makes its visits billable again', async ({ owner, phone, otherPhone }) => {
+  await insertServicedJob(owner);
+  const [result] = await sendAll(phone, await planInvoices(phone));
+  const plannedAfterSending = await planInvoices(otherPhone);
+
+  await owner.write((context) => voidInvoice(context, { invoiceId: String(result?.invoiceId) }));
+
+  expect(plannedAfterSending).toEqual([]);
+  expect(await planInvoices(otherPhone)).toMatchObject([{ totalCents: 22_000 }]);
+});

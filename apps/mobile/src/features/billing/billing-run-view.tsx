@@ -1,0 +1,74 @@
+import { router } from 'expo-router';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Send from 'lucide-react-native/icons/send';
+import type { ReactElement } from 'react';
+import type { BadgeProps } from '../../ui/badge.tsx';
+import { Button } from '../../ui/buttons/button.tsx';
+import { BackHeader, goBack } from '../../ui/layout/headers.tsx';
+import { Screen } from '../../ui/layout/screen.tsx';
+import { CardList } from '../../ui/lists/card-list.tsx';
+import { Row } from '../../ui/lists/row.tsx';
+import { Notice } from '../../ui/notice.tsx';
+import { AmountBadge } from '../documents/amount-badge.tsx';
+import type { PlannedInvoice } from './billing-queries.ts';
+import type { BillingResult } from './send-planned-invoice.ts';
+
+export interface BillingRun {
+  invoices: PlannedInvoice[];
+  /** By the invoice's key, as each finishes. */
+  results: Record<string, BillingResult>;
+}
+
+const outcomeBadges: Record<BillingResult['outcome'] | 'waiting', BadgeProps> = {
+  waiting: { label: 'Waiting', tone: 'neutral' },
+  sent: { label: 'Sent', tone: 'success' },
+  draft: { label: 'Draft', tone: 'warning' },
+  failed: { label: 'Not sent', tone: 'danger' },
+};
+
+/** The progress of monthly billing, and the result of each invoice. */
+export function BillingRunView({ invoices, results }: BillingRun): ReactElement {
+  const finishedCount = Object.keys(results).length;
+  const isFinished = finishedCount === invoices.length;
+  const sentCount = Object.values(results).filter(({ outcome }) => outcome === 'sent').length;
+
+  function renderProgress(): ReactElement {
+    if (!isFinished)
+      return (
+        <Notice
+          tone="info"
+          icon={Send}
+          title={`Sending ${finishedCount + 1} of ${invoices.length}`}
+          detail="Keep the app open"
+        />
+      );
+    const title = `${sentCount} of ${invoices.length} sent`;
+    if (sentCount === invoices.length) return <Notice tone="success" icon={CircleCheck} title={title} />;
+    return <Notice tone="warning" icon={CircleAlert} title={title} detail="Open the others to finish them" />;
+  }
+
+  return (
+    <Screen
+      header={<BackHeader title="Monthly billing" />}
+      footer={<Button label={isFinished ? 'Done' : 'Sending'} isBusy={!isFinished} onPress={goBack} />}
+    >
+      <CardList
+        query={{ status: 'success', data: invoices.map((invoice) => ({ invoice, result: results[invoice.key] })) }}
+        getKey={({ invoice }) => invoice.key}
+        header={renderProgress()}
+        renderRow={({ invoice, result }) => (
+          <Row
+            title={invoice.client.name}
+            subtitle={result?.detail ?? invoice.content.title}
+            lineCount={3}
+            trailing={
+              <AmountBadge amountCents={invoice.totalCents} badge={outcomeBadges[result?.outcome ?? 'waiting']} />
+            }
+            onPress={result?.invoiceId ? () => router.push(`/invoices/${result.invoiceId}`) : undefined}
+          />
+        )}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,46 @@
+import { formatMoney, joinDetails } from '@trade-service/domain';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import type { ReactElement } from 'react';
+import { formatCount } from '../../ui/format-count.ts';
+import { Icon } from '../../ui/icon.tsx';
+import { Row } from '../../ui/lists/row.tsx';
+import { Text } from '../../ui/text.tsx';
+import { Touchable } from '../../ui/touchable.tsx';
+import type { PlannedInvoice } from './billing-queries.ts';
+
+const channelLabels = { email: 'By email', sms: 'By text' };
+
+interface PlannedInvoiceRowProps {
+  invoice: PlannedInvoice;
+  isIncluded: boolean;
+  onToggle: () => void;
+}
+
+export function PlannedInvoiceRow({
+  invoice: { client, content, visitIds, destination, totalCents },
+  isIncluded,
+  onToggle,
+}: PlannedInvoiceRowProps): ReactElement {
+  return (
+    <Touchable role="checkbox" aria-checked={isIncluded} onPress={onToggle}>
+      <Row
+        leading={
+          isIncluded ? (
+            <Icon glyph={CircleCheck} color="primary" size={26} />
+          ) : (
+            <Icon glyph={Circle} color="textSecondary" size={26} />
+          )
+        }
+        title={client.name}
+        subtitle={`${content.title}\n${joinDetails(formatCount(visitIds.length, 'visit'), destination ? channelLabels[destination.channel] : 'No email or mobile')}`}
+        lineCount={3}
+        trailing={
+          <Text variant="bodyStrong" color={isIncluded ? 'text' : 'textSecondary'} isNumeric>
+            {formatMoney(totalCents)}
+          </Text>
+        }
+      />
+    </Touchable>
+  );
+}

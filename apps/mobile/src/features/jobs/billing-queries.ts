@@ -1,0 +1,25 @@
+import type { Invoice } from '@trade-service/domain';
+import { parseJsonText } from '../../database/json-text.ts';
+import type { LocalReader } from '../../database/local-schema.ts';
+import { createSqliteReader } from '../../database/sqlite-store.ts';
+
+/** True for a just-completed visit that is billed by itself, or that finishes a job which has no invoice. */
+export async function isReadyToBill(reader: LocalReader, visitId: string): Promise<boolean> {
+  const store = createSqliteReader(reader);
+  const visit = await store.get('visits', visitId);
+  const job = await store.get('jobs', visit.jobId);
+  if (job.scheduleType === 'recurring') return job.billing === 'per_visit' && visit.invoiceId === null;
+  return job.status === 'completed' && (await findJobInvoice(reader, job.id)) === null;
+}
+
+/** Returns the job's latest invoice that is not void. */
+export async function findJobInvoice(reader: LocalReader, jobId: string): Promise<Invoice | null> {
+  const row = await reader
+    .selectFrom('invoices')
+    .select('data')
+    .where('jobId', '=', jobId)
+    .where('status', '!=', 'void')
+    .orderBy('createdAt', 'desc')
+    .executeTakeFirst();
+  return parseJsonText(row?.data ?? null);
+}

@@ -1,0 +1,51 @@
+import { isJobOpen, type Job } from '@trade-service/domain';
+import Ban from 'lucide-react-native/icons/ban';
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import type { ReactElement } from 'react';
+import { useServices } from '../../services/services-context.ts';
+import { useAccount } from '../../sync/account-context.ts';
+import { MoreMenu } from '../../ui/overlays/action-sheet.tsx';
+import { useAction } from '../../ui/use-action.ts';
+import { useOpenJobInvoice } from './use-open-job-invoice.ts';
+
+export function JobMenu({ job }: { job: Job }): ReactElement {
+  const { feedback } = useServices();
+  const { mutate } = useAccount();
+  const openJobInvoice = useOpenJobInvoice();
+  const createInvoice = useAction(() => openJobInvoice(job.id));
+
+  const endSeries = useAction(async () => {
+    const isConfirmed = await feedback.confirm({
+      title: 'End this series?',
+      message: "Visits after today come off your calendar. Today's and earlier ones stay, and can still be invoiced.",
+      confirmLabel: 'End series',
+      cancelLabel: 'Keep going',
+      isDestructive: true,
+    });
+    if (isConfirmed) await mutate('endSeries', { jobId: job.id });
+  });
+
+  const cancelJob = useAction(async () => {
+    const isConfirmed = await feedback.confirm({
+      title: 'Cancel this job?',
+      message: "It comes off your calendar and stays in the client's history.",
+      confirmLabel: 'Cancel job',
+      cancelLabel: 'Keep job',
+      isDestructive: true,
+    });
+    if (isConfirmed) await mutate('cancelJob', { jobId: job.id });
+  });
+
+  return (
+    <MoreMenu
+      title={job.title}
+      actions={[
+        { label: 'Create invoice', icon: ReceiptText, onPress: createInvoice.run },
+        isJobOpen(job) &&
+          job.scheduleType === 'recurring' && { label: 'End series', icon: CalendarOff, onPress: endSeries.run },
+        isJobOpen(job) && { label: 'Cancel job', icon: Ban, isDestructive: true, onPress: cancelJob.run },
+      ]}
+    />
+  );
+}

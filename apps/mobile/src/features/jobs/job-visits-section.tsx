@@ -1,0 +1,116 @@
+import {
+  formatDayAndTime,
+  formatTime,
+  getLocalDate,
+  isVisitMovable,
+  isVisitUpcoming,
+  joinDetails,
+  type TimeRange,
+  type Visit,
+} from '@trade-service/domain';
+import { partition } from 'es-toolkit/array';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { useState, type ReactElement } from 'react';
+import { useAccount, useBusiness, useToday } from '../../sync/account-context.ts';
+import { Badge } from '../../ui/badge.tsx';
+import { TextButton } from '../../ui/buttons/text-button.tsx';
+import { IconTile } from '../../ui/icon-tile.tsx';
+import { Card } from '../../ui/lists/card.tsx';
+import { LinkRow, Row } from '../../ui/lists/row.tsx';
+import { Section } from '../../ui/lists/section.tsx';
+import { useAction } from '../../ui/use-action.ts';
+import { RescheduleRequestRow } from '../visits/reschedule-request-row.tsx';
+import type { JobDetail } from './job-queries.ts';
+import { suggestTimes } from './suggest-times.ts';
+import { useVisitActions } from './visit-actions-context.ts';
+import { getVisitBadge } from './visit-row.tsx';
+import { VisitTimeSheet } from './visit-time-sheet.tsx';
+
+const INITIAL_ROW_COUNT = 4;
+const MORE_ROW_COUNT = 20;
+
+export function JobVisitsSection({ job, client, location, visits }: JobDetail): ReactElement | null {
+  const { mutate, createId, clock } = useAccount();
+  const { timezone } = useBusiness();
+  const today = useToday();
+  const { openVisitSheet } = useVisitActions();
+  const [newVisitTimes, setNewVisitTimes] = useState<TimeRange | null>(null);
+  const addVisit = useAction((times: TimeRange) =>
+    mutate('addVisit', { ...times, visitId: createId(), jobId: job.id }),
+  );
+  if (visits.length === 0 && job.status === 'draft') return null;
+
+  const openVisit = (visit: Visit): void => openVisitSheet({ visit, job, client, location });
+  const isCurrent = (visit: Visit): boolean =>
+    job.scheduleType !== 'recurring' || isVisitMovable(visit) || getLocalDate(visit.startAt, timezone) >= today;
+  const [currentVisits, pastVisits] = partition(visits, isCurrent);
+  const requests = visits.filter((visit) => isVisitUpcoming(visit) && visit.requestedTime !== null);
+  const addButton = job.status !== 'cancelled' && (
+    <TextButton
+      label="Add"
+      accessibleName="Add visit"
+      onPress={() => setNewVisitTimes(suggestTimes({ now: clock.now(), timezone }))}
+    />
+  );
+
+  return (
+    <>
+      <Section title="Visits" trailing={addButton}>
+        {requests.map((visit) => (
+          <Card key={visit.id}>
+            <RescheduleRequestRow summary={{ visit, job, client, location }} />
+          </Card>
+        ))}
+        <VisitCard visits={currentVisits} onPress={openVisit} />
+      </Section>
+      {pastVisits.length > 0 && (
+        <Section title="Past visits">
+          <VisitCard visits={pastVisits.reverse()} onPress={openVisit} />
+        </Section>
+      )}
+      {newVisitTimes && (
+        <VisitTimeSheet
+          title="Add a visit"
+          submitLabel="Add visit"
+          initialTimes={newVisitTimes}
+          onSubmit={addVisit.run}
+          onClose={() => setNewVisitTimes(null)}
+        />
+      )}
+    </>
+  );
+}
+
+function VisitCard({ visits, onPress }: { visits: Visit[]; onPress: (visit: Visit) => void }): ReactElement {
+  const { timezone } = useBusiness();
+  const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
+  return (
+    <Card>
+      {visits.length === 0 && <Row title="No visits to come" titleColor="textSecondary" />}
+      {visits.slice(0, rowCount).map((visit) => (
+        <Row
+          key={visit.id}
+          leading={<IconTile icon={CalendarCheck} tone={getVisitBadge(visit).tone} />}
+          title={formatDayAndTime(visit.startAt, timezone)}
+          subtitle={joinDetails(describeProgress(visit, timezone), visit.invoiceId && 'Invoiced')}
+          lineCount={2}
+          trailing={<Badge {...getVisitBadge(visit)} />}
+          onPress={() => onPress(visit)}
+        />
+      ))}
+      {visits.length > rowCount && (
+        <LinkRow
+          label={`Show more (${visits.length - rowCount})`}
+          icon={ChevronDown}
+          onPress={() => setRowCount(rowCount + MORE_ROW_COUNT)}
+        />
+      )}
+    </Card>
+  );
+}
+
+function describeProgress({ endAt, startedAt, completedAt }: Visit, timezone: string): string {
+  if (completedAt) return `Completed ${formatTime(completedAt, timezone)}`;
+  return startedAt ? `Started ${formatTime(startedAt, timezone)}` : `Until ${formatTime(endAt, timezone)}`;
+}

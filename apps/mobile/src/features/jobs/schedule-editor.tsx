@@ -1,0 +1,80 @@
+import { addDays, buildOneOffSchedule, getLocalDate, type Schedule, type TimeRange } from '@trade-service/domain';
+import type { ReactElement } from 'react';
+import { useBusiness } from '../../sync/account-context.ts';
+import type { Option } from '../../ui/inputs/choice.ts';
+import { SegmentedControl } from '../../ui/inputs/segmented-control.tsx';
+import { Card } from '../../ui/lists/card.tsx';
+import { DaysPicker } from './days-picker.tsx';
+import { alignRuleWithStart, RecurrenceEditor } from './recurrence-editor.tsx';
+import { FinishTimeRow, moveToDate, StartTimeRow, VisitDateRow } from './time-rows.tsx';
+
+const typeOptions: Option<Schedule['scheduleType']>[] = [
+  { value: 'oneoff', label: 'One-off' },
+  { value: 'multiday', label: 'Multi-day' },
+  { value: 'recurring', label: 'Recurring' },
+];
+
+interface ScheduleEditorProps {
+  schedule: Schedule;
+  canBeOneOff: boolean;
+  onChange: (schedule: Schedule) => void;
+}
+
+export function ScheduleEditor({ schedule, canBeOneOff, onChange }: ScheduleEditorProps): ReactElement {
+  const { timezone } = useBusiness();
+  const { scheduleType, rrule, dates } = schedule;
+  const startDate = getLocalDate(schedule.startAt, timezone);
+
+  function changeType(newType: Schedule['scheduleType']): void {
+    if (newType === scheduleType) return;
+    onChange({
+      ...buildOneOffSchedule(schedule),
+      scheduleType: newType,
+      rrule: newType === 'recurring' ? 'FREQ=WEEKLY' : null,
+      dates: newType === 'multiday' ? [startDate, addDays(startDate, 1)] : [],
+    });
+  }
+
+  function changeTimes(times: TimeRange): void {
+    const newStartDate = getLocalDate(times.startAt, timezone);
+    onChange({
+      ...schedule,
+      ...times,
+      rrule: rrule !== null && newStartDate !== startDate ? alignRuleWithStart(rrule, newStartDate) : rrule,
+    });
+  }
+
+  function changeDates(newDates: string[]): void {
+    onChange({ ...schedule, ...moveToDate(schedule, newDates[0] ?? startDate, timezone), dates: newDates });
+  }
+
+  return (
+    <>
+      <SegmentedControl
+        label="Kind of job"
+        options={typeOptions.filter(({ value }) => canBeOneOff || value !== 'oneoff')}
+        value={scheduleType}
+        onChange={changeType}
+      />
+      <Card>
+        {scheduleType === 'multiday' ? (
+          <DaysPicker initialDate={startDate} dates={dates} onChange={changeDates} />
+        ) : (
+          <VisitDateRow
+            label={scheduleType === 'recurring' ? 'From' : 'Date'}
+            times={schedule}
+            onChange={changeTimes}
+          />
+        )}
+        <StartTimeRow times={schedule} onChange={changeTimes} />
+        <FinishTimeRow times={schedule} onChange={changeTimes} />
+      </Card>
+      {rrule !== null && (
+        <RecurrenceEditor
+          recurrence={{ rrule, startAt: schedule.startAt, timezone }}
+          onChange={(newRrule) => onChange({ ...schedule, rrule: newRrule })}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,86 @@
+import {
+  formatDayAndTime,
+  formatPhone,
+  listDestinations,
+  type Client,
+  type MessageDestination,
+} from '@trade-service/domain';
+import { router } from 'expo-router';
+import Mail from 'lucide-react-native/icons/mail';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import MessageSquare from 'lucide-react-native/icons/message-square';
+import UserPen from 'lucide-react-native/icons/user-pen';
+import type { ReactElement } from 'react';
+import { Linking } from 'react-native';
+import { useServices } from '../../services/services-context.ts';
+import { useBusiness } from '../../sync/account-context.ts';
+import type { Action } from '../../ui/buttons/quick-actions.tsx';
+import { ActionSheet } from '../../ui/overlays/action-sheet.tsx';
+import { useAction } from '../../ui/use-action.ts';
+import { usePermission } from '../../ui/use-permission.ts';
+import type { VisitSummary } from '../jobs/visit-queries.ts';
+
+interface MessageSheetProps {
+  summary: VisitSummary;
+  onSend: (summary: VisitSummary, destination: MessageDestination) => void;
+  onClose: () => void;
+}
+
+export function BookingSheet({ summary, onSend, onClose }: MessageSheetProps): ReactElement {
+  const { visit, client } = summary;
+  return (
+    <ActionSheet
+      title={`Send booking to ${client.name}`}
+      subtitle={`${formatDayAndTime(visit.startAt, useBusiness().timezone)}. They can confirm it or ask for another time.`}
+      actions={buildActions(client, listDestinations(client), (destination) => onSend(summary, destination))}
+      onClose={onClose}
+    />
+  );
+}
+
+export function OnMyWaySheet({ summary, onSend, onClose }: MessageSheetProps): ReactElement | null {
+  const { client } = summary;
+  const { status } = usePermission(useServices().location);
+  const openSettings = useAction(() => Linking.openSettings());
+  if (status === null) return null;
+
+  const isDenied = status === 'denied';
+  return (
+    <ActionSheet
+      title={`Tell ${client.name} you're on the way`}
+      subtitle={
+        isDenied
+          ? 'Location is off, so the message goes without a map link.'
+          : 'They get a link to follow your location until you tap Start, for up to 2 hours.'
+      }
+      actions={[
+        ...buildActions(client, listDestinations(client).slice(0, 1), (destination) => onSend(summary, destination)),
+        isDenied && { label: 'Turn on location', subtitle: 'Opens Settings', icon: MapPin, onPress: openSettings.run },
+      ]}
+      onClose={onClose}
+    />
+  );
+}
+
+function buildActions(
+  client: Client,
+  destinations: MessageDestination[],
+  send: (destination: MessageDestination) => void,
+): Action[] {
+  if (destinations.length === 0) {
+    return [
+      {
+        label: 'Add a mobile or email',
+        subtitle: 'This client has neither yet',
+        icon: UserPen,
+        onPress: () => router.push(`/clients/${client.id}/edit`),
+      },
+    ];
+  }
+  return destinations.map((destination) => ({
+    ...(destination.channel === 'sms'
+      ? { label: 'Text message', subtitle: formatPhone(destination.recipient), icon: MessageSquare }
+      : { label: 'Email', subtitle: destination.recipient, icon: Mail }),
+    onPress: () => send(destination),
+  }));
+}

@@ -1,0 +1,65 @@
+import { randomUUID } from 'node:crypto';
+import { startVisit } from '@trade-service/domain';
+import { insertVisit } from '@trade-service/domain/testing';
+import { expect, vi } from 'vitest';
+import { test } from '../../../../../dev/testing/server-test.ts';
+import { EMAIL_DESTINATION, type TestOwner } from '../../../../../dev/testing/test-owner.ts';
+import { loseRequest } from '../../../../../dev/testing/test-phone.ts';
+import type { Fetch, LocationService } from '../../services/services.ts';
+import { storeSession } from '../auth/stored-session.ts';
+import { reportPosition, startTracking } from './tracking.ts';
+
+const position = { lat: -33.87, lng: 151.2 };
+
+async function setUpTracking(owner: TestOwner) {
+  const visit = await owner.write(insertVisit);
+  const deliveryId = randomUUID();
+  await owner.request('POST', `/api/visits/${visit.id}/on-my-way`, {
+    deliveryId,
+    destination: EMAIL_DESTINATION,
+    shouldTrack: true,
+  });
+
+  const values = new Map<string, string>();
+  const stopUpdates = vi.fn();
+  const services = {
+    serverUrl: owner.server.url,
+    fetch: fetch as Fetch,
+    clock: owner.server.dependencies.clock,
+    location: { startUpdates: vi.fn(), stopUpdates } as unknown as LocationService,
+    secureStorage: {
+      get: (key: string) => Promise.resolve(values.get(key) ?? null),
+      set: (key: string, value: string) => Promise.resolve(void values.set(key, value)),
+      delete: (key: string) => Promise.resolve(void values.delete(key)),
+    },
+  };
+  await storeSession(services.secureStorage, owner.session);
+  await startTracking(services, deliveryId);
+  return { visit, services, stopUpdates };
+}
+
+test('updates go on after a position is lost to poor reception', async ({ owner }) => {
+  const { services, stopUpdates } = await setUpTracking(owner);
+
+  await reportPosition({ ...services, fetch: loseRequest }, position);
+
+  expect(stopUpdates).not.toHaveBeenCalled();
+});
+
+test('updates stop when another phone has started the visit', async ({ owner }) => {
+  const { visit, services, stopUpdates } = await setUpTracking(owner);
+  await owner.write((context) => startVisit(context, { visit }));
+
+  await reportPosition(services, position);
+
+  expect(stopUpdates).toHaveBeenCalledOnce();
+});
+
+test('updates stop after 2 hours, even with no reception', async ({ server, owner }) => {
+  const { services, stopUpdates } = await setUpTracking(owner);
+  server.time.now = '2027-01-12T00:00:00.000Z';
+
+  await reportPosition({ ...services, fetch: loseRequest }, position);
+
+  expect(stopUpdates).toHaveBeenCalledOnce();
+});

@@ -1,0 +1,42 @@
+import { randomUUID } from 'node:crypto';
+import { expect, test } from 'vitest';
+import { startJsonServer } from '../../../../dev/testing/start-json-server.ts';
+import { createExpoPushSender } from './expo-push-sender.ts';
+
+const message = {
+  title: 'Title',
+  body: 'Body',
+  data: { id: randomUUID(), targetTable: 'jobs', targetId: randomUUID() },
+} as const;
+const deviceGone = { status: 'error', message: 'Not registered', details: { error: 'DeviceNotRegistered' } };
+
+test('send posts one message per token', async () => {
+  const { baseUrl, requests } = await startJsonServer({ data: [{ status: 'ok', id: 'ticket' }] });
+
+  await createExpoPushSender({ baseUrl, accessToken: 'secret' }).send(['a'], message);
+
+  expect(requests).toMatchObject([
+    { url: '/--/api/v2/push/send', authorization: 'Bearer secret', body: [{ ...message, to: 'a' }] },
+  ]);
+});
+
+test('send pairs each ticket with its token', async () => {
+  const { baseUrl } = await startJsonServer({ data: [deviceGone, { status: 'ok', id: 'ticket' }] });
+
+  expect(await createExpoPushSender({ baseUrl }).send(['a', 'b'], message)).toEqual({
+    deadTokens: ['a'],
+    tokensByTicketId: { ticket: 'b' },
+  });
+});
+
+test('send throws on a 429, so that the task is retried', async () => {
+  const { baseUrl } = await startJsonServer({ errors: [{ code: 'TOO_MANY_REQUESTS' }] }, 429);
+
+  await expect(createExpoPushSender({ baseUrl }).send(['a'], message)).rejects.toThrow(/HTTP 429/);
+});
+
+test('listDeadTickets ignores receipts that are fine or not ready', async () => {
+  const { baseUrl } = await startJsonServer({ data: { fine: { status: 'ok' }, gone: deviceGone } });
+
+  expect(await createExpoPushSender({ baseUrl }).listDeadTickets(['fine', 'gone', 'pending'])).toEqual(['gone']);
+});

@@ -1,0 +1,77 @@
+import {
+  formatPhone,
+  getBuyer,
+  getSeller,
+  joinDetails,
+  type Buyer,
+  type MessageDestination,
+  type Seller,
+  type Visit,
+} from '@trade-service/domain';
+import { createPostgresReader } from '../../database/postgres-store.ts';
+import type { Dependencies } from '../../dependencies.ts';
+import { renderEmail, type EmailContent } from '../../pages/render-email.ts';
+import { formatRegistration } from '../documents/seller-details.ts';
+import { readLogo } from '../files/images.ts';
+
+export interface VisitKey {
+  businessId: string;
+  visitId: string;
+}
+
+/** All that a client may see of a visit: no items, notes or access notes. */
+export interface VisitView {
+  visit: Visit;
+  title: string;
+  seller: Seller;
+  buyer: Buyer;
+  timezone: string;
+}
+
+export async function loadVisitView({ database }: Dependencies, { businessId, visitId }: VisitKey): Promise<VisitView> {
+  const store = createPostgresReader(database, businessId);
+  const business = await store.get('businesses', businessId);
+  const visit = await store.get('visits', visitId);
+  const job = await store.get('jobs', visit.jobId);
+  return {
+    visit,
+    title: job.title,
+    seller: getSeller(business),
+    buyer: await getBuyer(store, job),
+    timezone: business.timezone,
+  };
+}
+
+export interface VisitMessage extends Pick<EmailContent, 'heading' | 'details' | 'action'> {
+  /** One sentence that names the business. It opens the SMS and the email. */
+  summary: string;
+}
+
+export async function deliverVisitMessage(
+  { smsSender, emailSender, fileStorage }: Dependencies,
+  { businessId, destination }: { businessId: string; destination: MessageDestination },
+  { seller, buyer }: VisitView,
+  { summary, ...content }: VisitMessage,
+): Promise<void> {
+  const to = destination.recipient;
+  const callLine = `Questions? Call ${formatPhone(seller.phone)}`;
+  if (destination.channel === 'sms') {
+    const linkLine = content.action && `${content.action.label}: ${content.action.link}`;
+    return smsSender.send({ to, body: [summary, linkLine, callLine].filter(Boolean).join('\n') });
+  }
+
+  const body = renderEmail({
+    ...content,
+    senderName: seller.name,
+    logo: await readLogo(fileStorage, businessId, seller.logoFileId),
+    paragraphs: [`Hi ${buyer.name},`, summary],
+    footer: `${callLine}\n${joinDetails(seller.name, formatRegistration(seller))}`,
+  });
+  await emailSender.send({
+    ...body,
+    to,
+    fromName: seller.name,
+    replyTo: seller.email,
+    subject: `${seller.name}: ${content.heading}`,
+  });
+}

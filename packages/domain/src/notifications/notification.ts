@@ -1,0 +1,20 @@
+import { z } from 'zod';
+import { idSchema } from '../fields/id.ts';
+import { instantSchema } from '../time/time-schemas.ts';
+
+export const notificationSchema = z.object({
+  id: idSchema,
+  kind: z.enum(['quote_accepted', 'quote_declined', 'booking_accepted', 'reschedule_requested']),
+  title: z.string(),
+  body: z.string(),
+  /** The record that a tap opens. */
+  targetTable: z.enum(['clients', 'quotes', 'jobs', 'invoices']),
+  targetId: idSchema,
+  isRead: z.boolean(),
+  createdAt: instantSchema,
+});
+export type Notification = z.infer<typeof notificationSchema>;
+
+/** What a push message carries besides its text. */
+export const pushDataSchema = notificationSchema.pick({ id: true, targetTable: true, targetId: true });
+export type PushData = z.infer<typeof pushDataSchema>;
