@@ -19,7 +19,8 @@ test('a new user goes from sign-in to a paid tax invoice', async ({ phone, page,
 
   await phone.tap('Schedule job');
   await expect(page.getByRole('button', { name: 'Date: Today · Tue 12 Jan' })).toBeVisible();
-  await phone.tap('Save job', 'Back', 'Start', 'Complete', 'Invoice Nguyễn Thị');
+  await phone.tap('Save job', 'Back', 'Start', 'Complete');
+  await phone.pick('Edit invoice first');
   await phone.send('Email');
   await phone.tap('Record payment', 'Save payment');
 

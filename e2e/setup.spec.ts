@@ -27,7 +27,7 @@ test('a logo chosen in settings appears on the public page', async ({ phone, pag
     mimeType: 'image/webp',
     buffer: await buildImage(480, 240).webp().toBuffer(),
   });
-  await expect.poll(() => phone.getButton('Change logo').isEnabled()).toBe(true);
+  await expect(page.locator('img').last()).toHaveJSProperty('naturalHeight', 240);
   await phone.tap('Save', 'Back', 'Send quote to Sam O’Brien');
   await phone.send('Email');
   await upload;

@@ -75,3 +75,15 @@ body {
   border-radius: 16px;
   font-size: 20px;
 }
+
+/* A phone draws no focus ring around a text field, and gives its sheets no padding and rounder corners. */
+#root input,
+#root textarea,
+[aria-modal] input,
+[aria-modal] textarea {
+  outline: none;
+}
+[data-testid='expo-ui-bottom-sheet'] {
+  padding-inline: 0 !important;
+  border-radius: 24px 24px 0 0 !important;
+}

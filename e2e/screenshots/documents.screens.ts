@@ -43,7 +43,8 @@ test('a quote', async ({ phone, page, server }) => {
 
 test('an invoice', async ({ phone, page, server }) => {
   await phone.signInToDemo();
-  await phone.tap('Complete', 'Invoice Priya Raman');
+  await phone.completeNextVisit();
+  await phone.tap('Invoice Priya Raman');
   await captureScreen(page, 'invoice-editor');
   server.inbox.isDown = true;
   await phone.send('Email');

@@ -5,7 +5,7 @@ import { captureScreen } from './capture.ts';
 test('working offline', async ({ phone, page }) => {
   await phone.signInToDemo();
   await phone.setOffline(true);
-  await phone.tap('Start', 'Complete');
+  await phone.completeNextVisit();
   await captureScreen(page, 'today-offline');
   await phone.tap('Invoice Priya Raman');
   await phone.send('Email');

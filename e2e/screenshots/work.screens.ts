@@ -29,9 +29,10 @@ test('a job', async ({ phone, page }) => {
   await page.keyboard.press('Escape');
   await phone.tap('Start');
   await captureScreen(page, 'today-started');
-  await phone.tap('Open job');
+  await phone.tap('Hot water replacement');
   await captureScreen(page, 'job');
   await phone.tap('Complete visit');
+  await phone.pick('Later');
   await captureScreen(page, 'job-done');
   await phone.tap('Back', 'Schedule Lena Kovač');
   await captureScreen(page, 'job-editor');

@@ -30,6 +30,7 @@ export const test = baseTest.extend<{ phone: PhoneDriver }, { server: TemporaryS
     const pageErrors: Error[] = [];
     page.on('pageerror', (error) => pageErrors.push(error));
     server.inbox.messages.length = 0;
+    server.inbox.pushes.length = 0;
     server.inbox.isDown = false;
     await page.clock.setSystemTime(server.dependencies.clock.now());
 

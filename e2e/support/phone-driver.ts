@@ -63,11 +63,18 @@ export class PhoneDriver {
     await this.page.getByRole('alertdialog').getByRole('button', { name: label, exact: true }).click();
   }
 
-  /** Picks a row of the open sheet, and waits for the sheet to close. */
+  /** Picks a row of the open sheet, and waits for that sheet to close. */
   async pick(name: string): Promise<void> {
-    const sheet = this.page.locator('dialog[open]:not([role=alertdialog])');
-    await sheet.getByText(name, { exact: true }).last().click();
-    await expect(sheet).toHaveCount(0);
+    const row = this.page.locator('dialog[open]:not([role=alertdialog])').getByText(name, { exact: true }).last();
+    const element = await row.elementHandle();
+    await row.click();
+    await element?.waitForElementState('hidden');
+  }
+
+  /** Starts and completes the visit on Today's card, and leaves the bill for later. */
+  async completeNextVisit(): Promise<void> {
+    await this.tap('Start', 'Complete');
+    await this.pick('Later');
   }
 
   async create(kind: 'Quote' | 'Job' | 'Invoice' | 'Client'): Promise<void> {
@@ -118,12 +125,15 @@ export class PhoneDriver {
     await this.page.context().setOffline(isOffline);
   }
 
-  /** Opens the link in the latest message, in a separate browser with no JavaScript, as the client. */
-  async openLatestLink(): Promise<Page> {
+  /** Opens the link in the latest message, as the client, in a separate browser that by default has no JavaScript. */
+  async openLatestLink({ javaScriptEnabled = false } = {}): Promise<Page> {
     const { messages } = this.server.inbox;
     await expect.poll(() => messages.length).toBeGreaterThan(0);
     const link = /http\S+/.exec(messages.at(-1)?.text ?? '')?.[0];
-    const clientPage = await this.page.context().browser()?.newPage({ javaScriptEnabled: false });
+    const clientPage = await this.page
+      .context()
+      .browser()
+      ?.newPage({ javaScriptEnabled, viewport: this.page.viewportSize() });
     if (!link || !clientPage) throw new Error('The latest message has no link');
     this.page.once('close', () => void clientPage.close());
     await clientPage.goto(link);

@@ -1,6 +1,6 @@
 import { DateTimePicker } from '@expo/ui/community/datetime-picker';
 import { DateTime } from 'luxon';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import type { DateTimePickerProps } from '../services/services.ts';
 import { useColors } from '../ui/theme.ts';
@@ -13,8 +13,11 @@ const displays = {
 /** The picker works in the phone's time zone, so wall-clock values go in and come out in that zone. */
 export function NativeDateTimePicker({ mode, value, onChange }: DateTimePickerProps): ReactElement {
   const colors = useColors();
+  // Android rebuilds its picker for each new value, which would return the dial to hours after every touch.
+  const [initialValue] = useState(value);
+  const shownValue = Platform.OS === 'android' ? initialValue : value;
   // A time is placed on a day with no daylight saving change, where every time exists.
-  const localText = mode === 'date' ? `${value}T12:00` : `2001-01-15T${value}`;
+  const localText = mode === 'date' ? `${shownValue}T12:00` : `2001-01-15T${shownValue}`;
   return (
     <DateTimePicker
       mode={mode}

@@ -3,10 +3,17 @@ import { notificationAsync, NotificationFeedbackType, selectionAsync } from 'exp
 import { Alert } from 'react-native';
 import type { Feedback } from '../services/services.ts';
 
+// An iOS toast is one line of about this many characters, and an Android one lasts 2 seconds. A longer error needs a dialog.
+const MAX_TOAST_LENGTH = 30;
+
 export const nativeFeedback: Feedback = {
   showToast(message, kind) {
+    if (kind === 'error' && message.length > MAX_TOAST_LENGTH) {
+      const [title = message, ...otherSentences] = message.split(/(?<=\.) /);
+      return Alert.alert(title, otherSentences.join(' '));
+    }
     // Android shows the title only.
-    void toast({ title: message, preset: kind === 'success' ? 'done' : 'error', duration: kind === 'success' ? 2 : 5 });
+    void toast({ title: message, preset: kind === 'success' ? 'done' : 'error' });
   },
 
   confirm: ({ title, message, confirmLabel, cancelLabel, isDestructive }) =>

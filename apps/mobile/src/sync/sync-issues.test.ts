@@ -53,6 +53,16 @@ test('a retry that the phone refuses keeps the issue', async ({ owner, phone }) 
   expect(await phone.listIssues()).toHaveLength(2);
 });
 
+test("retrying a payment alone records it on the other device's items", async ({ owner, phone }) => {
+  const { invoice } = await rejectEditAndPayment(owner, phone);
+  const [, paymentIssue] = await phone.listIssues();
+
+  await retrySyncIssue(phone.account, String(paymentIssue?.id));
+  await phone.sync();
+
+  expect(await owner.store.get('invoices', invoice.id)).toMatchObject({ paidCents: 22_000, totalCents: 99_000 });
+});
+
 test('discarding removes that issue only', async ({ owner, phone }) => {
   const { issueId } = await rejectEditAndPayment(owner, phone);
 

@@ -39,10 +39,11 @@ export async function discardSyncIssue({ database }: SyncDependencies, issueId: 
   await database.write((transaction) => deleteIssue(transaction, issueId));
 }
 
-/** Retrying stale items is the user's choice to replace the other device's items with theirs. */
+/** Retrying an edit that was stale is the user's choice to go ahead despite the other device's change. */
 function getOverwritingInput({ input, errorCode }: SyncIssue): unknown {
-  if (errorCode !== 'stale_items') return parseJsonText(input);
-  return { ...z.looseObject({}).parse(parseJsonText(input)), baseItemsHash: null };
+  const fields = z.looseObject({}).parse(parseJsonText(input));
+  if (errorCode === 'stale_items') return { ...fields, baseItemsHash: null };
+  return errorCode === 'stale_document' ? { ...fields, contentHash: null } : fields;
 }
 
 async function requeueIssue(

@@ -58,6 +58,16 @@ test('issueInvoice refuses content that the user did not see', async () => {
   });
 });
 
+test('an invoice that another phone issued with other content is not sent unseen', async () => {
+  const context = await createTestContext();
+  const invoice = await insertIssuedInvoice(context);
+  const contentHash = hashContent({ ...invoice, taxMode: 'inclusive' }, true);
+
+  await expect(issueInvoice(context, { invoiceId: invoice.id, contentHash })).rejects.toMatchObject({
+    code: 'stale_document',
+  });
+});
+
 test('issueInvoice refuses an invoice with no items', async () => {
   await expect(insertIssuedInvoice(await createTestContext(), { items: [] })).rejects.toMatchObject({
     code: 'no_items',

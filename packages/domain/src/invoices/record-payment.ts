@@ -9,7 +9,8 @@ import { issueInvoice } from './issue-invoice.ts';
 export const recordPaymentInputSchema = paymentSchema.pick({ invoiceId: true, method: true, receivedAt: true }).extend({
   paymentId: idSchema,
   amountCents: amountCentsSchema.positive('Enter an amount above $0.'),
-  contentHash: z.string(),
+  /** What the user saw, in case this payment issues a draft. Null issues it as it stands, after the user has chosen to. */
+  contentHash: z.string().nullable(),
 });
 
 /** Records a manual payment. A draft that is paid on the spot is issued first, without being delivered. */
@@ -17,6 +18,8 @@ export async function recordPayment(
   context: MutationContext,
   { paymentId, contentHash, ...fields }: z.infer<typeof recordPaymentInputSchema>,
 ): Promise<void> {
-  await issueInvoice(context, { invoiceId: fields.invoiceId, contentHash });
+  // Money received for an invoice that is already issued is recorded whatever the phone showed.
+  const { status } = await context.store.get('invoices', fields.invoiceId);
+  await issueInvoice(context, { invoiceId: fields.invoiceId, contentHash: status === 'draft' ? contentHash : null });
   await insertPayment(context.store, { ...fields, id: paymentId, reversedPaymentId: null });
 }

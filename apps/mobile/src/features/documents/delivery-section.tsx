@@ -20,10 +20,10 @@ const statusBadges: Record<Delivery['status'], BadgeProps> = {
   failed: { label: 'Not sent', tone: 'danger' },
 };
 
-/** Replaces the Sent badge of a document whose every delivery failed. */
-export function correctSentBadge(badge: BadgeProps, deliveries: Delivery[]): BadgeProps {
+/** Returns the badge that replaces Sent on a document whose every delivery failed, and otherwise null. */
+export function findUndeliveredBadge(documentStatus: string, deliveries: Delivery[]): BadgeProps | null {
   const isUndelivered = deliveries.length > 0 && deliveries.every(({ status }) => status === 'failed');
-  return isUndelivered && badge.label === statusBadges.sent.label ? statusBadges.failed : badge;
+  return isUndelivered && documentStatus === 'sent' ? statusBadges.failed : null;
 }
 
 // Both components take the deliveries newest first.

@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useServices } from '../../services/services-context.ts';
 import { ButtonRow } from '../../ui/buttons/button-row.tsx';
 import { Button } from '../../ui/buttons/button.tsx';
+import type { Action } from '../../ui/buttons/quick-actions.tsx';
 import { SendSheet } from './send-sheet.tsx';
 import type { DocumentActions } from './use-document-actions.ts';
 
@@ -11,6 +12,7 @@ interface DraftButtonsProps {
   content: DocumentContent;
   actions: DocumentActions;
   sendSubtitle: string;
+  firstSendAction?: Action | false;
 }
 
 /** Preview PDF and Send, for the footer of a draft. */
@@ -18,6 +20,7 @@ export function DraftButtons({
   content,
   actions: { previewPdf, send },
   sendSubtitle,
+  firstSendAction,
 }: DraftButtonsProps): ReactElement {
   const { feedback } = useServices();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -37,6 +40,7 @@ export function DraftButtons({
         <SendSheet
           clientId={content.clientId}
           subtitle={sendSubtitle}
+          firstAction={firstSendAction}
           onSend={send.run}
           onClose={() => setIsSheetOpen(false)}
         />

@@ -44,6 +44,26 @@ test('a stored change shows in unedited fields, and leaves typing alone', () => 
   });
 });
 
+test('a saved field with a trailing space still takes a stored change', async () => {
+  const { draft } = setUpDraft({ isStored: true });
+  draft.edit({ title: 'Tap ' });
+  await draft.save();
+
+  draft.receiveStored({ title: 'Remote', notes: '' });
+
+  expect(draft.state.getState().fields).toEqual({ title: 'Remote', notes: '' });
+});
+
+test("a draft's own save does not remove the space being typed", async () => {
+  const { draft } = setUpDraft({ isStored: true });
+  draft.edit({ title: 'Tap ' });
+  await draft.save();
+
+  draft.receiveStored({ title: 'Tap', notes: '' });
+
+  expect(draft.state.getState().fields.title).toBe('Tap ');
+});
+
 test('a failed save keeps the edit', async () => {
   const { draft, update } = setUpDraft({ isStored: true });
   update.mockRejectedValueOnce(new Error('disk full'));

@@ -1,4 +1,5 @@
 import { DomainError, getChangedFields } from '@trade-service/domain';
+import { omitBy, pickBy } from 'es-toolkit/object';
 import type { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { serializeRuns } from '../../sync/serialize-runs.ts';
@@ -39,7 +40,7 @@ export function createDraft<Fields extends object>(options: DraftOptions<Fields>
     hasSaveFailed: false,
   }));
 
-  async function write(): Promise<void> {
+  async function writeChanges(): Promise<void> {
     const { fields, base, isStored } = state.getState();
     const { data: validFields, error } = schema.safeParse(fields);
     if (error) throw new DomainError('invalid_input', error.message);
@@ -56,14 +57,16 @@ export function createDraft<Fields extends object>(options: DraftOptions<Fields>
 
     receiveStored: (storedFields) =>
       state.setState(({ fields, base }) => {
-        const edits = getChangedFields(base, fields);
+        const parsedFields = schema.safeParse(fields).data ?? fields;
         // An edited field keeps its old base, so that a save can tell that the stored value has moved on.
-        const editedBase = getChangedFields(fields, base);
-        return { fields: { ...storedFields, ...edits }, base: { ...storedFields, ...editedBase } };
+        const editedBase = pickBy(base, (_value, field) => field in getChangedFields(base, parsedFields));
+        // The others take the stored value only where it changed, which leaves a typed trailing space in place.
+        const receivedFields = omitBy(getChangedFields(base, storedFields), (_value, field) => field in editedBase);
+        return { fields: { ...fields, ...receivedFields }, base: { ...storedFields, ...editedBase } };
       }),
 
     save: serializeRuns(() =>
-      write().catch((error: unknown) => {
+      writeChanges().catch((error: unknown) => {
         state.setState({ hasSaveFailed: true });
         throw error;
       }),

@@ -10,6 +10,7 @@ import { useAction } from '../../ui/use-action.ts';
 import { taxModeOptions } from '../business/business-options.ts';
 import { ItemModal } from './item-modal.tsx';
 import { ItemRow } from './item-row.tsx';
+import { locateLine, type EditedLine } from './locate-line.ts';
 
 type PricedFields = Pick<DocumentContent, 'items' | 'taxMode'>;
 
@@ -21,8 +22,9 @@ interface ItemsEditorProps extends PricedFields {
 export function ItemsEditor({ title = 'Items', items, taxMode, onChange }: ItemsEditorProps): ReactElement {
   const { gstRegistered } = useBusiness();
   const pricing: Pricing = { items, taxMode, gstRegistered };
-  // The list is captured on opening, so that a sync cannot shift `index` onto another line.
-  const [editing, setEditing] = useState<{ items: LineItem[]; index: number } | null>(null);
+  const [editing, setEditing] = useState<EditedLine | null>(null);
+  const editedIndex = editing ? locateLine(items, editing) : items.length;
+  const otherItems = items.toSpliced(editedIndex, 1);
 
   const remove = useAction((remainingItems: LineItem[]) => {
     assertValidTotals({ ...pricing, items: remainingItems });
@@ -39,11 +41,15 @@ export function ItemsEditor({ title = 'Items', items, taxMode, onChange }: Items
               key={index}
               item={item}
               gstRegistered={gstRegistered}
-              onPress={() => setEditing({ items, index })}
+              onPress={() => setEditing({ item, index })}
             />
           ))}
           {items.length < limits.lineCount ? (
-            <LinkRow label="Add item" icon={CirclePlus} onPress={() => setEditing({ items, index: items.length })} />
+            <LinkRow
+              label="Add item"
+              icon={CirclePlus}
+              onPress={() => setEditing({ item: null, index: items.length })}
+            />
           ) : (
             <Row title="That's the limit of 500 items" titleColor="textSecondary" />
           )}
@@ -59,10 +65,10 @@ export function ItemsEditor({ title = 'Items', items, taxMode, onChange }: Items
       </Section>
       {editing && (
         <ItemModal
-          item={editing.items[editing.index] ?? null}
-          otherPricing={{ ...pricing, items: editing.items.toSpliced(editing.index, 1) }}
-          onSave={(item) => onChange({ items: editing.items.toSpliced(editing.index, 1, item) })}
-          onRemove={() => remove.run(editing.items.toSpliced(editing.index, 1))}
+          item={editing.item}
+          otherPricing={{ ...pricing, items: otherItems }}
+          onSave={(item) => onChange({ items: items.toSpliced(editedIndex, 1, item) })}
+          onRemove={() => remove.run(otherItems)}
           onClose={() => setEditing(null)}
         />
       )}

@@ -12,11 +12,19 @@ import { findClientDetail } from '../clients/client-queries.ts';
 interface SendSheetProps {
   clientId: string;
   subtitle?: string;
+  /** An action to offer above the ways of sending. */
+  firstAction?: Action | false;
   onSend: (destination: Destination) => void;
   onClose: () => void;
 }
 
-export function SendSheet({ clientId, subtitle, onSend, onClose }: SendSheetProps): ReactElement | null {
+export function SendSheet({
+  clientId,
+  subtitle,
+  firstAction = false,
+  onSend,
+  onClose,
+}: SendSheetProps): ReactElement | null {
   const query = useLiveQuery(findClientDetail, { clientId });
   if (query.status !== 'success' || !query.data) return null;
   const { client } = query.data;
@@ -24,7 +32,7 @@ export function SendSheet({ clientId, subtitle, onSend, onClose }: SendSheetProp
     <ActionSheet
       title={`Send to ${client.name}`}
       subtitle={subtitle}
-      actions={getActions(client, onSend)}
+      actions={[firstAction, ...getActions(client, onSend)]}
       onClose={onClose}
     />
   );

@@ -28,7 +28,7 @@ import { Text } from '../../ui/text.tsx';
 import { createStyles } from '../../ui/theme.ts';
 import { useAction } from '../../ui/use-action.ts';
 import { ClientRow } from '../clients/client-row.tsx';
-import { correctSentBadge, DeliverySection, FailedDeliveryNotice } from '../documents/delivery-section.tsx';
+import { findUndeliveredBadge, DeliverySection, FailedDeliveryNotice } from '../documents/delivery-section.tsx';
 import { IssuedActions } from '../documents/issued-actions.tsx';
 import { NotesSection } from '../documents/notes-section.tsx';
 import { ItemsSection } from '../documents/totals.tsx';
@@ -49,7 +49,7 @@ export function InvoiceDetailView({ invoice, client, location, payments, deliver
     <Screen header={<BackHeader trailing={<InvoiceMenu invoice={invoice} />} />} footer={footer}>
       <ScrollBody>
         <RecordHeading
-          badge={correctSentBadge(invoiceBadges[status], deliveries)}
+          badge={findUndeliveredBadge(status, deliveries) ?? invoiceBadges[status]}
           note={invoice.number ? `${heading} ${invoice.number}` : `${heading} · numbered when it syncs`}
           title={getDisplayTitle(invoice)}
         />

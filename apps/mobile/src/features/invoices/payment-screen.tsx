@@ -22,7 +22,7 @@ import { Avatar } from '../../ui/avatar.tsx';
 import { FormSegmentedField, FormTextField } from '../../ui/forms/form-fields.tsx';
 import { FormScreen } from '../../ui/forms/form-screen.tsx';
 import { moneyTextSchema } from '../../ui/forms/text-schemas.ts';
-import { FieldError } from '../../ui/inputs/field.tsx';
+
 import { DateRow } from '../../ui/inputs/picker-row.tsx';
 import { Card } from '../../ui/lists/card.tsx';
 import { Row } from '../../ui/lists/row.tsx';
@@ -107,10 +107,10 @@ function PaymentForm({ invoice, client }: InvoiceDetail): ReactElement {
           today={today}
           dayOffsets={[0, -1, -2]}
           value={dateField.value}
+          error={dateState.error?.message}
           onChange={dateField.onChange}
         />
       </Card>
-      {dateState.error?.message !== undefined && <FieldError message={dateState.error.message} />}
     </FormScreen>
   );
 }

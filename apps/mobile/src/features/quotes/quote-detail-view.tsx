@@ -24,7 +24,7 @@ import { Card } from '../../ui/lists/card.tsx';
 import { MoreMenu } from '../../ui/overlays/action-sheet.tsx';
 import { useAction } from '../../ui/use-action.ts';
 import { ClientRow } from '../clients/client-row.tsx';
-import { correctSentBadge, DeliverySection, FailedDeliveryNotice } from '../documents/delivery-section.tsx';
+import { findUndeliveredBadge, DeliverySection, FailedDeliveryNotice } from '../documents/delivery-section.tsx';
 import { IssuedActions } from '../documents/issued-actions.tsx';
 import { NotesSection } from '../documents/notes-section.tsx';
 import { ItemsSection } from '../documents/totals.tsx';
@@ -66,7 +66,7 @@ export function QuoteDetailView({ quote, job, client, location, deliveries }: Qu
     <Screen header={<BackHeader trailing={headerActions} />} footer={<NextStepButton quote={quote} job={job} />}>
       <ScrollBody>
         <RecordHeading
-          badge={correctSentBadge(quoteBadges[status], deliveries)}
+          badge={findUndeliveredBadge(status, deliveries) ?? quoteBadges[status]}
           note={joinDetails(`Quote ${quote.number ?? ''}`.trim(), quote.revision > 1 && `Revision ${quote.revision}`)}
           title={getDisplayTitle(quote)}
           subtitle={describeTiming(quote, business.timezone)}

@@ -60,6 +60,7 @@ export function QuoteEditor({ quoteId, quote, initialFields }: QuoteEditorProps)
           label="Valid until"
           today={today}
           dayOffsets={[7, 14, 30, 60]}
+          error={draft.fields.expiresOn < today ? "This date has passed, so the client can't accept." : undefined}
           value={draft.fields.expiresOn}
           onChange={(expiresOn) => draft.edit({ expiresOn })}
         />

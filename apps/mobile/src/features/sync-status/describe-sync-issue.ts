@@ -64,6 +64,8 @@ const titles: Record<string, string> = {
   uploadFile: 'Picture not uploaded',
 } satisfies Record<MutationName | typeof UPLOAD_ISSUE_NAME, string>;
 
+const retryLabels: Record<string, string> = { stale_items: 'Use my items', stale_document: 'Record anyway' };
+
 /** The input fields that the user typed or picked, by the last segment of their path. */
 const fieldLabels: Record<string, string> = {
   name: 'Name',
@@ -114,7 +116,7 @@ export async function listSyncIssues(
         id,
         title: titles[name] ?? 'Change not saved',
         reason: errorWording[isErrorCode(errorCode) ? errorCode : 'internal_error'],
-        retryLabel: errorCode === 'stale_items' ? 'Use my items' : 'Retry',
+        retryLabel: retryLabels[errorCode] ?? 'Retry',
         entries: [
           ...(await describeSubject(reader, input)),
           ...describeFields(input, timezone),

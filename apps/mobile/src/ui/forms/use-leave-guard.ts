@@ -11,19 +11,19 @@ export function useLeaveGuard(
   canLeave: () => Promise<boolean>,
 ): (navigate: () => void) => void {
   // Navigation waits for the render in which the guard is off.
-  const [departure, setDeparture] = useState<{ navigate: () => void } | null>(null);
-  const disablePrevention = usePreventRemove(hasUnsavedEdits && !departure, ({ repeat }) => {
-    void canLeave().then((isAllowed) => isAllowed && setDeparture({ navigate: repeat }));
+  const [pendingNavigation, setPendingNavigation] = useState<{ navigate: () => void } | null>(null);
+  const disablePrevention = usePreventRemove(hasUnsavedEdits && !pendingNavigation, ({ repeat }) => {
+    void canLeave().then((isAllowed) => isAllowed && setPendingNavigation({ navigate: repeat }));
   });
-  const depart = useEffectEvent(() => {
+  const runPendingNavigation = useEffectEvent(() => {
     disablePrevention();
-    departure?.navigate();
+    pendingNavigation?.navigate();
   });
   useEffect(() => {
-    if (departure) depart();
-  }, [departure]);
+    if (pendingNavigation) runPendingNavigation();
+  }, [pendingNavigation]);
 
-  return (navigate) => setDeparture({ navigate });
+  return (navigate) => setPendingNavigation({ navigate });
 }
 
 export function useConfirmDiscard(): () => Promise<boolean> {

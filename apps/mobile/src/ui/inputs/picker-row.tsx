@@ -7,6 +7,9 @@ import { ValueRow } from '../lists/row.tsx';
 import { Sheet, useCloseSheet } from '../overlays/sheet.tsx';
 import { Chips } from './chips.tsx';
 import type { Option } from './choice.ts';
+import { FieldError } from './field.tsx';
+import { spacing } from '@trade-service/theme';
+import { StyleSheet, View } from 'react-native';
 
 interface PickerRowProps extends DateTimePickerProps {
   label: string;
@@ -34,17 +37,25 @@ interface DateRowProps extends Omit<DateTimePickerProps, 'mode'> {
   today: string;
   /** The shortcuts, as days from today. */
   dayOffsets: number[];
+  error?: string;
 }
 
-export function DateRow({ today, dayOffsets, ...props }: DateRowProps): ReactElement {
+export function DateRow({ today, dayOffsets, error, ...props }: DateRowProps): ReactElement {
   const shortcutDates = dayOffsets.map((dayOffset) => addDays(today, dayOffset));
   return (
-    <PickerRow
-      mode="date"
-      displayValue={joinDetails(formatRelativeDate(props.value, today), formatDate(props.value, 'day'))}
-      shortcuts={shortcutDates.map((date) => ({ value: date, label: formatRelativeDate(date, today) }))}
-      {...props}
-    />
+    <>
+      <PickerRow
+        mode="date"
+        displayValue={joinDetails(formatRelativeDate(props.value, today), formatDate(props.value, 'day'))}
+        shortcuts={shortcutDates.map((date) => ({ value: date, label: formatRelativeDate(date, today) }))}
+        {...props}
+      />
+      {error !== undefined && (
+        <View style={styles.error}>
+          <FieldError message={error} />
+        </View>
+      )}
+    </>
   );
 }
 
@@ -57,12 +68,14 @@ function PickerContent({
   const { DateTimePicker } = useServices();
   const closeSheet = useCloseSheet();
   const [pickedValue, setPickedValue] = useState(value);
-  const choose = (chosenValue: string): void => closeSheet(() => onChange(chosenValue));
+  const chooseValue = (chosenValue: string): void => closeSheet(() => onChange(chosenValue));
   return (
     <>
-      <Chips label="Shortcuts" options={shortcuts} value={pickedValue} onChange={choose} />
+      <Chips label="Shortcuts" options={shortcuts} value={pickedValue} onChange={chooseValue} />
       <DateTimePicker mode={mode} value={pickedValue} onChange={setPickedValue} />
-      <Button label="Done" onPress={() => choose(pickedValue)} />
+      <Button label="Done" onPress={() => chooseValue(pickedValue)} />
     </>
   );
 }
+
+const styles = StyleSheet.create({ error: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md } });

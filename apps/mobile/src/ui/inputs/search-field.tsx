@@ -59,7 +59,5 @@ const useStyles = createStyles((colors) => ({
     color: colors.text,
     fontFamily: fontFamilies[400],
     fontSize: 16,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
 }));

@@ -89,8 +89,6 @@ const useStyles = createStyles((colors) => ({
     color: colors.text,
     fontFamily: fontFamilies[400],
     fontSize: 16,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
   paragraphInput: { minHeight: 88, paddingVertical: spacing.md, textAlignVertical: 'top' },
 }));

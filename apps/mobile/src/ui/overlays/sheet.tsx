@@ -65,9 +65,6 @@ export function useCloseSheet(): CloseSheet {
 
 const useStyles = createStyles((colors) => ({
   background: {
-    paddingHorizontal: 0,
-    borderTopLeftRadius: 24,
-    borderTopRightRadius: 24,
     backgroundColor: colors.background,
   },
   content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.sm },

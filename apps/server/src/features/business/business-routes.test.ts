@@ -19,6 +19,12 @@ test('repeating setup does not restart the trial', async ({ server, owner }) => 
   expect(await owner.getAllRows()).toEqual(rowsBefore);
 });
 
+test('repeating setup after a lost response keeps a correction', async ({ owner }) => {
+  await owner.request('POST', '/api/business', { ...businessSetup, name: 'Bay Plumbing' });
+
+  expect(await owner.store.get('businesses', owner.businessId)).toMatchObject({ name: 'Bay Plumbing' });
+});
+
 test('an invalid ABN gets a 400 that names the field', async ({ owner }) => {
   const response = await owner.request('POST', '/api/business', { ...businessSetup, abn: '51 824 753 557' });
 

@@ -1,14 +1,21 @@
 import { randomUUID } from 'node:crypto';
-import { buildBusiness, businessSetupSchema, emptyResponseSchema } from '@trade-service/domain';
+import { buildBusiness, businessSetupSchema, emptyResponseSchema, updateBusiness } from '@trade-service/domain';
+import { writeBusiness } from '../../sync/write-business.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { App } from '../../http/create-app.ts';
 
-export function registerBusinessRoutes(app: App, { database, clock }: Dependencies): void {
-  // An owner has one business, so the owner is the idempotency key: a repeat changes nothing and restarts no trial.
+export function registerBusinessRoutes(app: App, dependencies: Dependencies): void {
+  const { database, clock } = dependencies;
+  // An owner has one business, so the owner is the idempotency key: a repeat saves its fields and restarts no trial.
   app.post(
     '/api/business',
     { schema: { body: businessSetupSchema, response: { 200: emptyResponseSchema } } },
     async (request) => {
+      const { businessId } = request.session;
+      if (businessId !== null) {
+        await writeBusiness(dependencies, businessId, (context) => updateBusiness(context, { changes: request.body }));
+        return {};
+      }
       await database
         .insertInto('businesses')
         .values({ ...buildBusiness(randomUUID(), request.body, clock.now()), ownerUid: request.session.userId })

@@ -1,0 +1,102 @@
+import { expect, test } from '../support/fixtures.ts';
+import { capturePage, captureScreen } from './capture.ts';
+
+test('On My Way', async ({ phone, page, context }) => {
+  await phone.signInToDemo();
+  await context.grantPermissions([]);
+  await phone.tap('On My Way');
+  await captureScreen(page, 'on-my-way-denied');
+  await page.keyboard.press('Escape');
+
+  await context.grantPermissions(['geolocation']);
+  await context.setGeolocation({ latitude: -33.915, longitude: 151.165 });
+  await phone.tap('On My Way');
+  await captureScreen(page, 'on-my-way');
+  await phone.pick('Text message');
+  await captureScreen(page, 'today-on-the-way');
+
+  const clientPage = await phone.openLatestLink({ javaScriptEnabled: true });
+  await expect(clientPage.getByTitle('Their location')).toBeVisible();
+  await capturePage(clientPage, 'tracking');
+  await clientPage.route('**/dev/tiles/**', (route) => route.abort());
+  await clientPage.reload();
+  await expect(clientPage.getByTitle('Their location')).toBeVisible();
+  await capturePage(clientPage, 'tracking-no-tiles');
+  await phone.tap('Start');
+  await expect(clientPage.getByText('The location is no longer being shared.')).toBeVisible();
+  await capturePage(clientPage, 'tracking-ended');
+
+  await phone.tap('Complete');
+  await captureScreen(page, 'complete-sheet');
+});
+
+test('a booking', async ({ phone, page }) => {
+  await phone.signInToDemo();
+  await phone.tap('Backflow test');
+  await phone.pick('Send confirmation');
+  await captureScreen(page, 'booking-sheet');
+  await phone.pick('Email');
+
+  const clientPage = await phone.openLatestLink();
+  await capturePage(clientPage, 'booking');
+  await clientPage.getByText('Request reschedule').click();
+  await clientPage.getByLabel('Preferred day').fill('2027-01-12');
+  await clientPage.getByLabel('Preferred time').fill('07:00');
+  await clientPage.getByRole('button', { name: 'Send request' }).click();
+  await capturePage(clientPage, 'booking-invalid');
+  await clientPage.getByLabel('Preferred day').fill('2027-01-15');
+  await clientPage.getByRole('button', { name: 'Send request' }).click();
+  await capturePage(clientPage, 'booking-requested');
+  await clientPage.getByRole('button', { name: 'Keep this time instead' }).click();
+  await capturePage(clientPage, 'booking-accepted');
+
+  await phone.tap('Pick another');
+  await captureScreen(page, 'move-sheet');
+  await phone.tap('Start: 2:00 pm');
+  await phone.choose('10:00 am');
+  await phone.tap('Move visit');
+  await captureScreen(page, 'visit-moved');
+  await phone.tap('Settings', 'Notifications');
+  await captureScreen(page, 'notifications');
+});
+
+test('a series', async ({ phone, page }) => {
+  await phone.signInToDemo();
+  await phone.openTab('Work');
+  await phone.choose('Jobs');
+  await phone.tap('Grease trap service');
+  await captureScreen(page, 'job-recurring');
+  await phone.tap('Edit');
+  await phone.getText(/^Next:/).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'job-editor-recurring');
+  await phone.choose('Multi-day');
+  await captureScreen(page, 'job-editor-multi-day');
+  await phone.tap('Cancel');
+  await phone.confirm('Discard');
+  await phone.tap('Corner Café');
+  await phone.choose('Visits');
+  await phone.getText('Wed 6 Jan, 8:00 am').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'client-visits');
+});
+
+test('swiping a visit', async ({ phone, page }) => {
+  await phone.signInToDemo();
+  const box = await phone.getText('Backflow test').boundingBox();
+  const y = (box?.y ?? 0) + 10;
+  await page.mouse.move(340, y);
+  await page.mouse.down();
+  await page.mouse.move(80, y, { steps: 12 });
+  await page.mouse.up();
+  await captureScreen(page, 'today-swiped');
+});
+
+test('monthly billing', async ({ phone, page }) => {
+  await phone.signInToDemo();
+  await phone.openTab('Money');
+  await phone.tap('Monthly billing');
+  await captureScreen(page, 'billing');
+  await phone.tap('Send 2 invoices');
+  await phone.confirm('Send');
+  await expect(phone.getText('2 of 2 sent')).toBeVisible();
+  await captureScreen(page, 'billing-sent');
+});
