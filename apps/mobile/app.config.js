@@ -5,5 +5,9 @@ module.exports = ({ config }) => {
 
   // Google returns to an iOS app through a URL scheme that is its client id reversed.
   const iosUrlScheme = iosClientId.split('.').reverse().join('.');
-  return { ...config, plugins: [...config.plugins, ['react-native-nitro-google-signin', { iosUrlScheme }]] };
+  return {
+    ...config,
+    plugins: [...config.plugins, ['react-native-nitro-google-signin', { iosUrlScheme }]],
+    extra: { eas: { projectId: process.env.EAS_PROJECT_ID } },
+  };
 };

@@ -48,7 +48,7 @@ export async function seedClients(demo: DemoWriter): Promise<DemoClientIds> {
       phone: '02 5550 8870',
       email: 'cafe@example.com',
       address: '210 King St, Newtown NSW 2042',
-      accessNotes: 'Rear lane. Not between 7 and 10 am.',
+      accessNotes: 'Park in the rear lane, and knock at the kitchen door.',
     }),
     lena: await demo.addClient({
       name: 'Lena Kovač',

@@ -16,6 +16,7 @@ export function createBrowserLocation(): LocationService {
   return {
     getPermission,
     async requestPermission() {
+      if ((await getPermission()) !== 'undetermined') return getPermission();
       await new Promise((resolve) =>
         navigator.geolocation.getCurrentPosition(resolve, resolve, { maximumAge: Infinity, timeout: 2000 }),
       );

@@ -10,6 +10,7 @@ import { createTemporaryDatabase, dropDatabase } from './databases.ts';
 
 export interface TemporaryServer extends DevServer {
   url: string;
+  databaseUrl: string;
   storageDirectory: string;
   close: () => Promise<void>;
 }
@@ -40,6 +41,7 @@ export async function startTemporaryServer({
   return {
     ...server,
     url,
+    databaseUrl,
     storageDirectory,
     async close() {
       server.app.server.close().closeAllConnections();

@@ -13,6 +13,7 @@ test('On My Way', async ({ phone, page, context }) => {
   await phone.tap('On My Way');
   await captureScreen(page, 'on-my-way');
   await phone.pick('Text message');
+  await expect(phone.getText('On the way')).toBeVisible();
   await captureScreen(page, 'today-on-the-way');
 
   const clientPage = await phone.openLatestLink({ javaScriptEnabled: true });
@@ -83,10 +84,11 @@ test('swiping a visit', async ({ phone, page }) => {
   await phone.signInToDemo();
   const box = await phone.getText('Backflow test').boundingBox();
   const y = (box?.y ?? 0) + 10;
-  await page.mouse.move(340, y);
-  await page.mouse.down();
-  await page.mouse.move(80, y, { steps: 12 });
-  await page.mouse.up();
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [{ x: 340, y }] });
+  for (let x = 320; x >= 80; x -= 20)
+    await devTools.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [{ x, y }] });
+  await devTools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   await captureScreen(page, 'today-swiped');
 });
 

@@ -6,6 +6,8 @@ import type { Feedback } from '../services/services.ts';
 // An iOS toast is one line of about this many characters, and an Android one lasts 2 seconds. A longer error needs a dialog.
 const MAX_TOAST_LENGTH = 30;
 
+const toastPresets = { progress: 'none', success: 'done', error: 'error' } as const;
+
 export const nativeFeedback: Feedback = {
   showToast(message, kind) {
     if (kind === 'error' && message.length > MAX_TOAST_LENGTH) {
@@ -13,7 +15,7 @@ export const nativeFeedback: Feedback = {
       return Alert.alert(title, otherSentences.join(' '));
     }
     // Android shows the title only.
-    void toast({ title: message, preset: kind === 'success' ? 'done' : 'error' });
+    void toast({ title: message, preset: toastPresets[kind] });
   },
 
   confirm: ({ title, message, confirmLabel, cancelLabel, isDestructive }) =>

@@ -87,7 +87,7 @@ export interface Confirmation {
 }
 
 export interface Feedback {
-  showToast(message: string, kind: 'success' | 'error'): void;
+  showToast(message: string, kind: 'progress' | 'success' | 'error'): void;
   /** Resolves true if the user confirms. */
   confirm(confirmation: Confirmation): Promise<boolean>;
   playSuccessHaptic(): void;

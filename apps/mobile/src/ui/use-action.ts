@@ -11,24 +11,36 @@ export interface AsyncAction<Arguments extends unknown[]> {
 export function useAction<Arguments extends unknown[] = []>(
   action: (...actionArguments: Arguments) => unknown,
 ): AsyncAction<Arguments> {
-  const { feedback } = useServices();
   const [isRunning, setIsRunning] = useState(false);
   // Two taps can land before the next render, so the guard cannot be the state.
   const isRunningRef = useRef(false);
 
-  async function run(...actionArguments: Arguments): Promise<void> {
+  const runReported = useConcurrentAction(async (...actionArguments: Arguments) => {
+    try {
+      await action(...actionArguments);
+    } finally {
+      isRunningRef.current = false;
+      setIsRunning(false);
+    }
+  });
+
+  function run(...actionArguments: Arguments): void {
     if (isRunningRef.current) return;
     isRunningRef.current = true;
     setIsRunning(true);
-    try {
-      await action(...actionArguments);
-    } catch (error) {
-      feedback.showToast(describeFailure(error), 'error');
-    }
-    isRunningRef.current = false;
-    setIsRunning(false);
+    runReported(...actionArguments);
   }
-  return { run: (...actionArguments) => void run(...actionArguments), isRunning };
+  return { run, isRunning };
+}
+
+/** Like `useAction`, for work that goes on after its sheet has closed, when a second call is for another record. */
+export function useConcurrentAction<Arguments extends unknown[]>(
+  action: (...actionArguments: Arguments) => Promise<unknown>,
+): (...actionArguments: Arguments) => void {
+  const { feedback } = useServices();
+  return (...actionArguments) => {
+    action(...actionArguments).catch((error: unknown) => feedback.showToast(describeFailure(error), 'error'));
+  };
 }
 
 /** Returns the user's wording for `error`, and logs it if it was unexpected. */

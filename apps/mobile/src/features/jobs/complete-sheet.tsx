@@ -10,6 +10,7 @@ import { useBusiness } from '../../sync/account-context.ts';
 import { useLiveQuery } from '../../sync/use-live-query.ts';
 import { ActionSheet } from '../../ui/overlays/action-sheet.tsx';
 import Undo2 from 'lucide-react-native/icons/undo-2';
+import { getBankDetailsAction } from '../business/bank-details-action.ts';
 import { findInvoicePrefill } from '../invoices/invoice-queries.ts';
 import { useCreateRecord } from '../shell/use-create-record.ts';
 import type { BillingActions } from './use-billing-actions.ts';
@@ -25,7 +26,9 @@ interface CompleteSheetProps {
 /** Opens once a visit is complete, to get it paid before leaving. */
 export function CompleteSheet({ summary, billingActions, onClose }: CompleteSheetProps): ReactElement | null {
   const { visit, job, client } = summary;
-  const { timezone, gstRegistered } = useBusiness();
+  const business = useBusiness();
+  const { timezone, gstRegistered } = business;
+  const bankDetailsAction = getBankDetailsAction(business);
   const { openNewInvoice } = useCreateRecord();
   const { reopenVisit } = useVisitActions();
   const source = { jobId: job.id, visitId: job.scheduleType === 'recurring' ? visit.id : undefined };
@@ -44,6 +47,7 @@ export function CompleteSheet({ summary, billingActions, onClose }: CompleteShee
       subtitle={`${job.title} for ${client.name}`}
       onClose={onClose}
       actions={[
+        hasPrice && destination !== undefined && bankDetailsAction,
         hasPrice &&
           destination !== undefined && {
             label: 'Send invoice',

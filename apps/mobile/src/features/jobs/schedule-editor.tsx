@@ -1,6 +1,6 @@
 import { addDays, buildOneOffSchedule, getLocalDate, type Schedule, type TimeRange } from '@trade-service/domain';
 import type { ReactElement } from 'react';
-import { useBusiness } from '../../sync/account-context.ts';
+import { useBusiness, useToday } from '../../sync/account-context.ts';
 import type { Option } from '../../ui/inputs/choice.ts';
 import { SegmentedControl } from '../../ui/inputs/segmented-control.tsx';
 import { Card } from '../../ui/lists/card.tsx';
@@ -22,16 +22,19 @@ interface ScheduleEditorProps {
 
 export function ScheduleEditor({ schedule, canBeOneOff, onChange }: ScheduleEditorProps): ReactElement {
   const { timezone } = useBusiness();
+  const today = useToday();
   const { scheduleType, rrule, dates } = schedule;
   const startDate = getLocalDate(schedule.startAt, timezone);
 
   function changeType(newType: Schedule['scheduleType']): void {
     if (newType === scheduleType) return;
+    // A series that began long ago does not make those days the multi-day job's.
+    const firstDate = newType === 'multiday' && startDate < today ? today : startDate;
     onChange({
-      ...buildOneOffSchedule(schedule),
+      ...buildOneOffSchedule(moveToDate(schedule, firstDate, timezone)),
       scheduleType: newType,
       rrule: newType === 'recurring' ? 'FREQ=WEEKLY' : null,
-      dates: newType === 'multiday' ? [startDate, addDays(startDate, 1)] : [],
+      dates: newType === 'multiday' ? [firstDate, addDays(firstDate, 1)] : [],
     });
   }
 

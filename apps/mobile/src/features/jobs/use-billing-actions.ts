@@ -8,7 +8,7 @@ import {
 import { router } from 'expo-router';
 import { useServices } from '../../services/services-context.ts';
 import { useAccount, useBusiness } from '../../sync/account-context.ts';
-import { describeFailure, useAction } from '../../ui/use-action.ts';
+import { describeFailure, useAction, useConcurrentAction } from '../../ui/use-action.ts';
 import { sendDocument } from '../documents/document-commands.ts';
 import type { InvoicePrefill } from '../invoices/invoice-queries.ts';
 
@@ -35,7 +35,8 @@ export function useBillingActions(): BillingActions {
   }
 
   // After a failure the invoice is a draft or undelivered, and Today lists it.
-  const sendInvoice = useAction(async (prefill: InvoicePrefill, destination: MessageDestination) => {
+  const sendInvoice = useConcurrentAction(async (prefill: InvoicePrefill, destination: MessageDestination) => {
+    feedback.showToast('Sending…', 'progress');
     const { invoiceId, contentHash } = await createInvoice(prefill);
     try {
       const request = { deliveryId: createId(), contentHash, destination };
@@ -68,5 +69,5 @@ export function useBillingActions(): BillingActions {
     router.push(`/invoices/${(await createInvoice(prefill)).invoiceId}/payment`),
   );
 
-  return { sendInvoice: sendInvoice.run, recordCash: recordCash.run, openPayment: openPayment.run };
+  return { sendInvoice, recordCash: recordCash.run, openPayment: openPayment.run };
 }

@@ -60,8 +60,8 @@ export function VisitActionsProvider({ children }: PropsWithChildren): ReactElem
       )}
       {sheet?.kind === 'move' && (
         <VisitTimeSheet
-          title={`Move ${sheet.summary.job.title}`}
-          subtitle={sheet.summary.job.scheduleType === 'oneoff' ? undefined : 'This visit only'}
+          title={sheet.summary.job.scheduleType === 'oneoff' ? 'Choose a new time' : 'Move this visit only'}
+          subtitle={`${sheet.summary.job.title} for ${sheet.summary.client.name}`}
           submitLabel="Move visit"
           initialTimes={sheet.summary.visit}
           onSubmit={(times) => edits.moveVisits([{ ...times, summary: sheet.summary }])}

@@ -1,12 +1,10 @@
-import { radii } from '@trade-service/theme';
 import { router } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { useLiveQuery } from '../../sync/use-live-query.ts';
 import { IconTile } from '../../ui/icon-tile.tsx';
 import { Row } from '../../ui/lists/row.tsx';
-import { createStyles } from '../../ui/theme.ts';
+import { CornerDot } from '../../ui/corner-dot.tsx';
 import { listUnreadIds } from './notification-queries.ts';
 
 export function NotificationsRow(): ReactElement {
@@ -23,25 +21,10 @@ export function NotificationsRow(): ReactElement {
 
 /** Marks the corner of its parent while there are unread notifications. */
 export function UnreadDot(): ReactElement | null {
-  const styles = useStyles();
-  return useUnreadIds().length > 0 ? <View style={styles.dot} /> : null;
+  return useUnreadIds().length > 0 ? <CornerDot /> : null;
 }
 
 export function useUnreadIds(): string[] {
   const query = useLiveQuery(listUnreadIds, null);
   return query.status === 'success' ? query.data : [];
 }
-
-const useStyles = createStyles((colors) => ({
-  dot: {
-    position: 'absolute',
-    top: -4,
-    right: -4,
-    width: 16,
-    height: 16,
-    borderWidth: 3,
-    borderColor: colors.background,
-    borderRadius: radii.round,
-    backgroundColor: colors.danger,
-  },
-}));

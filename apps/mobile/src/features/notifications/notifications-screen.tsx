@@ -1,4 +1,4 @@
-import { formatDayAndTime, type Notification } from '@trade-service/domain';
+import { formatDayAndTime, joinDetails, type Notification } from '@trade-service/domain';
 import type { Tone } from '@trade-service/theme';
 import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
@@ -7,11 +7,11 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import FileCheck from 'lucide-react-native/icons/file-check';
 import FileX from 'lucide-react-native/icons/file-x';
 import type { ReactElement } from 'react';
-import { Linking } from 'react-native';
+import { Linking, View } from 'react-native';
 import { useServices } from '../../services/services-context.ts';
 import { useAccount, useBusiness } from '../../sync/account-context.ts';
 import { usePagedQuery } from '../../sync/use-live-query.ts';
-import { Badge } from '../../ui/badge.tsx';
+import { CornerDot } from '../../ui/corner-dot.tsx';
 import { TextButton } from '../../ui/buttons/text-button.tsx';
 import { IconTile } from '../../ui/icon-tile.tsx';
 import type { IconGlyph } from '../../ui/icon.tsx';
@@ -57,11 +57,16 @@ export function NotificationsScreen(): ReactElement {
         header={<PushPermissionCard />}
         renderRow={(notification) => (
           <Row
-            leading={<IconTile {...kindTiles[notification.kind]} />}
+            leading={
+              <View>
+                <IconTile {...kindTiles[notification.kind]} />
+                {!notification.isRead && <CornerDot />}
+              </View>
+            }
             title={notification.title}
-            subtitle={`${notification.body}\n${formatDayAndTime(notification.createdAt, timezone)}`}
+            subtitle={`${notification.body}\n${joinDetails(!notification.isRead && 'New', formatDayAndTime(notification.createdAt, timezone))}`}
             lineCount={0}
-            trailing={notification.isRead ? undefined : <Badge label="New" tone="info" />}
+            trailing={null}
             onPress={() => open.run(notification)}
           />
         )}

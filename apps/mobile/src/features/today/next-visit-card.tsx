@@ -1,11 +1,11 @@
-import { formatShortAddress, formatTime, formatTimeRange } from '@trade-service/domain';
+import { formatShortAddress, formatTime, formatTimeRange, joinDetails } from '@trade-service/domain';
 import { radii, sizes, spacing } from '@trade-service/theme';
 import { router } from 'expo-router';
 
 import KeyRound from 'lucide-react-native/icons/key-round';
 
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useBusiness } from '../../sync/account-context.ts';
 import { Badge } from '../../ui/badge.tsx';
 import { ButtonRow } from '../../ui/buttons/button-row.tsx';
@@ -23,10 +23,14 @@ import { useProgressActions } from '../jobs/visit-sheet.tsx';
 import type { VisitSummary } from '../jobs/visit-queries.ts';
 import { getVisitBadge } from '../jobs/visit-row.tsx';
 
+// On a narrower phone the three buttons fit on one line only without their icons.
+const MIN_WIDTH_FOR_ICONS = 375;
+
 export function NextVisitCard({ summary }: { summary: VisitSummary }): ReactElement {
   const { visit, job, client, location } = summary;
   const styles = useStyles();
   const { timezone } = useBusiness();
+  const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_ICONS;
   const { openVisitSheet } = useVisitActions();
   const [nextStep, laterStep] = useProgressActions(summary);
   const { call, directions } = useContactActions(client, location);
@@ -39,7 +43,7 @@ export function NextVisitCard({ summary }: { summary: VisitSummary }): ReactElem
           <Text variant="secondaryStrong" color="accent" style={styles.growing}>
             {visit.startedAt
               ? `Now · started ${formatTime(visit.startedAt, timezone)}`
-              : `Next · ${formatTimeRange(visit, timezone)}`}
+              : joinDetails(!isNarrow && 'Next', formatTimeRange(visit, timezone))}
           </Text>
           <Badge label={getVisitBadge(visit).label} tone="brand" />
         </View>
@@ -72,8 +76,10 @@ export function NextVisitCard({ summary }: { summary: VisitSummary }): ReactElem
       <View style={styles.buttons}>
         <DoubleTapGuard stepKey={`${visit.id} ${visit.state}`}>
           <ButtonRow>
-            {nextStep && <Button {...nextStep} variant="accent" shouldGrow />}
-            {laterStep && <Button {...laterStep} variant="onBrand" />}
+            {nextStep && (
+              <Button {...nextStep} icon={isNarrow ? undefined : nextStep.icon} variant="accent" shouldGrow />
+            )}
+            {laterStep && <Button {...laterStep} icon={isNarrow ? undefined : laterStep.icon} variant="onBrand" />}
             <Touchable aria-label="More actions" onPress={() => openVisitSheet(summary)} style={styles.moreButton}>
               <Icon glyph={Ellipsis} color="onBrand" />
             </Touchable>

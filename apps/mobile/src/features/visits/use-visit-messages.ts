@@ -14,7 +14,7 @@ import { useServices } from '../../services/services-context.ts';
 import { useAccount } from '../../sync/account-context.ts';
 import { useLiveQuery } from '../../sync/use-live-query.ts';
 import { formatCount } from '../../ui/format-count.ts';
-import { describeFailure, useAction } from '../../ui/use-action.ts';
+import { describeFailure, useConcurrentAction } from '../../ui/use-action.ts';
 import { useDeliveryRequest } from '../documents/use-delivery-request.ts';
 import type { VisitSummary } from '../jobs/visit-queries.ts';
 import { offerPush } from '../notifications/push.ts';
@@ -74,13 +74,15 @@ export function useVisitMessages(): VisitMessages {
     if (coordinates) await account.mutate('updateLocation', { locationId: location.id, changes: { coordinates } });
   }
 
-  const sendBooking = useAction(async (summary: VisitSummary, destination: MessageDestination) => {
+  const sendBooking = useConcurrentAction(async (summary: VisitSummary, destination: MessageDestination) => {
+    feedback.showToast('Sending…', 'progress');
     const failure = await postBooking(summary, destination);
     showOutcome(failure, 'Booking sent');
     if (failure === null) await offerPush(account, services);
   });
 
-  const sendBookings = useAction(async (summaries: VisitSummary[]) => {
+  const sendBookings = useConcurrentAction(async (summaries: VisitSummary[]) => {
+    feedback.showToast('Sending…', 'progress');
     const failures: string[] = [];
     for (const summary of summaries) {
       const [destination] = listDestinations(summary.client);
@@ -90,15 +92,18 @@ export function useVisitMessages(): VisitMessages {
     showOutcome(failures.length > 0 ? failures.join(' ') : null, `${formatCount(summaries.length, 'client')} told`);
   });
 
-  const sendOnMyWay = useAction(async ({ visit, location }: VisitSummary, destination: MessageDestination) => {
-    const shouldTrack = (await locationService.requestPermission()) === 'granted';
-    if (shouldTrack) await geocodeIfNeeded(location);
-    const result = await postMessage(`/api/visits/${visit.id}/on-my-way`, { destination, shouldTrack });
-    showOutcome(result.failure, shouldTrack ? 'Sent, sharing your location' : 'Sent without a map link');
-    if (shouldTrack && result.failure === null) await startTracking(services, result.deliveryId);
-  });
+  const sendOnMyWay = useConcurrentAction(
+    async ({ visit, location }: VisitSummary, destination: MessageDestination) => {
+      feedback.showToast('Sending…', 'progress');
+      const shouldTrack = (await locationService.requestPermission()) === 'granted';
+      if (shouldTrack) await geocodeIfNeeded(location);
+      const result = await postMessage(`/api/visits/${visit.id}/on-my-way`, { destination, shouldTrack });
+      showOutcome(result.failure, shouldTrack ? 'Sent, sharing your location' : 'Sent without a map link');
+      if (shouldTrack && result.failure === null) await startTracking(services, result.deliveryId);
+    },
+  );
 
-  return { sendBooking: sendBooking.run, sendBookings: sendBookings.run, sendOnMyWay: sendOnMyWay.run };
+  return { sendBooking, sendBookings, sendOnMyWay };
 }
 
 /** Stops the location updates as soon as no visit is on the way, without waiting for the server to say so. */
