@@ -23,7 +23,7 @@ const migrations: string[][] = [
     ...defineSyncedTable(
       'visits',
       ['jobId', 'startAt', 'state', 'bookingStatus', 'invoiceId'],
-      ['jobId, startAt', 'startAt', 'state, startAt', 'bookingStatus', 'invoiceId, state'],
+      ['jobId, startAt', 'startAt', 'state, startAt', 'bookingStatus', 'invoiceId, state, startAt'],
     ),
     ...defineSyncedTable('notifications', ['isRead', 'createdAt'], ['isRead', 'createdAt']),
     ...defineSyncedTable(

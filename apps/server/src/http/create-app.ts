@@ -30,7 +30,7 @@ export function createApp(logger: FastifyBaseLogger): App {
 
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
-  app.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  app.register(compress, { encodings: ['gzip'], zlibOptions: { level: 3 }, globalDecompression: false });
 
   // A connection that is still open after its request would otherwise hold up shutdown until it times out.
   app.addHook('preClose', (done) => {

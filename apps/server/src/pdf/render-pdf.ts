@@ -1,7 +1,7 @@
 import { lightColors as colors } from '@trade-service/theme';
 import pdfmake from 'pdfmake';
 import type { TDocumentDefinitions } from 'pdfmake/interfaces.js';
-import { DEFAULT_FONT, fontFamilies } from './fonts.ts';
+import { DEFAULT_FONT, fontFamilies, loadDefaultFamily } from './fonts.ts';
 
 const A4_WIDTH = 595.28;
 export const PAGE_MARGIN = 48;
@@ -9,7 +9,7 @@ export const CONTENT_WIDTH = A4_WIDTH - 2 * PAGE_MARGIN;
 
 const fontPaths = Object.values(fontFamilies).flatMap(({ normal, bold }) => [normal, bold]);
 
-pdfmake.setFonts(fontFamilies);
+pdfmake.setFonts({ ...fontFamilies, [DEFAULT_FONT]: await loadDefaultFamily() });
 pdfmake.setUrlAccessPolicy(() => false);
 pdfmake.setLocalAccessPolicy((path) => fontPaths.includes(path));
 pdfmake.setTableLayouts({
