@@ -29,7 +29,7 @@ const priorVisitSchema = visitReferenceSchema.extend(
 
 export const undoVisitMovesInputSchema = z.object({ priorVisits: z.array(priorVisitSchema).max(MAX_MOVE_COUNT) });
 
-/** Puts visits back as they were. The client's answer comes back too, unless they have been told of the move since. */
+/** Puts visits back as they were. The client's answer or request comes back too, unless they have since been told of the move. */
 export async function undoVisitMoves(
   context: MutationContext,
   { priorVisits }: z.infer<typeof undoVisitMovesInputSchema>,
@@ -37,9 +37,10 @@ export async function undoVisitMoves(
   for (const prior of priorVisits) {
     const visit = await getOrRecreateVisit(context, prior);
     const { isException, bookingStatus, requestedTime } = prior;
+    const shouldRestoreAnswer = visit.bookingStatus === 'unconfirmed' || visit.startAt === requestedTime;
     await moveVisit(context, visit, prior, {
       isException,
-      ...(visit.bookingStatus === 'unconfirmed' && { bookingStatus, requestedTime }),
+      ...(shouldRestoreAnswer && { bookingStatus, requestedTime }),
     });
   }
 }
