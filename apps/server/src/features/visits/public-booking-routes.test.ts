@@ -7,7 +7,7 @@ import {
   type TimeRange,
   type Visit,
 } from '@trade-service/domain';
-import { insertVisit, TEST_TIMES } from '@trade-service/domain/testing';
+import { insertClient, insertVisit, TEST_TIMES } from '@trade-service/domain/testing';
 import { expect } from 'vitest';
 import { test } from '../../../../../dev/testing/server-test.ts';
 import type { TestOwner } from '../../../../../dev/testing/test-owner.ts';
@@ -125,6 +125,15 @@ test("the page shows none of the job's notes", async ({ owner }) => {
   );
 
   expect(await (await fetch(link)).text()).not.toContain('Slow to pay');
+});
+
+test('a link stops working when its job moves to another client', async ({ owner }) => {
+  const { visit, link } = await sendBooking(owner);
+  const changes = { clientId: await owner.write(insertClient), locationId: null };
+
+  await owner.write((context) => updateJob(context, { jobId: visit.jobId, changes, baseItemsHash: null }));
+
+  expect((await fetch(link)).status).toBe(404);
 });
 
 test("the calendar file has the visit's times", async ({ owner }) => {
