@@ -1,66 +1,58 @@
-import { addDays, formatDate, getLocalDate, getWeekStart } from '@trade-service/domain';
-import { router } from 'expo-router';
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import CirclePlus from 'lucide-react-native/icons/circle-plus';
-import Plus from 'lucide-react-native/icons/plus';
+import { formatDate } from '@trade-service/domain';
 import { useState, type ReactElement } from 'react';
-import { useBusiness, useToday } from '../../sync/account-context.ts';
-import { useLiveQuery } from '../../sync/use-live-query.ts';
-import { ScrollBody } from '../../ui/layout/screen.tsx';
-import { Card } from '../../ui/lists/card.tsx';
-import { LinkRow } from '../../ui/lists/row.tsx';
-import { EmptyState } from '../../ui/states/empty-state.tsx';
-import { QueryView } from '../../ui/states/query-view.tsx';
-import { listVisits, type VisitSummary } from '../jobs/visit-queries.ts';
-import { VisitRow } from '../jobs/visit-row.tsx';
+import { useToday } from '../../sync/account-context.ts';
+import type { Option } from '../../ui/inputs/choice.ts';
+import { SegmentedControl } from '../../ui/inputs/segmented-control.tsx';
 import { TabScreen } from '../shell/tab-screen.tsx';
-import { useCreateRecord } from '../shell/use-create-record.ts';
-import { useSyncRefreshControl } from '../sync-status/sync-refresh-control.tsx';
-import { WeekStrip } from './week-strip.tsx';
+import { getVisibleRange, listDates, type PeriodUnit } from './calendar-period.ts';
+import { MonthView } from './month-view.tsx';
+import { MoveDayButton } from './move-day-button.tsx';
+import { PeriodBar } from './period-bar.tsx';
+import { DayView, WeekView } from './timeline-views.tsx';
+import { TodayButton } from './today-button.tsx';
+import { getLoadedSegments, useVisitSegments } from './use-visit-segments.ts';
+import { filterByDate } from './visit-segments.ts';
+
+const unitOptions: Option<PeriodUnit>[] = [
+  { value: 'day', label: 'Day' },
+  { value: 'week', label: 'Week' },
+  { value: 'month', label: 'Month' },
+];
 
 export function CalendarScreen(): ReactElement {
-  const { timezone } = useBusiness();
   const today = useToday();
+  const [unit, setUnit] = useState<PeriodUnit>('day');
+  // Null follows today across midnight.
   const [pickedDate, setPickedDate] = useState<string | null>(null);
-  const date = pickedDate ?? today;
-  const firstDate = getWeekStart(date);
-  const query = useLiveQuery(listVisits, { firstDate, lastDate: addDays(firstDate, 6), timezone });
-  const getVisitsOn = (day: string): VisitSummary[] =>
-    query.status === 'success' ? query.data.filter(({ visit }) => getLocalDate(visit.startAt, timezone) === day) : [];
+  const selectedDate = pickedDate ?? today;
+  const dateRange = getVisibleRange(unit, selectedDate);
+  const dates = listDates(dateRange);
+  const query = useVisitSegments(dateRange);
+  const isShowingToday = unit === 'week' ? dates.includes(today) : selectedDate === today;
+  const viewProps = { selectedDate, dates, query, onSelect: setPickedDate };
 
-  return (
-    <TabScreen
-      title={formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'month' : 'monthAndYear')}
-      toolbar={
-        <WeekStrip selectedDate={date} countVisits={(day) => getVisitsOn(day).length} onSelect={setPickedDate} />
-      }
-    >
-      <ScrollBody refreshControl={useSyncRefreshControl()}>
-        <QueryView query={query}>{() => <DayAgenda date={date} visits={getVisitsOn(date)} />}</QueryView>
-      </ScrollBody>
-    </TabScreen>
-  );
-}
-
-function DayAgenda({ date, visits }: { date: string; visits: VisitSummary[] }): ReactElement {
-  const { openNewJob } = useCreateRecord();
-  const addJob = (): void => openNewJob({ date });
-  if (visits.length === 0) {
-    return (
-      <EmptyState
-        icon={CalendarDays}
-        title="Nothing booked"
-        message="This day is free."
-        action={{ label: 'Add a job', icon: Plus, onPress: addJob }}
-      />
-    );
+  function openDay(date: string): void {
+    setPickedDate(date);
+    setUnit('day');
   }
+
+  const toolbar = (
+    <>
+      <SegmentedControl label="View" options={unitOptions} value={unit} onChange={setUnit} />
+      <PeriodBar unit={unit} selectedDate={selectedDate} onSelect={setPickedDate}>
+        {unit === 'day' && (
+          <MoveDayButton date={selectedDate} segments={filterByDate(getLoadedSegments(query), selectedDate)} />
+        )}
+      </PeriodBar>
+    </>
+  );
+  const isThisYear = selectedDate.slice(0, 4) === today.slice(0, 4);
   return (
-    <Card>
-      {visits.map((summary) => (
-        <VisitRow key={summary.visit.id} summary={summary} onPress={() => router.push(`/jobs/${summary.job.id}`)} />
-      ))}
-      <LinkRow label="Add a job" icon={CirclePlus} onPress={addJob} />
-    </Card>
+    <TabScreen title={formatDate(selectedDate, isThisYear ? 'month' : 'monthAndYear')} toolbar={toolbar}>
+      {unit === 'day' && <DayView {...viewProps} />}
+      {unit === 'week' && <WeekView {...viewProps} onOpenDay={openDay} />}
+      {unit === 'month' && <MonthView {...viewProps} />}
+      {!isShowingToday && <TodayButton onPress={() => setPickedDate(null)} />}
+    </TabScreen>
   );
 }

@@ -1,0 +1,66 @@
+import { addDays, countDaysBetween, formatDate, formatRelativeDate } from '@trade-service/domain';
+import { useState, type ReactElement } from 'react';
+import { useServices } from '../../services/services-context.ts';
+import { useBusiness, useToday } from '../../sync/account-context.ts';
+import { Button } from '../../ui/buttons/button.tsx';
+import { TextButton } from '../../ui/buttons/text-button.tsx';
+import { formatCount } from '../../ui/format-count.ts';
+import { Chips } from '../../ui/inputs/chips.tsx';
+import { Sheet, useCloseSheet } from '../../ui/overlays/sheet.tsx';
+import { moveToDate } from '../jobs/time-rows.tsx';
+import { useVisitActions } from '../jobs/visit-actions-context.ts';
+import type { VisitSummary } from '../jobs/visit-queries.ts';
+import { listDates } from './calendar-period.ts';
+import { listMovableVisits } from './visit-moves.ts';
+import type { VisitSegment } from './visit-segments.ts';
+
+/** Opens the sheet that moves all unfinished visits of `date`. It is hidden when there are none. */
+export function MoveDayButton({ date, segments }: { date: string; segments: VisitSegment[] }): ReactElement | null {
+  const [isOpen, setIsOpen] = useState(false);
+  const summaries = listMovableVisits(segments);
+  if (summaries.length === 0 && !isOpen) return null;
+  return (
+    <>
+      <TextButton label="Move day" onPress={() => setIsOpen(true)} />
+      {isOpen && (
+        <Sheet
+          title={`Move ${formatCount(summaries.length, 'visit')}`}
+          subtitle={`Everything still to do on ${formatDate(date, 'day')}, at the same times on another day.`}
+          onClose={() => setIsOpen(false)}
+        >
+          <MoveDayForm date={date} summaries={summaries} />
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+function MoveDayForm({ date, summaries }: { date: string; summaries: VisitSummary[] }): ReactElement {
+  const { DateTimePicker } = useServices();
+  const { timezone } = useBusiness();
+  const { moveVisits } = useVisitActions();
+  const closeSheet = useCloseSheet();
+  const today = useToday();
+  const firstDate = date < today ? today : addDays(date, 1);
+  const [targetDate, setTargetDate] = useState(firstDate);
+  const shortcuts = listDates({ firstDate, lastDate: addDays(firstDate, 6) }).map((value) => ({
+    value,
+    label: countDaysBetween(today, value) <= 1 ? formatRelativeDate(value, today) : formatDate(value, 'day'),
+  }));
+
+  function moveDay(): void {
+    moveVisits(summaries.map((summary) => ({ summary, ...moveToDate(summary.visit, targetDate, timezone) })));
+  }
+
+  return (
+    <>
+      <Chips label="Shortcuts" options={shortcuts} value={targetDate} onChange={setTargetDate} />
+      <DateTimePicker mode="date" value={targetDate} onChange={setTargetDate} />
+      {targetDate === date ? (
+        <Button label={`Keep on ${formatDate(date, 'day')}`} variant="secondary" onPress={() => closeSheet()} />
+      ) : (
+        <Button label={`Move to ${formatDate(targetDate, 'day')}`} onPress={() => closeSheet(moveDay)} />
+      )}
+    </>
+  );
+}
