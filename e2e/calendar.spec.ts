@@ -1,0 +1,195 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import {
+  dragVisit,
+  hoverCenter,
+  getDragBanner,
+  getVisitBlock,
+  HOUR_HEIGHT,
+  liftVisit,
+  swipe,
+} from './support/calendar-gestures.ts';
+import { addDemoJobs, listServerStarts } from './support/calendar-records.ts';
+import { expect, test } from './support/fixtures.ts';
+
+test.beforeEach(async ({ phone }) => {
+  await phone.signInToDemo();
+  await phone.openTab('Calendar');
+});
+
+test("acceptance check 4: dragging next week's visit of a weekly job to Thursday moves only that visit", async ({
+  phone,
+  page,
+}) => {
+  const priorStarts = await listServerStarts(phone, 'Grease trap service');
+  await phone.choose('Week');
+  await phone.tap('Next week');
+  const block = getVisitBlock(page, 'Grease trap service');
+  await expect(block).toHaveAccessibleName(/Wed 20 Jan, 8:00 am/);
+  const thursday = await hoverCenter(page.getByRole('radio', { name: /^Thursday 21 January/ }));
+
+  await dragVisit(block, { x: thursday.x - (await hoverCenter(block)).x });
+
+  await expect(block).toHaveAccessibleName(/Thu 21 Jan, 8:00 am – 9:00 am/);
+  await expect
+    .poll(() => listServerStarts(phone, 'Grease trap service'))
+    .toEqual(priorStarts.with(priorStarts.indexOf('Wed 20 Jan, 8:00 am'), 'Thu 21 Jan, 8:00 am'));
+  await phone.tap('Next week');
+  await expect(block).toHaveAccessibleName(/Wed 27 Jan, 8:00 am – 9:00 am/);
+});
+
+test('a drag in the day view snaps to the quarter hour', async ({ page }) => {
+  const block = getVisitBlock(page, 'Hot water replacement');
+
+  await dragVisit(block, { y: -HOUR_HEIGHT * 0.55 });
+
+  await expect(block).toHaveAccessibleName(/Tue 12 Jan, 9:30 am – 12:30 pm/);
+});
+
+test('Undo puts a dragged visit back', async ({ phone, page }) => {
+  const block = getVisitBlock(page, 'Hot water replacement');
+  await dragVisit(block, { y: HOUR_HEIGHT });
+  await expect(block).toHaveAccessibleName(/11:00 am – 2:00 pm/);
+
+  await phone.tap('Undo');
+
+  await expect(block).toHaveAccessibleName(/10:00 am – 1:00 pm/);
+});
+
+test('a visit dragged offline reaches the server after reconnecting', async ({ phone, page }) => {
+  const block = getVisitBlock(page, 'Hot water replacement');
+  await phone.setOffline(true);
+  await expect(phone.getText(/You're offline/)).toBeVisible();
+  await dragVisit(block, { y: -HOUR_HEIGHT });
+  await expect(block).toHaveAccessibleName(/9:00 am – 12:00 pm/);
+
+  await phone.setOffline(false);
+
+  await expect.poll(() => listServerStarts(phone, 'Hot water replacement')).toEqual(['Tue 12 Jan, 9:00 am']);
+});
+
+test('holding a drag at the bottom edge scrolls to the end of the day', async ({ page }) => {
+  const block = getVisitBlock(page, 'Hot water replacement');
+  const { x } = await liftVisit(block);
+
+  await page.mouse.move(x, 830, { steps: 8 });
+
+  await expect(getDragBanner(page)).toHaveText('Tue 12 Jan, 11:45 pm');
+  await expect(page.getByText('11 pm', { exact: true })).toBeInViewport();
+});
+
+test("a long press without a drag opens the visit's actions", async ({ phone, page }) => {
+  await liftVisit(getVisitBlock(page, 'Hot water replacement'));
+
+  await page.mouse.up();
+
+  await expect(phone.getButton('Open job')).toBeVisible();
+});
+
+test('a done visit does not lift', async ({ page }) => {
+  await hoverCenter(getVisitBlock(page, 'Blocked drain'));
+
+  await page.mouse.down();
+  await page.clock.runFor(1000);
+
+  await expect(getDragBanner(page)).toBeHidden();
+});
+
+test("a rained-out day's unfinished visits move in 3 taps, and keep their times", async ({ phone }) => {
+  await phone.tap('Move day');
+  await phone.choose('Sat 16 Jan');
+  await phone.tap('Move to Sat 16 Jan');
+
+  const titles = ['Blocked drain', 'Hot water replacement', 'Backflow test', 'Leaking tap'];
+  await expect
+    .poll(async () => (await Promise.all(titles.map((title) => listServerStarts(phone, title)))).flat())
+    .toEqual(['Tue 12 Jan, 7:30 am', 'Sat 16 Jan, 10:00 am', 'Sat 16 Jan, 1:45 pm', 'Sat 16 Jan, 3:30 pm']);
+});
+
+test('tap budget: moving a day other than today takes 4 taps', async ({ phone }) => {
+  await phone.choose('Wednesday 13 January, 3 visits');
+  await phone.tap('Move day');
+  await phone.choose('Sat 16 Jan');
+  await phone.tap('Move to Sat 16 Jan');
+
+  await expect(phone.getLabelled('Saturday 16 January, 3 visits')).toBeVisible();
+});
+
+test('one Undo puts a whole day back', async ({ phone }) => {
+  await phone.tap('Move day', 'Move to Wed 13 Jan');
+  await expect(phone.getLabelled('Tuesday 12 January, 1 visit')).toBeVisible();
+
+  await phone.tap('Undo');
+
+  await expect(phone.getLabelled('Tuesday 12 January, 4 visits')).toBeVisible();
+});
+
+test('tapping a visit opens its job', async ({ phone, page }) => {
+  await getVisitBlock(page, 'Backflow test').click();
+
+  await expect(phone.getText('Key safe beside the bin room.')).toBeVisible();
+});
+
+test('the Move button moves a visit without dragging', async ({ phone, page }) => {
+  await phone.tap('Move Backflow test');
+  await page.getByRole('button', { name: /^Start:/ }).click();
+  await phone.choose('3:00 pm');
+  await expect(phone.getButton('Start: 3:00 pm')).toBeVisible();
+
+  await phone.tap('Move visit');
+
+  await expect(getVisitBlock(page, 'Backflow test')).toHaveAccessibleName(/3:00 pm – 4:00 pm/);
+});
+
+test('tapping an empty slot starts a job at that time', async ({ phone, page }) => {
+  await phone.tap('Next day', 'Add a job, Wed 13 Jan, 10 am', 'Tom Nguyen');
+
+  await expect(page.getByRole('button', { name: /^Date:.*Wed 13 Jan/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Start.*: 10:00 am/ })).toBeVisible();
+});
+
+test('the day opens at its first visit', async ({ phone, page }) => {
+  await phone.choose('Thursday 14 January, 1 visit');
+
+  await expect(getVisitBlock(page, 'Replace mixer')).toBeInViewport({ ratio: 1 });
+});
+
+test('swiping the grid left shows the next day', async ({ phone, page }) => {
+  await swipe(page, await hoverCenter(phone.getButton('Add a job, Tue 12 Jan, 9 am')), -150);
+
+  await expect(phone.getText('Wed 13 Jan')).toBeVisible();
+});
+
+test('swiping the week strip right shows the previous week', async ({ phone, page }) => {
+  await swipe(page, await hoverCenter(phone.getLabelled('Tuesday 12 January, 4 visits')), 150);
+
+  await expect(phone.getText('Tue 5 Jan')).toBeVisible();
+});
+
+test("Sunday's overnight visit also shows on Monday of the next week", async ({ phone, page }) => {
+  await addDemoJobs(phone, [{ title: 'Night shutdown', day: 5, time: '22:00', minutes: 240 }]);
+
+  await phone.choose('Week');
+  await phone.tap('Next week');
+
+  await expect(getVisitBlock(page, 'Night shutdown')).toHaveAccessibleName(/Mon 18 Jan, 10:00 pm – 2:00 am/);
+});
+
+test('dragging the second day of an overnight visit moves the whole visit', async ({ phone, page }) => {
+  await addDemoJobs(phone, [{ title: 'Night shutdown', day: 0, time: '22:00', minutes: 240 }]);
+  await phone.choose('Wednesday 13 January, 4 visits');
+
+  await dragVisit(getVisitBlock(page, 'Night shutdown'), { y: HOUR_HEIGHT * 3 });
+
+  await expect.poll(() => listServerStarts(phone, 'Night shutdown')).toEqual(['Wed 13 Jan, 1:00 am']);
+});
+
+for (const view of ['Day', 'Week', 'Month']) {
+  test(`the ${view} view has no accessibility violations`, async ({ phone, page }) => {
+    await phone.choose(view);
+    await expect(page.getByRole('button', { name: /Backflow test/ }).last()).toBeVisible();
+
+    const { violations } = await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze();
+
+    expect(violations).toEqual([]);
+  });
+}
