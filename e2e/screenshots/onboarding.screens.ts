@@ -30,7 +30,7 @@ test('sign-in and setup', async ({ phone, page }) => {
 test('a new business', async ({ phone, page }) => {
   await phone.setUpBusiness();
   await captureScreen(page, 'today-empty');
-  for (const tab of ['Calendar', 'Work', 'Money', 'Clients']) {
+  for (const tab of ['Work', 'Money', 'Clients']) {
     await phone.openTab(tab);
     await captureScreen(page, `${tab.toLowerCase()}-empty`);
   }

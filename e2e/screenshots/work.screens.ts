@@ -6,7 +6,7 @@ test('tabs and search', async ({ phone, page }) => {
   await captureScreen(page, 'today');
   await phone.getText('Send quote to Sam O’Brien').scrollIntoViewIfNeeded();
   await captureScreen(page, 'today-needs-you');
-  for (const tab of ['Calendar', 'Money', 'Clients', 'Work']) {
+  for (const tab of ['Money', 'Clients', 'Work']) {
     await phone.openTab(tab);
     await captureScreen(page, tab.toLowerCase());
   }

@@ -1,7 +1,7 @@
 import { pino } from 'pino';
 import { createDiskFileStorage } from './adapters/disk-file-storage.ts';
-import { createOidcIdentityVerifier } from './adapters/oidc-identity-verifier.ts';
 import { createExpoPushSender } from './adapters/expo-push-sender.ts';
+import { createOidcIdentityVerifier } from './adapters/oidc-identity-verifier.ts';
 import { createOsrmRoutePlanner } from './adapters/osrm-route-planner.ts';
 import { createSmtpEmailSender } from './adapters/smtp-email-sender.ts';
 import { systemClock } from './adapters/system-clock.ts';

@@ -7,9 +7,9 @@ import { registerDocumentRoutes, registerPublicDocumentRoutes } from './features
 import { registerFileRoutes } from './features/files/file-routes.ts';
 import { invoiceKind } from './features/invoices/invoice-kind.ts';
 import { registerPublicInvoiceRoutes } from './features/invoices/public-invoice-routes.ts';
+import { registerPushTokenRoute } from './features/notifications/push-notifications.ts';
 import { registerPublicQuoteRoutes } from './features/quotes/public-quote-routes.ts';
 import { quoteKind } from './features/quotes/quote-kind.ts';
-import { registerPushTokenRoute } from './features/notifications/push-notifications.ts';
 import { registerPublicBookingRoutes } from './features/visits/public-booking-routes.ts';
 import { registerPublicTrackingRoutes } from './features/visits/public-tracking-routes.ts';
 import { registerVisitRoutes } from './features/visits/visit-routes.ts';

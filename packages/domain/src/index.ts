@@ -38,6 +38,7 @@ export * from './jobs/expand-recurrence.ts';
 export * from './jobs/generate-visits.ts';
 export * from './jobs/job-status.ts';
 export * from './jobs/job.ts';
+export * from './jobs/move-time-range.ts';
 export * from './jobs/move-visits.ts';
 export * from './jobs/recurrence-rule.ts';
 export * from './jobs/schedule-job.ts';

@@ -8,8 +8,8 @@ import { nativeFeedback } from './native-feedback.ts';
 import { nativeFileStorage } from './native-file-storage.ts';
 import { nativeImagePicker } from './native-image-picker.ts';
 import { nativeLocation } from './native-location.ts';
-import { createNativePush } from './native-push.ts';
 import { nativePdfViewer } from './native-pdf-viewer.ts';
+import { createNativePush } from './native-push.ts';
 import { nativeSecureStorage } from './native-secure-storage.ts';
 import { openSqliteDatabase } from './open-sqlite-database.ts';
 

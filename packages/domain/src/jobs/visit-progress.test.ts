@@ -8,8 +8,8 @@ import {
   TEST_TIMES,
 } from '../testing/index.ts';
 import { cancelJob } from './cancel-job.ts';
-import { buildOneOffSchedule } from './schedule.ts';
 import { scheduleJob } from './schedule-job.ts';
+import { buildOneOffSchedule } from './schedule.ts';
 import { completeVisit, reopenVisit, skipVisit, startVisit } from './visit-progress.ts';
 
 test('startVisit records the time of the tap and starts the job', async () => {

@@ -2,12 +2,12 @@ import { emptyResponseSchema, nonceResponseSchema, sessionSchema, type Session }
 import { noop } from 'es-toolkit/function';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { eraseLocalDatabase } from '../../database/erase-local-database.ts';
-import type { AuthProvider, Services } from '../../services/services.ts';
 import type { LocalDatabase } from '../../database/local-database.ts';
+import type { AuthProvider, Services } from '../../services/services.ts';
 import { createAccount, openUserDatabase, type Account } from '../../sync/account.ts';
-import { readStoredSession, storeSession } from './stored-session.ts';
 import { createApiClient } from '../../sync/api-client.ts';
 import { getSyncSummary } from '../../sync/sync-summary.ts';
+import { readStoredSession, storeSession } from './stored-session.ts';
 
 export type SessionState =
   | { status: 'loading' }

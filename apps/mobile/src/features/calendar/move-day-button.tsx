@@ -1,4 +1,4 @@
-import { addDays, countDaysBetween, formatDate, formatRelativeDate } from '@trade-service/domain';
+import { addDays, countDaysBetween, formatDate, formatRelativeDate, moveToDate } from '@trade-service/domain';
 import { useState, type ReactElement } from 'react';
 import { useServices } from '../../services/services-context.ts';
 import { useBusiness, useToday } from '../../sync/account-context.ts';
@@ -7,7 +7,6 @@ import { TextButton } from '../../ui/buttons/text-button.tsx';
 import { formatCount } from '../../ui/format-count.ts';
 import { Chips } from '../../ui/inputs/chips.tsx';
 import { Sheet, useCloseSheet } from '../../ui/overlays/sheet.tsx';
-import { moveToDate } from '../jobs/time-rows.tsx';
 import { useVisitActions } from '../jobs/visit-actions-context.ts';
 import type { VisitSummary } from '../jobs/visit-queries.ts';
 import { listDates } from './calendar-period.ts';

@@ -1,10 +1,9 @@
 import {
   addDays,
-  addMinutes,
   countDaysBetween,
-  countMinutesBetween,
   getLocalDate,
   isVisitMovable,
+  moveStart,
   toInstant,
   type TimeRange,
 } from '@trade-service/domain';
@@ -19,7 +18,7 @@ export function shiftTimes(times: TimeRange, { dayCount, minuteCount }: DropOffs
   const carriedDayCount = Math.floor(shiftedMinute / MINUTES_PER_DAY);
   const date = addDays(getLocalDate(times.startAt, timezone), dayCount + carriedDayCount);
   const startAt = toInstant(date, toLocalTime(shiftedMinute - carriedDayCount * MINUTES_PER_DAY), timezone);
-  return { startAt, endAt: addMinutes(startAt, countMinutesBetween(times.startAt, times.endAt)) };
+  return moveStart(times, startAt);
 }
 
 export function getDragOrigin({ summary, date }: VisitSegment, dates: string[], timezone: string): DragOrigin {

@@ -14,8 +14,8 @@ import { listJobs } from '../jobs/job-queries.ts';
 import { JobRow } from '../jobs/job-row.tsx';
 import { listQuotes } from '../quotes/quote-queries.ts';
 import { QuoteRow } from '../quotes/quote-row.tsx';
-import { ClientVisits } from './client-visits.tsx';
 import { useCreateRecord } from '../shell/use-create-record.ts';
+import { ClientVisits } from './client-visits.tsx';
 
 const tabOptions = [
   { value: 'jobs', label: 'Jobs' },

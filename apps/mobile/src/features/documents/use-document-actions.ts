@@ -1,10 +1,10 @@
 import { errorWording, type Destination } from '@trade-service/domain';
-import { offerPush } from '../notifications/push.ts';
-import { useDeliveryRequest } from './use-delivery-request.ts';
 import { useServices } from '../../services/services-context.ts';
 import { useAccount } from '../../sync/account-context.ts';
 import { describeFailure, useAction, type AsyncAction } from '../../ui/use-action.ts';
+import { offerPush } from '../notifications/push.ts';
 import { getPdfUri, sendDocument, type DocumentReference } from './document-commands.ts';
+import { useDeliveryRequest } from './use-delivery-request.ts';
 
 export interface DocumentActions {
   previewPdf: AsyncAction<[]>;

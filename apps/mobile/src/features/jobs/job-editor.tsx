@@ -16,6 +16,7 @@ import { useAccount, useBusiness } from '../../sync/account-context.ts';
 import { Button } from '../../ui/buttons/button.tsx';
 import { TextButton } from '../../ui/buttons/text-button.tsx';
 import { FieldError } from '../../ui/inputs/field.tsx';
+import { SelectRow } from '../../ui/inputs/select-row.tsx';
 import { TextField } from '../../ui/inputs/text-field.tsx';
 import { EditorHeader } from '../../ui/layout/headers.tsx';
 import { Screen, ScrollBody } from '../../ui/layout/screen.tsx';
@@ -27,7 +28,6 @@ import { ClientCard } from '../documents/client-card.tsx';
 import { ItemsEditor } from '../documents/items-editor.tsx';
 import { useDraft } from '../documents/use-draft.ts';
 import { useGuardedUpdate } from '../documents/use-guarded-update.ts';
-import { SelectRow } from '../../ui/inputs/select-row.tsx';
 import { ScheduleEditor } from './schedule-editor.tsx';
 import { suggestTimes } from './suggest-times.ts';
 

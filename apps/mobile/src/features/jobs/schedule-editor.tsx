@@ -1,4 +1,11 @@
-import { addDays, buildOneOffSchedule, getLocalDate, type Schedule, type TimeRange } from '@trade-service/domain';
+import {
+  addDays,
+  buildOneOffSchedule,
+  getLocalDate,
+  moveToDate,
+  type Schedule,
+  type TimeRange,
+} from '@trade-service/domain';
 import type { ReactElement } from 'react';
 import { useBusiness, useToday } from '../../sync/account-context.ts';
 import type { Option } from '../../ui/inputs/choice.ts';
@@ -6,7 +13,7 @@ import { SegmentedControl } from '../../ui/inputs/segmented-control.tsx';
 import { Card } from '../../ui/lists/card.tsx';
 import { DaysPicker } from './days-picker.tsx';
 import { alignRuleWithStart, RecurrenceEditor } from './recurrence-editor.tsx';
-import { FinishTimeRow, moveToDate, StartTimeRow, VisitDateRow } from './time-rows.tsx';
+import { FinishTimeRow, StartTimeRow, VisitDateRow } from './time-rows.tsx';
 
 const typeOptions: Option<Schedule['scheduleType']>[] = [
   { value: 'oneoff', label: 'One-off' },

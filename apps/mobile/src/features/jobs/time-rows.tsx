@@ -6,6 +6,8 @@ import {
   getLocalDate,
   getLocalTime,
   joinDetails,
+  moveStart,
+  moveToDate,
   toInstant,
   type TimeRange,
 } from '@trade-service/domain';
@@ -81,14 +83,6 @@ export function FinishTimeRow({ times: { startAt, endAt }, onChange }: TimeRowPr
       onChange={moveEnd}
     />
   );
-}
-
-export function moveToDate(times: TimeRange, date: string, timezone: string): TimeRange {
-  return moveStart(times, toInstant(date, getLocalTime(times.startAt, timezone), timezone));
-}
-
-function moveStart(times: TimeRange, startAt: string): TimeRange {
-  return { startAt, endAt: addMinutes(startAt, countMinutesBetween(times.startAt, times.endAt)) };
 }
 
 function formatDuration(totalMinutes: number): string {

@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
 import type { ReactElement } from 'react';
 import { useLiveQuery } from '../../sync/use-live-query.ts';
+import { CornerDot } from '../../ui/corner-dot.tsx';
 import { IconTile } from '../../ui/icon-tile.tsx';
 import { Row } from '../../ui/lists/row.tsx';
-import { CornerDot } from '../../ui/corner-dot.tsx';
 import { listUnreadIds } from './notification-queries.ts';
 
 export function NotificationsRow(): ReactElement {

@@ -16,8 +16,8 @@ import { Row } from '../../ui/lists/row.tsx';
 import { Section } from '../../ui/lists/section.tsx';
 import { ErrorState } from '../../ui/states/empty-state.tsx';
 import { useVisitActions } from '../jobs/visit-actions-context.ts';
-import { RescheduleRequestRow } from '../visits/reschedule-request-row.tsx';
 import { useCreateRecord } from '../shell/use-create-record.ts';
+import { RescheduleRequestRow } from '../visits/reschedule-request-row.tsx';
 import { getNeedsYou } from './needs-you-queries.ts';
 
 /** What is waiting on the owner, most urgent first, each row leading to its fix. */

@@ -2,6 +2,7 @@ import { formatShortAddress, formatTime, formatTimeRange, joinDetails } from '@t
 import { radii, sizes, spacing } from '@trade-service/theme';
 import { router } from 'expo-router';
 
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import KeyRound from 'lucide-react-native/icons/key-round';
 
 import type { ReactElement } from 'react';
@@ -10,18 +11,17 @@ import { useBusiness } from '../../sync/account-context.ts';
 import { Badge } from '../../ui/badge.tsx';
 import { ButtonRow } from '../../ui/buttons/button-row.tsx';
 import { Button } from '../../ui/buttons/button.tsx';
+import { DoubleTapGuard } from '../../ui/buttons/double-tap-guard.tsx';
 import { IconButton } from '../../ui/buttons/icon-button.tsx';
 import { Icon } from '../../ui/icon.tsx';
 import { Text } from '../../ui/text.tsx';
 import { createStyles } from '../../ui/theme.ts';
 import { Touchable } from '../../ui/touchable.tsx';
 import { useContactActions } from '../clients/use-contact-actions.ts';
-import { DoubleTapGuard } from '../../ui/buttons/double-tap-guard.tsx';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useVisitActions } from '../jobs/visit-actions-context.ts';
-import { useProgressActions } from '../jobs/visit-sheet.tsx';
 import type { VisitSummary } from '../jobs/visit-queries.ts';
 import { getVisitBadge } from '../jobs/visit-row.tsx';
+import { useProgressActions } from '../jobs/visit-sheet.tsx';
 
 // On a narrower phone the three buttons fit on one line only without their icons.
 const MIN_WIDTH_FOR_ICONS = 375;

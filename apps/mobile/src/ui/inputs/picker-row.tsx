@@ -1,5 +1,7 @@
 import { addDays, formatDate, formatRelativeDate, joinDetails } from '@trade-service/domain';
+import { spacing } from '@trade-service/theme';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../services/services-context.ts';
 import type { DateTimePickerProps } from '../../services/services.ts';
 import { Button } from '../buttons/button.tsx';
@@ -8,8 +10,6 @@ import { Sheet, useCloseSheet } from '../overlays/sheet.tsx';
 import { Chips } from './chips.tsx';
 import type { Option } from './choice.ts';
 import { FieldError } from './field.tsx';
-import { spacing } from '@trade-service/theme';
-import { StyleSheet, View } from 'react-native';
 
 interface PickerRowProps extends DateTimePickerProps {
   label: string;

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { buildBusiness, businessSetupSchema, emptyResponseSchema, updateBusiness } from '@trade-service/domain';
-import { writeBusiness } from '../../sync/write-business.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { App } from '../../http/create-app.ts';
+import { writeBusiness } from '../../sync/write-business.ts';
 
 export function registerBusinessRoutes(app: App, dependencies: Dependencies): void {
   const { database, clock } = dependencies;

@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { DomainError } from '@trade-service/domain';
+import type { TrackedPosition } from '../../database/database-schema.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { App } from '../../http/create-app.ts';
 import { contentSecurityDirectives, sendPage, tokenParamsSchema } from '../../pages/configure-public-pages.ts';
@@ -7,7 +8,6 @@ import { registerLogoRoute } from './logo-route.ts';
 import { findDestination } from './record-position.ts';
 import { TRACKING_PATH } from './send-on-my-way.ts';
 import { renderTrackingPage, TRACKING_ASSET_PATH } from './tracking-page.ts';
-import type { TrackedPosition } from '../../database/database-schema.ts';
 import { isSessionLive } from './tracking-sessions.ts';
 import { buildLiveStatus, ENDED_STATUS, type TrackingStatus } from './tracking-status.ts';
 import { loadVisitView, type VisitKey, type VisitView } from './visit-view.ts';

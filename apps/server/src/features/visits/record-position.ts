@@ -1,8 +1,8 @@
 import { addMinutes, DomainError, type Coordinates } from '@trade-service/domain';
 import { getDistance } from 'geolib';
+import type { TrackedPosition } from '../../database/database-schema.ts';
 import { createPostgresReader } from '../../database/postgres-store.ts';
 import type { Dependencies } from '../../dependencies.ts';
-import type { TrackedPosition } from '../../database/database-schema.ts';
 import { isSessionLive } from './tracking-sessions.ts';
 import type { VisitKey } from './visit-view.ts';
 
