@@ -28,7 +28,8 @@ test.each([
   ['an empty day', [], null, 7],
   ['a day whose first visit is at 1:45 pm', [930, 825], null, 13],
   ['today, just after its first visit', [450], 540, 7],
-  ['today, long after its first visit', [450], 930, 13],
+  ['today, long after its first visit', [450, 960], 930, 13],
+  ['today, long after its last visit', [450, 930], 1200, 15],
   ['today, long before its first visit', [900], 490, 8],
   ['today, just after midnight', [], 20, 0],
 ])('the opening hour of %s', (_description, startMinutes, nowMinute, expected) => {

@@ -55,13 +55,14 @@ export function getHourHeight(ranges: MinuteRange[]): number {
 }
 
 /**
- * Returns the hour to scroll to: that of the first visit, kept within the two hours before `nowMinute`.
- * `nowMinute` is null unless the grid shows today alone.
+ * Returns the hour to scroll to: that of the first visit, kept within the two hours before `nowMinute`, but never
+ * after the last visit. `nowMinute` is null unless the grid shows today alone.
  */
 export function getOpeningHour(startMinutes: number[], nowMinute: number | null): number {
   const firstMinute = startMinutes.length > 0 ? Math.min(...startMinutes) : DEFAULT_OPENING_MINUTE;
   const minute = nowMinute === null ? firstMinute : clamp(firstMinute, nowMinute - MAX_VISIBLE_PAST_MINUTES, nowMinute);
-  return Math.floor(minute / 60);
+  const lastMinute = startMinutes.length > 0 ? Math.max(...startMinutes) : minute;
+  return Math.floor(Math.min(minute, lastMinute) / 60);
 }
 
 /** Returns the first minute of `hour` that none of `ranges` occupies, or the hour's start if it is fully booked. */
