@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { DemoClientIds } from './demo-clients.ts';
 import { buildMaterial, buildService, type DemoWork, type DemoWriter } from './demo-writer.ts';
 import { answerQuote, getQuoteJobId } from '@trade-service/domain';
@@ -13,8 +14,8 @@ export async function seedInvoices(demo: DemoWriter, clients: DemoClientIds): Pr
     return invoiceId;
   }
 
+  await seedStagedJob(demo, clients.strata);
   const paidJobs: [day: number, clientId: string, title: string, priceDollars: number][] = [
-    [-150, clients.strata, 'Annual valve service', 2400],
     [-120, clients.cafe, 'Grease trap replacement', 3900],
     [-90, clients.priya, 'Laundry rough-in', 3100],
     [-60, clients.dev, 'Stormwater line', 4600],
@@ -31,6 +32,28 @@ export async function seedInvoices(demo: DemoWriter, clients: DemoClientIds): Pr
     amountCents: 132_000,
   });
   await billJob(-1, clients.dev, 'Outdoor tap', 240);
+}
+
+/** A job billed as a deposit and a final invoice, which an adjustment note then reduced. */
+async function seedStagedJob(demo: DemoWriter, clientId: string): Promise<void> {
+  const work = { clientId, title: 'Annual valve service', items: [buildService('Annual valve service', 1, 2400)] };
+  const jobId = await demo.addJob(work);
+  const deposit = { invoiceId: randomUUID(), jobId, stage: 'deposit', amountCents: 26_400 } as const;
+  await demo.mutate(demo.getInstant(-155, '16:30'), 'createStageInvoice', deposit);
+  await demo.send(-155, 'invoices', deposit.invoiceId);
+  await demo.pay(-154, deposit.invoiceId, { method: 'transfer' });
+
+  await demo.scheduleJob(jobId, { day: -150, time: '08:00', minutes: 120, isDone: true });
+  const invoiceId = await demo.addInvoice(-150, work, jobId);
+  await demo.send(-150, 'invoices', invoiceId);
+  await demo.mutate(demo.getInstant(-149, '10:00'), 'createAdjustmentNote', {
+    adjustmentNoteId: randomUUID(),
+    invoiceId,
+    reason: 'No access to unit 4',
+    amountCents: 17_600,
+    gstCode: null,
+  });
+  await demo.pay(-148, invoiceId, { method: 'transfer', amountCents: 220_000 });
 }
 
 /** A quote in each state, and a week of visits around today. */

@@ -4,6 +4,7 @@ import { saveImage } from '../../apps/server/src/features/files/images.ts';
 import { getFakeEmail } from '../fakes/fake-id-token.ts';
 import { renderGlyph } from '../scripts/render-glyph.ts';
 import { seedClients } from './demo-clients.ts';
+import { seedPriceBook } from './demo-price-book.ts';
 import { seedInvoices, seedWeek } from './demo-work.ts';
 import { DEMO_TIMEZONE, DemoWriter } from './demo-writer.ts';
 import { buildBusiness, type BusinessSetup } from '@trade-service/domain';
@@ -50,13 +51,14 @@ export async function seedDemoBusiness(dependencies: Dependencies, accountName: 
       licence: '000000C',
       bankAccount: { name: 'Harbour Plumbing', bsb: '000000', number: '00000000' },
       payId: 'hello@example.com',
-      nextInvoiceNo: 131,
+      nextInvoiceNo: 130,
       nextQuoteNo: 29,
     })
     .execute();
 
   const demo = new DemoWriter(dependencies, businessId);
   const clientIds = await seedClients(demo);
+  await seedPriceBook(demo);
   await seedInvoices(demo, clientIds);
   await seedWeek(demo, clientIds);
 }

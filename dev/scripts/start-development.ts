@@ -55,6 +55,7 @@ await Promise.all([waitUntilListening(serverUrl), waitUntilListening(previewUrl)
 console.log(`
   App preview      ${previewUrl}   (the first load bundles the app, which takes about a minute)
   Dev inbox        ${serverUrl}${INBOX_PATH}
+  Fake Stripe      ${serverUrl}/dev/stripe
   Server           ${serverUrl}
   Phone bundler    http://${host}:${phonePort}
 `);

@@ -1,17 +1,22 @@
 import cors from '@fastify/cors';
 import type { Logger } from 'pino';
 import { createDiskFileStorage } from '../../apps/server/src/adapters/disk-file-storage.ts';
+import { createProviderReportReader } from '../../apps/server/src/adapters/provider-report-reader.ts';
 import { createSmtpEmailSender } from '../../apps/server/src/adapters/smtp-email-sender.ts';
+import { createStripePaymentGateway } from '../../apps/server/src/adapters/stripe-payment-gateway.ts';
 import { createServer } from '../../apps/server/src/create-server.ts';
 import type { Dependencies } from '../../apps/server/src/dependencies.ts';
 import type { App } from '../../apps/server/src/http/create-app.ts';
 import type { Clock } from '../../apps/server/src/services/services.ts';
+import { FAKE_REPORT_SECRETS } from '../fakes/server/fake-delivery-reports.ts';
 import { fakeIdentityVerifier } from '../fakes/server/fake-identity-verifier.ts';
 import { getFakeMapTiles, registerFakeMapTiles } from '../fakes/server/fake-map-tiles.ts';
 import { createFakePushSender } from '../fakes/server/fake-push-sender.ts';
 import { createFakeSmsSender } from '../fakes/server/fake-sms-sender.ts';
 import { startFakeSmtpServer } from '../fakes/server/fake-smtp-server.ts';
 import type { Inbox } from '../fakes/server/inbox.ts';
+import { FAKE_STRIPE_SECRETS, type FakeStripe } from '../fakes/stripe/fake-stripe.ts';
+import { startFakeStripe } from '../fakes/stripe/start-fake-stripe.ts';
 import { registerInboxPage } from './inbox-page.ts';
 
 export interface DevServerOptions {
@@ -28,9 +33,10 @@ export interface DevServer {
   app: App;
   dependencies: Dependencies;
   inbox: Inbox;
+  stripe: FakeStripe;
 }
 
-/** Returns the real server, not yet listening, with fake sign-in and SMS, and email going to a local SMTP server. */
+/** Returns the real server, not yet listening, with fake sign-in and SMS, and with local servers for email and Stripe. */
 export async function createDevServer({
   storageDirectory,
   previewOrigin,
@@ -39,6 +45,7 @@ export async function createDevServer({
 }: DevServerOptions): Promise<DevServer> {
   const inbox: Inbox = { messages: [], pushes: [], isDown: false };
   const smtpServer = await startFakeSmtpServer(inbox);
+  const { stripe, close: closeStripe } = await startFakeStripe(options.publicUrl, clock);
   const { app, dependencies } = await createServer({
     ...options,
     mapTiles: getFakeMapTiles(options.publicUrl),
@@ -49,13 +56,21 @@ export async function createDevServer({
       smsSender: createFakeSmsSender(inbox),
       pushSender: createFakePushSender(inbox),
       routePlanner: null,
+      paymentGateway: createStripePaymentGateway({
+        ...FAKE_STRIPE_SECRETS,
+        baseUrl: stripe.url,
+        checkoutOrigin: stripe.url,
+      }),
+      deliveryReportReader: createProviderReportReader(FAKE_REPORT_SECRETS),
       identityVerifier: fakeIdentityVerifier,
     },
   });
 
   if (previewOrigin) app.register(cors, { origin: previewOrigin, methods: ['GET', 'POST', 'PUT'], maxAge: 3600 });
-  registerInboxPage(app, inbox);
+  registerInboxPage(app, inbox, options.publicUrl);
+  app.get('/dev/stripe', (_request, reply) => reply.redirect(stripe.url));
   registerFakeMapTiles(app);
   app.addHook('onClose', smtpServer.close);
-  return { app, dependencies, inbox };
+  app.addHook('onClose', closeStripe);
+  return { app, dependencies, inbox, stripe };
 }

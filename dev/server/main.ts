@@ -2,8 +2,10 @@ import { join } from 'node:path';
 import { pino } from 'pino';
 import { z } from 'zod';
 import { systemClock } from '../../apps/server/src/adapters/system-clock.ts';
+import { disconnectAccount } from '../../apps/server/src/features/card-payments/stripe-connection.ts';
 import { seedDemoBusiness } from '../demo/seed-demo-business.ts';
 import { DEMO_ACCOUNT } from '../fakes/fake-id-token.ts';
+import { connectFakeAccount } from '../fakes/stripe/connect-fake-account.ts';
 import { createDevServer } from './create-dev-server.ts';
 import { databaseUrl } from './databases.ts';
 
@@ -21,3 +23,14 @@ await seedDemoBusiness(dependencies, DEMO_ACCOUNT);
 
 const { hostname, port } = new URL(PUBLIC_URL);
 await app.listen({ host: hostname, port: Number(port) });
+
+// The fake Stripe forgot its accounts when the process ended.
+const owners = await dependencies.database
+  .selectFrom('businesses')
+  .innerJoin('users', 'users.id', 'businesses.ownerUid')
+  .select(['businessId', 'subject'])
+  .execute();
+for (const { businessId, subject } of owners) {
+  await disconnectAccount(dependencies, businessId);
+  if (subject === DEMO_ACCOUNT) await connectFakeAccount(dependencies, businessId);
+}

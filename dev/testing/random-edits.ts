@@ -3,6 +3,7 @@ import * as fc from 'fast-check';
 import type { TestPhone } from './test-phone.ts';
 import {
   addMinutes,
+  getSavedItemFields,
   hashContent,
   hashItems,
   phoneMutations,
@@ -64,6 +65,8 @@ function buildInputs(
   ];
   const [invoice, payment] = [pickRow('invoices'), pickRow('payments')];
   const text = `Text ${choice}`;
+  const savedItem = pickRow('savedItems');
+  const savedItemFields = getSavedItemFields(buildItem({ description: text }), 'exclusive');
   const changes = choice % 2 === 0 ? { title: text } : { items: [buildItem({ qty: choice / 8 })] };
   const times = { startAt: addMinutes(TEST_NOW, choice * 15), endAt: addMinutes(TEST_NOW, choice * 15 + 60) };
   const schedule =
@@ -123,5 +126,23 @@ function buildInputs(
       contentHash: hashContent(invoice, true),
     },
     reversePayment: payment && { paymentId: payment.id },
+    recordRefund: invoice && {
+      paymentId: randomUUID(),
+      invoiceId: invoice.id,
+      amountCents: choice + 1,
+      method: 'cash',
+    },
+    createStageInvoice: job && { invoiceId: randomUUID(), jobId: job.id, stage: 'deposit', amountCents: choice + 1 },
+    createAdjustmentNote: invoice && {
+      adjustmentNoteId: randomUUID(),
+      invoiceId: invoice.id,
+      reason: text,
+      amountCents: (choice + 1) * 10,
+      gstCode: null,
+    },
+    createSavedItem: { ...savedItemFields, savedItemId: randomUUID() },
+    updateSavedItem: savedItem && { ...savedItemFields, savedItemId: savedItem.id },
+    deleteSavedItem: savedItem && { savedItemId: savedItem.id },
+    recordSavedItemUse: savedItem && { savedItemId: savedItem.id },
   };
 }

@@ -46,6 +46,7 @@ export const test = baseTest.extend<Fixtures>({
   server: async ({ fileServer }, provide) => {
     fileServer.time.now = TEST_NOW;
     fileServer.inbox.isDown = false;
+    fileServer.stripe.isDown = false;
     fileServer.inbox.messages.length = 0;
     fileServer.inbox.pushes.length = 0;
     await provide(fileServer);

@@ -32,6 +32,7 @@ export const test = baseTest.extend<{ phone: PhoneDriver }, { server: TemporaryS
     server.inbox.messages.length = 0;
     server.inbox.pushes.length = 0;
     server.inbox.isDown = false;
+    server.stripe.isDown = false;
     await page.clock.setSystemTime(server.dependencies.clock.now());
 
     await provide(new PhoneDriver(page, server, `owner${randomBytes(3).toString('hex')}`));

@@ -1,4 +1,5 @@
 import { expect, type Locator, type Page } from '@playwright/test';
+import { deliveryKeySchema, type DeliveryKey } from '../../apps/server/src/services/delivery-reports.ts';
 import { seedDemoBusiness } from '../../dev/demo/seed-demo-business.ts';
 import type { TemporaryServer } from '../../dev/server/temporary-server.ts';
 
@@ -123,6 +124,12 @@ export class PhoneDriver {
 
   async setOffline(isOffline: boolean): Promise<void> {
     await this.page.context().setOffline(isOffline);
+  }
+
+  async getLatestDeliveryKey(): Promise<DeliveryKey> {
+    const { messages } = this.server.inbox;
+    await expect.poll(() => messages.length).toBeGreaterThan(0);
+    return deliveryKeySchema.parse(messages.at(-1)?.deliveryKey);
   }
 
   /** Opens the link in the latest message, as the client, in a separate browser that by default has no JavaScript. */

@@ -3,7 +3,10 @@ import { connectDatabase } from './database/connect-database.ts';
 import { migrateDatabase } from './database/migrate-database.ts';
 import type { Dependencies, MapTiles } from './dependencies.ts';
 import { emailBankDetailsChange } from './features/business/email-bank-details-change.ts';
+import { closeStaleCheckouts } from './features/card-payments/reconcile-checkouts.ts';
 import { expireDelivery } from './features/documents/finish-delivery.ts';
+import { enqueueReminders, REMINDER_CRON, sendDueReminders } from './features/invoices/automatic-reminders.ts';
+import { emailReceipt } from './features/invoices/send-follow-up.ts';
 import { enqueueSeriesExtensions, EXTEND_SERIES_CRON, extendBusinessSeries } from './features/jobs/extend-series.ts';
 import { checkPushReceipts, pushNotification } from './features/notifications/push-notifications.ts';
 import { endTracking } from './features/visits/tracking-sessions.ts';
@@ -36,6 +39,10 @@ export async function createServer({
 
   await taskQueue.startWorker('emailBankDetailsChange', (task) => emailBankDetailsChange(dependencies, task));
   await taskQueue.startWorker('expireDelivery', (task) => expireDelivery(dependencies, task));
+  await taskQueue.startWorker('expireCheckouts', async (task) => void (await closeStaleCheckouts(dependencies, task)));
+  await taskQueue.startWorker('emailReceipt', (task) => emailReceipt(dependencies, task));
+  await taskQueue.startWorker('sendDueReminders', (task) => sendDueReminders(dependencies, task));
+  await taskQueue.schedule('enqueueReminders', REMINDER_CRON, () => enqueueReminders(dependencies));
   await taskQueue.startWorker('pushNotification', (task) => pushNotification(dependencies, task));
   await taskQueue.startWorker('checkPushReceipts', (task) => checkPushReceipts(dependencies, task));
   await taskQueue.startWorker('endTracking', (task) => endTracking(dependencies, task));

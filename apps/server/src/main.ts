@@ -3,7 +3,9 @@ import { createDiskFileStorage } from './adapters/disk-file-storage.ts';
 import { createExpoPushSender } from './adapters/expo-push-sender.ts';
 import { createOidcIdentityVerifier } from './adapters/oidc-identity-verifier.ts';
 import { createOsrmRoutePlanner } from './adapters/osrm-route-planner.ts';
+import { createProviderReportReader } from './adapters/provider-report-reader.ts';
 import { createSmtpEmailSender } from './adapters/smtp-email-sender.ts';
+import { createStripePaymentGateway } from './adapters/stripe-payment-gateway.ts';
 import { systemClock } from './adapters/system-clock.ts';
 import { createTwilioSmsSender } from './adapters/twilio-sms-sender.ts';
 import { parseConfiguration } from './configuration.ts';
@@ -30,6 +32,17 @@ const { app } = await createServer({
       accountSid: configuration.TWILIO_ACCOUNT_SID,
       authToken: configuration.TWILIO_AUTH_TOKEN,
       fromNumber: configuration.TWILIO_FROM_NUMBER,
+      publicUrl: configuration.PUBLIC_URL,
+    }),
+    deliveryReportReader: createProviderReportReader({
+      emailWebhookPassword: configuration.EMAIL_WEBHOOK_PASSWORD,
+      twilioAuthToken: configuration.TWILIO_AUTH_TOKEN,
+    }),
+    paymentGateway: createStripePaymentGateway({
+      baseUrl: configuration.STRIPE_BASE_URL,
+      checkoutOrigin: configuration.STRIPE_CHECKOUT_ORIGIN,
+      secretKey: configuration.STRIPE_SECRET_KEY,
+      webhookSecret: configuration.STRIPE_CONNECT_WEBHOOK_SECRET,
     }),
     identityVerifier: createOidcIdentityVerifier({
       apple: { jwksUrl: configuration.APPLE_JWKS_URL, clientIds: [configuration.APPLE_BUNDLE_ID] },

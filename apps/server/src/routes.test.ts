@@ -3,6 +3,7 @@ import {
   acceptBooking,
   buildOneOffSchedule,
   getOneOffVisitId,
+  getSavedItemFields,
   phoneMutations,
   type MutationInput,
   type MutationName,
@@ -10,7 +11,9 @@ import {
 import {
   buildClientInput,
   buildContent,
+  buildItem,
   businessSetup,
+  insertAdjustmentNote,
   insertClient,
   insertDraftInvoice,
   insertDraftQuote,
@@ -47,6 +50,9 @@ test.for([undefined, 'unknown-token'])('every private route refuses the token %s
 test("every route with an id refuses another business's id", async ({ server, owner, otherOwner }) => {
   const quote = await owner.write(insertDraftQuote);
   const invoice = await owner.write(insertDraftInvoice);
+  const note = await owner.write(async (context) =>
+    insertAdjustmentNote(context, await insertIssuedInvoice(context), 100),
+  );
   const fileId = randomUUID();
   const image = await buildImage().png().toBuffer();
   await owner.request('PUT', `/api/files/${fileId}`, image);
@@ -71,6 +77,16 @@ test("every route with an id refuses another business's id", async ({ server, ow
     'GET /api/quotes/:documentId/pdf': await otherOwner.request('GET', `/api/quotes/${quote.id}/pdf`),
     'POST /api/invoices/:documentId/send': await otherOwner.send('invoices', invoice),
     'GET /api/invoices/:documentId/pdf': await otherOwner.request('GET', `/api/invoices/${invoice.id}/pdf`),
+    'GET /api/adjustmentNotes/:noteId/pdf': await otherOwner.request('GET', `/api/adjustmentNotes/${note.id}/pdf`),
+    'POST /api/invoices/:documentId/payment-link': await otherOwner.request(
+      'POST',
+      `/api/invoices/${note.invoiceId}/payment-link`,
+    ),
+    'POST /api/invoices/:documentId/follow-up': await otherOwner.request(
+      'POST',
+      `/api/invoices/${note.invoiceId}/follow-up`,
+      { deliveryId: randomUUID(), purpose: 'reminder', destination: EMAIL_DESTINATION },
+    ),
     'GET /api/files/:fileId': await otherOwner.request('GET', `/api/files/${fileId}`),
   };
 
@@ -93,7 +109,16 @@ test("no mutation reads or changes another business's rows", async ({ owner, oth
   const results = await otherOwner.push(...names.map((name) => otherOwner.buildMutation(name, inputs[name])));
 
   // These take no id, or treat a missing row as already deleted.
-  const appliedNames = ['updateBusiness', 'createClient', 'deleteClient', 'deleteQuote', 'deleteInvoice'];
+  const appliedNames = [
+    'updateBusiness',
+    'createClient',
+    'deleteClient',
+    'deleteQuote',
+    'deleteInvoice',
+    'createSavedItem',
+    'deleteSavedItem',
+    'recordSavedItemUse',
+  ];
   expect(results.map(({ rejection }, index) => [names[index], rejection?.code])).toEqual(
     names.map((name) => [name, appliedNames.includes(name) ? undefined : 'not_found']),
   );
@@ -145,6 +170,8 @@ async function buildInputsForRowsOf(owner: TestOwner): Promise<{ [Name in Mutati
   const { id: draftId } = await owner.write(insertDraftInvoice);
   const invoice = await owner.write(insertIssuedInvoice);
   const paymentId = await owner.write((context) => insertPaymentFor(context, invoice, 100));
+  const savedItem = { ...getSavedItemFields(buildItem(), 'exclusive'), savedItemId: randomUUID() };
+  await owner.push(owner.buildMutation('createSavedItem', savedItem));
   const content = buildContent(clientId);
   const update = { changes: { title: 'Changed' }, baseItemsHash: null };
   const visit = { visit: await owner.store.get('visits', getOneOffVisitId(jobId)) };
@@ -189,5 +216,18 @@ async function buildInputsForRowsOf(owner: TestOwner): Promise<{ [Name in Mutati
       contentHash: '',
     },
     reversePayment: { paymentId },
+    recordRefund: { paymentId: randomUUID(), invoiceId: invoice.id, amountCents: 100, method: 'cash' },
+    createStageInvoice: { invoiceId: randomUUID(), jobId, stage: 'deposit', amountCents: 100 },
+    createAdjustmentNote: {
+      adjustmentNoteId: randomUUID(),
+      invoiceId: invoice.id,
+      reason: 'Goodwill',
+      amountCents: 100,
+      gstCode: null,
+    },
+    createSavedItem: { ...savedItem, savedItemId: randomUUID() },
+    updateSavedItem: { ...savedItem, description: 'Changed' },
+    deleteSavedItem: savedItem,
+    recordSavedItemUse: savedItem,
   };
 }

@@ -3,8 +3,16 @@ import type { Dependencies } from './dependencies.ts';
 import { registerSignInRoutes, registerSignOutRoute } from './features/auth/auth-routes.ts';
 import { authenticateRequest } from './features/auth/sessions.ts';
 import { registerBusinessRoutes } from './features/business/business-routes.ts';
+import { registerOnboardingPages, registerStripeRoutes } from './features/card-payments/stripe-routes.ts';
+import { registerStripeWebhookRoute } from './features/card-payments/stripe-webhook-route.ts';
+import { registerDeliveryReportRoutes } from './features/documents/delivery-report-routes.ts';
 import { registerDocumentRoutes, registerPublicDocumentRoutes } from './features/documents/document-routes.ts';
 import { registerFileRoutes } from './features/files/file-routes.ts';
+import {
+  registerAdjustmentNoteRoute,
+  registerPublicAdjustmentNoteRoute,
+} from './features/invoices/adjustment-note-routes.ts';
+import { registerFollowUpRoute } from './features/invoices/follow-up-route.ts';
 import { invoiceKind } from './features/invoices/invoice-kind.ts';
 import { registerPublicInvoiceRoutes } from './features/invoices/public-invoice-routes.ts';
 import { registerPushTokenRoute } from './features/notifications/push-notifications.ts';
@@ -17,7 +25,7 @@ import type { App } from './http/create-app.ts';
 import { configurePublicPages } from './pages/configure-public-pages.ts';
 import { registerSyncRoutes } from './sync/sync-routes.ts';
 
-/** Registers every route in one of three scopes: sign-in, the owner's, and the public pages. */
+/** Registers every route in one of four kinds of scope: sign-in, the owner's, the providers' webhooks, and the public pages. */
 export function registerRoutes(app: App, dependencies: Dependencies): void {
   registerSignInRoutes(app, dependencies);
 
@@ -29,9 +37,22 @@ export function registerRoutes(app: App, dependencies: Dependencies): void {
     registerSyncRoutes(ownerScope, dependencies);
     registerDocumentRoutes(ownerScope, dependencies, quoteKind);
     registerDocumentRoutes(ownerScope, dependencies, invoiceKind);
+    registerAdjustmentNoteRoute(ownerScope, dependencies);
+    registerFollowUpRoute(ownerScope, dependencies);
+    registerStripeRoutes(ownerScope, dependencies);
     registerVisitRoutes(ownerScope, dependencies);
     registerPushTokenRoute(ownerScope, dependencies);
     await registerFileRoutes(ownerScope, dependencies);
+  });
+
+  app.register((stripeScope: App, _options, done) => {
+    registerStripeWebhookRoute(stripeScope, dependencies);
+    done();
+  });
+
+  app.register(async (reportScope: App) => {
+    await reportScope.register(formBody);
+    registerDeliveryReportRoutes(reportScope, dependencies);
   });
 
   app.register(async (publicScope: App) => {
@@ -41,6 +62,8 @@ export function registerRoutes(app: App, dependencies: Dependencies): void {
     registerPublicInvoiceRoutes(publicScope, dependencies);
     registerPublicDocumentRoutes(publicScope, dependencies, quoteKind);
     registerPublicDocumentRoutes(publicScope, dependencies, invoiceKind);
+    registerPublicAdjustmentNoteRoute(publicScope, dependencies);
+    registerOnboardingPages(publicScope, dependencies);
     registerPublicBookingRoutes(publicScope, dependencies);
     await registerPublicTrackingRoutes(publicScope, dependencies);
   });

@@ -7,12 +7,13 @@ export const REFUSED_MOBILE = '+61491579455';
 
 export function createFakeSmsSender(inbox: Inbox): SmsSender {
   return {
-    send({ to, body }) {
+    send({ to, body, deliveryKey }) {
       if (inbox.isDown) return Promise.reject(new Error('The fake SMS provider is down'));
       if (to === REFUSED_MOBILE) return Promise.reject(new DomainError('recipient_refused', `The fake refuses ${to}`));
       inbox.messages.push({
         channel: 'sms',
         to,
+        deliveryKey,
         from: '',
         replyTo: '',
         subject: '',

@@ -3,6 +3,7 @@ import type { AddressInfo } from 'node:net';
 import type { Readable } from 'node:stream';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
+import { deliveryKeySchema } from '../../../apps/server/src/services/delivery-reports.ts';
 import type { Inbox, InboxMessage } from './inbox.ts';
 
 /** Starts an SMTP server on loopback. It refuses addresses that start with "bounce" (5.1.1) or "policy" (5.7.1). */
@@ -40,6 +41,10 @@ async function parseMessage(stream: Readable, to: string): Promise<InboxMessage>
   return {
     channel: 'email',
     to,
+    deliveryKey: deliveryKeySchema.safeParse({
+      businessId: mail.headers.get('x-pm-metadata-business-id'),
+      deliveryId: mail.headers.get('x-pm-metadata-delivery-id'),
+    }).data,
     from: mail.from?.text ?? '',
     replyTo: mail.replyTo?.text ?? '',
     subject: mail.subject ?? '',

@@ -1,8 +1,10 @@
+import type { DeliveryKey } from '../../../apps/server/src/services/delivery-reports.ts';
 import type { PushMessage } from '../../../apps/server/src/services/push-sender.ts';
 
 export interface InboxMessage {
   channel: 'email' | 'sms';
   to: string;
+  deliveryKey?: DeliveryKey;
   from: string;
   replyTo: string;
   subject: string;

@@ -13,7 +13,7 @@ type SqliteBoolean = 0 | 1;
 
 export interface LocalSchema {
   businesses: SyncedTable<'businesses', never>;
-  clients: SyncedTable<'clients', 'name'> & { isArchived: SqliteBoolean };
+  clients: SyncedTable<'clients', 'name' | 'email' | 'bouncedEmail'> & { isArchived: SqliteBoolean };
   locations: SyncedTable<'locations', 'clientId' | 'address' | 'createdAt'> & { isArchived: SqliteBoolean };
   quotes: SyncedTable<'quotes', 'clientId' | 'number' | 'status' | 'expiresOn' | 'createdAt'>;
   jobs: SyncedTable<
@@ -23,8 +23,19 @@ export interface LocalSchema {
   visits: SyncedTable<'visits', 'jobId' | 'startAt' | 'state' | 'bookingStatus' | 'invoiceId'>;
   invoices: SyncedTable<
     'invoices',
-    'clientId' | 'jobId' | 'number' | 'status' | 'dueDate' | 'totalCents' | 'paidCents' | 'createdAt'
+    | 'clientId'
+    | 'jobId'
+    | 'number'
+    | 'status'
+    | 'dueDate'
+    | 'totalCents'
+    | 'paidCents'
+    | 'adjustedCents'
+    | 'stage'
+    | 'createdAt'
   >;
+  adjustmentNotes: SyncedTable<'adjustmentNotes', 'invoiceId' | 'createdAt'>;
+  savedItems: SyncedTable<'savedItems', 'useCount'>;
   payments: SyncedTable<'payments', 'invoiceId' | 'receivedAt' | 'amountCents'>;
   deliveries: SyncedTable<'deliveries', 'documentId' | 'status' | 'createdAt'>;
   notifications: SyncedTable<'notifications', 'createdAt'> & { isRead: SqliteBoolean };

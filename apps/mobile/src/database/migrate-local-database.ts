@@ -8,7 +8,11 @@ import type { LocalTransaction } from './local-schema.ts';
 const migrations: string[][] = [
   [
     ...defineSyncedTable('businesses', [], []),
-    ...defineSyncedTable('clients', ['name', 'isArchived'], ['isArchived, searchText']),
+    ...defineSyncedTable(
+      'clients',
+      ['name', 'email', 'bouncedEmail', 'isArchived'],
+      ['isArchived, searchText', 'bouncedEmail'],
+    ),
     ...defineSyncedTable('locations', ['clientId', 'address', 'isArchived', 'createdAt'], ['clientId, createdAt']),
     ...defineSyncedTable(
       'quotes',
@@ -28,9 +32,22 @@ const migrations: string[][] = [
     ...defineSyncedTable('notifications', ['isRead', 'createdAt'], ['isRead', 'createdAt']),
     ...defineSyncedTable(
       'invoices',
-      ['clientId', 'jobId', 'number', 'status', 'dueDate', 'totalCents', 'paidCents', 'createdAt'],
+      [
+        'clientId',
+        'jobId',
+        'number',
+        'status',
+        'dueDate',
+        'totalCents',
+        'paidCents',
+        'adjustedCents',
+        'stage',
+        'createdAt',
+      ],
       ['clientId, createdAt', 'jobId', 'number', 'status, createdAt', 'createdAt'],
     ),
+    ...defineSyncedTable('adjustmentNotes', ['invoiceId', 'createdAt'], ['invoiceId']),
+    ...defineSyncedTable('savedItems', ['useCount'], ['useCount', 'searchText']),
     ...defineSyncedTable(
       'payments',
       ['invoiceId', 'receivedAt', 'amountCents'],

@@ -8,6 +8,7 @@ const searchedFields: Partial<Record<TableName, string[]>> = {
   quotes: ['number', 'title'],
   jobs: ['title'],
   invoices: ['number', 'title'],
+  savedItems: ['description'],
 };
 
 /** Returns the text that a row is found by. SQLite folds ASCII only, so case and accents are removed here. */

@@ -14,9 +14,14 @@ export function createSmtpEmailSender({ url, fromAddress }: { url: string; fromA
   const transport = createTransport({ url, connectionTimeout: 5000, greetingTimeout: 5000, socketTimeout: 15_000 });
 
   return {
-    async send({ fromName, ...email }) {
+    async send({ fromName, deliveryKey, ...email }) {
+      // Postmark returns these in its bounce webhook. Another relay ignores them.
+      const headers = deliveryKey && {
+        'X-PM-Metadata-business-id': deliveryKey.businessId,
+        'X-PM-Metadata-delivery-id': deliveryKey.deliveryId,
+      };
       try {
-        await transport.sendMail({ ...email, from: { name: fromName, address: fromAddress } });
+        await transport.sendMail({ ...email, headers, from: { name: fromName, address: fromAddress } });
       } catch (error) {
         if (!refusedRecipientErrorSchema.safeParse(error).success) throw error;
         throw new DomainError('recipient_refused', 'The SMTP server refused the recipient', { cause: error });

@@ -19,7 +19,13 @@ async function startTwilio(
   const baseUrl = await app.listen({ host: '127.0.0.1', port: 0 });
   onTestFinished(() => app.close());
   return {
-    sender: createTwilioSmsSender({ baseUrl, accountSid: 'AC1', authToken: 'secret', fromNumber: '+61491570006' }),
+    sender: createTwilioSmsSender({
+      baseUrl,
+      accountSid: 'AC1',
+      authToken: 'secret',
+      fromNumber: '+61491570006',
+      publicUrl: 'https://app.example.com',
+    }),
     requests,
   };
 }
@@ -34,6 +40,16 @@ test('send posts the message as a form with basic credentials', async () => {
       authorization: 'Basic QUMxOnNlY3JldA==',
       body: { To: sms.to, From: '+61491570006', Body: sms.body, SmartEncoded: 'true' },
     },
+  ]);
+});
+
+test("send asks for a status callback that names the message's delivery", async () => {
+  const { sender, requests } = await startTwilio(201, { sid: 'SM1', status: 'queued' });
+
+  await sender.send({ ...sms, deliveryKey: { businessId: 'b', deliveryId: 'd' } });
+
+  expect(requests).toMatchObject([
+    { body: { StatusCallback: 'https://app.example.com/webhooks/sms?businessId=b&deliveryId=d' } },
   ]);
 });
 

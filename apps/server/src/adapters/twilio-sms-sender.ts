@@ -1,5 +1,6 @@
 import { DomainError } from '@trade-service/domain';
 import { z } from 'zod';
+import { getSmsReportUrl } from '../services/delivery-reports.ts';
 import type { SmsSender } from '../services/sms-sender.ts';
 
 export interface TwilioOptions {
@@ -7,6 +8,8 @@ export interface TwilioOptions {
   accountSid: string;
   authToken: string;
   fromNumber: string;
+  /** The origin that receives status callbacks. */
+  publicUrl: string;
 }
 
 const REQUEST_TIMEOUT_MS = 15_000;
@@ -16,13 +19,25 @@ const REFUSED_RECIPIENT_CODES = [21211, 21610, 21614];
 
 const twilioErrorSchema = z.object({ code: z.number() });
 
-export function createTwilioSmsSender({ baseUrl, accountSid, authToken, fromNumber }: TwilioOptions): SmsSender {
+export function createTwilioSmsSender({
+  baseUrl,
+  accountSid,
+  authToken,
+  fromNumber,
+  publicUrl,
+}: TwilioOptions): SmsSender {
   return {
-    async send({ to, body }) {
+    async send({ to, body, deliveryKey }) {
       const response = await fetch(`${baseUrl}/2010-04-01/Accounts/${accountSid}/Messages.json`, {
         method: 'POST',
         headers: { authorization: `Basic ${btoa(`${accountSid}:${authToken}`)}` },
-        body: new URLSearchParams({ To: to, From: fromNumber, Body: body, SmartEncoded: 'true' }),
+        body: new URLSearchParams({
+          To: to,
+          From: fromNumber,
+          Body: body,
+          SmartEncoded: 'true',
+          ...(deliveryKey && { StatusCallback: getSmsReportUrl(publicUrl, deliveryKey) }),
+        }),
         signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
       });
       const responseBody: unknown = await response.json();

@@ -17,6 +17,24 @@ export interface DatabaseSchema extends SyncedTables {
   mutationResults: { businessId: string; id: string; rejection: { code: string; message: string } | null };
   users: { id: Generated<string>; provider: IdentityProvider; subject: string; email: string | null };
   sessions: { tokenHash: string; userId: string; expiresAt: string };
+  stripeConnections: {
+    businessId: string;
+    idempotencyKey: Generated<string>;
+    /** Null until Stripe has created the account. */
+    accountId: string | null;
+    onboardingToken: string;
+    onboardingExpiresAt: string;
+  };
+  /** One attempt to pay an invoice by card. `sessionId` is null until Stripe has created the Checkout Session. */
+  checkouts: {
+    id: Generated<string>;
+    businessId: string;
+    invoiceId: string;
+    accountId: string;
+    amountCents: number;
+    sessionId: string | null;
+    isOpen: Generated<boolean>;
+  };
   signInNonces: { nonce: string; expiresAt: string };
   pushTokens: { token: string; sessionTokenHash: string };
   trackingSessions: {

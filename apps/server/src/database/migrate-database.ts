@@ -2,13 +2,14 @@ import { Migrator } from 'kysely/migration';
 import type { Database } from './database-schema.ts';
 import * as createAccounts from './migrations/001-create-accounts.ts';
 import * as createRecords from './migrations/002-create-records.ts';
-
 import * as createScheduling from './migrations/003-create-scheduling.ts';
+import * as createPayments from './migrations/004-create-payments.ts';
 
 const migrations = {
   '001-create-accounts': createAccounts,
   '002-create-records': createRecords,
   '003-create-scheduling': createScheduling,
+  '004-create-payments': createPayments,
 };
 
 /** Applies the pending migrations, under a lock that makes concurrent starts safe. */

@@ -7,10 +7,12 @@ const statusCodes: Partial<Record<ErrorCode, number>> = {
   invalid_image: 400,
   invalid_identity: 400,
   unauthenticated: 401,
+  invalid_signature: 401,
   business_required: 403,
   not_found: 404,
   sms_limit_reached: 429,
   email_limit_reached: 429,
+  stripe_unavailable: 503,
 };
 
 /** Fastify's errors for a request that is malformed, too large or fails its schema. */

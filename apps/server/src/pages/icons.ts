@@ -4,6 +4,7 @@ import { readFileSync } from 'node:fs';
 export const icons = {
   calendarPlus: readIcon('calendar-plus'),
   check: readIcon('check'),
+  creditCard: readIcon('credit-card'),
   download: readIcon('download'),
   house: readIcon('house'),
   mapPinOff: readIcon('map-pin-off'),

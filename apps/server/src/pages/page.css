@@ -298,12 +298,43 @@ dl .total {
 .copyable {
   margin-top: 8px;
 }
+.copyable div,
+.copyable dd {
+  display: flex;
+  align-items: center;
+}
 .copyable dd {
   color: var(--text);
   font-weight: 600;
   text-align: right;
+}
+.copyable span {
   -webkit-user-select: all;
   user-select: all;
+}
+.copyable button {
+  flex: none;
+  width: 64px;
+  min-height: 44px;
+  margin: -3px -8px -3px 4px;
+  border: 0;
+  background: none;
+  color: var(--primary);
+  font: inherit;
+  font-size: 0.875rem;
+  cursor: pointer;
+}
+.copyable button:active {
+  opacity: 0.7;
+}
+.attachments {
+  margin-bottom: -12px;
+}
+.attachments li:last-child {
+  border-bottom: 0;
+}
+.attachments .icon-button {
+  background: var(--surfaceMuted);
 }
 
 .message {
@@ -329,6 +360,9 @@ dl .total {
 }
 .message p {
   color: var(--textSecondary);
+}
+.message p + .button {
+  margin-top: 12px;
 }
 .emblem {
   display: grid;

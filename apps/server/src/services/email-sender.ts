@@ -1,3 +1,5 @@
+import type { DeliveryKey } from './delivery-reports.ts';
+
 export interface EmailAttachment {
   filename: string;
   content: Buffer;
@@ -7,6 +9,8 @@ export interface EmailAttachment {
 
 export interface Email {
   to: string;
+  /** Set on a message to a client, so that a later failure can be traced to it. */
+  deliveryKey?: DeliveryKey;
   fromName: string;
   replyTo?: string;
   subject: string;

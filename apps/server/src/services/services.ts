@@ -1,6 +1,8 @@
+import type { DeliveryReportReader } from './delivery-reports.ts';
 import type { EmailSender } from './email-sender.ts';
 import type { FileStorage } from './file-storage.ts';
 import type { IdentityVerifier } from './identity-verifier.ts';
+import type { PaymentGateway } from './payment-gateway.ts';
 import type { PushSender } from './push-sender.ts';
 import type { RoutePlanner } from './route-planner.ts';
 import type { SmsSender } from './sms-sender.ts';
@@ -18,6 +20,8 @@ export interface Services {
   pushSender: PushSender;
   /** Null if no routing service is configured. */
   routePlanner: RoutePlanner | null;
+  paymentGateway: PaymentGateway;
+  deliveryReportReader: DeliveryReportReader;
   identityVerifier: IdentityVerifier;
   fileStorage: FileStorage;
 }

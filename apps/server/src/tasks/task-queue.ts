@@ -22,6 +22,9 @@ const startDelaySeconds: Record<TaskName, number> = {
   emailBankDetailsChange: 0,
   // Longer than a delivery can take, given the email and SMS timeouts.
   expireDelivery: 120,
+  expireCheckouts: 0,
+  emailReceipt: 0,
+  sendDueReminders: 0,
   pushNotification: 0,
   // Expo advises this wait, for Apple and Google to answer.
   checkPushReceipts: 15 * 60,

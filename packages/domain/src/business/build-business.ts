@@ -17,6 +17,9 @@ export function buildBusiness(id: string, setup: BusinessSetup, createdAt: strin
     gstBasis: 'cash',
     nextInvoiceNo: 1,
     nextQuoteNo: 1,
+    nextAdjustmentNoteNo: 1,
+    hasAutomaticReminders: false,
+    cardPaymentStatus: 'disconnected',
     subscriptionState: 'trial',
     trialEndsAt: addMinutes(createdAt, TRIAL_MINUTES),
   };

@@ -58,6 +58,7 @@ export const businessFieldsSchema = businessSetupSchema.extend({
   gstBasis: z.enum(['cash', 'accrual']),
   nextInvoiceNo: sequenceNumberSchema,
   nextQuoteNo: sequenceNumberSchema,
+  hasAutomaticReminders: z.boolean(),
 });
 export type BusinessFields = z.infer<typeof businessFieldsSchema>;
 
@@ -65,5 +66,8 @@ export const businessSchema = businessFieldsSchema.extend({
   id: idSchema,
   subscriptionState: z.enum(['trial', 'active', 'expired']),
   trialEndsAt: instantSchema,
+  nextAdjustmentNoteNo: sequenceNumberSchema,
+  /** The state of the business's Stripe account: `onboarding` waits on the owner, and `pending` on Stripe. */
+  cardPaymentStatus: z.enum(['disconnected', 'onboarding', 'pending', 'active', 'rejected']),
 });
 export type Business = z.infer<typeof businessSchema>;

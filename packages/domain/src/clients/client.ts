@@ -14,10 +14,16 @@ export const clientFieldsSchema = z.object({
 
 export const clientSchema = clientFieldsSchema.extend({
   id: idSchema,
+  /** The last address that bounced. Changing `email` to another one ends the warning. */
+  bouncedEmail: z.string().nullable(),
   isArchived: z.boolean(),
   createdAt: instantSchema,
 });
 export type Client = z.infer<typeof clientSchema>;
+
+export function hasInvalidEmail({ email, bouncedEmail }: Client): boolean {
+  return email !== null && email === bouncedEmail;
+}
 
 export const locationFieldsSchema = z.object({
   label: shortTextSchema,

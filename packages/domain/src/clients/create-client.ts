@@ -13,7 +13,13 @@ export async function createClient(
   context: MutationContext,
   { clientId, location, ...fields }: z.infer<typeof createClientInputSchema>,
 ): Promise<void> {
-  await context.store.insert('clients', { ...fields, id: clientId, isArchived: false, createdAt: context.createdAt });
+  await context.store.insert('clients', {
+    ...fields,
+    id: clientId,
+    bouncedEmail: null,
+    isArchived: false,
+    createdAt: context.createdAt,
+  });
   if (location) await createLocation(context, { ...location, clientId, locationId: getFirstLocationId(clientId) });
 }
 

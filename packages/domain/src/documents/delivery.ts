@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { Client } from '../clients/client.ts';
+import { hasInvalidEmail, type Client } from '../clients/client.ts';
 import { emailSchema } from '../fields/email.ts';
 import { idSchema } from '../fields/id.ts';
 import { isAustralianMobile, mobilePhoneSchema } from '../fields/phone.ts';
@@ -17,11 +17,12 @@ export const destinationSchema = z.discriminatedUnion('channel', [
 ]);
 export type Destination = z.infer<typeof destinationSchema>;
 
-/** Returns the ways to reach a client, SMS first. */
-export function listDestinations({ phone, email }: Client): MessageDestination[] {
+/** Returns the ways to reach a client, SMS first. An email address that bounces is left out. */
+export function listDestinations(client: Client): MessageDestination[] {
+  const { phone, email } = client;
   const destinations: MessageDestination[] = [];
   if (phone !== null && isAustralianMobile(phone)) destinations.push({ channel: 'sms', recipient: phone });
-  if (email !== null) destinations.push({ channel: 'email', recipient: email });
+  if (email !== null && !hasInvalidEmail(client)) destinations.push({ channel: 'email', recipient: email });
   return destinations;
 }
 
@@ -30,11 +31,12 @@ export const deliverySchema = z.object({
   id: idSchema,
   documentTable: z.enum(['quotes', 'invoices', 'visits']),
   documentId: idSchema,
-  purpose: z.enum(['document', 'booking', 'on_my_way']),
+  purpose: z.enum(['document', 'reminder', 'receipt', 'booking', 'on_my_way']),
   channel: z.enum(['email', 'sms', 'share']),
   recipient: z.string(),
   status: z.enum(['sending', 'sent', 'failed']),
-  failureCode: z.enum(['recipient_refused', 'delivery_failed']).nullable(),
+  /** `not_delivered` means that the provider accepted the message, and later reported that it did not arrive. */
+  failureCode: z.enum(['recipient_refused', 'delivery_failed', 'not_delivered']).nullable(),
   createdAt: instantSchema,
 });
 export type Delivery = z.infer<typeof deliverySchema>;

@@ -24,7 +24,11 @@ export async function allocateNumberAndToken(
 
 export function formatNextNumber(business: Business, table: DocumentTable): string {
   const prefix = table === 'invoices' ? business.invoicePrefix : 'Q-';
-  return prefix + String(business[counterFields[table]]).padStart(4, '0');
+  return formatSequenceNumber(prefix, business[counterFields[table]]);
+}
+
+export function formatSequenceNumber(prefix: string, counter: number): string {
+  return prefix + String(counter).padStart(4, '0');
 }
 
 export async function isNumberUsed(store: StoreReader, table: DocumentTable, number: string): Promise<boolean> {

@@ -4,6 +4,7 @@ import { idSchema } from '../fields/id.ts';
 import { linkVisits } from '../jobs/visit-billing.ts';
 import { limits } from '../limits.ts';
 import type { MutationContext } from '../mutations/mutation-context.ts';
+import { listPendingDeductions } from './deductions.ts';
 import { invoiceFieldsSchema } from './invoice.ts';
 
 export const createInvoiceInputSchema = invoiceFieldsSchema.extend({
@@ -11,6 +12,7 @@ export const createInvoiceInputSchema = invoiceFieldsSchema.extend({
   jobId: idSchema.nullable(),
   /** The visits that the invoice bills. */
   visitIds: z.array(idSchema).max(limits.lineCount).default([]),
+  shouldAddPaymentLink: invoiceFieldsSchema.shape.shouldAddPaymentLink.default(true),
 });
 
 export async function createInvoice(
@@ -23,7 +25,12 @@ export async function createInvoice(
     ...fields,
     id: invoiceId,
     status: 'draft',
+    stage: null,
+    deductions: await listPendingDeductions(context, fields.jobId),
     paidCents: 0,
+    adjustedCents: 0,
+    paymentLinkUrl: null,
+    voidedAt: null,
     createdAt: context.createdAt,
     number: null,
     publicToken: null,

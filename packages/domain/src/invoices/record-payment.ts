@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { idSchema } from '../fields/id.ts';
-import { amountCentsSchema } from '../money/line-item.ts';
+import { positiveAmountCentsSchema } from '../money/line-item.ts';
 import type { MutationContext } from '../mutations/mutation-context.ts';
 import { insertPayment } from './insert-payment.ts';
 import { paymentSchema } from './invoice.ts';
@@ -8,7 +8,7 @@ import { issueInvoice } from './issue-invoice.ts';
 
 export const recordPaymentInputSchema = paymentSchema.pick({ invoiceId: true, method: true, receivedAt: true }).extend({
   paymentId: idSchema,
-  amountCents: amountCentsSchema.positive('Enter an amount above $0.'),
+  amountCents: positiveAmountCentsSchema,
   /** What the user saw, in case this payment issues a draft. Null issues it as it stands, after the user has chosen to. */
   contentHash: z.string().nullable(),
 });
@@ -21,5 +21,5 @@ export async function recordPayment(
   // Money received for an invoice that is already issued is recorded whatever the phone showed.
   const { status } = await context.store.get('invoices', fields.invoiceId);
   await issueInvoice(context, { invoiceId: fields.invoiceId, contentHash: status === 'draft' ? contentHash : null });
-  await insertPayment(context.store, { ...fields, id: paymentId, reversedPaymentId: null });
+  await insertPayment(context, { ...fields, id: paymentId, reversedPaymentId: null, externalRef: null });
 }

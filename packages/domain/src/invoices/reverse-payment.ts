@@ -8,17 +8,25 @@ export const reversePaymentInputSchema = z.object({ paymentId: idSchema });
 
 /** Cancels a mistaken payment with an opposite one, so that both stay on record. */
 export async function reversePayment(
-  { store, createdAt }: MutationContext,
+  context: MutationContext,
   { paymentId }: z.infer<typeof reversePaymentInputSchema>,
 ): Promise<void> {
+  const { store, createdAt } = context;
   const payment = await store.get('payments', paymentId);
   if (payment.reversedPaymentId !== null) {
     throw new DomainError('payment_not_reversible', `Payment ${paymentId} is itself a reversal`);
   }
+  if (payment.externalRef !== null) {
+    throw new DomainError('payment_made_in_stripe', `Payment ${paymentId} has an externalRef; expected null`);
+  }
   const reversalId = deriveId(paymentId, 'reversal');
   if (await store.find('payments', reversalId)) return;
+  const { paidCents } = await store.get('invoices', payment.invoiceId);
+  if (payment.amountCents > 0 && payment.amountCents > paidCents) {
+    throw new DomainError('payment_refunded', `Payment ${paymentId} exceeds its invoice's paidCents ${paidCents}`);
+  }
 
-  await insertPayment(store, {
+  await insertPayment(context, {
     ...payment,
     id: reversalId,
     amountCents: -payment.amountCents,

@@ -1,12 +1,13 @@
 import { sumBy } from 'es-toolkit/math';
 import { DomainError } from '../errors/domain-error.ts';
 import { limits } from '../limits.ts';
-import type { LineItem, TaxMode } from './line-item.ts';
+import type { Deduction, LineItem, TaxMode } from './line-item.ts';
 
 export interface Pricing {
   items: readonly LineItem[];
   taxMode: TaxMode;
   gstRegistered: boolean;
+  deductions?: readonly Deduction[];
 }
 
 export interface Totals {
@@ -15,16 +16,36 @@ export interface Totals {
   totalCents: number;
 }
 
-export function calculateTotals({ items, taxMode, gstRegistered }: Pricing): Totals {
-  const amountCents = sumBy(items, calculateLineAmount);
-  const gstCents = gstRegistered ? sumBy(items, (item) => calculateLineGst(item, taxMode)) : 0;
+export function calculateTotals(pricing: Pricing): Totals {
+  const { items, taxMode, gstRegistered, deductions = [] } = pricing;
+  const amountCents = sumBy([...items, ...getDeductionLines(pricing)], calculateLineAmount);
+  const gstCents = gstRegistered
+    ? sumBy(items, (item) => calculateLineGst(item, taxMode)) - sumBy(deductions, (deduction) => deduction.gstCents)
+    : 0;
   const subtotalCents = taxMode === 'inclusive' ? amountCents - gstCents : amountCents;
   return { subtotalCents, gstCents, totalCents: subtotalCents + gstCents };
+}
+
+/** Returns the lines that show a document's deductions, priced like its items. */
+export function getDeductionLines({ deductions = [], taxMode, gstRegistered }: Pricing): LineItem[] {
+  const isGstIncluded = taxMode === 'inclusive' || !gstRegistered;
+  return deductions.map(({ description, gstCode, subtotalCents, gstCents }) => ({
+    description,
+    kind: 'service',
+    qty: 1,
+    unitPriceCents: 0 - subtotalCents - (isGstIncluded ? gstCents : 0),
+    gstCode,
+  }));
 }
 
 /** Returns quantity × price in cents. It includes GST only if the price does. */
 export function calculateLineAmount(item: LineItem): number {
   return divideAndRound(multiplyInMillicents(item), 1000n);
+}
+
+/** `percentage` has at most 3 decimals. */
+export function calculatePercentage(amountCents: number, percentage: number): number {
+  return divideAndRound(BigInt(amountCents) * BigInt(Math.round(percentage * 1000)), 100_000n);
 }
 
 export function assertValidTotals(pricing: Pricing): void {
@@ -53,7 +74,7 @@ function multiplyInMillicents({ qty, unitPriceCents }: LineItem): bigint {
 }
 
 /** Rounds half away from zero, so that a discount cancels an equal line. */
-function divideAndRound(dividend: bigint, divisor: bigint): number {
+export function divideAndRound(dividend: bigint, divisor: bigint): number {
   const offset = dividend < 0n ? -divisor : divisor;
   return Number((2n * dividend + offset) / (2n * divisor));
 }

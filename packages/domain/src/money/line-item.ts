@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { idSchema } from '../fields/id.ts';
 import { textSchema } from '../fields/text.ts';
 import { limits } from '../limits.ts';
 
@@ -14,6 +15,8 @@ export const amountCentsSchema = z
   .int()
   .min(-limits.amountCents, AMOUNT_LIMIT_MESSAGE)
   .max(limits.amountCents, AMOUNT_LIMIT_MESSAGE);
+
+export const positiveAmountCentsSchema = amountCentsSchema.positive('Enter an amount above $0.');
 
 const quantitySchema = z
   .number()
@@ -38,3 +41,11 @@ export const lineItemSchema = z
 export type LineItem = z.infer<typeof lineItemSchema>;
 
 export const lineItemsSchema = z.array(lineItemSchema).max(limits.lineCount, 'You can have up to 500 items.');
+
+/** The part of a total that has one GST code. */
+export const gstPortionSchema = z.object({ gstCode: gstCodeSchema, subtotalCents: z.int(), gstCents: z.int() });
+export type GstPortion = z.infer<typeof gstPortionSchema>;
+
+/** A portion that an earlier invoice of the same job billed. It keeps that invoice's GST, so the two cancel exactly. */
+export const deductionSchema = gstPortionSchema.extend({ invoiceId: idSchema, description: z.string() });
+export type Deduction = z.infer<typeof deductionSchema>;

@@ -22,6 +22,9 @@ export interface ServerCapabilities {
 export type Task =
   | { name: 'emailBankDetailsChange'; previousEmail: string }
   | { name: 'expireDelivery'; deliveryId: string }
+  | { name: 'expireCheckouts'; invoiceId: string }
+  | { name: 'emailReceipt'; paymentId: string }
+  | { name: 'sendDueReminders' }
   | { name: 'pushNotification'; notificationId: string }
   | { name: 'checkPushReceipts'; tokensByTicketId: Record<string, string> }
   | { name: 'extendBusinessSeries' }

@@ -6,9 +6,12 @@ import { deleteClient, deleteClientInputSchema } from '../clients/delete-client.
 import { updateClient, updateClientInputSchema } from '../clients/update-client.ts';
 import { updateLocation, updateLocationInputSchema } from '../clients/update-location.ts';
 import { DomainError } from '../errors/domain-error.ts';
+import { createAdjustmentNote, createAdjustmentNoteInputSchema } from '../invoices/create-adjustment-note.ts';
 import { createInvoice, createInvoiceInputSchema } from '../invoices/create-invoice.ts';
+import { createStageInvoice, createStageInvoiceInputSchema } from '../invoices/create-stage-invoice.ts';
 import { deleteInvoice, deleteInvoiceInputSchema } from '../invoices/delete-invoice.ts';
 import { recordPayment, recordPaymentInputSchema } from '../invoices/record-payment.ts';
+import { recordRefund, recordRefundInputSchema } from '../invoices/record-refund.ts';
 import { reversePayment, reversePaymentInputSchema } from '../invoices/reverse-payment.ts';
 import { updateInvoice, updateInvoiceInputSchema } from '../invoices/update-invoice.ts';
 import { voidInvoice, voidInvoiceInputSchema } from '../invoices/void-invoice.ts';
@@ -23,6 +26,14 @@ import { updateJob, updateJobInputSchema } from '../jobs/update-job.ts';
 import { completeVisit, reopenVisit, skipVisit, startVisit, visitInputSchema } from '../jobs/visit-progress.ts';
 import { limits } from '../limits.ts';
 import { markNotificationsRead, markNotificationsReadInputSchema } from '../notifications/mark-notifications-read.ts';
+import {
+  createSavedItem,
+  deleteSavedItem,
+  recordSavedItemUse,
+  savedItemIdInputSchema,
+  savedItemInputSchema,
+  updateSavedItem,
+} from '../price-book/edit-price-book.ts';
 import { acceptQuote, acceptQuoteInputSchema } from '../quotes/accept-quote.ts';
 import { createQuote, createQuoteInputSchema } from '../quotes/create-quote.ts';
 import { deleteQuote, deleteQuoteInputSchema } from '../quotes/delete-quote.ts';
@@ -61,6 +72,13 @@ export const phoneMutations = {
   voidInvoice: defineMutation(voidInvoiceInputSchema, voidInvoice),
   recordPayment: defineMutation(recordPaymentInputSchema, recordPayment),
   reversePayment: defineMutation(reversePaymentInputSchema, reversePayment),
+  recordRefund: defineMutation(recordRefundInputSchema, recordRefund),
+  createStageInvoice: defineMutation(createStageInvoiceInputSchema, createStageInvoice),
+  createAdjustmentNote: defineMutation(createAdjustmentNoteInputSchema, createAdjustmentNote),
+  createSavedItem: defineMutation(savedItemInputSchema, createSavedItem),
+  updateSavedItem: defineMutation(savedItemInputSchema, updateSavedItem),
+  deleteSavedItem: defineMutation(savedItemIdInputSchema, deleteSavedItem),
+  recordSavedItemUse: defineMutation(savedItemIdInputSchema, recordSavedItemUse),
 };
 
 export type MutationName = keyof typeof phoneMutations;

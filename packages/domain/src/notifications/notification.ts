@@ -4,7 +4,15 @@ import { instantSchema } from '../time/time-schemas.ts';
 
 export const notificationSchema = z.object({
   id: idSchema,
-  kind: z.enum(['quote_accepted', 'quote_declined', 'booking_accepted', 'reschedule_requested']),
+  kind: z.enum([
+    'quote_accepted',
+    'quote_declined',
+    'booking_accepted',
+    'reschedule_requested',
+    'card_payment',
+    'payment_link_missing',
+    'message_not_delivered',
+  ]),
   title: z.string(),
   body: z.string(),
   /** The record that a tap opens. */

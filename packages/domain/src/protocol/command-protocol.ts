@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { deliverySchema, destinationSchema } from '../documents/delivery.ts';
+import { deliverySchema, destinationSchema, messageDestinationSchema } from '../documents/delivery.ts';
 import { idSchema } from '../fields/id.ts';
 
 export const errorResponseSchema = z.object({ code: z.string(), message: z.string() });
@@ -34,7 +34,17 @@ export const sendRequestSchema = z.object({
 });
 export type SendRequest = z.infer<typeof sendRequestSchema>;
 
-export const sendResponseSchema = deliverySchema
-  .pick({ status: true, failureCode: true })
-  .extend({ number: z.string() });
+export const sendResponseSchema = deliverySchema.pick({ status: true, failureCode: true }).extend({
+  number: z.string() /** Set if an invoice asked for a payment link and went without. */,
+  isPaymentLinkMissing: z.literal(true).optional(),
+});
 export type SendResponse = z.infer<typeof sendResponseSchema>;
+
+export const onboardingResponseSchema = z.object({ url: z.url() });
+
+export const followUpRequestSchema = z.object({
+  deliveryId: idSchema,
+  purpose: z.enum(['reminder', 'receipt']),
+  destination: messageDestinationSchema,
+});
+export type FollowUpRequest = z.infer<typeof followUpRequestSchema>;

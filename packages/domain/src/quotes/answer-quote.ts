@@ -28,7 +28,7 @@ export async function answerQuote(
   }
 
   if (answer === 'accept') await acceptQuote(context, { quoteId });
-  else await context.store.update('quotes', quoteId, { status: 'declined' });
+  else await context.store.update('quotes', quoteId, { status: 'declined', declinedAt: context.createdAt });
 
   const client = await context.store.get('clients', quote.clientId);
   const { totalCents } = calculateTotals(getQuotePricing(quote, context.business));

@@ -22,6 +22,7 @@ export async function createQuote(
     issueDate: null,
     jobId: null,
     acceptedAt: null,
+    declinedAt: null,
     createdAt: context.createdAt,
   });
 }

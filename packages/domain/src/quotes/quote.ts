@@ -23,6 +23,7 @@ export const quoteSchema = quoteFieldsSchema.extend({
   issueDate: dateSchema.nullable(),
   jobId: idSchema.nullable(),
   acceptedAt: instantSchema.nullable(),
+  declinedAt: instantSchema.nullable(),
   createdAt: instantSchema,
 });
 export type Quote = z.infer<typeof quoteSchema>;

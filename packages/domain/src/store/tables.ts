@@ -2,10 +2,12 @@ import type { z } from 'zod';
 import { businessSchema } from '../business/business.ts';
 import { clientSchema, locationSchema } from '../clients/client.ts';
 import { deliverySchema } from '../documents/delivery.ts';
+import { adjustmentNoteSchema } from '../invoices/adjustment-note.ts';
 import { invoiceSchema, paymentSchema } from '../invoices/invoice.ts';
 import { jobSchema } from '../jobs/job.ts';
 import { visitSchema } from '../jobs/visit.ts';
 import { notificationSchema } from '../notifications/notification.ts';
+import { savedItemSchema } from '../price-book/saved-item.ts';
 import { quoteSchema } from '../quotes/quote.ts';
 
 /** The tables that sync. A row holds exactly the fields of its schema, on both sides. */
@@ -18,6 +20,8 @@ export const rowSchemas = {
   visits: visitSchema,
   invoices: invoiceSchema,
   payments: paymentSchema,
+  adjustmentNotes: adjustmentNoteSchema,
+  savedItems: savedItemSchema,
   deliveries: deliverySchema,
   notifications: notificationSchema,
 };
@@ -39,8 +43,10 @@ export interface IndexedFields {
   quotes: 'clientId' | 'number';
   jobs: 'clientId';
   visits: 'jobId' | 'invoiceId';
-  invoices: 'clientId' | 'number';
+  invoices: 'clientId' | 'jobId' | 'number';
   payments: 'invoiceId';
-  deliveries: never;
+  adjustmentNotes: 'invoiceId';
+  savedItems: never;
+  deliveries: 'documentId';
   notifications: never;
 }

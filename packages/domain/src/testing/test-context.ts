@@ -4,6 +4,7 @@ import type { Business } from '../business/business.ts';
 import { getFirstLocationId } from '../clients/create-client.ts';
 import { hashContent } from '../documents/content-hash.ts';
 import type { DocumentContent } from '../documents/document-content.ts';
+import type { AdjustmentNote } from '../invoices/adjustment-note.ts';
 import type { Invoice, InvoiceFields } from '../invoices/invoice.ts';
 import { issueInvoice } from '../invoices/issue-invoice.ts';
 import type { Job } from '../jobs/job.ts';
@@ -135,6 +136,17 @@ export async function insertPaymentFor(
     contentHash,
   });
   return paymentId;
+}
+
+export async function insertAdjustmentNote(
+  context: MutationContext,
+  invoice: Invoice,
+  amountCents: number,
+): Promise<AdjustmentNote> {
+  const adjustmentNoteId = createId();
+  const fields = { invoiceId: invoice.id, reason: 'Goodwill discount', amountCents, gstCode: null };
+  await runMutation(context, 'createAdjustmentNote', { ...fields, adjustmentNoteId });
+  return context.store.get('adjustmentNotes', adjustmentNoteId);
 }
 
 async function prepareContent(

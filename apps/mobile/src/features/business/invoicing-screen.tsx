@@ -4,11 +4,12 @@ import {
   errorWording,
   formatNextNumber,
   isNumberUsed,
+  REMINDER_DAYS,
   type Business,
   type StoreReader,
 } from '@trade-service/domain';
 import type { ReactElement } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useController, useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { createSqliteReader } from '../../database/sqlite-store.ts';
 import { useAccount } from '../../sync/account-context.ts';
@@ -16,6 +17,7 @@ import { FormSegmentedField, FormSelectRow, FormTextField } from '../../ui/forms
 import { FormScreen } from '../../ui/forms/form-screen.tsx';
 import type { Option } from '../../ui/inputs/choice.ts';
 import { FieldPair } from '../../ui/inputs/field.tsx';
+import { SwitchRow } from '../../ui/inputs/switch-row.tsx';
 import { Card } from '../../ui/lists/card.tsx';
 import { gstCodeOptions, taxModeOptions, yesNoOptions } from './business-options.ts';
 import { useBusinessSettings } from './use-business-settings.ts';
@@ -37,6 +39,7 @@ const storedFieldsSchema = businessFieldsSchema.pick({
   gstBasis: true,
   paymentTermsDays: true,
   invoicePrefix: true,
+  hasAutomaticReminders: true,
 });
 const sequenceNumberTextSchema = z.string().transform(Number).pipe(businessFieldsSchema.shape.nextInvoiceNo);
 const invoicingSchema = storedFieldsSchema.extend({
@@ -57,6 +60,7 @@ export function InvoicingScreen(): ReactElement {
   });
   const { control } = form;
   const gstRegistered = useWatch({ control, name: 'gstRegistered' });
+  const { field: remindersField } = useController({ control, name: 'hasAutomaticReminders' });
 
   return (
     <FormScreen title="GST and invoicing" submitLabel="Save" form={form} onSubmit={saveSettings}>
@@ -96,6 +100,12 @@ export function InvoicingScreen(): ReactElement {
       <FormTextField control={control} name="nextQuoteNo" label="Next quote number" kind="digits" />
       <Card>
         <FormSelectRow control={control} name="paymentTermsDays" label="Payment terms" options={paymentTermsOptions} />
+        <SwitchRow
+          label="Automatic reminders"
+          hint={`Sent ${REMINDER_DAYS.slice(0, -1).join(', ')} and ${REMINDER_DAYS.at(-1)} days after the due date, on weekdays from 9 am to 5 pm. They stop once it's paid.`}
+          value={remindersField.value}
+          onChange={remindersField.onChange}
+        />
       </Card>
     </FormScreen>
   );

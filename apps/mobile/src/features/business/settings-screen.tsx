@@ -7,9 +7,11 @@ import {
   type Business,
 } from '@trade-service/domain';
 import { router } from 'expo-router';
+import BookOpen from 'lucide-react-native/icons/book-open';
 import FileText from 'lucide-react-native/icons/file-text';
 import Landmark from 'lucide-react-native/icons/landmark';
 import LogOut from 'lucide-react-native/icons/log-out';
+import Plug from 'lucide-react-native/icons/plug';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
@@ -27,6 +29,7 @@ import { Section } from '../../ui/lists/section.tsx';
 import { Notice } from '../../ui/notice.tsx';
 import { useSignInEmail } from '../auth/session-context.ts';
 import { useSignOut } from '../auth/use-sign-out.ts';
+import { cardPaymentStates } from '../integrations/stripe-card.tsx';
 import { NotificationsRow } from '../notifications/notifications-row.tsx';
 import { BusinessLogo } from './business-logo.tsx';
 
@@ -62,6 +65,18 @@ export function SettingsScreen(): ReactElement {
               title="GST and invoicing"
               subtitle={`Next invoice ${formatNextNumber(business, 'invoices')}`}
               onPress={() => router.push('/settings/invoicing')}
+            />
+            <Row
+              leading={<IconTile icon={BookOpen} tone="warning" />}
+              title="Price book"
+              subtitle="The items you charge for most"
+              onPress={() => router.push('/settings/price-book')}
+            />
+            <Row
+              leading={<IconTile icon={Plug} tone="info" />}
+              title="Integrations"
+              subtitle={`Stripe · ${cardPaymentStates[business.cardPaymentStatus].badge.label}`}
+              onPress={() => router.push('/settings/integrations')}
             />
           </Card>
         </Section>

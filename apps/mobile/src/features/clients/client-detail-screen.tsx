@@ -1,7 +1,8 @@
-import { formatPhone, type Client } from '@trade-service/domain';
+import { formatPhone, hasInvalidEmail, type Client } from '@trade-service/domain';
 import { spacing } from '@trade-service/theme';
 import { router, useLocalSearchParams } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
+import MailX from 'lucide-react-native/icons/mail-x';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLiveQuery } from '../../sync/use-live-query.ts';
@@ -47,6 +48,9 @@ function ClientDetailView({ client, locations }: ClientDetail): ReactElement {
         <ClientHeading client={client} />
         {client.isArchived && (
           <Notice tone="neutral" icon={Archive} title="Archived" detail="Hidden from your client list" />
+        )}
+        {hasInvalidEmail(client) && (
+          <Notice tone="danger" icon={MailX} title="Email bounced" detail="Check their address" />
         )}
         <UnsyncedNotice recordId={client.id} />
         <QuickActions actions={[call, text, email, directions]} />

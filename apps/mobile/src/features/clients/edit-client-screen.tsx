@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { clientFieldsSchema, formatPhone, getChangedFields, type Client } from '@trade-service/domain';
+import { clientFieldsSchema, formatPhone, getChangedFields, hasInvalidEmail, type Client } from '@trade-service/domain';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
@@ -45,7 +45,14 @@ function ClientForm({ client }: { client: Client }): ReactElement {
     >
       <FormTextField control={control} name="name" label="Name" kind="name" />
       <FormTextField control={control} name="phone" label="Phone" kind="phone" autoComplete="off" />
-      <FormTextField control={control} name="email" label="Email" kind="email" autoComplete="off" />
+      <FormTextField
+        control={control}
+        name="email"
+        label="Email"
+        kind="email"
+        autoComplete="off"
+        hint={hasInvalidEmail(original) ? `Email to ${original.email} bounced.` : undefined}
+      />
       <FormTextField control={control} name="notes" label="Notes" kind="paragraph" placeholder="Only you see these" />
     </FormScreen>
   );

@@ -16,6 +16,10 @@ export interface DocumentReference {
   documentId: string;
 }
 
+type PdfReference = DocumentReference | { table: 'adjustmentNotes'; documentId: string };
+
+const pdfNouns = { quotes: 'Quote', invoices: 'Invoice', adjustmentNotes: 'Adjustment-note' };
+
 export async function sendDocument(
   account: Account,
   { table, documentId }: DocumentReference,
@@ -26,7 +30,7 @@ export async function sendDocument(
 }
 
 /** Returns the local URI of a document's current PDF. Without a connection, an earlier download of the same state serves. */
-export async function getPdfUri(account: Account, reference: DocumentReference): Promise<string> {
+export async function getPdfUri(account: Account, reference: PdfReference): Promise<string> {
   const { api, fileStorage } = account;
   try {
     await flushForRendering(account);
@@ -48,14 +52,13 @@ async function flushForRendering(account: Account): Promise<void> {
   if (logoFileId) await uploadFileIfQueued(account, logoFileId);
 }
 
-function getPdfDirectory({ userId }: Account, { documentId }: DocumentReference): string {
+function getPdfDirectory({ userId }: Account, { documentId }: PdfReference): string {
   return `${userId}/documents/${documentId}`;
 }
 
 // The file name is what the client sees when the PDF is shared.
-async function getPdfPath(account: Account, reference: DocumentReference): Promise<string> {
+async function getPdfPath(account: Account, reference: PdfReference): Promise<string> {
   const row = await createSqliteReader(account.database.reader).get(reference.table, reference.documentId);
   const rowHash = deriveId(row.id, JSON.stringify(row));
-  const noun = reference.table === 'quotes' ? 'Quote' : 'Invoice';
-  return `${getPdfDirectory(account, reference)}/${rowHash}/${noun}-${row.number ?? 'draft'}.pdf`;
+  return `${getPdfDirectory(account, reference)}/${rowHash}/${pdfNouns[reference.table]}-${row.number ?? 'draft'}.pdf`;
 }

@@ -1,4 +1,4 @@
-import type { DocumentContent } from '@trade-service/domain';
+import type { Deduction, DocumentContent } from '@trade-service/domain';
 import { spacing } from '@trade-service/theme';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -24,6 +24,9 @@ interface DocumentEditorProps {
   /** False for a quote that the client already has, whose edits are saved by a button. */
   isDraft: boolean;
   dateRow: ReactNode;
+  deductions?: Deduction[];
+  /** A further row of the top card. */
+  children?: ReactNode;
   menuActions: ActionList;
   buttons: ReactNode;
 }
@@ -34,6 +37,8 @@ export function DocumentEditor({
   draft,
   isDraft,
   dateRow,
+  deductions,
+  children,
   menuActions,
   buttons,
 }: DocumentEditorProps): ReactElement {
@@ -57,7 +62,7 @@ export function DocumentEditor({
   // On a small phone, the totals and the keyboard together would leave no room for the field.
   const footer = (
     <>
-      {!isKeyboardVisible && <Totals pricing={{ ...fields, gstRegistered }} />}
+      {!isKeyboardVisible && <Totals pricing={{ ...fields, deductions, gstRegistered }} />}
       {buttons}
     </>
   );
@@ -71,6 +76,7 @@ export function DocumentEditor({
         <OfflineBanner />
         <ClientCard selection={fields} isClientLocked={!isDraft} onChange={edit}>
           {dateRow}
+          {children}
         </ClientCard>
         <TextField
           label="Title"
@@ -80,7 +86,7 @@ export function DocumentEditor({
           error={errors.title}
           onChangeText={(text) => edit({ title: text })}
         />
-        <ItemsEditor items={fields.items} taxMode={fields.taxMode} onChange={edit} />
+        <ItemsEditor items={fields.items} taxMode={fields.taxMode} deductions={deductions} onChange={edit} />
         <TextField
           label="Notes for the client"
           kind="paragraph"

@@ -3,7 +3,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import Send from 'lucide-react-native/icons/send';
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactElement } from 'react';
-import { QuickActions } from '../../ui/buttons/quick-actions.tsx';
+import { QuickActions, type ActionList } from '../../ui/buttons/quick-actions.tsx';
 import { useContactActions } from '../clients/use-contact-actions.ts';
 import type { DocumentReference } from './document-commands.ts';
 import { SendSheet } from './send-sheet.tsx';
@@ -14,10 +14,18 @@ interface IssuedActionsProps {
   contentHash: string;
   client: Client;
   canSend: boolean;
+  /** Any of these replaces the Share tile, whose action the Send sheet also offers. */
+  extraActions?: ActionList;
 }
 
 /** The action tiles of a quote or invoice that is no longer a draft. */
-export function IssuedActions({ reference, contentHash, client, canSend }: IssuedActionsProps): ReactElement {
+export function IssuedActions({
+  reference,
+  contentHash,
+  client,
+  canSend,
+  extraActions = [],
+}: IssuedActionsProps): ReactElement {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { previewPdf, send } = useDocumentActions(reference, () => Promise.resolve(contentHash));
   const { call } = useContactActions(client, null);
@@ -27,7 +35,13 @@ export function IssuedActions({ reference, contentHash, client, canSend }: Issue
         actions={[
           { label: previewPdf.isRunning ? 'Opening…' : 'View PDF', icon: FileText, onPress: previewPdf.run },
           canSend && { label: send.isRunning ? 'Sending…' : 'Send', icon: Send, onPress: () => setIsSheetOpen(true) },
-          canSend && { label: 'Share', icon: Share, onPress: () => send.run({ channel: 'share', recipient: '' }) },
+          ...extraActions,
+          canSend &&
+            !extraActions.some(Boolean) && {
+              label: 'Share',
+              icon: Share,
+              onPress: () => send.run({ channel: 'share', recipient: '' }),
+            },
           call,
         ]}
       />

@@ -26,23 +26,24 @@ const itemFormSchema = z.object({
 
 export type ItemFormValues = z.input<typeof itemFormSchema>;
 
-/** Returns the schema that turns the form into a line item which keeps the document's total within its limits. */
+/** Turns the form into a line item. */
+export const lineItemFormSchema: z.ZodType<LineItem, ItemFormValues> = itemFormSchema
+  .refine(
+    ({ kind, unitCostCents }) => kind !== 'material' || !unitCostCents.trim() || parseMoney(unitCostCents) !== null,
+    {
+      path: ['unitCostCents'],
+      message: 'Enter an amount like 80.00, or leave it blank.',
+    },
+  )
+  .transform(toLineItem)
+  .pipe(lineItemSchema);
+
+/** Returns the schema that also keeps the document's total within its limits. */
 export function createItemFormSchema(otherPricing: Pricing): z.ZodType<LineItem, ItemFormValues> {
-  return itemFormSchema
-    .refine(
-      ({ kind, unitCostCents }) => kind !== 'material' || !unitCostCents.trim() || parseMoney(unitCostCents) !== null,
-      {
-        path: ['unitCostCents'],
-        message: 'Enter an amount like 80.00, or leave it blank.',
-      },
-    )
-    .transform(toLineItem)
-    .pipe(
-      lineItemSchema.superRefine((item, context) => {
-        const error = findTotalsError({ ...otherPricing, items: [...otherPricing.items, item] });
-        if (error) context.addIssue({ code: 'custom', path: ['unitPriceCents'], message: errorWording[error.code] });
-      }),
-    );
+  return lineItemFormSchema.superRefine((item, context) => {
+    const error = findTotalsError({ ...otherPricing, items: [...otherPricing.items, item] });
+    if (error) context.addIssue({ code: 'custom', path: ['unitPriceCents'], message: errorWording[error.code] });
+  });
 }
 
 export function getItemFormValues(item: LineItem | null, defaultGstCode: GstCode): ItemFormValues {

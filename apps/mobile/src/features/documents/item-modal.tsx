@@ -1,21 +1,17 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { LineItem, Pricing } from '@trade-service/domain';
-import type { ReactElement } from 'react';
+import { getSavedItemFields, type LineItem, type Pricing } from '@trade-service/domain';
+import { useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { useBusiness } from '../../sync/account-context.ts';
+import { useAccount, useBusiness } from '../../sync/account-context.ts';
 import { TextButton } from '../../ui/buttons/text-button.tsx';
-import { FormSegmentedField, FormTextField } from '../../ui/forms/form-fields.tsx';
+import { FormTextField } from '../../ui/forms/form-fields.tsx';
 import { FormModal } from '../../ui/forms/form-screen.tsx';
-import type { Option } from '../../ui/inputs/choice.ts';
 import { FieldPair } from '../../ui/inputs/field.tsx';
-import { gstCodeOptions } from '../business/business-options.ts';
-import { createItemFormSchema, getItemFormValues, type ItemFormValues } from './item-form-schema.ts';
-
-const kindOptions: Option<ItemFormValues['kind']>[] = [
-  { value: 'service', label: 'Service' },
-  { value: 'material', label: 'Material' },
-  { value: 'discount', label: 'Discount' },
-];
+import { SwitchRow } from '../../ui/inputs/switch-row.tsx';
+import { Card } from '../../ui/lists/card.tsx';
+import { DescriptionSuggestions } from '../price-book/suggestions.tsx';
+import { ItemDetailFields, PriceField } from './item-fields.tsx';
+import { createItemFormSchema, getItemFormValues } from './item-form-schema.ts';
 
 interface ItemModalProps {
   /** Null adds an item. */
@@ -28,47 +24,52 @@ interface ItemModalProps {
 }
 
 export function ItemModal({ item, otherPricing, onSave, onRemove, onClose }: ItemModalProps): ReactElement {
+  const { mutate, createId } = useAccount();
   const { defaultGstCode } = useBusiness();
+  const [shouldSaveToPriceBook, setShouldSaveToPriceBook] = useState(false);
   const form = useForm({
     resolver: zodResolver(createItemFormSchema(otherPricing)),
     defaultValues: getItemFormValues(item, defaultGstCode),
   });
   const { control } = form;
-  const kind = useWatch({ control, name: 'kind' });
-  const priceLabel = (kind === 'discount' ? 'Amount off' : 'Price') + getTaxSuffix(otherPricing);
+  const description = useWatch({ control, name: 'description' });
+
+  function fillForm(savedLine: LineItem): void {
+    const values = { ...getItemFormValues(savedLine, defaultGstCode), qty: form.getValues('qty') };
+    form.reset(values, { keepDefaultValues: true });
+  }
+
+  async function saveItem(editedItem: LineItem): Promise<void> {
+    if (shouldSaveToPriceBook) {
+      await mutate('createSavedItem', {
+        ...getSavedItemFields(editedItem, otherPricing.taxMode),
+        savedItemId: createId(),
+      });
+    }
+    onSave(editedItem);
+  }
 
   return (
     <FormModal
       title={item ? 'Edit item' : 'New item'}
       submitLabel="Save item"
       form={form}
-      onSubmit={onSave}
+      onSubmit={saveItem}
       onClose={onClose}
     >
       <FormTextField control={control} name="description" label="Description" kind="paragraph" autoFocus={!item} />
+      {description !== item?.description && (
+        <DescriptionSuggestions search={description} pricing={otherPricing} onPick={fillForm} />
+      )}
       <FieldPair
         first={<FormTextField control={control} name="qty" label="Quantity" kind="decimal" />}
-        second={<FormTextField control={control} name="unitPriceCents" label={priceLabel} kind="money" />}
+        second={<PriceField control={control} pricing={otherPricing} />}
       />
-      <FormSegmentedField control={control} name="kind" label="Type" options={kindOptions} />
-      {otherPricing.gstRegistered && (
-        <FormSegmentedField control={control} name="gstCode" label="GST" options={gstCodeOptions} />
-      )}
-      {kind === 'material' && (
-        <FormTextField
-          control={control}
-          name="unitCostCents"
-          label="Your cost each"
-          kind="money"
-          hint="Optional. Clients never see this."
-        />
-      )}
+      <ItemDetailFields control={control} pricing={otherPricing} />
+      <Card>
+        <SwitchRow label="Save to price book" value={shouldSaveToPriceBook} onChange={setShouldSaveToPriceBook} />
+      </Card>
       {item && <TextButton label="Remove item" color="danger" onPress={onRemove} />}
     </FormModal>
   );
-}
-
-function getTaxSuffix({ gstRegistered, taxMode }: Pricing): string {
-  if (!gstRegistered) return '';
-  return taxMode === 'inclusive' ? ' inc GST' : ' ex GST';
 }

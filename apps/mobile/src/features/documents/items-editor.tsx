@@ -1,40 +1,68 @@
-import { assertValidTotals, limits, type DocumentContent, type LineItem, type Pricing } from '@trade-service/domain';
+import {
+  assertValidTotals,
+  getDeductionLines,
+  limits,
+  type Deduction,
+  type DocumentContent,
+  type LineItem,
+  type Pricing,
+} from '@trade-service/domain';
 import CirclePlus from 'lucide-react-native/icons/circle-plus';
 import { useState, type ReactElement } from 'react';
 import { useBusiness } from '../../sync/account-context.ts';
+import { TextButton } from '../../ui/buttons/text-button.tsx';
 import { SelectRow } from '../../ui/inputs/select-row.tsx';
 import { Card } from '../../ui/lists/card.tsx';
 import { LinkRow, Row } from '../../ui/lists/row.tsx';
 import { Section } from '../../ui/lists/section.tsx';
 import { useAction } from '../../ui/use-action.ts';
 import { taxModeOptions } from '../business/business-options.ts';
+import { PriceBookSection } from '../price-book/suggestions.tsx';
 import { ItemModal } from './item-modal.tsx';
 import { ItemRow } from './item-row.tsx';
 import { locateLine, type EditedLine } from './locate-line.ts';
+import { ReorderCard } from './reorder-card.tsx';
 
 type PricedFields = Pick<DocumentContent, 'items' | 'taxMode'>;
 
 interface ItemsEditorProps extends PricedFields {
   title?: string;
+  /** Shown below the items, and not editable. */
+  deductions?: Deduction[];
   onChange: (changes: Partial<PricedFields>) => void;
 }
 
-export function ItemsEditor({ title = 'Items', items, taxMode, onChange }: ItemsEditorProps): ReactElement {
+export function ItemsEditor({ title = 'Items', items, taxMode, deductions, onChange }: ItemsEditorProps): ReactElement {
   const { gstRegistered } = useBusiness();
   const pricing: Pricing = { items, taxMode, gstRegistered };
   const [editing, setEditing] = useState<EditedLine | null>(null);
   const editedIndex = editing ? locateLine(items, editing) : items.length;
   const otherItems = items.toSpliced(editedIndex, 1);
 
-  const remove = useAction((remainingItems: LineItem[]) => {
-    assertValidTotals({ ...pricing, items: remainingItems });
-    onChange({ items: remainingItems });
+  const [isReordering, setIsReordering] = useState(false);
+  const canAddItem = items.length < limits.lineCount;
+
+  function replaceItems(newItems: LineItem[]): void {
+    assertValidTotals({ ...pricing, items: newItems });
+    onChange({ items: newItems });
     setEditing(null);
-  });
+  }
+  const remove = useAction(replaceItems);
+
+  if (isReordering) {
+    return (
+      <Section title={title} trailing={<TextButton label="Done" onPress={() => setIsReordering(false)} />}>
+        <ReorderCard items={items} onChange={(reorderedItems) => onChange({ items: reorderedItems })} />
+      </Section>
+    );
+  }
 
   return (
     <>
-      <Section title={title}>
+      <Section
+        title={title}
+        trailing={items.length > 1 && <TextButton label="Reorder" onPress={() => setIsReordering(true)} />}
+      >
         <Card>
           {items.map((item, index) => (
             <ItemRow
@@ -44,7 +72,10 @@ export function ItemsEditor({ title = 'Items', items, taxMode, onChange }: Items
               onPress={() => setEditing({ item, index })}
             />
           ))}
-          {items.length < limits.lineCount ? (
+          {getDeductionLines({ ...pricing, deductions }).map((line, index) => (
+            <ItemRow key={`deduction-${index}`} item={line} gstRegistered={gstRegistered} />
+          ))}
+          {canAddItem ? (
             <LinkRow
               label="Add item"
               icon={CirclePlus}
@@ -63,6 +94,7 @@ export function ItemsEditor({ title = 'Items', items, taxMode, onChange }: Items
           )}
         </Card>
       </Section>
+      {canAddItem && <PriceBookSection pricing={pricing} onPick={(item) => replaceItems([...items, item])} />}
       {editing && (
         <ItemModal
           item={editing.item}

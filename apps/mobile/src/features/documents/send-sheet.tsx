@@ -1,4 +1,4 @@
-import { formatPhone, isAustralianMobile, type Client, type Destination } from '@trade-service/domain';
+import { formatPhone, hasInvalidEmail, isAustralianMobile, type Client, type Destination } from '@trade-service/domain';
 import { router } from 'expo-router';
 import Mail from 'lucide-react-native/icons/mail';
 import MessageSquare from 'lucide-react-native/icons/message-square';
@@ -38,11 +38,17 @@ export function SendSheet({
   );
 }
 
-function getActions({ id, email, phone }: Client, onSend: SendSheetProps['onSend']): Action[] {
+function getActions(client: Client, onSend: SendSheetProps['onSend']): Action[] {
+  const { id, email, phone } = client;
   const editClient = (): void => router.push(`/clients/${id}/edit`);
   return [
     email !== null
-      ? { label: 'Email', subtitle: email, icon: Mail, onPress: () => onSend({ channel: 'email', recipient: email }) }
+      ? {
+          label: 'Email',
+          subtitle: hasInvalidEmail(client) ? `Bounced last time: ${email}` : email,
+          icon: Mail,
+          onPress: () => onSend({ channel: 'email', recipient: email }),
+        }
       : { label: 'Email', subtitle: 'Add their email address first', icon: Mail, onPress: editClient },
     phone !== null && isAustralianMobile(phone)
       ? {

@@ -1,4 +1,11 @@
-import { calculateTotals, formatMoney, getSubtotalRows, type Pricing } from '@trade-service/domain';
+import {
+  calculateTotals,
+  formatMoney,
+  getDeductionLines,
+  getSubtotalRows,
+  type AmountRow,
+  type Pricing,
+} from '@trade-service/domain';
 import { spacing } from '@trade-service/theme';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -10,8 +17,15 @@ import { ItemRow } from './item-row.tsx';
 export function Totals({ pricing }: { pricing: Pricing }): ReactElement {
   const totals = calculateTotals(pricing);
   return (
+    <AmountLines rows={getSubtotalRows(totals, pricing)} total={{ label: 'Total', amountCents: totals.totalCents }} />
+  );
+}
+
+/** Small labelled amounts above one large one. */
+export function AmountLines({ rows, total }: { rows: AmountRow[]; total: AmountRow }): ReactElement {
+  return (
     <View style={styles.totals}>
-      {getSubtotalRows(totals, pricing).map(({ label, amountCents }) => (
+      {rows.map(({ label, amountCents }) => (
         <View key={label} accessible aria-label={`${label} ${formatMoney(amountCents)}`} style={styles.row}>
           <Text variant="secondary" color="textSecondary">
             {label}
@@ -21,10 +35,10 @@ export function Totals({ pricing }: { pricing: Pricing }): ReactElement {
           </Text>
         </View>
       ))}
-      <View accessible aria-label={`Total ${formatMoney(totals.totalCents)}`} style={styles.row}>
-        <Text variant="heading">Total</Text>
+      <View accessible aria-label={`${total.label} ${formatMoney(total.amountCents)}`} style={styles.row}>
+        <Text variant="heading">{total.label}</Text>
         <Text variant="title" isNumeric>
-          {formatMoney(totals.totalCents)}
+          {formatMoney(total.amountCents)}
         </Text>
       </View>
     </View>
@@ -37,7 +51,7 @@ export function ItemsSection({ pricing }: { pricing: Pricing }): ReactElement | 
   return (
     <Section title="Items">
       <Card>
-        {pricing.items.map((item, index) => (
+        {[...pricing.items, ...getDeductionLines(pricing)].map((item, index) => (
           <ItemRow key={index} item={item} gstRegistered={pricing.gstRegistered} />
         ))}
         <CardBody>

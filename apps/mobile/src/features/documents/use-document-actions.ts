@@ -3,6 +3,7 @@ import { useServices } from '../../services/services-context.ts';
 import { useAccount } from '../../sync/account-context.ts';
 import { describeFailure, useAction, type AsyncAction } from '../../ui/use-action.ts';
 import { offerPush } from '../notifications/push.ts';
+import { describeSend } from './delivery-wording.ts';
 import { getPdfUri, sendDocument, type DocumentReference } from './document-commands.ts';
 import { useDeliveryRequest } from './use-delivery-request.ts';
 
@@ -29,11 +30,11 @@ export function useDocumentActions(reference: DocumentReference, prepare: () => 
       const { outcome } = await requestDelivery(request, (deliveryId) =>
         sendDocument(account, reference, { ...request, deliveryId }),
       );
-      const { number, status, failureCode } = outcome;
+      const { failureCode } = outcome;
       if (failureCode !== null) return feedback.showToast(`Not sent. ${errorWording[failureCode]}`, 'error');
       if (destination.channel === 'share') return await pdfViewer.share(await getPdfUri(account, reference));
       feedback.playSuccessHaptic();
-      feedback.showToast(status === 'sent' ? `${number} sent` : `Sending ${number}`, 'success');
+      feedback.showToast(describeSend(outcome), 'success');
       if (reference.table === 'quotes') await offerPush(account, services);
     } catch (error) {
       feedback.showToast(`Not sent. ${describeFailure(error)}`, 'error');

@@ -11,7 +11,10 @@ import { router } from 'expo-router';
 import Banknote from 'lucide-react-native/icons/banknote';
 import type { ReactElement } from 'react';
 import { useAccount, useBusiness, useToday } from '../../sync/account-context.ts';
+import { useLiveQuery } from '../../sync/use-live-query.ts';
 import { DateRow } from '../../ui/inputs/picker-row.tsx';
+import { SwitchRow } from '../../ui/inputs/switch-row.tsx';
+import { Row } from '../../ui/lists/row.tsx';
 import { useAction } from '../../ui/use-action.ts';
 import { getBankDetailsAction } from '../business/bank-details-action.ts';
 import { DocumentEditor } from '../documents/document-editor.tsx';
@@ -20,6 +23,7 @@ import { useDeleteDraft } from '../documents/use-delete-draft.ts';
 import { useDocumentActions } from '../documents/use-document-actions.ts';
 import { useDraft } from '../documents/use-draft.ts';
 import { useGuardedUpdate } from '../documents/use-guarded-update.ts';
+import { listJobDeductions } from './invoice-queries.ts';
 
 export interface InvoiceEditorProps {
   invoiceId: string;
@@ -42,6 +46,8 @@ export function InvoiceEditor({
   const business = useBusiness();
   const today = useToday();
   const guardUpdate = useGuardedUpdate();
+  const pendingQuery = useLiveQuery(listJobDeductions, { jobId });
+  const deductions = invoice?.deductions ?? (pendingQuery.status === 'success' ? pendingQuery.data : []);
 
   const draft = useDraft<InvoiceFields>({
     schema: invoiceFieldsSchema,
@@ -67,6 +73,7 @@ export function InvoiceEditor({
       title={getInvoiceHeading(business.gstRegistered)}
       draft={draft}
       isDraft
+      deductions={deductions}
       dateRow={
         <DateRow
           label="Due"
@@ -93,6 +100,21 @@ export function InvoiceEditor({
           sendSubtitle="Once sent, it's numbered and can't be edited."
         />
       }
-    />
+    >
+      {business.cardPaymentStatus === 'active' ? (
+        <SwitchRow
+          label="Add payment link"
+
+          value={draft.fields.shouldAddPaymentLink}
+          onChange={(shouldAddPaymentLink) => draft.edit({ shouldAddPaymentLink })}
+        />
+      ) : (
+        <Row
+          title="Add payment link"
+          subtitle="Connect Stripe first"
+          onPress={() => router.push('/settings/integrations')}
+        />
+      )}
+    </DocumentEditor>
   );
 }

@@ -1,16 +1,25 @@
 import {
   buildVisitInvoiceContent,
   documentContentSchema,
+  getUnbilledPortions,
+  listPendingDeductions,
+  sumPortions,
+  type AdjustmentNote,
+  type Deduction,
   type Delivery,
+  type DocumentContent,
   type Invoice,
   type InvoiceFields,
   type Job,
   type Payment,
 } from '@trade-service/domain';
+import { sortBy } from 'es-toolkit/array';
 import { sql } from 'kysely';
+import { findBusiness } from '../../database/find-business.ts';
 import { parseJsonText } from '../../database/json-text.ts';
 import type { LocalReader } from '../../database/local-schema.ts';
 import { matchSearch } from '../../database/search-text.ts';
+import { createSqliteReader } from '../../database/sqlite-store.ts';
 import { findRow, listRows } from '../../database/synced-rows.ts';
 import { findParties, listDeliveries, type DocumentListOptions, type Parties } from '../documents/document-queries.ts';
 
@@ -54,6 +63,7 @@ export interface InvoiceDetail extends Parties {
   invoice: Invoice;
   job: Job | null;
   payments: Payment[];
+  adjustmentNotes: AdjustmentNote[];
   deliveries: Delivery[];
 }
 
@@ -75,6 +85,7 @@ export async function findInvoiceDetail(
     invoice,
     job: await findRow(reader, 'jobs', invoice.jobId),
     payments: payments.map(({ data }) => parseJsonText(data)),
+    adjustmentNotes: sortBy(await listRows(reader, 'adjustmentNotes', 'invoiceId', invoiceId), ['createdAt']),
     deliveries: await listDeliveries(reader, invoiceId),
   };
 }
@@ -83,16 +94,25 @@ export interface InvoicePrefill {
   jobId: string | null;
   visitIds: string[];
   fields: InvoiceFields;
+  deductions: Deduction[];
 }
 
 /**
- * Returns the fields of a new invoice for a job. Notes stay behind, because a job's are private.
+ * Returns the fields of a new invoice for a job, or of a copy of an invoice. A job's notes are private and stay behind.
  * A recurring job's invoice lists the visit `visitId`, or by default each completed visit that is on no invoice.
  */
 export async function findInvoicePrefill(
   reader: LocalReader,
-  { jobId, visitId, timezone }: { jobId?: string; visitId?: string; timezone: string },
+  {
+    jobId,
+    visitId,
+    sourceInvoiceId,
+    timezone,
+  }: { jobId?: string; visitId?: string; sourceInvoiceId?: string; timezone: string },
 ): Promise<InvoicePrefill | null> {
+  const sourceInvoice = await findRow(reader, 'invoices', sourceInvoiceId ?? null);
+  if (sourceInvoice) return { jobId: null, visitIds: [], deductions: [], fields: buildInvoiceFields(sourceInvoice) };
+
   const job = await findRow(reader, 'jobs', jobId ?? null);
   if (!job) return null;
   const visits = (await listRows(reader, 'visits', 'jobId', job.id))
@@ -106,5 +126,37 @@ export async function findInvoicePrefill(
     job.scheduleType === 'recurring' && firstVisit
       ? buildVisitInvoiceContent([firstVisit, ...otherVisits], timezone)
       : { ...documentContentSchema.parse(job), notes: '' };
-  return { jobId: job.id, visitIds: visits.map(({ id }) => id), fields: { ...content, dueDate: null } };
+  return {
+    jobId: job.id,
+    visitIds: visits.map(({ id }) => id),
+    fields: buildInvoiceFields(content),
+    deductions: await listJobDeductions(reader, { jobId: job.id }),
+  };
+}
+
+export function buildInvoiceFields(content: DocumentContent): InvoiceFields {
+  return { ...documentContentSchema.parse(content), dueDate: null, shouldAddPaymentLink: true };
+}
+
+/** Returns what a new invoice for a job will deduct. */
+export async function listJobDeductions(
+  reader: LocalReader,
+  { jobId }: { jobId: string | null },
+): Promise<Deduction[]> {
+  const business = await findBusiness(reader);
+  return business ? listPendingDeductions({ store: createSqliteReader(reader), business }, jobId) : [];
+}
+
+export interface JobBilling extends Parties {
+  job: Job;
+  unbilledCents: number;
+}
+
+export async function findJobBilling(reader: LocalReader, { jobId }: { jobId: string }): Promise<JobBilling | null> {
+  const business = await findBusiness(reader);
+  const job = await findRow(reader, 'jobs', jobId);
+  const parties = job && (await findParties(reader, job));
+  if (!business || !parties) return null;
+  const portions = await getUnbilledPortions({ store: createSqliteReader(reader), business }, job);
+  return { ...parties, job, unbilledCents: sumPortions(portions).totalCents };
 }

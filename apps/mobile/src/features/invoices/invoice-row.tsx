@@ -7,6 +7,7 @@ import {
   getDisplayTitle,
   getInvoiceDisplayStatus,
   getInvoicePricing,
+  getOverpaidCents,
   joinDetails,
   type Invoice,
   type InvoiceDisplayStatus,
@@ -25,6 +26,7 @@ export const invoiceBadges: Record<InvoiceDisplayStatus, BadgeProps> = {
   partially_paid: { label: 'Part paid', tone: 'warning' },
   overdue: { label: 'Overdue', tone: 'danger' },
   paid: { label: 'Paid', tone: 'success' },
+  credited: { label: 'Credited', tone: 'neutral' },
   void: { label: 'Void', tone: 'neutral' },
 };
 
@@ -45,9 +47,10 @@ export function InvoiceRow({ invoice, clientName }: { invoice: Invoice; clientNa
 
 function describeAmountOwed(invoice: Invoice, today: string): string | null {
   const balanceCents = getBalanceCents(invoice);
+  const overpaidCents = getOverpaidCents(invoice);
+  if (overpaidCents > 0) return `${formatMoney(overpaidCents)} overpaid`;
   if (balanceCents === 0 || invoice.dueDate === null) return null;
-  if (balanceCents < 0) return `${formatMoney(-balanceCents)} overpaid`;
-  if (invoice.paidCents > 0) return `${formatMoney(balanceCents)} left`;
+  if (balanceCents !== invoice.totalCents) return `${formatMoney(balanceCents)} left`;
   const lateDayCount = countDaysBetween(invoice.dueDate, today);
   return lateDayCount > 0 ? `${formatCount(lateDayCount, 'day')} late` : `Due ${formatDate(invoice.dueDate, 'short')}`;
 }

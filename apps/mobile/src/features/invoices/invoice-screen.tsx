@@ -6,7 +6,7 @@ import { RecordView } from '../../ui/states/query-view.tsx';
 import { NewContent } from '../documents/new-content.tsx';
 import { InvoiceDetailView } from './invoice-detail-view.tsx';
 import { InvoiceEditor, type InvoiceEditorProps } from './invoice-editor.tsx';
-import { findInvoiceDetail, findInvoicePrefill } from './invoice-queries.ts';
+import { buildInvoiceFields, findInvoiceDetail, findInvoicePrefill } from './invoice-queries.ts';
 
 /** The editor while an invoice is new or a draft, and its detail once it is issued. */
 export function InvoiceScreen(): ReactElement {
@@ -37,20 +37,30 @@ export function InvoiceScreen(): ReactElement {
 }
 
 function NewInvoice(props: Pick<InvoiceEditorProps, 'invoiceId' | 'invoice'>): ReactElement {
-  const { clientId, jobId, visitId } = useLocalSearchParams<{ clientId?: string; jobId?: string; visitId?: string }>();
-  const prefillQuery = useLiveQuery(findInvoicePrefill, { jobId, visitId, timezone: useBusiness().timezone });
+  const { clientId, jobId, visitId, sourceInvoiceId } = useLocalSearchParams<{
+    clientId?: string;
+    jobId?: string;
+    visitId?: string;
+    sourceInvoiceId?: string;
+  }>();
+  const prefillQuery = useLiveQuery(findInvoicePrefill, {
+    jobId,
+    visitId,
+    sourceInvoiceId,
+    timezone: useBusiness().timezone,
+  });
 
-  if (jobId === undefined) {
+  if (jobId === undefined && sourceInvoiceId === undefined) {
     return (
       <NewContent clientId={clientId}>
         {(content) => (
-          <InvoiceEditor {...props} jobId={null} initialFields={props.invoice ?? { ...content, dueDate: null }} />
+          <InvoiceEditor {...props} jobId={null} initialFields={props.invoice ?? buildInvoiceFields(content)} />
         )}
       </NewContent>
     );
   }
   return (
-    <RecordView query={prefillQuery} noun="job">
+    <RecordView query={prefillQuery} noun={jobId === undefined ? 'invoice' : 'job'}>
       {(prefill) => (
         <InvoiceEditor
           {...props}

@@ -58,7 +58,7 @@ function PaymentForm({ invoice, client }: InvoiceDetail): ReactElement {
   const today = useToday();
   const [paymentId] = useState(createId);
   const pricing = getInvoicePricing(invoice, business);
-  const balanceCents = Math.max(calculateTotals(pricing).totalCents - invoice.paidCents, 0);
+  const balanceCents = Math.max(calculateTotals(pricing).totalCents - invoice.paidCents - invoice.adjustedCents, 0);
 
   const form = useForm<z.input<typeof paymentFormSchema>, unknown, z.output<typeof paymentFormSchema>>({
     resolver: zodResolver(

@@ -1,5 +1,6 @@
 import { formatDate, formatMoney, getLocalDate, joinDetails, type Payment } from '@trade-service/domain';
 import Banknote from 'lucide-react-native/icons/banknote';
+import CreditCard from 'lucide-react-native/icons/credit-card';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import { useServices } from '../../services/services-context.ts';
@@ -38,14 +39,23 @@ export function PaymentSection({ payments }: { payments: Payment[] }): ReactElem
       <Card>
         {payments.map((payment) => {
           const isReversal = payment.reversedPaymentId !== null;
-          const canReverse = !isReversal && !payments.some(({ reversedPaymentId }) => reversedPaymentId === payment.id);
+          const canReverse =
+            !isReversal &&
+            payment.externalRef === null &&
+            !payments.some(({ reversedPaymentId }) => reversedPaymentId === payment.id);
           return (
             <Row
               key={payment.id}
-              leading={isReversal ? <IconTile icon={Undo2} /> : <IconTile icon={Banknote} tone="success" />}
+              leading={
+                payment.amountCents < 0 ? (
+                  <IconTile icon={Undo2} />
+                ) : (
+                  <IconTile icon={payment.method === 'card' ? CreditCard : Banknote} tone="success" />
+                )
+              }
               title={formatMoney(payment.amountCents)}
               subtitle={joinDetails(
-                isReversal ? 'Reversal' : paymentMethodLabels[payment.method],
+                describePaymentKind(payment),
                 formatDate(getLocalDate(payment.receivedAt, timezone), 'day'),
               )}
               trailing={canReverse && <TextButton label="Reverse" onPress={() => reverse.run(payment)} />}
@@ -55,4 +65,10 @@ export function PaymentSection({ payments }: { payments: Payment[] }): ReactElem
       </Card>
     </Section>
   );
+}
+
+function describePaymentKind({ method, amountCents, reversedPaymentId, externalRef }: Payment): string {
+  if (externalRef !== null) return amountCents < 0 ? 'Stripe refund' : 'Card via Stripe';
+  if (reversedPaymentId !== null) return 'Reversal';
+  return amountCents < 0 ? 'Refund' : paymentMethodLabels[method];
 }

@@ -12,13 +12,14 @@ export async function isReadyToBill(reader: LocalReader, visitId: string): Promi
   return job.status === 'completed' && (await findJobInvoice(reader, job.id)) === null;
 }
 
-/** Returns the job's latest invoice that is not void. */
+/** Returns the job's latest invoice that is not void, a deposit or a progress invoice. */
 export async function findJobInvoice(reader: LocalReader, jobId: string): Promise<Invoice | null> {
   const row = await reader
     .selectFrom('invoices')
     .select('data')
     .where('jobId', '=', jobId)
     .where('status', '!=', 'void')
+    .where('stage', 'is', null)
     .orderBy('createdAt', 'desc')
     .executeTakeFirst();
   return parseJsonText(row?.data ?? null);

@@ -36,7 +36,7 @@ export function CompleteSheet({ summary, billingActions, onClose }: CompleteShee
   if (query.status !== 'success' || !query.data) return null;
 
   const prefill = query.data;
-  const { totalCents } = calculateTotals({ ...prefill.fields, gstRegistered });
+  const { totalCents } = calculateTotals({ ...prefill.fields, deductions: prefill.deductions, gstRegistered });
   const hasPrice = totalCents > 0;
   // An email carries the PDF, so it comes before SMS here.
   const destination = listDestinations(client).at(-1);

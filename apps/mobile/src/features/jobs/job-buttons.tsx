@@ -68,7 +68,9 @@ function InvoiceButton({ job, visits, invoices }: JobDetail): ReactElement {
   const { openNewInvoice } = useCreateRecord();
   const hasUnbilledVisit =
     job.scheduleType === 'recurring' && visits.some(({ state, invoiceId }) => state === 'done' && invoiceId === null);
-  const invoice = hasUnbilledVisit ? undefined : invoices.findLast(({ status }) => status !== 'void');
+  const invoice = hasUnbilledVisit
+    ? undefined
+    : invoices.findLast(({ status, stage }) => status !== 'void' && stage === null);
   if (invoice)
     return (
       <Button

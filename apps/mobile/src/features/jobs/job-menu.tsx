@@ -1,6 +1,8 @@
 import { isJobOpen, type Job } from '@trade-service/domain';
+import { router } from 'expo-router';
 import Ban from 'lucide-react-native/icons/ban';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
+import Percent from 'lucide-react-native/icons/percent';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { ReactElement } from 'react';
 import { useServices } from '../../services/services-context.ts';
@@ -42,6 +44,12 @@ export function JobMenu({ job }: { job: Job }): ReactElement {
       title={job.title}
       actions={[
         { label: 'Create invoice', icon: ReceiptText, onPress: createInvoice.run },
+        job.status !== 'cancelled' &&
+          job.scheduleType !== 'recurring' && {
+            label: 'Deposit or progress invoice',
+            icon: Percent,
+            onPress: () => router.push(`/jobs/${job.id}/deposit`),
+          },
         isJobOpen(job) &&
           job.scheduleType === 'recurring' && { label: 'End series', icon: CalendarOff, onPress: endSeries.run },
         isJobOpen(job) && { label: 'Cancel job', icon: Ban, isDestructive: true, onPress: cancelJob.run },

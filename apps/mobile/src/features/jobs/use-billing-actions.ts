@@ -9,6 +9,7 @@ import { router } from 'expo-router';
 import { useServices } from '../../services/services-context.ts';
 import { useAccount, useBusiness } from '../../sync/account-context.ts';
 import { describeFailure, useAction, useConcurrentAction } from '../../ui/use-action.ts';
+import { describeSend } from '../documents/delivery-wording.ts';
 import { sendDocument } from '../documents/document-commands.ts';
 import type { InvoicePrefill } from '../invoices/invoice-queries.ts';
 
@@ -27,10 +28,11 @@ export function useBillingActions(): BillingActions {
 
   async function createInvoice({
     fields,
-    ...links
+    jobId,
+    visitIds,
   }: InvoicePrefill): Promise<{ invoiceId: string; contentHash: string }> {
     const invoiceId = createId();
-    await mutate('createInvoice', { ...fields, ...links, invoiceId });
+    await mutate('createInvoice', { ...fields, jobId, visitIds, invoiceId });
     return { invoiceId, contentHash: hashContent(fields, gstRegistered) };
   }
 
@@ -40,13 +42,9 @@ export function useBillingActions(): BillingActions {
     const { invoiceId, contentHash } = await createInvoice(prefill);
     try {
       const request = { deliveryId: createId(), contentHash, destination };
-      const { number, failureCode } = await sendDocument(
-        account,
-        { table: 'invoices', documentId: invoiceId },
-        request,
-      );
-      if (failureCode === null) feedback.showToast(`${number} sent`, 'success');
-      else feedback.showToast(`Not sent. ${errorWording[failureCode]}`, 'error');
+      const response = await sendDocument(account, { table: 'invoices', documentId: invoiceId }, request);
+      if (response.failureCode === null) feedback.showToast(describeSend(response), 'success');
+      else feedback.showToast(`Not sent. ${errorWording[response.failureCode]}`, 'error');
     } catch (error) {
       feedback.showToast(`Not sent. ${describeFailure(error)}`, 'error');
     }
@@ -54,7 +52,11 @@ export function useBillingActions(): BillingActions {
   });
 
   const recordCash = useAction(async (prefill: InvoicePrefill) => {
-    const amountCents = calculateTotals({ ...prefill.fields, gstRegistered }).totalCents;
+    const amountCents = calculateTotals({
+      ...prefill.fields,
+      deductions: prefill.deductions,
+      gstRegistered,
+    }).totalCents;
     await mutate('recordPayment', {
       ...(await createInvoice(prefill)),
       paymentId: createId(),

@@ -15,8 +15,10 @@ export function getAmountsOwed(reader: LocalReader, { today }: { today: string }
   return reader
     .selectFrom('invoices')
     .select([
-      sql<number>`coalesce(sum(totalCents - paidCents), 0)`.as('owedCents'),
-      sql<number>`coalesce(sum(totalCents - paidCents) filter (where dueDate < ${today}), 0)`.as('overdueCents'),
+      sql<number>`coalesce(sum(totalCents - paidCents - adjustedCents), 0)`.as('owedCents'),
+      sql<number>`coalesce(sum(totalCents - paidCents - adjustedCents) filter (where dueDate < ${today}), 0)`.as(
+        'overdueCents',
+      ),
       sql<number>`count(*) filter (where dueDate < ${today})`.as('overdueCount'),
     ])
     .where('status', 'in', UNPAID_STATUSES)

@@ -4,8 +4,10 @@ import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import CreditCard from 'lucide-react-native/icons/credit-card';
 import FileCheck from 'lucide-react-native/icons/file-check';
 import FileX from 'lucide-react-native/icons/file-x';
+import MailX from 'lucide-react-native/icons/mail-x';
 import type { ReactElement } from 'react';
 import { Linking, View } from 'react-native';
 import { useServices } from '../../services/services-context.ts';
@@ -32,6 +34,9 @@ const kindTiles: Record<Notification['kind'], { icon: IconGlyph; tone: Tone }> =
   quote_declined: { icon: FileX, tone: 'danger' },
   booking_accepted: { icon: CalendarCheck, tone: 'info' },
   reschedule_requested: { icon: CalendarClock, tone: 'warning' },
+  card_payment: { icon: CreditCard, tone: 'success' },
+  payment_link_missing: { icon: CreditCard, tone: 'warning' },
+  message_not_delivered: { icon: MailX, tone: 'danger' },
 };
 
 export function NotificationsScreen(): ReactElement {

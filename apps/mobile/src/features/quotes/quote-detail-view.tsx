@@ -12,6 +12,7 @@ import {
 import { router } from 'expo-router';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Check from 'lucide-react-native/icons/check';
+import Copy from 'lucide-react-native/icons/copy';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { ReactElement } from 'react';
 import { useServices } from '../../services/services-context.ts';
@@ -24,17 +25,21 @@ import { Card } from '../../ui/lists/card.tsx';
 import { MoreMenu } from '../../ui/overlays/action-sheet.tsx';
 import { useAction } from '../../ui/use-action.ts';
 import { ClientRow } from '../clients/client-row.tsx';
-import { findUndeliveredBadge, DeliverySection, FailedDeliveryNotice } from '../documents/delivery-section.tsx';
+import { findUndeliveredBadge, FailedDeliveryNotice } from '../documents/delivery-status.tsx';
 import { IssuedActions } from '../documents/issued-actions.tsx';
 import { NotesSection } from '../documents/notes-section.tsx';
+import { listQuoteEvents } from '../documents/timeline-events.ts';
+import { TimelineSection } from '../documents/timeline-section.tsx';
 import { ItemsSection } from '../documents/totals.tsx';
 import { useOpenJobInvoice } from '../jobs/use-open-job-invoice.ts';
+import { useCreateRecord } from '../shell/use-create-record.ts';
 import { UnsyncedNotice } from '../sync-status/unsynced-notice.tsx';
 import type { QuoteDetail } from './quote-queries.ts';
 import { quoteBadges } from './quote-row.tsx';
 
 export function QuoteDetailView({ quote, job, client, location, deliveries }: QuoteDetail): ReactElement {
   const business = useBusiness();
+  const { openNewQuote } = useCreateRecord();
   const { mutate } = useAccount();
   const openJobInvoice = useOpenJobInvoice();
   // An invoice always goes through the quote's job, so that the job is not billed a second time.
@@ -57,6 +62,7 @@ export function QuoteDetailView({ quote, job, client, location, deliveries }: Qu
             icon: ReceiptText,
             onPress: createInvoice.run,
           },
+          { label: 'Duplicate', icon: Copy, onPress: () => openNewQuote({ sourceQuoteId: quote.id }) },
         ]}
       />
     </>
@@ -84,7 +90,7 @@ export function QuoteDetailView({ quote, job, client, location, deliveries }: Qu
         </Card>
         <ItemsSection pricing={pricing} />
         <NotesSection title="Notes for the client" notes={quote.notes} />
-        <DeliverySection deliveries={deliveries} />
+        <TimelineSection events={listQuoteEvents(quote, deliveries)} />
       </ScrollBody>
     </Screen>
   );

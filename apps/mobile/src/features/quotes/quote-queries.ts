@@ -1,4 +1,11 @@
-import type { Delivery, Job, Quote, QuoteDisplayStatus } from '@trade-service/domain';
+import {
+  documentContentSchema,
+  type Delivery,
+  type DocumentContent,
+  type Job,
+  type Quote,
+  type QuoteDisplayStatus,
+} from '@trade-service/domain';
 import { sql } from 'kysely';
 import { parseJsonText } from '../../database/json-text.ts';
 import type { LocalReader } from '../../database/local-schema.ts';
@@ -55,4 +62,13 @@ export async function findQuoteDetail(
     job: await findRow(reader, 'jobs', quote.jobId),
     deliveries: await listDeliveries(reader, quoteId),
   };
+}
+
+/** Returns what a copy of a quote starts with. */
+export async function findQuoteContent(
+  reader: LocalReader,
+  { quoteId }: { quoteId: string | null },
+): Promise<DocumentContent | null> {
+  const quote = await findRow(reader, 'quotes', quoteId);
+  return quote && documentContentSchema.parse(quote);
 }

@@ -1,4 +1,4 @@
-import { addDays, DEFAULT_QUOTE_VALIDITY_DAYS } from '@trade-service/domain';
+import { addDays, DEFAULT_QUOTE_VALIDITY_DAYS, type DocumentContent, type Quote } from '@trade-service/domain';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useToday } from '../../sync/account-context.ts';
@@ -7,25 +7,17 @@ import { RecordView } from '../../ui/states/query-view.tsx';
 import { NewContent } from '../documents/new-content.tsx';
 import { QuoteDetailView } from './quote-detail-view.tsx';
 import { QuoteEditor } from './quote-editor.tsx';
-import { findQuoteDetail } from './quote-queries.ts';
+import { findQuoteContent, findQuoteDetail } from './quote-queries.ts';
 
 /** The editor while a quote is new or a draft, and its detail from then on. */
 export function QuoteScreen(): ReactElement {
-  const { quoteId, isNew, clientId } = useLocalSearchParams<{ quoteId: string; isNew?: string; clientId?: string }>();
-  const today = useToday();
+  const { quoteId, isNew } = useLocalSearchParams<{ quoteId: string; isNew?: string }>();
   const query = useLiveQuery(findQuoteDetail, { quoteId });
   const quote = query.status === 'success' ? query.data?.quote : undefined;
 
   // A new quote stays in this branch after its first save, so that the editor keeps its state.
   if (isNew && query.status === 'success' && (!quote || quote.status === 'draft')) {
-    const expiresOn = addDays(today, DEFAULT_QUOTE_VALIDITY_DAYS);
-    return (
-      <NewContent clientId={clientId}>
-        {(content) => (
-          <QuoteEditor quoteId={quoteId} quote={quote ?? null} initialFields={quote ?? { ...content, expiresOn }} />
-        )}
-      </NewContent>
-    );
+    return <NewQuote quoteId={quoteId} quote={quote ?? null} />;
   }
   return (
     <RecordView query={query} noun="quote">
@@ -36,6 +28,22 @@ export function QuoteScreen(): ReactElement {
           <QuoteDetailView {...detail} />
         )
       }
+    </RecordView>
+  );
+}
+
+function NewQuote({ quoteId, quote }: { quoteId: string; quote: Quote | null }): ReactElement {
+  const { clientId, sourceQuoteId } = useLocalSearchParams<{ clientId?: string; sourceQuoteId?: string }>();
+  const expiresOn = addDays(useToday(), DEFAULT_QUOTE_VALIDITY_DAYS);
+  const sourceQuery = useLiveQuery(findQuoteContent, { quoteId: sourceQuoteId ?? null });
+  const renderEditor = (content: DocumentContent): ReactElement => (
+    <QuoteEditor quoteId={quoteId} quote={quote} initialFields={quote ?? { ...content, expiresOn }} />
+  );
+
+  if (sourceQuoteId === undefined) return <NewContent clientId={clientId}>{renderEditor}</NewContent>;
+  return (
+    <RecordView query={sourceQuery} noun="quote">
+      {renderEditor}
     </RecordView>
   );
 }

@@ -3,9 +3,11 @@ import { useServices } from '../../services/services-context.ts';
 
 interface RecordCreators {
   openNewClient: () => void;
-  openNewQuote: (prefill?: { clientId: string }) => void;
+  openNewQuote: (prefill?: { clientId: string } | { sourceQuoteId: string }) => void;
   openNewJob: (prefill?: { clientId: string } | { date: string; time?: string }) => void;
-  openNewInvoice: (prefill?: { clientId: string } | { jobId: string; visitId?: string }) => void;
+  openNewInvoice: (
+    prefill?: { clientId: string } | { jobId: string; visitId?: string } | { sourceInvoiceId: string },
+  ) => void;
 }
 
 /** The one way into each "new record" screen. */

@@ -61,6 +61,13 @@ const titles: Record<string, string> = {
   voidInvoice: 'Invoice not voided',
   recordPayment: 'Payment not recorded',
   reversePayment: 'Payment not reversed',
+  recordRefund: 'Refund not recorded',
+  createStageInvoice: 'Deposit or progress invoice not saved',
+  createAdjustmentNote: 'Adjustment note not issued',
+  createSavedItem: 'Price book item not saved',
+  updateSavedItem: 'Price book changes not saved',
+  deleteSavedItem: 'Price book item not deleted',
+  recordSavedItemUse: 'Price book order not updated',
   uploadFile: 'Picture not uploaded',
 } satisfies Record<MutationName | typeof UPLOAD_ISSUE_NAME, string>;
 
@@ -85,6 +92,9 @@ const fieldLabels: Record<string, string> = {
   nextInvoiceNo: 'Next invoice number',
   nextQuoteNo: 'Next quote number',
   amountCents: 'Amount',
+  reason: 'Reason',
+  description: 'Description',
+  unitPriceCents: 'Price',
   startAt: 'Start',
   endAt: 'Finish',
   receivedAt: 'Received',
@@ -141,6 +151,7 @@ async function describeSubject(reader: LocalReader, input: Input): Promise<Entry
 
 function describeFields(input: Input, timezone: string): Entry[] {
   return Object.entries<unknown>(flattenObject(input)).flatMap(([path, value]) => {
+    if (path.includes('items.')) return [];
     const field = path.slice(path.lastIndexOf('.') + 1);
     // A visit reference repeats the stored times; the user did not enter them.
     const label = /(^|\.)visit\./.test(path) ? undefined : fieldLabels[field];

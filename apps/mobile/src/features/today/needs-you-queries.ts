@@ -1,4 +1,4 @@
-import { addDays, toInstant, UNFINISHED_STATES, type Delivery, type Job } from '@trade-service/domain';
+import { addDays, toInstant, UNFINISHED_STATES, type Client, type Delivery, type Job } from '@trade-service/domain';
 import { parseJsonText } from '../../database/json-text.ts';
 import type { LocalReader } from '../../database/local-schema.ts';
 import { findRow } from '../../database/synced-rows.ts';
@@ -22,6 +22,7 @@ export interface FailedDelivery {
 export interface NeedsYou {
   syncIssueCount: number;
   failedDeliveries: FailedDelivery[];
+  bouncedClients: Client[];
   rescheduleRequests: VisitSummary[];
   unscheduledJobs: JobSummary[];
   unfinishedVisits: VisitSummary[];
@@ -40,6 +41,7 @@ export async function getNeedsYou(
   return {
     syncIssueCount: (await getSyncSummary(reader)).issueCount,
     failedDeliveries: await listFailedDeliveries(reader),
+    bouncedClients: await listBouncedClients(reader),
     rescheduleRequests: await listVisits(reader, {
       firstDate: null,
       lastDate: null,
@@ -102,6 +104,18 @@ async function listFailedDeliveries(reader: LocalReader): Promise<FailedDelivery
   return failedDeliveries;
 }
 
+async function listBouncedClients(reader: LocalReader): Promise<Client[]> {
+  const rows = await reader
+    .selectFrom('clients')
+    .select('data')
+    // SQLite scans its index for this range, and would scan the table for "is not null".
+    .where('bouncedEmail', '>', '')
+    .whereRef('bouncedEmail', '=', 'email')
+    .limit(ROWS_PER_KIND)
+    .execute();
+  return rows.map(({ data }) => parseJsonText(data)).filter(({ isArchived }) => !isArchived);
+}
+
 async function listUninvoicedJobs(
   reader: LocalReader,
   earliestStartAt: string,
@@ -119,7 +133,8 @@ async function listUninvoicedJobs(
           selectFrom('invoices')
             .select('invoices.id')
             .whereRef('invoices.jobId', '=', 'jobs.id')
-            .where('invoices.status', '!=', 'void'),
+            .where('invoices.status', '!=', 'void')
+            .where('invoices.stage', 'is', null),
         ),
       ),
     )

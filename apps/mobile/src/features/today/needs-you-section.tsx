@@ -15,6 +15,7 @@ import { Card } from '../../ui/lists/card.tsx';
 import { Row } from '../../ui/lists/row.tsx';
 import { Section } from '../../ui/lists/section.tsx';
 import { ErrorState } from '../../ui/states/empty-state.tsx';
+import { getDeliveryLabel } from '../documents/delivery-wording.ts';
 import { useVisitActions } from '../jobs/visit-actions-context.ts';
 import { useCreateRecord } from '../shell/use-create-record.ts';
 import { RescheduleRequestRow } from '../visits/reschedule-request-row.tsx';
@@ -49,12 +50,23 @@ export function NeedsYouSection(): ReactElement | null {
         onPress={() => router.push('/settings/sync')}
       />
     ),
+    ...query.data.bouncedClients.map(({ id, name }) => (
+      <Row
+        key={`bounce ${id}`}
+        leading={<IconTile icon={MailX} tone="danger" />}
+        title={`Email to ${name} bounced`}
+        subtitle="Check their address"
+        lineCount={2}
+        onPress={() => router.push(`/clients/${id}/edit`)}
+      />
+    )),
     ...failedDeliveries.map(({ delivery, number }) => (
       <Row
         key={delivery.id}
         leading={<IconTile icon={MailX} tone="danger" />}
-        title={`${number ?? 'Message'} not sent`}
+        title={`${number ?? 'Message'} ${getDeliveryLabel(delivery).toLowerCase()}`}
         subtitle="Open it to send again"
+        lineCount={2}
         onPress={() => router.push(`/${delivery.documentTable}/${delivery.documentId}`)}
       />
     )),

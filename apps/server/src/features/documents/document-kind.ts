@@ -8,6 +8,8 @@ export interface DocumentKind {
   publicPath: string;
   issue(context: MutationContext, documentId: string, contentHash: string): Promise<void>;
   getView(context: ViewContext, documentId: string): Promise<DocumentView>;
+  /** Returns the further documents that an email about this one attaches. */
+  listRelatedViews?(context: ViewContext, documentId: string): Promise<DocumentView[]>;
 }
 
 export interface ViewContext {

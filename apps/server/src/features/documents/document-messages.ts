@@ -1,26 +1,30 @@
 import { formatDate, formatMoney, formatPhone, joinDetails } from '@trade-service/domain';
-import { renderEmail } from '../../pages/render-email.ts';
-import type { Email } from '../../services/email-sender.ts';
+import { renderEmail, type Detail } from '../../pages/render-email.ts';
+import type { Email, EmailAttachment } from '../../services/email-sender.ts';
 import { getDocumentName, type DocumentView } from './document-view.ts';
 import { formatRegistration } from './seller-details.ts';
 
+export type DocumentPurpose = 'document' | 'reminder' | 'receipt';
+
+interface Wording {
+  heading: string;
+  introduction: string;
+  smsSummary: string;
+}
+
 export function buildDocumentEmail(
   view: DocumentView,
-  { pdf, logo }: { pdf: Buffer; logo: Buffer | null },
+  { purpose, pdfs, logo }: { purpose: DocumentPurpose; pdfs: EmailAttachment[]; logo: Buffer | null },
 ): Omit<Email, 'to'> {
-  const { seller, buyer, title, noun, headline, deadline, link } = view;
-  const name = getDocumentName(view);
+  const { seller, buyer, link } = view;
+  const { heading, introduction } = getWording(view, purpose);
   const { attachments, ...body } = renderEmail({
     senderName: seller.name,
     logo,
-    heading: name,
-    paragraphs: [`Hi ${buyer.name},`, title ? `Here is your ${noun} for: ${title}` : `Here is your ${noun}.`],
-    details: [
-      { label: headline.label, value: formatMoney(headline.amountCents) },
-      ...(view.requestedAction ? [{ label: deadline.label, value: formatDate(deadline.date, 'full') }] : []),
-    ],
-    action:
-      link === null ? null : { label: view.requestedAction === 'accept' ? 'View and accept' : `View ${noun}`, link },
+    heading,
+    paragraphs: [`Hi ${buyer.name},`, introduction],
+    details: getDetails(view, purpose),
+    action: link === null ? null : { label: getActionLabel(view), link },
     footer: `Questions? Reply to this email or call ${formatPhone(seller.phone)}.\n${joinDetails(seller.name, formatRegistration(seller))}`,
   });
 
@@ -28,14 +32,58 @@ export function buildDocumentEmail(
     ...body,
     fromName: seller.name,
     replyTo: seller.email,
-    subject: `${name} from ${seller.name}`,
-    attachments: [{ filename: `${name}.pdf`, content: pdf }, ...attachments],
+    subject: `${heading} from ${seller.name}`,
+    attachments: [...pdfs, ...attachments],
   };
 }
 
 // The sending number is shared by every business, so the body names the sender and gives a number to call.
-export function buildDocumentSms(view: DocumentView): string {
-  const { seller, totalCents, link } = view;
-  const summary = `${seller.name} sent you ${getDocumentName(view)} for ${formatMoney(totalCents)}.`;
-  return [summary, link, `Questions? Call ${formatPhone(seller.phone)}`].join('\n');
+export function buildDocumentSms(view: DocumentView, purpose: DocumentPurpose): string {
+  return [getWording(view, purpose).smsSummary, view.link, `Questions? Call ${formatPhone(view.seller.phone)}`].join(
+    '\n',
+  );
+}
+
+function getWording(view: DocumentView, purpose: DocumentPurpose): Wording {
+  const { seller, title, noun, totalCents, headline, deadline } = view;
+  const name = getDocumentName(view);
+  switch (purpose) {
+    case 'document':
+      return {
+        heading: name,
+        introduction: title ? `Here is your ${noun} for: ${title}` : `Here is your ${noun}.`,
+        smsSummary: `${seller.name} sent you ${name} for ${formatMoney(totalCents)}.`,
+      };
+    case 'reminder': {
+      const owing = `${formatMoney(headline.amountCents)} is still owing on ${name}, due ${formatDate(deadline.date, 'full')}.`;
+      return {
+        heading: `Reminder: ${name}`,
+        introduction: `This is a friendly reminder that ${owing} If you've just paid, thank you, and please ignore this.`,
+        smsSummary: `A reminder from ${seller.name}: ${owing}`,
+      };
+    }
+    case 'receipt':
+      return {
+        heading: `Receipt for ${view.number}`,
+        introduction: "Thank you. We've received your payment.",
+        smsSummary: `${seller.name} has received your payment for ${name}. Thank you.`,
+      };
+  }
+}
+
+function getDetails(
+  { headline, deadline, totalCents, balanceRows, requestedAction }: DocumentView,
+  purpose: DocumentPurpose,
+): Detail[] {
+  const amountRows =
+    purpose === 'receipt' ? [{ label: 'Invoice total', amountCents: totalCents }, ...balanceRows] : [headline];
+  return [
+    ...amountRows.map(({ label, amountCents }) => ({ label, value: formatMoney(amountCents) })),
+    ...(requestedAction ? [{ label: deadline.label, value: formatDate(deadline.date, 'full') }] : []),
+  ];
+}
+
+function getActionLabel({ requestedAction, acceptsCard, noun }: DocumentView): string {
+  if (requestedAction === 'accept') return 'View and accept';
+  return acceptsCard ? 'View and pay' : `View ${noun}`;
 }

@@ -47,7 +47,7 @@ export function registerPublicDocumentRoutes(app: App, dependencies: Dependencie
 }
 
 // A document name holds only letters, digits, spaces, dashes and underscores, so it needs no escaping.
-function sendPdf(reply: FastifyReply, view: DocumentView, pdf: Buffer): FastifyReply {
+export function sendPdf(reply: FastifyReply, view: DocumentView, pdf: Buffer): FastifyReply {
   return reply
     .type('application/pdf')
     .header('cache-control', 'no-store')

@@ -2,6 +2,7 @@ import {
   calculateLineAmount,
   calculateTotals,
   describeLine,
+  getDeductionLines,
   getSubtotalRows,
   type AmountRow,
   type Buyer,
@@ -13,7 +14,7 @@ import {
 
 /** All that a client may see of a quote or an invoice. PDFs, pages and messages are built from this alone. */
 export interface DocumentView extends PricingView {
-  noun: 'quote' | 'invoice';
+  noun: 'quote' | 'invoice' | 'adjustment note';
   heading: string;
   /** Null on a draft. */
   number: string | null;
@@ -31,6 +32,8 @@ export interface DocumentView extends PricingView {
   balanceRows: AmountRow[];
   /** What the client is asked to do, if anything. */
   requestedAction: 'accept' | 'pay' | null;
+  /** True if `link` offers Pay by card. */
+  acceptsCard: boolean;
   isVoid: boolean;
   /** Where the PDF is kept, if this view of the document can never change. */
   frozenPdfPath: string | null;
@@ -56,7 +59,7 @@ export interface LineView {
 export function buildPricingView(pricing: Pricing): PricingView {
   const totals = calculateTotals(pricing);
   return {
-    lines: pricing.items.map((item) => ({
+    lines: [...pricing.items, ...getDeductionLines(pricing)].map((item) => ({
       description: item.description,
       summary: describeLine(item, pricing.gstRegistered),
       qty: item.qty,

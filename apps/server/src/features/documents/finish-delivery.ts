@@ -1,4 +1,4 @@
-import type { Delivery } from '@trade-service/domain';
+import { recordDeliveryFailure, recordDeliverySuccess, type Delivery } from '@trade-service/domain';
 import { createPostgresReader } from '../../database/postgres-store.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { writeBusiness } from '../../sync/write-business.ts';
@@ -9,11 +9,12 @@ export async function finishDelivery(
   { businessId, deliveryId }: { businessId: string; deliveryId: string },
   failureCode: Delivery['failureCode'],
 ): Promise<Delivery['status']> {
-  const status = failureCode === null ? 'sent' : 'failed';
-  await writeBusiness(dependencies, businessId, ({ store }) =>
-    store.update('deliveries', deliveryId, { status, failureCode }),
+  await writeBusiness(dependencies, businessId, (context) =>
+    failureCode === null
+      ? recordDeliverySuccess(context, deliveryId)
+      : recordDeliveryFailure(context, deliveryId, failureCode),
   );
-  return status;
+  return failureCode === null ? 'sent' : 'failed';
 }
 
 /** Marks a delivery as failed if the process that was sending it stopped, so that the owner can send again. */

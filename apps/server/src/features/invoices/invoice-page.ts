@@ -1,5 +1,14 @@
-import { formatDate, formatPhone, type InvoiceDisplayStatus } from '@trade-service/domain';
+import {
+  formatDate,
+  formatMoney,
+  formatPhone,
+  sumPortions,
+  type AdjustmentNote,
+  type InvoiceDisplayStatus,
+} from '@trade-service/domain';
 import { html } from 'ghtml';
+import { renderCopyableDetails } from '../../pages/copyable-details.ts';
+import { icons } from '../../pages/icons.ts';
 import type { Detail } from '../../pages/render-email.ts';
 import { renderDocumentPage, renderNotice, type DocumentPageOptions } from '../documents/document-page.ts';
 import type { DocumentView } from '../documents/document-view.ts';
@@ -8,42 +17,85 @@ export interface InvoicePageOptions {
   view: DocumentView;
   path: string;
   status: InvoiceDisplayStatus;
+  overpaidCents: number;
   transferDetails: Detail[];
+  adjustmentNotes: AdjustmentNote[];
+  /** After Pay by card: "paid", "cancelled" or "unavailable". */
+  checkoutResult: string | undefined;
 }
 
 export function renderInvoicePage(options: InvoicePageOptions): string {
   const { view, path } = options;
-  const asideHtml = view.requestedAction === 'pay' ? renderPaymentCard(options) : '';
+  const asideHtml = (view.requestedAction === 'pay' ? renderTransferCard(options) : '') + renderAdjustmentCard(options);
   return renderDocumentPage({ view, path, asideHtml, ...renderStatus(options) });
 }
 
-function renderStatus({ view, status }: InvoicePageOptions): Pick<DocumentPageOptions, 'badge' | 'actionsHtml'> {
+function renderStatus(options: InvoicePageOptions): Pick<DocumentPageOptions, 'badge' | 'actionsHtml'> {
+  const { view, status, overpaidCents } = options;
   const dueDay = formatDate(view.deadline.date, 'day');
+  const refundText =
+    overpaidCents > 0 &&
+    `You paid ${formatMoney(overpaidCents)} more than was owing. Call ${view.seller.name} on ${formatPhone(view.seller.phone)} about a refund.`;
+
   switch (status) {
     case 'paid':
       return {
         badge: { label: 'Paid', tone: 'success' },
-        actionsHtml: renderNotice('success', 'Thank you', 'This invoice has been paid in full.'),
+        actionsHtml: renderNotice('success', 'Thank you', refundText || 'This invoice has been paid in full.'),
+      };
+    case 'credited':
+      return {
+        badge: { label: 'Credited', tone: 'neutral' },
+        actionsHtml: renderNotice('neutral', 'This invoice was credited in full', 'There is nothing to pay.'),
       };
     case 'void':
       return {
         badge: { label: 'Void', tone: 'neutral' },
-        actionsHtml: renderNotice('neutral', 'This invoice was cancelled', 'There is nothing to pay.'),
+        actionsHtml: renderNotice('neutral', 'This invoice was cancelled', refundText || 'There is nothing to pay.'),
       };
     case 'overdue':
-      return { badge: { label: `Overdue since ${dueDay}`, tone: 'danger' }, actionsHtml: '' };
+      return { badge: { label: `Overdue since ${dueDay}`, tone: 'danger' }, actionsHtml: renderCardPayment(options) };
     case 'partially_paid':
-      return { badge: { label: `Balance due ${dueDay}`, tone: 'warning' }, actionsHtml: '' };
+      return { badge: { label: `Balance due ${dueDay}`, tone: 'warning' }, actionsHtml: renderCardPayment(options) };
     case 'draft':
     case 'sent':
-      return { badge: { label: `Due ${dueDay}`, tone: 'info' }, actionsHtml: '' };
+      return { badge: { label: `Due ${dueDay}`, tone: 'info' }, actionsHtml: renderCardPayment(options) };
   }
 }
 
-function renderPaymentCard({ view: { seller }, transferDetails }: InvoicePageOptions): string {
-  if (transferDetails.length === 0) {
-    return html`<section class="card"><h2>How to pay</h2><p>Call ${seller.name} on ${formatPhone(seller.phone)} to arrange payment.</p></section>`;
+function renderCardPayment({ view, path, checkoutResult }: InvoicePageOptions): string {
+  if (checkoutResult === 'paid') {
+    return html`
+      !${renderNotice('info', "We're confirming your payment", "It can take a minute to show. You don't need to pay again.")}
+      <a class="button primary" href="${path}?result=paid">Check again</a>
+    `;
   }
-  const rows = transferDetails.map(({ label, value }) => html`<div><dt>${label}</dt><dd>${value}</dd></div>`);
-  return html`<section class="card"><h2>Pay by bank transfer</h2><dl class="copyable">!${rows}</dl></section>`;
+  const form = html`<form method="post" action="${path}/pay"><button class="button primary">!${icons.creditCard} Pay by card</button></form>`;
+  return renderCheckoutNotice(checkoutResult) + (view.acceptsCard ? form : '');
+}
+
+function renderCheckoutNotice(checkoutResult: string | undefined): string {
+  if (checkoutResult === 'cancelled') return renderNotice('neutral', 'Payment cancelled', "You haven't been charged.");
+  if (checkoutResult !== 'unavailable') return '';
+  return renderNotice(
+    'warning',
+    "Card payments aren't available right now",
+    'Try again later, or pay another way below.',
+  );
+}
+
+function renderTransferCard({ view: { seller, acceptsCard }, transferDetails }: InvoicePageOptions): string {
+  if (transferDetails.length === 0) {
+    return html`<section class="card"><h2>${acceptsCard ? 'Other ways to pay' : 'How to pay'}</h2><p>Call ${seller.name} on ${formatPhone(seller.phone)} to arrange payment.</p></section>`;
+  }
+  return html`<section class="card"><h2>Pay by bank transfer</h2>!${renderCopyableDetails(transferDetails)}</section>`;
+}
+
+function renderAdjustmentCard({ path, adjustmentNotes }: InvoicePageOptions): string {
+  if (adjustmentNotes.length === 0) return '';
+  const rows = adjustmentNotes.map(
+    ({ id, number, reason, portions }) =>
+      html`<li><div class="grow"><strong>${formatMoney(sumPortions(portions).totalCents)} off</strong><p class="secondary-text">${number} · ${reason}</p></div><a class="icon-button" href="${path}/adjustments/${id}" aria-label="Download ${number}">!${icons.download}</a></li>`,
+  );
+  return html`<section class="card"><h2>Adjustment notes</h2><ul class="lines attachments">!${rows}</ul></section>`;
 }

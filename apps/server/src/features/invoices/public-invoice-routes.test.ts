@@ -1,12 +1,8 @@
-import { updateBusiness, voidInvoice, type Invoice } from '@trade-service/domain';
+import { updateBusiness, voidInvoice } from '@trade-service/domain';
 import { insertIssuedInvoice, insertPaymentFor } from '@trade-service/domain/testing';
 import { expect } from 'vitest';
+import { readPageText } from '../../../../../dev/testing/read-page-text.ts';
 import { test } from '../../../../../dev/testing/server-test.ts';
-
-async function readPageText(serverUrl: string, { publicToken }: Invoice): Promise<string> {
-  const page = await (await fetch(`${serverUrl}/i/${publicToken}`)).text();
-  return page.replace(/<style>.*<\/style>|<[^>]+>/gs, ' ').replace(/\s+/g, ' ');
-}
 
 test('the page shows the licence', async ({ server, owner }) => {
   await owner.write((context) => updateBusiness(context, { changes: { licence: 'QBCC 123456' } }));

@@ -37,6 +37,7 @@ export async function buildQuoteView(
     headline: { label: 'Total', amountCents: pricingView.totalCents },
     balanceRows: [],
     requestedAction: getQuoteDisplayStatus(quote, today) === 'sent' ? 'accept' : null,
+    acceptsCard: false,
     isVoid: false,
     frozenPdfPath: null,
   };

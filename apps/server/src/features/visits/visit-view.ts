@@ -49,15 +49,15 @@ export interface VisitMessage extends Pick<EmailContent, 'heading' | 'details' |
 
 export async function deliverVisitMessage(
   { smsSender, emailSender, fileStorage }: Dependencies,
-  { businessId, destination }: { businessId: string; destination: MessageDestination },
+  { businessId, deliveryId, destination }: { businessId: string; deliveryId: string; destination: MessageDestination },
   { seller, buyer }: VisitView,
   { summary, ...content }: VisitMessage,
 ): Promise<void> {
-  const to = destination.recipient;
+  const envelope = { to: destination.recipient, deliveryKey: { businessId, deliveryId } };
   const callLine = `Questions? Call ${formatPhone(seller.phone)}`;
   if (destination.channel === 'sms') {
     const linkLine = content.action && `${content.action.label}: ${content.action.link}`;
-    return smsSender.send({ to, body: [summary, linkLine, callLine].filter(Boolean).join('\n') });
+    return smsSender.send({ ...envelope, body: [summary, linkLine, callLine].filter(Boolean).join('\n') });
   }
 
   const body = renderEmail({
@@ -69,7 +69,7 @@ export async function deliverVisitMessage(
   });
   await emailSender.send({
     ...body,
-    to,
+    ...envelope,
     fromName: seller.name,
     replyTo: seller.email,
     subject: `${seller.name}: ${content.heading}`,

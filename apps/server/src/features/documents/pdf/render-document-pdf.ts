@@ -9,6 +9,12 @@ import { buildItemTable, buildTotals } from './item-table.ts';
 
 // Columns that hold users' text have fixed widths: in a flexible one, a long word pushes its neighbours off the page.
 
+const buyerLabels: Record<DocumentView['noun'], string> = {
+  quote: 'Prepared for',
+  invoice: 'Bill to',
+  'adjustment note': 'Issued to',
+};
+
 export function renderDocumentPdf(view: DocumentView, logo: Buffer | null): Promise<Buffer> {
   const watermarkText = getWatermarkText(view);
   return renderPdf({
@@ -68,7 +74,7 @@ function buildSummary({ buyer, noun, issueDate, deadline, headline }: DocumentVi
       {
         width: 185,
         stack: [
-          buildLabel(noun === 'quote' ? 'Prepared for' : 'Bill to'),
+          buildLabel(buyerLabels[noun]),
           { text: splitByFont(buyer.name), bold: true },
           { text: splitByFont(buyer.address) },
         ],
@@ -83,7 +89,7 @@ function buildSummary({ buyer, noun, issueDate, deadline, headline }: DocumentVi
   };
 }
 
-function buildActionPanel({ requestedAction, seller, number, link }: DocumentView): Content {
+function buildActionPanel({ requestedAction, acceptsCard, seller, number, link }: DocumentView): Content {
   const sections: Content[] = [];
   const transferDetails = requestedAction === 'pay' ? getTransferDetails(seller, number) : [];
   if (transferDetails.length > 0) {
@@ -95,10 +101,11 @@ function buildActionPanel({ requestedAction, seller, number, link }: DocumentVie
     ]);
   }
   if (requestedAction !== null && link !== null) {
+    const payWording: [string, string] = acceptsCard
+      ? ['Pay by card', 'Pay this invoice online']
+      : ['Online copy', 'View this invoice and its balance'];
     const [heading, linkText] =
-      requestedAction === 'accept'
-        ? ['Ready to go ahead?', 'Accept this quote online']
-        : ['Online copy', 'View this invoice and its balance'];
+      requestedAction === 'accept' ? ['Ready to go ahead?', 'Accept this quote online'] : payWording;
     sections.push([
       { text: heading, bold: true },
       { text: linkText, link, color: colors.primary, bold: true },

@@ -1,0 +1,1 @@
+export { StageInvoiceScreen as default } from '../../../../features/invoices/stage-invoice-screen.tsx';

@@ -1,0 +1,1 @@
+export { PriceBookScreen as default } from '../../../features/price-book/price-book-screen.tsx';

@@ -1,0 +1,53 @@
+import type { LineItem } from '@trade-service/domain';
+import { sizes } from '@trade-service/theme';
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { IconButton } from '../../ui/buttons/icon-button.tsx';
+import { Card } from '../../ui/lists/card.tsx';
+import { Row } from '../../ui/lists/row.tsx';
+
+/** A document's lines, each with buttons that move it one position. */
+export function ReorderCard({
+  items,
+  onChange,
+}: {
+  items: LineItem[];
+  onChange: (items: LineItem[]) => void;
+}): ReactElement {
+  function renderMoveButton(item: LineItem, index: number, direction: 'up' | 'down'): ReactElement {
+    const targetIndex = direction === 'up' ? index - 1 : index + 1;
+    if (targetIndex < 0 || targetIndex >= items.length) return <View style={styles.spacer} />;
+    return (
+      <IconButton
+        label={`Move ${item.description} ${direction}`}
+        icon={direction === 'up' ? ArrowUp : ArrowDown}
+        onPress={() => onChange(items.toSpliced(index, 1).toSpliced(targetIndex, 0, item))}
+      />
+    );
+  }
+
+  return (
+    <Card>
+      {items.map((item, index) => (
+        <Row
+          key={index}
+          title={item.description}
+          lineCount={2}
+          trailing={
+            <View style={styles.buttons}>
+              {renderMoveButton(item, index, 'up')}
+              {renderMoveButton(item, index, 'down')}
+            </View>
+          }
+        />
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', marginVertical: -8, marginRight: -8 },
+  spacer: { width: sizes.touchTarget },
+});

@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react';
+import { BackHeader } from '../../ui/layout/headers.tsx';
+import { Screen, ScrollBody } from '../../ui/layout/screen.tsx';
+import { OfflineBanner } from '../sync-status/offline-banner.tsx';
+import { StripeCard } from './stripe-card.tsx';
+
+export function IntegrationsScreen(): ReactElement {
+  return (
+    <Screen header={<BackHeader title="Integrations" />}>
+      <ScrollBody>
+        <OfflineBanner />
+        <StripeCard />
+      </ScrollBody>
+    </Screen>
+  );
+}

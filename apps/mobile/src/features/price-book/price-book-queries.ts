@@ -1,0 +1,20 @@
+import type { SavedItem } from '@trade-service/domain';
+import { sql } from 'kysely';
+import { parseJsonText } from '../../database/json-text.ts';
+import type { LocalReader } from '../../database/local-schema.ts';
+import { matchSearch } from '../../database/search-text.ts';
+
+/** Returns the saved items that match `search`, most used first. */
+export async function listSavedItems(
+  reader: LocalReader,
+  { search, limit }: { search: string; limit: number },
+): Promise<SavedItem[]> {
+  let query = reader
+    .selectFrom('savedItems')
+    .select('data')
+    .orderBy('useCount', 'desc')
+    .orderBy('searchText')
+    .limit(limit);
+  if (search.trim()) query = query.where(matchSearch(sql.ref('searchText'), search));
+  return (await query.execute()).map(({ data }) => parseJsonText(data));
+}

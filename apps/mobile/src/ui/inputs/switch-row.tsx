@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { Switch } from 'react-native';
+import { Row } from '../lists/row.tsx';
+import { useColors } from '../theme.ts';
+
+interface SwitchRowProps {
+  label: string;
+  hint?: string;
+  value: boolean;
+  onChange: (value: boolean) => void;
+}
+
+/** A card row with the platform's switch. */
+export function SwitchRow({ label, hint, value, onChange }: SwitchRowProps): ReactElement {
+  const colors = useColors();
+  return (
+    <Row
+      title={label}
+      subtitle={hint}
+      lineCount={0}
+      trailing={
+        <Switch
+          aria-label={label}
+          value={value}
+          onValueChange={onChange}
+          hitSlop={12}
+          trackColor={{ false: colors.textSecondary, true: colors.primary }}
+          thumbColor={colors.onBrand}
+        />
+      }
+    />
+  );
+}

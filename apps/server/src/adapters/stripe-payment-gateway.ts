@@ -1,0 +1,183 @@
+import { DomainError, type CardCharge } from '@trade-service/domain';
+import Stripe from 'stripe';
+import type { AccountStatus, GatewayEvent, PaymentGateway } from '../services/payment-gateway.ts';
+
+export interface StripeOptions {
+  baseUrl: string;
+  checkoutOrigin: string;
+  secretKey: string;
+  /** The signing secret of the Connect webhook endpoint. */
+  webhookSecret: string;
+}
+
+const REQUEST_TIMEOUT_MS = 10_000;
+const STATUS_TIMEOUT_MS = 3000;
+
+export function createStripePaymentGateway({
+  baseUrl,
+  checkoutOrigin,
+  secretKey,
+  webhookSecret,
+}: StripeOptions): PaymentGateway {
+  const { hostname, port, protocol } = new URL(baseUrl);
+  const stripe = new Stripe(secretKey, {
+    host: hostname,
+    ...(port && { port }),
+    protocol: protocol === 'http:' ? 'http' : 'https',
+    timeout: REQUEST_TIMEOUT_MS,
+    maxNetworkRetries: 1,
+    telemetry: false,
+  });
+
+  return {
+    checkoutOrigin,
+
+    async createAccount({ id, name, email }, idempotencyKey) {
+      const parameters: Stripe.V2.Core.AccountCreateParams = {
+        contact_email: email,
+        display_name: name,
+        dashboard: 'full',
+        identity: { country: 'au' },
+        defaults: { currency: 'aud', responsibilities: { fees_collector: 'stripe', losses_collector: 'stripe' } },
+        configuration: { merchant: { capabilities: { card_payments: { requested: true } } } },
+        metadata: { business_id: id },
+      };
+      const account = await stripe.v2.core.accounts.create(parameters, { idempotencyKey }).catch(throwUnavailable);
+      return account.id;
+    },
+
+    async createOnboardingLink({ accountId, returnUrl, refreshUrl }) {
+      const link = await stripe.v2.core.accountLinks
+        .create({
+          account: accountId,
+          use_case: {
+            type: 'account_onboarding',
+            account_onboarding: { return_url: returnUrl, refresh_url: refreshUrl },
+          },
+        })
+        .catch(throwUnavailable);
+      return link.url;
+    },
+
+    getAccountStatus: (accountId) =>
+      stripe.v2.core.accounts
+        .retrieve(
+          accountId,
+          { include: ['configuration.merchant', 'requirements'] },
+          { timeout: STATUS_TIMEOUT_MS, maxNetworkRetries: 0 },
+        )
+        .then(toAccountStatus, throwUnavailable),
+
+    async createCheckout({ accountId, idempotencyKey, invoiceId, ...request }) {
+      const parameters: Stripe.Checkout.SessionCreateParams = {
+        mode: 'payment',
+        line_items: [
+          {
+            quantity: 1,
+            price_data: {
+              currency: 'aud',
+              unit_amount: request.amountCents,
+              product_data: { name: request.description },
+            },
+          },
+        ],
+        allowed_payment_method_types: ['card'],
+        adaptive_pricing: { enabled: false },
+        client_reference_id: invoiceId,
+        customer_email: request.customerEmail ?? undefined,
+        payment_intent_data: { description: request.description, metadata: { invoice_id: invoiceId } },
+        success_url: request.successUrl,
+        cancel_url: request.cancelUrl,
+      };
+      const session = await stripe.checkout.sessions
+        .create(parameters, { stripeContext: accountId, idempotencyKey })
+        .catch(throwUnavailable);
+      return { sessionId: session.id, url: session.url };
+    },
+
+    async getCheckout({ accountId, sessionId }) {
+      const options = { stripeContext: accountId };
+      const session = await stripe.checkout.sessions
+        .retrieve(sessionId, { expand: ['payment_intent.latest_charge'] }, options)
+        .catch(throwUnavailable);
+      return { url: session.url, charge: await loadCharge(stripe, session, options).catch(throwUnavailable) };
+    },
+
+    async expireCheckout({ accountId, sessionId }) {
+      await stripe.checkout.sessions.expire(sessionId, {}, { stripeContext: accountId }).catch(throwUnavailable);
+    },
+
+    async findSessionId(accountId, chargeReference) {
+      const { data } = await stripe.checkout.sessions
+        .list({ payment_intent: chargeReference }, { stripeContext: accountId })
+        .catch(throwUnavailable);
+      return data[0]?.id ?? null;
+    },
+
+    readEvent(body, signature) {
+      let event: Stripe.Event;
+      try {
+        event = stripe.webhooks.constructEvent(body, signature, webhookSecret);
+      } catch {
+        // The SDK's error holds the whole body, which must not reach the log.
+        throw new DomainError('invalid_signature', 'Stripe-Signature does not match the body');
+      }
+      // A live endpoint also receives the test events of connected accounts.
+      return event.livemode === secretKey.includes('_live_') ? toGatewayEvent(event) : null;
+    },
+  };
+}
+
+function throwUnavailable(error: unknown): never {
+  throw new DomainError('stripe_unavailable', 'The Stripe request failed', { cause: error });
+}
+
+function toAccountStatus({ configuration, requirements }: Stripe.V2.Core.Account): AccountStatus {
+  const status = configuration?.merchant?.capabilities?.card_payments?.status;
+  if (status === 'active') return 'active';
+  if (status === 'rejected' || status === 'unsupported') return 'rejected';
+  const isAwaitingOwner = requirements?.entries?.some((entry) => entry.awaiting_action_from === 'user');
+  return status === 'pending' && !isAwaitingOwner ? 'pending' : 'onboarding';
+}
+
+async function loadCharge(
+  stripe: Stripe,
+  session: Stripe.Checkout.Session,
+  options: Stripe.RequestOptions,
+): Promise<CardCharge | null> {
+  const { payment_status, currency, amount_total, payment_intent: intent } = session;
+  if (payment_status !== 'paid' || currency !== 'aud') return null;
+  if (
+    amount_total === null ||
+    typeof intent !== 'object' ||
+    typeof intent?.latest_charge !== 'object' ||
+    !intent.latest_charge
+  ) {
+    throw new Error(`Session ${session.id} is paid, but has no amount_total or expanded latest_charge`);
+  }
+
+  const refunds: CardCharge['refunds'] = [];
+  for await (const { id, amount, created, status } of stripe.refunds.list({ payment_intent: intent.id }, options)) {
+    const hasFailed = status === 'failed' || status === 'canceled';
+    refunds.push({ reference: id, amountCents: amount, createdAt: toInstant(created), hasFailed });
+  }
+  return { reference: intent.id, amountCents: amount_total, paidAt: toInstant(intent.latest_charge.created), refunds };
+}
+
+function toGatewayEvent(event: Stripe.Event): GatewayEvent | null {
+  const accountId = event.account;
+  if (accountId === undefined) return null;
+  if (event.type === 'account.updated') return { subject: 'account', accountId };
+  if (event.type === 'checkout.session.completed' || event.type === 'checkout.session.async_payment_succeeded') {
+    return { subject: 'session', accountId, sessionId: event.data.object.id };
+  }
+  if (event.type === 'refund.created' || event.type === 'refund.updated' || event.type === 'refund.failed') {
+    const { payment_intent: chargeReference } = event.data.object;
+    return typeof chargeReference === 'string' ? { subject: 'refund', accountId, chargeReference } : null;
+  }
+  return null;
+}
+
+function toInstant(epochSeconds: number): string {
+  return new Date(epochSeconds * 1000).toISOString();
+}

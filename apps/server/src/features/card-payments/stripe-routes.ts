@@ -1,0 +1,71 @@
+import { emptyResponseSchema, idSchema, onboardingResponseSchema } from '@trade-service/domain';
+import { html } from 'ghtml';
+import { z } from 'zod';
+import type { Dependencies } from '../../dependencies.ts';
+import type { App } from '../../http/create-app.ts';
+import { getBusinessId } from '../../http/request-session.ts';
+import { sendPage, tokenParamsSchema } from '../../pages/configure-public-pages.ts';
+import { icons } from '../../pages/icons.ts';
+import { renderPage } from '../../pages/render-page.ts';
+import { addPaymentLink } from './payment-link.ts';
+import {
+  createOnboardingLink,
+  disconnectAccount,
+  getOnboarding,
+  ONBOARDING_PATH,
+  refreshAccountStatus,
+  startOnboarding,
+} from './stripe-connection.ts';
+
+const INTEGRATIONS_DEEP_LINK = 'tradeservice://settings/integrations';
+
+/** Each of these commands can be repeated safely, so none takes an idempotency key. */
+export function registerStripeRoutes(app: App, dependencies: Dependencies): void {
+  const response = { 200: emptyResponseSchema };
+
+  app.post('/api/stripe/connect', { schema: { response: { 200: onboardingResponseSchema } } }, async (request) => ({
+    url: await startOnboarding(dependencies, getBusinessId(request)),
+  }));
+
+  app.post('/api/stripe/refresh', { schema: { response } }, async (request) => {
+    await refreshAccountStatus(dependencies, getBusinessId(request));
+    return {};
+  });
+
+  app.post('/api/stripe/disconnect', { schema: { response } }, async (request) => {
+    await disconnectAccount(dependencies, getBusinessId(request));
+    return {};
+  });
+
+  app.post(
+    '/api/invoices/:documentId/payment-link',
+    { schema: { params: z.object({ documentId: idSchema }), response } },
+    async (request) => {
+      await addPaymentLink(dependencies, { businessId: getBusinessId(request), ...request.params });
+      return {};
+    },
+  );
+}
+
+/** The pages that Stripe's onboarding form sends the owner's browser to. */
+export function registerOnboardingPages(app: App, dependencies: Dependencies): void {
+  const options = { schema: { params: tokenParamsSchema } };
+
+  app.get(`${ONBOARDING_PATH}/:token`, options, async (request, reply) => {
+    const { businessId } = await getOnboarding(dependencies, request.params.token);
+    const status = await refreshAccountStatus(dependencies, businessId);
+    const heading = status === 'active' ? 'Stripe is connected' : 'Your progress is saved';
+    const body = html`<main class="card message">
+      <span class="emblem">!${icons.creditCard}</span>
+      <h1>${heading}</h1>
+      <p>You can close this page.</p>
+      <a class="button primary" href="${INTEGRATIONS_DEEP_LINK}">Back to the app</a>
+    </main>`;
+    return sendPage(reply, renderPage(heading, body));
+  });
+
+  app.get(`${ONBOARDING_PATH}/:token/refresh`, options, async ({ params: { token } }, reply) => {
+    const { accountId } = await getOnboarding(dependencies, token);
+    return reply.redirect(await createOnboardingLink(dependencies, accountId, token), 303);
+  });
+}

@@ -1,0 +1,48 @@
+import { z } from 'zod';
+import type { Dependencies } from '../../dependencies.ts';
+import type { App } from '../../http/create-app.ts';
+import type { GatewayEvent } from '../../services/payment-gateway.ts';
+import { reconcileSession } from './reconcile-checkouts.ts';
+import { refreshAccountStatus } from './stripe-connection.ts';
+
+export const STRIPE_WEBHOOK_PATH = '/webhooks/stripe';
+
+const schema = { body: z.instanceof(Buffer), headers: z.looseObject({ 'stripe-signature': z.string() }) };
+
+/** Needs a scope of its own, because the signature covers the body's exact bytes. */
+export function registerStripeWebhookRoute(app: App, dependencies: Dependencies): void {
+  app.addContentTypeParser('application/json', { parseAs: 'buffer' }, (_request, body, done) => done(null, body));
+
+  app.post(STRIPE_WEBHOOK_PATH, { schema }, async (request, reply) => {
+    const event = dependencies.paymentGateway.readEvent(request.body, request.headers['stripe-signature']);
+    try {
+      if (event) await handleEvent(dependencies, event);
+    } catch (error) {
+      // Even a DomainError is a 500 here, so that Stripe delivers the event again.
+      throw new Error('Stripe event not handled', { cause: error });
+    }
+    return reply.status(204).send();
+  });
+}
+
+async function handleEvent(dependencies: Dependencies, event: GatewayEvent): Promise<void> {
+  const { database, paymentGateway } = dependencies;
+  const { accountId } = event;
+  switch (event.subject) {
+    case 'session':
+      return reconcileSession(dependencies, event);
+    case 'refund': {
+      const sessionId = await paymentGateway.findSessionId(accountId, event.chargeReference);
+      if (sessionId !== null) await reconcileSession(dependencies, { accountId, sessionId });
+      return;
+    }
+    case 'account': {
+      const connection = await database
+        .selectFrom('stripeConnections')
+        .select('businessId')
+        .where('accountId', '=', accountId)
+        .executeTakeFirst();
+      if (connection) await refreshAccountStatus(dependencies, connection.businessId);
+    }
+  }
+}

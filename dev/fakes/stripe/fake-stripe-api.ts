@@ -1,0 +1,174 @@
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { z } from 'zod';
+import {
+  createStripeId,
+  FAKE_STRIPE_SECRETS,
+  type FakeAccount,
+  type FakeSession,
+  type FakeStripe,
+} from './fake-stripe.ts';
+
+const accountSchema = z.strictObject({
+  contact_email: z.email(),
+  display_name: z.string(),
+  dashboard: z.literal('full'),
+  identity: z.object({ country: z.string() }),
+  defaults: z.object({ responsibilities: z.object({ fees_collector: z.string(), losses_collector: z.string() }) }),
+  configuration: z.object({ merchant: z.object({}) }),
+  metadata: z.record(z.string(), z.string()).optional(),
+});
+
+const accountLinkSchema = z.strictObject({
+  account: z.string(),
+  use_case: z.object({ account_onboarding: z.strictObject({ return_url: z.url(), refresh_url: z.url() }) }),
+});
+
+// Version 1 bodies are forms, whose nested keys are kept flat here.
+const sessionSchema = z.object({
+  mode: z.literal('payment'),
+  'line_items[0][quantity]': z.literal('1'),
+  'line_items[0][price_data][currency]': z.string().length(3),
+  'line_items[0][price_data][unit_amount]': z.coerce.number().int().min(50).max(99_999_999),
+  'line_items[0][price_data][product_data][name]': z.string().min(1),
+  'payment_method_types[0]': z.never().optional(),
+  customer_email: z.email().optional(),
+  success_url: z.url(),
+  cancel_url: z.url(),
+});
+
+const idParamsSchema = z.object({ id: z.string() });
+const querySchema = z.record(z.string(), z.string());
+
+class ApiError extends Error {
+  readonly statusCode: number;
+
+  constructor(statusCode: number, message: string) {
+    super(message);
+    this.statusCode = statusCode;
+  }
+}
+
+/** The part of Stripe's API that the server calls, with its rules on keys, accounts, amounts and idempotency. */
+export function registerFakeStripeApi(app: FastifyInstance, stripe: FakeStripe): void {
+  const resultsByKey = new Map<string, { bodyText: string; result: object }>();
+
+  app.setErrorHandler((error: Error, _request, reply) => {
+    const statusCode = error instanceof ApiError ? error.statusCode : 400;
+    return reply
+      .status(statusCode)
+      .send({ error: { type: statusCode < 500 ? 'invalid_request_error' : 'api_error', message: error.message } });
+  });
+
+  app.addHook('onRequest', ({ headers }, _reply, done) => {
+    if (stripe.isDown) throw new ApiError(500, 'The fake Stripe is down');
+    if (headers.authorization !== `Bearer ${FAKE_STRIPE_SECRETS.secretKey}`) throw new ApiError(401, 'Invalid API key');
+    done();
+  });
+
+  function postIdempotently(path: string, handle: (request: FastifyRequest) => object): void {
+    app.post(path, (request) => {
+      const key = String(request.headers['idempotency-key'] ?? createStripeId('key'));
+      const bodyText = JSON.stringify(request.body);
+      const entry = resultsByKey.get(key) ?? { bodyText, result: handle(request) };
+      if (entry.bodyText !== bodyText) throw new ApiError(400, 'This idempotency key was used with other parameters');
+      resultsByKey.set(key, entry);
+      return entry.result;
+    });
+  }
+
+  function getAccount(id: unknown): FakeAccount {
+    const account = stripe.accounts.get(String(id));
+    if (!account) throw new ApiError(403, `No access to account ${String(id)}`);
+    return account;
+  }
+
+  function listSessions({ headers }: FastifyRequest): FakeSession[] {
+    const { id } = getAccount(headers['stripe-context']);
+    return [...stripe.sessions.values()].filter(({ accountId }) => accountId === id);
+  }
+
+  function getSession(request: FastifyRequest): FakeSession {
+    const session = listSessions(request).find(({ id }) => id === idParamsSchema.parse(request.params).id);
+    if (!session) throw new ApiError(404, 'No such checkout.session');
+    return session;
+  }
+
+  function filterByPaymentIntent(request: FastifyRequest): FakeSession[] {
+    return listSessions(request).filter(
+      ({ paymentIntent }) => paymentIntent?.id === querySchema.parse(request.query).payment_intent,
+    );
+  }
+
+  postIdempotently('/v2/core/accounts', ({ body }) => {
+    const id = createStripeId('acct');
+    stripe.accounts.set(id, { id, name: accountSchema.parse(body).display_name, status: 'restricted' });
+    return { id };
+  });
+
+  app.get('/v2/core/accounts/:id', ({ params, query }) => {
+    const { id, status } = getAccount(idParamsSchema.parse(params).id);
+    const includedFields = Object.values(querySchema.parse(query));
+    const entries = status === 'restricted' ? [{ awaiting_action_from: 'user' }] : [];
+    return {
+      id,
+      configuration: includedFields.includes('configuration.merchant')
+        ? { merchant: { capabilities: { card_payments: { status } } } }
+        : null,
+      requirements: includedFields.includes('requirements') ? { entries } : null,
+    };
+  });
+
+  postIdempotently('/v2/core/account_links', ({ body }) => {
+    const { account, use_case } = accountLinkSchema.parse(body);
+    const { return_url: returnUrl, refresh_url: refreshUrl } = use_case.account_onboarding;
+    const id = createStripeId('link');
+    stripe.accountLinks.set(id, { accountId: getAccount(account).id, returnUrl, refreshUrl, isUsed: false });
+    return { url: `${stripe.url}/setup/${id}` };
+  });
+
+  postIdempotently('/v1/checkout/sessions', ({ headers, body }) => {
+    const account = getAccount(headers['stripe-context']);
+    if (account.status !== 'active') throw new ApiError(400, 'This account cannot currently make charges');
+    const form = sessionSchema.parse(body);
+    const session: FakeSession = {
+      id: createStripeId('cs_test'),
+      accountId: account.id,
+      description: form['line_items[0][price_data][product_data][name]'],
+      amountCents: form['line_items[0][price_data][unit_amount]'],
+      currency: form['line_items[0][price_data][currency]'],
+      successUrl: form.success_url,
+      cancelUrl: form.cancel_url,
+      status: 'open',
+      paymentIntent: null,
+    };
+    stripe.sessions.set(session.id, session);
+    return stripe.serializeSession(session);
+  });
+
+  app.get('/v1/checkout/sessions/:id', (request) =>
+    stripe.serializeSession(
+      getSession(request),
+      querySchema.parse(request.query)['expand[0]'] === 'payment_intent.latest_charge',
+    ),
+  );
+
+  postIdempotently('/v1/checkout/sessions/:id/expire', (request) => {
+    const session = getSession(request);
+    if (session.status !== 'open') throw new ApiError(400, 'Only an open Checkout Session can be expired');
+    session.status = 'expired';
+    return stripe.serializeSession(session);
+  });
+
+  app.get('/v1/checkout/sessions', (request) =>
+    toList(filterByPaymentIntent(request).map((session) => stripe.serializeSession(session))),
+  );
+
+  app.get('/v1/refunds', (request) => {
+    const intentId = filterByPaymentIntent(request)[0]?.paymentIntent?.id;
+    return toList(stripe.refunds.filter((refund) => refund.payment_intent === intentId).reverse());
+  });
+}
+
+function toList(data: object[]): object {
+  return { object: 'list', data, has_more: false };
+}

@@ -1,0 +1,120 @@
+import { mkdir, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { reportBounce } from '../../dev/fakes/server/fake-delivery-reports.ts';
+import { INBOX_PATH } from '../../dev/server/inbox-page.ts';
+import { connectStripe, submitOnboarding } from '../support/connect-stripe.ts';
+import { expect, test } from '../support/fixtures.ts';
+import type { PhoneDriver } from '../support/phone-driver.ts';
+import { capturePage, captureScreen, screenshotDirectory } from './capture.ts';
+
+async function saveLatestPdf({ server }: PhoneDriver, name: string): Promise<void> {
+  await mkdir(join(screenshotDirectory, 'pdf'), { recursive: true });
+  await writeFile(
+    join(screenshotDirectory, 'pdf', `${name}.pdf`),
+    server.inbox.messages.at(-1)?.attachments.at(-1)?.content ?? '',
+  );
+}
+
+test('the price book', async ({ phone, page }) => {
+  await phone.signInToDemo();
+  await phone.tap('Settings', 'Price book');
+  await captureScreen(page, 'price-book');
+  await phone.tap('Tempering valve');
+  await captureScreen(page, 'saved-item');
+  await phone.tap('Cancel', 'Back', 'GST and invoicing');
+  await phone.getLabelled('Automatic reminders').click();
+  await captureScreen(page, 'automatic-reminders');
+  await phone.tap('Save', 'Back', 'Send quote to Sam O’Brien');
+  await phone.getButton('Jet blast a drain').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'price-book-suggestions');
+  await phone.tap('Jet blast a drain', 'Reorder');
+  await captureScreen(page, 'reorder-items');
+  await phone.tap('Done', 'Add item');
+  await phone.fill({ Description: 'hour' });
+  await captureScreen(page, 'item-suggestions');
+});
+
+test('an empty price book', async ({ phone, page }) => {
+  await phone.setUpBusiness();
+  await phone.tap('Settings', 'Price book');
+  await captureScreen(page, 'price-book-empty');
+});
+
+test('connecting Stripe', async ({ phone, page }) => {
+  await phone.signInToDemo();
+  await phone.tap('Settings', 'Integrations');
+  await captureScreen(page, 'integrations');
+  await (await submitOnboarding(phone, 'Connect Stripe', 'Save for later')).close();
+  await captureScreen(page, 'integrations-unfinished');
+  const stripePage = await submitOnboarding(phone, 'Continue setup', 'Finish setup');
+  await capturePage(stripePage, 'stripe-connected');
+  await stripePage.close();
+  await captureScreen(page, 'integrations-connected');
+  await phone.setOffline(true);
+  await phone.tap('Back', 'Integrations');
+  await captureScreen(page, 'integrations-offline');
+});
+
+test('a deposit, paid by card and then adjusted', async ({ phone, page, server }) => {
+  await phone.signInToDemo();
+  await connectStripe(phone);
+  await phone.openTab('Work');
+  await phone.choose('Jobs');
+  await phone.tap('Hot water replacement', 'More');
+  await phone.pick('Deposit or progress invoice');
+  await captureScreen(page, 'deposit');
+  await phone.tap('Create invoice');
+  await expect(phone.getButton('Priya Raman')).toBeVisible();
+  await captureScreen(page, 'invoice-payment-link');
+  await phone.send('Email');
+  const clientPage = await phone.openLatestLink();
+  const scriptedPage = await page.context().newPage();
+  await scriptedPage.goto(clientPage.url());
+  await capturePage(scriptedPage, 'invoice-card');
+  await scriptedPage.goto(`${clientPage.url()}?result=unavailable`);
+  await capturePage(scriptedPage, 'invoice-card-unavailable');
+  await scriptedPage.goto(`${clientPage.url()}?result=paid`);
+  await capturePage(scriptedPage, 'invoice-confirming');
+  await scriptedPage.close();
+  await clientPage.getByRole('button', { name: 'Pay by card' }).click();
+  await clientPage.getByRole('button', { name: /^Pay \$/ }).click();
+  await expect(phone.getText('Receipt sent')).toBeVisible();
+
+  await phone.tap('More');
+  await phone.pick('Adjustment note');
+  await phone.fill({ 'Amount off inc GST': '55', Reason: 'Smaller unit chosen' });
+  await captureScreen(page, 'adjustment-note');
+  await phone.tap('Issue adjustment note');
+  await expect(phone.getText('ADJ-0002 · Smaller unit chosen')).toBeVisible();
+  await captureScreen(page, 'invoice-overpaid');
+  await phone.getText('Created').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'invoice-timeline');
+  await clientPage.reload();
+  await capturePage(clientPage, 'invoice-overpaid');
+  await phone.tap('Receipt');
+  await expect.poll(() => server.inbox.messages.length).toBe(3);
+  await saveLatestPdf(phone, 'adjustment-note');
+  await clientPage.goto(`${server.url}${INBOX_PATH}/2`);
+  await capturePage(clientPage, 'receipt-email');
+
+  await phone.tap('Back', 'More');
+  await phone.pick('Create invoice');
+  await captureScreen(page, 'final-invoice');
+  await phone.send('Email');
+  await expect.poll(() => server.inbox.messages.length).toBe(4);
+  await saveLatestPdf(phone, 'final-invoice');
+});
+
+test('a reminder that bounces', async ({ phone, page, server }) => {
+  await phone.signInToDemo();
+  await phone.tap('2 invoices overdue', 'Mia Chen');
+  await captureScreen(page, 'invoice-overdue');
+  await phone.tap('Remind');
+  await reportBounce(server.url, await phone.getLatestDeliveryKey());
+  await expect(phone.getText('Reminder not delivered')).toBeVisible();
+  await captureScreen(page, 'invoice-bounced');
+  await phone.tap('Back');
+  await phone.openTab('Today');
+  await phone.getButton('Email to Mia Chen bounced').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'today-bounced');
+});
