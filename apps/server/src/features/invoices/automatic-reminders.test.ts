@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { toInstant, updateBusiness, type Invoice } from '@trade-service/domain';
+import { recordCardCharge, toInstant, updateBusiness, type Invoice } from '@trade-service/domain';
 import { insertDraftInvoice, insertIssuedInvoice, insertPaymentFor } from '@trade-service/domain/testing';
 import { expect, vi } from 'vitest';
 import { test, type TestServer } from '../../../../../dev/testing/server-test.ts';
@@ -88,6 +88,18 @@ test('no reminder is sent until the owner turns them on', async ({ server, owner
 test('no reminder follows payment', async ({ server, owner }) => {
   const invoice = await sendInvoice(owner);
   await owner.write((context) => insertPaymentFor(context, invoice, 11_000));
+
+  await runReminders(server, owner, '2027-01-22');
+
+  expect(await countReminders(owner, invoice)).toBe(0);
+});
+
+test('no reminder follows a card refund', async ({ server, owner }) => {
+  const invoice = await sendInvoice(owner);
+  const refunds = [{ reference: 're_1', amountCents: 11_000, createdAt: server.time.now, hasFailed: false }];
+  await owner.write((context) =>
+    recordCardCharge(context, invoice.id, { reference: 'pi_1', amountCents: 11_000, paidAt: server.time.now, refunds }),
+  );
 
   await runReminders(server, owner, '2027-01-22');
 

@@ -71,7 +71,10 @@ async function sendReminderIfDue(
     ({ id, createdAt }) =>
       id === deliveryId || countDaysBetween(getLocalDate(createdAt, business.timezone), today) < REMINDER_GAP_DAYS,
   );
-  if (!wasDelivered || isTooSoon) return;
+  // A refund in Stripe reopens the balance, which the owner may not mean to collect.
+  const payments = await store.list('payments', 'invoiceId', invoiceId);
+  const wasRefunded = payments.some(({ amountCents, externalRef }) => amountCents < 0 && externalRef !== null);
+  if (!wasDelivered || isTooSoon || wasRefunded) return;
 
   await sendFollowUp(dependencies, {
     businessId: business.id,
