@@ -30,6 +30,7 @@ test('acceptance check 6: paying by card on the public page pays the invoice', a
   await expect(clientPage.getByText('This invoice has been paid in full.')).toBeVisible();
   await expect(phone.getText('Paid in full')).toBeVisible();
   await expect(phone.getText('Card via Stripe · Tue 12 Jan')).toBeVisible();
+  await expect(phone.getText('Receipt sent')).toBeVisible();
 });
 
 test('a declined card and a cancelled checkout leave the invoice unpaid', async ({ phone }) => {
