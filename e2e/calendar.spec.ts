@@ -6,7 +6,7 @@ import {
   getVisitBlock,
   HOUR_HEIGHT,
   liftVisit,
-  swipe,
+  swipeHorizontally,
 } from './support/calendar-gestures.ts';
 import { addDemoJobs, listServerStarts } from './support/calendar-records.ts';
 import { expect, test } from './support/fixtures.ts';
@@ -154,13 +154,13 @@ test('the day opens at its first visit', async ({ phone, page }) => {
 });
 
 test('swiping the grid left shows the next day', async ({ phone, page }) => {
-  await swipe(page, await hoverCenter(phone.getButton('Add a job, Tue 12 Jan, 9 am')), -150);
+  await swipeHorizontally(page, await hoverCenter(phone.getButton('Add a job, Tue 12 Jan, 9 am')), -150);
 
   await expect(phone.getText('Wed 13 Jan')).toBeVisible();
 });
 
 test('swiping the week strip right shows the previous week', async ({ phone, page }) => {
-  await swipe(page, await hoverCenter(phone.getLabelled('Tuesday 12 January, 4 visits')), 150);
+  await swipeHorizontally(page, await hoverCenter(phone.getLabelled('Tuesday 12 January, 4 visits')), 150);
 
   await expect(phone.getText('Tue 5 Jan')).toBeVisible();
 });

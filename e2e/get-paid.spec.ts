@@ -33,6 +33,20 @@ test('acceptance check 6: paying by card on the public page pays the invoice', a
   await expect(phone.getText('Receipt sent')).toBeVisible();
 });
 
+test('reissuing a void deposit sends it again under a new number', async ({ phone }) => {
+  await sendDeposit(phone);
+  await phone.tap('More');
+  await phone.pick('Void invoice');
+  await phone.confirm('Void invoice');
+
+  await phone.tap('More');
+  await phone.pick('Reissue');
+  await phone.send('Email');
+
+  await expect(phone.getText('Tax Invoice INV-0143')).toBeVisible();
+  await expect(phone.getLabelled('Total $179.85')).toBeVisible();
+});
+
 test('a declined card and a cancelled checkout leave the invoice unpaid', async ({ phone }) => {
   await connectStripe(phone);
   await phone.tap('Invoice Tom Nguyen');

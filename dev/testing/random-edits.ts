@@ -117,6 +117,7 @@ function buildInputs(
     updateInvoice: invoice && { invoiceId: invoice.id, changes, baseItemsHash: hashItems(invoice.items) },
     deleteInvoice: invoice && { invoiceId: invoice.id },
     voidInvoice: invoice && { invoiceId: invoice.id },
+    reissueInvoice: invoice && { invoiceId: invoice.id },
     recordPayment: invoice && {
       paymentId: randomUUID(),
       invoiceId: invoice.id,

@@ -49,7 +49,7 @@ export async function dragVisit(block: Locator, { x = 0, y = 0 }: Partial<Point>
 }
 
 /** Swipes horizontally by `distance`, from `start`. */
-export async function swipe(page: Page, start: Point, distance: number): Promise<void> {
+export async function swipeHorizontally(page: Page, start: Point, distance: number): Promise<void> {
   await page.mouse.move(start.x, start.y);
   await page.mouse.down();
   await page.mouse.move(start.x + distance, start.y, { steps: 4 });

@@ -207,6 +207,7 @@ async function buildInputsForRowsOf(owner: TestOwner): Promise<{ [Name in Mutati
     updateInvoice: { ...update, invoiceId: draftId },
     deleteInvoice: { invoiceId: draftId },
     voidInvoice: { invoiceId: invoice.id },
+    reissueInvoice: { invoiceId: invoice.id },
     recordPayment: {
       paymentId: randomUUID(),
       invoiceId: invoice.id,

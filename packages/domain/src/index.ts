@@ -33,6 +33,8 @@ export * from './invoices/invoice.ts';
 export * from './invoices/issue-invoice.ts';
 export * from './invoices/record-payment.ts';
 export * from './invoices/record-refund.ts';
+export * from './invoices/refresh-balance.ts';
+export * from './invoices/reissue-invoice.ts';
 export * from './invoices/reminder-schedule.ts';
 export * from './invoices/reverse-payment.ts';
 export * from './invoices/stage-limits.ts';

@@ -11,7 +11,7 @@ const ticketsSchema = z.object({ data: z.array(outcomeSchema) });
 const receiptsSchema = z.object({ data: z.record(z.string(), outcomeSchema) });
 
 export function createExpoPushSender({ baseUrl, accessToken }: { baseUrl: string; accessToken?: string }): PushSender {
-  async function post(operation: string, body: unknown): Promise<unknown> {
+  async function postOperation(operation: string, body: unknown): Promise<unknown> {
     const response = await fetch(`${baseUrl}/--/api/v2/push/${operation}`, {
       method: 'POST',
       headers: { 'content-type': 'application/json', ...(accessToken && { authorization: `Bearer ${accessToken}` }) },
@@ -32,7 +32,7 @@ export function createExpoPushSender({ baseUrl, accessToken }: { baseUrl: string
         priority: 'high',
         channelId: 'default',
       }));
-      const { data: tickets } = ticketsSchema.parse(await post('send', messages));
+      const { data: tickets } = ticketsSchema.parse(await postOperation('send', messages));
       const tokensByTicketId: Record<string, string> = {};
       tokens.forEach((token, index) => {
         const ticketId = tickets[index]?.id;
@@ -42,7 +42,7 @@ export function createExpoPushSender({ baseUrl, accessToken }: { baseUrl: string
     },
 
     async listDeadTickets(ticketIds) {
-      const { data: receipts } = receiptsSchema.parse(await post('getReceipts', { ids: ticketIds }));
+      const { data: receipts } = receiptsSchema.parse(await postOperation('getReceipts', { ids: ticketIds }));
       return ticketIds.filter((ticketId) => isDeviceGone(receipts[ticketId]));
     },
   };

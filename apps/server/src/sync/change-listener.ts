@@ -21,19 +21,19 @@ export async function startChangeListener(databaseUrl: string, logger: Logger): 
   const logError = (error: unknown): void => logger.warn({ err: error }, 'Change listener connection failed');
   const notifyAll = (): void => emitter.eventNames().forEach((businessId) => emitter.emit(businessId));
 
-  async function connect(): Promise<void> {
+  async function connectClient(): Promise<void> {
     client = new pg.Client({ connectionString: databaseUrl, keepAlive: true });
     client.on('notification', ({ payload = '' }) => emitter.emit(payload));
     client.on('error', logError);
     client.once('end', () => {
-      if (!isStopped) reconnectTimer = setTimeout(() => void connect().catch(logError), RECONNECT_DELAY_MS);
+      if (!isStopped) reconnectTimer = setTimeout(() => void connectClient().catch(logError), RECONNECT_DELAY_MS);
     });
     await client.connect();
     await client.query(`listen ${CHANGE_CHANNEL}`);
     // Notifications sent while disconnected are lost.
     notifyAll();
   }
-  await connect();
+  await connectClient();
 
   return {
     subscribe(businessId, listener) {

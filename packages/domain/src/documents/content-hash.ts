@@ -1,10 +1,12 @@
 import { NIL as NIL_UUID, v5 as uuidV5 } from 'uuid';
 import { z } from 'zod';
 import { DomainError } from '../errors/domain-error.ts';
-import type { LineItem } from '../money/line-item.ts';
+import type { Deduction, LineItem } from '../money/line-item.ts';
 import type { DocumentContent } from './document-content.ts';
 
 // Staleness is detected by hash, not by a counter: two offline phones can reach the same count with different items.
+
+type HashedContent = DocumentContent & { deductions?: readonly Deduction[] };
 
 /** The `hashItems` of the list that an edit started from. Null overwrites, after the user has chosen to. */
 export const baseItemsHashSchema = z.string().nullable();
@@ -16,9 +18,13 @@ export function hashItems(items: readonly LineItem[]): string {
 }
 
 /** Identifies the content that the user saw when they sent or issued a document. */
-export function hashContent(content: DocumentContent, gstRegistered: boolean): string {
-  const { clientId, locationId, title, items, taxMode, notes } = content;
-  return hashValues([clientId, locationId, title, hashItems(items), taxMode, notes, gstRegistered]);
+export function hashContent(content: HashedContent, gstRegistered: boolean): string {
+  const { clientId, locationId, title, items, taxMode, notes, deductions = [] } = content;
+  // A deduction's description is left out, because it changes when the server numbers the deposit.
+  const deductionKeys = deductions
+    .map(({ invoiceId, gstCode, subtotalCents, gstCents }) => `${invoiceId} ${gstCode} ${subtotalCents} ${gstCents}`)
+    .sort();
+  return hashValues([clientId, locationId, title, hashItems(items), taxMode, notes, deductionKeys, gstRegistered]);
 }
 
 export function assertItemsUnchanged(items: readonly LineItem[], baseItemsHash: string | null): void {
@@ -28,7 +34,7 @@ export function assertItemsUnchanged(items: readonly LineItem[], baseItemsHash: 
   }
 }
 
-export function assertContentUnchanged(content: DocumentContent, gstRegistered: boolean, contentHash: string): void {
+export function assertContentUnchanged(content: HashedContent, gstRegistered: boolean, contentHash: string): void {
   const currentHash = hashContent(content, gstRegistered);
   if (contentHash !== currentHash) {
     throw new DomainError('stale_document', `contentHash is ${contentHash}; expected ${currentHash}`);

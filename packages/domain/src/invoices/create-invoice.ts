@@ -17,7 +17,7 @@ export const createInvoiceInputSchema = invoiceFieldsSchema.extend({
 
 export async function createInvoice(
   context: MutationContext,
-  { invoiceId, visitIds, ...fields }: z.infer<typeof createInvoiceInputSchema>,
+  { invoiceId, ...fields }: z.infer<typeof createInvoiceInputSchema>,
 ): Promise<void> {
   await assertValidContent(context, fields);
   if (fields.jobId !== null) await context.store.get('jobs', fields.jobId);
@@ -39,5 +39,5 @@ export async function createInvoice(
     seller: null,
     buyer: null,
   });
-  await linkVisits(context.store, invoiceId, visitIds);
+  await linkVisits(context.store, invoiceId, fields.visitIds);
 }

@@ -13,6 +13,7 @@ import { buildItem } from '../testing/builders.ts';
 import { createTestContext, insertAdjustmentNote, insertJob, type TestContext } from '../testing/test-context.ts';
 import { getInvoicePricing, type Invoice } from './invoice.ts';
 import { issueInvoice } from './issue-invoice.ts';
+import { getReplacementInvoiceId, reissueInvoice } from './reissue-invoice.ts';
 import { voidInvoice } from './void-invoice.ts';
 
 async function createDeposit(context: TestContext, job: Job, amountCents: number): Promise<string> {
@@ -172,4 +173,40 @@ test('a deducted deposit cannot be voided', async () => {
   await issueDraft(context, await createFinal(context, job));
 
   await expect(voidInvoice(context, { invoiceId: deposit.id })).rejects.toMatchObject({ code: 'invoice_deducted' });
+});
+
+test('a reissued deposit is deducted', async () => {
+  const context = await createTestContext();
+  const job = await insertJob(context, null);
+  const { id: invoiceId } = await issueDraft(context, await createDeposit(context, job, 2200));
+  await voidInvoice(context, { invoiceId });
+
+  await reissueInvoice(context, { invoiceId });
+  await issueDraft(context, getReplacementInvoiceId(invoiceId));
+
+  expect((await issueDraft(context, await createFinal(context, job))).totalCents).toBe(8800);
+});
+
+test('a reissued final invoice deducts the deposit', async () => {
+  const context = await createTestContext();
+  const job = await insertJob(context, null);
+  await issueDraft(context, await createDeposit(context, job, 2200));
+  const { id: invoiceId } = await issueDraft(context, await createFinal(context, job));
+  await voidInvoice(context, { invoiceId });
+
+  await reissueInvoice(context, { invoiceId });
+
+  expect((await issueDraft(context, getReplacementInvoiceId(invoiceId))).totalCents).toBe(8800);
+});
+
+test('a final invoice is not issued with deductions that the owner has not seen', async () => {
+  const context = await createTestContext();
+  const job = await insertJob(context, null);
+  const deposit = await issueDraft(context, await createDeposit(context, job, 2200));
+  const invoiceId = await createFinal(context, job);
+  const contentHash = hashContent(await context.store.get('invoices', invoiceId), true);
+
+  await voidInvoice(context, { invoiceId: deposit.id });
+
+  await expect(issueInvoice(context, { invoiceId, contentHash })).rejects.toMatchObject({ code: 'stale_document' });
 });

@@ -22,6 +22,8 @@ export const stageSchema = z.enum(['deposit', 'progress']);
 export const invoiceSchema = invoiceFieldsSchema.extend({
   id: idSchema,
   jobId: idSchema.nullable(),
+  /** The visits that it was created for. A void invoice keeps the list, for its replacement. */
+  visitIds: z.array(idSchema),
   status: z.enum(['draft', 'sent', 'partially_paid', 'paid', 'void']),
   /** Set on an invoice for part of a job, which the job's next ordinary invoice deducts. */
   stage: stageSchema.nullable(),

@@ -18,7 +18,7 @@ export async function recordPayment(
   context: MutationContext,
   { paymentId, contentHash, ...fields }: z.infer<typeof recordPaymentInputSchema>,
 ): Promise<void> {
-  // Money received for an invoice that is already issued is recorded whatever the phone showed.
+  // Money received for an invoice that is already issued is recorded whatever the phone showed. A void one is refused.
   const { status } = await context.store.get('invoices', fields.invoiceId);
   await issueInvoice(context, { invoiceId: fields.invoiceId, contentHash: status === 'draft' ? contentHash : null });
   await insertPayment(context, { ...fields, id: paymentId, reversedPaymentId: null, externalRef: null });

@@ -1,6 +1,13 @@
 import { deriveId } from '../fields/id.ts';
 import { getMutationDate, type MutationContext } from '../mutations/mutation-context.ts';
-import { addMinutes, addMonths, countMinutesBetween, getLocalTime, toInstant } from '../time/local-time.ts';
+import {
+  addMinutes,
+  addMonths,
+  countMinutesBetween,
+  getLocalDate,
+  getLocalTime,
+  toInstant,
+} from '../time/local-time.ts';
 import { listOccurrenceDates } from './expand-recurrence.ts';
 import { getRecurrence } from './job.ts';
 import type { Schedule, TimeRange } from './schedule.ts';
@@ -25,7 +32,9 @@ export async function regenerateVisits(context: MutationContext, options: Genera
   for (const visit of visits) {
     const { occurrenceDate, state, isException, invoiceId } = visit;
     if (occurrenceDate === null || occurrenceDate < options.firstDate) continue;
-    if (state !== 'planned' || isException || invoiceId !== null) continue;
+    // A multi-day job is invoiced as a whole, so its days can still change.
+    const isBilledByItself = invoiceId !== null && options.schedule.scheduleType === 'recurring';
+    if (state !== 'planned' || isException || isBilledByItself) continue;
 
     if (!dates.has(occurrenceDate)) {
       await context.store.delete('visits', visit.id);
@@ -37,18 +46,28 @@ export async function regenerateVisits(context: MutationContext, options: Genera
   await insertMissingVisits(context, options, visits);
 }
 
-/** Inserts a visit for each scheduled date that has none. A moved or skipped visit still holds its date. */
+/**
+ * Inserts a visit for each scheduled date that has none. A moved or skipped visit still holds its date, and a visit
+ * whose date has left the schedule holds the date that it was moved to.
+ */
 export async function insertMissingVisits(
   context: MutationContext,
   options: GenerationOptions,
   visits: Visit[],
 ): Promise<void> {
   const { jobId, schedule } = options;
+  const scheduledDates = new Set(listScheduledDates(context, options, visits));
   const filledDates = new Set(visits.map(({ occurrenceDate }) => occurrenceDate));
+  for (const { occurrenceDate, isException, state, startAt } of visits) {
+    const hasLeftSchedule = occurrenceDate !== null && !scheduledDates.has(occurrenceDate);
+    if (hasLeftSchedule && isException && state !== 'skipped') {
+      filledDates.add(getLocalDate(startAt, context.business.timezone));
+    }
+  }
   const usedIds = new Set(visits.map(({ id }) => id));
   const getTimes = createTimeResolver(schedule, context.business.timezone);
 
-  for (const occurrenceDate of listScheduledDates(context, options, visits)) {
+  for (const occurrenceDate of scheduledDates) {
     if (filledDates.has(occurrenceDate)) continue;
     const id = getOccurrenceVisitId(jobId, occurrenceDate);
     if (!usedIds.has(id))

@@ -170,3 +170,26 @@ test('a multi-day job has one visit per chosen day', async () => {
 
   expect(await listJobVisits(context.store, job.id)).toMatchObject([TEST_TIMES, thursday21]);
 });
+
+test('changing the rule to the day that a visit was moved to adds no second visit on that day', async () => {
+  const { context, jobId, visit, listStarts } = await setUpSeries();
+  await moveVisits(context, { moves: [{ visit, ...thursday21 }] });
+
+  await scheduleJob(context, { jobId, schedule: buildSeriesSchedule('FREQ=WEEKLY;BYDAY=TH;COUNT=2') });
+
+  expect(await listStarts()).toEqual(['01-13T23:00', '01-20T23:00']);
+});
+
+test('choosing the day of a skipped one-off visit for a multi-day job restores the visit', async () => {
+  const context = await createTestContext();
+  const visit = await insertVisit(context);
+  await skipVisit(context, { visit });
+  const dates = ['2027-01-12', '2027-01-13'];
+
+  await scheduleJob(context, {
+    jobId: visit.jobId,
+    schedule: { ...TEST_TIMES, scheduleType: 'multiday', rrule: null, dates },
+  });
+
+  expect((await listJobVisits(context.store, visit.jobId)).map(({ state }) => state)).toEqual(['planned', 'planned']);
+});

@@ -28,8 +28,12 @@ export async function scheduleJob(
   }
   await context.store.update('jobs', jobId, schedule);
 
-  if (schedule.scheduleType === 'oneoff') await upsertOneOffVisit(context, job, schedule);
-  else await regenerateVisits(context, { jobId, schedule, firstDate: getFirstEditableDate(context, job, schedule) });
+  if (schedule.scheduleType === 'oneoff') {
+    await upsertOneOffVisit(context, job, schedule);
+  } else {
+    if (job.scheduleType === 'oneoff') await restoreChosenVisit(context, jobId, schedule);
+    await regenerateVisits(context, { jobId, schedule, firstDate: getFirstEditableDate(context, job, schedule) });
+  }
   await refreshJobStatus(context, jobId);
 }
 
@@ -76,6 +80,15 @@ async function upsertOneOffVisit(context: MutationContext, job: Job, schedule: S
     occurrenceDate,
     isException: false,
   });
+}
+
+/** Restores a skipped one-off visit whose date the owner has chosen again. */
+async function restoreChosenVisit(context: MutationContext, jobId: string, schedule: Schedule): Promise<void> {
+  const visit = await context.store.find('visits', getOneOffVisitId(jobId));
+  const chosenDates = [getLocalDate(schedule.startAt, context.business.timezone), ...schedule.dates];
+  if (visit?.state === 'skipped' && chosenDates.some((date) => date === visit.occurrenceDate)) {
+    await updateVisit(context, visit, { state: 'planned', startedAt: null, isException: false });
+  }
 }
 
 /** A series keeps its past, except when it is new. The days of a multi-day job are all the owner's explicit choice. */

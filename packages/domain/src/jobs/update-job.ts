@@ -1,9 +1,11 @@
 import { z } from 'zod';
 import { assertItemsUnchanged, baseItemsHashSchema } from '../documents/content-hash.ts';
 import { assertValidContent } from '../documents/document-content.ts';
+import { DomainError } from '../errors/domain-error.ts';
 import { idSchema } from '../fields/id.ts';
 import type { MutationContext } from '../mutations/mutation-context.ts';
-import { jobFieldsSchema } from './job.ts';
+import { jobFieldsSchema, type Job } from './job.ts';
+import { freezeVisitPricing } from './visit-billing.ts';
 import { updateVisit } from './write-visit.ts';
 
 export const updateJobInputSchema = z.object({
@@ -19,8 +21,21 @@ export async function updateJob(
   const job = await context.store.get('jobs', jobId);
   if (changes.items) assertItemsUnchanged(job.items, baseItemsHash);
   await assertValidContent(context, { ...job, ...changes });
+  if (changes.clientId !== undefined && changes.clientId !== job.clientId) {
+    await assertClientCanChange(context, job);
+    await revokeClientLinks(context, jobId);
+  }
+  if (changes.items || changes.taxMode) await freezeVisitPricing(context.store, job);
   await context.store.update('jobs', jobId, changes);
-  if (changes.clientId !== undefined && changes.clientId !== job.clientId) await revokeClientLinks(context, jobId);
+}
+
+/** The new client would be billed for the previous client's visits, or credited with their deposit. */
+async function assertClientCanChange({ store }: MutationContext, { id, scheduleType }: Job): Promise<void> {
+  const hasInvoice = (await store.list('invoices', 'jobId', id)).some(({ status }) => status !== 'void');
+  const hasDoneVisit = (await store.list('visits', 'jobId', id)).some(({ state }) => state === 'done');
+  if (hasInvoice || (scheduleType === 'recurring' && hasDoneVisit)) {
+    throw new DomainError('job_has_billing', `Job ${id} has an invoice or a done visit, so clientId cannot change`);
+  }
 }
 
 /** The previous client's booking and tracking links would show the new client's name and address. */

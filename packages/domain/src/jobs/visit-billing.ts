@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit/array';
+import { sortBy, uniq } from 'es-toolkit/array';
 import type { DocumentContent } from '../documents/document-content.ts';
 import { DomainError } from '../errors/domain-error.ts';
 import type { Store } from '../store/store.ts';
@@ -10,6 +10,38 @@ import type { Visit } from './visit.ts';
 export interface JobVisit {
   job: Job;
   visit: Visit;
+}
+
+export function getVisitPricing({ job, visit }: JobVisit): Pick<Job, 'items' | 'taxMode'> {
+  return visit.frozenPricing ?? job;
+}
+
+/** Keeps a series' done visits at the prices of `job`. Call it before those change. A job with no items has none to keep. */
+export async function freezeVisitPricing(store: Store, { id, scheduleType, items, taxMode }: Job): Promise<void> {
+  if (scheduleType !== 'recurring' || items.length === 0) return;
+  for (const visit of await store.list('visits', 'jobId', id)) {
+    if (visit.state === 'done' && visit.frozenPricing === null) {
+      await store.update('visits', visit.id, { frozenPricing: { items, taxMode } });
+    }
+  }
+}
+
+/**
+ * Returns the visits that a new invoice for `job` bills, in time order. For a series those are its done visits in the
+ * tax mode of the earliest, or else the started or next visit. For another job they are all that aren't skipped.
+ */
+export function selectVisitsToBill(job: Job, visits: Visit[]): Visit[] {
+  const unbilledVisits = sortBy(
+    visits.filter(({ state, invoiceId }) => invoiceId === null && state !== 'skipped'),
+    ['startAt'],
+  );
+  if (job.scheduleType !== 'recurring') return unbilledVisits;
+
+  const doneVisits = unbilledVisits.filter(({ state }) => state === 'done');
+  const taxModes = doneVisits.map((visit) => getVisitPricing({ job, visit }).taxMode);
+  if (doneVisits.length > 0) return doneVisits.filter((_visit, index) => taxModes[index] === taxModes[0]);
+  const currentVisit = unbilledVisits.find(({ state }) => state !== 'planned') ?? unbilledVisits[0];
+  return currentVisit ? [currentVisit] : [];
 }
 
 /**
@@ -26,17 +58,21 @@ export function buildVisitInvoiceContent(jobVisits: [JobVisit, ...JobVisit[]], t
     title: titles.length === 1 ? firstJob.title : 'Regular services',
     items: jobVisits.flatMap(({ job, visit }) => {
       const day = formatDate(getLocalDate(visit.startAt, timezone), 'day');
-      return job.items.map((item) => ({ ...item, description: `${day}: ${item.description}` }));
+      return getVisitPricing({ job, visit }).items.map((item) => ({
+        ...item,
+        description: `${day}: ${item.description}`,
+      }));
     }),
-    taxMode: firstJob.taxMode,
+    taxMode: getVisitPricing(jobVisits[0]).taxMode,
     notes: '',
   };
 }
 
-/** Puts visits on an invoice, and refuses one that is on another already. */
+/** Puts visits on an invoice, and refuses one that is on another already. One that a schedule edit removed is ignored. */
 export async function linkVisits(store: Store, invoiceId: string, visitIds: string[]): Promise<void> {
   for (const visitId of visitIds) {
-    const visit = await store.get('visits', visitId);
+    const visit = await store.find('visits', visitId);
+    if (!visit) continue;
     if (visit.invoiceId !== null)
       throw new DomainError('visit_already_billed', `Visit ${visitId} has invoiceId ${visit.invoiceId}`);
     await store.update('visits', visitId, { invoiceId });

@@ -23,14 +23,29 @@ export async function completeVisit(context: MutationContext, input: VisitInput)
 export async function skipVisit(context: MutationContext, input: VisitInput): Promise<void> {
   const visit = await getOrRecreateVisit(context, input.visit);
   if (visit.state === 'done') throw new DomainError('visit_finished', `Visit ${visit.id} has state done`);
+  await assertNotOnSeriesDraft(context, visit);
   await updateProgress(context, visit, { state: 'skipped' });
 }
 
 /** Undoes `completeVisit` or `skipVisit`. */
 export async function reopenVisit(context: MutationContext, input: VisitInput): Promise<void> {
   const visit = await getOrRecreateVisit(context, input.visit);
-  const changes: Partial<Visit> = { state: visit.startedAt ? 'started' : 'planned', completedAt: null };
+  const changes: Partial<Visit> = {
+    state: visit.startedAt ? 'started' : 'planned',
+    completedAt: null,
+    frozenPricing: null,
+  };
   await updateProgress(context, visit, isVisitMovable(visit) ? {} : changes);
+}
+
+/** A series' draft has lines for each of its visits, and would still charge for a skipped one. */
+async function assertNotOnSeriesDraft({ store }: MutationContext, { id, jobId, invoiceId }: Visit): Promise<void> {
+  if (invoiceId === null) return;
+  const { scheduleType } = await store.get('jobs', jobId);
+  const { status } = await store.get('invoices', invoiceId);
+  if (scheduleType === 'recurring' && status === 'draft') {
+    throw new DomainError('visit_on_draft', `Visit ${id} is on draft invoice ${invoiceId}`);
+  }
 }
 
 async function updateProgress(context: MutationContext, visit: Visit, changes: Partial<Visit>): Promise<void> {

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { documentContentSchema } from '../documents/document-content.ts';
 import { idSchema } from '../fields/id.ts';
 import { dateSchema, instantSchema } from '../time/time-schemas.ts';
 
@@ -20,6 +21,8 @@ export const visitSchema = z.object({
   publicToken: z.string().nullable(),
   /** The invoice that bills it. Voiding or deleting that invoice clears this. */
   invoiceId: idSchema.nullable(),
+  /** What a done visit of a series is billed at, once the job's prices have changed. Null follows the job. */
+  frozenPricing: documentContentSchema.pick({ items: true, taxMode: true }).nullable(),
 });
 export type Visit = z.infer<typeof visitSchema>;
 
@@ -50,6 +53,7 @@ export function buildPlannedVisit(reference: VisitReference): Visit {
     requestedTime: null,
     publicToken: null,
     invoiceId: null,
+    frozenPricing: null,
   };
 }
 

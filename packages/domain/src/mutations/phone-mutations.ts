@@ -12,6 +12,7 @@ import { createStageInvoice, createStageInvoiceInputSchema } from '../invoices/c
 import { deleteInvoice, deleteInvoiceInputSchema } from '../invoices/delete-invoice.ts';
 import { recordPayment, recordPaymentInputSchema } from '../invoices/record-payment.ts';
 import { recordRefund, recordRefundInputSchema } from '../invoices/record-refund.ts';
+import { reissueInvoice, reissueInvoiceInputSchema } from '../invoices/reissue-invoice.ts';
 import { reversePayment, reversePaymentInputSchema } from '../invoices/reverse-payment.ts';
 import { updateInvoice, updateInvoiceInputSchema } from '../invoices/update-invoice.ts';
 import { voidInvoice, voidInvoiceInputSchema } from '../invoices/void-invoice.ts';
@@ -70,6 +71,7 @@ export const phoneMutations = {
   updateInvoice: defineMutation(updateInvoiceInputSchema, updateInvoice),
   deleteInvoice: defineMutation(deleteInvoiceInputSchema, deleteInvoice),
   voidInvoice: defineMutation(voidInvoiceInputSchema, voidInvoice),
+  reissueInvoice: defineMutation(reissueInvoiceInputSchema, reissueInvoice),
   recordPayment: defineMutation(recordPaymentInputSchema, recordPayment),
   reversePayment: defineMutation(reversePaymentInputSchema, reversePayment),
   recordRefund: defineMutation(recordRefundInputSchema, recordRefund),

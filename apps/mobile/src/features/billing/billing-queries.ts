@@ -1,6 +1,7 @@
 import {
   buildVisitInvoiceContent,
   calculateTotals,
+  getVisitPricing,
   listDestinations,
   type Client,
   type DocumentContent,
@@ -43,8 +44,8 @@ export async function listPlannedInvoices(
   });
   // An invoice has one tax mode, so a client whose jobs differ in it gets two.
   const groups = groupBy(
-    summaries.filter(({ job }) => job.items.length > 0),
-    ({ client, job }) => `${client.id} ${job.taxMode}`,
+    summaries.filter((summary) => getVisitPricing(summary).items.length > 0),
+    (summary) => `${summary.client.id} ${getVisitPricing(summary).taxMode}`,
   );
 
   const invoices = Object.entries(groups).flatMap(([key, [first, ...others]]): PlannedInvoice[] => {

@@ -25,17 +25,17 @@ interface DraggableVisitProps {
 export function DraggableVisit({ segment, frame, drag }: DraggableVisitProps): ReactElement {
   const styles = useStyles();
   const { openVisitSheet } = useVisitActions();
-  const { motion, scrollY, cancel } = drag;
+  const { motion, scrollY, cancelDrag } = drag;
   const isDragged = drag.activeKey === segment.key;
   const contentY = TOP_PADDING + frame.top;
   // Window coordinates, because the block's own change while the grid scrolls beneath the finger.
   const startPoint = useSharedValue({ x: 0, y: 0 });
   const hasMoved = useSharedValue(false);
 
-  const start = (): void => drag.start(segment);
-  const drop = (finalMotion: DragMotion): void => drag.drop(segment, finalMotion);
+  const startDrag = (): void => drag.startDrag(segment);
+  const dropVisit = (finalMotion: DragMotion): void => drag.dropVisit(segment, finalMotion);
   const openActions = (): void => {
-    cancel();
+    cancelDrag();
     openVisitSheet(segment.summary);
   };
 
@@ -55,7 +55,7 @@ export function DraggableVisit({ segment, frame, drag }: DraggableVisitProps): R
         translationY: 0,
         scrollDistance: 0,
       });
-      scheduleOnRN(start);
+      scheduleOnRN(startDrag);
     },
     onUpdate({ absoluteX, absoluteY }) {
       'worklet';
@@ -65,8 +65,8 @@ export function DraggableVisit({ segment, frame, drag }: DraggableVisitProps): R
     },
     onDeactivate({ canceled }) {
       'worklet';
-      if (canceled) scheduleOnRN(cancel);
-      else if (hasMoved.get()) scheduleOnRN(drop, motion.get());
+      if (canceled) scheduleOnRN(cancelDrag);
+      else if (hasMoved.get()) scheduleOnRN(dropVisit, motion.get());
       else scheduleOnRN(openActions);
     },
   });

@@ -16,9 +16,9 @@ export interface VisitDrag {
   activeKey: string | null;
   motion: SharedValue<DragMotion>;
   scrollY: SharedValue<number>;
-  start: (segment: VisitSegment) => void;
-  drop: (segment: VisitSegment, finalMotion: DragMotion) => void;
-  cancel: () => void;
+  startDrag: (segment: VisitSegment) => void;
+  dropVisit: (segment: VisitSegment, finalMotion: DragMotion) => void;
+  cancelDrag: () => void;
 }
 
 export function useVisitDrag(dates: string[], metrics: GridMetrics, scrollY: SharedValue<number>): VisitDrag {
@@ -28,12 +28,12 @@ export function useVisitDrag(dates: string[], metrics: GridMetrics, scrollY: Sha
   const [activeKey, setActiveKey] = useState<string | null>(null);
   const motion = useSharedValue(IDLE_MOTION);
 
-  function start(segment: VisitSegment): void {
+  function startDrag(segment: VisitSegment): void {
     feedback.playSelectionHaptic();
     setActiveKey(segment.key);
   }
 
-  function drop(segment: VisitSegment, finalMotion: DragMotion): void {
+  function dropVisit(segment: VisitSegment, finalMotion: DragMotion): void {
     setActiveKey(null);
     const { summary } = segment;
     const offset = getDropOffset(finalMotion, getDragOrigin(segment, dates, timezone), metrics);
@@ -41,5 +41,5 @@ export function useVisitDrag(dates: string[], metrics: GridMetrics, scrollY: Sha
     moveVisits([{ summary, ...shiftTimes(summary.visit, offset, timezone) }]);
   }
 
-  return { activeKey, motion, scrollY, start, drop, cancel: () => setActiveKey(null) };
+  return { activeKey, motion, scrollY, startDrag, dropVisit, cancelDrag: () => setActiveKey(null) };
 }

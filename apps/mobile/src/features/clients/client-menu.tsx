@@ -18,8 +18,8 @@ export function ClientMenu({ client }: { client: Client }): ReactElement {
   const setArchived = (isArchived: boolean): Promise<void> =>
     mutate('updateClient', { clientId: client.id, changes: { isArchived } });
 
-  const restore = useAction(() => setArchived(false));
-  const archive = useAction(async () => {
+  const restoreClient = useAction(() => setArchived(false));
+  const archiveClient = useAction(async () => {
     await setArchived(true);
     offerUndo({ message: 'Client archived', undo: () => setArchived(false) });
   });
@@ -32,7 +32,7 @@ export function ClientMenu({ client }: { client: Client }): ReactElement {
       cancelLabel: 'Cancel',
       isDestructive: false,
     });
-    if (isConfirmed) archive.run();
+    if (isConfirmed) archiveClient.run();
   }
 
   const deleteClient = useAction(async () => {
@@ -59,12 +59,12 @@ export function ClientMenu({ client }: { client: Client }): ReactElement {
       title={client.name}
       actions={[
         client.isArchived
-          ? { label: 'Restore client', icon: ArchiveRestore, onPress: restore.run }
+          ? { label: 'Restore client', icon: ArchiveRestore, onPress: restoreClient.run }
           : {
               label: 'Archive client',
               subtitle: 'Hide them, but keep their history',
               icon: Archive,
-              onPress: archive.run,
+              onPress: archiveClient.run,
             },
         { label: 'Delete client', icon: Trash, isDestructive: true, onPress: deleteClient.run },
       ]}

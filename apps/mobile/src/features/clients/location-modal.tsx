@@ -35,7 +35,7 @@ export function LocationModal({ clientId, location, onCreated, onClose }: Locati
     onCreated?.(locationId);
   }
 
-  const remove = useAction(async (locationId: string) => {
+  const removeLocation = useAction(async (locationId: string) => {
     await mutate('updateLocation', { locationId, changes: { isArchived: true } });
     onClose();
     offerUndo({
@@ -69,7 +69,7 @@ export function LocationModal({ clientId, location, onCreated, onClose }: Locati
         placeholder="Gate code, parking, dog"
         hint="Shown on the job. Clients never see these."
       />
-      {location && <TextButton label="Remove address" color="danger" onPress={() => remove.run(location.id)} />}
+      {location && <TextButton label="Remove address" color="danger" onPress={() => removeLocation.run(location.id)} />}
     </FormModal>
   );
 }

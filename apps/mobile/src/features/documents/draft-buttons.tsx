@@ -18,7 +18,7 @@ interface DraftButtonsProps {
 /** Preview PDF and Send, for the footer of a draft. */
 export function DraftButtons({
   content,
-  actions: { previewPdf, send },
+  actions: { previewPdf, sendToDestination },
   sendSubtitle,
   firstSendAction,
 }: DraftButtonsProps): ReactElement {
@@ -34,14 +34,14 @@ export function DraftButtons({
     <>
       <ButtonRow>
         <Button label="Preview PDF" variant="secondary" isBusy={previewPdf.isRunning} onPress={previewPdf.run} />
-        <Button label="Send" icon={Send} shouldGrow isBusy={send.isRunning} onPress={openSheet} />
+        <Button label="Send" icon={Send} shouldGrow isBusy={sendToDestination.isRunning} onPress={openSheet} />
       </ButtonRow>
       {isSheetOpen && (
         <SendSheet
           clientId={content.clientId}
           subtitle={sendSubtitle}
           firstAction={firstSendAction}
-          onSend={send.run}
+          onSend={sendToDestination.run}
           onClose={() => setIsSheetOpen(false)}
         />
       )}

@@ -27,25 +27,31 @@ export function IssuedActions({
   extraActions = [],
 }: IssuedActionsProps): ReactElement {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const { previewPdf, send } = useDocumentActions(reference, () => Promise.resolve(contentHash));
+  const { previewPdf, sendToDestination } = useDocumentActions(reference, () => Promise.resolve(contentHash));
   const { call } = useContactActions(client, null);
   return (
     <>
       <QuickActions
         actions={[
           { label: previewPdf.isRunning ? 'Opening…' : 'View PDF', icon: FileText, onPress: previewPdf.run },
-          canSend && { label: send.isRunning ? 'Sending…' : 'Send', icon: Send, onPress: () => setIsSheetOpen(true) },
+          canSend && {
+            label: sendToDestination.isRunning ? 'Sending…' : 'Send',
+            icon: Send,
+            onPress: () => setIsSheetOpen(true),
+          },
           ...extraActions,
           canSend &&
             !extraActions.some(Boolean) && {
               label: 'Share',
               icon: Share,
-              onPress: () => send.run({ channel: 'share', recipient: '' }),
+              onPress: () => sendToDestination.run({ channel: 'share', recipient: '' }),
             },
           call,
         ]}
       />
-      {isSheetOpen && <SendSheet clientId={client.id} onSend={send.run} onClose={() => setIsSheetOpen(false)} />}
+      {isSheetOpen && (
+        <SendSheet clientId={client.id} onSend={sendToDestination.run} onClose={() => setIsSheetOpen(false)} />
+      )}
     </>
   );
 }

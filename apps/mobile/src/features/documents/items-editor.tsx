@@ -47,7 +47,7 @@ export function ItemsEditor({ title = 'Items', items, taxMode, deductions, onCha
     onChange({ items: newItems });
     setEditing(null);
   }
-  const remove = useAction(replaceItems);
+  const removeItem = useAction(replaceItems);
 
   if (isReordering) {
     return (
@@ -100,7 +100,7 @@ export function ItemsEditor({ title = 'Items', items, taxMode, deductions, onCha
           item={editing.item}
           otherPricing={{ ...pricing, items: otherItems }}
           onSave={(item) => onChange({ items: items.toSpliced(editedIndex, 1, item) })}
-          onRemove={() => remove.run(otherItems)}
+          onRemove={() => removeItem.run(otherItems)}
           onClose={() => setEditing(null)}
         />
       )}

@@ -9,7 +9,7 @@ import { useDeliveryRequest } from './use-delivery-request.ts';
 
 export interface DocumentActions {
   previewPdf: AsyncAction<[]>;
-  send: AsyncAction<[Destination]>;
+  sendToDestination: AsyncAction<[Destination]>;
 }
 
 /** `prepare` saves any edits, and resolves with the `hashContent` of what the screen shows. */
@@ -24,7 +24,7 @@ export function useDocumentActions(reference: DocumentReference, prepare: () => 
     await pdfViewer.preview(await getPdfUri(account, reference));
   });
 
-  const send = useAction(async (destination: Destination) => {
+  const sendToDestination = useAction(async (destination: Destination) => {
     try {
       const request = { contentHash: await prepare(), destination };
       const { outcome } = await requestDelivery(request, (deliveryId) =>
@@ -41,5 +41,5 @@ export function useDocumentActions(reference: DocumentReference, prepare: () => 
     }
   });
 
-  return { previewPdf, send };
+  return { previewPdf, sendToDestination };
 }

@@ -59,9 +59,9 @@ export function StripeCard(): ReactElement {
   const { badge, message } = cardPaymentStates[status];
   const isConnected = status !== 'disconnected';
 
-  const connect = useAction(async () => Linking.openURL(await startStripeOnboarding(account)));
+  const connectAccount = useAction(async () => Linking.openURL(await startStripeOnboarding(account)));
   const openDashboard = useAction(() => Linking.openURL(DASHBOARD_URL));
-  const disconnect = useAction(async () => {
+  const disconnectAccount = useAction(async () => {
     const isConfirmed = await feedback.confirm({
       title: 'Disconnect Stripe?',
       message: "Clients won't be able to pay by card. Your Stripe account and past payments stay as they are.",
@@ -90,13 +90,13 @@ export function StripeCard(): ReactElement {
         {status === 'disconnected' || status === 'onboarding' ? (
           <Button
             label={isConnected ? 'Continue setup' : 'Connect Stripe'}
-            isBusy={connect.isRunning}
-            onPress={connect.run}
+            isBusy={connectAccount.isRunning}
+            onPress={connectAccount.run}
           />
         ) : (
           <Button label="Open Stripe" variant="secondary" icon={ExternalLink} onPress={openDashboard.run} />
         )}
-        {isConnected && <TextButton label="Disconnect" color="danger" onPress={disconnect.run} />}
+        {isConnected && <TextButton label="Disconnect" color="danger" onPress={disconnectAccount.run} />}
       </View>
     </Card>
   );

@@ -59,7 +59,7 @@ export function InvoiceEditor({
       guardUpdate(base.items, (baseItemsHash) => mutate('updateInvoice', { invoiceId, changes, baseItemsHash })),
   });
   const actions = useDocumentActions({ table: 'invoices', documentId: invoiceId }, async () =>
-    hashContent(await draft.save(), business.gstRegistered),
+    hashContent({ ...(await draft.save()), deductions }, business.gstRegistered),
   );
   const deleteAction = useDeleteDraft(draft.leave, () => mutate('deleteInvoice', { invoiceId }));
   const recordPayment = useAction(async () => {

@@ -1,4 +1,4 @@
-import { getBalanceCents, isInForce, type Invoice } from '@trade-service/domain';
+import { getBalanceCents, getReplacementInvoiceId, isInForce, type Invoice } from '@trade-service/domain';
 import { router } from 'expo-router';
 import Ban from 'lucide-react-native/icons/ban';
 import Copy from 'lucide-react-native/icons/copy';
@@ -25,6 +25,10 @@ export function InvoiceMenu({ invoice }: { invoice: Invoice }): ReactElement {
     if (cardPaymentStatus !== 'active') return router.push('/settings/integrations');
     await addPaymentLink(account, invoiceId);
     feedback.showToast('They can now pay by card from the link', 'success');
+  });
+  const reissueInvoice = useAction(async () => {
+    await account.mutate('reissueInvoice', { invoiceId });
+    router.push(`/invoices/${getReplacementInvoiceId(invoiceId)}`);
   });
   const voidInvoice = useAction(async () => {
     const isConfirmed = await feedback.confirm({
@@ -56,7 +60,10 @@ export function InvoiceMenu({ invoice }: { invoice: Invoice }): ReactElement {
             icon: FileMinus,
             onPress: () => router.push(`/invoices/${invoiceId}/adjustment`),
           },
-        { label: 'Duplicate', icon: Copy, onPress: () => openNewInvoice({ sourceInvoiceId: invoiceId }) },
+        // A copy has no job or visits, so a copy of a void invoice would leave them to be billed again.
+        invoice.status === 'void'
+          ? { label: 'Reissue', subtitle: 'Correct it and send it again', icon: Copy, onPress: reissueInvoice.run }
+          : { label: 'Duplicate', icon: Copy, onPress: () => openNewInvoice({ sourceInvoiceId: invoiceId }) },
         jobId !== null && { label: 'View job', icon: Wrench, onPress: () => router.push(`/jobs/${jobId}`) },
         isInForce(invoice) &&
           paidCents === 0 &&

@@ -3,6 +3,7 @@ import {
   documentContentSchema,
   getUnbilledPortions,
   listPendingDeductions,
+  selectVisitsToBill,
   sumPortions,
   type AdjustmentNote,
   type Deduction,
@@ -99,7 +100,7 @@ export interface InvoicePrefill {
 
 /**
  * Returns the fields of a new invoice for a job, or of a copy of an invoice. A job's notes are private and stay behind.
- * A recurring job's invoice lists the visit `visitId`, or by default each completed visit that is on no invoice.
+ * A recurring job's invoice lists the visit `visitId`, or by default those of `selectVisitsToBill`.
  */
 export async function findInvoicePrefill(
   reader: LocalReader,
@@ -115,11 +116,9 @@ export async function findInvoicePrefill(
 
   const job = await findRow(reader, 'jobs', jobId ?? null);
   if (!job) return null;
-  const visits = (await listRows(reader, 'visits', 'jobId', job.id))
-    .filter(
-      ({ id, state, invoiceId }) => invoiceId === null && (visitId === undefined ? state === 'done' : id === visitId),
-    )
-    .sort((left, right) => left.startAt.localeCompare(right.startAt));
+  const jobVisits = await listRows(reader, 'visits', 'jobId', job.id);
+  const isSingleVisit = job.scheduleType === 'recurring' && visitId !== undefined;
+  const visits = selectVisitsToBill(job, isSingleVisit ? jobVisits.filter(({ id }) => id === visitId) : jobVisits);
   const [firstVisit, ...otherVisits] = visits.map((visit) => ({ job, visit }));
 
   const content =

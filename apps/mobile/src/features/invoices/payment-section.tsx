@@ -22,7 +22,7 @@ export function PaymentSection({ payments }: { payments: Payment[] }): ReactElem
   const { feedback } = useServices();
   const { mutate } = useAccount();
   const { timezone } = useBusiness();
-  const reverse = useAction(async ({ id, amountCents }: Payment) => {
+  const reversePayment = useAction(async ({ id, amountCents }: Payment) => {
     const isConfirmed = await feedback.confirm({
       title: `Reverse this ${formatMoney(amountCents)} payment?`,
       message: 'The payment and its reversal both stay on record. No money is moved.',
@@ -58,7 +58,7 @@ export function PaymentSection({ payments }: { payments: Payment[] }): ReactElem
                 describePaymentKind(payment),
                 formatDate(getLocalDate(payment.receivedAt, timezone), 'day'),
               )}
-              trailing={canReverse && <TextButton label="Reverse" onPress={() => reverse.run(payment)} />}
+              trailing={canReverse && <TextButton label="Reverse" onPress={() => reversePayment.run(payment)} />}
             />
           );
         })}

@@ -12,7 +12,7 @@ import { useAction } from '../../ui/use-action.ts';
 export function RefundButton({ invoiceId, amountCents }: { invoiceId: string; amountCents: number }): ReactElement {
   const { mutate, createId } = useAccount();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const refund = useAction((method: Payment['method']) =>
+  const recordRefund = useAction((method: Payment['method']) =>
     mutate('recordRefund', { paymentId: createId(), invoiceId, amountCents, method }),
   );
   return (
@@ -23,8 +23,8 @@ export function RefundButton({ invoiceId, amountCents }: { invoiceId: string; am
           title={`How did you refund ${formatMoney(amountCents)}?`}
           subtitle="A refund that you make in Stripe shows here by itself."
           actions={[
-            { label: 'Bank transfer', icon: Landmark, onPress: () => refund.run('transfer') },
-            { label: 'Cash', icon: Banknote, onPress: () => refund.run('cash') },
+            { label: 'Bank transfer', icon: Landmark, onPress: () => recordRefund.run('transfer') },
+            { label: 'Cash', icon: Banknote, onPress: () => recordRefund.run('cash') },
           ]}
           onClose={() => setIsSheetOpen(false)}
         />

@@ -21,7 +21,7 @@ export function useFollowUpActions({ invoice, client }: InvoiceDetail, isOverdue
   const { api, sync } = useAccount();
   const requestDelivery = useDeliveryRequest();
 
-  const send = useAction(async (purpose: FollowUpRequest['purpose']) => {
+  const sendMessage = useAction(async (purpose: FollowUpRequest['purpose']) => {
     // An email carries the PDF, so it comes before SMS here.
     const destination = listDestinations(client).at(-1);
     if (!destination) {
@@ -39,7 +39,7 @@ export function useFollowUpActions({ invoice, client }: InvoiceDetail, isOverdue
   });
 
   return [
-    isOverdue && { label: 'Remind', icon: BellRing, onPress: () => send.run('reminder') },
-    invoice.paidCents > 0 && { label: 'Receipt', icon: ReceiptText, onPress: () => send.run('receipt') },
+    isOverdue && { label: 'Remind', icon: BellRing, onPress: () => sendMessage.run('reminder') },
+    invoice.paidCents > 0 && { label: 'Receipt', icon: ReceiptText, onPress: () => sendMessage.run('receipt') },
   ];
 }

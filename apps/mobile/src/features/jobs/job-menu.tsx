@@ -2,6 +2,7 @@ import { isJobOpen, type Job } from '@trade-service/domain';
 import { router } from 'expo-router';
 import Ban from 'lucide-react-native/icons/ban';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
+import FilePlus from 'lucide-react-native/icons/file-plus';
 import Percent from 'lucide-react-native/icons/percent';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { ReactElement } from 'react';
@@ -9,12 +10,14 @@ import { useServices } from '../../services/services-context.ts';
 import { useAccount } from '../../sync/account-context.ts';
 import { MoreMenu } from '../../ui/overlays/action-sheet.tsx';
 import { useAction } from '../../ui/use-action.ts';
+import { useCreateRecord } from '../shell/use-create-record.ts';
 import { useOpenJobInvoice } from './use-open-job-invoice.ts';
 
 export function JobMenu({ job }: { job: Job }): ReactElement {
   const { feedback } = useServices();
   const { mutate } = useAccount();
   const openJobInvoice = useOpenJobInvoice();
+  const { openNewInvoice } = useCreateRecord();
   const createInvoice = useAction(() => openJobInvoice(job.id));
 
   const endSeries = useAction(async () => {
@@ -43,7 +46,19 @@ export function JobMenu({ job }: { job: Job }): ReactElement {
     <MoreMenu
       title={job.title}
       actions={[
-        { label: 'Create invoice', icon: ReceiptText, onPress: createInvoice.run },
+        {
+          label: 'Create invoice',
+          subtitle:
+            job.scheduleType === 'recurring' ? 'For visits not yet invoiced' : 'The whole job, less any deposits',
+          icon: ReceiptText,
+          onPress: createInvoice.run,
+        },
+        {
+          label: 'Invoice extra work',
+          subtitle: "Separate from the job's price",
+          icon: FilePlus,
+          onPress: () => openNewInvoice({ clientId: job.clientId }),
+        },
         job.status !== 'cancelled' &&
           job.scheduleType !== 'recurring' && {
             label: 'Deposit or progress invoice',

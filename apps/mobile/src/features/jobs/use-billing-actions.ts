@@ -30,10 +30,11 @@ export function useBillingActions(): BillingActions {
     fields,
     jobId,
     visitIds,
+    deductions,
   }: InvoicePrefill): Promise<{ invoiceId: string; contentHash: string }> {
     const invoiceId = createId();
     await mutate('createInvoice', { ...fields, jobId, visitIds, invoiceId });
-    return { invoiceId, contentHash: hashContent(fields, gstRegistered) };
+    return { invoiceId, contentHash: hashContent({ ...fields, deductions }, gstRegistered) };
   }
 
   // After a failure the invoice is a draft or undelivered, and Today lists it.

@@ -44,7 +44,7 @@ export function NotificationsScreen(): ReactElement {
   const { timezone } = useBusiness();
   const query = usePagedQuery(listNotifications, {});
   const unreadIds = useUnreadIds();
-  const open = useAction((notification: Notification) => openNotification(account, notification));
+  const openRecord = useAction((notification: Notification) => openNotification(account, notification));
   const markAllRead = useAction(() => account.mutate('markNotificationsRead', { notificationIds: unreadIds }));
 
   return (
@@ -72,7 +72,7 @@ export function NotificationsScreen(): ReactElement {
             subtitle={`${notification.body}\n${joinDetails(!notification.isRead && 'New', formatDayAndTime(notification.createdAt, timezone))}`}
             lineCount={0}
             trailing={null}
-            onPress={() => open.run(notification)}
+            onPress={() => openRecord.run(notification)}
           />
         )}
         emptyState={

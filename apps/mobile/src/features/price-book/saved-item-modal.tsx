@@ -34,7 +34,7 @@ export function SavedItemModal({ savedItem, onClose }: SavedItemModalProps): Rea
       ...getSavedItemFields(item, pricing.taxMode),
       savedItemId,
     });
-  const remove = useAction(async (removedItem: SavedItem) => {
+  const deleteItem = useAction(async (removedItem: SavedItem) => {
     await mutate('deleteSavedItem', { savedItemId });
     onClose();
     offerUndo({
@@ -54,7 +54,9 @@ export function SavedItemModal({ savedItem, onClose }: SavedItemModalProps): Rea
       <FormTextField control={control} name="description" label="Description" kind="paragraph" autoFocus={!savedItem} />
       <PriceField control={control} pricing={pricing} />
       <ItemDetailFields control={control} pricing={pricing} />
-      {savedItem && <TextButton label="Remove from price book" color="danger" onPress={() => remove.run(savedItem)} />}
+      {savedItem && (
+        <TextButton label="Remove from price book" color="danger" onPress={() => deleteItem.run(savedItem)} />
+      )}
     </FormModal>
   );
 }

@@ -90,13 +90,13 @@ function SuggestionRow({
   pricing: Pricing;
   onPick: (item: LineItem) => Promise<void>;
 }): ReactElement {
-  const pick = useAction(() => onPick(item));
+  const pickSuggestion = useAction(() => onPick(item));
   return (
     <SavedItemRow
       item={item}
       pricing={pricing}
       trailing={<Icon glyph={CirclePlus} color="primary" size={24} />}
-      onPress={pick.run}
+      onPress={pickSuggestion.run}
     />
   );
 }

@@ -59,6 +59,7 @@ const titles: Record<string, string> = {
   updateInvoice: 'Invoice changes not saved',
   deleteInvoice: 'Invoice not deleted',
   voidInvoice: 'Invoice not voided',
+  reissueInvoice: 'Invoice not reissued',
   recordPayment: 'Payment not recorded',
   reversePayment: 'Payment not reversed',
   recordRefund: 'Refund not recorded',

@@ -17,7 +17,7 @@ export function FirstSyncScreen(): ReactElement {
   const colors = useColors();
   const { sync } = useAccount();
   const problem = useConnectionProblem();
-  const retry = useAction(() => sync.flush());
+  const retrySync = useAction(() => sync.flush());
   const signOut = useSignOut();
 
   if (problem === null) {
@@ -38,7 +38,7 @@ export function FirstSyncScreen(): ReactElement {
         icon={CloudOff}
         title={problem}
         message="Your business needs to download once. It will carry on by itself when there's a connection."
-        action={{ label: 'Try again', icon: RotateCw, onPress: retry.run }}
+        action={{ label: 'Try again', icon: RotateCw, onPress: retrySync.run }}
       />
       <TextButton label="Sign out" onPress={signOut.run} />
     </CenteredScreen>

@@ -15,11 +15,11 @@ import type { SyncIssueDescription } from './describe-sync-issue.ts';
 export function SyncIssueCard({ issue }: { issue: SyncIssueDescription }): ReactElement {
   const { feedback } = useServices();
   const account = useAccount();
-  const retry = useAction(async () => {
+  const retryEdit = useAction(async () => {
     await retrySyncIssue(account, issue.id);
     account.sync.requestSync();
   });
-  const discard = useAction(async () => {
+  const discardEdit = useAction(async () => {
     const isConfirmed = await feedback.confirm({
       title: 'Discard this change?',
       message: 'What you entered will be gone for good.',
@@ -50,8 +50,8 @@ export function SyncIssueCard({ issue }: { issue: SyncIssueDescription }): React
       )}
       <CardBody>
         <ButtonRow>
-          <Button label="Discard" variant="secondary" onPress={discard.run} />
-          <Button label={issue.retryLabel} shouldGrow isBusy={retry.isRunning} onPress={retry.run} />
+          <Button label="Discard" variant="secondary" onPress={discardEdit.run} />
+          <Button label={issue.retryLabel} shouldGrow isBusy={retryEdit.isRunning} onPress={retryEdit.run} />
         </ButtonRow>
       </CardBody>
     </Card>

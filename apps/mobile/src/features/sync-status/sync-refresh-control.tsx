@@ -8,6 +8,8 @@ import { useAction } from '../../ui/use-action.ts';
 export function useSyncRefreshControl(): ReactElement<RefreshControlProps> {
   const colors = useColors();
   const { sync } = useAccount();
-  const refresh = useAction(() => sync.flush());
-  return <RefreshControl refreshing={refresh.isRunning} onRefresh={refresh.run} tintColor={colors.textSecondary} />;
+  const refreshData = useAction(() => sync.flush());
+  return (
+    <RefreshControl refreshing={refreshData.isRunning} onRefresh={refreshData.run} tintColor={colors.textSecondary} />
+  );
 }

@@ -33,12 +33,12 @@ export function FormModal<Values extends FieldValues, Output>({
 }: FormProps<Values, Output> & { onClose: () => void }): ReactElement {
   const { isDirty } = useFormState({ control: props.form.control });
   const confirmDiscard = useConfirmDiscard();
-  const cancel = useAction(async () => {
+  const cancelForm = useAction(async () => {
     if (!isDirty || (await confirmDiscard())) onClose();
   });
   return (
-    <PageModal onRequestClose={cancel.run}>
-      <FormLayout {...props} onCancel={cancel.run} onSaved={onClose} />
+    <PageModal onRequestClose={cancelForm.run}>
+      <FormLayout {...props} onCancel={cancelForm.run} onSaved={onClose} />
     </PageModal>
   );
 }
@@ -52,7 +52,7 @@ function FormLayout<Values extends FieldValues, Output>({
   onSaved,
   children,
 }: FormProps<Values, Output> & { onCancel: () => void; onSaved: () => void }): ReactElement {
-  const submit = useAction(
+  const submitForm = useAction(
     form.handleSubmit(async (values) => {
       await onSubmit(values);
       onSaved();
@@ -61,7 +61,7 @@ function FormLayout<Values extends FieldValues, Output>({
   return (
     <Screen
       header={<EditorHeader title={title} onClose={onCancel} />}
-      footer={<Button label={submitLabel} isBusy={submit.isRunning} onPress={submit.run} />}
+      footer={<Button label={submitLabel} isBusy={submitForm.isRunning} onPress={submitForm.run} />}
     >
       <ScrollBody>{children}</ScrollBody>
     </Screen>

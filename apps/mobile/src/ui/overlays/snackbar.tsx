@@ -49,7 +49,7 @@ export function Snackbar({ bottomInset }: { bottomInset: number }): ReactElement
   const isFocused = useIsFocused();
   const { offer } = useRequiredContext(OfferContext, 'OfferContext');
   const offerUndo = useOfferUndo();
-  const undo = useAction(async () => {
+  const undoChange = useAction(async () => {
     offerUndo(null);
     await offer?.undo();
   });
@@ -76,7 +76,7 @@ export function Snackbar({ bottomInset }: { bottomInset: number }): ReactElement
           }}
         />
       )}
-      <TextButton label="Undo" color="accent" onPress={undo.run} />
+      <TextButton label="Undo" color="accent" onPress={undoChange.run} />
     </Animated.View>
   );
 }

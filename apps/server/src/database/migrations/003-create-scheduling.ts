@@ -18,6 +18,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       add requested_time timestamptz,
       add public_token text unique,
       add invoice_id uuid,
+      add frozen_pricing jsonb,
       add foreign key (business_id, invoice_id) references invoices,
       add unique (business_id, job_id, occurrence_date);
     create index on visits (business_id, invoice_id);

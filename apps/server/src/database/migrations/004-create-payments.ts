@@ -13,6 +13,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     create index on deliveries (business_id, document_id);
 
     alter table invoices
+      add visit_ids jsonb not null default '[]',
       add stage text,
       add deductions jsonb not null default '[]',
       add adjusted_cents bigint not null default 0,

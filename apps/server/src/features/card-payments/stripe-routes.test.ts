@@ -7,7 +7,7 @@ import { readPageText } from '../../../../../dev/testing/read-page-text.ts';
 import { test } from '../../../../../dev/testing/server-test.ts';
 import type { TestOwner } from '../../../../../dev/testing/test-owner.ts';
 
-async function connect(owner: TestOwner): Promise<string> {
+async function startConnection(owner: TestOwner): Promise<string> {
   return onboardingResponseSchema.parse(await (await owner.request('POST', '/api/stripe/connect')).json()).url;
 }
 
@@ -18,7 +18,7 @@ async function getStatus({ store, businessId }: TestOwner): Promise<string> {
 test('connecting twice at once creates one account, which waits on the owner', async ({ server, owner }) => {
   const accountCount = server.stripe.accounts.size;
 
-  await Promise.all([connect(owner), connect(owner)]);
+  await Promise.all([startConnection(owner), startConnection(owner)]);
 
   expect([server.stripe.accounts.size, await getStatus(owner)]).toEqual([accountCount + 1, 'onboarding']);
 });
@@ -30,7 +30,7 @@ test.for(['active', 'pending'] as const)('onboarding can end as %s', async (stat
 });
 
 test('a used onboarding link leads to a new one', async ({ owner }) => {
-  const url = await connect(owner);
+  const url = await startConnection(owner);
   await fetch(url);
 
   const response = await fetch(url);
@@ -40,7 +40,7 @@ test('a used onboarding link leads to a new one', async ({ owner }) => {
 });
 
 test('a used onboarding link stops working after 2 hours', async ({ server, owner }) => {
-  const url = await connect(owner);
+  const url = await startConnection(owner);
   await fetch(url);
 
   server.time.now = addMinutes(server.time.now, 121);
