@@ -17,12 +17,12 @@ const migrations: string[][] = [
     ...defineSyncedTable(
       'quotes',
       ['clientId', 'number', 'status', 'expiresOn', 'createdAt'],
-      ['clientId, createdAt', 'number', 'status, createdAt', 'createdAt'],
+      ['clientId, createdAt', 'number', 'status, createdAt', 'createdAt, searchText, clientId'],
     ),
     ...defineSyncedTable(
       'jobs',
       ['clientId', 'locationId', 'status', 'scheduleType', 'billing', 'startAt', 'createdAt'],
-      ['clientId, createdAt', 'status, startAt', 'scheduleType', 'createdAt'],
+      ['clientId, createdAt', 'status, startAt', 'scheduleType', 'createdAt, searchText, clientId'],
     ),
     ...defineSyncedTable(
       'visits',
@@ -44,7 +44,7 @@ const migrations: string[][] = [
         'stage',
         'createdAt',
       ],
-      ['clientId, createdAt', 'jobId', 'number', 'status, createdAt', 'createdAt'],
+      ['clientId, createdAt', 'jobId', 'number', 'status, createdAt', 'createdAt, searchText, clientId'],
     ),
     ...defineSyncedTable('adjustmentNotes', ['invoiceId', 'createdAt'], ['invoiceId']),
     ...defineSyncedTable('savedItems', ['useCount'], ['useCount', 'searchText']),

@@ -15,11 +15,10 @@ import {
   type Payment,
 } from '@trade-service/domain';
 import { sortBy } from 'es-toolkit/array';
-import { sql } from 'kysely';
 import { findBusiness } from '../../database/find-business.ts';
 import { parseJsonText } from '../../database/json-text.ts';
 import type { LocalReader } from '../../database/local-schema.ts';
-import { matchSearch } from '../../database/search-text.ts';
+import { matchRowOrClient } from '../../database/search-text.ts';
 import { createSqliteReader } from '../../database/sqlite-store.ts';
 import { findRow, listRows } from '../../database/synced-rows.ts';
 import { findParties, listDeliveries, type DocumentListOptions, type Parties } from '../documents/document-queries.ts';
@@ -49,7 +48,7 @@ export async function listInvoices(
     .orderBy('invoices.createdAt', 'desc')
     .limit(limit);
   if (clientId) query = query.where('clientId', '=', clientId);
-  if (search) query = query.where(matchSearch(sql`invoices.searchText || ' ' || clients.searchText`, search));
+  if (search) query = query.where(matchRowOrClient('invoices', search));
   if (filter) {
     const { status, today } = filter;
     query = query.where('status', 'in', status === 'sent' || status === 'overdue' ? UNPAID_STATUSES : [status]);

@@ -6,10 +6,9 @@ import {
   type Quote,
   type QuoteDisplayStatus,
 } from '@trade-service/domain';
-import { sql } from 'kysely';
 import { parseJsonText } from '../../database/json-text.ts';
 import type { LocalReader } from '../../database/local-schema.ts';
-import { matchSearch } from '../../database/search-text.ts';
+import { matchRowOrClient } from '../../database/search-text.ts';
 import { findRow } from '../../database/synced-rows.ts';
 import { findParties, listDeliveries, type DocumentListOptions, type Parties } from '../documents/document-queries.ts';
 
@@ -34,7 +33,7 @@ export async function listQuotes(
     .orderBy('quotes.createdAt', 'desc')
     .limit(limit);
   if (clientId) query = query.where('clientId', '=', clientId);
-  if (search) query = query.where(matchSearch(sql`quotes.searchText || ' ' || clients.searchText`, search));
+  if (search) query = query.where(matchRowOrClient('quotes', search));
   if (filter) query = query.where('status', '=', filter.status === 'expired' ? 'sent' : filter.status);
   if (filter?.status === 'sent') query = query.where('expiresOn', '>=', filter.today);
   if (filter?.status === 'expired') query = query.where('expiresOn', '<', filter.today);
