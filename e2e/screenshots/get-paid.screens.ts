@@ -98,6 +98,7 @@ test('a deposit, paid by card and then adjusted', async ({ phone, page, server }
   await capturePage(clientPage, 'receipt-email');
 
   await phone.tap('Back', 'More');
+  await captureScreen(page, 'job-menu-with-deposit');
   await phone.pick('Create invoice');
   await captureScreen(page, 'final-invoice');
   await phone.send('Email');

@@ -25,7 +25,7 @@ export async function listServerStarts(phone: PhoneDriver, title: string): Promi
     .map((startAt) => formatDayAndTime(startAt, DEMO_TIMEZONE));
 }
 
-/** Adds one-off jobs to the demo business on the server, and restarts the app so that it pulls them. */
+/** Adds one-off jobs to the demo business on the server, restarts the app so that it pulls them, and opens the calendar. */
 export async function addDemoJobs(phone: PhoneDriver, jobs: ExtraJob[]): Promise<void> {
   const { businessId, clientId } = await findDemoJob(phone, 'Backflow test');
   const demo = new DemoWriter(phone.server.dependencies, businessId);
@@ -33,6 +33,7 @@ export async function addDemoJobs(phone: PhoneDriver, jobs: ExtraJob[]): Promise
     await demo.scheduleJob(await demo.addJob({ clientId, title, items: [] }), schedule);
   }
   await phone.page.reload();
+  await phone.openTab('Calendar');
 }
 
 function findDemoJob({ server, accountName }: PhoneDriver, title: string) {
