@@ -37,6 +37,7 @@ function ActionRow({ action: { label, subtitle, icon, isDestructive, onPress } }
     <Row
       title={label}
       subtitle={subtitle}
+      lineCount={2}
       titleColor={isDestructive ? 'danger' : 'text'}
       leading={<IconTile icon={icon} tone={isDestructive ? 'danger' : 'neutral'} />}
       trailing={null}
