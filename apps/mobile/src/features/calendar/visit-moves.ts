@@ -30,7 +30,7 @@ export function getDragOrigin({ summary, date }: VisitSegment, dates: string[], 
   };
 }
 
-/** Returns the visits that moving a day takes along: those of its segments that start on it and are unfinished. */
+/** Returns the visits that are moved with a day: the unfinished ones that start on it. */
 export function listMovableVisits(segments: VisitSegment[]): VisitSummary[] {
   return segments
     .filter(({ summary, isContinuation }) => !isContinuation && isVisitMovable(summary.visit))

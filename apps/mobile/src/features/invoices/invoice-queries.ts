@@ -98,7 +98,7 @@ export interface InvoicePrefill {
 }
 
 /**
- * Returns the fields of a new invoice for a job, or of a copy of an invoice. A job's notes are private and stay behind.
+ * Returns the fields of a new invoice for a job, or of a copy of an invoice. A job's notes are private and not copied.
  * A recurring job's invoice lists the visit `visitId`, or by default those of `selectVisitsToBill`.
  */
 export async function findInvoicePrefill(

@@ -22,7 +22,7 @@ export async function reconcileSession(dependencies: Dependencies, key: SessionK
 
 /**
  * Records an invoice's open sessions that have been paid, and expires those that no longer match its balance.
- * Returns the address of the one that is still good to pay, if there is one.
+ * Returns the URL of the session that remains open, if there is one.
  */
 export async function closeStaleCheckouts(
   dependencies: Dependencies,

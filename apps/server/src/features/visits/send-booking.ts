@@ -56,7 +56,7 @@ function buildBookingMessage({ visit, title, seller, buyer, timezone }: VisitVie
   };
 }
 
-/** Leaves the status alone if the visit moved, or the client answered, while the message was on its way. */
+/** Keeps `bookingStatus` if the visit moved, or the client answered, during the delivery. */
 async function markBookingSent({ store }: MutationContext, { visit: sentVisit }: VisitView): Promise<void> {
   const visit = await store.find('visits', sentVisit.id);
   const isUnchanged = visit?.startAt === sentVisit.startAt && visit.requestedTime === sentVisit.requestedTime;

@@ -18,7 +18,7 @@ export const TRACKING_PATH = '/t';
 
 type OnMyWayCommand = VisitKey & OnMyWayRequest;
 
-/** Tells the client that the owner has set off. This ends the trip to any other visit. */
+/** Sends the On My Way message and sets the visit's state to `on_way`, ending any other trip. */
 export function sendOnMyWay(dependencies: Dependencies, command: OnMyWayCommand): Promise<DeliveryOutcome> {
   const { businessId, visitId, shouldTrack } = command;
   const token = shouldTrack ? createPublicToken() : null;
