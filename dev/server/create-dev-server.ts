@@ -49,6 +49,7 @@ export async function createDevServer({
   const { app, dependencies } = await createServer({
     ...options,
     mapTiles: getFakeMapTiles(options.publicUrl),
+    tokenEncryptionKey: Buffer.alloc(32, 'development'),
     services: {
       clock,
       fileStorage: createDiskFileStorage(storageDirectory),

@@ -8,6 +8,10 @@ const environmentSchema = z.object({
   HOST: requiredText.default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   STORAGE_DIRECTORY: requiredText,
+  TOKEN_ENCRYPTION_KEY: z
+    .hex()
+    .length(64)
+    .transform((text) => Buffer.from(text, 'hex')),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   EMAIL_FROM_ADDRESS: z.email(),
   EMAIL_WEBHOOK_PASSWORD: z.string().min(16),

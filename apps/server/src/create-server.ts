@@ -1,6 +1,7 @@
 import type { Logger } from 'pino';
 import { connectDatabase } from './database/connect-database.ts';
 import { migrateDatabase } from './database/migrate-database.ts';
+import { createTokenCipher } from './database/token-cipher.ts';
 import type { Dependencies, MapTiles } from './dependencies.ts';
 import { emailBankDetailsChange } from './features/business/email-bank-details-change.ts';
 import { closeStaleCheckouts } from './features/card-payments/reconcile-checkouts.ts';
@@ -11,6 +12,7 @@ import { enqueueSeriesExtensions, EXTEND_SERIES_CRON, extendBusinessSeries } fro
 import { checkPushReceipts, pushNotification } from './features/notifications/push-notifications.ts';
 import { endTracking } from './features/visits/tracking-sessions.ts';
 import { createApp, type App } from './http/create-app.ts';
+import { deleteExpiredRateLimits, RATE_LIMIT_CLEANUP_CRON } from './http/rate-limit.ts';
 import { registerRoutes } from './routes.ts';
 import type { Services } from './services/services.ts';
 import { startChangeListener } from './sync/change-listener.ts';
@@ -20,6 +22,7 @@ export interface ServerOptions {
   databaseUrl: string;
   publicUrl: string;
   mapTiles: MapTiles;
+  tokenEncryptionKey: Uint8Array;
   logger: Logger;
   services: Services;
 }
@@ -29,13 +32,15 @@ export async function createServer({
   databaseUrl,
   logger,
   services,
+  tokenEncryptionKey,
   ...settings
 }: ServerOptions): Promise<{ app: App; dependencies: Dependencies }> {
   const database = connectDatabase(databaseUrl, logger);
   await migrateDatabase(database);
   const taskQueue = await startTaskQueue(databaseUrl, logger);
   const changeListener = await startChangeListener(databaseUrl, logger);
-  const dependencies = { ...services, ...settings, database, taskQueue, changeListener, logger };
+  const tokenCipher = createTokenCipher(tokenEncryptionKey);
+  const dependencies = { ...services, ...settings, database, taskQueue, changeListener, tokenCipher, logger };
 
   await taskQueue.startWorker('emailBankDetailsChange', (task) => emailBankDetailsChange(dependencies, task));
   await taskQueue.startWorker('expireDelivery', (task) => expireDelivery(dependencies, task));
@@ -49,6 +54,9 @@ export async function createServer({
   await taskQueue.startWorker('expireTracking', (task) => endTracking(dependencies, task));
   await taskQueue.startWorker('extendBusinessSeries', (task) => extendBusinessSeries(dependencies, task));
   await taskQueue.schedule('enqueueSeriesExtensions', EXTEND_SERIES_CRON, () => enqueueSeriesExtensions(dependencies));
+  await taskQueue.schedule('deleteExpiredRateLimits', RATE_LIMIT_CLEANUP_CRON, () =>
+    deleteExpiredRateLimits(dependencies),
+  );
 
   const app = createApp(logger);
   registerRoutes(app, dependencies);

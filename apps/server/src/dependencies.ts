@@ -1,5 +1,6 @@
 import type { Logger } from 'pino';
 import type { Database } from './database/database-schema.ts';
+import type { TokenCipher } from './database/token-cipher.ts';
 import type { Services } from './services/services.ts';
 import type { ChangeListener } from './sync/change-listener.ts';
 import type { TaskQueue } from './tasks/task-queue.ts';
@@ -9,6 +10,7 @@ export interface Dependencies extends Services {
   database: Database;
   taskQueue: TaskQueue;
   changeListener: ChangeListener;
+  tokenCipher: TokenCipher;
   logger: Logger;
   /** The origin of the links that clients receive. */
   publicUrl: string;

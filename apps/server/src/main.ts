@@ -17,6 +17,7 @@ const { app } = await createServer({
   databaseUrl: configuration.DATABASE_URL,
   publicUrl: configuration.PUBLIC_URL,
   mapTiles: { urlTemplate: configuration.MAP_TILE_URL, attribution: configuration.MAP_ATTRIBUTION },
+  tokenEncryptionKey: configuration.TOKEN_ENCRYPTION_KEY,
   logger: pino(),
   services: {
     clock: systemClock,

@@ -18,7 +18,7 @@ export interface LocalSchema {
   quotes: SyncedTable<'quotes', 'clientId' | 'number' | 'status' | 'expiresOn' | 'createdAt'>;
   jobs: SyncedTable<
     'jobs',
-    'clientId' | 'locationId' | 'status' | 'scheduleType' | 'billing' | 'startAt' | 'createdAt'
+    'clientId' | 'locationId' | 'projectId' | 'status' | 'scheduleType' | 'billing' | 'startAt' | 'createdAt'
   >;
   visits: SyncedTable<'visits', 'jobId' | 'startAt' | 'state' | 'bookingStatus' | 'invoiceId'>;
   invoices: SyncedTable<
@@ -27,6 +27,7 @@ export interface LocalSchema {
     | 'jobId'
     | 'number'
     | 'status'
+    | 'issueDate'
     | 'dueDate'
     | 'totalCents'
     | 'paidCents'
@@ -34,11 +35,16 @@ export interface LocalSchema {
     | 'stage'
     | 'createdAt'
   >;
-  adjustmentNotes: SyncedTable<'adjustmentNotes', 'invoiceId' | 'createdAt'>;
+  adjustmentNotes: SyncedTable<'adjustmentNotes', 'invoiceId' | 'issueDate' | 'createdAt'>;
   savedItems: SyncedTable<'savedItems', 'useCount'>;
   payments: SyncedTable<'payments', 'invoiceId' | 'receivedAt' | 'amountCents'>;
   deliveries: SyncedTable<'deliveries', 'documentId' | 'status' | 'createdAt'>;
   notifications: SyncedTable<'notifications', 'createdAt'> & { isRead: SqliteBoolean };
+  projects: SyncedTable<'projects', 'clientId' | 'createdAt'>;
+  expenses: SyncedTable<
+    'expenses',
+    'date' | 'category' | 'amountCents' | 'gstCents' | 'jobId' | 'projectId' | 'createdAt'
+  >;
 
   outbox: StoredMutation & {
     sequence: Generated<number>;

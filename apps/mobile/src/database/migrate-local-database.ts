@@ -21,8 +21,8 @@ const migrations: string[][] = [
     ),
     ...defineSyncedTable(
       'jobs',
-      ['clientId', 'locationId', 'status', 'scheduleType', 'billing', 'startAt', 'createdAt'],
-      ['clientId, createdAt', 'status, startAt', 'scheduleType', 'createdAt, searchText, clientId'],
+      ['clientId', 'locationId', 'projectId', 'status', 'scheduleType', 'billing', 'startAt', 'createdAt'],
+      ['clientId, createdAt', 'projectId', 'status, startAt', 'scheduleType', 'createdAt, searchText, clientId'],
     ),
     ...defineSyncedTable(
       'visits',
@@ -37,6 +37,7 @@ const migrations: string[][] = [
         'jobId',
         'number',
         'status',
+        'issueDate',
         'dueDate',
         'totalCents',
         'paidCents',
@@ -44,9 +45,9 @@ const migrations: string[][] = [
         'stage',
         'createdAt',
       ],
-      ['clientId, createdAt', 'jobId', 'number', 'status, createdAt', 'createdAt, searchText, clientId'],
+      ['clientId, createdAt', 'jobId', 'number', 'issueDate', 'status, createdAt', 'createdAt, searchText, clientId'],
     ),
-    ...defineSyncedTable('adjustmentNotes', ['invoiceId', 'createdAt'], ['invoiceId']),
+    ...defineSyncedTable('adjustmentNotes', ['invoiceId', 'issueDate', 'createdAt'], ['invoiceId', 'issueDate']),
     ...defineSyncedTable('savedItems', ['useCount'], ['useCount', 'searchText']),
     ...defineSyncedTable(
       'payments',
@@ -54,6 +55,12 @@ const migrations: string[][] = [
       ['invoiceId', 'receivedAt, amountCents'],
     ),
     ...defineSyncedTable('deliveries', ['documentId', 'status', 'createdAt'], ['documentId, createdAt', 'status']),
+    ...defineSyncedTable('projects', ['clientId', 'createdAt'], ['clientId', 'createdAt']),
+    ...defineSyncedTable(
+      'expenses',
+      ['date', 'category', 'amountCents', 'gstCents', 'jobId', 'projectId', 'createdAt'],
+      ['date, createdAt', 'date, category, amountCents, gstCents', 'jobId', 'projectId'],
+    ),
     `create table outbox (
       sequence integer primary key autoincrement, id text not null unique, name text not null, input text not null,
       createdAt text not null, writtenIds text not null,

@@ -35,6 +35,7 @@ export interface DatabaseSchema extends SyncedTables {
     sessionId: string | null;
     isOpen: Generated<boolean>;
   };
+  rateLimits: { key: string; requestCount: number; expiresAt: string };
   signInNonces: { nonce: string; expiresAt: string };
   pushTokens: { token: string; sessionTokenHash: string };
   trackingSessions: {

@@ -4,12 +4,18 @@ import * as createAccounts from './migrations/001-create-accounts.ts';
 import * as createRecords from './migrations/002-create-records.ts';
 import * as createScheduling from './migrations/003-create-scheduling.ts';
 import * as createPayments from './migrations/004-create-payments.ts';
+import * as createRateLimits from './migrations/005-create-rate-limits.ts';
+import * as createProjects from './migrations/006-create-projects.ts';
+import * as createExpenses from './migrations/007-create-expenses.ts';
 
 const migrations = {
   '001-create-accounts': createAccounts,
   '002-create-records': createRecords,
   '003-create-scheduling': createScheduling,
   '004-create-payments': createPayments,
+  '005-create-rate-limits': createRateLimits,
+  '006-create-projects': createProjects,
+  '007-create-expenses': createExpenses,
 };
 
 /** Applies the pending migrations, under a lock that makes concurrent starts safe. */

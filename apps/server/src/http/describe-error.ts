@@ -10,6 +10,7 @@ const statusCodes: Partial<Record<ErrorCode, number>> = {
   invalid_signature: 401,
   business_required: 403,
   not_found: 404,
+  rate_limited: 429,
   sms_limit_reached: 429,
   email_limit_reached: 429,
   stripe_unavailable: 503,

@@ -8,6 +8,7 @@ export const errorWording = {
   invalid_signature: "We couldn't verify this request.",
   invalid_input: "Some of the details aren't valid. Check them and try again.",
   too_large: 'This is too big to save. The limit is 1 MB of text.',
+  rate_limited: 'Too many tries. Wait a minute and try again.',
   not_found: 'This record has been deleted.',
   duplicate_id: 'This record already exists.',
   unknown_mutation: 'This change needs a newer version of the app.',

@@ -9,6 +9,7 @@ import { scheduleSchema } from './schedule.ts';
 export const createJobInputSchema = jobFieldsSchema.extend({
   jobId: idSchema,
   billing: jobFieldsSchema.shape.billing.default('per_visit'),
+  projectId: jobFieldsSchema.shape.projectId.default(null),
   schedule: scheduleSchema.nullable(),
 });
 

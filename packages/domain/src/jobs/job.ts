@@ -12,6 +12,7 @@ export const jobFieldsSchema = documentContentSchema.extend({
   title: shortTextSchema.min(1, 'Say what the job is.'),
   /** How a recurring job is invoiced. */
   billing: z.enum(['per_visit', 'monthly']),
+  projectId: idSchema.nullable(),
 });
 
 export const jobSchema = jobFieldsSchema.extend({
@@ -29,7 +30,7 @@ export type Job = z.infer<typeof jobSchema>;
 
 export function buildDraftJob(id: string, content: DocumentContent, createdAt: string): Job {
   return {
-    ...jobFieldsSchema.parse({ billing: 'per_visit', ...content }),
+    ...jobFieldsSchema.parse({ billing: 'per_visit', projectId: null, ...content }),
     id,
     quoteId: null,
     status: 'draft',

@@ -2,12 +2,14 @@ import type { z } from 'zod';
 import { businessSchema } from '../business/business.ts';
 import { clientSchema, locationSchema } from '../clients/client.ts';
 import { deliverySchema } from '../documents/delivery.ts';
+import { expenseSchema } from '../expenses/expense.ts';
 import { adjustmentNoteSchema } from '../invoices/adjustment-note.ts';
 import { invoiceSchema, paymentSchema } from '../invoices/invoice.ts';
 import { jobSchema } from '../jobs/job.ts';
 import { visitSchema } from '../jobs/visit.ts';
 import { notificationSchema } from '../notifications/notification.ts';
 import { savedItemSchema } from '../price-book/saved-item.ts';
+import { projectSchema } from '../projects/project.ts';
 import { quoteSchema } from '../quotes/quote.ts';
 
 /** The tables that sync. A row holds exactly the fields of its schema, on both sides. */
@@ -24,6 +26,8 @@ export const rowSchemas = {
   savedItems: savedItemSchema,
   deliveries: deliverySchema,
   notifications: notificationSchema,
+  projects: projectSchema,
+  expenses: expenseSchema,
 };
 
 export type TableName = keyof typeof rowSchemas;
@@ -41,7 +45,7 @@ export interface IndexedFields {
   clients: never;
   locations: 'clientId';
   quotes: 'clientId' | 'number';
-  jobs: 'clientId';
+  jobs: 'clientId' | 'projectId';
   visits: 'jobId' | 'invoiceId';
   invoices: 'clientId' | 'jobId' | 'number';
   payments: 'invoiceId';
@@ -49,4 +53,6 @@ export interface IndexedFields {
   savedItems: never;
   deliveries: 'documentId';
   notifications: never;
+  projects: 'clientId';
+  expenses: 'jobId' | 'projectId';
 }

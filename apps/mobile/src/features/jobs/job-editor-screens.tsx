@@ -23,7 +23,7 @@ export function NewJobScreen(): ReactElement {
         <JobEditor
           jobId={jobId}
           job={null}
-          initialFields={{ ...content, billing: 'per_visit', schedule }}
+          initialFields={{ ...content, billing: 'per_visit', projectId: null, schedule }}
           onSaved={() => router.replace(`/jobs/${jobId}`)}
         />
       )}

@@ -1,11 +1,5 @@
 import { sql, type Kysely } from 'kysely';
-
-const syncedColumns = sql`
-  business_id uuid not null references businesses on delete cascade,
-  id uuid not null,
-  version bigint not null,
-  primary key (business_id, id)
-`;
+import { syncedColumns } from './synced-columns.ts';
 
 const documentColumns = sql`
   client_id uuid not null,

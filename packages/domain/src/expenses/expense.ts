@@ -1,0 +1,57 @@
+import { z } from 'zod';
+import { idSchema } from '../fields/id.ts';
+import { shortTextSchema, textSchema } from '../fields/text.ts';
+import { amountCentsSchema } from '../money/line-item.ts';
+import { dateSchema, instantSchema } from '../time/time-schemas.ts';
+
+export const expenseCategorySchema = z.enum([
+  'materials',
+  'fuel',
+  'tools',
+  'subcontractor',
+  'vehicle',
+  'insurance',
+  'phone',
+  'advertising',
+  'office',
+  'other',
+]);
+export type ExpenseCategory = z.infer<typeof expenseCategorySchema>;
+
+export const expenseCategoryLabels: Record<ExpenseCategory, string> = {
+  materials: 'Materials',
+  fuel: 'Fuel',
+  tools: 'Tools',
+  subcontractor: 'Subcontractor',
+  vehicle: 'Vehicle',
+  insurance: 'Insurance',
+  phone: 'Phone and internet',
+  advertising: 'Advertising',
+  office: 'Office and fees',
+  other: 'Other',
+};
+
+export const expenseFieldsSchema = z.object({
+  supplier: shortTextSchema.min(1, 'Enter the supplier.'),
+  date: dateSchema,
+  /** Includes GST. Negative on a refund from the supplier. */
+  amountCents: amountCentsSchema,
+  gstCents: amountCentsSchema,
+  category: expenseCategorySchema,
+  notes: textSchema,
+  jobId: idSchema.nullable(),
+  projectId: idSchema.nullable(),
+  receiptFileId: idSchema.nullable(),
+});
+export type ExpenseFields = z.infer<typeof expenseFieldsSchema>;
+
+export const expenseSchema = expenseFieldsSchema.extend({ id: idSchema, createdAt: instantSchema });
+export type Expense = z.infer<typeof expenseSchema>;
+
+/** A business that is not registered for GST cannot claim it back, so its cost includes the GST. */
+export function getExpenseCostCents(
+  { amountCents, gstCents }: Pick<Expense, 'amountCents' | 'gstCents'>,
+  gstRegistered: boolean,
+): number {
+  return gstRegistered ? amountCents - gstCents : amountCents;
+}
