@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import * as fc from 'fast-check';
+import type { PickRow } from './pick-row.ts';
 import type { TestPhone } from './test-phone.ts';
 import {
   addMinutes,
@@ -52,10 +53,7 @@ export async function makeRandomEdit(phone: TestPhone, { name, choice }: RandomE
   else await phone.mutate('createClient', buildClientInput({ name: `Client ${choice}` }));
 }
 
-function buildInputs(
-  pickRow: <Table extends TableName>(table: Table) => Rows[Table] | undefined,
-  choice: number,
-): { [Name in MutationName]: MutationInput<Name> | undefined } {
+function buildInputs(pickRow: PickRow, choice: number): { [Name in MutationName]: MutationInput<Name> | undefined } {
   const [client, location, quote, job, visit] = [
     pickRow('clients'),
     pickRow('locations'),
