@@ -4,4 +4,8 @@ export interface FileStorage {
   read(businessId: string, path: string): Promise<Buffer | null>;
   /** Resolves once the whole file is durable. */
   write(businessId: string, path: string, content: Buffer): Promise<void>;
+  /** Returns the sorted paths of all the business's files, in the form that `read` accepts. */
+  list(businessId: string): Promise<string[]>;
+  /** Removes all the business's files. Idempotent. */
+  deleteBusiness(businessId: string): Promise<void>;
 }
