@@ -21,6 +21,7 @@ export async function createQuote(
     publicToken: null,
     issueDate: null,
     jobId: null,
+    leadId: null,
     acceptedAt: null,
     declinedAt: null,
     createdAt: context.createdAt,

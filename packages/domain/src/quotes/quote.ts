@@ -22,6 +22,8 @@ export const quoteSchema = quoteFieldsSchema.extend({
   publicToken: z.string().nullable(),
   issueDate: dateSchema.nullable(),
   jobId: idSchema.nullable(),
+  /** The lead that the quote was made from, whose status follows it. */
+  leadId: idSchema.nullable(),
   acceptedAt: instantSchema.nullable(),
   declinedAt: instantSchema.nullable(),
   createdAt: instantSchema,
