@@ -61,6 +61,7 @@ export * from './jobs/visit-billing.ts';
 export * from './jobs/visit-progress.ts';
 export * from './jobs/visit.ts';
 export * from './jobs/write-visit.ts';
+export * from './leads/index.ts';
 export * from './limits.ts';
 export * from './money/calculate-totals.ts';
 export * from './money/format-money.ts';

@@ -15,7 +15,8 @@ export interface LocalSchema {
   businesses: SyncedTable<'businesses', never>;
   clients: SyncedTable<'clients', 'name' | 'email' | 'bouncedEmail'> & { isArchived: SqliteBoolean };
   locations: SyncedTable<'locations', 'clientId' | 'address' | 'createdAt'> & { isArchived: SqliteBoolean };
-  quotes: SyncedTable<'quotes', 'clientId' | 'number' | 'status' | 'expiresOn' | 'createdAt'>;
+  leads: SyncedTable<'leads', 'clientId' | 'status' | 'createdAt'>;
+  quotes: SyncedTable<'quotes', 'clientId' | 'leadId' | 'number' | 'status' | 'expiresOn' | 'createdAt'>;
   jobs: SyncedTable<
     'jobs',
     'clientId' | 'locationId' | 'projectId' | 'status' | 'scheduleType' | 'billing' | 'startAt' | 'createdAt'

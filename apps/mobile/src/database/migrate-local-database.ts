@@ -16,8 +16,8 @@ const migrations: string[][] = [
     ...defineSyncedTable('locations', ['clientId', 'address', 'isArchived', 'createdAt'], ['clientId, createdAt']),
     ...defineSyncedTable(
       'quotes',
-      ['clientId', 'number', 'status', 'expiresOn', 'createdAt'],
-      ['clientId, createdAt', 'number', 'status, createdAt', 'createdAt, searchText, clientId'],
+      ['clientId', 'leadId', 'number', 'status', 'expiresOn', 'createdAt'],
+      ['clientId, createdAt', 'leadId', 'number', 'status, createdAt', 'createdAt, searchText, clientId'],
     ),
     ...defineSyncedTable(
       'jobs',
@@ -29,6 +29,7 @@ const migrations: string[][] = [
       ['jobId', 'startAt', 'state', 'bookingStatus', 'invoiceId'],
       ['jobId, startAt', 'startAt', 'state, startAt', 'bookingStatus', 'invoiceId, state, startAt'],
     ),
+    ...defineSyncedTable('leads', ['clientId', 'status', 'createdAt'], ['clientId', 'status, createdAt']),
     ...defineSyncedTable('notifications', ['isRead', 'createdAt'], ['isRead', 'createdAt']),
     ...defineSyncedTable(
       'invoices',

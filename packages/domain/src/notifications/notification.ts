@@ -5,6 +5,7 @@ import { instantSchema } from '../time/time-schemas.ts';
 export const notificationSchema = z.object({
   id: idSchema,
   kind: z.enum([
+    'new_lead',
     'quote_accepted',
     'quote_declined',
     'booking_accepted',
@@ -16,7 +17,7 @@ export const notificationSchema = z.object({
   title: z.string(),
   body: z.string(),
   /** The record that a tap opens. */
-  targetTable: z.enum(['clients', 'quotes', 'jobs', 'invoices']),
+  targetTable: z.enum(['clients', 'leads', 'quotes', 'jobs', 'invoices']),
   targetId: idSchema,
   isRead: z.boolean(),
   createdAt: instantSchema,

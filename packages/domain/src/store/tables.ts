@@ -7,6 +7,7 @@ import { adjustmentNoteSchema } from '../invoices/adjustment-note.ts';
 import { invoiceSchema, paymentSchema } from '../invoices/invoice.ts';
 import { jobSchema } from '../jobs/job.ts';
 import { visitSchema } from '../jobs/visit.ts';
+import { leadSchema } from '../leads/lead.ts';
 import { notificationSchema } from '../notifications/notification.ts';
 import { savedItemSchema } from '../price-book/saved-item.ts';
 import { projectSchema } from '../projects/project.ts';
@@ -17,6 +18,7 @@ export const rowSchemas = {
   businesses: businessSchema,
   clients: clientSchema,
   locations: locationSchema,
+  leads: leadSchema,
   quotes: quoteSchema,
   jobs: jobSchema,
   visits: visitSchema,
@@ -44,7 +46,8 @@ export interface IndexedFields {
   businesses: never;
   clients: never;
   locations: 'clientId';
-  quotes: 'clientId' | 'number';
+  leads: 'clientId';
+  quotes: 'clientId' | 'leadId' | 'number';
   jobs: 'clientId' | 'projectId';
   visits: 'jobId' | 'invoiceId';
   invoices: 'clientId' | 'jobId' | 'number';

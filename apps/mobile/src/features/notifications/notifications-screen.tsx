@@ -7,6 +7,7 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import FileCheck from 'lucide-react-native/icons/file-check';
 import FileX from 'lucide-react-native/icons/file-x';
+import Inbox from 'lucide-react-native/icons/inbox';
 import MailX from 'lucide-react-native/icons/mail-x';
 import type { ReactElement } from 'react';
 import { Linking, View } from 'react-native';
@@ -30,6 +31,7 @@ import { useUnreadIds } from './notifications-row.tsx';
 import { openNotification, registerPushToken } from './push.ts';
 
 const kindTiles: Record<Notification['kind'], { icon: IconGlyph; tone: Tone }> = {
+  new_lead: { icon: Inbox, tone: 'info' },
   quote_accepted: { icon: FileCheck, tone: 'success' },
   quote_declined: { icon: FileX, tone: 'danger' },
   booking_accepted: { icon: CalendarCheck, tone: 'info' },
