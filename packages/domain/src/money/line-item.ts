@@ -33,6 +33,8 @@ export const lineItemSchema = z
     gstCode: gstCodeSchema,
     /** What the business paid. Never shown to a client. */
     unitCostCents: amountCentsSchema.nonnegative("A cost can't be less than $0.").optional(),
+    /** The expense that paid for a material. It may since have been deleted or moved. Never shown to a client. */
+    expenseId: idSchema.optional(),
   })
   .refine((item) => Math.abs(item.qty * item.unitPriceCents) <= limits.amountCents, {
     path: ['unitPriceCents'],

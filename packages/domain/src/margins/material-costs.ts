@@ -1,0 +1,114 @@
+import { sortBy } from 'es-toolkit/array';
+import { getExpenseCostCents, type Expense } from '../expenses/expense.ts';
+import type { Job } from '../jobs/job.ts';
+import { getVisitPricing } from '../jobs/visit-billing.ts';
+import type { Visit } from '../jobs/visit.ts';
+import { calculateLineAmount } from '../money/calculate-totals.ts';
+import type { LineItem } from '../money/line-item.ts';
+import type { InvoiceShare } from './invoice-shares.ts';
+
+/** Where a line is stored. */
+export interface LineReference {
+  table: 'jobs' | 'invoices';
+  documentId: string;
+  index: number;
+}
+
+/** One use of a material. */
+export interface MaterialUse {
+  /** Its `qty` is the quantity that this use accounts for. */
+  item: LineItem;
+  /** Null on a visit of a series. */
+  reference: LineReference | null;
+}
+
+export interface MaterialCost extends MaterialUse {
+  /** Quantity × unit cost. */
+  costCents: number;
+  /** The expense that counts in place of `costCents`. */
+  expense: Expense | null;
+}
+
+/** Returns the job's materials that have a cost or a receipt, then those that only its invoices have. */
+export function listMaterialUses(job: Job, visits: Visit[], shares: InvoiceShare[]): MaterialUse[] {
+  const invoiceUses = shares.flatMap(({ invoice, itemIndexes }) =>
+    invoice.items
+      .map((item, index): MaterialUse => ({ item, reference: { table: 'invoices', documentId: invoice.id, index } }))
+      .filter((use, index) => itemIndexes.includes(index) && hasCost(use)),
+  );
+  const jobUses = listJobUses(job, visits, shares).filter(hasCost);
+  return [...jobUses, ...subtractJobUses(invoiceUses, jobUses)];
+}
+
+/**
+ * Prices each use, and pairs it with its linked expense if that is among `expenses`. A series uses a line again on each
+ * visit, so there a receipt covers visits only until its amount is used up.
+ */
+export function priceMaterialUses(uses: MaterialUse[], expenses: Expense[], gstRegistered: boolean): MaterialCost[] {
+  const usedCents = new Map<string, number>();
+  return uses.map((use) => {
+    const costCents = calculateMaterialCost(use.item);
+    const expense = expenses.find(({ id }) => id === use.item.expenseId) ?? null;
+    if (expense === null || use.reference !== null) return { ...use, costCents, expense };
+
+    const previousCents = usedCents.get(expense.id) ?? 0;
+    usedCents.set(expense.id, previousCents + costCents);
+    return { ...use, costCents, expense: previousCents < getExpenseCostCents(expense, gstRegistered) ? expense : null };
+  });
+}
+
+export function calculateMaterialCost(item: LineItem): number {
+  return calculateLineAmount({ ...item, unitPriceCents: item.unitCostCents ?? 0 });
+}
+
+/** A series uses its items on each visit that is done, or that was invoiced in advance. */
+function listJobUses(job: Job, visits: Visit[], shares: InvoiceShare[]): MaterialUse[] {
+  if (job.scheduleType !== 'recurring') {
+    return job.items.map((item, index) => ({ item, reference: { table: 'jobs', documentId: job.id, index } }));
+  }
+  const invoiceIds = new Set<string | null>(shares.map(({ invoice }) => invoice.id));
+  const chargedVisits = visits.filter(({ state, invoiceId }) => state === 'done' || invoiceIds.has(invoiceId));
+  return sortBy(chargedVisits, ['startAt']).flatMap((visit) =>
+    getVisitPricing({ job, visit }).items.map((item) => ({ item, reference: null })),
+  );
+}
+
+function hasCost({ item }: MaterialUse): boolean {
+  return item.kind === 'material' && (item.unitCostCents !== undefined || item.expenseId !== undefined);
+}
+
+/**
+ * Returns the quantities of `invoiceUses` that `jobUses` do not account for. An invoice's line is a copy with no id, so
+ * it is recognised by its description, or by its unit cost if either side has been reworded.
+ */
+function subtractJobUses(invoiceUses: MaterialUse[], jobUses: MaterialUse[]): MaterialUse[] {
+  const countThousandths = (use: MaterialUse): MaterialUse & { thousandths: number } => ({
+    ...use,
+    thousandths: Math.round(use.item.qty * 1000),
+  });
+  const invoiceLines = invoiceUses.map(countThousandths);
+  const jobLines = jobUses.map(countThousandths);
+
+  for (const isCopy of [hasSameDescription, hasSameCost]) {
+    for (const invoiceLine of invoiceLines) {
+      for (const jobLine of jobLines) {
+        const thousandths = Math.min(invoiceLine.thousandths, jobLine.thousandths);
+        if (thousandths === 0 || !isCopy(invoiceLine.item, jobLine.item)) continue;
+        invoiceLine.thousandths -= thousandths;
+        jobLine.thousandths -= thousandths;
+      }
+    }
+  }
+  return invoiceLines
+    .filter(({ thousandths }) => thousandths > 0)
+    .map(({ item, reference, thousandths }) => ({ item: { ...item, qty: thousandths / 1000 }, reference }));
+}
+
+/** A series' invoice puts the visit's date before each description. */
+function hasSameDescription(invoiceItem: LineItem, { description }: LineItem): boolean {
+  return invoiceItem.description === description || invoiceItem.description.endsWith(`: ${description}`);
+}
+
+function hasSameCost(invoiceItem: LineItem, jobItem: LineItem): boolean {
+  return invoiceItem.unitCostCents === jobItem.unitCostCents;
+}
