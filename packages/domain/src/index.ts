@@ -63,6 +63,7 @@ export * from './jobs/visit.ts';
 export * from './jobs/write-visit.ts';
 export * from './leads/index.ts';
 export * from './limits.ts';
+export * from './margins/index.ts';
 export * from './money/calculate-totals.ts';
 export * from './money/format-money.ts';
 export * from './money/gst-portions.ts';
