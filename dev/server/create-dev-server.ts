@@ -49,6 +49,9 @@ export async function createDevServer({
   const { app, dependencies } = await createServer({
     ...options,
     mapTiles: getFakeMapTiles(options.publicUrl),
+    trustedProxies: ['127.0.0.1'],
+    // Tests sign in many times from one address, on a clock that stands still.
+    signInRequestsPerMinute: 100_000,
     tokenEncryptionKey: Buffer.alloc(32, 'development'),
     services: {
       clock,

@@ -1,28 +1,26 @@
+import { pickBy } from 'es-toolkit';
 import { z } from 'zod';
 
-const requiredText = z.string().min(1);
+const listSchema = z.string().transform((text) => text.split(',').map((entry) => entry.trim()));
 
-const environmentSchema = z.object({
-  DATABASE_URL: z.url(),
+const serverSchema = z.object({
+  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
   PUBLIC_URL: z.url({ protocol: /^https?$/ }).transform((url) => new URL(url).origin),
-  HOST: requiredText.default('127.0.0.1'),
+  HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
-  STORAGE_DIRECTORY: requiredText,
+  TRUSTED_PROXIES: listSchema
+    .pipe(z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'Expected an IP address or a CIDR range')))
+    .default(['127.0.0.1', '::1']),
+  SIGN_IN_REQUESTS_PER_MINUTE: z.coerce.number().int().positive().default(60),
+  LOG_LEVEL: z.enum(['error', 'warn', 'info', 'debug']).default('info'),
+  STORAGE_DIRECTORY: z.string(),
   TOKEN_ENCRYPTION_KEY: z
-    .hex()
-    .length(64)
+    .string()
+    .regex(/^[\da-f]{64}$/i, 'Expected 64 hexadecimal digits')
     .transform((text) => Buffer.from(text, 'hex')),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   EMAIL_FROM_ADDRESS: z.email(),
-  EMAIL_WEBHOOK_PASSWORD: z.string().min(16),
-  STRIPE_BASE_URL: z.url().default('https://api.stripe.com'),
-  STRIPE_CHECKOUT_ORIGIN: z.url().default('https://checkout.stripe.com'),
-  STRIPE_SECRET_KEY: z.string().regex(/^[sr]k_(live|test)_/),
-  STRIPE_CONNECT_WEBHOOK_SECRET: z.string().startsWith('whsec_'),
-  TWILIO_BASE_URL: z.url().default('https://api.twilio.com'),
-  TWILIO_ACCOUNT_SID: requiredText,
-  TWILIO_AUTH_TOKEN: requiredText,
-  TWILIO_FROM_NUMBER: z.e164(),
+  EMAIL_WEBHOOK_PASSWORD: z.string().min(16).optional(),
   EXPO_PUSH_BASE_URL: z.url().default('https://exp.host'),
   EXPO_ACCESS_TOKEN: z.string().optional(),
   OSRM_URL: z.url().optional(),
@@ -30,19 +28,55 @@ const environmentSchema = z.object({
     .string()
     .regex(/^https?:\/\/[^{}/]+\/.*\{z\}/)
     .default('https://tile.openstreetmap.org/{z}/{x}/{y}.png'),
-  MAP_ATTRIBUTION: requiredText.default(
-    '© <a href="https://www.openstreetmap.org/copyright">OpenStreetMap</a> contributors',
-  ),
+  MAP_ATTRIBUTION: z
+    .string()
+    .default('© <a href="https://www.openstreetmap.org/copyright">OpenStreetMap</a> contributors'),
   APPLE_JWKS_URL: z.url().default('https://appleid.apple.com/auth/keys'),
-  APPLE_BUNDLE_ID: requiredText,
+  APPLE_BUNDLE_ID: z.string(),
   GOOGLE_JWKS_URL: z.url().default('https://www.googleapis.com/oauth2/v3/certs'),
-  GOOGLE_CLIENT_IDS: requiredText.transform((text) => text.split(',').map((clientId) => clientId.trim())),
+  GOOGLE_CLIENT_IDS: listSchema,
 });
 
-export type Configuration = z.infer<typeof environmentSchema>;
+const stripeSchema = z.object({
+  STRIPE_SECRET_KEY: z.string().regex(/^[sr]k_(live|test)_/),
+  STRIPE_CONNECT_WEBHOOK_SECRET: z.string().startsWith('whsec_'),
+  STRIPE_BASE_URL: z.url().default('https://api.stripe.com'),
+  STRIPE_CHECKOUT_ORIGIN: z.url().default('https://checkout.stripe.com'),
+});
 
+const twilioSchema = z.object({
+  TWILIO_ACCOUNT_SID: z.string(),
+  TWILIO_AUTH_TOKEN: z.string(),
+  TWILIO_FROM_NUMBER: z.e164(),
+  TWILIO_BASE_URL: z.url().default('https://api.twilio.com'),
+});
+
+export interface Configuration extends z.infer<typeof serverSchema> {
+  stripe: z.infer<typeof stripeSchema> | null;
+  twilio: z.infer<typeof twilioSchema> | null;
+}
+
+/** Throws an error that names each invalid variable. An empty variable counts as unset. */
 export function parseConfiguration(environment: NodeJS.ProcessEnv): Configuration {
-  const result = environmentSchema.safeParse(environment);
+  const variables = pickBy(environment, Boolean);
+  return {
+    ...parseVariables(serverSchema, variables),
+    stripe: parseOptionalGroup(stripeSchema, variables),
+    twilio: parseOptionalGroup(twilioSchema, variables),
+  };
+}
+
+/** Returns null if none of the group's variables is set. Setting only some of them is an error. */
+function parseOptionalGroup<Schema extends z.ZodObject>(
+  schema: Schema,
+  variables: NodeJS.ProcessEnv,
+): z.output<Schema> | null {
+  const isConfigured = Object.keys(schema.shape).some((name) => name in variables);
+  return isConfigured ? parseVariables(schema, variables) : null;
+}
+
+function parseVariables<Schema extends z.ZodObject>(schema: Schema, variables: NodeJS.ProcessEnv): z.output<Schema> {
+  const result = schema.safeParse(variables, { error: ({ input }) => (input === undefined ? 'Not set' : undefined) });
   if (!result.success) throw new Error(`Invalid environment variables:\n${z.prettifyError(result.error)}`);
   return result.data;
 }

@@ -13,6 +13,7 @@ import { checkPushReceipts, pushNotification } from './features/notifications/pu
 import { endTracking } from './features/visits/tracking-sessions.ts';
 import { createApp, type App } from './http/create-app.ts';
 import { deleteExpiredRateLimits, RATE_LIMIT_CLEANUP_CRON } from './http/rate-limit.ts';
+import { registerOpenApi } from './http/status-routes.ts';
 import { registerRoutes } from './routes.ts';
 import type { Services } from './services/services.ts';
 import { startChangeListener } from './sync/change-listener.ts';
@@ -21,6 +22,8 @@ import { startTaskQueue } from './tasks/task-queue.ts';
 export interface ServerOptions {
   databaseUrl: string;
   publicUrl: string;
+  trustedProxies: string[];
+  signInRequestsPerMinute: number;
   mapTiles: MapTiles;
   tokenEncryptionKey: Uint8Array;
   logger: Logger;
@@ -33,6 +36,7 @@ export async function createServer({
   logger,
   services,
   tokenEncryptionKey,
+  trustedProxies,
   ...settings
 }: ServerOptions): Promise<{ app: App; dependencies: Dependencies }> {
   const database = connectDatabase(databaseUrl, logger);
@@ -58,7 +62,8 @@ export async function createServer({
     deleteExpiredRateLimits(dependencies),
   );
 
-  const app = createApp(logger);
+  const app = createApp(logger, trustedProxies);
+  await registerOpenApi(app, dependencies);
   registerRoutes(app, dependencies);
   // Long polls end with the listener, and must end before the HTTP server can close.
   app.addHook('preClose', () => changeListener.stop());

@@ -15,6 +15,8 @@ export interface Dependencies extends Services {
   /** The origin of the links that clients receive. */
   publicUrl: string;
   mapTiles: MapTiles;
+  /** Per IP address. */
+  signInRequestsPerMinute: number;
 }
 
 export interface MapTiles {

@@ -29,9 +29,10 @@ import { buildImage } from '../../../dev/testing/build-image.ts';
 import { test } from '../../../dev/testing/server-test.ts';
 import { EMAIL_DESTINATION, sendRequest, signIn, type TestOwner } from '../../../dev/testing/test-owner.ts';
 
-// The sign-in routes are registered at the root, before the test server starts recording routes.
+const SIGN_IN_ROUTES = ['POST /api/auth/nonce', 'POST /api/auth/sign-in'];
+
 const listPrivateRoutes = (routes: string[]): string[] =>
-  routes.filter((route) => route.includes(' /api/') && !route.startsWith('HEAD'));
+  routes.filter((route) => route.includes(' /api/') && !route.startsWith('HEAD') && !SIGN_IN_ROUTES.includes(route));
 
 test.for([undefined, 'unknown-token'])('every private route refuses the token %s', async (token, { server }) => {
   const routes = listPrivateRoutes(server.routes);

@@ -22,15 +22,25 @@ import { registerPublicBookingRoutes } from './features/visits/public-booking-ro
 import { registerPublicTrackingRoutes } from './features/visits/public-tracking-routes.ts';
 import { registerVisitRoutes } from './features/visits/visit-routes.ts';
 import type { App } from './http/create-app.ts';
+import { consumeRateLimit } from './http/rate-limit.ts';
+import { registerStatusRoutes } from './http/status-routes.ts';
 import { configurePublicPages } from './pages/configure-public-pages.ts';
 import { registerSyncRoutes } from './sync/sync-routes.ts';
 
 /** Registers every route in one of four kinds of scope: sign-in, the owner's, the providers' webhooks, and the public pages. */
 export function registerRoutes(app: App, dependencies: Dependencies): void {
-  registerSignInRoutes(app, dependencies);
+  registerStatusRoutes(app, dependencies);
+
+  app.register((signInScope: App, _options, done) => {
+    const limit = { maxRequestCount: dependencies.signInRequestsPerMinute, windowMinutes: 1 };
+    signInScope.addHook('onRequest', ({ ip }) => consumeRateLimit(dependencies, { ...limit, key: `sign-in ${ip}` }));
+    registerSignInRoutes(signInScope, dependencies);
+    done();
+  });
 
   app.register(async (ownerScope: App) => {
     ownerScope.decorateRequest('session');
+    ownerScope.addHook('onRoute', (route) => void (route.schema = { ...route.schema, security: [{ session: [] }] }));
     ownerScope.addHook('onRequest', (request) => authenticateRequest(dependencies, request));
     registerSignOutRoute(ownerScope, dependencies);
     registerBusinessRoutes(ownerScope, dependencies);

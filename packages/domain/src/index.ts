@@ -79,6 +79,7 @@ export * from './price-book/edit-price-book.ts';
 export * from './price-book/saved-item.ts';
 export * from './projects/project.ts';
 export * from './protocol/command-protocol.ts';
+export * from './protocol/server-features.ts';
 export * from './protocol/sync-protocol.ts';
 export * from './protocol/visit-protocol.ts';
 export * from './quotes/accept-quote.ts';

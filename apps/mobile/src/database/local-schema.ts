@@ -1,4 +1,4 @@
-import type { Cursor, PullPage, Rows, TableName } from '@trade-service/domain';
+import type { Cursor, PullPage, Rows, ServerFeatures, TableName } from '@trade-service/domain';
 import type { Generated, Kysely } from 'kysely';
 import type { JsonText } from './json-text.ts';
 
@@ -57,7 +57,11 @@ export interface LocalSchema {
   priorRows: { tableName: TableName; id: string; data: string | null; searchText: string | null };
   stagedPages: { sequence: Generated<number>; page: JsonText<PullPage> };
   /** One row. The cursor is that of the last page received, whether staged or applied. */
-  syncState: { cursor: JsonText<Cursor> | null; lastSyncedAt: string | null };
+  syncState: {
+    cursor: JsonText<Cursor> | null;
+    features: JsonText<ServerFeatures> | null;
+    lastSyncedAt: string | null;
+  };
   uploads: { fileId: string };
 }
 

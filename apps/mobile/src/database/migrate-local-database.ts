@@ -73,8 +73,8 @@ const migrations: string[][] = [
     )`,
     'create table priorRows (id text, tableName text, data text, searchText text, primary key (id, tableName))',
     'create table stagedPages (sequence integer primary key autoincrement, page text not null)',
-    'create table syncState (cursor text, lastSyncedAt text)',
-    'insert into syncState values (null, null)',
+    'create table syncState (cursor text, features text, lastSyncedAt text)',
+    'insert into syncState default values',
     'create table uploads (fileId text primary key)',
   ],
 ];

@@ -1,6 +1,6 @@
 import {
   isTableName,
-  pullPageSchema,
+  pullResponseSchema,
   tableNames,
   type Cursor,
   type MutationResult,
@@ -19,7 +19,7 @@ export async function pullChanges({ database, api, clock }: SyncDependencies): P
     const { cursor, lastSyncedAt } = await getSyncState(database.reader);
     const pendingMutations = await database.reader.selectFrom('outbox').select('id').execute();
     const pendingMutationIds = pendingMutations.map(({ id }) => id);
-    const page = await api.post('/api/sync/pull', { cursor, pendingMutationIds }, pullPageSchema);
+    const { features, ...page } = await api.post('/api/sync/pull', { cursor, pendingMutationIds }, pullResponseSchema);
     hasMore = page.hasMore;
 
     await database.write(async (transaction) => {
@@ -28,7 +28,11 @@ export async function pullChanges({ database, api, clock }: SyncDependencies): P
       else await applyPages(transaction, page);
       await transaction
         .updateTable('syncState')
-        .set({ cursor: toJsonText(page.cursor), lastSyncedAt: page.hasMore ? lastSyncedAt : clock.now() })
+        .set({
+          cursor: toJsonText(page.cursor),
+          features: toJsonText(features),
+          lastSyncedAt: page.hasMore ? lastSyncedAt : clock.now(),
+        })
         .execute();
     });
   }

@@ -16,14 +16,20 @@ const hardBounceSchema = z.object({
     .transform((metadata) => mapKeys(metadata, (_value, key) => key.toLowerCase())),
 });
 
-/** Reads Postmark's bounce webhook and Twilio's status callback. */
-export function createProviderReportReader(secrets: {
-  emailWebhookPassword: string;
-  twilioAuthToken: string;
+/** Reads Postmark's bounce webhook and Twilio's status callback. Without its secret, a provider's reports are all refused. */
+export function createProviderReportReader({
+  emailWebhookPassword,
+  twilioAuthToken,
+}: {
+  emailWebhookPassword?: string;
+  twilioAuthToken?: string;
 }): DeliveryReportReader {
   return {
     readEmailReport({ authorization }, body) {
-      assertSecretMatches(authorization, `Basic ${btoa(`${EMAIL_WEBHOOK_USER}:${secrets.emailWebhookPassword}`)}`);
+      assertSecretMatches(
+        authorization,
+        emailWebhookPassword && `Basic ${btoa(`${EMAIL_WEBHOOK_USER}:${emailWebhookPassword}`)}`,
+      );
       const metadata = hardBounceSchema.safeParse(body).data?.Metadata;
       return (
         deliveryKeySchema.safeParse({ businessId: metadata?.['business-id'], deliveryId: metadata?.['delivery-id'] })
@@ -32,7 +38,10 @@ export function createProviderReportReader(secrets: {
     },
 
     readSmsReport(url, headers, fields) {
-      assertSecretMatches(headers['x-twilio-signature'], signTwilioRequest(secrets.twilioAuthToken, url, fields));
+      assertSecretMatches(
+        headers['x-twilio-signature'],
+        twilioAuthToken && signTwilioRequest(twilioAuthToken, url, fields),
+      );
       if (fields.MessageStatus !== 'undelivered' && fields.MessageStatus !== 'failed') return null;
       return deliveryKeySchema.safeParse(Object.fromEntries(new URL(url).searchParams)).data ?? null;
     },
@@ -49,8 +58,9 @@ export function signTwilioRequest(authToken: string, url: string, fields: Record
 }
 
 // Hashing gives both sides the equal length that a constant-time comparison needs.
-function assertSecretMatches(received: unknown, expected: string): void {
+function assertSecretMatches(received: unknown, expected: string | undefined): void {
   if (
+    !expected ||
     typeof received !== 'string' ||
     !timingSafeEqual(hash('sha256', received, 'buffer'), hash('sha256', expected, 'buffer'))
   ) {

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import compress from '@fastify/compress';
 import { limits } from '@trade-service/domain';
 import {
@@ -22,8 +23,11 @@ export type App = FastifyInstance<
   ZodTypeProvider
 >;
 
-export function createApp(logger: FastifyBaseLogger): App {
+/** `request.ip` is taken from X-Forwarded-For only if the connection comes from one of `trustedProxies`. */
+export function createApp(logger: FastifyBaseLogger, trustedProxies: string[]): App {
   const app = fastify({
+    trustProxy: trustedProxies,
+    genReqId: () => randomUUID(),
     bodyLimit: limits.requestBytes,
     loggerInstance: logger.child({}, { serializers: { req: serializeRequest } }),
   }).withTypeProvider<ZodTypeProvider>();
@@ -31,6 +35,11 @@ export function createApp(logger: FastifyBaseLogger): App {
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.register(compress, { encodings: ['gzip'], zlibOptions: { level: 3 }, globalDecompression: false });
+
+  app.addHook('onRequest', (request, reply, done) => {
+    reply.header('x-request-id', request.id);
+    done();
+  });
 
   // A connection that is still open after its request would otherwise hold up shutdown until it times out.
   app.addHook('preClose', (done) => {

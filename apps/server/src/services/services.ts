@@ -12,15 +12,14 @@ export interface Clock {
   now(): string;
 }
 
-/** The outside services that an entry point injects. */
+/** The outside services that an entry point injects. That of an unconfigured provider is null. */
 export interface Services {
   clock: Clock;
   emailSender: EmailSender;
-  smsSender: SmsSender;
+  smsSender: SmsSender | null;
   pushSender: PushSender;
-  /** Null if no routing service is configured. */
   routePlanner: RoutePlanner | null;
-  paymentGateway: PaymentGateway;
+  paymentGateway: PaymentGateway | null;
   deliveryReportReader: DeliveryReportReader;
   identityVerifier: IdentityVerifier;
   fileStorage: FileStorage;

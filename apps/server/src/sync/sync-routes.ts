@@ -1,14 +1,15 @@
 import {
   changePollRequestSchema,
   changePollResponseSchema,
-  pullPageSchema,
   pullRequestSchema,
+  pullResponseSchema,
   pushRequestSchema,
   pushResponseSchema,
 } from '@trade-service/domain';
 import type { Dependencies } from '../dependencies.ts';
 import type { App } from '../http/create-app.ts';
 import { getBusinessId } from '../http/request-session.ts';
+import { getServerFeatures } from '../services/optional-services.ts';
 import { pullChanges } from './pull-changes.ts';
 import { pushMutations } from './push-mutations.ts';
 import { waitForChanges } from './wait-for-changes.ts';
@@ -20,8 +21,13 @@ export function registerSyncRoutes(app: App, dependencies: Dependencies): void {
     (request) => pushMutations(dependencies, getBusinessId(request), request.body.mutations),
   );
 
-  app.post('/api/sync/pull', { schema: { body: pullRequestSchema, response: { 200: pullPageSchema } } }, (request) =>
-    pullChanges(dependencies.database, getBusinessId(request), request.body),
+  app.post(
+    '/api/sync/pull',
+    { schema: { body: pullRequestSchema, response: { 200: pullResponseSchema } } },
+    async (request) => ({
+      ...(await pullChanges(dependencies.database, getBusinessId(request), request.body)),
+      features: getServerFeatures(dependencies),
+    }),
   );
 
   app.post(

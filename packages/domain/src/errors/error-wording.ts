@@ -58,6 +58,7 @@ export const errorWording = {
   stripe_unavailable: "We can't reach Stripe right now. Try again in a moment.",
   card_payments_inactive: 'Finish setting up Stripe under Settings, Integrations.',
   payment_not_reversible: "This payment can't be reversed.",
+  sms_unavailable: "Text messages aren't available. Send an email instead.",
   sms_limit_reached: "You've reached today's limit of 200 text messages.",
   email_limit_reached: "You've reached today's limit of 1,000 emails.",
   recipient_refused: 'The address or number was refused. Check it and send again.',

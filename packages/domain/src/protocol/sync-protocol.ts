@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { idSchema } from '../fields/id.ts';
 import { limits } from '../limits.ts';
+import { serverFeaturesSchema } from './server-features.ts';
 
 export const pushedMutationSchema = z.object({
   id: idSchema,
@@ -48,6 +49,8 @@ export const pullPageSchema = z.object({
   results: z.array(mutationResultSchema),
 });
 export type PullPage = z.infer<typeof pullPageSchema>;
+
+export const pullResponseSchema = pullPageSchema.extend({ features: serverFeaturesSchema });
 
 export const changePollRequestSchema = z.object({ cursor: cursorSchema });
 export const changePollResponseSchema = z.object({ hasChanges: z.boolean() });

@@ -8,6 +8,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { Linking, StyleSheet, View } from 'react-native';
 import { useServices } from '../../services/services-context.ts';
 import { useAccount, useBusiness } from '../../sync/account-context.ts';
+import { useServerFeatures } from '../../sync/server-features.ts';
 import { Badge, type BadgeProps } from '../../ui/badge.tsx';
 import { Button } from '../../ui/buttons/button.tsx';
 import { TextButton } from '../../ui/buttons/text-button.tsx';
@@ -19,6 +20,7 @@ import { Notice } from '../../ui/notice.tsx';
 import { Text } from '../../ui/text.tsx';
 import { describeFailure, useAction } from '../../ui/use-action.ts';
 import { disconnectStripe, refreshStripeStatus, startStripeOnboarding } from './stripe-commands.ts';
+import { UnavailableCard } from './unavailable-card.tsx';
 
 const DASHBOARD_URL = 'https://dashboard.stripe.com';
 
@@ -52,6 +54,11 @@ const BENEFITS = [
 ];
 
 export function StripeCard(): ReactElement {
+  if (useServerFeatures().cardPayments) return <StripeAccountCard />;
+  return <UnavailableCard icon={CreditCard} title="Stripe" message="Card payments aren't available right now." />;
+}
+
+function StripeAccountCard(): ReactElement {
   const { feedback } = useServices();
   const account = useAccount();
   const { cardPaymentStatus: status } = useBusiness();

@@ -2,6 +2,7 @@ import { acceptsCardPayment, getBalanceCents, recordCardCharge } from '@trade-se
 import type { Selectable } from 'kysely';
 import type { DatabaseSchema } from '../../database/database-schema.ts';
 import type { Dependencies } from '../../dependencies.ts';
+import { getPaymentGateway } from '../../services/optional-services.ts';
 import type { SessionKey } from '../../services/payment-gateway.ts';
 import { writeBusiness } from '../../sync/write-business.ts';
 import { loadViewContext } from '../documents/load-document.ts';
@@ -45,7 +46,7 @@ export async function closeStaleCheckouts(
     if (await isCheckoutCurrent(dependencies, checkout)) {
       openUrl = url;
     } else {
-      await dependencies.paymentGateway.expireCheckout(checkout);
+      await getPaymentGateway(dependencies).expireCheckout(checkout);
       await markClosed(dependencies, checkout);
     }
   }
@@ -54,7 +55,7 @@ export async function closeStaleCheckouts(
 
 /** Records the session's charge and refunds as Stripe holds them now. Returns its address if it is still open. */
 async function reconcileCheckout(dependencies: Dependencies, checkout: Checkout): Promise<string | null> {
-  const { url, charge } = await dependencies.paymentGateway.getCheckout(checkout);
+  const { url, charge } = await getPaymentGateway(dependencies).getCheckout(checkout);
   if (charge)
     await writeBusiness(dependencies, checkout.businessId, (context) =>
       recordCardCharge(context, checkout.invoiceId, charge),

@@ -1,6 +1,7 @@
 import { acceptsCardPayment, getBalanceCents, hasInvalidEmail, type MutationContext } from '@trade-service/domain';
 import type { Database } from '../../database/database-schema.ts';
 import type { Dependencies } from '../../dependencies.ts';
+import { getPaymentGateway } from '../../services/optional-services.ts';
 import type { CheckoutRequest } from '../../services/payment-gateway.ts';
 import { writeBusiness } from '../../sync/write-business.ts';
 import type { DocumentKey } from '../documents/load-document.ts';
@@ -12,7 +13,8 @@ import { findAccountId } from './stripe-connection.ts';
  * An invoice has one open page at a time, so two tabs cannot both be paid.
  */
 export async function startCheckout(dependencies: Dependencies, key: DocumentKey): Promise<string | null> {
-  const { database, paymentGateway } = dependencies;
+  const { database } = dependencies;
+  const paymentGateway = getPaymentGateway(dependencies);
   const openUrl = await closeStaleCheckouts(dependencies, { businessId: key.businessId, invoiceId: key.documentId });
   if (openUrl !== null) return openUrl;
 

@@ -3,6 +3,7 @@ import { addMinutes, DomainError } from '@trade-service/domain';
 import type { Database } from '../../database/database-schema.ts';
 import { createPostgresReader } from '../../database/postgres-store.ts';
 import type { Dependencies } from '../../dependencies.ts';
+import { getPaymentGateway } from '../../services/optional-services.ts';
 import type { AccountStatus } from '../../services/payment-gateway.ts';
 import { writeBusiness } from '../../sync/write-business.ts';
 
@@ -29,13 +30,13 @@ export async function startOnboarding(dependencies: Dependencies, businessId: st
   return createOnboardingLink(dependencies, accountId, onboarding.onboardingToken);
 }
 
-export function createOnboardingLink(
-  { paymentGateway, publicUrl }: Dependencies,
-  accountId: string,
-  token: string,
-): Promise<string> {
-  const returnUrl = `${publicUrl}${ONBOARDING_PATH}/${token}`;
-  return paymentGateway.createOnboardingLink({ accountId, returnUrl, refreshUrl: `${returnUrl}/refresh` });
+export function createOnboardingLink(dependencies: Dependencies, accountId: string, token: string): Promise<string> {
+  const returnUrl = `${dependencies.publicUrl}${ONBOARDING_PATH}/${token}`;
+  return getPaymentGateway(dependencies).createOnboardingLink({
+    accountId,
+    returnUrl,
+    refreshUrl: `${returnUrl}/refresh`,
+  });
 }
 
 export async function getOnboarding(
@@ -59,7 +60,7 @@ export async function refreshAccountStatus(
 ): Promise<AccountStatus | null> {
   const accountId = await findAccountId(dependencies.database, businessId);
   if (accountId === null) return null;
-  const cardPaymentStatus = await dependencies.paymentGateway.getAccountStatus(accountId);
+  const cardPaymentStatus = await getPaymentGateway(dependencies).getAccountStatus(accountId);
 
   return writeBusiness(dependencies, businessId, async ({ store, business }, transaction) => {
     // The owner may have disconnected during the request.
@@ -88,7 +89,8 @@ export async function findAccountId(database: Database, businessId: string): Pro
 }
 
 async function createAccount(dependencies: Dependencies, businessId: string, idempotencyKey: string): Promise<string> {
-  const { database, paymentGateway } = dependencies;
+  const { database } = dependencies;
+  const paymentGateway = getPaymentGateway(dependencies);
   const business = await createPostgresReader(database, businessId).get('businesses', businessId);
   const accountId = await paymentGateway.createAccount(business, idempotencyKey).catch(async (error: unknown) => {
     // Stripe replays a key's failure too, so the next attempt needs a new row.

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { Dependencies } from '../../dependencies.ts';
 import type { App } from '../../http/create-app.ts';
+import { getPaymentGateway } from '../../services/optional-services.ts';
 import type { GatewayEvent } from '../../services/payment-gateway.ts';
 import { reconcileSession } from './reconcile-checkouts.ts';
 import { refreshAccountStatus } from './stripe-connection.ts';
@@ -14,7 +15,7 @@ export function registerStripeWebhookRoute(app: App, dependencies: Dependencies)
   app.addContentTypeParser('application/json', { parseAs: 'buffer' }, (_request, body, done) => done(null, body));
 
   app.post(STRIPE_WEBHOOK_PATH, { schema }, async (request, reply) => {
-    const event = dependencies.paymentGateway.readEvent(request.body, request.headers['stripe-signature']);
+    const event = getPaymentGateway(dependencies).readEvent(request.body, request.headers['stripe-signature']);
     try {
       if (event) await handleEvent(dependencies, event);
     } catch (error) {
@@ -26,13 +27,13 @@ export function registerStripeWebhookRoute(app: App, dependencies: Dependencies)
 }
 
 async function handleEvent(dependencies: Dependencies, event: GatewayEvent): Promise<void> {
-  const { database, paymentGateway } = dependencies;
+  const { database } = dependencies;
   const { accountId } = event;
   switch (event.subject) {
     case 'session':
       return reconcileSession(dependencies, event);
     case 'refund': {
-      const sessionId = await paymentGateway.findSessionId(accountId, event.chargeReference);
+      const sessionId = await getPaymentGateway(dependencies).findSessionId(accountId, event.chargeReference);
       if (sessionId !== null) await reconcileSession(dependencies, { accountId, sessionId });
       return;
     }

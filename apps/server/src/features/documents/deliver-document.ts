@@ -1,6 +1,7 @@
 import type { Destination } from '@trade-service/domain';
 import type { Dependencies } from '../../dependencies.ts';
 import type { EmailAttachment } from '../../services/email-sender.ts';
+import { getSmsSender } from '../../services/optional-services.ts';
 import { readLogo } from '../files/images.ts';
 import type { DocumentKind } from './document-kind.ts';
 import { buildDocumentEmail, buildDocumentSms, type DocumentPurpose } from './document-messages.ts';
@@ -34,7 +35,7 @@ export async function deliverDocument(
 
   const envelope = { to: destination.recipient, deliveryKey: { businessId, deliveryId } };
   if (destination.channel === 'sms') {
-    await dependencies.smsSender.send({ ...envelope, body: buildDocumentSms(view, purpose) });
+    await getSmsSender(dependencies).send({ ...envelope, body: buildDocumentSms(view, purpose) });
   } else if (destination.channel === 'email') {
     const logo = await readLogo(dependencies.fileStorage, businessId, view.seller.logoFileId);
     await dependencies.emailSender.send({ ...envelope, ...buildDocumentEmail(view, { purpose, pdfs, logo }) });

@@ -35,7 +35,7 @@ export interface DocumentView extends PricingView {
   /** True if `link` offers Pay by card. */
   acceptsCard: boolean;
   isVoid: boolean;
-  /** Where the PDF is kept, if this view of the document can never change. */
+  /** Where the PDF is kept, if this view can never change. It holds the number, which a restore can reassign. */
   frozenPdfPath: string | null;
 }
 

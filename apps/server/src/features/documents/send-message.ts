@@ -8,6 +8,7 @@ import {
 } from '@trade-service/domain';
 import type { Database } from '../../database/database-schema.ts';
 import type { Dependencies } from '../../dependencies.ts';
+import { getSmsSender } from '../../services/optional-services.ts';
 import { writeBusiness } from '../../sync/write-business.ts';
 import { assertWithinDailyLimit } from './daily-message-limit.ts';
 import { finishDelivery } from './finish-delivery.ts';
@@ -25,6 +26,8 @@ export interface MessageCommand extends Pick<Delivery, 'documentTable' | 'docume
 
 /** The one path of every message to a client: within the daily limit, at most once, and with its outcome on record. */
 export async function sendMessage(dependencies: Dependencies, command: MessageCommand): Promise<DeliveryOutcome> {
+  // Refuses before `prepare` issues a document that cannot be sent.
+  if (command.destination.channel === 'sms') getSmsSender(dependencies);
   const earlierDelivery = await startDelivery(dependencies, command);
   if (earlierDelivery) return { status: earlierDelivery.status, failureCode: earlierDelivery.failureCode };
 

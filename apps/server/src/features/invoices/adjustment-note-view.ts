@@ -39,6 +39,6 @@ export async function buildAdjustmentNoteView(
     requestedAction: null,
     acceptsCard: false,
     isVoid: false,
-    frozenPdfPath: `adjustment-notes/${note.id}.pdf`,
+    frozenPdfPath: `adjustment-notes/${note.id}-${note.number}.pdf`,
   };
 }

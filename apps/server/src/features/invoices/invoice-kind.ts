@@ -60,7 +60,7 @@ export async function buildInvoiceView(
     // Once paid, adjusted or void, the PDF says so, which keeps a client from paying twice.
     frozenPdfPath:
       invoice.status === 'sent' && invoice.adjustedCents === 0
-        ? `invoices/${invoice.id}${acceptsCard ? '-card' : ''}.pdf`
+        ? `invoices/${invoice.id}-${invoice.number}${acceptsCard ? '-card' : ''}.pdf`
         : null,
   };
 }

@@ -1,5 +1,5 @@
 import { getErrorCode, getInvoiceDisplayStatus, getOverpaidCents } from '@trade-service/domain';
-import { sortBy } from 'es-toolkit';
+import { compact, sortBy } from 'es-toolkit';
 import { z } from 'zod';
 import type { Dependencies } from '../../dependencies.ts';
 import type { App } from '../../http/create-app.ts';
@@ -19,7 +19,7 @@ export function registerPublicInvoiceRoutes(app: App, dependencies: Dependencies
   const directives = {
     ...contentSecurityDirectives,
     scriptSrc: [copyScriptSource],
-    formAction: ["'self'", dependencies.paymentGateway.checkoutOrigin],
+    formAction: compact(["'self'", dependencies.paymentGateway?.checkoutOrigin]),
   };
   const pageOptions = {
     schema: { params: tokenParamsSchema, querystring: pageQuerySchema },

@@ -12,6 +12,7 @@ import { createPostgresReader } from '../../database/postgres-store.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { renderEmail, type EmailContent } from '../../pages/render-email.ts';
 import { formatRegistration } from '../documents/seller-details.ts';
+import { getSmsSender } from '../../services/optional-services.ts';
 import { readLogo } from '../files/images.ts';
 
 export interface VisitKey {
@@ -48,16 +49,20 @@ export interface VisitMessage extends Pick<EmailContent, 'heading' | 'details' |
 }
 
 export async function deliverVisitMessage(
-  { smsSender, emailSender, fileStorage }: Dependencies,
+  dependencies: Dependencies,
   { businessId, deliveryId, destination }: { businessId: string; deliveryId: string; destination: MessageDestination },
   { seller, buyer }: VisitView,
   { summary, ...content }: VisitMessage,
 ): Promise<void> {
+  const { emailSender, fileStorage } = dependencies;
   const envelope = { to: destination.recipient, deliveryKey: { businessId, deliveryId } };
   const callLine = `Questions? Call ${formatPhone(seller.phone)}`;
   if (destination.channel === 'sms') {
     const linkLine = content.action && `${content.action.label}: ${content.action.link}`;
-    return smsSender.send({ ...envelope, body: [summary, linkLine, callLine].filter(Boolean).join('\n') });
+    return getSmsSender(dependencies).send({
+      ...envelope,
+      body: [summary, linkLine, callLine].filter(Boolean).join('\n'),
+    });
   }
 
   const body = renderEmail({

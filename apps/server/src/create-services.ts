@@ -1,0 +1,51 @@
+import { createDiskFileStorage } from './adapters/disk-file-storage.ts';
+import { createExpoPushSender } from './adapters/expo-push-sender.ts';
+import { createOidcIdentityVerifier } from './adapters/oidc-identity-verifier.ts';
+import { createOsrmRoutePlanner } from './adapters/osrm-route-planner.ts';
+import { createProviderReportReader } from './adapters/provider-report-reader.ts';
+import { createSmtpEmailSender } from './adapters/smtp-email-sender.ts';
+import { createStripePaymentGateway } from './adapters/stripe-payment-gateway.ts';
+import { systemClock } from './adapters/system-clock.ts';
+import { createTwilioSmsSender } from './adapters/twilio-sms-sender.ts';
+import type { Configuration } from './configuration.ts';
+import type { Services } from './services/services.ts';
+
+/** Constructs the real adapters. That of an unconfigured provider is null. */
+export function createServices(configuration: Configuration): Services {
+  const { stripe, twilio } = configuration;
+  return {
+    clock: systemClock,
+    fileStorage: createDiskFileStorage(configuration.STORAGE_DIRECTORY),
+    identityVerifier: createOidcIdentityVerifier({
+      apple: { jwksUrl: configuration.APPLE_JWKS_URL, clientIds: [configuration.APPLE_BUNDLE_ID] },
+      google: { jwksUrl: configuration.GOOGLE_JWKS_URL, clientIds: configuration.GOOGLE_CLIENT_IDS },
+    }),
+    emailSender: createSmtpEmailSender({ url: configuration.SMTP_URL, fromAddress: configuration.EMAIL_FROM_ADDRESS }),
+    pushSender: createExpoPushSender({
+      baseUrl: configuration.EXPO_PUSH_BASE_URL,
+      accessToken: configuration.EXPO_ACCESS_TOKEN,
+    }),
+    routePlanner: configuration.OSRM_URL ? createOsrmRoutePlanner(configuration.OSRM_URL) : null,
+    deliveryReportReader: createProviderReportReader({
+      emailWebhookPassword: configuration.EMAIL_WEBHOOK_PASSWORD,
+      twilioAuthToken: twilio?.TWILIO_AUTH_TOKEN,
+    }),
+    smsSender:
+      twilio &&
+      createTwilioSmsSender({
+        baseUrl: twilio.TWILIO_BASE_URL,
+        accountSid: twilio.TWILIO_ACCOUNT_SID,
+        authToken: twilio.TWILIO_AUTH_TOKEN,
+        fromNumber: twilio.TWILIO_FROM_NUMBER,
+        publicUrl: configuration.PUBLIC_URL,
+      }),
+    paymentGateway:
+      stripe &&
+      createStripePaymentGateway({
+        baseUrl: stripe.STRIPE_BASE_URL,
+        checkoutOrigin: stripe.STRIPE_CHECKOUT_ORIGIN,
+        secretKey: stripe.STRIPE_SECRET_KEY,
+        webhookSecret: stripe.STRIPE_CONNECT_WEBHOOK_SECRET,
+      }),
+  };
+}
