@@ -1,4 +1,11 @@
-import type { FileStorage, ImagePicker, PdfViewer } from '@trade-service/mobile/src/services/services.ts';
+import type {
+  Bytes,
+  FileStorage,
+  ImagePicker,
+  PdfViewer,
+  TextRecognizer,
+} from '@trade-service/mobile/src/services/services.ts';
+import { readEmbeddedText } from '../fakes/embedded-text.ts';
 
 const openCache = (): Promise<Cache> => caches.open('files');
 const toCacheUrl = (path: string): string => new URL(`/files/${path}`, location.origin).href;
@@ -28,14 +35,16 @@ export const browserFileStorage: FileStorage = {
   },
 };
 
+/** The camera is a file chooser too. To try a denial, set the local storage key `cameraPermission` to `denied`. */
 export const browserImagePicker: ImagePicker = {
-  pickFromLibrary: () =>
-    new Promise((resolve) => {
-      const input = Object.assign(document.createElement('input'), { type: 'file', accept: 'image/*' });
-      input.addEventListener('change', () => resolve(input.files?.[0]?.bytes() ?? null));
-      input.addEventListener('cancel', () => resolve(null));
-      input.click();
-    }),
+  requestCameraPermission: () =>
+    Promise.resolve(localStorage.getItem('cameraPermission') === 'denied' ? 'denied' : 'granted'),
+  takePhoto: async () => (await chooseImages(1))[0] ?? null,
+  pickFromLibrary: chooseImages,
+};
+
+export const browserTextRecognizer: TextRecognizer = {
+  recognizeText: async (uri) => readEmbeddedText(await (await fetch(uri)).bytes()).split('\n'),
 };
 
 export const browserPdfViewer: PdfViewer = {
@@ -43,3 +52,21 @@ export const browserPdfViewer: PdfViewer = {
   share: (uri) =>
     Promise.resolve(Object.assign(document.createElement('a'), { href: uri, download: 'shared.pdf' }).click()),
 };
+
+async function chooseImages(selectionLimit: number): Promise<Bytes[]> {
+  const input = Object.assign(document.createElement('input'), {
+    type: 'file',
+    accept: 'image/*',
+    multiple: selectionLimit > 1,
+  });
+  await new Promise((resolve) => {
+    input.addEventListener('change', resolve);
+    input.addEventListener('cancel', resolve);
+    input.click();
+  });
+  return Promise.all(
+    Array.from(input.files ?? [])
+      .slice(0, selectionLimit)
+      .map((file) => file.bytes()),
+  );
+}

@@ -1,24 +1,45 @@
 import { limits } from '@trade-service/domain';
 import { File } from 'expo-file-system';
-import { launchImageLibraryAsync } from 'expo-image-picker';
+import {
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+  type ImagePickerAsset,
+} from 'expo-image-picker';
 import { Image } from 'react-native-compressor';
-import type { ImagePicker } from '../services/services.ts';
+import type { Bytes, ImagePicker } from '../services/services.ts';
+import { toPermissionStatus } from './permission-status.ts';
 
 export const nativeImagePicker: ImagePicker = {
-  // The system's photo picker needs no permission.
-  async pickFromLibrary() {
-    const { assets } = await launchImageLibraryAsync({ mediaTypes: 'images' });
-    const asset = assets?.[0];
-    if (!asset) return null;
+  requestCameraPermission: async () => toPermissionStatus(await requestCameraPermissionsAsync()),
 
-    // Compressing also converts HEIC, which the server cannot read.
-    const uri = await Image.compress(asset.uri, {
-      compressionMethod: 'manual',
-      maxWidth: limits.imageEdgePixels,
-      maxHeight: limits.imageEdgePixels,
-      quality: 0.85,
-      output: asset.mimeType === 'image/png' ? 'png' : 'jpg',
+  async takePhoto() {
+    const { assets } = await launchCameraAsync({ mediaTypes: 'images' });
+    return assets?.[0] ? compressImage(assets[0]) : null;
+  },
+
+  // The system's photo picker needs no permission.
+  async pickFromLibrary(selectionLimit) {
+    const { assets } = await launchImageLibraryAsync({
+      mediaTypes: 'images',
+      allowsMultipleSelection: selectionLimit > 1,
+      selectionLimit,
     });
-    return new File(uri).bytes();
+    const images: Bytes[] = [];
+    // Sequential, because each decoded photo takes tens of megabytes.
+    for (const asset of assets ?? []) images.push(await compressImage(asset));
+    return images;
   },
 };
+
+/** Compressing also converts HEIC, which the server cannot read. */
+async function compressImage(asset: ImagePickerAsset): Promise<Bytes> {
+  const uri = await Image.compress(asset.uri, {
+    compressionMethod: 'manual',
+    maxWidth: limits.imageEdgePixels,
+    maxHeight: limits.imageEdgePixels,
+    quality: 0.85,
+    output: asset.mimeType === 'image/png' ? 'png' : 'jpg',
+  });
+  return new File(uri).bytes();
+}

@@ -1,12 +1,11 @@
 import { getInitials } from '@trade-service/domain';
 import Wrench from 'lucide-react-native/icons/wrench';
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Image, View } from 'react-native';
-import { useAccount, useSyncStatus } from '../../sync/account-context.ts';
-import { getFileUri } from '../../sync/files.ts';
 import { Icon } from '../../ui/icon.tsx';
 import { Text } from '../../ui/text.tsx';
 import { createStyles } from '../../ui/theme.ts';
+import { useStoredFile } from '../photos/use-stored-file.ts';
 
 interface BusinessLogoProps {
   name: string;
@@ -17,9 +16,10 @@ interface BusinessLogoProps {
 /** The logo, or the business's initials while there is none on the phone. */
 export function BusinessLogo({ name, fileId, size }: BusinessLogoProps): ReactElement {
   const styles = useStyles();
-  const uri = useFileUri(fileId);
+  const file = useStoredFile(fileId);
   const frame = { width: size, height: size, borderRadius: size / 4 };
-  if (uri !== null) return <Image source={{ uri }} resizeMode="contain" style={[styles.image, frame]} />;
+  if (file.status === 'ready')
+    return <Image source={{ uri: file.uri }} resizeMode="contain" style={[styles.image, frame]} />;
 
   const initials = getInitials(name);
   return (
@@ -32,22 +32,6 @@ export function BusinessLogo({ name, fileId, size }: BusinessLogoProps): ReactEl
       )}
     </View>
   );
-}
-
-function useFileUri(fileId: string | null): string | null {
-  const account = useAccount();
-  const isOnline = useSyncStatus((status) => status.isOnline);
-  const [file, setFile] = useState<{ fileId: string; uri: string } | null>(null);
-
-  // `isOnline` is a dependency so that a failed download is tried again on reconnecting.
-  useEffect(() => {
-    if (fileId === null) return;
-    getFileUri(account, fileId).then(
-      (uri) => setFile({ fileId, uri }),
-      () => setFile(null),
-    );
-  }, [account, fileId, isOnline]);
-  return file?.fileId === fileId ? file.uri : null;
 }
 
 const useStyles = createStyles((colors) => ({

@@ -1,13 +1,10 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
-import { useServices } from '../../services/services-context.ts';
-import { useAccount } from '../../sync/account-context.ts';
-import { saveFile } from '../../sync/files.ts';
 import { IconButton } from '../../ui/buttons/icon-button.tsx';
 import { TextButton } from '../../ui/buttons/text-button.tsx';
 import { Card } from '../../ui/lists/card.tsx';
 import { Row } from '../../ui/lists/row.tsx';
-import { useAction } from '../../ui/use-action.ts';
+import { usePhotoPicker } from '../photos/use-photo-picker.tsx';
 import { BusinessLogo } from './business-logo.tsx';
 
 interface LogoFieldProps {
@@ -17,12 +14,7 @@ interface LogoFieldProps {
 }
 
 export function LogoField({ businessName, fileId, onChange }: LogoFieldProps): ReactElement {
-  const { imagePicker } = useServices();
-  const account = useAccount();
-  const pickLogo = useAction(async () => {
-    const image = await imagePicker.pickFromLibrary();
-    if (image) onChange(await saveFile(account, image));
-  });
+  const picker = usePhotoPicker({ onPick: onChange });
   const label = fileId === null ? 'Add' : 'Change';
 
   return (
@@ -33,7 +25,7 @@ export function LogoField({ businessName, fileId, onChange }: LogoFieldProps): R
         subtitle="Optional"
         trailing={
           <>
-            <TextButton label={label} accessibleName={`${label} logo`} onPress={pickLogo.run} />
+            <TextButton label={label} accessibleName={`${label} logo`} onPress={picker.pickFromGallery} />
             {fileId !== null && <IconButton label="Remove logo" icon={X} onPress={() => onChange(null)} />}
           </>
         }

@@ -1,0 +1,116 @@
+import { radii, spacing } from '@trade-service/theme';
+import Camera from 'lucide-react-native/icons/camera';
+import { useState, type ReactElement } from 'react';
+import { ActivityIndicator, View } from 'react-native';
+import { Icon } from '../../ui/icon.tsx';
+import { Text } from '../../ui/text.tsx';
+import { createStyles, useColors } from '../../ui/theme.ts';
+import { Touchable } from '../../ui/touchable.tsx';
+import { PhotoViewer } from './photo-viewer.tsx';
+import { StoredImage } from './stored-image.tsx';
+import { usePhotoPicker } from './use-photo-picker.tsx';
+
+interface PhotoGridProps {
+  fileIds: string[];
+  /** Adds the add tile. Called and awaited once for each photo. */
+  onAdd?: (fileId: string) => unknown;
+  /** Adds Delete to the viewer. */
+  onDelete?: (fileId: string) => void;
+  getCaption?: (fileId: string) => string | undefined;
+  /** The add tile's name for a screen reader. */
+  addLabel?: string;
+  /** How many photos the gallery lets the user select at once. */
+  selectionLimit?: number;
+  /** Photos past this count have no thumbnail, and are reached through the viewer. */
+  maxThumbnailCount?: number;
+}
+
+/** Thumbnails in four columns. A tap opens the viewer. */
+export function PhotoGrid({
+  fileIds,
+  onAdd,
+  onDelete,
+  getCaption,
+  addLabel = 'Add photo',
+  selectionLimit,
+  maxThumbnailCount = Infinity,
+}: PhotoGridProps): ReactElement {
+  const styles = useStyles();
+  const colors = useColors();
+  const [viewedIndex, setViewedIndex] = useState<number | null>(null);
+  const picker = usePhotoPicker({ onPick: (fileId) => onAdd?.(fileId), selectionLimit });
+  const hiddenCount = fileIds.length - maxThumbnailCount;
+
+  return (
+    <View style={styles.grid}>
+      {fileIds.slice(0, maxThumbnailCount).map((fileId, index) => (
+        <View key={fileId} style={styles.cell}>
+          <Touchable
+            aria-label={`View photo ${index + 1} of ${fileIds.length}`}
+            onPress={() => setViewedIndex(index)}
+            style={styles.tile}
+          >
+            <StoredImage fileId={fileId} isThumbnail style={styles.thumbnail} />
+            {hiddenCount > 0 && index === maxThumbnailCount - 1 && (
+              <View style={styles.hiddenCount}>
+                <Text variant="captionStrong" color="onInverse" isNumeric>
+                  +{hiddenCount}
+                </Text>
+              </View>
+            )}
+          </Touchable>
+        </View>
+      ))}
+      {onAdd && (
+        <View style={styles.cell}>
+          <Touchable
+            aria-label={addLabel}
+            disabled={picker.isBusy}
+            onPress={picker.chooseSource}
+            style={[styles.tile, styles.addTile]}
+          >
+            {picker.isBusy ? <ActivityIndicator color={colors.primary} /> : <Icon glyph={Camera} color="primary" />}
+            <Text variant="captionStrong" color="primary" numberOfLines={1}>
+              Add
+            </Text>
+          </Touchable>
+        </View>
+      )}
+      {picker.sheet}
+      {viewedIndex !== null && fileIds.length > 0 && (
+        <PhotoViewer
+          fileIds={fileIds}
+          initialIndex={Math.min(viewedIndex, fileIds.length - 1)}
+          getCaption={getCaption}
+          onDelete={onDelete}
+          onClose={() => setViewedIndex(null)}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
+  cell: { width: '25%', padding: spacing.xs },
+  tile: { aspectRatio: 1, overflow: 'hidden', borderRadius: radii.field },
+  thumbnail: { flex: 1 },
+  addTile: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.primary,
+    backgroundColor: colors.surface,
+  },
+  hiddenCount: {
+    position: 'absolute',
+    right: spacing.xs,
+    bottom: spacing.xs,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.badge,
+    backgroundColor: colors.inverseSurface,
+  },
+}));
