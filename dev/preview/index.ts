@@ -5,7 +5,7 @@ import { createFakeAuthProviders } from '../fakes/device/fake-auth-providers.tsx
 import { DEMO_ACCOUNT } from '../fakes/fake-id-token.ts';
 import { BrowserDateTimePicker } from './browser-date-time-picker.tsx';
 import { browserFeedback } from './browser-feedback.ts';
-import { browserFileStorage, browserImagePicker, browserPdfViewer } from './browser-files.ts';
+import { browserFileStorage, browserImagePicker, browserPdfViewer, browserTextRecognizer } from './browser-files.ts';
 import { createBrowserLocation } from './browser-location.ts';
 import './preview.css';
 
@@ -37,6 +37,7 @@ registerApp({
   authProviders: createFakeAuthProviders(new URLSearchParams(location.search).get('account') ?? defaultAccount),
   fileStorage: browserFileStorage,
   imagePicker: browserImagePicker,
+  textRecognizer: browserTextRecognizer,
   pdfViewer: browserPdfViewer,
   feedback: browserFeedback,
   location: createBrowserLocation(),

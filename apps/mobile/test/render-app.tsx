@@ -52,7 +52,12 @@ export function createTestDevice(): TestDevice {
       },
     },
     authProviders: createFakeAuthProviders(accountName),
-    imagePicker: { pickFromLibrary: () => Promise.resolve(null) },
+    imagePicker: {
+      requestCameraPermission: () => Promise.resolve('granted'),
+      takePhoto: () => Promise.resolve(null),
+      pickFromLibrary: () => Promise.resolve([]),
+    },
+    textRecognizer: { recognizeText: () => Promise.resolve([]) },
     pdfViewer: { preview: jest.fn(), share: jest.fn() },
     feedback: {
       showToast: jest.fn(),

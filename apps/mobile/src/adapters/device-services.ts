@@ -11,6 +11,7 @@ import { nativeLocation } from './native-location.ts';
 import { nativePdfViewer } from './native-pdf-viewer.ts';
 import { createNativePush } from './native-push.ts';
 import { nativeSecureStorage } from './native-secure-storage.ts';
+import { nativeTextRecognizer } from './native-text-recognizer.ts';
 import { openSqliteDatabase } from './open-sqlite-database.ts';
 
 /** The real adapters for everything on the device. The entry point adds the server's address and sign-in. */
@@ -25,6 +26,7 @@ export function createDeviceServices(): Omit<Services, 'serverUrl' | 'authProvid
     fileStorage: nativeFileStorage,
     network: createNetwork(),
     imagePicker: nativeImagePicker,
+    textRecognizer: nativeTextRecognizer,
     pdfViewer: nativePdfViewer,
     feedback: nativeFeedback,
     location: nativeLocation,

@@ -15,6 +15,7 @@ export interface Services {
   network: Network;
   authProviders: AuthProvider[];
   imagePicker: ImagePicker;
+  textRecognizer: TextRecognizer;
   pdfViewer: PdfViewer;
   feedback: Feedback;
   location: LocationService;
@@ -69,8 +70,17 @@ export interface AuthProvider {
 }
 
 export interface ImagePicker {
-  /** Returns a JPEG or PNG no larger than the image limits, or null if the user cancelled. */
-  pickFromLibrary(): Promise<Bytes | null>;
+  /** Shows the system's prompt, unless the user has already answered it. */
+  requestCameraPermission(): Promise<PermissionStatus>;
+  /** Returns a JPEG no larger than the image limits, or null if the user cancelled. */
+  takePhoto(): Promise<Bytes | null>;
+  /** Returns up to `selectionLimit` JPEGs or PNGs no larger than the image limits, and none if the user cancelled. */
+  pickFromLibrary(selectionLimit: number): Promise<Bytes[]>;
+}
+
+export interface TextRecognizer {
+  /** Returns the lines of text in the image at `uri`. Runs on the device, without a connection. */
+  recognizeText(uri: string): Promise<string[]>;
 }
 
 export interface PdfViewer {
