@@ -1,0 +1,8 @@
+import { openBrowserAsync } from 'expo-web-browser';
+import type { Browser } from '../services/services.ts';
+
+export const nativeBrowser: Browser = {
+  async open(url) {
+    await openBrowserAsync(url);
+  },
+};
