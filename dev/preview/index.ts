@@ -39,6 +39,8 @@ registerApp({
   imagePicker: browserImagePicker,
   textRecognizer: browserTextRecognizer,
   pdfViewer: browserPdfViewer,
+  browser: { open: (url) => Promise.resolve(void open(url, '_blank', 'noopener')) },
+  clipboard: { copy: (text) => navigator.clipboard.writeText(text) },
   feedback: browserFeedback,
   location: createBrowserLocation(),
   // Pushes show in the dev inbox.

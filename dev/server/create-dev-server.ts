@@ -17,6 +17,8 @@ import { startFakeSmtpServer } from '../fakes/server/fake-smtp-server.ts';
 import type { Inbox } from '../fakes/server/inbox.ts';
 import { FAKE_STRIPE_SECRETS, type FakeStripe } from '../fakes/stripe/fake-stripe.ts';
 import { startFakeStripe } from '../fakes/stripe/start-fake-stripe.ts';
+import { createFakeDnsResolver, type FakeDns } from '../fakes/server/fake-dns.ts';
+import { registerDnsPage } from './dns-page.ts';
 import { registerInboxPage } from './inbox-page.ts';
 
 export interface DevServerOptions {
@@ -34,6 +36,7 @@ export interface DevServer {
   dependencies: Dependencies;
   inbox: Inbox;
   stripe: FakeStripe;
+  dns: FakeDns;
 }
 
 /** Returns the real server, not yet listening, with fake sign-in and SMS, and with local servers for email and Stripe. */
@@ -44,6 +47,7 @@ export async function createDevServer({
   ...options
 }: DevServerOptions): Promise<DevServer> {
   const inbox: Inbox = { messages: [], pushes: [], isDown: false };
+  const dns: FakeDns = { records: [], isDown: false };
   const smtpServer = await startFakeSmtpServer(inbox);
   const { stripe, close: closeStripe } = await startFakeStripe(options.publicUrl, clock);
   const { app, dependencies } = await createServer({
@@ -60,6 +64,7 @@ export async function createDevServer({
       smsSender: createFakeSmsSender(inbox),
       pushSender: createFakePushSender(inbox),
       routePlanner: null,
+      dnsResolver: createFakeDnsResolver(dns),
       paymentGateway: createStripePaymentGateway({
         ...FAKE_STRIPE_SECRETS,
         baseUrl: stripe.url,
@@ -74,7 +79,8 @@ export async function createDevServer({
   registerInboxPage(app, inbox, options.publicUrl);
   app.get('/dev/stripe', (_request, reply) => reply.redirect(stripe.url));
   registerFakeMapTiles(app);
+  registerDnsPage(app, dns);
   app.addHook('onClose', smtpServer.close);
   app.addHook('onClose', closeStripe);
-  return { app, dependencies, inbox, stripe };
+  return { app, dependencies, inbox, dns, stripe };
 }

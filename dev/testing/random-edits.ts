@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import * as fc from 'fast-check';
 import type { PickRow } from './pick-row.ts';
+import { buildRandomWebsiteInputs } from './random-inputs/website.ts';
 import type { TestPhone } from './test-phone.ts';
 import {
   addMinutes,
@@ -143,5 +144,6 @@ function buildInputs(pickRow: PickRow, choice: number): { [Name in MutationName]
     updateSavedItem: savedItem && { ...savedItemFields, savedItemId: savedItem.id },
     deleteSavedItem: savedItem && { savedItemId: savedItem.id },
     recordSavedItemUse: savedItem && { savedItemId: savedItem.id },
+    ...buildRandomWebsiteInputs(pickRow, choice),
   };
 }

@@ -5,6 +5,7 @@ import { createOsrmRoutePlanner } from './adapters/osrm-route-planner.ts';
 import { createProviderReportReader } from './adapters/provider-report-reader.ts';
 import { createSmtpEmailSender } from './adapters/smtp-email-sender.ts';
 import { createStripePaymentGateway } from './adapters/stripe-payment-gateway.ts';
+import { createNodeDnsResolver } from './adapters/node-dns-resolver.ts';
 import { systemClock } from './adapters/system-clock.ts';
 import { createTwilioSmsSender } from './adapters/twilio-sms-sender.ts';
 import type { Configuration } from './configuration.ts';
@@ -15,6 +16,7 @@ export function createServices(configuration: Configuration): Services {
   const { stripe, twilio } = configuration;
   return {
     clock: systemClock,
+    dnsResolver: createNodeDnsResolver(),
     fileStorage: createDiskFileStorage(configuration.STORAGE_DIRECTORY),
     identityVerifier: createOidcIdentityVerifier({
       apple: { jwksUrl: configuration.APPLE_JWKS_URL, clientIds: [configuration.APPLE_BUNDLE_ID] },

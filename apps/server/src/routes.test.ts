@@ -26,6 +26,7 @@ import {
 } from '@trade-service/domain/testing';
 import { expect } from 'vitest';
 import { buildImage } from '../../../dev/testing/build-image.ts';
+import { buildWebsiteInputs } from '../../../dev/testing/foreign-inputs/website.ts';
 import { test } from '../../../dev/testing/server-test.ts';
 import { EMAIL_DESTINATION, sendRequest, signIn, type TestOwner } from '../../../dev/testing/test-owner.ts';
 
@@ -119,6 +120,8 @@ test("no mutation reads or changes another business's rows", async ({ owner, oth
     'createSavedItem',
     'deleteSavedItem',
     'recordSavedItemUse',
+    'createWebsite',
+    'updateWebsite',
   ];
   expect(results.map(({ rejection }, index) => [names[index], rejection?.code])).toEqual(
     names.map((name) => [name, appliedNames.includes(name) ? undefined : 'not_found']),
@@ -231,5 +234,6 @@ async function buildInputsForRowsOf(owner: TestOwner): Promise<{ [Name in Mutati
     updateSavedItem: { ...savedItem, description: 'Changed' },
     deleteSavedItem: savedItem,
     recordSavedItemUse: savedItem,
+    ...(await buildWebsiteInputs(owner)),
   };
 }

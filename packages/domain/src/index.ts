@@ -94,3 +94,4 @@ export * from './store/tables.ts';
 export * from './time/format-time.ts';
 export * from './time/local-time.ts';
 export * from './time/time-schemas.ts';
+export * from './website/index.ts';

@@ -1,2 +1,3 @@
 export * from './colors.ts';
 export * from './metrics.ts';
+export * from './website-accents.ts';

@@ -4,6 +4,8 @@ import { randomUUID } from 'expo-crypto';
 import { getCalendars } from 'expo-localization';
 import type { Network, Services } from '../services/services.ts';
 import { NativeDateTimePicker } from './native-date-time-picker.tsx';
+import { nativeBrowser } from './native-browser.ts';
+import { nativeClipboard } from './native-clipboard.ts';
 import { nativeFeedback } from './native-feedback.ts';
 import { nativeFileStorage } from './native-file-storage.ts';
 import { nativeImagePicker } from './native-image-picker.ts';
@@ -28,6 +30,8 @@ export function createDeviceServices(): Omit<Services, 'serverUrl' | 'authProvid
     imagePicker: nativeImagePicker,
     textRecognizer: nativeTextRecognizer,
     pdfViewer: nativePdfViewer,
+    browser: nativeBrowser,
+    clipboard: nativeClipboard,
     feedback: nativeFeedback,
     location: nativeLocation,
     push: createNativePush(),

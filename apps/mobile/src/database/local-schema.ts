@@ -38,6 +38,7 @@ export interface LocalSchema {
   >;
   adjustmentNotes: SyncedTable<'adjustmentNotes', 'invoiceId' | 'issueDate' | 'createdAt'>;
   savedItems: SyncedTable<'savedItems', 'useCount'>;
+  websites: SyncedTable<'websites', never>;
   payments: SyncedTable<'payments', 'invoiceId' | 'receivedAt' | 'amountCents'>;
   deliveries: SyncedTable<'deliveries', 'documentId' | 'status' | 'createdAt'>;
   notifications: SyncedTable<'notifications', 'createdAt'> & { isRead: SqliteBoolean };

@@ -8,6 +8,7 @@ import type { LocalTransaction } from './local-schema.ts';
 const migrations: string[][] = [
   [
     ...defineSyncedTable('businesses', [], []),
+    ...defineSyncedTable('websites', [], []),
     ...defineSyncedTable(
       'clients',
       ['name', 'email', 'bouncedEmail', 'isArchived'],

@@ -17,6 +17,8 @@ export interface Services {
   imagePicker: ImagePicker;
   textRecognizer: TextRecognizer;
   pdfViewer: PdfViewer;
+  browser: Browser;
+  clipboard: Clipboard;
   feedback: Feedback;
   location: LocationService;
   push: PushService;
@@ -86,6 +88,15 @@ export interface TextRecognizer {
 export interface PdfViewer {
   preview(uri: string): Promise<void>;
   share(uri: string): Promise<void>;
+}
+
+export interface Browser {
+  /** Shows a web page over the app. Resolves when the page closes on iOS, and once it has opened on Android. */
+  open(url: string): Promise<void>;
+}
+
+export interface Clipboard {
+  copy(text: string): Promise<void>;
 }
 
 export interface Confirmation {

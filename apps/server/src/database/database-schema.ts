@@ -37,6 +37,7 @@ export interface DatabaseSchema extends SyncedTables {
   };
   rateLimits: { key: string; requestCount: number; expiresAt: string };
   signInNonces: { nonce: string; expiresAt: string };
+  websitePreviews: { businessId: string; token: string; expiresAt: string };
   pushTokens: { token: string; sessionTokenHash: string };
   trackingSessions: {
     businessId: string;

@@ -1,4 +1,5 @@
 import type { DeliveryReportReader } from './delivery-reports.ts';
+import type { DnsResolver } from './dns-resolver.ts';
 import type { EmailSender } from './email-sender.ts';
 import type { FileStorage } from './file-storage.ts';
 import type { IdentityVerifier } from './identity-verifier.ts';
@@ -23,4 +24,5 @@ export interface Services {
   deliveryReportReader: DeliveryReportReader;
   identityVerifier: IdentityVerifier;
   fileStorage: FileStorage;
+  dnsResolver: DnsResolver;
 }

@@ -29,6 +29,7 @@ const startDelaySeconds: Record<TaskName, number> = {
   // Expo advises this wait, for Apple and Google to answer.
   checkPushReceipts: 15 * 60,
   extendBusinessSeries: 0,
+  checkDomain: 0,
   endTracking: 0,
   expireTracking: TRACKING_DURATION_MINUTES * 60 + 5,
 };

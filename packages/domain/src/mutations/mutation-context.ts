@@ -28,6 +28,7 @@ export type Task =
   | { name: 'pushNotification'; notificationId: string }
   | { name: 'checkPushReceipts'; tokensByTicketId: Record<string, string> }
   | { name: 'extendBusinessSeries' }
+  | { name: 'checkDomain' }
   | { name: 'endTracking' }
   | { name: 'expireTracking' };
 

@@ -39,6 +39,12 @@ import { acceptQuote, acceptQuoteInputSchema } from '../quotes/accept-quote.ts';
 import { createQuote, createQuoteInputSchema } from '../quotes/create-quote.ts';
 import { deleteQuote, deleteQuoteInputSchema } from '../quotes/delete-quote.ts';
 import { updateQuote, updateQuoteInputSchema } from '../quotes/update-quote.ts';
+import {
+  createWebsite,
+  createWebsiteInputSchema,
+  updateWebsite,
+  updateWebsiteInputSchema,
+} from '../website/edit-website.ts';
 import type { MutationContext } from './mutation-context.ts';
 
 /** The only mutations that a phone can push. Outboxes store these names, so a released name is never removed. */
@@ -81,6 +87,8 @@ export const phoneMutations = {
   updateSavedItem: defineMutation(savedItemInputSchema, updateSavedItem),
   deleteSavedItem: defineMutation(savedItemIdInputSchema, deleteSavedItem),
   recordSavedItemUse: defineMutation(savedItemIdInputSchema, recordSavedItemUse),
+  createWebsite: defineMutation(createWebsiteInputSchema, createWebsite),
+  updateWebsite: defineMutation(updateWebsiteInputSchema, updateWebsite),
 };
 
 export type MutationName = keyof typeof phoneMutations;

@@ -12,6 +12,7 @@ import { notificationSchema } from '../notifications/notification.ts';
 import { savedItemSchema } from '../price-book/saved-item.ts';
 import { projectSchema } from '../projects/project.ts';
 import { quoteSchema } from '../quotes/quote.ts';
+import { websiteSchema } from '../website/website.ts';
 
 /** The tables that sync. A row holds exactly the fields of its schema, on both sides. */
 export const rowSchemas = {
@@ -30,6 +31,7 @@ export const rowSchemas = {
   notifications: notificationSchema,
   projects: projectSchema,
   expenses: expenseSchema,
+  websites: websiteSchema,
 };
 
 export type TableName = keyof typeof rowSchemas;
@@ -54,6 +56,7 @@ export interface IndexedFields {
   payments: 'invoiceId';
   adjustmentNotes: 'invoiceId';
   savedItems: never;
+  websites: never;
   deliveries: 'documentId';
   notifications: never;
   projects: 'clientId';

@@ -69,6 +69,8 @@ const titles: Record<string, string> = {
   updateSavedItem: 'Price book changes not saved',
   deleteSavedItem: 'Price book item not deleted',
   recordSavedItemUse: 'Price book order not updated',
+  createWebsite: 'Website not started',
+  updateWebsite: 'Website changes not saved',
   uploadFile: 'Picture not uploaded',
 } satisfies Record<MutationName | typeof UPLOAD_ISSUE_NAME, string>;
 
@@ -86,6 +88,9 @@ const fieldLabels: Record<string, string> = {
   accessNotes: 'Access notes',
   notes: 'Notes',
   licence: 'Licence',
+  headline: 'Headline',
+  tagline: 'Tagline',
+  about: 'About',
   bsb: 'BSB',
   number: 'Account number',
   payId: 'PayID',
