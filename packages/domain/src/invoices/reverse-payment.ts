@@ -3,6 +3,7 @@ import { DomainError } from '../errors/domain-error.ts';
 import { deriveId, idSchema } from '../fields/id.ts';
 import type { MutationContext } from '../mutations/mutation-context.ts';
 import { insertPayment } from './insert-payment.ts';
+import { getPaymentOrigin, isFromXeroOrganisation } from './payment-origin.ts';
 
 export const reversePaymentInputSchema = z.object({ paymentId: idSchema });
 
@@ -11,13 +12,17 @@ export async function reversePayment(
   context: MutationContext,
   { paymentId }: z.infer<typeof reversePaymentInputSchema>,
 ): Promise<void> {
-  const { store, createdAt } = context;
+  const { store, business, createdAt } = context;
   const payment = await store.get('payments', paymentId);
   if (payment.reversedPaymentId !== null) {
     throw new DomainError('payment_not_reversible', `Payment ${paymentId} is itself a reversal`);
   }
-  if (payment.externalRef !== null) {
-    throw new DomainError('payment_made_in_stripe', `Payment ${paymentId} has an externalRef; expected null`);
+  if (getPaymentOrigin(payment) === 'stripe') {
+    throw new DomainError('payment_made_in_stripe', `Payment ${paymentId} has an externalRef from Stripe`);
+  }
+  const organisation = (await store.find('xeroConnections', business.id))?.organisation;
+  if (organisation && isFromXeroOrganisation(payment, organisation.id)) {
+    throw new DomainError('payment_made_in_xero', `Payment ${paymentId} is from organisation ${organisation.id}`);
   }
   const reversalId = deriveId(paymentId, 'reversal');
   if (await store.find('payments', reversalId)) return;
