@@ -64,6 +64,7 @@ export async function createDevServer({
       smsSender: createFakeSmsSender(inbox),
       pushSender: createFakePushSender(inbox),
       routePlanner: null,
+      xeroGateway: null,
       dnsResolver: createFakeDnsResolver(dns),
       paymentGateway: createStripePaymentGateway({
         ...FAKE_STRIPE_SECRETS,

@@ -16,6 +16,7 @@ export function createServices(configuration: Configuration): Services {
   const { stripe, twilio } = configuration;
   return {
     clock: systemClock,
+    xeroGateway: null,
     dnsResolver: createNodeDnsResolver(),
     fileStorage: createDiskFileStorage(configuration.STORAGE_DIRECTORY),
     identityVerifier: createOidcIdentityVerifier({

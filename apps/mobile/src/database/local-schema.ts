@@ -38,6 +38,8 @@ export interface LocalSchema {
   >;
   adjustmentNotes: SyncedTable<'adjustmentNotes', 'invoiceId' | 'issueDate' | 'createdAt'>;
   savedItems: SyncedTable<'savedItems', 'useCount'>;
+  xeroConnections: SyncedTable<'xeroConnections', never>;
+  xeroProblems: SyncedTable<'xeroProblems', 'recordId' | 'createdAt'> & { isDismissed: SqliteBoolean };
   websites: SyncedTable<'websites', never>;
   payments: SyncedTable<'payments', 'invoiceId' | 'receivedAt' | 'amountCents'>;
   deliveries: SyncedTable<'deliveries', 'documentId' | 'status' | 'createdAt'>;

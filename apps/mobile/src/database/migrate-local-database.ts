@@ -63,6 +63,12 @@ const migrations: string[][] = [
       ['date', 'category', 'amountCents', 'gstCents', 'jobId', 'projectId', 'createdAt'],
       ['date, createdAt', 'date, category, amountCents, gstCents', 'jobId', 'projectId'],
     ),
+    ...defineSyncedTable('xeroConnections', [], []),
+    ...defineSyncedTable(
+      'xeroProblems',
+      ['recordId', 'isDismissed', 'createdAt'],
+      ['recordId', 'isDismissed, createdAt'],
+    ),
     `create table outbox (
       sequence integer primary key autoincrement, id text not null unique, name text not null, input text not null,
       createdAt text not null, writtenIds text not null,

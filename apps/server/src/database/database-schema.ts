@@ -1,11 +1,12 @@
 import type { Coordinates, IdentityProvider, Rows, TableName } from '@trade-service/domain';
 import type { Generated, GeneratedAlways, Kysely } from 'kysely';
+import type { XeroTables } from './xero-tables.ts';
 
 type SyncedTables = {
   [Table in Exclude<TableName, 'businesses'>]: Rows[Table] & { businessId: string; version: number };
 };
 
-export interface DatabaseSchema extends SyncedTables {
+export interface DatabaseSchema extends SyncedTables, XeroTables {
   businesses: Rows['businesses'] & {
     businessId: GeneratedAlways<string>;
     version: Generated<number>;

@@ -9,6 +9,7 @@ import * as createProjects from './migrations/006-create-projects.ts';
 import * as createExpenses from './migrations/007-create-expenses.ts';
 import * as createWebsites from './migrations/011-create-websites.ts';
 import * as createLeads from './migrations/010-create-leads.ts';
+import * as createXero from './migrations/012-create-xero.ts';
 
 const migrations = {
   '001-create-accounts': createAccounts,
@@ -20,6 +21,7 @@ const migrations = {
   '007-create-expenses': createExpenses,
   '011-create-websites': createWebsites,
   '010-create-leads': createLeads,
+  '012-create-xero': createXero,
 };
 
 /** Applies the pending migrations, under a lock that makes concurrent starts safe. */

@@ -14,6 +14,7 @@ const statusCodes: Partial<Record<ErrorCode, number>> = {
   sms_limit_reached: 429,
   email_limit_reached: 429,
   stripe_unavailable: 503,
+  xero_unavailable: 503,
   invalid_domain: 400,
   dns_unavailable: 503,
 };

@@ -7,6 +7,7 @@ import type { PaymentGateway } from './payment-gateway.ts';
 import type { PushSender } from './push-sender.ts';
 import type { RoutePlanner } from './route-planner.ts';
 import type { SmsSender } from './sms-sender.ts';
+import type { XeroGateway } from './xero-gateway.ts';
 
 export interface Clock {
   /** Returns the current instant as ISO 8601 in UTC. */
@@ -21,6 +22,7 @@ export interface Services {
   pushSender: PushSender;
   routePlanner: RoutePlanner | null;
   paymentGateway: PaymentGateway | null;
+  xeroGateway: XeroGateway | null;
   deliveryReportReader: DeliveryReportReader;
   identityVerifier: IdentityVerifier;
   fileStorage: FileStorage;

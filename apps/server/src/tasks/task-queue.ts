@@ -25,6 +25,7 @@ const startDelaySeconds: Record<TaskName, number> = {
   expireCheckouts: 0,
   emailReceipt: 0,
   sendDueReminders: 0,
+  syncXero: 0,
   pushNotification: 0,
   // Expo advises this wait, for Apple and Google to answer.
   checkPushReceipts: 15 * 60,

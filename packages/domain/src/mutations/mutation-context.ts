@@ -25,6 +25,7 @@ export type Task =
   | { name: 'expireCheckouts'; invoiceId: string }
   | { name: 'emailReceipt'; paymentId: string }
   | { name: 'sendDueReminders' }
+  | { name: 'syncXero' }
   | { name: 'pushNotification'; notificationId: string }
   | { name: 'checkPushReceipts'; tokensByTicketId: Record<string, string> }
   | { name: 'extendBusinessSeries' }

@@ -12,6 +12,8 @@ import { notificationSchema } from '../notifications/notification.ts';
 import { savedItemSchema } from '../price-book/saved-item.ts';
 import { projectSchema } from '../projects/project.ts';
 import { quoteSchema } from '../quotes/quote.ts';
+import { xeroConnectionSchema } from '../xero/xero-connection.ts';
+import { xeroProblemSchema } from '../xero/xero-problem.ts';
 import { websiteSchema } from '../website/website.ts';
 
 /** The tables that sync. A row holds exactly the fields of its schema, on both sides. */
@@ -31,6 +33,8 @@ export const rowSchemas = {
   notifications: notificationSchema,
   projects: projectSchema,
   expenses: expenseSchema,
+  xeroConnections: xeroConnectionSchema,
+  xeroProblems: xeroProblemSchema,
   websites: websiteSchema,
 };
 
@@ -56,6 +60,8 @@ export interface IndexedFields {
   payments: 'invoiceId';
   adjustmentNotes: 'invoiceId';
   savedItems: never;
+  xeroConnections: never;
+  xeroProblems: never;
   websites: never;
   deliveries: 'documentId';
   notifications: never;

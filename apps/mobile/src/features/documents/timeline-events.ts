@@ -1,5 +1,6 @@
 import {
   formatMoney,
+  getPaymentOrigin,
   formatPhone,
   sumPortions,
   type AdjustmentNote,
@@ -68,7 +69,7 @@ function describePayment({
   externalRef,
 }: Payment): TimelineEvent {
   const amount = formatMoney(Math.abs(amountCents));
-  const isReversal = reversedPaymentId !== null && externalRef === null;
+  const isReversal = reversedPaymentId !== null && getPaymentOrigin({ externalRef }) !== 'stripe';
   if (amountCents > 0 && reversedPaymentId !== null)
     return { occurredAt, title: `Refund of ${amount} undone`, tone: 'warning' };
   if (amountCents > 0) return { occurredAt, title: `Paid ${amount} by ${method}`, tone: 'success' };
