@@ -12,7 +12,15 @@ import { syncOnce } from '../../apps/mobile/src/sync/sync-once.ts';
 import { createMemoryFileStorage } from '../fakes/node/memory-file-storage.ts';
 import { createSqliteOpener } from '../fakes/node/node-sqlite.ts';
 import type { TestOwner } from './test-owner.ts';
-import { tableNames, type MutationInput, type MutationName, type StoreReader } from '@trade-service/domain';
+import {
+  tableNames,
+  type MutationInput,
+  type MutationName,
+  type Session,
+  type StoreReader,
+} from '@trade-service/domain';
+
+type Connection = Pick<AccountOptions['services'], 'serverUrl' | 'fetch' | 'clock'>;
 
 export const loseRequest: Fetch = () => Promise.reject(new TypeError('Network request failed'));
 
@@ -31,19 +39,23 @@ export class TestPhone {
   private readonly storage = { openDatabase: createSqliteOpener() };
   private controller = new AbortController();
 
-  private constructor({ server, session }: TestOwner) {
+  private constructor(session: Session, { serverUrl, fetch, clock }: Connection) {
     const services: AccountOptions['services'] = {
-      serverUrl: server.url,
+      serverUrl,
       fetch: (url, options) => (this.nextFetches.shift() ?? fetch)(url, options),
-      clock: server.dependencies.clock,
+      clock,
       createId: randomUUID,
       fileStorage: createMemoryFileStorage(),
     };
     this.options = { services, session };
   }
 
-  static async create(owner: TestOwner): Promise<TestPhone> {
-    const phone = new TestPhone(owner);
+  static create({ server, session }: TestOwner): Promise<TestPhone> {
+    return TestPhone.connect(session, { serverUrl: server.url, fetch, clock: server.dependencies.clock });
+  }
+
+  static async connect(session: Session, connection: Connection): Promise<TestPhone> {
+    const phone = new TestPhone(session, connection);
     await phone.restart();
     await phone.sync();
     return phone;

@@ -3,8 +3,8 @@ import type { PaymentGateway } from './payment-gateway.ts';
 import type { Services } from './services.ts';
 import type { SmsSender } from './sms-sender.ts';
 
-export function getServerFeatures({ paymentGateway, smsSender }: Services): ServerFeatures {
-  return { cardPayments: paymentGateway !== null, sms: smsSender !== null, xero: true };
+export function getServerFeatures({ paymentGateway, smsSender, xeroGateway }: Services): ServerFeatures {
+  return { cardPayments: paymentGateway !== null, sms: smsSender !== null, xero: xeroGateway !== null };
 }
 
 export function getPaymentGateway({ paymentGateway }: Services): PaymentGateway {
