@@ -1,0 +1,3 @@
+export * from './job-notes.ts';
+export * from './job-photos.ts';
+export * from './job-record.ts';
