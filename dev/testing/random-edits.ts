@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import * as fc from 'fast-check';
 import type { PickRow } from './pick-row.ts';
+import { buildRandomExpenseInputs } from './random-inputs/expenses.ts';
+import { buildRandomJobRecordInputs } from './random-inputs/job-records.ts';
 import { buildRandomWebsiteInputs } from './random-inputs/website.ts';
 import type { TestPhone } from './test-phone.ts';
 import {
@@ -144,6 +146,8 @@ function buildInputs(pickRow: PickRow, choice: number): { [Name in MutationName]
     updateSavedItem: savedItem && { ...savedItemFields, savedItemId: savedItem.id },
     deleteSavedItem: savedItem && { savedItemId: savedItem.id },
     recordSavedItemUse: savedItem && { savedItemId: savedItem.id },
+    ...buildRandomExpenseInputs(pickRow, choice),
+    ...buildRandomJobRecordInputs(pickRow, choice),
     ...buildRandomWebsiteInputs(pickRow, choice),
   };
 }

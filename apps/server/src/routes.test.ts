@@ -27,6 +27,8 @@ import {
 import { expect } from 'vitest';
 import { buildImage } from '../../../dev/testing/build-image.ts';
 import { buildWebsiteInputs } from '../../../dev/testing/foreign-inputs/website.ts';
+import { buildForeignExpenseInputs } from '../../../dev/testing/foreign-inputs/expenses.ts';
+import { buildForeignJobRecordInputs } from '../../../dev/testing/foreign-inputs/job-records.ts';
 import { test } from '../../../dev/testing/server-test.ts';
 import { EMAIL_DESTINATION, sendRequest, signIn, type TestOwner } from '../../../dev/testing/test-owner.ts';
 
@@ -120,6 +122,9 @@ test("no mutation reads or changes another business's rows", async ({ owner, oth
     'createSavedItem',
     'deleteSavedItem',
     'recordSavedItemUse',
+    'deleteExpense',
+    'deleteJobNote',
+    'deleteJobPhoto',
     'createWebsite',
     'updateWebsite',
   ];
@@ -234,6 +239,8 @@ async function buildInputsForRowsOf(owner: TestOwner): Promise<{ [Name in Mutati
     updateSavedItem: { ...savedItem, description: 'Changed' },
     deleteSavedItem: savedItem,
     recordSavedItemUse: savedItem,
+    ...(await buildForeignExpenseInputs(owner, jobId)),
+    ...(await buildForeignJobRecordInputs(owner, jobId)),
     ...(await buildWebsiteInputs(owner)),
   };
 }

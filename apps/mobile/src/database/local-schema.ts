@@ -47,8 +47,10 @@ export interface LocalSchema {
   projects: SyncedTable<'projects', 'clientId' | 'createdAt'>;
   expenses: SyncedTable<
     'expenses',
-    'date' | 'category' | 'amountCents' | 'gstCents' | 'jobId' | 'projectId' | 'createdAt'
+    'date' | 'category' | 'amountCents' | 'gstCents' | 'jobId' | 'projectId' | 'receiptFileId' | 'createdAt'
   >;
+  jobNotes: SyncedTable<'jobNotes', 'jobId' | 'createdAt'>;
+  jobPhotos: SyncedTable<'jobPhotos', 'jobId' | 'createdAt'>;
 
   outbox: StoredMutation & {
     sequence: Generated<number>;

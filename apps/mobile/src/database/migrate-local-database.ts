@@ -60,8 +60,16 @@ const migrations: string[][] = [
     ...defineSyncedTable('projects', ['clientId', 'createdAt'], ['clientId', 'createdAt']),
     ...defineSyncedTable(
       'expenses',
-      ['date', 'category', 'amountCents', 'gstCents', 'jobId', 'projectId', 'createdAt'],
-      ['date, createdAt', 'date, category, amountCents, gstCents', 'jobId', 'projectId'],
+      ['date', 'category', 'amountCents', 'gstCents', 'jobId', 'projectId', 'receiptFileId', 'createdAt'],
+      [
+        'date, createdAt, searchText',
+        'category, date, createdAt',
+        'receiptFileId, date, createdAt',
+        'searchText, createdAt',
+        'date, category, amountCents, gstCents',
+        'jobId',
+        'projectId',
+      ],
     ),
     ...defineSyncedTable('xeroConnections', [], []),
     ...defineSyncedTable(
@@ -69,6 +77,8 @@ const migrations: string[][] = [
       ['recordId', 'isDismissed', 'createdAt'],
       ['recordId', 'isDismissed, createdAt'],
     ),
+    ...defineSyncedTable('jobNotes', ['jobId', 'createdAt'], ['jobId, createdAt']),
+    ...defineSyncedTable('jobPhotos', ['jobId', 'createdAt'], ['jobId, createdAt']),
     `create table outbox (
       sequence integer primary key autoincrement, id text not null unique, name text not null, input text not null,
       createdAt text not null, writtenIds text not null,

@@ -6,6 +6,28 @@ import { deleteClient, deleteClientInputSchema } from '../clients/delete-client.
 import { updateClient, updateClientInputSchema } from '../clients/update-client.ts';
 import { updateLocation, updateLocationInputSchema } from '../clients/update-location.ts';
 import { DomainError } from '../errors/domain-error.ts';
+import {
+  createExpense,
+  createExpenseInputSchema,
+  deleteExpense,
+  deleteExpenseInputSchema,
+  updateExpense,
+  updateExpenseInputSchema,
+} from '../expenses/edit-expenses.ts';
+import {
+  createJobNote,
+  createJobNoteInputSchema,
+  deleteJobNote,
+  deleteJobNoteInputSchema,
+  updateJobNote,
+  updateJobNoteInputSchema,
+} from '../job-records/job-notes.ts';
+import {
+  createJobPhoto,
+  createJobPhotoInputSchema,
+  deleteJobPhoto,
+  deleteJobPhotoInputSchema,
+} from '../job-records/job-photos.ts';
 import { createAdjustmentNote, createAdjustmentNoteInputSchema } from '../invoices/create-adjustment-note.ts';
 import { createInvoice, createInvoiceInputSchema } from '../invoices/create-invoice.ts';
 import { createStageInvoice, createStageInvoiceInputSchema } from '../invoices/create-stage-invoice.ts';
@@ -87,6 +109,14 @@ export const phoneMutations = {
   updateSavedItem: defineMutation(savedItemInputSchema, updateSavedItem),
   deleteSavedItem: defineMutation(savedItemIdInputSchema, deleteSavedItem),
   recordSavedItemUse: defineMutation(savedItemIdInputSchema, recordSavedItemUse),
+  createExpense: defineMutation(createExpenseInputSchema, createExpense),
+  updateExpense: defineMutation(updateExpenseInputSchema, updateExpense),
+  deleteExpense: defineMutation(deleteExpenseInputSchema, deleteExpense),
+  createJobNote: defineMutation(createJobNoteInputSchema, createJobNote),
+  updateJobNote: defineMutation(updateJobNoteInputSchema, updateJobNote),
+  deleteJobNote: defineMutation(deleteJobNoteInputSchema, deleteJobNote),
+  createJobPhoto: defineMutation(createJobPhotoInputSchema, createJobPhoto),
+  deleteJobPhoto: defineMutation(deleteJobPhotoInputSchema, deleteJobPhoto),
   createWebsite: defineMutation(createWebsiteInputSchema, createWebsite),
   updateWebsite: defineMutation(updateWebsiteInputSchema, updateWebsite),
 };

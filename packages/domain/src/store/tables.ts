@@ -5,6 +5,7 @@ import { deliverySchema } from '../documents/delivery.ts';
 import { expenseSchema } from '../expenses/expense.ts';
 import { adjustmentNoteSchema } from '../invoices/adjustment-note.ts';
 import { invoiceSchema, paymentSchema } from '../invoices/invoice.ts';
+import { jobNoteSchema, jobPhotoSchema } from '../job-records/job-record.ts';
 import { jobSchema } from '../jobs/job.ts';
 import { visitSchema } from '../jobs/visit.ts';
 import { leadSchema } from '../leads/lead.ts';
@@ -33,6 +34,8 @@ export const rowSchemas = {
   notifications: notificationSchema,
   projects: projectSchema,
   expenses: expenseSchema,
+  jobNotes: jobNoteSchema,
+  jobPhotos: jobPhotoSchema,
   xeroConnections: xeroConnectionSchema,
   xeroProblems: xeroProblemSchema,
   websites: websiteSchema,
@@ -67,4 +70,6 @@ export interface IndexedFields {
   notifications: never;
   projects: 'clientId';
   expenses: 'jobId' | 'projectId';
+  jobNotes: 'jobId';
+  jobPhotos: 'jobId';
 }

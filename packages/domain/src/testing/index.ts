@@ -1,3 +1,4 @@
 export * from './builders.ts';
+export * from './expense-builders.ts';
 export * from './memory-store.ts';
 export * from './test-context.ts';

@@ -3,6 +3,8 @@ import { useServices } from '../../services/services-context.ts';
 
 interface RecordCreators {
   openNewClient: () => void;
+  /** With `scan`, the camera opens at once. */
+  openNewExpense: (prefill?: { jobId?: string; projectId?: string; scan?: 'true' }) => void;
   openNewQuote: (prefill?: { clientId: string } | { sourceQuoteId: string }) => void;
   openNewJob: (prefill?: { clientId: string } | { date: string; time?: string }) => void;
   openNewInvoice: (
@@ -16,6 +18,7 @@ export function useCreateRecord(): RecordCreators {
   // A quote or invoice opens at its final address, so the same screen carries on after it is saved and sent.
   return {
     openNewClient: () => router.push('/clients/new'),
+    openNewExpense: (prefill) => router.push({ pathname: '/expenses/new', params: prefill }),
     openNewQuote: (prefill) =>
       router.push({ pathname: `/quotes/${createId()}`, params: { ...prefill, isNew: 'true' } }),
     openNewJob: (prefill) => router.push({ pathname: '/jobs/new', params: prefill }),

@@ -71,6 +71,14 @@ const titles: Record<string, string> = {
   recordSavedItemUse: 'Price book order not updated',
   createWebsite: 'Website not started',
   updateWebsite: 'Website changes not saved',
+  createExpense: 'New expense not saved',
+  updateExpense: 'Expense changes not saved',
+  deleteExpense: 'Expense not deleted',
+  createJobNote: 'New note not saved',
+  updateJobNote: 'Note changes not saved',
+  deleteJobNote: 'Note not deleted',
+  createJobPhoto: 'Photo not added',
+  deleteJobPhoto: 'Photo not deleted',
   uploadFile: 'Picture not uploaded',
 } satisfies Record<MutationName | typeof UPLOAD_ISSUE_NAME, string>;
 
@@ -97,7 +105,11 @@ const fieldLabels: Record<string, string> = {
   invoicePrefix: 'Invoice prefix',
   nextInvoiceNo: 'Next invoice number',
   nextQuoteNo: 'Next quote number',
+  supplier: 'Supplier',
+  date: 'Date',
   amountCents: 'Amount',
+  gstCents: 'GST',
+  text: 'Note',
   reason: 'Reason',
   description: 'Description',
   unitPriceCents: 'Price',
@@ -170,7 +182,7 @@ function formatValue(field: string, value: unknown, timezone: string): string {
   if (typeof value === 'number') return field.endsWith('Cents') ? formatMoney(value) : String(value);
   if (typeof value !== 'string') return '';
   if (field.endsWith('At')) return formatDayAndTime(value, timezone);
-  return field.endsWith('On') || field.endsWith('Date') ? formatDate(value, 'full') : value;
+  return /(On|Date|^date)$/.test(field) ? formatDate(value, 'full') : value;
 }
 
 function describeItems({ items, changes }: Input): Entry[] {

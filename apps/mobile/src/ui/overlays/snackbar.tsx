@@ -15,6 +15,8 @@ interface UndoOffer {
   undo: () => Promise<void>;
   /** A next step to offer beside Undo. */
   followUp?: { label: string; onPress: () => void };
+  /** Keeps the offer through one navigation, for a screen that closes after its change. */
+  isForNextScreen?: boolean;
 }
 
 const OfferContext = createContext<{ offer: UndoOffer | null } | null>(null);
@@ -30,7 +32,10 @@ export function SnackbarProvider({ children }: PropsWithChildren): ReactElement 
   }, [offer]);
 
   const pathname = usePathname();
-  useEffect(() => () => setOffer(null), [pathname]);
+  useEffect(
+    () => () => setOffer((current) => (current?.isForNextScreen ? { ...current, isForNextScreen: false } : null)),
+    [pathname],
+  );
 
   return (
     <SetOfferContext value={setOffer}>
