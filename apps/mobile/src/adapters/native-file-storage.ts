@@ -23,8 +23,11 @@ export const nativeFileStorage: FileStorage = {
   },
 
   deleteDirectory(path) {
-    const directory = new Directory(Paths.document, path);
-    if (directory.exists) directory.delete();
+    // `nativeFileDownloader` writes to the cache.
+    for (const root of [Paths.document, Paths.cache]) {
+      const directory = new Directory(root, path);
+      if (directory.exists) directory.delete();
+    }
     return Promise.resolve();
   },
 };

@@ -1,6 +1,6 @@
 import { File } from 'expo-file-system';
-import { shareAsync } from 'expo-sharing';
 import type { PdfViewer } from '../services/services.ts';
+import { nativeFileSharer } from './native-file-sharer.ts';
 
 const mimeType = 'application/pdf';
 
@@ -12,5 +12,5 @@ export const nativePdfViewer: PdfViewer = {
     else await nativePdfViewer.share(uri);
   },
 
-  share: (uri) => shareAsync(uri, { mimeType, UTI: 'com.adobe.pdf' }).then(() => undefined),
+  share: (uri) => nativeFileSharer.share(uri, 'pdf'),
 };

@@ -19,6 +19,8 @@ export interface ApiClient {
   post<Result>(path: string, body: object, responseSchema: z.ZodType<Result>): Promise<Result>;
   upload(path: string, content: Bytes): Promise<void>;
   download(path: string): Promise<Bytes>;
+  /** Returns what a `FileDownloader` needs to fetch `path`, for a response too large to hold in memory. */
+  buildRequest(path: string): { url: string; headers: Record<string, string> };
 }
 
 interface Request<Body> {
@@ -30,6 +32,8 @@ interface Request<Body> {
 }
 
 export function createApiClient({ serverUrl, fetch, token, signal, onUnauthenticated }: ApiClientOptions): ApiClient {
+  const authorizationHeader: Record<string, string> = token === null ? {} : { authorization: `Bearer ${token}` };
+
   async function sendRequest<Body>({ method, path, content, timeoutMs, readBody }: Request<Body>): Promise<Body> {
     const controller = new AbortController();
     const abort = (): void => controller.abort();
@@ -37,10 +41,7 @@ export function createApiClient({ serverUrl, fetch, token, signal, onUnauthentic
     signal?.addEventListener('abort', abort);
     if (signal?.aborted) abort();
 
-    const headers = {
-      ...(token !== null && { authorization: `Bearer ${token}` }),
-      ...(content && { 'content-type': content.type }),
-    };
+    const headers = { ...authorizationHeader, ...(content && { 'content-type': content.type }) };
     try {
       const response = await fetch(serverUrl + path, {
         method,
@@ -88,5 +89,7 @@ export function createApiClient({ serverUrl, fetch, token, signal, onUnauthentic
         timeoutMs: FILE_TIMEOUT_MS,
         readBody: async (response) => new Uint8Array(await response.arrayBuffer()),
       }),
+
+    buildRequest: (path) => ({ url: serverUrl + path, headers: authorizationHeader }),
   };
 }

@@ -1,0 +1,111 @@
+import {
+  buildInvoiceHistories,
+  expenseCsvColumns,
+  getInstantRange,
+  listAdjustmentNoteColumns,
+  listInvoiceColumns,
+  listPaymentColumns,
+  type Business,
+  type DateRange,
+  type Expense,
+  type ExpenseCsvRow,
+  type InvoiceHistory,
+} from '@trade-service/domain';
+import { sql } from 'kysely';
+import type { Database } from '../../database/database-schema.ts';
+import type { CsvSource } from './archive-contents.ts';
+import { generateCsv, generateRowPages, listRowsIn } from './row-pages.ts';
+
+export function listAccountantCsvs(database: Database, business: Business, range: DateRange): CsvSource[] {
+  const businessId = business.id;
+  const { startAt, endAt } = getInstantRange(range, business.timezone);
+  const isIssuedInRange = sql<boolean>`issue_date between ${range.firstDate} and ${range.lastDate}`;
+
+  return [
+    {
+      path: 'Invoices.csv',
+      generateText: () =>
+        generateCsv(
+          listInvoiceColumns(business),
+          generateRowPages(database, {
+            businessId,
+            table: 'invoices',
+            sortField: 'issueDate',
+            // An earlier invoice that was voided in the range reduces the range's accrual figures.
+            condition: sql<boolean>`(${isIssuedInRange} or voided_at >= ${startAt} and voided_at < ${endAt})`,
+          }),
+          (invoices) => invoices,
+        ),
+    },
+    {
+      path: 'Payments.csv',
+      generateText: () =>
+        generateCsv(
+          listPaymentColumns(business),
+          generateRowPages(database, {
+            businessId,
+            table: 'payments',
+            sortField: 'receivedAt',
+            condition: sql<boolean>`received_at >= ${startAt} and received_at < ${endAt}`,
+          }),
+          (payments) => attachHistories(database, businessId, payments),
+        ),
+    },
+    {
+      path: 'Adjustment notes.csv',
+      generateText: () =>
+        generateCsv(
+          listAdjustmentNoteColumns(business),
+          generateRowPages(database, {
+            businessId,
+            table: 'adjustmentNotes',
+            sortField: 'createdAt',
+            condition: isIssuedInRange,
+          }),
+          (notes) => attachHistories(database, businessId, notes),
+        ),
+    },
+    {
+      path: 'Expenses.csv',
+      generateText: () =>
+        generateCsv(
+          expenseCsvColumns,
+          generateRowPages(database, {
+            businessId,
+            table: 'expenses',
+            sortField: 'date',
+            condition: sql<boolean>`date between ${range.firstDate} and ${range.lastDate}`,
+          }),
+          (expenses) => attachWorkNames(database, businessId, expenses),
+        ),
+    },
+  ];
+}
+
+async function attachHistories<Row extends { invoiceId: string }>(
+  database: Database,
+  businessId: string,
+  rows: Row[],
+): Promise<{ row: Row; history: InvoiceHistory }[]> {
+  const invoiceIds = rows.map(({ invoiceId }) => invoiceId);
+  const histories = buildInvoiceHistories(
+    await listRowsIn(database, { businessId, table: 'invoices' }, 'id', invoiceIds),
+    await listRowsIn(database, { businessId, table: 'payments' }, 'invoiceId', invoiceIds),
+    await listRowsIn(database, { businessId, table: 'adjustmentNotes' }, 'invoiceId', invoiceIds),
+  );
+  return rows.flatMap((row) =>
+    histories.filter(({ invoice }) => invoice.id === row.invoiceId).map((history) => ({ row, history })),
+  );
+}
+
+async function attachWorkNames(database: Database, businessId: string, expenses: Expense[]): Promise<ExpenseCsvRow[]> {
+  const jobIds = expenses.map(({ jobId }) => jobId);
+  const projectIds = expenses.map(({ projectId }) => projectId);
+  const jobs = await listRowsIn(database, { businessId, table: 'jobs' }, 'id', jobIds);
+  const projects = await listRowsIn(database, { businessId, table: 'projects' }, 'id', projectIds);
+  return expenses.map((expense) => ({
+    expense,
+    jobTitle: jobs.find(({ id }) => id === expense.jobId)?.title ?? null,
+    projectName: projects.find(({ id }) => id === expense.projectId)?.name ?? null,
+  }));
+}
