@@ -2,9 +2,11 @@ import { openSqliteDatabase } from '@trade-service/mobile/src/adapters/open-sqli
 import { registerApp } from '@trade-service/mobile/src/register-app.tsx';
 import { z } from 'zod';
 import { createFakeAuthProviders } from '../fakes/device/fake-auth-providers.tsx';
+import { createFetchFileDownloader } from '../fakes/device/fetch-file-downloader.ts';
 import { DEMO_ACCOUNT } from '../fakes/fake-id-token.ts';
 import { BrowserDateTimePicker } from './browser-date-time-picker.tsx';
 import { browserFeedback } from './browser-feedback.ts';
+import { browserFileSharer } from './browser-file-sharer.ts';
 import { browserFileStorage, browserImagePicker, browserPdfViewer, browserTextRecognizer } from './browser-files.ts';
 import { createBrowserLocation } from './browser-location.ts';
 import './preview.css';
@@ -39,6 +41,8 @@ registerApp({
   imagePicker: browserImagePicker,
   textRecognizer: browserTextRecognizer,
   pdfViewer: browserPdfViewer,
+  fileSharer: browserFileSharer,
+  fileDownloader: createFetchFileDownloader(browserFileStorage),
   browser: { open: (url) => Promise.resolve(void open(url, '_blank', 'noopener')) },
   clipboard: { copy: (text) => navigator.clipboard.writeText(text) },
   feedback: browserFeedback,

@@ -59,6 +59,8 @@ export function createTestDevice(): TestDevice {
     },
     textRecognizer: { recognizeText: () => Promise.resolve([]) },
     pdfViewer: { preview: jest.fn(), share: jest.fn() },
+    fileSharer: { share: jest.fn() },
+    fileDownloader: { download: jest.fn() },
     browser: { open: jest.fn(() => Promise.resolve()) },
     clipboard: { copy: jest.fn(() => Promise.resolve()) },
     feedback: {

@@ -7,6 +7,7 @@ import { registerOnboardingPages, registerStripeRoutes } from './features/card-p
 import { registerStripeWebhookRoute } from './features/card-payments/stripe-webhook-route.ts';
 import { registerDeliveryReportRoutes } from './features/documents/delivery-report-routes.ts';
 import { registerDocumentRoutes, registerPublicDocumentRoutes } from './features/documents/document-routes.ts';
+import { registerExportRoutes } from './features/exports/export-routes.ts';
 import { registerFileRoutes } from './features/files/file-routes.ts';
 import {
   registerAdjustmentNoteRoute,
@@ -52,6 +53,7 @@ export function registerRoutes(app: App, dependencies: Dependencies): void {
     registerStripeRoutes(ownerScope, dependencies);
     registerVisitRoutes(ownerScope, dependencies);
     registerPushTokenRoute(ownerScope, dependencies);
+    registerExportRoutes(ownerScope, dependencies);
     await registerFileRoutes(ownerScope, dependencies);
   });
 

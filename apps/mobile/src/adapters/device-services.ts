@@ -7,6 +7,8 @@ import { NativeDateTimePicker } from './native-date-time-picker.tsx';
 import { nativeBrowser } from './native-browser.ts';
 import { nativeClipboard } from './native-clipboard.ts';
 import { nativeFeedback } from './native-feedback.ts';
+import { nativeFileDownloader } from './native-file-downloader.ts';
+import { nativeFileSharer } from './native-file-sharer.ts';
 import { nativeFileStorage } from './native-file-storage.ts';
 import { nativeImagePicker } from './native-image-picker.ts';
 import { nativeLocation } from './native-location.ts';
@@ -30,6 +32,8 @@ export function createDeviceServices(): Omit<Services, 'serverUrl' | 'authProvid
     imagePicker: nativeImagePicker,
     textRecognizer: nativeTextRecognizer,
     pdfViewer: nativePdfViewer,
+    fileSharer: nativeFileSharer,
+    fileDownloader: nativeFileDownloader,
     browser: nativeBrowser,
     clipboard: nativeClipboard,
     feedback: nativeFeedback,

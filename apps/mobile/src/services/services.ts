@@ -1,6 +1,7 @@
 import type { Coordinates, IdentityProvider } from '@trade-service/domain';
 import type { ComponentType } from 'react';
 import type { SqlConnection } from '../database/sql-connection.ts';
+import type { FileDownloader, FileSharer } from './file-transfer.ts';
 
 /** The device features and outside services that an entry point injects. */
 export interface Services {
@@ -17,6 +18,8 @@ export interface Services {
   imagePicker: ImagePicker;
   textRecognizer: TextRecognizer;
   pdfViewer: PdfViewer;
+  fileSharer: FileSharer;
+  fileDownloader: FileDownloader;
   browser: Browser;
   clipboard: Clipboard;
   feedback: Feedback;
