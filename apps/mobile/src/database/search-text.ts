@@ -8,6 +8,7 @@ const searchedFields: Partial<Record<TableName, string[]>> = {
   quotes: ['number', 'title'],
   jobs: ['title'],
   invoices: ['number', 'title'],
+  projects: ['name'],
   savedItems: ['description'],
 };
 
@@ -23,7 +24,10 @@ export function matchSearch(text: RawBuilder<unknown>, search: string): RawBuild
 }
 
 /** Returns a condition that holds if every word of `search` is in a row of `table` or in its client. */
-export function matchRowOrClient(table: 'quotes' | 'jobs' | 'invoices', search: string): RawBuilder<boolean> {
+export function matchRowOrClient(
+  table: 'quotes' | 'jobs' | 'invoices' | 'projects',
+  search: string,
+): RawBuilder<boolean> {
   // SQLite runs each subquery once, and reads the row's two columns from an index, without a join or JSON parsing.
   return matchWords(
     search,

@@ -6,7 +6,7 @@ import type { StoreReader } from '../store/store.ts';
 
 export const deleteClientInputSchema = z.object({ clientId: idSchema });
 
-/** Deletes a client that has no invoices, quotes or jobs, along with its locations. */
+/** Deletes a client that has no invoices, quotes, jobs or projects, along with its locations. */
 export async function deleteClient(
   { store }: MutationContext,
   { clientId }: z.infer<typeof deleteClientInputSchema>,
@@ -25,7 +25,11 @@ export async function assertClientDeletable(store: StoreReader, clientId: string
   }
   const quotes = await store.list('quotes', 'clientId', clientId);
   const jobs = await store.list('jobs', 'clientId', clientId);
-  if (quotes.length > 0 || jobs.length > 0) {
-    throw new DomainError('client_has_work', `Client ${clientId} has ${quotes.length} quotes and ${jobs.length} jobs`);
+  const projects = await store.list('projects', 'clientId', clientId);
+  if (quotes.length + jobs.length + projects.length > 0) {
+    throw new DomainError(
+      'client_has_work',
+      `Client ${clientId} has ${quotes.length} quotes, ${jobs.length} jobs and ${projects.length} projects`,
+    );
   }
 }

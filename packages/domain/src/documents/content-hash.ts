@@ -11,6 +11,7 @@ type HashedContent = DocumentContent & { deductions?: readonly Deduction[] };
 /** The `hashItems` of the list that an edit started from. Null overwrites, after the user has chosen to. */
 export const baseItemsHashSchema = z.string().nullable();
 
+/** Leaves out `expenseId`, so that linking a receipt makes no other edit or send stale. */
 export function hashItems(items: readonly LineItem[]): string {
   return hashValues(
     items.map((item) => [item.description, item.kind, item.qty, item.unitPriceCents, item.gstCode, item.unitCostCents]),

@@ -28,7 +28,11 @@ export const jobSchema = jobFieldsSchema.extend({
 });
 export type Job = z.infer<typeof jobSchema>;
 
-export function buildDraftJob(id: string, content: DocumentContent, createdAt: string): Job {
+export function buildDraftJob(
+  id: string,
+  content: DocumentContent & Partial<Pick<Job, 'billing' | 'projectId'>>,
+  createdAt: string,
+): Job {
   return {
     ...jobFieldsSchema.parse({ billing: 'per_visit', projectId: null, ...content }),
     id,

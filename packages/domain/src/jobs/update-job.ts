@@ -1,9 +1,10 @@
 import { z } from 'zod';
-import { assertItemsUnchanged, baseItemsHashSchema } from '../documents/content-hash.ts';
+import { assertItemsUnchanged, baseItemsHashSchema, hashItems } from '../documents/content-hash.ts';
 import { assertValidContent } from '../documents/document-content.ts';
 import { DomainError } from '../errors/domain-error.ts';
 import { idSchema } from '../fields/id.ts';
 import type { MutationContext } from '../mutations/mutation-context.ts';
+import { resolveJobProjectId } from '../projects/job-project.ts';
 import { jobFieldsSchema, type Job } from './job.ts';
 import { freezeVisitPricing } from './visit-billing.ts';
 import { updateVisit } from './write-visit.ts';
@@ -21,12 +22,20 @@ export async function updateJob(
   const job = await context.store.get('jobs', jobId);
   if (changes.items) assertItemsUnchanged(job.items, baseItemsHash);
   await assertValidContent(context, { ...job, ...changes });
-  if (changes.clientId !== undefined && changes.clientId !== job.clientId) {
+  const { clientId = job.clientId } = changes;
+  if (clientId !== job.clientId) {
     await assertClientCanChange(context, job);
     await revokeClientLinks(context, jobId);
   }
-  if (changes.items || changes.taxMode) await freezeVisitPricing(context.store, job);
-  await context.store.update('jobs', jobId, changes);
+  const hasNewItems = changes.items && hashItems(changes.items) !== hashItems(job.items);
+  if (hasNewItems || changes.taxMode) await freezeVisitPricing(context.store, job);
+
+  // A job that moves to another client leaves the previous client's project.
+  const { projectId = clientId === job.clientId ? job.projectId : null } = changes;
+  await context.store.update('jobs', jobId, {
+    ...changes,
+    projectId: await resolveJobProjectId(context.store, { clientId, projectId }),
+  });
 }
 
 /** The new client would be billed for the previous client's visits, or credited with their deposit. */

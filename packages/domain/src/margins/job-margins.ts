@@ -1,5 +1,4 @@
 import { groupBy, keyBy } from 'es-toolkit/array';
-import { sumBy } from 'es-toolkit/math';
 import type { Business } from '../business/business.ts';
 import type { Expense } from '../expenses/expense.ts';
 import type { AdjustmentNote } from '../invoices/adjustment-note.ts';
@@ -8,9 +7,7 @@ import type { Job } from '../jobs/job.ts';
 import type { Visit } from '../jobs/visit.ts';
 import { splitInvoiceByJob, type InvoiceShare } from './invoice-shares.ts';
 import { calculateMargin, type Margin } from './margin.ts';
-import { listMaterialUses, priceMaterialUses, type MaterialCost } from './material-costs.ts';
-
-export type { InvoiceShare };
+import { listMaterialUses, priceMaterialUses } from './material-costs.ts';
 
 /** The rows behind the margins of `jobs`. Rows of other jobs, drafts and void invoices are ignored. */
 export interface MarginRecords {
@@ -26,9 +23,6 @@ export interface MarginRecords {
 
 export interface JobMargin extends Margin {
   job: Job;
-  invoiceShares: InvoiceShare[];
-  materials: MaterialCost[];
-  expenses: Expense[];
 }
 
 /** Returns the margin of each of `records.jobs`, in that order. */
@@ -43,9 +37,7 @@ export function calculateJobMargins(records: MarginRecords, business: Business):
     const expenses = expensesByJob[job.id] ?? [];
     const uses = listMaterialUses(job, visitsByJob[job.id] ?? [], invoiceShares);
     const materials = priceMaterialUses(uses, expenses, gstRegistered);
-    const incomeCents = sumBy(invoiceShares, (share) => share.incomeCents);
-    const margin = calculateMargin({ incomeCents, expenses, materials }, gstRegistered);
-    return { ...margin, job, invoiceShares, materials, expenses };
+    return { ...calculateMargin({ invoiceShares, materials, expenses }, gstRegistered), job };
   });
 }
 

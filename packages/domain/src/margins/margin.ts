@@ -1,10 +1,17 @@
 import { sumBy } from 'es-toolkit/math';
 import { getExpenseCostCents, type Expense } from '../expenses/expense.ts';
 import { divideAndRound } from '../money/calculate-totals.ts';
+import type { InvoiceShare } from './invoice-shares.ts';
 import type { MaterialCost } from './material-costs.ts';
 
+export interface MarginSources {
+  invoiceShares: InvoiceShare[];
+  materials: MaterialCost[];
+  expenses: Expense[];
+}
+
 /** Amounts exclude GST, except the costs of a business that is not registered. */
-export interface Margin {
+export interface Margin extends MarginSources {
   incomeCents: number;
   expenseCents: number;
   /** Leaves out the materials that an expense paid for. */
@@ -15,21 +22,16 @@ export interface Margin {
   marginPercent: number | null;
 }
 
-export interface MarginInput {
-  incomeCents: number;
-  expenses: Expense[];
-  materials: MaterialCost[];
-}
-
-export function calculateMargin({ incomeCents, expenses, materials }: MarginInput, gstRegistered: boolean): Margin {
-  const expenseCents = sumBy(expenses, (expense) => getExpenseCostCents(expense, gstRegistered));
-  const materialCents = sumBy(materials, ({ costCents, expense }) => (expense ? 0 : costCents));
+export function calculateMargin(sources: MarginSources, gstRegistered: boolean): Margin {
+  const incomeCents = sumBy(sources.invoiceShares, (share) => share.incomeCents);
+  const expenseCents = sumBy(sources.expenses, (expense) => getExpenseCostCents(expense, gstRegistered));
+  const materialCents = sumBy(sources.materials, ({ costCents, expense }) => (expense ? 0 : costCents));
   const costCents = expenseCents + materialCents;
   const profitCents = incomeCents - costCents;
   const marginPercent = incomeCents > 0 ? divideAndRound(BigInt(profitCents) * 100n, BigInt(incomeCents)) : null;
-  return { incomeCents, expenseCents, materialCents, costCents, profitCents, marginPercent };
+  return { ...sources, incomeCents, expenseCents, materialCents, costCents, profitCents, marginPercent };
 }
 
 export function formatMarginPercent({ marginPercent }: Pick<Margin, 'marginPercent'>): string {
-  return marginPercent === null ? '—' : `${marginPercent}%`.replace('-', '−');
+  return marginPercent === null ? '—' : `${marginPercent}%`;
 }

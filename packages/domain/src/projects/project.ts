@@ -3,6 +3,8 @@ import { idSchema } from '../fields/id.ts';
 import { shortTextSchema } from '../fields/text.ts';
 import { dateSchema, instantSchema } from '../time/time-schemas.ts';
 
+export const MAX_MILESTONE_COUNT = 100;
+
 export const milestoneSchema = z.object({
   id: idSchema,
   title: shortTextSchema.min(1, 'Name the milestone.'),

@@ -12,6 +12,8 @@ import { listInvoices } from '../invoices/invoice-queries.ts';
 import { InvoiceRow } from '../invoices/invoice-row.tsx';
 import { listJobs } from '../jobs/job-queries.ts';
 import { JobRow } from '../jobs/job-row.tsx';
+import { listProjects } from '../projects/project-queries.ts';
+import { ProjectRow } from '../projects/project-row.tsx';
 import { listQuotes } from '../quotes/quote-queries.ts';
 import { QuoteRow } from '../quotes/quote-row.tsx';
 import { useCreateRecord } from '../shell/use-create-record.ts';
@@ -25,41 +27,58 @@ const tabOptions = [
 ] as const;
 
 export function ClientHistory({ clientId }: { clientId: string }): ReactElement {
-  const { openNewJob, openNewQuote, openNewInvoice } = useCreateRecord();
+  const { openNewJob, openNewQuote, openNewInvoice, openNewProject } = useCreateRecord();
   const [tab, setTab] = useState<(typeof tabOptions)[number]['value']>('jobs');
   const jobsQuery = usePagedQuery(listJobs, { clientId });
+  const projectsQuery = usePagedQuery(listProjects, { clientId });
   const quotesQuery = usePagedQuery(listQuotes, { clientId });
   const invoicesQuery = usePagedQuery(listInvoices, { clientId });
 
+  const hasProjects = projectsQuery.status === 'success' && projectsQuery.data.length > 0;
+
   return (
-    <Section title="History">
-      <SegmentedControl label="History" options={tabOptions} value={tab} onChange={setTab} />
-      {tab === 'jobs' && (
-        <HistoryCard
-          query={jobsQuery}
-          renderRow={({ job }) => <JobRow key={job.id} job={job} />}
-          addLabel="New job"
-          onAdd={() => openNewJob({ clientId })}
-        />
+    <>
+      {hasProjects && (
+        <Section title="Projects">
+          <HistoryCard
+            query={projectsQuery}
+            renderRow={({ project, jobStatuses }) => (
+              <ProjectRow key={project.id} project={project} jobStatuses={jobStatuses} />
+            )}
+            addLabel="New project"
+            onAdd={() => openNewProject({ clientId })}
+          />
+        </Section>
       )}
-      {tab === 'visits' && <ClientVisits clientId={clientId} />}
-      {tab === 'quotes' && (
-        <HistoryCard
-          query={quotesQuery}
-          renderRow={({ quote }) => <QuoteRow key={quote.id} quote={quote} />}
-          addLabel="New quote"
-          onAdd={() => openNewQuote({ clientId })}
-        />
-      )}
-      {tab === 'invoices' && (
-        <HistoryCard
-          query={invoicesQuery}
-          renderRow={({ invoice }) => <InvoiceRow key={invoice.id} invoice={invoice} />}
-          addLabel="New invoice"
-          onAdd={() => openNewInvoice({ clientId })}
-        />
-      )}
-    </Section>
+      <Section title="History">
+        <SegmentedControl label="History" options={tabOptions} value={tab} onChange={setTab} />
+        {tab === 'jobs' && (
+          <HistoryCard
+            query={jobsQuery}
+            renderRow={({ job }) => <JobRow key={job.id} job={job} />}
+            addLabel="New job"
+            onAdd={() => openNewJob({ clientId })}
+          />
+        )}
+        {tab === 'visits' && <ClientVisits clientId={clientId} />}
+        {tab === 'quotes' && (
+          <HistoryCard
+            query={quotesQuery}
+            renderRow={({ quote }) => <QuoteRow key={quote.id} quote={quote} />}
+            addLabel="New quote"
+            onAdd={() => openNewQuote({ clientId })}
+          />
+        )}
+        {tab === 'invoices' && (
+          <HistoryCard
+            query={invoicesQuery}
+            renderRow={({ invoice }) => <InvoiceRow key={invoice.id} invoice={invoice} />}
+            addLabel="New invoice"
+            onAdd={() => openNewInvoice({ clientId })}
+          />
+        )}
+      </Section>
+    </>
   );
 }
 

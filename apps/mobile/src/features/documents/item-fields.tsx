@@ -1,8 +1,9 @@
 import type { LineItem, Pricing } from '@trade-service/domain';
 import type { ReactElement } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
-import { FormSegmentedField, FormTextField } from '../../ui/forms/form-fields.tsx';
+import { FormSegmentedField, FormSelectRow, FormTextField } from '../../ui/forms/form-fields.tsx';
 import type { Option } from '../../ui/inputs/choice.ts';
+import { Card } from '../../ui/lists/card.tsx';
 import { gstCodeOptions } from '../business/business-options.ts';
 import type { ItemFormValues } from './item-form-schema.ts';
 
@@ -25,22 +26,38 @@ export function PriceField({ control, pricing }: ItemFieldProps): ReactElement {
   return <FormTextField control={control} name="unitPriceCents" label={label} kind="money" />;
 }
 
-export function ItemDetailFields({ control, pricing }: ItemFieldProps): ReactElement {
+interface ItemDetailFieldsProps extends ItemFieldProps {
+  isKindFixed?: boolean;
+  /** The expenses that a material can be linked to. */
+  receiptOptions?: Option<string | null>[];
+}
+
+export function ItemDetailFields({
+  control,
+  pricing,
+  isKindFixed,
+  receiptOptions,
+}: ItemDetailFieldsProps): ReactElement {
   const kind = useWatch({ control, name: 'kind' });
   return (
     <>
-      <FormSegmentedField control={control} name="kind" label="Type" options={kindOptions} />
-      {pricing.gstRegistered && (
-        <FormSegmentedField control={control} name="gstCode" label="GST" options={gstCodeOptions} />
-      )}
+      {!isKindFixed && <FormSegmentedField control={control} name="kind" label="Type" options={kindOptions} />}
       {kind === 'material' && (
         <FormTextField
           control={control}
           name="unitCostCents"
-          label="Your cost each"
+          label={`Your cost each${getTaxSuffix({ ...pricing, taxMode: 'exclusive' })}`}
           kind="money"
           hint="Optional. Clients never see this."
         />
+      )}
+      {kind === 'material' && receiptOptions && (
+        <Card>
+          <FormSelectRow control={control} name="expenseId" label="Receipt" options={receiptOptions} />
+        </Card>
+      )}
+      {pricing.gstRegistered && (
+        <FormSegmentedField control={control} name="gstCode" label="GST" options={gstCodeOptions} />
       )}
     </>
   );

@@ -22,6 +22,7 @@ const itemFormSchema = z.object({
   unitPriceCents: moneyTextSchema,
   gstCode: gstCodeSchema,
   unitCostCents: z.string(),
+  expenseId: z.string().nullable(),
 });
 
 export type ItemFormValues = z.input<typeof itemFormSchema>;
@@ -55,6 +56,7 @@ export function getItemFormValues(item: LineItem | null, defaultGstCode: GstCode
       unitPriceCents: '',
       gstCode: defaultGstCode,
       unitCostCents: '',
+      expenseId: null,
     };
   return {
     description: item.description,
@@ -63,11 +65,23 @@ export function getItemFormValues(item: LineItem | null, defaultGstCode: GstCode
     unitPriceCents: formatPlainAmount(Math.abs(item.unitPriceCents)),
     gstCode: item.gstCode,
     unitCostCents: item.unitCostCents === undefined ? '' : formatPlainAmount(item.unitCostCents),
+    expenseId: item.expenseId ?? null,
   };
 }
 
-function toLineItem({ kind, unitCostCents: costText, ...fields }: z.output<typeof itemFormSchema>): LineItem {
+function toLineItem({
+  kind,
+  unitCostCents: costText,
+  expenseId,
+  ...fields
+}: z.output<typeof itemFormSchema>): LineItem {
   if (kind === 'discount') return { ...fields, kind: 'service', unitPriceCents: 0 - Math.abs(fields.unitPriceCents) };
-  const unitCostCents = kind === 'material' ? parseMoney(costText) : null;
-  return unitCostCents === null ? { ...fields, kind } : { ...fields, kind, unitCostCents };
+  if (kind === 'service') return { ...fields, kind };
+  const unitCostCents = parseMoney(costText);
+  return {
+    ...fields,
+    kind,
+    ...(unitCostCents !== null && { unitCostCents }),
+    ...(expenseId !== null && { expenseId }),
+  };
 }

@@ -6,6 +6,7 @@ import { useAccount, useBusiness } from '../../sync/account-context.ts';
 import { TextButton } from '../../ui/buttons/text-button.tsx';
 import { FormTextField } from '../../ui/forms/form-fields.tsx';
 import { FormModal } from '../../ui/forms/form-screen.tsx';
+import type { Option } from '../../ui/inputs/choice.ts';
 import { FieldPair } from '../../ui/inputs/field.tsx';
 import { SwitchRow } from '../../ui/inputs/switch-row.tsx';
 import { Card } from '../../ui/lists/card.tsx';
@@ -18,41 +19,62 @@ interface ItemModalProps {
   item: LineItem | null;
   /** The document without this item. */
   otherPricing: Pricing;
-  onSave: (item: LineItem) => void;
+  /** Adds a material, without asking for the type. */
+  isNewMaterial?: boolean;
+  /** The expenses that a material can be linked to. */
+  receiptOptions?: Option<string | null>[];
+  /** If it throws, the form stays open. */
+  onSave: (item: LineItem) => unknown;
   onRemove: () => void;
   onClose: () => void;
 }
 
-export function ItemModal({ item, otherPricing, onSave, onRemove, onClose }: ItemModalProps): ReactElement {
+export function ItemModal({
+  item,
+  otherPricing,
+  isNewMaterial,
+  receiptOptions,
+  onSave,
+  onRemove,
+  onClose,
+}: ItemModalProps): ReactElement {
   const { mutate, createId } = useAccount();
   const { defaultGstCode } = useBusiness();
   const [shouldSaveToPriceBook, setShouldSaveToPriceBook] = useState(false);
+  const values = getItemFormValues(item, defaultGstCode);
+  // A link to an expense that has been deleted or moved is not among the options.
+  const hasStaleLink = receiptOptions?.every(({ value }) => value !== values.expenseId);
   const form = useForm({
     resolver: zodResolver(createItemFormSchema(otherPricing)),
-    defaultValues: getItemFormValues(item, defaultGstCode),
+    defaultValues: {
+      ...values,
+      kind: isNewMaterial ? 'material' : values.kind,
+      expenseId: hasStaleLink ? null : values.expenseId,
+    },
   });
   const { control } = form;
-  const description = useWatch({ control, name: 'description' });
+  const [description, kind] = useWatch({ control, name: ['description', 'kind'] });
+  const noun = isNewMaterial ? 'material' : 'item';
 
   function fillForm(savedLine: LineItem): void {
-    const values = { ...getItemFormValues(savedLine, defaultGstCode), qty: form.getValues('qty') };
-    form.reset(values, { keepDefaultValues: true });
+    const { qty, expenseId } = form.getValues();
+    form.reset({ ...getItemFormValues(savedLine, defaultGstCode), qty, expenseId }, { keepDefaultValues: true });
   }
 
   async function saveItem(editedItem: LineItem): Promise<void> {
+    await onSave(editedItem);
     if (shouldSaveToPriceBook) {
       await mutate('createSavedItem', {
         ...getSavedItemFields(editedItem, otherPricing.taxMode),
         savedItemId: createId(),
       });
     }
-    onSave(editedItem);
   }
 
   return (
     <FormModal
-      title={item ? 'Edit item' : 'New item'}
-      submitLabel="Save item"
+      title={item ? 'Edit item' : `New ${noun}`}
+      submitLabel={`Save ${noun}`}
       form={form}
       onSubmit={saveItem}
       onClose={onClose}
@@ -65,7 +87,12 @@ export function ItemModal({ item, otherPricing, onSave, onRemove, onClose }: Ite
         first={<FormTextField control={control} name="qty" label="Quantity" kind="decimal" />}
         second={<PriceField control={control} pricing={otherPricing} />}
       />
-      <ItemDetailFields control={control} pricing={otherPricing} />
+      <ItemDetailFields
+        control={control}
+        pricing={otherPricing}
+        isKindFixed={isNewMaterial && kind === 'material'}
+        receiptOptions={receiptOptions}
+      />
       <Card>
         <SwitchRow label="Save to price book" value={shouldSaveToPriceBook} onChange={setShouldSaveToPriceBook} />
       </Card>

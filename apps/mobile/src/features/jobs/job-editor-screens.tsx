@@ -11,7 +11,12 @@ import { findJobDetail } from './job-queries.ts';
 import { suggestTimes } from './suggest-times.ts';
 
 export function NewJobScreen(): ReactElement {
-  const { clientId, date, time } = useLocalSearchParams<{ clientId?: string; date?: string; time?: string }>();
+  const { clientId, projectId, date, time } = useLocalSearchParams<{
+    clientId?: string;
+    projectId?: string;
+    date?: string;
+    time?: string;
+  }>();
   const { createId, clock } = useAccount();
   const { timezone } = useBusiness();
   const [jobId] = useState(createId);
@@ -23,7 +28,7 @@ export function NewJobScreen(): ReactElement {
         <JobEditor
           jobId={jobId}
           job={null}
-          initialFields={{ ...content, billing: 'per_visit', projectId: null, schedule }}
+          initialFields={{ ...content, billing: 'per_visit', projectId: projectId ?? null, schedule }}
           onSaved={() => router.replace(`/jobs/${jobId}`)}
         />
       )}

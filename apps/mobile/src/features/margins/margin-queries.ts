@@ -1,12 +1,30 @@
-import { calculateJobMargins, type Business, type JobMargin, type MarginRecords } from '@trade-service/domain';
+import {
+  calculateJobMargins,
+  type Business,
+  type Expense,
+  type JobMargin,
+  type MarginRecords,
+} from '@trade-service/domain';
 import { difference, uniq, uniqBy } from 'es-toolkit/array';
 import { sql, type RawBuilder } from 'kysely';
+import { findBusiness } from '../../database/find-business.ts';
 import { parseJsonText, type JsonText } from '../../database/json-text.ts';
 import type { LocalReader } from '../../database/local-schema.ts';
 
 /** Returns the margin of each job in `jobIds` that exists, in no particular order. Every lookup uses an index. */
 export async function listJobMargins(reader: LocalReader, jobIds: string[], business: Business): Promise<JobMargin[]> {
   return calculateJobMargins(await loadMarginRecords(reader, jobIds), business);
+}
+
+export async function findJobMargin(reader: LocalReader, { jobId }: { jobId: string }): Promise<JobMargin | null> {
+  const business = await findBusiness(reader);
+  const [margin] = business ? await listJobMargins(reader, [jobId], business) : [];
+  return margin ?? null;
+}
+
+/** Returns a job's expenses, the latest first. */
+export function listJobExpenses(reader: LocalReader, { jobId }: { jobId: string }): Promise<Expense[]> {
+  return listData(reader.selectFrom('expenses').select('data').where('jobId', '=', jobId).orderBy('date', 'desc'));
 }
 
 async function loadMarginRecords(reader: LocalReader, jobIds: string[]): Promise<MarginRecords> {

@@ -1,0 +1,1 @@
+export { JobMarginScreen as default } from '../../../../features/margins/job-margin-screen.tsx';

@@ -1,0 +1,1 @@
+export { ProjectMarginScreen as default } from '../../../../features/projects/project-margin-screen.tsx';

@@ -1,0 +1,121 @@
+import { formatMarginPercent, formatMoney, type Margin } from '@trade-service/domain';
+import { radii, spacing, type ColorName } from '@trade-service/theme';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '../../ui/lists/card.tsx';
+import { Text } from '../../ui/text.tsx';
+import { useColors } from '../../ui/theme.ts';
+import { Touchable } from '../../ui/touchable.tsx';
+
+interface MarginCardProps {
+  margin: Margin;
+  onPress?: () => void;
+  /** Further rows of the card. */
+  children?: ReactNode;
+}
+
+/** Profit and margin, above a bar that divides the income between materials, expenses and profit. */
+export function MarginCard({ margin, onPress, children }: MarginCardProps): ReactElement {
+  const isInvoiced = margin.invoiceShares.length > 0;
+  const profitText = isInvoiced ? formatMoney(margin.profitCents) : '—';
+  const label = isInvoiced
+    ? `Profit ${profitText}, margin ${formatMarginPercent(margin)}`
+    : `No profit yet: nothing invoiced, costs ${formatMoney(margin.costCents)}`;
+  const content = (
+    <>
+      <View style={styles.line}>
+        <Figure label="Profit" text={profitText} color={isInvoiced ? 'text' : 'textSecondary'} />
+        <Figure label="Margin" text={formatMarginPercent(margin)} color={getMarginColor(margin)} isTrailing />
+      </View>
+      <MarginBar margin={margin} />
+      <View style={styles.line}>
+        <LegendEntry label={isInvoiced ? `Invoiced ${formatShortMoney(margin.incomeCents)}` : 'Not invoiced yet'} />
+        <LegendEntry label={`Materials ${formatShortMoney(margin.materialCents)}`} color="info" />
+        <LegendEntry label={`Expenses ${formatShortMoney(margin.expenseCents)}`} color="accent" />
+      </View>
+    </>
+  );
+
+  return (
+    <Card>
+      {onPress ? (
+        <Touchable aria-label={label} accessibilityHint="Shows the breakdown" onPress={onPress} style={styles.body}>
+          {content}
+        </Touchable>
+      ) : (
+        <View accessible aria-label={label} style={styles.body}>
+          {content}
+        </View>
+      )}
+      {children}
+    </Card>
+  );
+}
+
+export function getMarginColor({ marginPercent, profitCents }: Margin): ColorName {
+  if (marginPercent === null) return 'textSecondary';
+  return profitCents < 0 ? 'danger' : 'success';
+}
+
+interface FigureProps {
+  label: string;
+  text: string;
+  color: ColorName;
+  isTrailing?: boolean;
+}
+
+function Figure({ label, text, color, isTrailing }: FigureProps): ReactElement {
+  return (
+    <View style={isTrailing && styles.trailingFigure}>
+      <Text variant="caption" color="textSecondary">
+        {label}
+      </Text>
+      <Text variant="title" color={color} isNumeric>
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+function MarginBar({ margin: { materialCents, expenseCents, profitCents } }: { margin: Margin }): ReactElement {
+  const colors = useColors();
+  const segments = [
+    { amountCents: materialCents, backgroundColor: colors.info },
+    { amountCents: expenseCents, backgroundColor: colors.accent },
+    { amountCents: profitCents, backgroundColor: colors.success },
+  ].filter(({ amountCents }) => amountCents > 0);
+  return (
+    <View style={[styles.bar, segments.length === 0 && { backgroundColor: colors.surfaceMuted }]}>
+      {segments.map(({ amountCents, backgroundColor }) => (
+        <View key={backgroundColor} style={[styles.segment, { flexGrow: amountCents, backgroundColor }]} />
+      ))}
+    </View>
+  );
+}
+
+function LegendEntry({ label, color }: { label: string; color?: ColorName }): ReactElement {
+  const colors = useColors();
+  return (
+    <View style={styles.legendEntry}>
+      {color && <View style={[styles.dot, { backgroundColor: colors[color] }]} />}
+      <Text variant="caption" color="textSecondary">
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+/** Drops the cents when they are zero. */
+function formatShortMoney(amountCents: number): string {
+  return formatMoney(amountCents).replace(/\.00$/, '');
+}
+
+const styles = StyleSheet.create({
+  body: { gap: spacing.sm, padding: spacing.lg },
+  line: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: spacing.sm, rowGap: 2 },
+  trailingFigure: { alignItems: 'flex-end' },
+  bar: { flexDirection: 'row', gap: 2, height: 10, borderRadius: radii.round, overflow: 'hidden' },
+  segment: { minWidth: 4 },
+  legendEntry: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  dot: { width: 8, height: 8, borderRadius: radii.round },
+});

@@ -1,0 +1,86 @@
+import { formatMoney, joinDetails, type Expense, type Margin, type MaterialCost } from '@trade-service/domain';
+import { groupBy } from 'es-toolkit/array';
+import { round, sumBy } from 'es-toolkit/math';
+import Link from 'lucide-react-native/icons/link';
+import Unlink from 'lucide-react-native/icons/unlink';
+import { useState, type ReactElement } from 'react';
+import { ActionSheet } from '../../ui/overlays/action-sheet.tsx';
+import { AmountRow, AmountSection } from './amount-section.tsx';
+import { getReceiptOptions } from './receipt-options.ts';
+import { useLinkMaterial } from './use-link-material.ts';
+
+interface MaterialCostSectionProps {
+  margin: Margin;
+  linkableExpenses: Expense[];
+}
+
+export function MaterialCostSection({ margin, linkableExpenses }: MaterialCostSectionProps): ReactElement {
+  return (
+    <AmountSection title="Materials" totalCents={margin.materialCents} emptyText="No materials with a cost yet.">
+      {mergeVisitUses(margin.materials).map((material, index) => (
+        <MaterialCostRow key={index} material={material} linkableExpenses={linkableExpenses} />
+      ))}
+    </AmountSection>
+  );
+}
+
+interface MaterialCostRowProps {
+  material: MaterialCost;
+  linkableExpenses: Expense[];
+}
+
+function MaterialCostRow({ material, linkableExpenses }: MaterialCostRowProps): ReactElement {
+  const { item, reference, expense, costCents } = material;
+  const linkMaterial = useLinkMaterial();
+  const [isChoosing, setIsChoosing] = useState(false);
+  const subtitle = expense
+    ? `Counted in the ${expense.supplier} receipt`
+    : joinDetails(
+        `${item.qty} × ${formatMoney(item.unitCostCents ?? 0)}`,
+        reference?.table === 'invoices' && 'Added on the invoice',
+      );
+
+  return (
+    <>
+      <AmountRow
+        title={item.description}
+        subtitle={subtitle}
+        amountCents={costCents}
+        isExcluded={expense !== null}
+        onPress={reference && linkableExpenses.length > 0 ? () => setIsChoosing(true) : undefined}
+      />
+      {isChoosing && reference && (
+        <ActionSheet
+          title="Which receipt paid for it?"
+          subtitle={item.description}
+          onClose={() => setIsChoosing(false)}
+          actions={getReceiptOptions(linkableExpenses).map(({ value, label }) => ({
+            label,
+            icon: value === null ? Unlink : Link,
+            onPress: () => linkMaterial({ item, reference }, value),
+          }))}
+        />
+      )}
+    </>
+  );
+}
+
+/** Merges the uses of one material on a series' visits into one row. */
+function mergeVisitUses(materials: MaterialCost[]): MaterialCost[] {
+  const groups = groupBy(materials, ({ item, reference, expense }) =>
+    JSON.stringify(reference ?? [item.description, item.unitCostCents, expense?.id]),
+  );
+  return Object.values(groups).flatMap((uses) =>
+    uses.slice(0, 1).map((first) => ({
+      ...first,
+      item: {
+        ...first.item,
+        qty: round(
+          sumBy(uses, ({ item }) => item.qty),
+          3,
+        ),
+      },
+      costCents: sumBy(uses, ({ costCents }) => costCents),
+    })),
+  );
+}

@@ -1,0 +1,81 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { addDays, getChangedFields, milestoneSchema, type Milestone } from '@trade-service/domain';
+import { useState, type ReactElement } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { useAccount, useToday } from '../../sync/account-context.ts';
+import { TextButton } from '../../ui/buttons/text-button.tsx';
+import { FormTextField } from '../../ui/forms/form-fields.tsx';
+import { FormModal } from '../../ui/forms/form-screen.tsx';
+import { DateRow } from '../../ui/inputs/picker-row.tsx';
+import { SwitchRow } from '../../ui/inputs/switch-row.tsx';
+import { Card } from '../../ui/lists/card.tsx';
+import { useOfferUndo } from '../../ui/overlays/snackbar.tsx';
+import { useAction } from '../../ui/use-action.ts';
+
+const milestoneFormSchema = milestoneSchema.pick({ title: true, dueOn: true });
+
+interface MilestoneModalProps {
+  projectId: string;
+  /** Null adds a milestone. */
+  milestone: Milestone | null;
+  onClose: () => void;
+}
+
+export function MilestoneModal({ projectId, milestone, onClose }: MilestoneModalProps): ReactElement {
+  const { mutate, createId } = useAccount();
+  const today = useToday();
+  const offerUndo = useOfferUndo();
+  const [milestoneId] = useState(() => milestone?.id ?? createId());
+  const defaultDueOn = addDays(today, 7);
+  const defaultValues = { title: milestone?.title ?? '', dueOn: milestone ? milestone.dueOn : defaultDueOn };
+  const form = useForm({ resolver: zodResolver(milestoneFormSchema), defaultValues });
+  const { field: dueOn } = useController({ control: form.control, name: 'dueOn' });
+
+  const saveMilestone = (fields: typeof defaultValues): Promise<void> =>
+    milestone
+      ? mutate('updateMilestone', { projectId, milestoneId, changes: getChangedFields(defaultValues, fields) })
+      : mutate('addMilestone', { projectId, milestone: { ...fields, id: milestoneId, isDone: false } });
+  const deleteMilestone = useAction(async (deleted: Milestone) => {
+    await mutate('deleteMilestone', { projectId, milestoneId });
+    onClose();
+    offerUndo({ message: 'Milestone removed', undo: () => mutate('addMilestone', { projectId, milestone: deleted }) });
+  });
+
+  return (
+    <FormModal
+      title={milestone ? 'Edit milestone' : 'New milestone'}
+      submitLabel="Save milestone"
+      form={form}
+      onSubmit={saveMilestone}
+      onClose={onClose}
+    >
+      <FormTextField
+        control={form.control}
+        name="title"
+        label="Milestone"
+        kind="sentence"
+        placeholder="Rough-in finished"
+        autoFocus={!milestone}
+      />
+      <Card>
+        <SwitchRow
+          label="Set a due date"
+          value={dueOn.value !== null}
+          onChange={(hasDueDate) => dueOn.onChange(hasDueDate ? (milestone?.dueOn ?? defaultDueOn) : null)}
+        />
+        {dueOn.value !== null && (
+          <DateRow
+            label="Due"
+            today={today}
+            dayOffsets={[1, 7, 14, 30]}
+            value={dueOn.value}
+            onChange={dueOn.onChange}
+          />
+        )}
+      </Card>
+      {milestone && (
+        <TextButton label="Remove milestone" color="danger" onPress={() => deleteMilestone.run(milestone)} />
+      )}
+    </FormModal>
+  );
+}

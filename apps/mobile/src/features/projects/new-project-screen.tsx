@@ -1,0 +1,40 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useAccount } from '../../sync/account-context.ts';
+import { useLiveQuery } from '../../sync/use-live-query.ts';
+import { FormScreen } from '../../ui/forms/form-screen.tsx';
+import { Card } from '../../ui/lists/card.tsx';
+import { findClientDetail } from '../clients/client-queries.ts';
+import { ClientRow } from '../clients/client-row.tsx';
+import { NewContent } from '../documents/new-content.tsx';
+import { ProjectNameField, useProjectNameForm } from './project-name-form.tsx';
+
+export function NewProjectScreen(): ReactElement {
+  const { clientId } = useLocalSearchParams<{ clientId?: string }>();
+  return <NewContent clientId={clientId}>{(content) => <NewProjectForm clientId={content.clientId} />}</NewContent>;
+}
+
+function NewProjectForm({ clientId }: { clientId: string }): ReactElement {
+  const { mutate, createId } = useAccount();
+  const [projectId] = useState(createId);
+  const form = useProjectNameForm('');
+  const clientQuery = useLiveQuery(findClientDetail, { clientId });
+  const detail = clientQuery.status === 'success' ? clientQuery.data : null;
+
+  return (
+    <FormScreen
+      title="New project"
+      submitLabel="Save project"
+      form={form}
+      onSubmit={({ name }) => mutate('createProject', { projectId, clientId, name })}
+      onSaved={() => router.replace(`/projects/${projectId}`)}
+    >
+      {detail && (
+        <Card>
+          <ClientRow summary={{ client: detail.client, location: null }} />
+        </Card>
+      )}
+      <ProjectNameField form={form} />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,53 @@
+import { formatDate, getProjectProgress, joinDetails, type ProjectProgress } from '@trade-service/domain';
+import { spacing } from '@trade-service/theme';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useToday } from '../../sync/account-context.ts';
+import { Badge } from '../../ui/badge.tsx';
+import { Text } from '../../ui/text.tsx';
+import { Touchable } from '../../ui/touchable.tsx';
+import { describeProgress, projectBadges, ProjectProgressBar } from './project-progress.tsx';
+import type { ProjectSummary } from './project-queries.ts';
+
+type ProjectRowProps = Omit<ProjectSummary, 'clientName'> & { clientName?: string };
+
+export function ProjectRow({ project, clientName, jobStatuses }: ProjectRowProps): ReactElement {
+  const progress = getProjectProgress(project.milestones, jobStatuses, useToday());
+  return (
+    <Touchable onPress={() => router.push(`/projects/${project.id}`)} style={styles.row}>
+      <View style={styles.heading}>
+        <View style={styles.texts}>
+          <Text variant="bodyStrong" numberOfLines={2}>
+            {project.name}
+          </Text>
+          {clientName !== undefined && (
+            <Text variant="secondary" color="textSecondary" numberOfLines={1}>
+              {clientName}
+            </Text>
+          )}
+        </View>
+        <Badge {...projectBadges[progress.status]} />
+      </View>
+      <ProjectProgressBar progress={progress} />
+      <Text variant="secondary" color="textSecondary" numberOfLines={2}>
+        {describeNextStep(progress)}
+      </Text>
+    </Touchable>
+  );
+}
+
+function describeNextStep(progress: ProjectProgress): string {
+  if (!progress.nextMilestone) return describeProgress(progress);
+  const { title, dueOn } = progress.nextMilestone;
+  return joinDetails(
+    `${progress.doneCount} of ${progress.totalCount}`,
+    `Next: ${title}${dueOn === null ? '' : `, ${formatDate(dueOn, 'day')}`}`,
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  texts: { flex: 1 },
+});

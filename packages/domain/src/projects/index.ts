@@ -1,0 +1,3 @@
+export * from './edit-milestones.ts';
+export * from './edit-project.ts';
+export * from './project-progress.ts';
