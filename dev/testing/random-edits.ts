@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import * as fc from 'fast-check';
 import type { PickRow } from './pick-row.ts';
+import { buildRandomProjectInputs } from './random-inputs/projects.ts';
 import { buildRandomExpenseInputs } from './random-inputs/expenses.ts';
 import { buildRandomJobRecordInputs } from './random-inputs/job-records.ts';
 import { buildRandomWebsiteInputs } from './random-inputs/website.ts';
@@ -146,6 +147,7 @@ function buildInputs(pickRow: PickRow, choice: number): { [Name in MutationName]
     updateSavedItem: savedItem && { ...savedItemFields, savedItemId: savedItem.id },
     deleteSavedItem: savedItem && { savedItemId: savedItem.id },
     recordSavedItemUse: savedItem && { savedItemId: savedItem.id },
+    ...buildRandomProjectInputs(pickRow, choice),
     ...buildRandomExpenseInputs(pickRow, choice),
     ...buildRandomJobRecordInputs(pickRow, choice),
     ...buildRandomWebsiteInputs(pickRow, choice),

@@ -26,6 +26,7 @@ import {
 } from '@trade-service/domain/testing';
 import { expect } from 'vitest';
 import { buildImage } from '../../../dev/testing/build-image.ts';
+import { buildForeignProjectInputs } from '../../../dev/testing/foreign-inputs/projects.ts';
 import { buildWebsiteInputs } from '../../../dev/testing/foreign-inputs/website.ts';
 import { buildForeignExpenseInputs } from '../../../dev/testing/foreign-inputs/expenses.ts';
 import { buildForeignJobRecordInputs } from '../../../dev/testing/foreign-inputs/job-records.ts';
@@ -119,6 +120,7 @@ test("no mutation reads or changes another business's rows", async ({ owner, oth
     'deleteClient',
     'deleteQuote',
     'deleteInvoice',
+    'deleteProject',
     'createSavedItem',
     'deleteSavedItem',
     'recordSavedItemUse',
@@ -239,6 +241,7 @@ async function buildInputsForRowsOf(owner: TestOwner): Promise<{ [Name in Mutati
     updateSavedItem: { ...savedItem, description: 'Changed' },
     deleteSavedItem: savedItem,
     recordSavedItemUse: savedItem,
+    ...(await buildForeignProjectInputs(owner)),
     ...(await buildForeignExpenseInputs(owner, jobId)),
     ...(await buildForeignJobRecordInputs(owner, jobId)),
     ...(await buildWebsiteInputs(owner)),

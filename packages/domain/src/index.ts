@@ -80,6 +80,7 @@ export * from './notifications/notification.ts';
 export * from './notifications/notify-owner.ts';
 export * from './price-book/edit-price-book.ts';
 export * from './price-book/saved-item.ts';
+export * from './projects/index.ts';
 export * from './projects/project.ts';
 export * from './protocol/command-protocol.ts';
 export * from './protocol/server-features.ts';

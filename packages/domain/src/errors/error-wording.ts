@@ -17,7 +17,11 @@ export const errorWording = {
   invalid_image: 'Use a JPEG, PNG or WebP picture up to 10 MB and 50 megapixels.',
 
   client_has_invoices: 'This client has invoices, which you need to keep. Archive the client instead.',
-  client_has_work: 'This client has quotes or jobs. Archive the client instead.',
+  client_has_work: 'This client has quotes, jobs or projects. Archive the client instead.',
+  project_of_other_client: 'That project belongs to a different client.',
+  too_many_milestones: 'A project can have up to 100 milestones.',
+  too_many_items: 'You can have up to 500 items.',
+  material_removed: 'That material was changed or removed on another device.',
   location_of_other_client: 'That address belongs to a different client.',
   stale_items: 'The items were changed on another device.',
   stale_document: 'This was changed on another device. Check it and try again.',

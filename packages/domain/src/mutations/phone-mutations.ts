@@ -48,6 +48,24 @@ import { endSeries, seriesInputSchema } from '../jobs/series.ts';
 import { updateJob, updateJobInputSchema } from '../jobs/update-job.ts';
 import { completeVisit, reopenVisit, skipVisit, startVisit, visitInputSchema } from '../jobs/visit-progress.ts';
 import { limits } from '../limits.ts';
+import { addJobItem, addJobItemInputSchema } from '../margins/add-job-item.ts';
+import { linkMaterial, linkMaterialInputSchema } from '../margins/link-material.ts';
+import {
+  addMilestone,
+  addMilestoneInputSchema,
+  deleteMilestone,
+  milestoneIdInputSchema,
+  updateMilestone,
+  updateMilestoneInputSchema,
+} from '../projects/edit-milestones.ts';
+import {
+  createProject,
+  createProjectInputSchema,
+  deleteProject,
+  projectIdInputSchema,
+  renameProject,
+  renameProjectInputSchema,
+} from '../projects/edit-project.ts';
 import { markNotificationsRead, markNotificationsReadInputSchema } from '../notifications/mark-notifications-read.ts';
 import {
   createSavedItem,
@@ -85,6 +103,14 @@ export const phoneMutations = {
   updateJob: defineMutation(updateJobInputSchema, updateJob),
   scheduleJob: defineMutation(scheduleJobInputSchema, scheduleJob),
   cancelJob: defineMutation(cancelJobInputSchema, cancelJob),
+  addJobItem: defineMutation(addJobItemInputSchema, addJobItem),
+  linkMaterial: defineMutation(linkMaterialInputSchema, linkMaterial),
+  createProject: defineMutation(createProjectInputSchema, createProject),
+  renameProject: defineMutation(renameProjectInputSchema, renameProject),
+  deleteProject: defineMutation(projectIdInputSchema, deleteProject),
+  addMilestone: defineMutation(addMilestoneInputSchema, addMilestone),
+  updateMilestone: defineMutation(updateMilestoneInputSchema, updateMilestone),
+  deleteMilestone: defineMutation(milestoneIdInputSchema, deleteMilestone),
   startVisit: defineMutation(visitInputSchema, startVisit),
   completeVisit: defineMutation(visitInputSchema, completeVisit),
   reopenVisit: defineMutation(visitInputSchema, reopenVisit),

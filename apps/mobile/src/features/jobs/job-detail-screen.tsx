@@ -17,7 +17,9 @@ import { RecordView } from '../../ui/states/query-view.tsx';
 import { ClientRow } from '../clients/client-row.tsx';
 import { useContactActions } from '../clients/use-contact-actions.ts';
 import { NotesSection } from '../documents/notes-section.tsx';
-import { ItemsSection } from '../documents/totals.tsx';
+import { JobItemsSection } from '../margins/job-items-section.tsx';
+import { JobMarginSummary } from '../margins/job-margin-card.tsx';
+import { JobProjectRow } from '../projects/job-project-row.tsx';
 import { InvoiceRow } from '../invoices/invoice-row.tsx';
 import { UnsyncedNotice } from '../sync-status/unsynced-notice.tsx';
 import { JobButtons } from './job-buttons.tsx';
@@ -38,7 +40,7 @@ export function JobDetailScreen(): ReactElement {
 
 function JobDetailView(detail: JobDetail): ReactElement {
   const { job, quote, client, location, invoices } = detail;
-  const { gstRegistered, timezone } = useBusiness();
+  const { timezone } = useBusiness();
   const { call, text, directions } = useContactActions(client, location);
   const billingNote =
     job.scheduleType === 'recurring' && (job.billing === 'monthly' ? 'Billed monthly' : 'Billed each visit');
@@ -70,15 +72,17 @@ function JobDetailView(detail: JobDetail): ReactElement {
             quote !== null && { label: 'Quote', icon: FileText, onPress: () => router.push(`/quotes/${quote.id}`) },
           ]}
         />
+        <JobMarginSummary jobId={job.id} />
         <Card>
           <ClientRow summary={{ client, location }} onPress={() => router.push(`/clients/${client.id}`)} />
+          {job.projectId !== null && <JobProjectRow projectId={job.projectId} />}
           {location?.accessNotes ? (
             <Row leading={<IconTile icon={KeyRound} />} title="Access" subtitle={location.accessNotes} lineCount={0} />
           ) : null}
         </Card>
         <JobVisitsSection {...detail} />
         <NotesSection title="Notes" notes={job.notes} />
-        <ItemsSection pricing={{ ...job, gstRegistered }} />
+        <JobItemsSection job={job} />
         {invoices.length > 0 && (
           <Section title="Invoices">
             <Card>

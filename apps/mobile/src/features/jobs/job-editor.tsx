@@ -28,6 +28,7 @@ import { ClientCard } from '../documents/client-card.tsx';
 import { ItemsEditor } from '../documents/items-editor.tsx';
 import { useDraft } from '../documents/use-draft.ts';
 import { useGuardedUpdate } from '../documents/use-guarded-update.ts';
+import { ProjectField } from '../projects/project-field.tsx';
 import { ScheduleEditor } from './schedule-editor.tsx';
 import { suggestTimes } from './suggest-times.ts';
 
@@ -86,7 +87,12 @@ export function JobEditor({ jobId, job, initialFields, onSaved }: JobEditorProps
       footer={<Button label="Save job" isBusy={saveJob.isRunning} onPress={saveJob.run} />}
     >
       <ScrollBody>
-        <ClientCard selection={fields} onChange={edit} />
+        <ClientCard
+          selection={fields}
+          onChange={(selection) =>
+            edit({ ...selection, projectId: selection.clientId === fields.clientId ? fields.projectId : null })
+          }
+        />
         <TextField
           label="Title"
           kind="sentence"
@@ -95,6 +101,11 @@ export function JobEditor({ jobId, job, initialFields, onSaved }: JobEditorProps
           value={fields.title}
           error={errors.title}
           onChangeText={(title) => edit({ title })}
+        />
+        <ProjectField
+          clientId={fields.clientId}
+          projectId={fields.projectId}
+          onChange={(projectId) => edit({ projectId })}
         />
         {(!job || isJobOpen(job)) && (
           <Section

@@ -6,7 +6,8 @@ interface RecordCreators {
   /** With `scan`, the camera opens at once. */
   openNewExpense: (prefill?: { jobId?: string; projectId?: string; scan?: 'true' }) => void;
   openNewQuote: (prefill?: { clientId: string } | { sourceQuoteId: string }) => void;
-  openNewJob: (prefill?: { clientId: string } | { date: string; time?: string }) => void;
+  openNewProject: (prefill?: { clientId: string }) => void;
+  openNewJob: (prefill?: { clientId: string; projectId?: string } | { date: string; time?: string }) => void;
   openNewInvoice: (
     prefill?: { clientId: string } | { jobId: string; visitId?: string } | { sourceInvoiceId: string },
   ) => void;
@@ -21,6 +22,7 @@ export function useCreateRecord(): RecordCreators {
     openNewExpense: (prefill) => router.push({ pathname: '/expenses/new', params: prefill }),
     openNewQuote: (prefill) =>
       router.push({ pathname: `/quotes/${createId()}`, params: { ...prefill, isNew: 'true' } }),
+    openNewProject: (prefill) => router.push({ pathname: '/projects/new', params: prefill }),
     openNewJob: (prefill) => router.push({ pathname: '/jobs/new', params: prefill }),
     openNewInvoice: (prefill) =>
       router.push({ pathname: `/invoices/${createId()}`, params: { ...prefill, isNew: 'true' } }),

@@ -45,6 +45,14 @@ const titles: Record<string, string> = {
   updateJob: 'Job changes not saved',
   scheduleJob: 'Job time not saved',
   cancelJob: 'Job not cancelled',
+  addJobItem: 'Material not added',
+  linkMaterial: 'Receipt link not saved',
+  createProject: 'New project not saved',
+  renameProject: 'Project not renamed',
+  deleteProject: 'Project not deleted',
+  addMilestone: 'New milestone not saved',
+  updateMilestone: 'Milestone changes not saved',
+  deleteMilestone: 'Milestone not removed',
   startVisit: 'Visit not started',
   completeVisit: 'Visit not completed',
   reopenVisit: 'Visit not reopened',
@@ -118,6 +126,9 @@ const fieldLabels: Record<string, string> = {
   receivedAt: 'Received',
   expiresOn: 'Valid until',
   dueDate: 'Due',
+  dueOn: 'Due',
+  qty: 'Quantity',
+  unitCostCents: 'Your cost',
 };
 
 const inputSchema = z.looseObject({

@@ -1,12 +1,14 @@
 import { useState, type ReactElement } from 'react';
 import { SegmentedControl } from '../../ui/inputs/segmented-control.tsx';
 import { JobList } from '../jobs/job-list.tsx';
+import { ProjectList } from '../projects/project-list.tsx';
 import { QuoteList } from '../quotes/quote-list.tsx';
 import { TabScreen } from '../shell/tab-screen.tsx';
 
 const sectionOptions = [
   { value: 'quotes', label: 'Quotes' },
   { value: 'jobs', label: 'Jobs' },
+  { value: 'projects', label: 'Projects' },
 ] as const;
 
 export function WorkScreen(): ReactElement {
@@ -16,7 +18,9 @@ export function WorkScreen(): ReactElement {
       title="Work"
       toolbar={<SegmentedControl label="Work" options={sectionOptions} value={section} onChange={setSection} />}
     >
-      {section === 'quotes' ? <QuoteList /> : <JobList />}
+      {section === 'quotes' && <QuoteList />}
+      {section === 'jobs' && <JobList />}
+      {section === 'projects' && <ProjectList />}
     </TabScreen>
   );
 }
