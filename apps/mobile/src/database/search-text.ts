@@ -10,6 +10,9 @@ const searchedFields: Partial<Record<TableName, string[]>> = {
   invoices: ['number', 'title'],
   projects: ['name'],
   savedItems: ['description'],
+  // The supplier alone, because the expense form also finds a supplier's last expense by this text.
+  expenses: ['supplier'],
+  leads: ['name', 'email', 'phone', 'address'],
 };
 
 /** Returns the text that a row is found by. SQLite folds ASCII only, so case and accents are removed here. */
