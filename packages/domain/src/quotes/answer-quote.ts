@@ -5,6 +5,7 @@ import { formatMoney } from '../money/format-money.ts';
 import { getMutationDate, type MutationContext } from '../mutations/mutation-context.ts';
 import { notifyOwner } from '../notifications/notify-owner.ts';
 import { acceptQuote } from './accept-quote.ts';
+import { declineQuote } from './decline-quote.ts';
 import { assertQuoteNotAccepted, assertQuoteNotExpired, getQuotePricing } from './quote.ts';
 
 export interface AnswerQuoteInput {
@@ -28,7 +29,7 @@ export async function answerQuote(
   }
 
   if (answer === 'accept') await acceptQuote(context, { quoteId });
-  else await context.store.update('quotes', quoteId, { status: 'declined', declinedAt: context.createdAt });
+  else await declineQuote(context, { quoteId });
 
   const client = await context.store.get('clients', quote.clientId);
   const { totalCents } = calculateTotals(getQuotePricing(quote, context.business));

@@ -1,6 +1,7 @@
 import { assertContentUnchanged } from '../documents/content-hash.ts';
 import { assertHasItems } from '../documents/document-content.ts';
 import { allocateNumberAndToken } from '../documents/document-number.ts';
+import { refreshLeadStatus } from '../leads/refresh-lead-status.ts';
 import { assertValidTotals } from '../money/calculate-totals.ts';
 import { getMutationDate, type MutationContext } from '../mutations/mutation-context.ts';
 import { assertQuoteNotExpired, getQuotePricing } from './quote.ts';
@@ -21,6 +22,7 @@ export async function issueQuote(
   if (quote.status !== 'accepted') {
     assertQuoteNotExpired(quote, today);
     await store.update('quotes', quoteId, { status: 'sent', gstRegistered: pricing.gstRegistered });
+    if (quote.status !== 'sent') await refreshLeadStatus(store, quote.leadId);
   }
   if (quote.number === null) {
     await store.update('quotes', quoteId, { ...(await allocateNumberAndToken(context, 'quotes')), issueDate: today });

@@ -1,0 +1,113 @@
+import { legacyHookDecode } from '@exodus/bytes/encoding.js';
+import { CSV_TOO_LARGE_WORDING, csvLimits } from '@trade-service/domain';
+import { CsvError, parse, type Options } from 'csv-parse/sync';
+import { maxBy, trimEnd } from 'es-toolkit';
+import { chardet } from 'jschardet';
+import { CsvFileError } from './csv-file-error.ts';
+import { matchHeaders, NAME_FIELDS, type ColumnRole } from './csv-headers.ts';
+
+const DELIMITERS = [',', ';', '\t', '|'];
+const HEADER_SEARCH_ROW_COUNT = 30;
+const HEADER_SEARCH_LENGTH = 65_536;
+
+/** Parsing stops here. It allows for a blank row between every two. */
+const MAX_RECORD_COUNT = 2 * csvLimits.rowCount + HEADER_SEARCH_ROW_COUNT + 1;
+
+// A byte order mark, as on Excel's UTF-16, takes precedence over these.
+const ENCODING_OPTIONS = { includeEncodings: ['utf-8', 'windows-1252'], maxBytes: csvLimits.byteCount };
+
+const PARSE_OPTIONS = {
+  record_delimiter: ['\r\n', '\n', '\r'],
+  relax_column_count: true,
+  relax_quotes: true,
+  ltrim: true,
+} satisfies Options;
+
+export interface CsvRow {
+  /** As a spreadsheet numbers it. */
+  rowNumber: number;
+  cells: string[];
+}
+
+export interface CsvTable {
+  headers: string[];
+  roles: (ColumnRole | null)[];
+  /** The rows below the headers, without blank rows and repeats of the headers. */
+  rows: CsvRow[];
+}
+
+/** Finds the table of clients in a file. Throws a `CsvFileError` if there is none, or if it exceeds a limit. */
+export function readCsvTable(bytes: Uint8Array): CsvTable {
+  if (bytes.length > csvLimits.byteCount) throw new CsvFileError(CSV_TOO_LARGE_WORDING);
+  const decodedText = legacyHookDecode(bytes, chardet.detect(bytes, ENCODING_OPTIONS).encoding ?? undefined);
+  assertDelimitedText(decodedText);
+
+  // Excel shows no row for a "sep=" line, can pad a sheet with blank rows, and old programs end a file with Ctrl-Z.
+  const text = trimEnd(decodedText.replace(/^"?sep=."?.*\r?\n?/i, ''), [...DELIMITERS, '\r', '\n', ' ', '\x1A']);
+  if (text === '') throw new CsvFileError('This file is empty.');
+
+  const { delimiter, headerIndex } = findHeaderRow(text);
+  const records = parseRecords(text, delimiter);
+  const headers = records[headerIndex] ?? [];
+  const rows = records
+    .map((cells, index) => ({ rowNumber: index + 1, cells }))
+    .slice(headerIndex + 1)
+    .filter(({ cells }) => cells.some((cell, index) => cell !== '' && cell !== headers[index]));
+
+  if (rows.length > csvLimits.rowCount || records.length === MAX_RECORD_COUNT) {
+    throw new CsvFileError('This file has more than 20,000 rows. Split it into smaller files, and import each one.');
+  }
+  if (rows.length === 0) throw new CsvFileError('This file has headings, but no clients under them.');
+  return { headers, roles: matchHeaders(headers), rows };
+}
+
+function assertDelimitedText(text: string): void {
+  if (text.startsWith('PK\x03\x04')) {
+    throw new CsvFileError('This is an Excel workbook, Numbers or ZIP file, not a CSV file. Open it and save it as CSV.');
+  }
+  if (text.startsWith('BEGIN:VCARD')) {
+    throw new CsvFileError('This is a vCard file, not a CSV file. Export it as CSV, or import from your contacts.');
+  }
+  if (text.startsWith('%PDF') || text.slice(0, HEADER_SEARCH_LENGTH).includes('\0')) {
+    throw new CsvFileError("This isn't a CSV text file. Open it in your spreadsheet and save it as CSV UTF-8.");
+  }
+}
+
+/** Returns the delimiter and row that give the most recognised headers, one of which must be a name. */
+function findHeaderRow(text: string): { delimiter: string; headerIndex: number } {
+  const candidates = DELIMITERS.flatMap((delimiter) => {
+    const options = { ...PARSE_OPTIONS, delimiter, to: HEADER_SEARCH_ROW_COUNT, skip_records_with_error: true };
+    return parse(text.slice(0, HEADER_SEARCH_LENGTH), options).map((cells, headerIndex) => {
+      const roles = matchHeaders(cells.map((cell) => cell.trim())).filter((role) => role !== null);
+      const hasName = roles.some(({ field }) => NAME_FIELDS.includes(field));
+      return { delimiter, headerIndex, score: hasName ? roles.length : 0 };
+    });
+  });
+  const bestCandidate = maxBy(candidates, ({ score }) => score);
+  if (!bestCandidate?.score) {
+    throw new CsvFileError(
+      "We can't tell which column has the names. Add a first row of headings, such as Name, Phone, Email and Address.",
+    );
+  }
+  return bestCandidate;
+}
+
+function parseRecords(text: string, delimiter: string): string[][] {
+  try {
+    return parse(text, { ...PARSE_OPTIONS, delimiter, to: MAX_RECORD_COUNT }).map((cells) => cells.map(cleanCell));
+  } catch (error) {
+    if (!(error instanceof CsvError) || error.code !== 'CSV_QUOTE_NOT_CLOSED') throw error;
+    const rowNumber = Number(error.records) + 1;
+    throw new CsvFileError(`Row ${rowNumber} opens a quotation mark (") that is never closed. Remove it and try again.`);
+  }
+}
+
+/** Removes invisible characters, placeholders, and the marks that make a spreadsheet treat a value as text. */
+function cleanCell(cell: string): string {
+  const text = cell
+    .replace(/[\u200B\u200E\u200F\u202A-\u202E\uFEFF]/g, '')
+    .replace(/\r\n?/g, '\n')
+    .trim()
+    .replace(/^="(.*)"$|^'(?=[\d=+@-])/, '$1');
+  return /^(-+|[–—?]|#?n\/a|none|null|nil)$/i.test(text) ? '' : text;
+}

@@ -1,0 +1,105 @@
+/** The details by which a person is recognised. */
+export interface ClientIdentity {
+  name: string;
+  /** E.164. */
+  phone: string | null;
+  email: string | null;
+  addresses: string[];
+}
+
+export type MatchReason = 'phone' | 'email' | 'name';
+
+export interface ClientMatch<Client> {
+  client: Client;
+  reason: MatchReason;
+}
+
+/** Looks clients up by phone, email and name, in constant time for each detail. */
+export interface ClientIndex<Client> {
+  /** Call it again after a client gains a detail. */
+  add(client: Client): void;
+  /** Returns a client with the same name and no evidence of being someone else. */
+  findSamePerson(identity: ClientIdentity): Client | undefined;
+  /** Returns a client with the same phone or email, whatever their name. */
+  findSharedContact(identity: ClientIdentity): ClientMatch<Client> | undefined;
+}
+
+/** Bounds the comparisons for a name that thousands of clients share, such as "Tenant". */
+const MAX_NAMESAKE_COUNT = 20;
+
+export function createClientIndex<Client extends ClientIdentity>(clients: Client[]): ClientIndex<Client> {
+  const clientsByContact = new Map<string, Client>();
+  const clientsByNameAndDetail = new Map<string, Client>();
+  const namesakesByName = new Map<string, Client[]>();
+
+  const index: ClientIndex<Client> = {
+    add(client) {
+      const name = normalizeName(client.name);
+      for (const contact of listContacts(client)) clientsByContact.set(contact, client);
+      for (const detail of [...listContacts(client), ...client.addresses.map(normalizeAddress)]) {
+        clientsByNameAndDetail.set(`${name}\n${detail}`, client);
+      }
+      const namesakes = namesakesByName.get(name) ?? [];
+      if (namesakes.length < MAX_NAMESAKE_COUNT) namesakesByName.set(name, [...namesakes, client]);
+    },
+
+    findSamePerson(identity) {
+      const name = normalizeName(identity.name);
+      const findByDetails = (details: string[]): Client[] =>
+        details.flatMap((detail) => clientsByNameAndDetail.get(`${name}\n${detail}`) ?? []);
+      const namesakes = [...findByDetails(identity.addresses.map(normalizeAddress)), ...(namesakesByName.get(name) ?? [])];
+      return findByDetails(listContacts(identity))[0] ?? namesakes.find((client) => !hasConflict(identity, client));
+    },
+
+    findSharedContact(identity) {
+      const [client] = listContacts(identity).flatMap((contact) => clientsByContact.get(contact) ?? []);
+      const reason = client && getMatchReason(identity, client);
+      return client && reason && { client, reason };
+    },
+  };
+  for (const client of clients) index.add(client);
+  return index;
+}
+
+/** Returns the strongest detail that two people share. */
+export function getMatchReason(
+  left: Omit<ClientIdentity, 'addresses'>,
+  right: Omit<ClientIdentity, 'addresses'>,
+): MatchReason | undefined {
+  if (left.phone !== null && left.phone === right.phone) return 'phone';
+  if (left.email !== null && left.email.toLowerCase() === right.email?.toLowerCase()) return 'email';
+  return normalizeName(left.name) === normalizeName(right.name) ? 'name' : undefined;
+}
+
+/** Ignores case, accents and punctuation. */
+export function isSameAddress(left: string, right: string): boolean {
+  return normalizeAddress(left) === normalizeAddress(right);
+}
+
+function listContacts({ phone, email }: ClientIdentity): string[] {
+  return [phone, email?.toLowerCase()].filter((contact) => typeof contact === 'string');
+}
+
+function hasConflict(left: ClientIdentity, right: ClientIdentity): boolean {
+  if (left.phone && right.phone && left.phone !== right.phone) return true;
+  if (left.email && right.email && left.email.toLowerCase() !== right.email.toLowerCase()) return true;
+  if (left.addresses.length === 0 || right.addresses.length === 0) return false;
+  return !left.addresses.some((address) => right.addresses.some((other) => isSameAddress(address, other)));
+}
+
+/** Sorts the words, so that "Lee, Sam" equals "Sam Lee". */
+function normalizeName(name: string): string {
+  return splitWords(name).sort().join(' ') || name;
+}
+
+function normalizeAddress(address: string): string {
+  return splitWords(address).join(' ');
+}
+
+function splitWords(text: string): string[] {
+  const foldedText = text
+    .toLowerCase()
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f'’]/g, '');
+  return foldedText.match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
+}
