@@ -41,7 +41,14 @@ export function createFakeContacts({
       Promise.resolve(
         contacts
           .slice(0, sharedCount)
-          .map((contact, index) => ({ id: String(index), name: '', phones: [], emails: [], addresses: [], ...contact })),
+          .map((contact, index) => ({
+            id: String(index),
+            name: '',
+            phones: [],
+            emails: [],
+            addresses: [],
+            ...contact,
+          })),
       ),
   };
 }

@@ -2,7 +2,8 @@ import { z } from 'zod';
 
 export const csvLimits = { byteCount: 10_000_000, rowCount: 20_000 } as const;
 
-export const CSV_TOO_LARGE_WORDING = 'This file is bigger than 10 MB. Split it into smaller files, and import each one.';
+export const CSV_TOO_LARGE_WORDING =
+  'This file is bigger than 10 MB. Split it into smaller files, and import each one.';
 
 /** The server has validated these fields, so the phone does not parse each phone number again. */
 const previewClientSchema = z.object({

@@ -47,7 +47,10 @@ export function createClientIndex<Client extends ClientIdentity>(clients: Client
       const name = normalizeName(identity.name);
       const findByDetails = (details: string[]): Client[] =>
         details.flatMap((detail) => clientsByNameAndDetail.get(`${name}\n${detail}`) ?? []);
-      const namesakes = [...findByDetails(identity.addresses.map(normalizeAddress)), ...(namesakesByName.get(name) ?? [])];
+      const namesakes = [
+        ...findByDetails(identity.addresses.map(normalizeAddress)),
+        ...(namesakesByName.get(name) ?? []),
+      ];
       return findByDetails(listContacts(identity))[0] ?? namesakes.find((client) => !hasConflict(identity, client));
     },
 

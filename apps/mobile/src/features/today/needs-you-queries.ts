@@ -96,7 +96,7 @@ async function listFailedDeliveries(reader: LocalReader): Promise<FailedDelivery
 
   const failedDeliveries: FailedDelivery[] = [];
   for (const delivery of rows.map(({ data }) => parseJsonText(data))) {
-    if (delivery.documentTable === 'visits') continue;
+    if (delivery.documentTable !== 'quotes' && delivery.documentTable !== 'invoices') continue;
     const document = await findRow(reader, delivery.documentTable, delivery.documentId);
     if (document?.status === 'sent' || document?.status === 'partially_paid')
       failedDeliveries.push({ delivery, number: document.number });

@@ -4,7 +4,8 @@
  */
 const headerPatterns = {
   /** The name that the source product shows and invoices. */
-  displayName: /^((customer|client|card|display|full|account)?names?|(customer|client)s?|(customer|client)(display|full)name)$/,
+  displayName:
+    /^((customer|client|card|display|full|account)?names?|(customer|client)s?|(customer|client)(display|full)name)$/,
   /** Xero's name for the client. Beside a `displayName`, it is the person to ask for. */
   contactName: /^(contact(name|person)?|primarycontact)$/,
   firstName: /^(customer|client)?(first|given)(names?)?$/,

@@ -53,7 +53,9 @@ export async function previewClientImport(
 
   /** Adds the details of `source` to `target`, unless they would exceed a limit. Exports repeat a client for each property. */
   function tryMergeClient(target: RowClient, source: RowClient): boolean {
-    const newAddresses = source.addresses.filter((text) => !target.addresses.some((other) => isSameAddress(text, other)));
+    const newAddresses = source.addresses.filter(
+      (text) => !target.addresses.some((other) => isSameAddress(text, other)),
+    );
     const notes = mergeNotes(target, source);
     const addressCount = target.addresses.length + newAddresses.length;
     if (notes.length > limits.textLength || addressCount > MAX_IMPORTED_ADDRESS_COUNT) return false;

@@ -45,7 +45,8 @@ export function readClientRow(
   const cells = texts.flatMap((text, index) => (text && roles[index] ? { ...roles[index], text } : []));
   const { name: nameText, noteLines: nameNoteLines } = readName(cells);
   const name = clientFieldsSchema.shape.name.safeParse(nameText).data;
-  if (!name) return skipRow(nameText.length > limits.nameLength ? 'The name is over 200 characters.' : 'It has no name.');
+  if (!name)
+    return skipRow(nameText.length > limits.nameLength ? 'The name is over 200 characters.' : 'It has no name.');
 
   const contact = readContactDetails(
     listTexts(cells, 'phone').flatMap(splitPhones),
@@ -95,7 +96,10 @@ function readName(cells: Cell[]): { name: string; noteLines: string[] } {
   const otherPeople = uniq([contact, person]).filter((other) => !name.includes(other));
   return {
     name,
-    noteLines: [...(name.includes(company) ? [] : [`Company: ${company}`]), ...otherPeople.map((other) => `Contact: ${other}`)],
+    noteLines: [
+      ...(name.includes(company) ? [] : [`Company: ${company}`]),
+      ...otherPeople.map((other) => `Contact: ${other}`),
+    ],
   };
 }
 

@@ -63,7 +63,9 @@ export function readCsvTable(bytes: Uint8Array): CsvTable {
 
 function assertDelimitedText(text: string): void {
   if (text.startsWith('PK\x03\x04')) {
-    throw new CsvFileError('This is an Excel workbook, Numbers or ZIP file, not a CSV file. Open it and save it as CSV.');
+    throw new CsvFileError(
+      'This is an Excel workbook, Numbers or ZIP file, not a CSV file. Open it and save it as CSV.',
+    );
   }
   if (text.startsWith('BEGIN:VCARD')) {
     throw new CsvFileError('This is a vCard file, not a CSV file. Export it as CSV, or import from your contacts.');
@@ -98,7 +100,9 @@ function parseRecords(text: string, delimiter: string): string[][] {
   } catch (error) {
     if (!(error instanceof CsvError) || error.code !== 'CSV_QUOTE_NOT_CLOSED') throw error;
     const rowNumber = Number(error.records) + 1;
-    throw new CsvFileError(`Row ${rowNumber} opens a quotation mark (") that is never closed. Remove it and try again.`);
+    throw new CsvFileError(
+      `Row ${rowNumber} opens a quotation mark (") that is never closed. Remove it and try again.`,
+    );
   }
 }
 
