@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { createFakeAuthProviders } from '../fakes/device/fake-auth-providers.tsx';
 import { createFetchFileDownloader } from '../fakes/device/fetch-file-downloader.ts';
 import { DEMO_ACCOUNT } from '../fakes/fake-id-token.ts';
+import { browserFilePicker, createBrowserContacts } from './browser-client-sources.ts';
 import { BrowserDateTimePicker } from './browser-date-time-picker.tsx';
 import { browserFeedback } from './browser-feedback.ts';
 import { browserFileSharer } from './browser-file-sharer.ts';
@@ -40,6 +41,8 @@ registerApp({
   fileStorage: browserFileStorage,
   imagePicker: browserImagePicker,
   textRecognizer: browserTextRecognizer,
+  contacts: createBrowserContacts(),
+  filePicker: browserFilePicker,
   pdfViewer: browserPdfViewer,
   fileSharer: browserFileSharer,
   fileDownloader: createFetchFileDownloader(browserFileStorage),

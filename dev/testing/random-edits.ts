@@ -5,6 +5,7 @@ import { buildRandomProjectInputs } from './random-inputs/projects.ts';
 import { buildRandomExpenseInputs } from './random-inputs/expenses.ts';
 import { buildRandomJobRecordInputs } from './random-inputs/job-records.ts';
 import { buildRandomWebsiteInputs } from './random-inputs/website.ts';
+import { buildRandomLeadInputs } from './random-inputs/leads.ts';
 import type { TestPhone } from './test-phone.ts';
 import {
   addMinutes,
@@ -91,7 +92,12 @@ function buildInputs(pickRow: PickRow, choice: number): { [Name in MutationName]
       accessNotes: '',
     },
     updateLocation: location && { locationId: location.id, changes: { accessNotes: text } },
-    createQuote: content && { ...content, quoteId: randomUUID(), expiresOn: '2027-02-11' },
+    createQuote: content && {
+      ...content,
+      quoteId: randomUUID(),
+      leadId: pickRow('leads')?.id,
+      expiresOn: '2027-02-11',
+    },
     updateQuote: quote && { quoteId: quote.id, changes, baseItemsHash: hashItems(quote.items) },
     deleteQuote: quote && { quoteId: quote.id },
     acceptQuote: quote && { quoteId: quote.id },
@@ -147,6 +153,7 @@ function buildInputs(pickRow: PickRow, choice: number): { [Name in MutationName]
     updateSavedItem: savedItem && { ...savedItemFields, savedItemId: savedItem.id },
     deleteSavedItem: savedItem && { savedItemId: savedItem.id },
     recordSavedItemUse: savedItem && { savedItemId: savedItem.id },
+    ...buildRandomLeadInputs(pickRow, choice),
     ...buildRandomProjectInputs(pickRow, choice),
     ...buildRandomExpenseInputs(pickRow, choice),
     ...buildRandomJobRecordInputs(pickRow, choice),

@@ -3,6 +3,7 @@ import { configure, fireEvent, screen } from '@testing-library/react-native';
 import { TEST_NOW } from '@trade-service/domain/testing';
 import { renderRouter } from 'expo-router/testing-library';
 import { createFakeAuthProviders } from '../../../dev/fakes/device/fake-auth-providers.tsx';
+import { createFakeContacts } from '../../../dev/fakes/device/fake-contacts.ts';
 import { createMemoryFileStorage } from '../../../dev/fakes/node/memory-file-storage.ts';
 import { createSqliteOpener } from '../../../dev/fakes/node/node-sqlite.ts';
 import { NativeDateTimePicker } from '../src/adapters/native-date-time-picker.tsx';
@@ -58,6 +59,8 @@ export function createTestDevice(): TestDevice {
       pickFromLibrary: () => Promise.resolve([]),
     },
     textRecognizer: { recognizeText: () => Promise.resolve([]) },
+    contacts: createFakeContacts(),
+    filePicker: { pickFile: () => Promise.resolve(null) },
     pdfViewer: { preview: jest.fn(), share: jest.fn() },
     fileSharer: { share: jest.fn() },
     fileDownloader: { download: jest.fn() },

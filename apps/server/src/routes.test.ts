@@ -25,6 +25,7 @@ import {
   TEST_TIMES,
 } from '@trade-service/domain/testing';
 import { expect } from 'vitest';
+import { buildForeignLeadInputs } from '../../../dev/testing/foreign-inputs/leads.ts';
 import { buildImage } from '../../../dev/testing/build-image.ts';
 import { buildForeignProjectInputs } from '../../../dev/testing/foreign-inputs/projects.ts';
 import { buildWebsiteInputs } from '../../../dev/testing/foreign-inputs/website.ts';
@@ -118,6 +119,9 @@ test("no mutation reads or changes another business's rows", async ({ owner, oth
     'updateBusiness',
     'createClient',
     'deleteClient',
+    'importClients',
+    'createLead',
+    'deleteLead',
     'deleteQuote',
     'deleteInvoice',
     'deleteProject',
@@ -241,6 +245,7 @@ async function buildInputsForRowsOf(owner: TestOwner): Promise<{ [Name in Mutati
     updateSavedItem: { ...savedItem, description: 'Changed' },
     deleteSavedItem: savedItem,
     recordSavedItemUse: savedItem,
+    ...(await buildForeignLeadInputs(owner)),
     ...(await buildForeignProjectInputs(owner)),
     ...(await buildForeignExpenseInputs(owner, jobId)),
     ...(await buildForeignJobRecordInputs(owner, jobId)),

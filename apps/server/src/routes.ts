@@ -8,6 +8,7 @@ import { registerStripeWebhookRoute } from './features/card-payments/stripe-webh
 import { registerDeliveryReportRoutes } from './features/documents/delivery-report-routes.ts';
 import { registerDocumentRoutes, registerPublicDocumentRoutes } from './features/documents/document-routes.ts';
 import { registerExportRoutes } from './features/exports/export-routes.ts';
+import { registerClientImportRoutes } from './features/clients/client-import-routes.ts';
 import { registerFileRoutes } from './features/files/file-routes.ts';
 import {
   registerAdjustmentNoteRoute,
@@ -54,6 +55,7 @@ export function registerRoutes(app: App, dependencies: Dependencies): void {
     registerVisitRoutes(ownerScope, dependencies);
     registerPushTokenRoute(ownerScope, dependencies);
     registerExportRoutes(ownerScope, dependencies);
+    await registerClientImportRoutes(ownerScope, dependencies);
     await registerFileRoutes(ownerScope, dependencies);
   });
 

@@ -6,6 +6,8 @@ import type { Network, Services } from '../services/services.ts';
 import { NativeDateTimePicker } from './native-date-time-picker.tsx';
 import { nativeBrowser } from './native-browser.ts';
 import { nativeClipboard } from './native-clipboard.ts';
+import { nativeContacts } from './native-contacts.ts';
+import { nativeFilePicker } from './native-file-picker.ts';
 import { nativeFeedback } from './native-feedback.ts';
 import { nativeFileDownloader } from './native-file-downloader.ts';
 import { nativeFileSharer } from './native-file-sharer.ts';
@@ -31,6 +33,8 @@ export function createDeviceServices(): Omit<Services, 'serverUrl' | 'authProvid
     network: createNetwork(),
     imagePicker: nativeImagePicker,
     textRecognizer: nativeTextRecognizer,
+    contacts: nativeContacts,
+    filePicker: nativeFilePicker,
     pdfViewer: nativePdfViewer,
     fileSharer: nativeFileSharer,
     fileDownloader: nativeFileDownloader,

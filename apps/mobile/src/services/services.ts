@@ -1,6 +1,8 @@
 import type { Coordinates, IdentityProvider } from '@trade-service/domain';
 import type { ComponentType } from 'react';
 import type { SqlConnection } from '../database/sql-connection.ts';
+import type { Contacts } from './contacts.ts';
+import type { FilePicker } from './file-picker.ts';
 import type { FileDownloader, FileSharer } from './file-transfer.ts';
 
 /** The device features and outside services that an entry point injects. */
@@ -17,6 +19,8 @@ export interface Services {
   authProviders: AuthProvider[];
   imagePicker: ImagePicker;
   textRecognizer: TextRecognizer;
+  contacts: Contacts;
+  filePicker: FilePicker;
   pdfViewer: PdfViewer;
   fileSharer: FileSharer;
   fileDownloader: FileDownloader;

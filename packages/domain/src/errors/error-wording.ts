@@ -32,6 +32,7 @@ export const errorWording = {
   quote_expired: 'This quote has expired. Edit it and choose a later date.',
   quote_already_accepted: 'This quote has already been accepted.',
   quote_declined: 'This quote was declined.',
+  quote_not_sent: 'This quote is still a draft. Delete it instead.',
   quote_revised: 'This quote has been updated.',
   quote_already_sent: 'This quote has been sent, so it stays on record for this client.',
   job_closed: 'This job is finished or cancelled.',

@@ -47,7 +47,19 @@ import { scheduleJob, scheduleJobInputSchema } from '../jobs/schedule-job.ts';
 import { endSeries, seriesInputSchema } from '../jobs/series.ts';
 import { updateJob, updateJobInputSchema } from '../jobs/update-job.ts';
 import { completeVisit, reopenVisit, skipVisit, startVisit, visitInputSchema } from '../jobs/visit-progress.ts';
+import { importClients, importClientsInputSchema } from '../client-import/import-clients.ts';
+import { convertLead, convertLeadInputSchema } from '../leads/convert-lead.ts';
+import {
+  createLead,
+  createLeadInputSchema,
+  deleteLead,
+  leadIdInputSchema,
+  markLeadContacted,
+  updateLead,
+  updateLeadInputSchema,
+} from '../leads/edit-lead.ts';
 import { limits } from '../limits.ts';
+import { declineQuote, declineQuoteInputSchema } from '../quotes/decline-quote.ts';
 import { addJobItem, addJobItemInputSchema } from '../margins/add-job-item.ts';
 import { linkMaterial, linkMaterialInputSchema } from '../margins/link-material.ts';
 import {
@@ -95,9 +107,16 @@ export const phoneMutations = {
   deleteClient: defineMutation(deleteClientInputSchema, deleteClient),
   createLocation: defineMutation(createLocationInputSchema, createLocation),
   updateLocation: defineMutation(updateLocationInputSchema, updateLocation),
+  importClients: defineMutation(importClientsInputSchema, importClients),
+  createLead: defineMutation(createLeadInputSchema, createLead),
+  updateLead: defineMutation(updateLeadInputSchema, updateLead),
+  markLeadContacted: defineMutation(leadIdInputSchema, markLeadContacted),
+  convertLead: defineMutation(convertLeadInputSchema, convertLead),
+  deleteLead: defineMutation(leadIdInputSchema, deleteLead),
   createQuote: defineMutation(createQuoteInputSchema, createQuote),
   updateQuote: defineMutation(updateQuoteInputSchema, updateQuote),
   deleteQuote: defineMutation(deleteQuoteInputSchema, deleteQuote),
+  declineQuote: defineMutation(declineQuoteInputSchema, declineQuote),
   acceptQuote: defineMutation(acceptQuoteInputSchema, acceptQuote),
   createJob: defineMutation(createJobInputSchema, createJob),
   updateJob: defineMutation(updateJobInputSchema, updateJob),

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { assertHasItems, getDisplayTitle } from '../documents/document-content.ts';
 import { deriveId, idSchema } from '../fields/id.ts';
 import { buildDraftJob } from '../jobs/job.ts';
+import { refreshLeadStatus } from '../leads/refresh-lead-status.ts';
 import { getMutationDate, type MutationContext } from '../mutations/mutation-context.ts';
 import { assertQuoteNotExpired, getQuotePricing } from './quote.ts';
 
@@ -27,6 +28,7 @@ export async function acceptQuote(
     jobId,
     gstRegistered: getQuotePricing(quote, business).gstRegistered,
   });
+  await refreshLeadStatus(store, quote.leadId);
 }
 
 export function getQuoteJobId(quoteId: string): string {

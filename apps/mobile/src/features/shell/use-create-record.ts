@@ -3,9 +3,11 @@ import { useServices } from '../../services/services-context.ts';
 
 interface RecordCreators {
   openNewClient: () => void;
+  openClientImport: (source: 'contacts' | 'csv') => void;
+  openNewLead: () => void;
   /** With `scan`, the camera opens at once. */
   openNewExpense: (prefill?: { jobId?: string; projectId?: string; scan?: 'true' }) => void;
-  openNewQuote: (prefill?: { clientId: string } | { sourceQuoteId: string }) => void;
+  openNewQuote: (prefill?: { clientId: string } | { sourceQuoteId: string } | { leadId: string }) => void;
   openNewProject: (prefill?: { clientId: string }) => void;
   openNewJob: (prefill?: { clientId: string; projectId?: string } | { date: string; time?: string }) => void;
   openNewInvoice: (
@@ -19,6 +21,8 @@ export function useCreateRecord(): RecordCreators {
   // A quote or invoice opens at its final address, so the same screen carries on after it is saved and sent.
   return {
     openNewClient: () => router.push('/clients/new'),
+    openClientImport: (source) => router.push(`/clients/import/${source}`),
+    openNewLead: () => router.push('/leads/new'),
     openNewExpense: (prefill) => router.push({ pathname: '/expenses/new', params: prefill }),
     openNewQuote: (prefill) =>
       router.push({ pathname: `/quotes/${createId()}`, params: { ...prefill, isNew: 'true' } }),
