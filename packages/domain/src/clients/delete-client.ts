@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { DomainError } from '../errors/domain-error.ts';
 import { idSchema } from '../fields/id.ts';
+import { unlinkClientLeads } from '../leads/convert-lead.ts';
 import type { MutationContext } from '../mutations/mutation-context.ts';
 import type { StoreReader } from '../store/store.ts';
 
@@ -15,6 +16,7 @@ export async function deleteClient(
   for (const location of await store.list('locations', 'clientId', clientId)) {
     await store.delete('locations', location.id);
   }
+  await unlinkClientLeads({ store }, clientId);
   await store.delete('clients', clientId);
 }
 
