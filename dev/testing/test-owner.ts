@@ -56,8 +56,23 @@ export class TestOwner {
     this.store = createPostgresReader(server.dependencies.database, businessId);
   }
 
+  /** The business is subscribed, so a test can move the clock past the trial. */
   static async create(server: TemporaryServer): Promise<TestOwner> {
-    const session = await signIn(server.url, randomUUID());
+    const owner = await TestOwner.createOnTrial(server);
+    await server.dependencies.database
+      .updateTable('businesses')
+      .set({ subscriptionState: 'active' })
+      .where('id', '=', owner.businessId)
+      .execute();
+    return owner;
+  }
+
+  static async createOnTrial(server: TemporaryServer): Promise<TestOwner> {
+    return TestOwner.setUpBusiness(server, await signIn(server.url, randomUUID()));
+  }
+
+  /** Does nothing to a business that the session's user already has, apart from saving the setup's fields. */
+  static async setUpBusiness(server: TemporaryServer, session: Session): Promise<TestOwner> {
     await sendRequest(`${server.url}/api/business`, { token: session.token, body: businessSetup });
     const { id } = await server.dependencies.database
       .selectFrom('businesses')

@@ -1,12 +1,7 @@
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { z } from 'zod';
-import {
-  createStripeId,
-  FAKE_STRIPE_SECRETS,
-  type FakeAccount,
-  type FakeSession,
-  type FakeStripe,
-} from './fake-stripe.ts';
+import { FAKE_STRIPE_SECRETS, type FakeAccount, type FakeSession, type FakeStripe } from './fake-stripe.ts';
+import { ApiError, createStripeId, toList } from './stripe-objects.ts';
 
 const accountSchema = z.strictObject({
   contact_email: z.email(),
@@ -39,24 +34,14 @@ const sessionSchema = z.object({
 const idParamsSchema = z.object({ id: z.string() });
 const querySchema = z.record(z.string(), z.string());
 
-class ApiError extends Error {
-  readonly statusCode: number;
-
-  constructor(statusCode: number, message: string) {
-    super(message);
-    this.statusCode = statusCode;
-  }
-}
-
 /** The part of Stripe's API that the server calls, with its rules on keys, accounts, amounts and idempotency. */
 export function registerFakeStripeApi(app: FastifyInstance, stripe: FakeStripe): void {
   const resultsByKey = new Map<string, { bodyText: string; result: object }>();
 
   app.setErrorHandler((error: Error, _request, reply) => {
-    const statusCode = error instanceof ApiError ? error.statusCode : 400;
-    return reply
-      .status(statusCode)
-      .send({ error: { type: statusCode < 500 ? 'invalid_request_error' : 'api_error', message: error.message } });
+    const { statusCode, code } = error instanceof ApiError ? error : { statusCode: 400, code: undefined };
+    const type = statusCode < 500 ? 'invalid_request_error' : 'api_error';
+    return reply.status(statusCode).send({ error: { type, code, message: error.message } });
   });
 
   app.addHook('onRequest', ({ headers }, _reply, done) => {
@@ -167,8 +152,4 @@ export function registerFakeStripeApi(app: FastifyInstance, stripe: FakeStripe):
     const intentId = filterByPaymentIntent(request)[0]?.paymentIntent?.id;
     return toList(stripe.refunds.filter((refund) => refund.payment_intent === intentId).reverse());
   });
-}
-
-function toList(data: object[]): object {
-  return { object: 'list', data, has_more: false };
 }

@@ -2,10 +2,11 @@ import type { FastifyInstance, FastifyReply } from 'fastify';
 import { html } from 'ghtml';
 import { sendPage } from '../../../apps/server/src/pages/configure-public-pages.ts';
 import { renderPage } from '../../../apps/server/src/pages/render-page.ts';
-import { buildEvent, type FakeSession, type FakeStripe } from './fake-stripe.ts';
+import type { FakeSession, FakeStripe } from './fake-stripe.ts';
+import { buildEvent } from './stripe-objects.ts';
 import { formatMoney } from '@trade-service/domain';
 
-interface PageRoute {
+export interface PageRoute {
   Params: { id: string };
   Body: { choice?: string };
 }
@@ -65,7 +66,11 @@ function sendCheckoutPage(
   return sendChoicePage(reply, errorText + description, choices);
 }
 
-function sendChoicePage(reply: FastifyReply, heading: string, labelsByChoice: Record<string, string>): FastifyReply {
+export function sendChoicePage(
+  reply: FastifyReply,
+  heading: string,
+  labelsByChoice: Record<string, string>,
+): FastifyReply {
   const buttons = Object.entries(labelsByChoice).map(
     ([choice, label], index) =>
       html`<button class="button ${index === 0 ? 'primary' : 'secondary'}" name="choice" value="${choice}">${label}</button>`,

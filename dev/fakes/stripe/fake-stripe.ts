@@ -1,6 +1,6 @@
-import { randomBytes } from 'node:crypto';
-import Stripe from 'stripe';
 import type { Clock } from '../../../apps/server/src/services/services.ts';
+import type { FakeStripeBilling } from './fake-stripe-billing.ts';
+import { buildEvent, createStripeId, postEvent, toEpochSeconds, type FakeEvent } from './stripe-objects.ts';
 
 export const FAKE_STRIPE_SECRETS = { secretKey: 'sk_test_fake', webhookSecret: 'whsec_fake' };
 
@@ -30,17 +30,9 @@ export interface FakeRefund {
   status: 'succeeded' | 'failed';
 }
 
-export interface FakeEvent {
-  id: string;
-  object: 'event';
-  type: string;
-  account: string;
-  livemode: boolean;
-  data: { object: object };
-}
-
 /** The state of the fake Stripe, and what a client or an owner can do to it outside the API. */
 export class FakeStripe {
+  readonly billing: FakeStripeBilling;
   readonly accounts = new Map<string, FakeAccount>();
   readonly sessions = new Map<string, FakeSession>();
   readonly refunds: FakeRefund[] = [];
@@ -55,7 +47,8 @@ export class FakeStripe {
   private readonly webhookUrl: string;
   private readonly clock: Clock;
 
-  constructor(webhookUrl: string, clock: Clock) {
+  constructor(webhookUrl: string, clock: Clock, billing: FakeStripeBilling) {
+    this.billing = billing;
     this.webhookUrl = webhookUrl;
     this.clock = clock;
   }
@@ -100,13 +93,8 @@ export class FakeStripe {
   }
 
   /** Posts a signed event to the app's webhook, and returns the response's status. */
-  async deliverEvent(event: FakeEvent, secret = FAKE_STRIPE_SECRETS.webhookSecret): Promise<number> {
-    const payload = JSON.stringify(event, null, 2);
-    const signature = Stripe.webhooks.generateTestHeaderString({ payload, secret });
-    const headers = { 'content-type': 'application/json; charset=utf-8', 'stripe-signature': signature };
-    const response = await fetch(this.webhookUrl, { method: 'POST', headers, body: payload });
-    await response.arrayBuffer();
-    return response.status;
+  deliverEvent(event: FakeEvent, secret = FAKE_STRIPE_SECRETS.webhookSecret): Promise<number> {
+    return postEvent(this.webhookUrl, event, secret);
   }
 
   serializeSession({ id, status, amountCents, currency, paymentIntent }: FakeSession, isExpanded = false): object {
@@ -124,14 +112,6 @@ export class FakeStripe {
   }
 
   private getEpochSeconds(): number {
-    return Math.floor(Date.parse(this.clock.now()) / 1000);
+    return toEpochSeconds(this.clock.now());
   }
-}
-
-export function createStripeId(prefix: string): string {
-  return `${prefix}_${randomBytes(12).toString('hex')}`;
-}
-
-export function buildEvent(type: string, account: string, object: object): FakeEvent {
-  return { id: createStripeId('evt'), object: 'event', type, account, livemode: false, data: { object } };
 }

@@ -8,6 +8,7 @@ import {
 } from '@trade-service/domain';
 import type { Database } from '../database/database-schema.ts';
 import type { Dependencies } from '../dependencies.ts';
+import { assertMutationAllowed } from './enforce-subscription.ts';
 import { writeBusiness } from './write-business.ts';
 
 /** Processes mutations in order, each at most once. A rejection blocks nothing; an unexpected error ends the batch. */
@@ -31,14 +32,17 @@ export async function pushMutations(
 async function processMutation(
   dependencies: Dependencies,
   businessId: string,
-  { id, name, input, createdAt }: PushedMutation,
+  mutation: PushedMutation,
 ): Promise<MutationResult> {
+  const { id, name, input, createdAt } = mutation;
   try {
     return await writeBusiness(dependencies, businessId, async (context, transaction) => {
       const result = { id, rejection: null };
       const earlierResult = await insertResult(transaction, businessId, result);
       if (earlierResult) return earlierResult;
-      await runMutation({ ...context, createdAt: correctPhoneTime(createdAt, context.createdAt) }, name, input);
+      const phoneContext = { ...context, createdAt: correctPhoneTime(createdAt, context.createdAt) };
+      await assertMutationAllowed(dependencies, phoneContext, mutation);
+      await runMutation(phoneContext, name, input);
       return result;
     });
   } catch (error) {

@@ -22,5 +22,8 @@ export function buildBusiness(id: string, setup: BusinessSetup, createdAt: strin
     cardPaymentStatus: 'disconnected',
     subscriptionState: 'trial',
     trialEndsAt: addMinutes(createdAt, TRIAL_MINUTES),
+    subscriptionEndsAt: null,
+    subscriptionRenewsAt: null,
+    isSubscriptionPastDue: false,
   };
 }

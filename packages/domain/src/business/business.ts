@@ -4,7 +4,8 @@ import { idSchema } from '../fields/id.ts';
 import { phoneSchema } from '../fields/phone.ts';
 import { shortTextSchema } from '../fields/text.ts';
 import { gstCodeSchema, taxModeSchema } from '../money/line-item.ts';
-import { instantSchema, timezoneSchema } from '../time/time-schemas.ts';
+import { subscriptionFieldsSchema } from '../subscription/subscription.ts';
+import { timezoneSchema } from '../time/time-schemas.ts';
 import { abnSchema, removeSeparators } from './abn.ts';
 
 export const bankAccountSchema = z.object({
@@ -64,8 +65,7 @@ export type BusinessFields = z.infer<typeof businessFieldsSchema>;
 
 export const businessSchema = businessFieldsSchema.extend({
   id: idSchema,
-  subscriptionState: z.enum(['trial', 'active', 'expired']),
-  trialEndsAt: instantSchema,
+  ...subscriptionFieldsSchema.shape,
   nextAdjustmentNoteNo: sequenceNumberSchema,
   /** The state of the business's Stripe account: `onboarding` waits on the owner, and `pending` on Stripe. */
   cardPaymentStatus: z.enum(['disconnected', 'onboarding', 'pending', 'active', 'rejected']),

@@ -1,6 +1,7 @@
 import { hash, randomBytes } from 'node:crypto';
 import { addMinutes, countMinutesBetween, DomainError } from '@trade-service/domain';
 import type { FastifyRequest } from 'fastify';
+import type { Database } from '../../database/database-schema.ts';
 import type { Dependencies } from '../../dependencies.ts';
 
 const DAY_MINUTES = 24 * 60;
@@ -28,7 +29,7 @@ export async function authenticateRequest({ database, clock }: Dependencies, req
     .where('tokenHash', '=', tokenHash)
     .where('expiresAt', '>', now)
     .executeTakeFirst();
-  if (!session) throw new DomainError('unauthenticated', 'The bearer token is missing, unknown or expired');
+  if (!session) throw await createAuthenticationError(database, tokenHash);
 
   const expiresAt = addMinutes(now, SESSION_LIFETIME_MINUTES);
   if (countMinutesBetween(session.expiresAt, expiresAt) > DAY_MINUTES) {
@@ -39,6 +40,17 @@ export async function authenticateRequest({ database, clock }: Dependencies, req
 
 export async function deleteSession({ database }: Dependencies, tokenHash: string): Promise<void> {
   await database.deleteFrom('sessions').where('tokenHash', '=', tokenHash).execute();
+}
+
+async function createAuthenticationError(database: Database, tokenHash: string): Promise<DomainError> {
+  const deletedSession = await database
+    .selectFrom('deletedSessions')
+    .select('tokenHash')
+    .where('tokenHash', '=', tokenHash)
+    .executeTakeFirst();
+  return deletedSession
+    ? new DomainError('account_deleted', "The bearer token's account has been deleted")
+    : new DomainError('unauthenticated', 'The bearer token is missing, unknown or expired');
 }
 
 function hashToken(token: string): string {

@@ -2,6 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { addMinutes, DomainError, type Session, type SignInRequest } from '@trade-service/domain';
 import type { Dependencies } from '../../dependencies.ts';
 import { createSession } from './sessions.ts';
+import { storeAppleToken } from './store-apple-token.ts';
 
 const NONCE_LIFETIME_MINUTES = 15;
 
@@ -33,6 +34,9 @@ export async function signIn(dependencies: Dependencies, request: SignInRequest)
     )
     .returning(['id', 'email'])
     .executeTakeFirstOrThrow();
+  if (request.provider === 'apple' && request.authorizationCode !== undefined) {
+    await storeAppleToken(dependencies, { id: user.id, subject }, request.authorizationCode);
+  }
   const business = await database
     .selectFrom('businesses')
     .select('id')

@@ -9,6 +9,7 @@ import {
   REMINDER_GAP_DAYS,
 } from '@trade-service/domain';
 import type { Dependencies } from '../../dependencies.ts';
+import { isBusinessLapsed } from '../../sync/enforce-subscription.ts';
 import type { ViewContext } from '../documents/document-kind.ts';
 import { loadViewContext } from '../documents/load-document.ts';
 import { sendFollowUp } from './send-follow-up.ts';
@@ -35,6 +36,7 @@ export async function sendDueReminders(
   const { hasAutomaticReminders, timezone } = context.business;
   // A retry can run hours after the task was enqueued.
   if (!hasAutomaticReminders || !isReminderTime(dependencies.clock.now(), timezone)) return;
+  if (isBusinessLapsed(dependencies, context.business)) return;
 
   const overdueInvoices = await dependencies.database
     .selectFrom('invoices')

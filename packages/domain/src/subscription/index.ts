@@ -1,0 +1,3 @@
+export * from './creations.ts';
+export * from './lapse.ts';
+export * from './subscription.ts';
