@@ -29,7 +29,6 @@ export async function seedDemoBusiness(dependencies: Dependencies, accountName: 
     color: lightColors.accent,
     background: lightColors.brandSurface,
   });
-  await saveImage(fileStorage, { businessId, fileId: logoFileId }, logo);
 
   const setup: BusinessSetup = {
     name: 'Harbour Plumbing',
@@ -47,6 +46,7 @@ export async function seedDemoBusiness(dependencies: Dependencies, accountName: 
     .values({
       ...buildBusiness(businessId, setup, clock.now()),
       ownerUid: user.id,
+      subscriptionState: 'active',
       address: 'PO Box 12, Newtown NSW 2042',
       licence: '000000C',
       bankAccount: { name: 'Harbour Plumbing', bsb: '000000', number: '00000000' },
@@ -55,6 +55,8 @@ export async function seedDemoBusiness(dependencies: Dependencies, accountName: 
       nextQuoteNo: 29,
     })
     .execute();
+
+  await saveImage(fileStorage, { businessId, fileId: logoFileId }, logo);
 
   const demo = new DemoWriter(dependencies, businessId);
   const clientIds = await seedClients(demo);

@@ -4,6 +4,10 @@ import { createDiskFileStorage } from '../../apps/server/src/adapters/disk-file-
 import { createProviderReportReader } from '../../apps/server/src/adapters/provider-report-reader.ts';
 import { createSmtpEmailSender } from '../../apps/server/src/adapters/smtp-email-sender.ts';
 import { createStripePaymentGateway } from '../../apps/server/src/adapters/stripe-payment-gateway.ts';
+import { createAppleTokenClient } from '../../apps/server/src/adapters/apple-token-client.ts';
+import { createStripeSubscriptionGateway } from '../../apps/server/src/adapters/stripe-subscription-gateway.ts';
+import { startFakeApple, type FakeApple } from '../fakes/server/fake-apple-server.ts';
+import { FAKE_BILLING_SETTINGS } from '../fakes/stripe/fake-stripe-billing.ts';
 import { createServer } from '../../apps/server/src/create-server.ts';
 import type { Dependencies } from '../../apps/server/src/dependencies.ts';
 import type { App } from '../../apps/server/src/http/create-app.ts';
@@ -36,6 +40,7 @@ export interface DevServer {
   dependencies: Dependencies;
   inbox: Inbox;
   stripe: FakeStripe;
+  apple: FakeApple;
   dns: FakeDns;
 }
 
@@ -49,6 +54,7 @@ export async function createDevServer({
   const inbox: Inbox = { messages: [], pushes: [], isDown: false };
   const dns: FakeDns = { records: [], isDown: false };
   const smtpServer = await startFakeSmtpServer(inbox);
+  const apple = await startFakeApple();
   const { stripe, close: closeStripe } = await startFakeStripe(options.publicUrl, clock);
   const { app, dependencies } = await createServer({
     ...options,
@@ -73,6 +79,12 @@ export async function createDevServer({
       }),
       deliveryReportReader: createProviderReportReader(FAKE_REPORT_SECRETS),
       identityVerifier: fakeIdentityVerifier,
+      appleTokenClient: createAppleTokenClient(apple.options),
+      subscriptionGateway: createStripeSubscriptionGateway({
+        ...FAKE_BILLING_SETTINGS,
+        baseUrl: stripe.url,
+        secretKey: FAKE_STRIPE_SECRETS.secretKey,
+      }),
     },
   });
 
@@ -83,5 +95,6 @@ export async function createDevServer({
   registerDnsPage(app, dns);
   app.addHook('onClose', smtpServer.close);
   app.addHook('onClose', closeStripe);
-  return { app, dependencies, inbox, dns, stripe };
+  app.addHook('onClose', apple.close);
+  return { app, dependencies, inbox, apple, dns, stripe };
 }

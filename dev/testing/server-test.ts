@@ -47,6 +47,7 @@ export const test = baseTest.extend<Fixtures>({
     fileServer.time.now = TEST_NOW;
     fileServer.inbox.isDown = false;
     fileServer.stripe.isDown = false;
+    fileServer.apple.isDown = false;
     fileServer.dns.isDown = false;
     fileServer.inbox.messages.length = 0;
     fileServer.inbox.pushes.length = 0;

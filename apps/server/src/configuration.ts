@@ -1,3 +1,4 @@
+import { createPrivateKey } from 'node:crypto';
 import { pickBy } from 'es-toolkit';
 import { z } from 'zod';
 
@@ -44,6 +45,25 @@ const stripeSchema = z.object({
   STRIPE_CHECKOUT_ORIGIN: z.url().default('https://checkout.stripe.com'),
 });
 
+const subscriptionSchema = z.object({
+  STRIPE_PRICE_ID: z.string(),
+  STRIPE_BILLING_WEBHOOK_SECRET: z.string().startsWith('whsec_'),
+});
+
+const appleKeySchema = z.object({
+  APPLE_TEAM_ID: z.string(),
+  APPLE_KEY_ID: z.string(),
+  APPLE_PRIVATE_KEY: z.string().transform((pem, context) => {
+    try {
+      return createPrivateKey(pem.replaceAll('\\n', '\n'));
+    } catch {
+      context.addIssue('Expected the PEM text of a .p8 file');
+      return z.NEVER;
+    }
+  }),
+  APPLE_BASE_URL: z.url().default('https://appleid.apple.com'),
+});
+
 const twilioSchema = z.object({
   TWILIO_ACCOUNT_SID: z.string(),
   TWILIO_AUTH_TOKEN: z.string(),
@@ -53,15 +73,20 @@ const twilioSchema = z.object({
 
 export interface Configuration extends z.infer<typeof serverSchema> {
   stripe: z.infer<typeof stripeSchema> | null;
+  subscription: z.infer<typeof subscriptionSchema> | null;
+  appleKey: z.infer<typeof appleKeySchema> | null;
   twilio: z.infer<typeof twilioSchema> | null;
 }
 
 /** Throws an error that names each invalid variable. An empty variable counts as unset. */
 export function parseConfiguration(environment: NodeJS.ProcessEnv): Configuration {
   const variables = pickBy(environment, Boolean);
+  const subscription = parseOptionalGroup(subscriptionSchema, variables);
   return {
     ...parseVariables(serverSchema, variables),
-    stripe: parseOptionalGroup(stripeSchema, variables),
+    stripe: subscription ? parseVariables(stripeSchema, variables) : parseOptionalGroup(stripeSchema, variables),
+    subscription,
+    appleKey: parseOptionalGroup(appleKeySchema, variables),
     twilio: parseOptionalGroup(twilioSchema, variables),
   };
 }

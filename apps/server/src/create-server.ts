@@ -3,6 +3,8 @@ import { connectDatabase } from './database/connect-database.ts';
 import { migrateDatabase } from './database/migrate-database.ts';
 import { createTokenCipher } from './database/token-cipher.ts';
 import type { Dependencies, MapTiles } from './dependencies.ts';
+import { ACCOUNT_CLEANUP_CRON, retryCleanups } from './features/account/account-cleanups.ts';
+import { discardOrphanedFiles } from './features/account/discard-orphaned-files.ts';
 import { emailBankDetailsChange } from './features/business/email-bank-details-change.ts';
 import { closeStaleCheckouts } from './features/card-payments/reconcile-checkouts.ts';
 import { expireDelivery } from './features/documents/finish-delivery.ts';
@@ -44,7 +46,17 @@ export async function createServer({
   const taskQueue = await startTaskQueue(databaseUrl, logger);
   const changeListener = await startChangeListener(databaseUrl, logger);
   const tokenCipher = createTokenCipher(tokenEncryptionKey);
-  const dependencies = { ...services, ...settings, database, taskQueue, changeListener, tokenCipher, logger };
+  const fileStorage = discardOrphanedFiles(services.fileStorage, database);
+  const dependencies = {
+    ...services,
+    ...settings,
+    fileStorage,
+    database,
+    taskQueue,
+    changeListener,
+    tokenCipher,
+    logger,
+  };
 
   await taskQueue.startWorker('emailBankDetailsChange', (task) => emailBankDetailsChange(dependencies, task));
   await taskQueue.startWorker('expireDelivery', (task) => expireDelivery(dependencies, task));
@@ -58,6 +70,7 @@ export async function createServer({
   await taskQueue.startWorker('expireTracking', (task) => endTracking(dependencies, task));
   await taskQueue.startWorker('extendBusinessSeries', (task) => extendBusinessSeries(dependencies, task));
   await taskQueue.schedule('enqueueSeriesExtensions', EXTEND_SERIES_CRON, () => enqueueSeriesExtensions(dependencies));
+  await taskQueue.schedule('retryAccountCleanups', ACCOUNT_CLEANUP_CRON, () => retryCleanups(dependencies));
   await taskQueue.schedule('deleteExpiredRateLimits', RATE_LIMIT_CLEANUP_CRON, () =>
     deleteExpiredRateLimits(dependencies),
   );

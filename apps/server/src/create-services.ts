@@ -6,6 +6,8 @@ import { createProviderReportReader } from './adapters/provider-report-reader.ts
 import { createSmtpEmailSender } from './adapters/smtp-email-sender.ts';
 import { createStripePaymentGateway } from './adapters/stripe-payment-gateway.ts';
 import { createNodeDnsResolver } from './adapters/node-dns-resolver.ts';
+import { createAppleTokenClient } from './adapters/apple-token-client.ts';
+import { createStripeSubscriptionGateway } from './adapters/stripe-subscription-gateway.ts';
 import { systemClock } from './adapters/system-clock.ts';
 import { createTwilioSmsSender } from './adapters/twilio-sms-sender.ts';
 import type { Configuration } from './configuration.ts';
@@ -13,7 +15,7 @@ import type { Services } from './services/services.ts';
 
 /** Constructs the real adapters. That of an unconfigured provider is null. */
 export function createServices(configuration: Configuration): Services {
-  const { stripe, twilio } = configuration;
+  const { stripe, subscription, appleKey, twilio } = configuration;
   return {
     clock: systemClock,
     xeroGateway: null,
@@ -41,6 +43,24 @@ export function createServices(configuration: Configuration): Services {
         authToken: twilio.TWILIO_AUTH_TOKEN,
         fromNumber: twilio.TWILIO_FROM_NUMBER,
         publicUrl: configuration.PUBLIC_URL,
+      }),
+    appleTokenClient:
+      appleKey &&
+      createAppleTokenClient({
+        baseUrl: appleKey.APPLE_BASE_URL,
+        clientId: configuration.APPLE_BUNDLE_ID,
+        teamId: appleKey.APPLE_TEAM_ID,
+        keyId: appleKey.APPLE_KEY_ID,
+        privateKey: appleKey.APPLE_PRIVATE_KEY,
+      }),
+    subscriptionGateway:
+      stripe &&
+      subscription &&
+      createStripeSubscriptionGateway({
+        baseUrl: stripe.STRIPE_BASE_URL,
+        secretKey: stripe.STRIPE_SECRET_KEY,
+        webhookSecret: subscription.STRIPE_BILLING_WEBHOOK_SECRET,
+        priceId: subscription.STRIPE_PRICE_ID,
       }),
     paymentGateway:
       stripe &&

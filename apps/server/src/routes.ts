@@ -2,6 +2,13 @@ import formBody from '@fastify/formbody';
 import type { Dependencies } from './dependencies.ts';
 import { registerSignInRoutes, registerSignOutRoute } from './features/auth/auth-routes.ts';
 import { authenticateRequest } from './features/auth/sessions.ts';
+import { registerAccountRoutes } from './features/account/account-routes.ts';
+import {
+  registerSubscriptionReturnPage,
+  registerSubscriptionRoutes,
+} from './features/subscription/subscription-routes.ts';
+import { registerSubscriptionWebhookRoute } from './features/subscription/subscription-webhook-route.ts';
+import { assertRouteAllowed } from './sync/enforce-subscription.ts';
 import { registerBusinessRoutes } from './features/business/business-routes.ts';
 import { registerOnboardingPages, registerStripeRoutes } from './features/card-payments/stripe-routes.ts';
 import { registerStripeWebhookRoute } from './features/card-payments/stripe-webhook-route.ts';
@@ -44,7 +51,10 @@ export function registerRoutes(app: App, dependencies: Dependencies): void {
     ownerScope.decorateRequest('session');
     ownerScope.addHook('onRoute', (route) => void (route.schema = { ...route.schema, security: [{ session: [] }] }));
     ownerScope.addHook('onRequest', (request) => authenticateRequest(dependencies, request));
+    ownerScope.addHook('onRequest', (request) => assertRouteAllowed(dependencies, request));
     registerSignOutRoute(ownerScope, dependencies);
+    registerAccountRoutes(ownerScope, dependencies);
+    registerSubscriptionRoutes(ownerScope, dependencies);
     registerBusinessRoutes(ownerScope, dependencies);
     registerSyncRoutes(ownerScope, dependencies);
     registerDocumentRoutes(ownerScope, dependencies, quoteKind);
@@ -61,6 +71,7 @@ export function registerRoutes(app: App, dependencies: Dependencies): void {
 
   app.register((stripeScope: App, _options, done) => {
     registerStripeWebhookRoute(stripeScope, dependencies);
+    registerSubscriptionWebhookRoute(stripeScope, dependencies);
     done();
   });
 
@@ -78,6 +89,7 @@ export function registerRoutes(app: App, dependencies: Dependencies): void {
     registerPublicDocumentRoutes(publicScope, dependencies, invoiceKind);
     registerPublicAdjustmentNoteRoute(publicScope, dependencies);
     registerOnboardingPages(publicScope, dependencies);
+    registerSubscriptionReturnPage(publicScope);
     registerPublicBookingRoutes(publicScope, dependencies);
     await registerPublicTrackingRoutes(publicScope, dependencies);
   });

@@ -98,6 +98,7 @@ export * from './quotes/update-quote.ts';
 export * from './reports/index.ts';
 export * from './store/store.ts';
 export * from './store/tables.ts';
+export * from './subscription/index.ts';
 export * from './time/format-time.ts';
 export * from './time/local-time.ts';
 export * from './time/time-schemas.ts';

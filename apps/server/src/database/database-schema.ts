@@ -1,12 +1,13 @@
 import type { Coordinates, IdentityProvider, Rows, TableName } from '@trade-service/domain';
 import type { Generated, GeneratedAlways, Kysely } from 'kysely';
+import type { AccountTables } from './account-tables.ts';
 import type { XeroTables } from './xero-tables.ts';
 
 type SyncedTables = {
   [Table in Exclude<TableName, 'businesses'>]: Rows[Table] & { businessId: string; version: number };
 };
 
-export interface DatabaseSchema extends SyncedTables, XeroTables {
+export interface DatabaseSchema extends SyncedTables, AccountTables, XeroTables {
   businesses: Rows['businesses'] & {
     businessId: GeneratedAlways<string>;
     version: Generated<number>;
@@ -16,7 +17,13 @@ export interface DatabaseSchema extends SyncedTables, XeroTables {
   };
   tombstones: { businessId: string; tableName: TableName; id: string; version: number };
   mutationResults: { businessId: string; id: string; rejection: { code: string; message: string } | null };
-  users: { id: Generated<string>; provider: IdentityProvider; subject: string; email: string | null };
+  users: {
+    id: Generated<string>;
+    provider: IdentityProvider;
+    subject: string;
+    email: string | null;
+    appleTokenCiphertext: string | null;
+  };
   sessions: { tokenHash: string; userId: string; expiresAt: string };
   stripeConnections: {
     businessId: string;

@@ -11,6 +11,7 @@ import * as createJobRecords from './migrations/009-create-job-records.ts';
 import * as createWebsites from './migrations/011-create-websites.ts';
 import * as createLeads from './migrations/010-create-leads.ts';
 import * as createXero from './migrations/012-create-xero.ts';
+import * as createSubscriptions from './migrations/013-create-subscriptions.ts';
 
 const migrations = {
   '001-create-accounts': createAccounts,
@@ -24,6 +25,7 @@ const migrations = {
   '011-create-websites': createWebsites,
   '010-create-leads': createLeads,
   '012-create-xero': createXero,
+  '013-create-subscriptions': createSubscriptions,
 };
 
 /** Applies the pending migrations, under a lock that makes concurrent starts safe. */

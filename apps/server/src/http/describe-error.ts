@@ -7,6 +7,8 @@ const statusCodes: Partial<Record<ErrorCode, number>> = {
   invalid_image: 400,
   invalid_identity: 400,
   unauthenticated: 401,
+  account_deleted: 401,
+  subscription_lapsed: 402,
   invalid_signature: 401,
   business_required: 403,
   not_found: 404,

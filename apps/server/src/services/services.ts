@@ -7,6 +7,8 @@ import type { PaymentGateway } from './payment-gateway.ts';
 import type { PushSender } from './push-sender.ts';
 import type { RoutePlanner } from './route-planner.ts';
 import type { SmsSender } from './sms-sender.ts';
+import type { SubscriptionGateway } from './subscription-gateway.ts';
+import type { AppleTokenClient } from './apple-token-client.ts';
 import type { XeroGateway } from './xero-gateway.ts';
 
 export interface Clock {
@@ -22,6 +24,8 @@ export interface Services {
   pushSender: PushSender;
   routePlanner: RoutePlanner | null;
   paymentGateway: PaymentGateway | null;
+  subscriptionGateway: SubscriptionGateway | null;
+  appleTokenClient: AppleTokenClient | null;
   xeroGateway: XeroGateway | null;
   deliveryReportReader: DeliveryReportReader;
   identityVerifier: IdentityVerifier;

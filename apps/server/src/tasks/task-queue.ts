@@ -1,4 +1,5 @@
 import { TRACKING_DURATION_MINUTES, type Task } from '@trade-service/domain';
+import { sql } from 'kysely';
 import { fromKysely, PgBoss } from 'pg-boss';
 import type { Logger } from 'pino';
 import type { Database } from '../database/database-schema.ts';
@@ -13,6 +14,8 @@ export interface TaskQueue {
   startWorker<Name extends TaskName>(name: Name, handle: (task: QueuedTask<Name>) => Promise<void>): Promise<void>;
   /** Runs `handle` at each time of `cron`, in UTC, in one of the server's processes. */
   schedule(name: string, cron: string, handle: () => Promise<void>): Promise<void>;
+  /** Deletes the business's tasks in every state, if `transaction` commits. */
+  deleteBusinessTasks(transaction: Database, businessId: string): Promise<void>;
   stop(): Promise<void>;
 }
 
@@ -53,6 +56,11 @@ export async function startTaskQueue(databaseUrl: string, logger: Logger): Promi
         for (const { data } of queuedTasks) await handle(data);
         boss.notifyWorker(workerId);
       });
+    },
+
+    async deleteBusinessTasks(transaction, businessId) {
+      // pg-boss deletes by id or by queue only.
+      await sql`delete from pgboss.job where data->>'businessId' = ${businessId}`.execute(transaction);
     },
 
     async schedule(name, cron, handle) {

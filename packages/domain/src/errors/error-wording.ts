@@ -13,6 +13,12 @@ export const errorWording = {
   duplicate_id: 'This record already exists.',
   unknown_mutation: 'This change needs a newer version of the app.',
   business_required: 'Set up your business first.',
+  account_deleted: 'This account has been deleted.',
+  subscription_lapsed: 'Subscribe to create and send.',
+  subscription_unverified: 'Connect to the internet first, so that we can check your subscription.',
+  billing_unavailable: "Subscribing isn't available right now.",
+  already_subscribed: "You're already subscribed.",
+  never_subscribed: "You don't have a subscription to manage yet.",
   number_already_used: 'That number has already been used. Choose another.',
   invalid_image: 'Use a JPEG, PNG or WebP picture up to 10 MB and 50 megapixels.',
 

@@ -15,6 +15,8 @@ export const signInRequestSchema = z.object({
   provider: identityProviderSchema,
   idToken: z.string().max(10_000),
   nonce: z.hex().length(64),
+  /** From Sign in with Apple. The server exchanges it for the token that deleting the account revokes. */
+  authorizationCode: z.string().max(1000).optional(),
 });
 export type SignInRequest = z.infer<typeof signInRequestSchema>;
 
@@ -25,6 +27,12 @@ export const sessionSchema = z.object({
   hasBusiness: z.boolean(),
 });
 export type Session = z.infer<typeof sessionSchema>;
+
+export const deleteAccountResponseSchema = z.object({
+  /** True if the user signed in with Apple and the server has no token to revoke, so they must remove the app there. */
+  hasUnrevokedAppleAccess: z.boolean(),
+});
+export type DeleteAccountResponse = z.infer<typeof deleteAccountResponseSchema>;
 
 export const sendRequestSchema = z.object({
   /** The idempotency key: a repeat returns the first attempt's delivery and sends nothing. */

@@ -1,8 +1,10 @@
 import { businessSetup } from '@trade-service/domain/testing';
 import { expect } from 'vitest';
 import { test } from '../../../../../dev/testing/server-test.ts';
+import { TestOwner } from '../../../../../dev/testing/test-owner.ts';
 
-test('setup starts a 7-day trial', async ({ owner }) => {
+test('setup starts a 7-day trial', async ({ server }) => {
+  const owner = await TestOwner.createOnTrial(server);
   expect(await owner.store.get('businesses', owner.businessId)).toMatchObject({
     subscriptionState: 'trial',
     trialEndsAt: '2027-01-18T22:00:00.000Z',

@@ -1,7 +1,7 @@
 import { reversePayment, voidInvoice, type Invoice } from '@trade-service/domain';
 import { insertPaymentFor } from '@trade-service/domain/testing';
 import { expect, vi } from 'vitest';
-import { buildEvent } from '../../../../../dev/fakes/stripe/fake-stripe.ts';
+import { buildEvent } from '../../../../../dev/fakes/stripe/stripe-objects.ts';
 import { openCheckout, sendCardInvoice } from '../../../../../dev/testing/card-payments.ts';
 import { test } from '../../../../../dev/testing/server-test.ts';
 import type { TestOwner } from '../../../../../dev/testing/test-owner.ts';
