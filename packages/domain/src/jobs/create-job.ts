@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 import { assertValidContent } from '../documents/document-content.ts';
 import { idSchema } from '../fields/id.ts';
+import { attachDefaultForms, formChoicesSchema } from '../forms/choose-job-forms.ts';
 import type { MutationContext } from '../mutations/mutation-context.ts';
 import { buildDraftJob, jobFieldsSchema } from './job.ts';
 import { scheduleJob } from './schedule-job.ts';
@@ -11,13 +12,15 @@ export const createJobInputSchema = jobFieldsSchema.extend({
   billing: jobFieldsSchema.shape.billing.default('per_visit'),
   projectId: jobFieldsSchema.shape.projectId.default(null),
   schedule: scheduleSchema.nullable(),
+  formChoices: formChoicesSchema.optional(),
 });
 
 export async function createJob(
   context: MutationContext,
-  { jobId, schedule, ...fields }: z.infer<typeof createJobInputSchema>,
+  { jobId, schedule, formChoices, ...fields }: z.infer<typeof createJobInputSchema>,
 ): Promise<void> {
   await assertValidContent(context, fields);
   await context.store.insert('jobs', buildDraftJob(jobId, fields, context.createdAt));
+  await attachDefaultForms(context, jobId, formChoices);
   if (schedule) await scheduleJob(context, { jobId, schedule });
 }

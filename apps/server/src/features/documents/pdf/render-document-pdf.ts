@@ -1,8 +1,9 @@
-import { formatDate, formatMoney, formatPhone, joinDetails } from '@trade-service/domain';
+import { formatDate, formatMoney, joinDetails } from '@trade-service/domain';
 import { lightColors as colors } from '@trade-service/theme';
-import type { Column, Content } from 'pdfmake/interfaces.js';
+import type { Content } from 'pdfmake/interfaces.js';
 import { splitByFont } from '../../../pdf/fonts.ts';
-import { CONTENT_WIDTH, PAGE_MARGIN, renderPdf } from '../../../pdf/render-pdf.ts';
+import { buildFooter, buildLabel, buildLetterhead } from '../../../pdf/letterhead.ts';
+import { CONTENT_WIDTH, renderPdf } from '../../../pdf/render-pdf.ts';
 import { getDocumentName, type DocumentView } from '../document-view.ts';
 import { formatRegistration, getTransferDetails } from '../seller-details.ts';
 import { buildItemTable, buildTotals } from './item-table.ts';
@@ -16,13 +17,20 @@ const buyerLabels: Record<DocumentView['noun'], string> = {
 };
 
 export function renderDocumentPdf(view: DocumentView, logo: Buffer | null): Promise<Buffer> {
+  const { seller, heading, number } = view;
   const watermarkText = getWatermarkText(view);
   return renderPdf({
-    info: { title: getDocumentName(view), author: view.seller.name },
+    info: { title: getDocumentName(view), author: seller.name },
     ...(watermarkText && { watermark: { text: watermarkText, opacity: 0.06, bold: true, fontSize: 130, angle: -30 } }),
-    footer: (pageNumber, pageCount) => buildFooter(view, `Page ${pageNumber} of ${pageCount}`),
+    footer: (pageNumber, pageCount) => buildFooter(seller, joinDetails(number, `Page ${pageNumber} of ${pageCount}`)),
     content: [
-      buildHeader(view, logo),
+      buildLetterhead({
+        seller,
+        registration: formatRegistration(seller),
+        logo,
+        heading,
+        subheading: number ?? 'Draft',
+      }),
       buildSummary(view),
       view.title ? { text: splitByFont(view.title), bold: true, fontSize: 11.5, marginBottom: 4 } : [],
       buildItemTable(view),
@@ -36,33 +44,6 @@ export function renderDocumentPdf(view: DocumentView, logo: Buffer | null): Prom
 function getWatermarkText({ isVoid, number }: DocumentView): string | null {
   if (isVoid) return 'VOID';
   return number === null ? 'DRAFT' : null;
-}
-
-function buildHeader({ seller, heading, number }: DocumentView, logo: Buffer | null): Content {
-  const logoColumns: Column[] = logo
-    ? [{ image: `data:image/png;base64,${logo.toString('base64')}`, fit: [48, 48], width: 48 }]
-    : [];
-  return {
-    columnGap: 12,
-    columns: [
-      ...logoColumns,
-      {
-        width: 300,
-        stack: [
-          { text: splitByFont(seller.name), bold: true, fontSize: 14 },
-          { text: splitByFont(formatRegistration(seller)), color: colors.textSecondary },
-          { text: splitByFont(seller.address), color: colors.textSecondary },
-        ],
-      },
-      {
-        alignment: 'right',
-        stack: [
-          { text: heading, bold: true, fontSize: 20, lineHeight: 1.05 },
-          { text: number ?? 'Draft', color: colors.textSecondary },
-        ],
-      },
-    ],
-  };
 }
 
 function buildSummary({ buyer, noun, issueDate, deadline, headline }: DocumentView): Content {
@@ -119,20 +100,4 @@ function buildActionPanel({ requestedAction, acceptsCard, seller, number, link }
     layout: 'panel',
     table: { widths: sections.map(() => CONTENT_WIDTH / sections.length - 32), body: [sections] },
   };
-}
-
-function buildFooter({ seller, number }: DocumentView, pageLabel: string): Content {
-  return {
-    margin: [PAGE_MARGIN, 20, PAGE_MARGIN, 0],
-    fontSize: 8,
-    color: colors.textSecondary,
-    columns: [
-      { width: 340, text: joinDetails(formatPhone(seller.phone), seller.email) },
-      { alignment: 'right', text: joinDetails(number, pageLabel) },
-    ],
-  };
-}
-
-function buildLabel(text: string): Content {
-  return { text, color: colors.textSecondary, marginBottom: 2 };
 }
