@@ -1,0 +1,1 @@
+export { VisitEntriesScreen as default } from '../../../../features/forms/visit-entries-screen.tsx';

@@ -1,0 +1,1 @@
+export { EditTemplateScreen as default } from '../../../../features/forms/template-editor-screens.tsx';

@@ -1,0 +1,1 @@
+export { TemplateListScreen as default } from '../../../../features/forms/template-list-screen.tsx';

@@ -1,0 +1,68 @@
+import { getChangedFields, hashFormFields, type FormTemplate, type FormTemplateContent } from '@trade-service/domain';
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useServices } from '../../services/services-context.ts';
+import { useAccount } from '../../sync/account-context.ts';
+import { useLiveQuery } from '../../sync/use-live-query.ts';
+import { RecordView } from '../../ui/states/query-view.tsx';
+import { useOverwritePrompt } from '../documents/use-guarded-update.ts';
+import { TemplateEditor } from './template-editor.tsx';
+import { findTemplate } from './template-queries.ts';
+
+const BLANK_CONTENT: FormTemplateContent = { name: '', fields: [], isDefault: false, isEveryVisit: false };
+
+export function NewTemplateScreen(): ReactElement {
+  const { mutate, createId } = useAccount();
+  const [templateId] = useState(createId);
+  return (
+    <TemplateEditor
+      title="New form"
+      initialContent={BLANK_CONTENT}
+      onSave={(content) => mutate('createFormTemplate', { ...content, templateId })}
+    />
+  );
+}
+
+export function EditTemplateScreen(): ReactElement {
+  const { templateId } = useLocalSearchParams<{ templateId: string }>();
+  const query = useLiveQuery(findTemplate, { templateId });
+  // The editor keeps the template as it was opened, so that a deletion on another device discards no edit.
+  const [openedTemplate, setOpenedTemplate] = useState<FormTemplate | null>(null);
+  const storedTemplate = query.status === 'success' ? query.data : null;
+  if (storedTemplate && !openedTemplate) setOpenedTemplate(storedTemplate);
+
+  return (
+    <RecordView query={openedTemplate ? { status: 'success', data: openedTemplate } : query} noun="form">
+      {(template) => <StoredTemplateEditor template={template} isDeleted={storedTemplate === null} />}
+    </RecordView>
+  );
+}
+
+function StoredTemplateEditor({ template, isDeleted }: { template: FormTemplate; isDeleted: boolean }): ReactElement {
+  const { mutate } = useAccount();
+  const { feedback } = useServices();
+  const promptToOverwrite = useOverwritePrompt();
+  const templateId = template.id;
+
+  function saveTemplate(content: FormTemplateContent): Promise<void> {
+    if (isDeleted) return mutate('createFormTemplate', { ...content, templateId });
+    const changes = getChangedFields(template, content);
+    return promptToOverwrite(hashFormFields(template.fields), (baseItemsHash) =>
+      mutate('updateFormTemplate', { templateId, changes, baseItemsHash }),
+    );
+  }
+
+  async function deleteTemplate(): Promise<boolean> {
+    const isConfirmed = await feedback.confirm({
+      title: `Delete ${template.name}?`,
+      message: 'Jobs that already have it keep their copy and their answers.',
+      confirmLabel: 'Delete',
+      cancelLabel: 'Cancel',
+      isDestructive: true,
+    });
+    if (isConfirmed) await mutate('deleteFormTemplate', { templateId });
+    return isConfirmed;
+  }
+
+  return <TemplateEditor title="Edit form" initialContent={template} onSave={saveTemplate} onDelete={deleteTemplate} />;
+}

@@ -1,0 +1,58 @@
+import { toFormEntryReference, type FormEntry, type FormField, type SingleAnswer } from '@trade-service/domain';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useStore } from 'zustand';
+import { useAccount } from '../../sync/account-context.ts';
+import { useConfirmDiscard, useLeaveGuard } from '../../ui/forms/use-leave-guard.ts';
+import { useConcurrentAction } from '../../ui/use-action.ts';
+import { createTypedAnswers, type TypedAnswer } from './typed-answers.ts';
+
+const AUTOSAVE_DELAY_MS = 600;
+
+export interface EntryEditor {
+  /** By field id. */
+  typedAnswers: Record<string, TypedAnswer | undefined>;
+  hasUnsavedText: boolean;
+  saveAnswer: (fieldId: string, answer: SingleAnswer | null) => Promise<void>;
+  typeText: (field: FormField, text: string) => void;
+  saveTypedAnswers: () => Promise<void>;
+  discardTypedAnswers: () => void;
+}
+
+/** Saves a tapped answer at once, and typed text shortly after each keystroke and on leaving. */
+export function useEntryEditor(entry: FormEntry): EntryEditor {
+  const { mutate } = useAccount();
+  const confirmDiscard = useConfirmDiscard();
+  const [typed] = useState(createTypedAnswers);
+  const typedAnswers = useStore(typed.state);
+  useEffect(() => typed.receiveStored(entry.answers), [typed, entry.answers]);
+
+  const saveAnswer: EntryEditor['saveAnswer'] = (fieldId, answer) =>
+    mutate('answerFormField', { entry: toFormEntryReference(entry), fieldId, answer });
+  const saveTypedAnswers = (): Promise<void> => typed.save(saveAnswer);
+
+  const unsavedAnswers = Object.values(typedAnswers).filter(({ isSaved }) => !isSaved);
+  const isAutosaveDue = unsavedAnswers.some(({ error }) => error === undefined);
+  const autosave = useEffectEvent(useConcurrentAction(saveTypedAnswers));
+  useEffect(() => {
+    if (!isAutosaveDue) return;
+    const timer = setTimeout(autosave, AUTOSAVE_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [isAutosaveDue, typedAnswers]);
+
+  useLeaveGuard(unsavedAnswers.length > 0, async () => {
+    const isWritten = await saveTypedAnswers().then(
+      () => true,
+      () => false,
+    );
+    return (isWritten && unsavedAnswers.every(({ error }) => error === undefined)) || confirmDiscard();
+  });
+
+  return {
+    typedAnswers,
+    hasUnsavedText: unsavedAnswers.length > 0,
+    saveAnswer,
+    typeText: typed.typeText,
+    saveTypedAnswers,
+    discardTypedAnswers: () => typed.state.setState({}, true),
+  };
+}
