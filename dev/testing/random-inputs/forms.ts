@@ -34,7 +34,7 @@ export function buildRandomFormInputs(
     updateFormTemplate: template && {
       templateId: template.id,
       changes: isEven ? { isDefault: !template.isDefault } : { fields },
-      baseItemsHash: hashFormFields(template.fields),
+      baseItemsHash: hashFormFields(template),
     },
     deleteFormTemplate: template && { templateId: template.id },
     chooseJobForms: template && job && { jobId: job.id, formChoices: { [template.id]: isEven } },

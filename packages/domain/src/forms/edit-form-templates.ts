@@ -1,9 +1,9 @@
 import { z } from 'zod';
-import { baseItemsHashSchema, hashValues } from '../documents/content-hash.ts';
+import { baseItemsHashSchema } from '../documents/content-hash.ts';
 import { DomainError } from '../errors/domain-error.ts';
-import { idSchema } from '../fields/id.ts';
+import { deriveId, idSchema } from '../fields/id.ts';
 import type { MutationContext } from '../mutations/mutation-context.ts';
-import { formTemplateContentSchema, type FormField } from './form-template.ts';
+import { formTemplateContentSchema, type FormTemplate } from './form-template.ts';
 
 export const createFormTemplateInputSchema = formTemplateContentSchema.extend({ templateId: idSchema });
 
@@ -25,7 +25,7 @@ export async function updateFormTemplate(
   { store }: MutationContext,
   { templateId, changes, baseItemsHash }: z.infer<typeof updateFormTemplateInputSchema>,
 ): Promise<void> {
-  const fieldsHash = hashFormFields((await store.get('formTemplates', templateId)).fields);
+  const fieldsHash = hashFormFields(await store.get('formTemplates', templateId));
   if (changes.fields && baseItemsHash !== null && baseItemsHash !== fieldsHash) {
     throw new DomainError('stale_items', `baseItemsHash is ${baseItemsHash}; expected ${fieldsHash}`);
   }
@@ -42,6 +42,9 @@ export async function deleteFormTemplate(
   await store.delete('formTemplates', templateId);
 }
 
-export function hashFormFields(fields: readonly FormField[]): string {
-  return hashValues(fields.map(({ id, type, label, isRequired }) => [id, type, label, isRequired]));
+export function hashFormFields({ id: templateId, fields }: FormTemplate): string {
+  return deriveId(
+    templateId,
+    JSON.stringify(fields.map(({ id, type, label, isRequired }) => [id, type, label, isRequired])),
+  );
 }

@@ -3,6 +3,7 @@ import { assertValidContent } from '../documents/document-content.ts';
 import { idSchema } from '../fields/id.ts';
 import { attachDefaultForms, formChoicesSchema } from '../forms/choose-job-forms.ts';
 import type { MutationContext } from '../mutations/mutation-context.ts';
+import { resolveJobProjectId } from '../projects/job-project.ts';
 import { buildDraftJob, jobFieldsSchema } from './job.ts';
 import { scheduleJob } from './schedule-job.ts';
 import { scheduleSchema } from './schedule.ts';
@@ -20,7 +21,8 @@ export async function createJob(
   { jobId, schedule, formChoices, ...fields }: z.infer<typeof createJobInputSchema>,
 ): Promise<void> {
   await assertValidContent(context, fields);
-  await context.store.insert('jobs', buildDraftJob(jobId, fields, context.createdAt));
+  const projectId = await resolveJobProjectId(context.store, fields);
+  await context.store.insert('jobs', buildDraftJob(jobId, { ...fields, projectId }, context.createdAt));
   await attachDefaultForms(context, jobId, formChoices);
   if (schedule) await scheduleJob(context, { jobId, schedule });
 }

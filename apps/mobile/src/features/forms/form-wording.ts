@@ -9,10 +9,11 @@ import {
   type FormField,
   type FormTemplate,
 } from '@trade-service/domain';
-import { truncate } from 'es-toolkit/compat';
+
 import { formatCount } from '../../ui/format-count.ts';
 
-const MAX_PREVIOUS_TEXT_LENGTH = 120;
+/** Matches a text of more than 120 characters, and captures the first 120. */
+const EXCESS_TEXT_PATTERN = /^([\s\S]{120})[\s\S]+$/u;
 
 export function describeTemplate({ fields, isEveryVisit }: FormTemplate): string {
   return joinDetails(formatCount(fields.length, 'field'), isEveryVisit && 'Every visit');
@@ -45,7 +46,7 @@ export function describePreviousAnswers(
   const descriptions = previousEntries.flatMap(({ answers, visitStartAt }) => {
     const answer = answers[field.id];
     if (answer === undefined || visitStartAt === null) return [];
-    const text = truncate(formatAnswer(field, answer), { length: MAX_PREVIOUS_TEXT_LENGTH, omission: '…' });
+    const text = formatAnswer(field, answer).replace(EXCESS_TEXT_PATTERN, '$1…');
     return `${text} (${formatDate(getLocalDate(visitStartAt, timezone), 'short')})`;
   });
   if (descriptions.length === 0) return null;

@@ -1,11 +1,17 @@
-import { getChangedFields, hashFormFields, type FormTemplate, type FormTemplateContent } from '@trade-service/domain';
+import {
+  getChangedFields,
+  getErrorCode,
+  hashFormFields,
+  type FormTemplate,
+  type FormTemplateContent,
+} from '@trade-service/domain';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useServices } from '../../services/services-context.ts';
 import { useAccount } from '../../sync/account-context.ts';
 import { useLiveQuery } from '../../sync/use-live-query.ts';
 import { RecordView } from '../../ui/states/query-view.tsx';
-import { useOverwritePrompt } from '../documents/use-guarded-update.ts';
+
 import { TemplateEditor } from './template-editor.tsx';
 import { findTemplate } from './template-queries.ts';
 
@@ -41,15 +47,26 @@ export function EditTemplateScreen(): ReactElement {
 function StoredTemplateEditor({ template, isDeleted }: { template: FormTemplate; isDeleted: boolean }): ReactElement {
   const { mutate } = useAccount();
   const { feedback } = useServices();
-  const promptToOverwrite = useOverwritePrompt();
+
   const templateId = template.id;
 
-  function saveTemplate(content: FormTemplateContent): Promise<void> {
+  async function saveTemplate(content: FormTemplateContent): Promise<void> {
     if (isDeleted) return mutate('createFormTemplate', { ...content, templateId });
     const changes = getChangedFields(template, content);
-    return promptToOverwrite(hashFormFields(template.fields), (baseItemsHash) =>
-      mutate('updateFormTemplate', { templateId, changes, baseItemsHash }),
-    );
+    try {
+      await mutate('updateFormTemplate', { templateId, changes, baseItemsHash: hashFormFields(template) });
+    } catch (error) {
+      if (getErrorCode(error) !== 'stale_items') throw error;
+      const shouldOverwrite = await feedback.confirm({
+        title: 'The fields changed on another device',
+        message: 'Replace them with the fields on this screen?',
+        confirmLabel: 'Use my fields',
+        cancelLabel: 'Cancel',
+        isDestructive: true,
+      });
+      if (!shouldOverwrite) throw error;
+      await mutate('updateFormTemplate', { templateId, changes, baseItemsHash: null });
+    }
   }
 
   async function deleteTemplate(): Promise<boolean> {
