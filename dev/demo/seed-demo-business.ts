@@ -4,6 +4,7 @@ import { saveImage } from '../../apps/server/src/features/files/images.ts';
 import { getFakeEmail } from '../fakes/fake-id-token.ts';
 import { renderGlyph } from '../scripts/render-glyph.ts';
 import { seedClients } from './demo-clients.ts';
+import { seedForms } from './demo-forms.ts';
 import { seedPriceBook } from './demo-price-book.ts';
 import { seedInvoices, seedWeek } from './demo-work.ts';
 import { DEMO_TIMEZONE, DemoWriter } from './demo-writer.ts';
@@ -63,4 +64,5 @@ export async function seedDemoBusiness(dependencies: Dependencies, accountName: 
   await seedPriceBook(demo);
   await seedInvoices(demo, clientIds);
   await seedWeek(demo, clientIds);
+  await seedForms(demo, clientIds);
 }

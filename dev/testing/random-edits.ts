@@ -6,6 +6,7 @@ import { buildRandomExpenseInputs } from './random-inputs/expenses.ts';
 import { buildRandomJobRecordInputs } from './random-inputs/job-records.ts';
 import { buildRandomWebsiteInputs } from './random-inputs/website.ts';
 import { buildRandomLeadInputs } from './random-inputs/leads.ts';
+import { buildRandomFormInputs } from './random-inputs/forms.ts';
 import type { TestPhone } from './test-phone.ts';
 import {
   addMinutes,
@@ -153,6 +154,7 @@ function buildInputs(pickRow: PickRow, choice: number): { [Name in MutationName]
     updateSavedItem: savedItem && { ...savedItemFields, savedItemId: savedItem.id },
     deleteSavedItem: savedItem && { savedItemId: savedItem.id },
     recordSavedItemUse: savedItem && { savedItemId: savedItem.id },
+    ...buildRandomFormInputs(pickRow, choice),
     ...buildRandomLeadInputs(pickRow, choice),
     ...buildRandomProjectInputs(pickRow, choice),
     ...buildRandomExpenseInputs(pickRow, choice),

@@ -31,6 +31,8 @@ import { buildForeignProjectInputs } from '../../../dev/testing/foreign-inputs/p
 import { buildWebsiteInputs } from '../../../dev/testing/foreign-inputs/website.ts';
 import { buildForeignExpenseInputs } from '../../../dev/testing/foreign-inputs/expenses.ts';
 import { buildForeignJobRecordInputs } from '../../../dev/testing/foreign-inputs/job-records.ts';
+import { requestForeignFormReport } from '../../../dev/testing/foreign-inputs/form-reports.ts';
+import { buildForeignFormInputs } from '../../../dev/testing/foreign-inputs/forms.ts';
 import { test } from '../../../dev/testing/server-test.ts';
 import { EMAIL_DESTINATION, sendRequest, signIn, type TestOwner } from '../../../dev/testing/test-owner.ts';
 
@@ -93,6 +95,7 @@ test("every route with an id refuses another business's id", async ({ server, ow
       `/api/invoices/${note.invoiceId}/follow-up`,
       { deliveryId: randomUUID(), purpose: 'reminder', destination: EMAIL_DESTINATION },
     ),
+    ...(await requestForeignFormReport(owner, otherOwner)),
     'GET /api/files/:fileId': await otherOwner.request('GET', `/api/files/${fileId}`),
   };
 
@@ -128,6 +131,10 @@ test("no mutation reads or changes another business's rows", async ({ owner, oth
     'createSavedItem',
     'deleteSavedItem',
     'recordSavedItemUse',
+    'createFormTemplate',
+    'deleteFormTemplate',
+    'removeJobForm',
+    'deleteFormEntry',
     'deleteExpense',
     'deleteJobNote',
     'deleteJobPhoto',
@@ -150,8 +157,9 @@ test("a pull holds nothing of another business's", async ({ owner, otherOwner })
   });
 
   const business = await otherOwner.store.get('businesses', otherOwner.businessId);
+  const starterForms = await otherOwner.store.list('formTemplates', 'isDefault', false);
   expect(await response.json()).toEqual(
-    expect.objectContaining({ rowsByTable: { businesses: [business] }, results: [] }),
+    expect.objectContaining({ rowsByTable: { businesses: [business], formTemplates: starterForms }, results: [] }),
   );
 });
 
@@ -245,6 +253,7 @@ async function buildInputsForRowsOf(owner: TestOwner): Promise<{ [Name in Mutati
     updateSavedItem: { ...savedItem, description: 'Changed' },
     deleteSavedItem: savedItem,
     recordSavedItemUse: savedItem,
+    ...(await buildForeignFormInputs(owner)),
     ...(await buildForeignLeadInputs(owner)),
     ...(await buildForeignProjectInputs(owner)),
     ...(await buildForeignExpenseInputs(owner, jobId)),

@@ -21,6 +21,7 @@ import {
   registerAdjustmentNoteRoute,
   registerPublicAdjustmentNoteRoute,
 } from './features/invoices/adjustment-note-routes.ts';
+import { registerFormReportRoutes } from './features/forms/form-report-routes.ts';
 import { registerFollowUpRoute } from './features/invoices/follow-up-route.ts';
 import { invoiceKind } from './features/invoices/invoice-kind.ts';
 import { registerPublicInvoiceRoutes } from './features/invoices/public-invoice-routes.ts';
@@ -61,6 +62,7 @@ export function registerRoutes(app: App, dependencies: Dependencies): void {
     registerDocumentRoutes(ownerScope, dependencies, invoiceKind);
     registerAdjustmentNoteRoute(ownerScope, dependencies);
     registerFollowUpRoute(ownerScope, dependencies);
+    registerFormReportRoutes(ownerScope, dependencies);
     registerStripeRoutes(ownerScope, dependencies);
     registerVisitRoutes(ownerScope, dependencies);
     registerPushTokenRoute(ownerScope, dependencies);

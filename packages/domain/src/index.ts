@@ -96,6 +96,7 @@ export * from './quotes/issue-quote.ts';
 export * from './quotes/quote.ts';
 export * from './quotes/update-quote.ts';
 export * from './reports/index.ts';
+export * from './forms/index.ts';
 export * from './store/store.ts';
 export * from './store/tables.ts';
 export * from './subscription/index.ts';

@@ -12,3 +12,7 @@ export const limits = {
   imageEdgePixels: 1600,
   dailyMessageCount: { sms: 200, email: 1000 },
 } as const;
+
+export function countJsonBytes(value: unknown): number {
+  return new TextEncoder().encode(JSON.stringify(value)).length;
+}

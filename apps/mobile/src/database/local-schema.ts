@@ -38,6 +38,9 @@ export interface LocalSchema {
   >;
   adjustmentNotes: SyncedTable<'adjustmentNotes', 'invoiceId' | 'issueDate' | 'createdAt'>;
   savedItems: SyncedTable<'savedItems', 'useCount'>;
+  formTemplates: SyncedTable<'formTemplates', never> & { isDefault: SqliteBoolean };
+  jobForms: SyncedTable<'jobForms', 'jobId'>;
+  formEntries: SyncedTable<'formEntries', 'jobId' | 'jobFormId' | 'visitId' | 'visitStartAt'>;
   xeroConnections: SyncedTable<'xeroConnections', never>;
   xeroProblems: SyncedTable<'xeroProblems', 'recordId' | 'createdAt'> & { isDismissed: SqliteBoolean };
   websites: SyncedTable<'websites', never>;

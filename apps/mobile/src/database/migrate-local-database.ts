@@ -50,6 +50,13 @@ const migrations: string[][] = [
       ['clientId, createdAt', 'jobId', 'number', 'issueDate', 'status, createdAt', 'createdAt, searchText, clientId'],
     ),
     ...defineSyncedTable('adjustmentNotes', ['invoiceId', 'issueDate', 'createdAt'], ['invoiceId', 'issueDate']),
+    ...defineSyncedTable('formTemplates', ['isDefault'], ['isDefault']),
+    ...defineSyncedTable('jobForms', ['jobId'], ['jobId']),
+    ...defineSyncedTable(
+      'formEntries',
+      ['jobId', 'jobFormId', 'visitId', 'visitStartAt'],
+      ['jobId, jobFormId', 'jobFormId, visitStartAt'],
+    ),
     ...defineSyncedTable('savedItems', ['useCount'], ['useCount', 'searchText']),
     ...defineSyncedTable(
       'payments',

@@ -18,12 +18,12 @@ export async function listRows<Table extends TableName>(
   reader: LocalReader,
   table: Table,
   field: IndexedFields[Table] | 'id',
-  value: string,
+  value: string | boolean,
 ): Promise<Rows[Table][]> {
   const rows = await reader
     .selectFrom<TableName>(table)
     .select(sql<JsonText<Rows[Table]>>`data`.as('data'))
-    .where(sql.ref(field), '=', value)
+    .where(sql.ref(field), '=', typeof value === 'boolean' ? Number(value) : value)
     .orderBy('id')
     .execute();
   return rows.map(({ data }) => parseJsonText(data));

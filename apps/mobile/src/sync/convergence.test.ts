@@ -1,5 +1,6 @@
 import {
   DomainError,
+  insertStarterForms,
   pushRequestSchema,
   pushResponseSchema,
   runMutation,
@@ -37,6 +38,7 @@ test(
     const property = fc.asyncProperty(fc.array(stepArbitrary, { minLength: 60, maxLength: 120 }), async (steps) => {
       const owner = await TestOwner.create(server);
       const model = await createTestContext({ business: await owner.store.get('businesses', owner.businessId) });
+      await insertStarterForms(model, owner.businessId);
       const phones = [await TestPhone.create(owner), await TestPhone.create(owner)] as const;
       const appliedMutations = new Map<string, PushedMutation>();
       const fetches = createRecordingFetches(appliedMutations);

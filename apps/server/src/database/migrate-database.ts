@@ -7,6 +7,7 @@ import * as createPayments from './migrations/004-create-payments.ts';
 import * as createRateLimits from './migrations/005-create-rate-limits.ts';
 import * as createProjects from './migrations/006-create-projects.ts';
 import * as createExpenses from './migrations/007-create-expenses.ts';
+import * as createForms from './migrations/008-create-forms.ts';
 import * as createJobRecords from './migrations/009-create-job-records.ts';
 import * as createWebsites from './migrations/011-create-websites.ts';
 import * as createLeads from './migrations/010-create-leads.ts';
@@ -21,6 +22,7 @@ const migrations = {
   '005-create-rate-limits': createRateLimits,
   '006-create-projects': createProjects,
   '007-create-expenses': createExpenses,
+  '008-create-forms': createForms,
   '009-create-job-records': createJobRecords,
   '011-create-websites': createWebsites,
   '010-create-leads': createLeads,

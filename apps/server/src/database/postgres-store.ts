@@ -24,7 +24,7 @@ export function createPostgresReader(database: Database, businessId: string): St
   const selectRows = async <Table extends TableName>(
     table: Table,
     field: string,
-    value: string,
+    value: string | boolean,
   ): Promise<Rows[Table][]> => {
     const { rows } = await sql<Rows[Table]>`
       select ${getRowColumns(table)} from ${sql.table(table)}
@@ -50,7 +50,7 @@ export function createPostgresReader(database: Database, businessId: string): St
   };
 }
 
-/** Returns a store that stamps each row that it writes with `version`. Only `writeBusiness` should call this. */
+/** Returns a store that stamps each row that it writes with `version`. Only `writeBusiness` and setup call this. */
 export function createPostgresStore(transaction: Database, businessId: string, version: number): Store {
   return {
     ...createPostgresReader(transaction, businessId),

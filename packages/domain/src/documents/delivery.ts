@@ -26,10 +26,10 @@ export function listDestinations(client: Client): MessageDestination[] {
   return destinations;
 }
 
-/** One attempt to send a client a quote, an invoice or a message about a visit. */
+/** One attempt to send a client a quote, an invoice, a form's report or a message about a visit. */
 export const deliverySchema = z.object({
   id: idSchema,
-  documentTable: z.enum(['quotes', 'invoices', 'visits']),
+  documentTable: z.enum(['quotes', 'invoices', 'visits', 'formEntries']),
   documentId: idSchema,
   purpose: z.enum(['document', 'reminder', 'receipt', 'booking', 'on_my_way']),
   channel: z.enum(['email', 'sms', 'share']),

@@ -58,7 +58,34 @@ import {
   updateLead,
   updateLeadInputSchema,
 } from '../leads/edit-lead.ts';
-import { limits } from '../limits.ts';
+import {
+  addJobForm,
+  addJobFormInputSchema,
+  chooseJobForms,
+  chooseJobFormsInputSchema,
+  removeJobForm,
+  removeJobFormInputSchema,
+} from '../forms/choose-job-forms.ts';
+import {
+  addFormPhoto,
+  answerFormField,
+  answerFormFieldInputSchema,
+  completeFormEntry,
+  completeFormEntryInputSchema,
+  deleteFormEntry,
+  deleteFormEntryInputSchema,
+  formPhotoInputSchema,
+  removeFormPhoto,
+} from '../forms/edit-form-entry.ts';
+import {
+  createFormTemplate,
+  createFormTemplateInputSchema,
+  deleteFormTemplate,
+  deleteFormTemplateInputSchema,
+  updateFormTemplate,
+  updateFormTemplateInputSchema,
+} from '../forms/edit-form-templates.ts';
+import { countJsonBytes, limits } from '../limits.ts';
 import { declineQuote, declineQuoteInputSchema } from '../quotes/decline-quote.ts';
 import { addJobItem, addJobItemInputSchema } from '../margins/add-job-item.ts';
 import { linkMaterial, linkMaterialInputSchema } from '../margins/link-material.ts';
@@ -154,6 +181,17 @@ export const phoneMutations = {
   updateSavedItem: defineMutation(savedItemInputSchema, updateSavedItem),
   deleteSavedItem: defineMutation(savedItemIdInputSchema, deleteSavedItem),
   recordSavedItemUse: defineMutation(savedItemIdInputSchema, recordSavedItemUse),
+  createFormTemplate: defineMutation(createFormTemplateInputSchema, createFormTemplate),
+  updateFormTemplate: defineMutation(updateFormTemplateInputSchema, updateFormTemplate),
+  deleteFormTemplate: defineMutation(deleteFormTemplateInputSchema, deleteFormTemplate),
+  chooseJobForms: defineMutation(chooseJobFormsInputSchema, chooseJobForms),
+  addJobForm: defineMutation(addJobFormInputSchema, addJobForm),
+  removeJobForm: defineMutation(removeJobFormInputSchema, removeJobForm),
+  answerFormField: defineMutation(answerFormFieldInputSchema, answerFormField),
+  addFormPhoto: defineMutation(formPhotoInputSchema, addFormPhoto),
+  removeFormPhoto: defineMutation(formPhotoInputSchema, removeFormPhoto),
+  completeFormEntry: defineMutation(completeFormEntryInputSchema, completeFormEntry),
+  deleteFormEntry: defineMutation(deleteFormEntryInputSchema, deleteFormEntry),
   createExpense: defineMutation(createExpenseInputSchema, createExpense),
   updateExpense: defineMutation(updateExpenseInputSchema, updateExpense),
   deleteExpense: defineMutation(deleteExpenseInputSchema, deleteExpense),
@@ -180,10 +218,6 @@ export async function runMutation(context: MutationContext, name: string, input:
     );
   }
   await phoneMutations[name].run(context, input);
-}
-
-export function countJsonBytes(value: unknown): number {
-  return new TextEncoder().encode(JSON.stringify(value)).length;
 }
 
 function isMutationName(name: string): name is MutationName {

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { assertHasItems, getDisplayTitle } from '../documents/document-content.ts';
 import { deriveId, idSchema } from '../fields/id.ts';
+import { attachDefaultForms } from '../forms/choose-job-forms.ts';
 import { buildDraftJob } from '../jobs/job.ts';
 import { refreshLeadStatus } from '../leads/refresh-lead-status.ts';
 import { getMutationDate, type MutationContext } from '../mutations/mutation-context.ts';
@@ -22,6 +23,7 @@ export async function acceptQuote(
   const jobId = getQuoteJobId(quoteId);
   const content = { ...quote, title: getDisplayTitle(quote) };
   await store.insert('jobs', { ...buildDraftJob(jobId, content, createdAt), quoteId });
+  await attachDefaultForms(context, jobId);
   await store.update('quotes', quoteId, {
     status: 'accepted',
     acceptedAt: createdAt,

@@ -7,7 +7,11 @@ export interface StoreReader {
   /** Throws `not_found` if the row is missing. */
   get<Table extends TableName>(table: Table, id: string): Promise<Rows[Table]>;
   /** Returns the matching rows in id order. */
-  list<Table extends TableName>(table: Table, field: IndexedFields[Table], value: string): Promise<Rows[Table][]>;
+  list<Table extends TableName>(
+    table: Table,
+    field: IndexedFields[Table],
+    value: string | boolean,
+  ): Promise<Rows[Table][]>;
 }
 
 /** Reads and writes the rows of one business, inside one transaction. */

@@ -6,6 +6,9 @@ import { expenseSchema } from '../expenses/expense.ts';
 import { adjustmentNoteSchema } from '../invoices/adjustment-note.ts';
 import { invoiceSchema, paymentSchema } from '../invoices/invoice.ts';
 import { jobNoteSchema, jobPhotoSchema } from '../job-records/job-record.ts';
+import { formEntrySchema } from '../forms/form-entry.ts';
+import { formTemplateSchema } from '../forms/form-template.ts';
+import { jobFormSchema } from '../forms/job-form.ts';
 import { jobSchema } from '../jobs/job.ts';
 import { visitSchema } from '../jobs/visit.ts';
 import { leadSchema } from '../leads/lead.ts';
@@ -34,6 +37,9 @@ export const rowSchemas = {
   notifications: notificationSchema,
   projects: projectSchema,
   expenses: expenseSchema,
+  formTemplates: formTemplateSchema,
+  jobForms: jobFormSchema,
+  formEntries: formEntrySchema,
   jobNotes: jobNoteSchema,
   jobPhotos: jobPhotoSchema,
   xeroConnections: xeroConnectionSchema,
@@ -68,6 +74,9 @@ export interface IndexedFields {
   websites: never;
   deliveries: 'documentId';
   notifications: never;
+  formTemplates: 'isDefault';
+  jobForms: 'jobId';
+  formEntries: 'jobId';
   projects: 'clientId';
   expenses: 'jobId' | 'projectId';
   jobNotes: 'jobId';

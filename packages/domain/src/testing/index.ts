@@ -1,4 +1,5 @@
 export * from './builders.ts';
 export * from './expense-builders.ts';
+export * from './form-builders.ts';
 export * from './memory-store.ts';
 export * from './test-context.ts';

@@ -30,6 +30,7 @@ import { Notice } from '../../ui/notice.tsx';
 import { useSignInEmail } from '../auth/session-context.ts';
 import { useSignOut } from '../auth/use-sign-out.ts';
 import { cardPaymentStates } from '../integrations/stripe-card.tsx';
+import { FormsRow } from '../forms/forms-row.tsx';
 import { NotificationsRow } from '../notifications/notifications-row.tsx';
 import { BusinessLogo } from './business-logo.tsx';
 
@@ -78,6 +79,11 @@ export function SettingsScreen(): ReactElement {
               subtitle={`Stripe · ${cardPaymentStates[business.cardPaymentStatus].badge.label}`}
               onPress={() => router.push('/settings/integrations')}
             />
+          </Card>
+        </Section>
+        <Section title="On the job">
+          <Card>
+            <FormsRow />
           </Card>
         </Section>
         <Section title="Account">

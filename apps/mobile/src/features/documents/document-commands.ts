@@ -46,7 +46,7 @@ export async function getPdfUri(account: Account, reference: PdfReference): Prom
 }
 
 /** The server renders from its own rows and files, so it needs the pending edits and the logo first. */
-async function flushForRendering(account: Account): Promise<void> {
+export async function flushForRendering(account: Account): Promise<void> {
   await account.sync.flush();
   const logoFileId = (await findBusiness(account.database.reader))?.logoFileId;
   if (logoFileId) await uploadFileIfQueued(account, logoFileId);

@@ -1,4 +1,3 @@
-import type { LineItem } from '@trade-service/domain';
 import { sizes } from '@trade-service/theme';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
@@ -8,20 +7,20 @@ import { IconButton } from '../../ui/buttons/icon-button.tsx';
 import { Card } from '../../ui/lists/card.tsx';
 import { Row } from '../../ui/lists/row.tsx';
 
-/** A document's lines, each with buttons that move it one position. */
-export function ReorderCard({
-  items,
-  onChange,
-}: {
-  items: LineItem[];
-  onChange: (items: LineItem[]) => void;
-}): ReactElement {
-  function renderMoveButton(item: LineItem, index: number, direction: 'up' | 'down'): ReactElement {
+interface ReorderCardProps<Item> {
+  items: Item[];
+  getTitle: (item: Item) => string;
+  onChange: (items: Item[]) => void;
+}
+
+/** A list's items, each with buttons that move it one position. */
+export function ReorderCard<Item>({ items, getTitle, onChange }: ReorderCardProps<Item>): ReactElement {
+  function renderMoveButton(item: Item, index: number, direction: 'up' | 'down'): ReactElement {
     const targetIndex = direction === 'up' ? index - 1 : index + 1;
     if (targetIndex < 0 || targetIndex >= items.length) return <View style={styles.spacer} />;
     return (
       <IconButton
-        label={`Move ${item.description} ${direction}`}
+        label={`Move ${getTitle(item)} ${direction}`}
         icon={direction === 'up' ? ArrowUp : ArrowDown}
         onPress={() => onChange(items.toSpliced(index, 1).toSpliced(targetIndex, 0, item))}
       />
@@ -33,7 +32,7 @@ export function ReorderCard({
       {items.map((item, index) => (
         <Row
           key={index}
-          title={item.description}
+          title={getTitle(item)}
           lineCount={2}
           trailing={
             <View style={styles.buttons}>

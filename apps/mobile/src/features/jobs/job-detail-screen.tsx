@@ -22,6 +22,7 @@ import { JobMarginSummary } from '../margins/job-margin-card.tsx';
 import { JobProjectRow } from '../projects/job-project-row.tsx';
 import { InvoiceRow } from '../invoices/invoice-row.tsx';
 import { UnsyncedNotice } from '../sync-status/unsynced-notice.tsx';
+import { JobFormsSection } from '../forms/job-forms-section.tsx';
 import { JobButtons } from './job-buttons.tsx';
 import { JobMenu } from './job-menu.tsx';
 import { findJobDetail, type JobDetail } from './job-queries.ts';
@@ -81,6 +82,7 @@ function JobDetailView(detail: JobDetail): ReactElement {
           ) : null}
         </Card>
         <JobVisitsSection {...detail} />
+        <JobFormsSection jobId={job.id} />
         <NotesSection title="Notes" notes={job.notes} />
         <JobItemsSection job={job} />
         {invoices.length > 0 && (

@@ -29,6 +29,7 @@ import { ItemsEditor } from '../documents/items-editor.tsx';
 import { useDraft } from '../documents/use-draft.ts';
 import { useGuardedUpdate } from '../documents/use-guarded-update.ts';
 import { ProjectField } from '../projects/project-field.tsx';
+import { JobFormsField } from '../forms/job-forms-field.tsx';
 import { ScheduleEditor } from './schedule-editor.tsx';
 import { suggestTimes } from './suggest-times.ts';
 
@@ -60,11 +61,12 @@ export function JobEditor({ jobId, job, initialFields, onSaved }: JobEditorProps
     isStored: job !== null,
     shouldAutosave: false,
     create: (validFields) => mutate('createJob', { ...validFields, jobId }),
-    async update({ schedule, ...changes }, base) {
+    async update({ schedule, formChoices, ...changes }, base) {
       if (Object.keys(changes).length > 0) {
         await guardUpdate(base.items, (baseItemsHash) => mutate('updateJob', { jobId, changes, baseItemsHash }));
       }
       if (schedule) await mutate('scheduleJob', { jobId, schedule });
+      if (formChoices) await mutate('chooseJobForms', { jobId, formChoices });
     },
   });
   const saveJob = useAction(async () => {
@@ -136,6 +138,7 @@ export function JobEditor({ jobId, job, initialFields, onSaved }: JobEditorProps
             />
           </Card>
         )}
+        <JobFormsField jobId={jobId} choices={fields.formChoices} onChange={(formChoices) => edit({ formChoices })} />
         <ItemsEditor
           title={isRecurring ? 'Items for each visit' : undefined}
           items={fields.items}

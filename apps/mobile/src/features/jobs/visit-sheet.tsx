@@ -19,6 +19,7 @@ import type { ReactElement } from 'react';
 import { useBusiness, useNow, useToday } from '../../sync/account-context.ts';
 import type { Action } from '../../ui/buttons/quick-actions.tsx';
 import { ActionSheet } from '../../ui/overlays/action-sheet.tsx';
+import { useVisitFormActions } from '../forms/use-visit-form-actions.ts';
 import { useVisitActions } from './visit-actions-context.ts';
 import type { VisitSummary } from './visit-queries.ts';
 
@@ -41,6 +42,7 @@ export function VisitSheet({ summary, onClose }: { summary: VisitSummary; onClos
   const now = useNow();
   const { openMoveSheet, openBookingSheet, skipVisit, reopenVisit } = useVisitActions();
   const progressActions = useProgressActions(summary);
+  const formActions = useVisitFormActions(visit.id);
   const jobPath = `/jobs/${job.id}`;
   const isOnJobScreen = usePathname() === jobPath;
   const isMovable = isVisitMovable(visit);
@@ -52,6 +54,7 @@ export function VisitSheet({ summary, onClose }: { summary: VisitSummary; onClos
       onClose={onClose}
       actions={[
         ...progressActions,
+        ...formActions,
         isBookingOpen(visit, now) && {
           label: 'Send confirmation',
           icon: Send,

@@ -5,6 +5,7 @@ interface RecordCreators {
   openNewClient: () => void;
   openClientImport: (source: 'contacts' | 'csv') => void;
   openNewLead: () => void;
+  openNewFormTemplate: () => void;
   /** With `scan`, the camera opens at once. */
   openNewExpense: (prefill?: { jobId?: string; projectId?: string; scan?: 'true' }) => void;
   openNewQuote: (prefill?: { clientId: string } | { sourceQuoteId: string } | { leadId: string }) => void;
@@ -23,6 +24,7 @@ export function useCreateRecord(): RecordCreators {
     openNewClient: () => router.push('/clients/new'),
     openClientImport: (source) => router.push(`/clients/import/${source}`),
     openNewLead: () => router.push('/leads/new'),
+    openNewFormTemplate: () => router.push('/settings/forms/new'),
     openNewExpense: (prefill) => router.push({ pathname: '/expenses/new', params: prefill }),
     openNewQuote: (prefill) =>
       router.push({ pathname: `/quotes/${createId()}`, params: { ...prefill, isNew: 'true' } }),

@@ -15,6 +15,7 @@ import { parseJsonText } from '../../database/json-text.ts';
 import type { LocalReader } from '../../database/local-schema.ts';
 import { findRow } from '../../database/synced-rows.ts';
 import type { UPLOAD_ISSUE_NAME } from '../../sync/files.ts';
+import { describeFormEdit } from '../forms/describe-form-edit.ts';
 
 export interface SyncIssueDescription {
   id: string;
@@ -94,6 +95,17 @@ const titles: Record<string, string> = {
   deleteJobNote: 'Note not deleted',
   createJobPhoto: 'Photo not added',
   deleteJobPhoto: 'Photo not deleted',
+  createFormTemplate: 'New form not saved',
+  updateFormTemplate: 'Form changes not saved',
+  deleteFormTemplate: 'Form not deleted',
+  chooseJobForms: "Job's forms not saved",
+  addJobForm: 'Form not added to the job',
+  removeJobForm: 'Form not removed from the job',
+  answerFormField: 'Form answer not saved',
+  addFormPhoto: 'Photo not added to the form',
+  removeFormPhoto: 'Photo not removed from the form',
+  completeFormEntry: 'Form not completed',
+  deleteFormEntry: 'Form answers not deleted',
   uploadFile: 'Picture not uploaded',
 } satisfies Record<MutationName | typeof UPLOAD_ISSUE_NAME, string>;
 
@@ -145,6 +157,7 @@ const inputSchema = z.looseObject({
   jobId: z.string().optional(),
   invoiceId: z.string().optional(),
   visit: visitReferenceSchema.optional(),
+  entry: z.looseObject({ jobId: z.string() }).optional(),
   moves: z.array(z.looseObject({ visit: visitReferenceSchema })).optional(),
   items: lineItemsSchema.optional(),
   changes: z.looseObject({ items: lineItemsSchema.optional() }).optional(),
@@ -168,6 +181,7 @@ export async function listSyncIssues(
           ...(await describeSubject(reader, input)),
           ...describeFields(input, timezone),
           ...describeItems(input),
+          ...describeFormEdit(input),
         ],
       };
     }),
@@ -178,7 +192,11 @@ async function describeSubject(reader: LocalReader, input: Input): Promise<Entry
   const document =
     (await findRow(reader, 'invoices', input.invoiceId ?? null)) ??
     (await findRow(reader, 'quotes', input.quoteId ?? null)) ??
-    (await findRow(reader, 'jobs', input.jobId ?? (input.visit ?? input.moves?.[0]?.visit)?.jobId ?? null));
+    (await findRow(
+      reader,
+      'jobs',
+      input.jobId ?? (input.entry ?? input.visit ?? input.moves?.[0]?.visit)?.jobId ?? null,
+    ));
   const client = await findRow(reader, 'clients', input.clientId ?? document?.clientId ?? null);
   const text = [client?.name, document && 'number' in document && document.number, document?.title]
     .filter(Boolean)
@@ -188,7 +206,7 @@ async function describeSubject(reader: LocalReader, input: Input): Promise<Entry
 
 function describeFields(input: Input, timezone: string): Entry[] {
   return Object.entries<unknown>(flattenObject(input)).flatMap(([path, value]) => {
-    if (path.includes('items.')) return [];
+    if (path.startsWith('entry.') || path.includes('items.')) return [];
     const field = path.slice(path.lastIndexOf('.') + 1);
     // A visit reference repeats the stored times; the user did not enter them.
     const label = /(^|\.)visit\./.test(path) ? undefined : fieldLabels[field];

@@ -1,6 +1,6 @@
 import { radii, sizes, spacing } from '@trade-service/theme';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { useState, type ComponentRef, type ReactElement, type Ref } from 'react';
+import { useState, type ComponentRef, type ReactElement, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 import { fontFamilies } from '../fonts.ts';
@@ -20,6 +20,7 @@ const inputKinds = {
   code: { autoCapitalize: 'characters', autoCorrect: false },
   digits: { inputMode: 'numeric' },
   decimal: { inputMode: 'decimal', selectTextOnFocus: true },
+  reading: { inputMode: 'decimal' },
   money: { inputMode: 'decimal', selectTextOnFocus: true, placeholder: '0.00' },
 } satisfies Record<string, TextInputProps>;
 
@@ -30,10 +31,21 @@ export interface TextFieldProps extends FieldProps, Pick<TextInputProps, 'placeh
   onBlur?: () => void;
   /** Makes the return key submit. Without it, the key moves to the next field. */
   onSubmit?: () => void;
+  /** A button at the end of the box. */
+  trailing?: ReactNode;
   ref?: Ref<ComponentRef<typeof TextInput>>;
 }
 
-export function TextField({ label, hint, error, kind, onBlur, onSubmit, ...inputProps }: TextFieldProps): ReactElement {
+export function TextField({
+  label,
+  hint,
+  error,
+  kind,
+  onBlur,
+  onSubmit,
+  trailing,
+  ...inputProps
+}: TextFieldProps): ReactElement {
   const styles = useStyles();
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
@@ -63,6 +75,7 @@ export function TextField({ label, hint, error, kind, onBlur, onSubmit, ...input
           {...inputProps}
         />
         {error !== undefined && <Icon glyph={CircleAlert} color="danger" />}
+        {trailing}
       </View>
     </Field>
   );

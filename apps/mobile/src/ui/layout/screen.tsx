@@ -1,7 +1,11 @@
 import { spacing } from '@trade-service/theme';
-import { use, useState, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import { use, useState, type PropsWithChildren, type ReactElement, type ReactNode, type Ref } from 'react';
 import { View, type RefreshControlProps } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Snackbar } from '../overlays/snackbar.tsx';
 import { createStyles } from '../theme.ts';
@@ -44,13 +48,18 @@ export function Screen({ header, footer, children }: ScreenProps): ReactElement 
 
 /** The scrolling content of a screen. It keeps the focused field above the keyboard and the footer. */
 export function ScrollBody({
+  ref,
   refreshControl,
   children,
-}: PropsWithChildren<{ refreshControl?: ReactElement<RefreshControlProps> }>): ReactElement {
+}: PropsWithChildren<{
+  ref?: Ref<KeyboardAwareScrollViewRef>;
+  refreshControl?: ReactElement<RefreshControlProps>;
+}>): ReactElement {
   const styles = useStyles();
   const footerHeight = use(FooterHeightContext);
   return (
     <KeyboardAwareScrollView
+      ref={ref}
       bottomOffset={footerHeight + spacing.xxl}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
