@@ -1,6 +1,6 @@
 import { DomainError, getErrorCode, type ErrorCode } from '@trade-service/domain';
 import { toJsonText } from '../database/json-text.ts';
-import type { LocalTransaction } from '../database/local-schema.ts';
+import type { LocalReader, LocalTransaction } from '../database/local-schema.ts';
 import type { Bytes } from '../services/services.ts';
 import type { SyncDependencies } from './sync-dependencies.ts';
 
@@ -21,6 +21,11 @@ export async function enqueueUpload(transaction: LocalTransaction, fileId: strin
   await transaction.insertInto('uploads').orIgnore().values({ fileId }).execute();
 }
 
+export async function isUploadQueued(reader: LocalReader, { fileId }: { fileId: string }): Promise<boolean> {
+  const upload = await reader.selectFrom('uploads').select('fileId').where('fileId', '=', fileId).executeTakeFirst();
+  return upload !== undefined;
+}
+
 export async function uploadFiles(dependencies: SyncDependencies): Promise<void> {
   for (const { fileId } of await dependencies.database.reader.selectFrom('uploads').select('fileId').execute()) {
     await uploadFileIfQueued(dependencies, fileId);
@@ -30,12 +35,7 @@ export async function uploadFiles(dependencies: SyncDependencies): Promise<void>
 /** A refused file moves to Sync issues. Any other failure throws, and the file stays queued. */
 export async function uploadFileIfQueued(dependencies: SyncDependencies, fileId: string): Promise<void> {
   const { database, clock } = dependencies;
-  const upload = await database.reader
-    .selectFrom('uploads')
-    .selectAll()
-    .where('fileId', '=', fileId)
-    .executeTakeFirst();
-  if (!upload) return;
+  if (!(await isUploadQueued(database.reader, { fileId }))) return;
 
   const errorCode = await uploadFile(dependencies, fileId);
   await database.write(async (transaction) => {

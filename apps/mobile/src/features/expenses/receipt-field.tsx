@@ -1,0 +1,69 @@
+import { radii, sizes, spacing } from '@trade-service/theme';
+import Images from 'lucide-react-native/icons/images';
+import ScanLine from 'lucide-react-native/icons/scan-line';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Button } from '../../ui/buttons/button.tsx';
+import { Text } from '../../ui/text.tsx';
+import { createStyles } from '../../ui/theme.ts';
+import { Touchable } from '../../ui/touchable.tsx';
+import { usePhotoPicker } from '../photos/use-photo-picker.tsx';
+import { ReceiptPreview } from './receipt-preview.tsx';
+
+interface ReceiptFieldProps {
+  fileId: string | null;
+  onChange: (fileId: string | null) => void;
+  /** Opens the camera when the field first appears. */
+  shouldScan?: boolean;
+}
+
+export function ReceiptField({ fileId, onChange, shouldScan = false }: ReceiptFieldProps): ReactElement {
+  const styles = useStyles();
+  const picker = usePhotoPicker({ onPick: onChange });
+  const takePhoto = useEffectEvent(picker.takePhoto);
+  useEffect(() => {
+    if (shouldScan) takePhoto();
+  }, [shouldScan]);
+
+  return (
+    <View>
+      {fileId === null ? (
+        <View style={styles.buttons}>
+          <Button
+            label="Scan receipt"
+            icon={ScanLine}
+            variant="accent"
+            isBusy={picker.isBusy}
+            shouldGrow
+            onPress={picker.takePhoto}
+          />
+          <Button label="Gallery" icon={Images} variant="secondary" onPress={picker.pickFromGallery} />
+        </View>
+      ) : (
+        <>
+          <ReceiptPreview fileId={fileId} height={180} onDelete={() => onChange(null)} />
+          <Touchable onPress={picker.chooseSource} style={styles.retakeButton}>
+            <Text variant="secondaryStrong" color="onInverse">
+              Retake
+            </Text>
+          </Touchable>
+        </>
+      )}
+      {picker.sheet}
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  retakeButton: {
+    position: 'absolute',
+    right: spacing.sm,
+    bottom: spacing.sm,
+    justifyContent: 'center',
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.field,
+    backgroundColor: colors.inverseSurface,
+  },
+}));
