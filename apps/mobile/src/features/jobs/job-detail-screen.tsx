@@ -5,7 +5,7 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import type { ReactElement } from 'react';
 import { useBusiness } from '../../sync/account-context.ts';
 import { useLiveQuery } from '../../sync/use-live-query.ts';
-import { QuickActions } from '../../ui/buttons/quick-actions.tsx';
+
 import { TextButton } from '../../ui/buttons/text-button.tsx';
 import { IconTile } from '../../ui/icon-tile.tsx';
 import { BackHeader, RecordHeading } from '../../ui/layout/headers.tsx';
@@ -16,7 +16,10 @@ import { Section } from '../../ui/lists/section.tsx';
 import { RecordView } from '../../ui/states/query-view.tsx';
 import { ClientRow } from '../clients/client-row.tsx';
 import { useContactActions } from '../clients/use-contact-actions.ts';
-import { NotesSection } from '../documents/notes-section.tsx';
+import { JobExpensesSection } from '../expenses/job-expenses-section.tsx';
+import { JobNotesSection } from '../job-records/job-notes-section.tsx';
+import { JobPhotosSection } from '../job-records/job-photos-section.tsx';
+import { JobQuickActions } from '../job-records/job-quick-actions.tsx';
 import { JobItemsSection } from '../margins/job-items-section.tsx';
 import { JobMarginSummary } from '../margins/job-margin-card.tsx';
 import { JobProjectRow } from '../projects/job-project-row.tsx';
@@ -65,26 +68,29 @@ function JobDetailView(detail: JobDetail): ReactElement {
           subtitle={job.scheduleType === 'oneoff' ? undefined : (describeSchedule(job, timezone) ?? undefined)}
         />
         <UnsyncedNotice recordId={job.id} />
-        <QuickActions
-          actions={[
-            call,
-            text,
-            directions,
-            quote !== null && { label: 'Quote', icon: FileText, onPress: () => router.push(`/quotes/${quote.id}`) },
-          ]}
-        />
+        <JobQuickActions jobId={job.id} contactActions={[call, text, directions]} />
         <JobMarginSummary jobId={job.id} />
         <Card>
           <ClientRow summary={{ client, location }} onPress={() => router.push(`/clients/${client.id}`)} />
           {job.projectId !== null && <JobProjectRow projectId={job.projectId} />}
+          {quote && (
+            <Row
+              leading={<IconTile icon={FileText} />}
+              title="Quote"
+              subtitle={quote.number ?? undefined}
+              onPress={() => router.push(`/quotes/${quote.id}`)}
+            />
+          )}
           {location?.accessNotes ? (
             <Row leading={<IconTile icon={KeyRound} />} title="Access" subtitle={location.accessNotes} lineCount={0} />
           ) : null}
         </Card>
         <JobVisitsSection {...detail} />
         <JobFormsSection jobId={job.id} />
-        <NotesSection title="Notes" notes={job.notes} />
+        <JobNotesSection job={job} />
+        <JobPhotosSection jobId={job.id} />
         <JobItemsSection job={job} />
+        <JobExpensesSection jobId={job.id} />
         {invoices.length > 0 && (
           <Section title="Invoices">
             <Card>

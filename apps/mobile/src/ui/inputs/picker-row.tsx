@@ -23,13 +23,26 @@ export function PickerRow({ label, displayValue, ...pickerProps }: PickerRowProp
   return (
     <>
       <ValueRow label={label} value={displayValue} onPress={() => setIsOpen(true)} />
-      {isOpen && (
-        <Sheet title={label} onClose={() => setIsOpen(false)}>
-          <PickerContent {...pickerProps} />
-        </Sheet>
-      )}
+      {isOpen && <PickerSheet label={label} onClose={() => setIsOpen(false)} {...pickerProps} />}
     </>
   );
+}
+
+export function PickerSheet({
+  label,
+  onClose,
+  ...pickerProps
+}: Omit<PickerRowProps, 'displayValue'> & { onClose: () => void }): ReactElement {
+  return (
+    <Sheet title={label} onClose={onClose}>
+      <PickerContent {...pickerProps} />
+    </Sheet>
+  );
+}
+
+export function getDateShortcuts(today: string, dayOffsets: number[]): Option<string>[] {
+  const dates = dayOffsets.map((dayOffset) => addDays(today, dayOffset));
+  return dates.map((date) => ({ value: date, label: formatRelativeDate(date, today) }));
 }
 
 interface DateRowProps extends Omit<DateTimePickerProps, 'mode'> {
@@ -41,13 +54,12 @@ interface DateRowProps extends Omit<DateTimePickerProps, 'mode'> {
 }
 
 export function DateRow({ today, dayOffsets, error, ...props }: DateRowProps): ReactElement {
-  const shortcutDates = dayOffsets.map((dayOffset) => addDays(today, dayOffset));
   return (
     <>
       <PickerRow
         mode="date"
         displayValue={joinDetails(formatRelativeDate(props.value, today), formatDate(props.value, 'day'))}
-        shortcuts={shortcutDates.map((date) => ({ value: date, label: formatRelativeDate(date, today) }))}
+        shortcuts={getDateShortcuts(today, dayOffsets)}
         {...props}
       />
       {error !== undefined && (

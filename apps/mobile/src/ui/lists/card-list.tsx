@@ -12,6 +12,8 @@ interface CardListProps<Item> {
   query: QueryState<Item[]> & { loadMore?: () => void };
   getKey: (item: Item) => string;
   renderRow: (item: Item) => ReactElement;
+  /** Splits the rows into a card for each run of one key, below a header made from the run's first item. */
+  groups?: { getKey: (item: Item) => string; renderHeader: (item: Item) => ReactElement };
   emptyState?: ReactElement;
   header?: ReactElement;
   refreshControl?: ReactElement<RefreshControlProps>;
@@ -22,6 +24,7 @@ export function CardList<Item>({
   query,
   getKey,
   renderRow,
+  groups,
   emptyState,
   header,
   refreshControl,
@@ -34,16 +37,27 @@ export function CardList<Item>({
     return query.status === 'error' ? <ErrorState onRetry={query.retry} /> : emptyState;
   }
 
+  function renderItem({ item, index }: { item: Item; index: number }): ReactElement {
+    const isInSameCard = (other: Item | undefined): boolean =>
+      other !== undefined && groups?.getKey(other) === groups?.getKey(item);
+    const isFirst = !isInSameCard(items[index - 1]);
+    const isLast = !isInSameCard(items[index + 1]);
+    return (
+      <View style={isFirst && index > 0 && styles.laterGroup}>
+        {isFirst && groups?.renderHeader(item)}
+        <View style={[styles.row, isFirst && styles.firstRow, isLast && styles.lastRow]}>
+          {!isFirst && <Divider />}
+          {renderRow(item)}
+        </View>
+      </View>
+    );
+  }
+
   return (
     <FlashList
       data={items}
       keyExtractor={getKey}
-      renderItem={({ item, index }) => (
-        <View style={[styles.row, index === 0 && styles.firstRow, index === items.length - 1 && styles.lastRow]}>
-          {index > 0 && <Divider />}
-          {renderRow(item)}
-        </View>
-      )}
+      renderItem={renderItem}
       ListHeaderComponent={header && <View style={styles.header}>{header}</View>}
       ListEmptyComponent={renderPlaceholder()}
       onEndReached={query.loadMore}
@@ -60,6 +74,7 @@ export function CardList<Item>({
 const useStyles = createStyles((colors) => ({
   content: { paddingHorizontal: spacing.lg, paddingBottom: 48 },
   header: { gap: spacing.sm, paddingBottom: spacing.sm },
+  laterGroup: { paddingTop: spacing.xl },
   row: { backgroundColor: colors.surface },
   firstRow: { borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
   lastRow: { borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
