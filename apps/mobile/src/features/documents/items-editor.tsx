@@ -52,7 +52,11 @@ export function ItemsEditor({ title = 'Items', items, taxMode, deductions, onCha
   if (isReordering) {
     return (
       <Section title={title} trailing={<TextButton label="Done" onPress={() => setIsReordering(false)} />}>
-        <ReorderCard items={items} onChange={(reorderedItems) => onChange({ items: reorderedItems })} />
+        <ReorderCard
+          items={items}
+          getTitle={({ description }) => description}
+          onChange={(reorderedItems) => onChange({ items: reorderedItems })}
+        />
       </Section>
     );
   }
