@@ -1,24 +1,28 @@
 import type { TableName } from '@trade-service/domain';
+import { deburr } from 'es-toolkit/string';
 import { sql, type RawBuilder } from 'kysely';
 
 const searchedFields: Partial<Record<TableName, string[]>> = {
   // The name comes first, because the client list is also sorted by this text.
   clients: ['name', 'email', 'phone'],
   locations: ['address', 'label'],
+  leads: ['name', 'email', 'phone', 'address'],
   quotes: ['number', 'title'],
   jobs: ['title'],
   invoices: ['number', 'title'],
   projects: ['name'],
   savedItems: ['description'],
+  formTemplates: ['name'],
   // The supplier alone, because the expense form also finds a supplier's last expense by this text.
   expenses: ['supplier'],
-  leads: ['name', 'email', 'phone', 'address'],
 };
 
 /** Returns the text that a row is found by. SQLite folds ASCII only, so case and accents are removed here. */
 export function buildSearchText(table: TableName, row: Record<string, unknown>): string {
   const values = (searchedFields[table] ?? []).map((field) => row[field]).filter((value) => typeof value === 'string');
-  return foldText(values.join(' '));
+  // A phone number is stored as +61491570006, and usually typed as 0491 570 006.
+  const nationalPhones = values.filter((value) => /^\+61\d+$/.test(value)).map((phone) => `0${phone.slice(3)}`);
+  return foldText([...values, ...nationalPhones].join(' '));
 }
 
 /** Returns a condition that holds if `text` contains every word of `search`. */
@@ -26,34 +30,52 @@ export function matchSearch(text: RawBuilder<unknown>, search: string): RawBuild
   return matchWords(search, (word) => sql`instr(${text}, ${word}) > 0`);
 }
 
-/** Returns a condition that holds if every word of `search` is in a row of `table` or in its client. */
+// SQLite runs each subquery below once, and reads the outer row's columns from an index, without a join or JSON parsing.
+
+/** Returns a condition that holds if every word of `search` is in a row of `clients` or in one of its locations. */
+export function matchClient(search: string): RawBuilder<boolean> {
+  return matchWords(
+    search,
+    (word) =>
+      sql`(instr(clients.searchText, ${word}) > 0 or clients.id in ${selectMatches('locations', 'clientId', word)})`,
+  );
+}
+
+/** Returns a condition that holds if every word of `search` is in a row of `table`, its client or a job's location. */
 export function matchRowOrClient(
   table: 'quotes' | 'jobs' | 'invoices' | 'projects',
   search: string,
 ): RawBuilder<boolean> {
-  // SQLite runs each subquery once, and reads the row's two columns from an index, without a join or JSON parsing.
-  return matchWords(
-    search,
-    (word) => sql`(
+  return matchWords(search, (word) => {
+    // No index holds locationId, so the test of clientId spares most rows the JSON parsing.
+    const matchesLocation = sql`
+      jobs.clientId in ${selectMatches('locations', 'clientId', word)}
+      and jobs.locationId in ${selectMatches('locations', 'id', word)}
+    `;
+    return sql`(
       instr(${sql.table(table)}.searchText, ${word}) > 0
-      or ${sql.table(table)}.clientId in (select id from clients where instr(clients.searchText, ${word}) > 0)
-    )`,
-  );
+      or ${sql.table(table)}.clientId in ${selectMatches('clients', 'id', word)}
+      or ${table === 'jobs' ? matchesLocation : sql`false`}
+    )`;
+  });
+}
+
+function selectMatches(table: 'clients' | 'locations', column: 'id' | 'clientId', word: string): RawBuilder<unknown> {
+  return sql`(select ${sql.ref(column)} from ${sql.table(table)} where instr(searchText, ${word}) > 0)`;
 }
 
 function matchWords(search: string, matchWord: (word: string) => RawBuilder<unknown>): RawBuilder<boolean> {
-  const foldedSearch = foldText(search).trim();
-  const isPhoneNumber = /^[\d\s()+-]{6,}$/.test(foldedSearch);
-  const containsWords = sql.join(foldedSearch.split(/\s+/).map(matchWord), sql` and `);
-  if (!isPhoneNumber) return sql<boolean>`(${containsWords})`;
-  // Phone numbers are stored as +61491570006 and typed as 0491 570 006.
-  return sql<boolean>`(${containsWords} or ${matchWord(foldedSearch.replace(/\D/g, '').replace(/^0/, ''))})`;
+  return sql`(${sql.join(splitWords(search).map(matchWord), sql` and `)})`;
+}
+
+/** A phone number is one word however it is spaced or punctuated, as in "(02) 9555-0100" and "+61 (0)491 570 006". */
+function splitWords(search: string): string[] {
+  const digits = search.replace(/\D/g, '').replace(/^610/, '61');
+  const isNumeric = /^[\d\s().+-]+$/.test(search) && digits !== '';
+  const isPhoneNumber = isNumeric && (/^\s*[0(+]/.test(search) || digits.length >= 8);
+  return isPhoneNumber ? [digits] : foldText(search).trim().split(/\s+/);
 }
 
 function foldText(text: string): string {
-  return text
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f'’]/g, '')
-    .replaceAll('đ', 'd');
+  return deburr(text).toLowerCase().replace(/['’]/g, '');
 }
