@@ -1,0 +1,26 @@
+import { expect, test } from 'vitest';
+import { buildItem, createTestContext } from '../testing/index.ts';
+import { buildMaterial, insertDoneVisits, insertJobWithItems } from '../testing/margin-fixtures.ts';
+import { addJobItem } from './add-job-item.ts';
+
+test('addJobItem refuses a 501st line', async () => {
+  const context = await createTestContext();
+  const job = await insertJobWithItems(
+    context,
+    Array.from({ length: 500 }, () => buildItem()),
+  );
+
+  await expect(addJobItem(context, { jobId: job.id, item: buildMaterial() })).rejects.toMatchObject({
+    code: 'too_many_items',
+  });
+});
+
+test("addJobItem leaves a series' done visit at its earlier items", async () => {
+  const context = await createTestContext();
+  const { job } = await insertDoneVisits(context, [buildItem()], { doneCount: 1 });
+
+  await addJobItem(context, { jobId: job.id, item: buildMaterial() });
+
+  const visits = await context.store.list('visits', 'jobId', job.id);
+  expect(visits.find(({ state }) => state === 'done')?.frozenPricing?.items).toEqual([buildItem()]);
+});
