@@ -6,6 +6,7 @@ import { renderGlyph } from '../scripts/render-glyph.ts';
 import { seedClients } from './demo-clients.ts';
 import { seedForms } from './demo-forms.ts';
 import { seedPriceBook } from './demo-price-book.ts';
+import { seedProjects } from './demo-projects.ts';
 import { seedInvoices, seedWeek } from './demo-work.ts';
 import { DEMO_TIMEZONE, DemoWriter } from './demo-writer.ts';
 import { buildBusiness, type BusinessSetup } from '@trade-service/domain';
@@ -64,5 +65,6 @@ export async function seedDemoBusiness(dependencies: Dependencies, accountName: 
   await seedPriceBook(demo);
   await seedInvoices(demo, clientIds);
   await seedWeek(demo, clientIds);
+  await seedProjects(demo, clientIds);
   await seedForms(demo, clientIds);
 }

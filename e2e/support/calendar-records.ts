@@ -36,7 +36,7 @@ export async function addDemoJobs(phone: PhoneDriver, jobs: ExtraJob[]): Promise
   await phone.openTab('Calendar');
 }
 
-function findDemoJob({ server, accountName }: PhoneDriver, title: string) {
+export function findDemoJob({ server, accountName }: PhoneDriver, title: string) {
   return server.dependencies.database
     .selectFrom('jobs')
     .innerJoin('businesses', 'businesses.id', 'jobs.businessId')

@@ -1,8 +1,8 @@
 import type { Client, Location } from '@trade-service/domain';
-import { sql } from 'kysely';
+
 import { parseJsonText } from '../../database/json-text.ts';
 import type { LocalReader } from '../../database/local-schema.ts';
-import { matchSearch } from '../../database/search-text.ts';
+import { matchClient } from '../../database/search-text.ts';
 import { findRow } from '../../database/synced-rows.ts';
 
 export interface ClientSummary {
@@ -17,8 +17,6 @@ interface ClientFilter {
   isArchived: boolean | null;
   limit: number;
 }
-
-const addressesText = sql`coalesce((select group_concat(searchText, ' ') from ${sql.table('locations')} where clientId = clients.id), '')`;
 
 export async function listClients(
   reader: LocalReader,
@@ -40,7 +38,7 @@ export async function listClients(
     .orderBy('clients.searchText')
     .limit(limit);
   if (isArchived !== null) query = query.where('clients.isArchived', '=', isArchived ? 1 : 0);
-  if (search.trim()) query = query.where(matchSearch(sql`clients.searchText || ' ' || ${addressesText}`, search));
+  if (search.trim()) query = query.where(matchClient(search));
 
   const rows = await query.execute();
   return rows.map(({ data, locationData }) => ({ client: parseJsonText(data), location: parseJsonText(locationData) }));
