@@ -17,6 +17,7 @@ export interface ApiClientOptions {
 /** Each method throws a `DomainError`: the server's, or `server_unavailable` if no complete answer arrived. */
 export interface ApiClient {
   post<Result>(path: string, body: object, responseSchema: z.ZodType<Result>): Promise<Result>;
+  postFile<Result>(path: string, content: Bytes, responseSchema: z.ZodType<Result>): Promise<Result>;
   upload(path: string, content: Bytes): Promise<void>;
   download(path: string): Promise<Bytes>;
   /** Returns what a `FileDownloader` needs to fetch `path`, for a response too large to hold in memory. */
@@ -70,6 +71,15 @@ export function createApiClient({ serverUrl, fetch, token, signal, onUnauthentic
         path,
         content: { type: 'application/json', body: JSON.stringify(body) },
         timeoutMs: DEFAULT_TIMEOUT_MS,
+        readBody: async (response) => responseSchema.parse(await response.json()),
+      }),
+
+    postFile: (path, body, responseSchema) =>
+      sendRequest({
+        method: 'POST',
+        path,
+        content: { type: 'application/octet-stream', body },
+        timeoutMs: FILE_TIMEOUT_MS,
         readBody: async (response) => responseSchema.parse(await response.json()),
       }),
 
