@@ -1,64 +1,35 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import Plus from 'lucide-react-native/icons/plus';
-import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { ReactElement } from 'react';
-import { useToday } from '../../sync/account-context.ts';
-import { usePagedQuery } from '../../sync/use-live-query.ts';
-import { Chips } from '../../ui/inputs/chips.tsx';
-import type { Option } from '../../ui/inputs/choice.ts';
-import { CardList } from '../../ui/lists/card-list.tsx';
-import { EmptyState } from '../../ui/states/empty-state.tsx';
-import { BillingRow } from '../billing/billing-row.tsx';
-import { listInvoices, type InvoiceFilter } from '../invoices/invoice-queries.ts';
-import { invoiceBadges, InvoiceRow } from '../invoices/invoice-row.tsx';
+import { SegmentedControl } from '../../ui/inputs/segmented-control.tsx';
+import { ReportsView } from '../reports/reports-view.tsx';
 import { TabScreen } from '../shell/tab-screen.tsx';
-import { useCreateRecord } from '../shell/use-create-record.ts';
-import { useSyncRefreshControl } from '../sync-status/sync-refresh-control.tsx';
-import { OwedCard } from './owed-card.tsx';
+import { InvoiceList } from './invoice-list.tsx';
 
-const FILTERS: InvoiceFilter[] = ['draft', 'sent', 'overdue', 'paid', 'void'];
-
-const filterOptions: Option<InvoiceFilter | undefined>[] = [
-  { value: undefined, label: 'All' },
-  ...FILTERS.map((value) => ({ value, label: invoiceBadges[value].label })),
-];
+const sectionOptions = [
+  { value: 'invoices', label: 'Invoices' },
+  { value: 'reports', label: 'Reports' },
+] as const;
 
 export function MoneyScreen(): ReactElement {
-  const today = useToday();
-  const { openNewInvoice } = useCreateRecord();
-  // The filter is in the route, so that Today can open the overdue invoices.
-  const params = useLocalSearchParams<{ status?: string }>();
-  const status = FILTERS.find((filter) => filter === params.status);
-  const query = usePagedQuery(listInvoices, { filter: status && { status, today } });
+  // The section is in the route, so that other screens can open one. A `status` filters invoices, and implies them.
+  const params = useLocalSearchParams<{ section?: string; status?: string }>();
+  const requestedSection = params.status ? 'invoices' : params.section;
+  const section = sectionOptions.find(({ value }) => value === requestedSection)?.value ?? 'invoices';
 
   return (
-    <TabScreen title="Money">
-      <CardList
-        query={query}
-        getKey={({ invoice }) => invoice.id}
-        renderRow={(summary) => <InvoiceRow {...summary} />}
-        header={
-          <>
-            <OwedCard />
-            <BillingRow />
-            <Chips
-              label="Status"
-              options={filterOptions}
-              value={status}
-              onChange={(value) => router.setParams({ status: value })}
-            />
-          </>
-        }
-        emptyState={
-          <EmptyState
-            icon={ReceiptText}
-            title={status ? `No ${invoiceBadges[status].label.toLowerCase()} invoices` : 'No invoices yet'}
-            message="Invoice a finished job, or start one from scratch."
-            action={{ label: 'New invoice', icon: Plus, onPress: openNewInvoice }}
-          />
-        }
-        refreshControl={useSyncRefreshControl()}
-      />
+    <TabScreen
+      title="Money"
+      toolbar={
+        <SegmentedControl
+          label="Money"
+          options={sectionOptions}
+          value={section}
+          onChange={(value) => router.setParams({ section: value, status: undefined })}
+        />
+      }
+    >
+      {section === 'invoices' && <InvoiceList />}
+      {section === 'reports' && <ReportsView />}
     </TabScreen>
   );
 }

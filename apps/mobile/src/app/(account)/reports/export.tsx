@@ -1,0 +1,1 @@
+export { AccountantExportScreen as default } from '../../../features/exports/accountant-export-screen.tsx';

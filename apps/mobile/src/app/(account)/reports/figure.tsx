@@ -1,0 +1,1 @@
+export { FigureScreen as default } from '../../../features/reports/figure-screen.tsx';

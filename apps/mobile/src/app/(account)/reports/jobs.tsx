@@ -1,0 +1,1 @@
+export { JobMarginsScreen as default } from '../../../features/reports/job-margins-screen.tsx';

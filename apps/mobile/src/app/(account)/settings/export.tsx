@@ -1,0 +1,1 @@
+export { BusinessExportScreen as default } from '../../../features/exports/business-export-screen.tsx';

@@ -1,0 +1,44 @@
+import { formatMarginPercent, formatMoney, joinDetails } from '@trade-service/domain';
+import { spacing } from '@trade-service/theme';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from '../../ui/text.tsx';
+import { Touchable } from '../../ui/touchable.tsx';
+import type { RankedJob } from './job-margin-queries.ts';
+import { ShareBar } from './share-bar.tsx';
+
+export function RankedJobRow({ job }: { job: RankedJob }): ReactElement {
+  const isLoss = job.profitCents < 0;
+  const color = isLoss ? 'danger' : 'primary';
+  return (
+    <Touchable onPress={() => router.push(`/jobs/${job.jobId}/margin`)} style={styles.row}>
+      <View style={styles.line}>
+        <View style={styles.texts}>
+          <Text variant="bodyStrong" numberOfLines={1}>
+            {job.title}
+          </Text>
+          <Text variant="secondary" color="textSecondary" numberOfLines={1}>
+            {joinDetails(job.clientName, job.costCents === 0 && 'No costs')}
+          </Text>
+        </View>
+        <View style={styles.figures}>
+          <Text variant="bodyStrong" color={color} isNumeric>
+            {formatMarginPercent(job)}
+          </Text>
+          <Text variant="secondary" color="textSecondary" isNumeric>
+            {formatMoney(job.profitCents)}
+          </Text>
+        </View>
+      </View>
+      <ShareBar fraction={Math.abs(job.marginPercent ?? 0) / 100} color={color} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  line: { flexDirection: 'row', gap: spacing.md },
+  texts: { flex: 1 },
+  figures: { alignItems: 'flex-end' },
+});

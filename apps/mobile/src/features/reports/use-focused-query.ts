@@ -1,0 +1,16 @@
+import { useIsFocused } from 'expo-router';
+import type { LocalReader } from '../../database/local-schema.ts';
+import { useLiveQuery } from '../../sync/use-live-query.ts';
+import type { QueryState } from '../../ui/states/query-view.tsx';
+
+/** Like `useLiveQuery`, but keeps its last result while the screen is hidden, so a costly query slows no other screen. */
+export function useFocusedQuery<Parameters, Data>(
+  query: (reader: LocalReader, parameters: Parameters) => Promise<Data>,
+  parameters: Parameters,
+): QueryState<Data> {
+  return useLiveQuery<Parameters, Data>(useIsFocused() ? query : suspendQuery, parameters);
+}
+
+function suspendQuery(): Promise<never> {
+  return new Promise(() => undefined);
+}
