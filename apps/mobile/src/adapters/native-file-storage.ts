@@ -1,3 +1,4 @@
+import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 import type { FileStorage } from '../services/services.ts';
 
@@ -5,7 +6,8 @@ export const nativeFileStorage: FileStorage = {
   async write(path, content) {
     const file = new File(Paths.document, path);
     // Writing beside the file and renaming means that an interrupted write leaves no partial file at `path`.
-    const partialFile = new File(Paths.document, `${path}.partial`);
+    // The name is unique because two writes to one path can overlap.
+    const partialFile = new File(Paths.document, `${path}.${randomUUID()}.partial`);
     partialFile.create({ intermediates: true, overwrite: true });
     await partialFile.write(content);
     await partialFile.move(file, { overwrite: true });
