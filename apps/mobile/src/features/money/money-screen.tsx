@@ -1,12 +1,14 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { SegmentedControl } from '../../ui/inputs/segmented-control.tsx';
+import { ExpenseList } from '../expenses/expense-list.tsx';
 import { ReportsView } from '../reports/reports-view.tsx';
 import { TabScreen } from '../shell/tab-screen.tsx';
 import { InvoiceList } from './invoice-list.tsx';
 
 const sectionOptions = [
   { value: 'invoices', label: 'Invoices' },
+  { value: 'expenses', label: 'Expenses' },
   { value: 'reports', label: 'Reports' },
 ] as const;
 
@@ -29,6 +31,7 @@ export function MoneyScreen(): ReactElement {
       }
     >
       {section === 'invoices' && <InvoiceList />}
+      {section === 'expenses' && <ExpenseList />}
       {section === 'reports' && <ReportsView />}
     </TabScreen>
   );
