@@ -6,6 +6,7 @@ export const errorWording = {
   unauthenticated: 'Your sign-in has expired. Please sign in again.',
   invalid_identity: "We couldn't sign you in. Please try again.",
   invalid_signature: "We couldn't verify this request.",
+  download_failed: "The download didn't finish. Check your connection and free storage, then try again.",
   invalid_input: "Some of the details aren't valid. Check them and try again.",
   too_large: 'This is too big to save. The limit is 1 MB of text.',
   rate_limited: 'Too many tries. Wait a minute and try again.',

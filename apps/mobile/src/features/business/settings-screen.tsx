@@ -31,6 +31,7 @@ import { useSignInEmail } from '../auth/session-context.ts';
 import { useSignOut } from '../auth/use-sign-out.ts';
 import { cardPaymentStates } from '../integrations/stripe-card.tsx';
 import { FormsRow } from '../forms/forms-row.tsx';
+import { ExportRow } from '../exports/export-row.tsx';
 import { NotificationsRow } from '../notifications/notifications-row.tsx';
 import { BusinessLogo } from './business-logo.tsx';
 
@@ -89,6 +90,7 @@ export function SettingsScreen(): ReactElement {
         <Section title="Account">
           <Card>
             <NotificationsRow />
+            <ExportRow />
             <Row
               leading={<IconTile icon={RefreshCw} />}
               title="Sync"
