@@ -16,9 +16,12 @@ export const appleAuthProvider: AuthProvider = {
 
   async signIn(nonce) {
     try {
-      const { identityToken } = await signInAsync({ nonce, requestedScopes: [AppleAuthenticationScope.EMAIL] });
+      const { identityToken, authorizationCode } = await signInAsync({
+        nonce,
+        requestedScopes: [AppleAuthenticationScope.EMAIL],
+      });
       if (identityToken === null) throw new Error('Sign in with Apple returned no identityToken');
-      return { idToken: identityToken };
+      return { idToken: identityToken, authorizationCode: authorizationCode ?? undefined };
     } catch (error) {
       if (error instanceof Error && 'code' in error && error.code === 'ERR_REQUEST_CANCELED') return null;
       throw error;

@@ -1,8 +1,9 @@
 import type { MutationInput, MutationName, Session } from '@trade-service/domain';
 import { openLocalDatabase, type LocalDatabase } from '../database/local-database.ts';
 import type { Services } from '../services/services.ts';
-import { createApiClient } from './api-client.ts';
+import { createApiClient, type ApiClientOptions } from './api-client.ts';
 import { enqueueMutation } from './outbox.ts';
+import { assertMutationAllowed } from './subscription-cache.ts';
 import type { SyncDependencies } from './sync-dependencies.ts';
 import { createSyncEngine, type SyncEngine } from './sync-engine.ts';
 
@@ -19,7 +20,7 @@ export interface AccountOptions {
   session: Pick<Session, 'token' | 'userId'>;
   /** Stops the account's requests and retries. */
   signal: AbortSignal;
-  onUnauthenticated: () => void;
+  onUnauthenticated: ApiClientOptions['onUnauthenticated'];
 }
 
 export async function openUserDatabase(
@@ -42,7 +43,10 @@ export function createAccount({ services, session, database, signal, onUnauthent
     sync,
     async mutate(name, input) {
       const mutation = { id: createId(), name, input, createdAt: clock.now() };
-      await database.write((transaction) => enqueueMutation(transaction, mutation));
+      await database.write(async (transaction) => {
+        await assertMutationAllowed(transaction, mutation);
+        await enqueueMutation(transaction, mutation);
+      });
       sync.requestSync();
     },
   };

@@ -1,4 +1,5 @@
 import { DomainError, errorWording, getErrorCode } from '@trade-service/domain';
+import { router } from 'expo-router';
 import { useRef, useState } from 'react';
 import { useServices } from '../services/services-context.ts';
 
@@ -39,7 +40,10 @@ export function useConcurrentAction<Arguments extends unknown[]>(
 ): (...actionArguments: Arguments) => void {
   const { feedback } = useServices();
   return (...actionArguments) => {
-    action(...actionArguments).catch((error: unknown) => feedback.showToast(describeFailure(error), 'error'));
+    action(...actionArguments).catch((error: unknown) => {
+      feedback.showToast(describeFailure(error), 'error');
+      if (getErrorCode(error) === 'subscription_lapsed') router.navigate('/settings/subscription');
+    });
   };
 }
 

@@ -1,7 +1,8 @@
 import { addMinutes } from '../time/local-time.ts';
 import type { Business, BusinessSetup } from './business.ts';
 
-const TRIAL_MINUTES = 7 * 24 * 60;
+export const TRIAL_DAY_COUNT = 7;
+const TRIAL_MINUTES = TRIAL_DAY_COUNT * 24 * 60;
 
 /** Returns a new business with default settings, whose trial starts at `createdAt`. */
 export function buildBusiness(id: string, setup: BusinessSetup, createdAt: string): Business {

@@ -9,6 +9,11 @@ const blockedMutationNames: ReadonlySet<string> = new Set<MutationName>([
   'createInvoice',
   'createStageInvoice',
   'reissueInvoice',
+  'importClients',
+  'createLead',
+  'convertLead',
+  'createProject',
+  'createExpense',
 ]);
 
 /** Returns true if a lapse blocks the mutation. */

@@ -17,3 +17,9 @@ export function useSignInEmail(): string | null {
   const state = useSessionState();
   return state.status === 'signedIn' ? state.session.email : null;
 }
+
+/** Null during the render that follows a sign-out. */
+export function useSessionToken(): string | null {
+  const state = useSessionState();
+  return state.status === 'signedIn' ? state.session.token : null;
+}

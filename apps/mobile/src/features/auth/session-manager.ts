@@ -1,18 +1,27 @@
-import { emptyResponseSchema, nonceResponseSchema, sessionSchema, type Session } from '@trade-service/domain';
+import {
+  deleteAccountResponseSchema,
+  getErrorCode,
+  emptyResponseSchema,
+  nonceResponseSchema,
+  sessionSchema,
+  type Session,
+} from '@trade-service/domain';
 import { noop } from 'es-toolkit/function';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { eraseLocalDatabase } from '../../database/erase-local-database.ts';
 import type { LocalDatabase } from '../../database/local-database.ts';
 import type { AuthProvider, Services } from '../../services/services.ts';
 import { createAccount, openUserDatabase, type Account } from '../../sync/account.ts';
 import { createApiClient } from '../../sync/api-client.ts';
-import { getSyncSummary } from '../../sync/sync-summary.ts';
+import { eraseCopy, eraseCopyIfSynced } from './erase-account-copy.ts';
 import { readStoredSession, storeSession } from './stored-session.ts';
+
+/** `deletedExceptAtApple`: the account is deleted, but the user's Apple Account still lists the app. */
+export type SignOutReason = 'expired' | 'deleted' | 'deletedExceptAtApple';
 
 export type SessionState =
   | { status: 'loading' }
   | { status: 'error' }
-  | { status: 'signedOut'; hasExpired: boolean }
+  | { status: 'signedOut'; reason: SignOutReason | null }
   | { status: 'signedIn'; session: Session; account: Account };
 
 export interface SessionManager {
@@ -24,6 +33,8 @@ export interface SessionManager {
   recordBusinessCreated(): Promise<void>;
   /** Erases the phone's copy of the business, unless it holds work that the server lacks. */
   signOut(): Promise<void>;
+  /** Deletes the account on the server, and then the phone's copy. */
+  deleteAccount(): Promise<void>;
   /** Stops the account's background requests. */
   stop(): void;
 }
@@ -48,15 +59,26 @@ export function createSessionManager(services: Services): SessionManager {
       session,
       database,
       signal,
-      onUnauthenticated: () => void closeSession(true),
+      onUnauthenticated(code) {
+        if (signal.aborted) return;
+        void (code === 'account_deleted' ? closeDeletedAccount(account) : closeSession('expired'));
+      },
     });
     if (!signal.aborted) state.setState({ status: 'signedIn', session, account }, true);
   }
 
-  async function closeSession(hasExpired: boolean): Promise<void> {
+  async function closeSession(reason: SignOutReason | null): Promise<void> {
     accountController.abort();
     await storeSession(secureStorage, null);
-    state.setState({ status: 'signedOut', hasExpired }, true);
+    state.setState({ status: 'signedOut', reason }, true);
+  }
+
+  async function closeDeletedAccount(account: Account): Promise<void> {
+    accountController.abort();
+    state.setState({ status: 'signedOut', reason: 'deleted' }, true);
+    // The session goes last, so that after a crash the next launch is told again and finishes the erasure.
+    erasure = eraseCopy(account).then(() => storeSession(secureStorage, null));
+    await erasure;
   }
 
   return {
@@ -66,7 +88,7 @@ export function createSessionManager(services: Services): SessionManager {
       try {
         const session = await readStoredSession(secureStorage);
         if (session) await openSession(session);
-        else state.setState({ status: 'signedOut', hasExpired: false }, true);
+        else state.setState({ status: 'signedOut', reason: null }, true);
       } catch (error) {
         console.error('The stored session could not be opened', error);
         state.setState({ status: 'error' }, true);
@@ -102,25 +124,36 @@ export function createSessionManager(services: Services): SessionManager {
       const current = state.getState();
       if (current.status !== 'signedIn') return;
       const { account, session } = current;
-      await closeSession(false);
+      await closeSession(null);
       // Signing out works offline. If this request fails, the token is gone from the phone and expires unused.
       createApiClient({ serverUrl, fetch, token: session.token })
         .post('/api/auth/sign-out', {}, emptyResponseSchema)
         .catch(noop);
 
-      erasure = eraseIfSynced(account);
+      erasure = eraseCopyIfSynced(account);
       await erasure;
+    },
+
+    async deleteAccount() {
+      const current = state.getState();
+      if (current.status !== 'signedIn') return;
+      const { signal } = accountController;
+      // The account's own client would abort this request when its long poll learns of the deletion.
+      const api = createApiClient({ serverUrl, fetch, token: current.session.token });
+      const response = await api
+        .post('/api/account/delete', {}, deleteAccountResponseSchema)
+        .catch((error: unknown) => {
+          // An earlier attempt succeeded, and its response was lost.
+          if (getErrorCode(error) === 'account_deleted') return null;
+          throw error;
+        });
+
+      if (!signal.aborted) await closeDeletedAccount(current.account);
+      if (response?.hasUnrevokedAppleAccess && state.getState().status === 'signedOut') {
+        state.setState({ status: 'signedOut', reason: 'deletedExceptAtApple' }, true);
+      }
     },
 
     stop: () => accountController.abort(),
   };
-}
-
-async function eraseIfSynced({ sync, database, fileStorage, userId }: Account): Promise<void> {
-  // A sync that was in flight must finish first, or it would write rows into the erased database.
-  await sync.flush().catch(noop);
-  const { pendingCount, issueCount } = await getSyncSummary(database.reader);
-  if (pendingCount + issueCount > 0) return;
-  await database.write(eraseLocalDatabase);
-  await fileStorage.deleteDirectory(userId);
 }

@@ -14,9 +14,15 @@ import { Text } from '../../ui/text.tsx';
 import { createStyles, useColors } from '../../ui/theme.ts';
 import { useAction } from '../../ui/use-action.ts';
 import { useSessionManager, useSessionState } from './session-context.ts';
+import type { SignOutReason } from './session-manager.ts';
 import { SignInIllustration } from './sign-in-illustration.tsx';
 
-const EXPIRED_MESSAGE = 'Your sign-in has expired. Sign in again and your work will still be here.';
+const signOutMessages: Record<SignOutReason, string> = {
+  expired: 'Your sign-in has expired. Sign in again and your work will still be here.',
+  deleted: 'Your account has been deleted.',
+  deletedExceptAtApple:
+    'Your account has been deleted. To finish, open Settings, tap your name, then Sign in with Apple, and remove Trade Service.',
+};
 
 export function SignInScreen(): ReactElement {
   const styles = useStyles();
@@ -24,8 +30,9 @@ export function SignInScreen(): ReactElement {
   const { authProviders } = useServices();
   const sessionManager = useSessionManager();
   const sessionState = useSessionState();
-  const hasExpired = sessionState.status === 'signedOut' && sessionState.hasExpired;
-  const [problem, setProblem] = useState(hasExpired ? EXPIRED_MESSAGE : null);
+  const reason = sessionState.status === 'signedOut' ? sessionState.reason : null;
+  const [problem, setProblem] = useState<string | null>(null);
+  const notice = problem ?? (reason && signOutMessages[reason]);
 
   const signIn = useAction(async (provider: AuthProvider) => {
     setProblem(null);
@@ -59,7 +66,7 @@ export function SignInScreen(): ReactElement {
         <SignInIllustration />
       </ScrollView>
       <View style={styles.actions}>
-        {problem !== null && <Notice tone="warning" icon={CircleAlert} title={problem} />}
+        {notice !== null && <Notice tone="warning" icon={CircleAlert} title={notice} />}
         {authProviders.map((provider, index) => (
           <provider.Button key={index} onPress={() => signIn.run(provider)} />
         ))}

@@ -8,6 +8,7 @@ import { useLiveQuery } from '../../sync/use-live-query.ts';
 import type { Action } from '../../ui/buttons/quick-actions.tsx';
 import { ActionSheet } from '../../ui/overlays/action-sheet.tsx';
 import { findClientDetail } from '../clients/client-queries.ts';
+import { SheetGate } from '../subscription/subscription-gates.tsx';
 
 interface SendSheetProps {
   clientId: string;
@@ -29,12 +30,14 @@ export function SendSheet({
   if (query.status !== 'success' || !query.data) return null;
   const { client } = query.data;
   return (
-    <ActionSheet
-      title={`Send to ${client.name}`}
-      subtitle={subtitle}
-      actions={[firstAction, ...getActions(client, onSend)]}
-      onClose={onClose}
-    />
+    <SheetGate onClose={onClose}>
+      <ActionSheet
+        title={`Send to ${client.name}`}
+        subtitle={subtitle}
+        actions={[firstAction, ...getActions(client, onSend)]}
+        onClose={onClose}
+      />
+    </SheetGate>
   );
 }
 

@@ -4,6 +4,7 @@ import Banknote from 'lucide-react-native/icons/banknote';
 import Clock from 'lucide-react-native/icons/clock';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import FilePen from 'lucide-react-native/icons/file-pen';
+import Lock from 'lucide-react-native/icons/lock';
 import Send from 'lucide-react-native/icons/send';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
@@ -13,6 +14,8 @@ import { ActionSheet } from '../../ui/overlays/action-sheet.tsx';
 import { getBankDetailsAction } from '../business/bank-details-action.ts';
 import { findInvoicePrefill } from '../invoices/invoice-queries.ts';
 import { useCreateRecord } from '../shell/use-create-record.ts';
+import { useCreationBlock } from '../subscription/subscription-context.ts';
+import { openSubscription } from '../subscription/subscription-rows.tsx';
 import type { BillingActions } from './use-billing-actions.ts';
 import { useVisitActions } from './visit-actions-context.ts';
 import type { VisitSummary } from './visit-queries.ts';
@@ -30,6 +33,7 @@ export function CompleteSheet({ summary, billingActions, onClose }: CompleteShee
   const { timezone, gstRegistered } = business;
   const bankDetailsAction = getBankDetailsAction(business);
   const { openNewInvoice } = useCreateRecord();
+  const isLapsed = useCreationBlock() === 'subscription_lapsed';
   const { reopenVisit } = useVisitActions();
   const source = { jobId: job.id, visitId: job.scheduleType === 'recurring' ? visit.id : undefined };
   const query = useLiveQuery(findInvoicePrefill, { ...source, timezone });
@@ -40,6 +44,7 @@ export function CompleteSheet({ summary, billingActions, onClose }: CompleteShee
   const hasPrice = totalCents > 0;
   // An email carries the PDF, so it comes before SMS here.
   const destination = listDestinations(client).at(-1);
+  const canSend = hasPrice && destination !== undefined && !isLapsed;
 
   return (
     <ActionSheet
@@ -47,17 +52,17 @@ export function CompleteSheet({ summary, billingActions, onClose }: CompleteShee
       subtitle={`${job.title} for ${client.name}`}
       onClose={onClose}
       actions={[
-        hasPrice && destination !== undefined && bankDetailsAction,
-        hasPrice &&
-          destination !== undefined && {
-            label: 'Send invoice',
-            subtitle:
-              destination.channel === 'email'
-                ? `Email ${destination.recipient}`
-                : `Text ${formatPhone(destination.recipient)}`,
-            icon: Send,
-            onPress: () => billingActions.sendInvoice(prefill, destination),
-          },
+        hasPrice && isLapsed && { label: 'Subscribe to send invoices', icon: Lock, onPress: openSubscription },
+        canSend && bankDetailsAction,
+        canSend && {
+          label: 'Send invoice',
+          subtitle:
+            destination.channel === 'email'
+              ? `Email ${destination.recipient}`
+              : `Text ${formatPhone(destination.recipient)}`,
+          icon: Send,
+          onPress: () => billingActions.sendInvoice(prefill, destination),
+        },
         hasPrice && {
           label: 'Paid in cash',
           subtitle: 'The full amount',

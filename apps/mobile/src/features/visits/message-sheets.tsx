@@ -19,6 +19,7 @@ import { ActionSheet } from '../../ui/overlays/action-sheet.tsx';
 import { useAction } from '../../ui/use-action.ts';
 import { usePermission } from '../../ui/use-permission.ts';
 import type { VisitSummary } from '../jobs/visit-queries.ts';
+import { SheetGate } from '../subscription/subscription-gates.tsx';
 
 interface MessageSheetProps {
   summary: VisitSummary;
@@ -29,12 +30,14 @@ interface MessageSheetProps {
 export function BookingSheet({ summary, onSend, onClose }: MessageSheetProps): ReactElement {
   const { visit, client } = summary;
   return (
-    <ActionSheet
-      title={`Send booking to ${client.name}`}
-      subtitle={`${formatDayAndTime(visit.startAt, useBusiness().timezone)}. They can confirm it or ask for another time.`}
-      actions={buildActions(client, listDestinations(client), (destination) => onSend(summary, destination))}
-      onClose={onClose}
-    />
+    <SheetGate onClose={onClose}>
+      <ActionSheet
+        title={`Send booking to ${client.name}`}
+        subtitle={`${formatDayAndTime(visit.startAt, useBusiness().timezone)}. They can confirm it or ask for another time.`}
+        actions={buildActions(client, listDestinations(client), (destination) => onSend(summary, destination))}
+        onClose={onClose}
+      />
+    </SheetGate>
   );
 }
 
@@ -46,19 +49,26 @@ export function OnMyWaySheet({ summary, onSend, onClose }: MessageSheetProps): R
 
   const isDenied = status === 'denied';
   return (
-    <ActionSheet
-      title={`Tell ${client.name} you're on the way`}
-      subtitle={
-        isDenied
-          ? 'Location is off, so the message goes without a map link.'
-          : 'They get a link to follow your location until you tap Start, for up to 2 hours.'
-      }
-      actions={[
-        ...buildActions(client, listDestinations(client).slice(0, 1), (destination) => onSend(summary, destination)),
-        isDenied && { label: 'Turn on location', subtitle: 'Opens Settings', icon: MapPin, onPress: openSettings.run },
-      ]}
-      onClose={onClose}
-    />
+    <SheetGate onClose={onClose}>
+      <ActionSheet
+        title={`Tell ${client.name} you're on the way`}
+        subtitle={
+          isDenied
+            ? 'Location is off, so the message goes without a map link.'
+            : 'They get a link to follow your location until you tap Start, for up to 2 hours.'
+        }
+        actions={[
+          ...buildActions(client, listDestinations(client).slice(0, 1), (destination) => onSend(summary, destination)),
+          isDenied && {
+            label: 'Turn on location',
+            subtitle: 'Opens Settings',
+            icon: MapPin,
+            onPress: openSettings.run,
+          },
+        ]}
+        onClose={onClose}
+      />
+    </SheetGate>
   );
 }
 

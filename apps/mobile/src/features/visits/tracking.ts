@@ -43,7 +43,7 @@ export async function reportPosition(services: TrackingServices, position: Coord
   const isLive = await api.post(`/api/tracking/${tracking.sessionId}/position`, position, positionResponseSchema).then(
     (response) => response.isLive,
     // After any other failure, such as no reception, the next position tries again.
-    (error: unknown) => !['not_found', 'unauthenticated'].includes(getErrorCode(error)),
+    (error: unknown) => !['not_found', 'unauthenticated', 'account_deleted'].includes(getErrorCode(error)),
   );
   // A newer On My Way may have replaced the session while this request was in flight.
   if (!isLive && (await secureStorage.get(TRACKING_KEY)) === trackingText) await stopTracking(services);

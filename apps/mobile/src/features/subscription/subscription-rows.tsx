@@ -1,0 +1,54 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Badge } from '../../ui/badge.tsx';
+import { IconTile } from '../../ui/icon-tile.tsx';
+import { Card } from '../../ui/lists/card.tsx';
+import { Row } from '../../ui/lists/row.tsx';
+import { phaseStyles } from './phase-styles.ts';
+import { useSubscriptionSummary } from './use-subscription-summary.ts';
+
+const TRIAL_WARNING_DAY_COUNT = 2;
+
+export function openSubscription(): void {
+  router.push('/settings/subscription');
+}
+
+/** The way into the Subscription screen, from Settings. */
+export function SubscriptionCard(): ReactElement {
+  const summary = useSubscriptionSummary();
+  const { icon, tone } = phaseStyles[summary?.phase ?? 'trial'];
+  return (
+    <Card>
+      <Row
+        leading={<IconTile icon={icon} tone={tone} />}
+        title="Subscription"
+        subtitle={summary?.headline}
+        lineCount={2}
+        trailing={summary ? <Badge label={summary.label} tone={tone} /> : undefined}
+        onPress={openSubscription}
+      />
+    </Card>
+  );
+}
+
+/** Shown on Today in the trial's last days, after a failed payment, and while lapsed. */
+export function SubscriptionWarning(): ReactElement | null {
+  const summary = useSubscriptionSummary();
+  if (!summary) return null;
+  const { phase, label, headline, trialDayCount } = summary;
+  const isTrialEnding = trialDayCount !== null && trialDayCount <= TRIAL_WARNING_DAY_COUNT;
+  if (!isTrialEnding && phase !== 'pastDue' && phase !== 'expired') return null;
+
+  const { icon, tone } = phaseStyles[phase];
+  return (
+    <Card>
+      <Row
+        leading={<IconTile icon={icon} tone={tone} />}
+        title={phase === 'expired' ? headline : `${label}: ${headline.toLowerCase()}`}
+        subtitle={phase === 'pastDue' ? 'For your subscription' : 'Subscribe to create and send'}
+        lineCount={2}
+        onPress={openSubscription}
+      />
+    </Card>
+  );
+}
