@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { appleAuthProvider } from './src/adapters/apple-auth-provider.tsx';
 import { createDeviceServices } from './src/adapters/device-services.ts';
 import { createGoogleAuthProvider } from './src/adapters/google-auth-provider.tsx';
+import { createServerBilling } from './src/adapters/server-billing.ts';
 import { registerApp } from './src/register-app.tsx';
 
 // Expo replaces each `process.env.EXPO_PUBLIC_*` expression at build time, so each is written out.
@@ -16,8 +17,10 @@ const { serverUrl, ...googleClientIds } = z
 
 const googleAuthProvider = createGoogleAuthProvider(googleClientIds);
 
+const services = { ...createDeviceServices(), serverUrl };
+
 registerApp({
-  ...createDeviceServices(),
-  serverUrl,
+  ...services,
+  billing: createServerBilling(services),
   authProviders: Platform.OS === 'ios' ? [appleAuthProvider, googleAuthProvider] : [googleAuthProvider],
 });

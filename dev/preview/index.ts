@@ -1,5 +1,7 @@
 import { openSqliteDatabase } from '@trade-service/mobile/src/adapters/open-sqlite-database.ts';
+import { createServerBilling } from '@trade-service/mobile/src/adapters/server-billing.ts';
 import { registerApp } from '@trade-service/mobile/src/register-app.tsx';
+import type { Services } from '@trade-service/mobile/src/services/services.ts';
 import { z } from 'zod';
 import { createFakeAuthProviders } from '../fakes/device/fake-auth-providers.tsx';
 import { createFetchFileDownloader } from '../fakes/device/fetch-file-downloader.ts';
@@ -16,9 +18,15 @@ import './preview.css';
 const serverUrl = z.url().default(location.origin).parse(process.env.EXPO_PUBLIC_SERVER_URL);
 const defaultAccount = z.string().default(DEMO_ACCOUNT).parse(process.env.EXPO_PUBLIC_DEV_ACCOUNT);
 
-registerApp({
+const webServices: Pick<Services, 'serverUrl' | 'fetch' | 'browser'> = {
   serverUrl,
   fetch: (url, options) => fetch(url, options),
+  browser: { open: (url) => Promise.resolve(void open(url, '_blank', 'noopener')) },
+};
+
+registerApp({
+  ...webServices,
+  billing: createServerBilling(webServices),
   clock: { now: () => new Date().toISOString() },
   createId: () => crypto.randomUUID(),
   getDeviceTimezone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
@@ -46,7 +54,7 @@ registerApp({
   pdfViewer: browserPdfViewer,
   fileSharer: browserFileSharer,
   fileDownloader: createFetchFileDownloader(browserFileStorage),
-  browser: { open: (url) => Promise.resolve(void open(url, '_blank', 'noopener')) },
+
   clipboard: { copy: (text) => navigator.clipboard.writeText(text) },
   feedback: browserFeedback,
   location: createBrowserLocation(),

@@ -4,6 +4,7 @@ import { TEST_NOW } from '@trade-service/domain/testing';
 import { renderRouter } from 'expo-router/testing-library';
 import { createFakeAuthProviders } from '../../../dev/fakes/device/fake-auth-providers.tsx';
 import { createFakeContacts } from '../../../dev/fakes/device/fake-contacts.ts';
+import { createFakeBilling } from '../../../dev/fakes/device/fake-billing.ts';
 import { createMemoryFileStorage } from '../../../dev/fakes/node/memory-file-storage.ts';
 import { createSqliteOpener } from '../../../dev/fakes/node/node-sqlite.ts';
 import { NativeDateTimePicker } from '../src/adapters/native-date-time-picker.tsx';
@@ -53,6 +54,7 @@ export function createTestDevice(): TestDevice {
       },
     },
     authProviders: createFakeAuthProviders(accountName),
+    billing: createFakeBilling(),
     imagePicker: {
       requestCameraPermission: () => Promise.resolve('granted'),
       takePhoto: () => Promise.resolve(null),

@@ -20,8 +20,8 @@ import { nativeSecureStorage } from './native-secure-storage.ts';
 import { nativeTextRecognizer } from './native-text-recognizer.ts';
 import { openSqliteDatabase } from './open-sqlite-database.ts';
 
-/** The real adapters for everything on the device. The entry point adds the server's address and sign-in. */
-export function createDeviceServices(): Omit<Services, 'serverUrl' | 'authProviders'> {
+/** The real adapters for everything on the device. The entry point adds the server's address, sign-in and billing. */
+export function createDeviceServices(): Omit<Services, 'serverUrl' | 'authProviders' | 'billing'> {
   return {
     fetch,
     clock: { now: () => new Date().toISOString() },

@@ -1,4 +1,4 @@
-import type { Cursor, PullPage, Rows, ServerFeatures, TableName } from '@trade-service/domain';
+import type { CachedSubscription, Cursor, PullPage, Rows, ServerFeatures, TableName } from '@trade-service/domain';
 import type { Generated, Kysely } from 'kysely';
 import type { JsonText } from './json-text.ts';
 
@@ -68,6 +68,7 @@ export interface LocalSchema {
   syncState: {
     cursor: JsonText<Cursor> | null;
     features: JsonText<ServerFeatures> | null;
+    subscription: JsonText<CachedSubscription> | null;
     lastSyncedAt: string | null;
   };
   uploads: { fileId: string };

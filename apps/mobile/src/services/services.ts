@@ -1,6 +1,7 @@
 import type { Coordinates, IdentityProvider } from '@trade-service/domain';
 import type { ComponentType } from 'react';
 import type { SqlConnection } from '../database/sql-connection.ts';
+import type { Billing } from './billing.ts';
 import type { Contacts } from './contacts.ts';
 import type { FilePicker } from './file-picker.ts';
 import type { FileDownloader, FileSharer } from './file-transfer.ts';
@@ -17,6 +18,7 @@ export interface Services {
   fileStorage: FileStorage;
   network: Network;
   authProviders: AuthProvider[];
+  billing: Billing;
   imagePicker: ImagePicker;
   textRecognizer: TextRecognizer;
   contacts: Contacts;
@@ -75,7 +77,7 @@ export interface AuthProvider {
   /** The provider's own button, as its brand rules require. */
   Button: ComponentType<SignInButtonProps>;
   /** Returns an ID token that embeds `nonce`, or null if the user cancelled. */
-  signIn(nonce: string): Promise<{ idToken: string } | null>;
+  signIn(nonce: string): Promise<{ idToken: string; authorizationCode?: string } | null>;
 }
 
 export interface ImagePicker {

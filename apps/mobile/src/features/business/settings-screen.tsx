@@ -1,11 +1,4 @@
-import {
-  countDaysBetween,
-  formatAbn,
-  formatBsb,
-  formatNextNumber,
-  getLocalDate,
-  type Business,
-} from '@trade-service/domain';
+import { formatAbn, formatBsb, formatNextNumber, type Business } from '@trade-service/domain';
 import { router } from 'expo-router';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import FileText from 'lucide-react-native/icons/file-text';
@@ -13,9 +6,9 @@ import Landmark from 'lucide-react-native/icons/landmark';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Plug from 'lucide-react-native/icons/plug';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import Sparkles from 'lucide-react-native/icons/sparkles';
+
 import type { ReactElement } from 'react';
-import { useBusiness, useToday } from '../../sync/account-context.ts';
+import { useBusiness } from '../../sync/account-context.ts';
 import { getSyncSummary, type SyncSummary } from '../../sync/sync-summary.ts';
 import { useLiveQuery } from '../../sync/use-live-query.ts';
 
@@ -26,7 +19,8 @@ import { Screen, ScrollBody } from '../../ui/layout/screen.tsx';
 import { Card } from '../../ui/lists/card.tsx';
 import { Row } from '../../ui/lists/row.tsx';
 import { Section } from '../../ui/lists/section.tsx';
-import { Notice } from '../../ui/notice.tsx';
+import { DeleteAccountCard } from '../account/delete-account-controls.tsx';
+import { SubscriptionCard } from '../subscription/subscription-rows.tsx';
 import { useSignInEmail } from '../auth/session-context.ts';
 import { useSignOut } from '../auth/use-sign-out.ts';
 import { cardPaymentStates } from '../integrations/stripe-card.tsx';
@@ -53,7 +47,7 @@ export function SettingsScreen(): ReactElement {
             onPress={() => router.push('/settings/profile')}
           />
         </Card>
-        <TrialNotice />
+        <SubscriptionCard />
         <Section title="Getting paid">
           <Card>
             <Row
@@ -107,17 +101,10 @@ export function SettingsScreen(): ReactElement {
             />
           </Card>
         </Section>
+        <DeleteAccountCard />
       </ScrollBody>
     </Screen>
   );
-}
-
-function TrialNotice(): ReactElement | null {
-  const { subscriptionState, trialEndsAt, timezone } = useBusiness();
-  const dayCount = countDaysBetween(useToday(), getLocalDate(trialEndsAt, timezone));
-  if (subscriptionState !== 'trial' || dayCount < 0) return null;
-  const detail = dayCount === 0 ? 'Ends today' : `${formatCount(dayCount, 'day')} left`;
-  return <Notice tone="info" icon={Sparkles} title="Free trial" detail={detail} />;
 }
 
 function describeBankDetails({ bankAccount, payId }: Business): string {

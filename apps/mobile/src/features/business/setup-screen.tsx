@@ -12,6 +12,7 @@ import { TextButton } from '../../ui/buttons/text-button.tsx';
 import { Screen, ScrollBody } from '../../ui/layout/screen.tsx';
 import { createStyles } from '../../ui/theme.ts';
 import { useAction } from '../../ui/use-action.ts';
+import { DeleteEmptyAccountButton } from '../account/delete-account-controls.tsx';
 import { useSessionManager, useSignInEmail } from '../auth/session-context.ts';
 import { ContactStep, IdentityStep } from './setup-steps.tsx';
 
@@ -63,6 +64,7 @@ export function SetupScreen(): ReactElement {
         <ScrollBody key="identity">
           <IdentityStep form={form} onSubmit={continueToContact.run} />
           <TextButton label="Use a different account" onPress={signOut.run} />
+          <DeleteEmptyAccountButton />
         </ScrollBody>
       </Screen>
     );

@@ -10,6 +10,8 @@ import { useSessionState } from '../auth/session-context.ts';
 import { SetupScreen } from '../business/setup-screen.tsx';
 import { VisitActionsProvider } from '../jobs/visit-actions-provider.tsx';
 import { PushListener } from '../notifications/push-listener.tsx';
+import { renderGatedScreen } from '../subscription/subscription-gates.tsx';
+import { SubscriptionProvider } from '../subscription/subscription-provider.tsx';
 import { FirstSyncScreen } from '../sync-status/first-sync-screen.tsx';
 import { BusinessProvider } from './business-provider.tsx';
 import { CenteredScreen } from './centered-screen.tsx';
@@ -40,12 +42,14 @@ function BusinessStack(): ReactElement | null {
 
   return (
     <BusinessProvider business={query.data}>
-      <VisitActionsProvider>
-        <Stack screenOptions={{ headerShown: false }}>
-          <Stack.Screen name="(tabs)" />
-        </Stack>
-      </VisitActionsProvider>
-      <PushListener />
+      <SubscriptionProvider>
+        <VisitActionsProvider>
+          <Stack screenOptions={{ headerShown: false }} screenLayout={renderGatedScreen}>
+            <Stack.Screen name="(tabs)" />
+          </Stack>
+        </VisitActionsProvider>
+        <PushListener />
+      </SubscriptionProvider>
     </BusinessProvider>
   );
 }

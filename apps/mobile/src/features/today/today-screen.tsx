@@ -22,6 +22,7 @@ import { useCreateRecord } from '../shell/use-create-record.ts';
 import { useSyncRefreshControl } from '../sync-status/sync-refresh-control.tsx';
 import { NeedsYouSection } from './needs-you-section.tsx';
 import { NextVisitCard } from './next-visit-card.tsx';
+import { SubscriptionWarning } from '../subscription/subscription-rows.tsx';
 import { TodayVisitRow } from './today-visit-row.tsx';
 
 export function TodayScreen(): ReactElement {
@@ -31,6 +32,7 @@ export function TodayScreen(): ReactElement {
   return (
     <TabScreen title={<TodayTitle />}>
       <ScrollBody refreshControl={useSyncRefreshControl()}>
+        <SubscriptionWarning />
         <QueryView query={query}>
           {(visits) => (visits.length > 0 ? <DayVisits visits={visits} /> : <NoVisits />)}
         </QueryView>
