@@ -1,33 +1,20 @@
-import { DomainError, type CardCharge } from '@trade-service/domain';
-import Stripe from 'stripe';
+import type { CardCharge } from '@trade-service/domain';
+import type Stripe from 'stripe';
 import type { AccountStatus, GatewayEvent, PaymentGateway } from '../services/payment-gateway.ts';
-
-export interface StripeOptions {
-  baseUrl: string;
-  checkoutOrigin: string;
-  secretKey: string;
-  /** The signing secret of the Connect webhook endpoint. */
-  webhookSecret: string;
-}
-
-const REQUEST_TIMEOUT_MS = 10_000;
-const STATUS_TIMEOUT_MS = 3000;
+import {
+  createStripeClient,
+  fromEpochSeconds,
+  SHORT_TIMEOUT_OPTIONS,
+  throwUnavailable,
+  verifyEvent,
+  type StripeClientOptions,
+} from './stripe-client.ts';
 
 export function createStripePaymentGateway({
-  baseUrl,
   checkoutOrigin,
-  secretKey,
-  webhookSecret,
-}: StripeOptions): PaymentGateway {
-  const { hostname, port, protocol } = new URL(baseUrl);
-  const stripe = new Stripe(secretKey, {
-    host: hostname,
-    ...(port && { port }),
-    protocol: protocol === 'http:' ? 'http' : 'https',
-    timeout: REQUEST_TIMEOUT_MS,
-    maxNetworkRetries: 1,
-    telemetry: false,
-  });
+  ...clientOptions
+}: StripeClientOptions & { checkoutOrigin: string }): PaymentGateway {
+  const stripe = createStripeClient(clientOptions);
 
   return {
     checkoutOrigin,
@@ -61,11 +48,7 @@ export function createStripePaymentGateway({
 
     getAccountStatus: (accountId) =>
       stripe.v2.core.accounts
-        .retrieve(
-          accountId,
-          { include: ['configuration.merchant', 'requirements'] },
-          { timeout: STATUS_TIMEOUT_MS, maxNetworkRetries: 0 },
-        )
+        .retrieve(accountId, { include: ['configuration.merchant', 'requirements'] }, SHORT_TIMEOUT_OPTIONS)
         .then(toAccountStatus, throwUnavailable),
 
     async createCheckout({ accountId, idempotencyKey, invoiceId, ...request }) {
@@ -115,21 +98,10 @@ export function createStripePaymentGateway({
     },
 
     readEvent(body, signature) {
-      let event: Stripe.Event;
-      try {
-        event = stripe.webhooks.constructEvent(body, signature, webhookSecret);
-      } catch {
-        // The SDK's error holds the whole body, which must not reach the log.
-        throw new DomainError('invalid_signature', 'Stripe-Signature does not match the body');
-      }
-      // A live endpoint also receives the test events of connected accounts.
-      return event.livemode === secretKey.includes('_live_') ? toGatewayEvent(event) : null;
+      const event = verifyEvent(clientOptions, body, signature);
+      return event && toGatewayEvent(event);
     },
   };
-}
-
-function throwUnavailable(error: unknown): never {
-  throw new DomainError('stripe_unavailable', 'The Stripe request failed', { cause: error });
 }
 
 function toAccountStatus({ configuration, requirements }: Stripe.V2.Core.Account): AccountStatus {
@@ -159,9 +131,14 @@ async function loadCharge(
   const refunds: CardCharge['refunds'] = [];
   for await (const { id, amount, created, status } of stripe.refunds.list({ payment_intent: intent.id }, options)) {
     const hasFailed = status === 'failed' || status === 'canceled';
-    refunds.push({ reference: id, amountCents: amount, createdAt: toInstant(created), hasFailed });
+    refunds.push({ reference: id, amountCents: amount, createdAt: fromEpochSeconds(created), hasFailed });
   }
-  return { reference: intent.id, amountCents: amount_total, paidAt: toInstant(intent.latest_charge.created), refunds };
+  return {
+    reference: intent.id,
+    amountCents: amount_total,
+    paidAt: fromEpochSeconds(intent.latest_charge.created),
+    refunds,
+  };
 }
 
 function toGatewayEvent(event: Stripe.Event): GatewayEvent | null {
@@ -176,8 +153,4 @@ function toGatewayEvent(event: Stripe.Event): GatewayEvent | null {
     return typeof chargeReference === 'string' ? { subject: 'refund', accountId, chargeReference } : null;
   }
   return null;
-}
-
-function toInstant(epochSeconds: number): string {
-  return new Date(epochSeconds * 1000).toISOString();
 }
