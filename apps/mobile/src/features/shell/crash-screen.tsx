@@ -1,15 +1,15 @@
 import { router, type ErrorBoundaryProps } from 'expo-router';
-import { hide as hideSplashScreen } from 'expo-splash-screen';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { EmptyState } from '../../ui/states/empty-state.tsx';
 import { CenteredScreen } from './centered-screen.tsx';
 
-/** The error boundary's screen. It restarts from Today, because the screen that threw would throw again. */
+/**
+ * The error boundary of the routes below the root layout, which keeps the session and its database open.
+ * It restarts from Today, because the screen that threw would throw again.
+ */
 export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
-  useEffect(() => hideSplashScreen(), []);
-
   async function restartApp(): Promise<void> {
     await retry();
     router.replace('/');

@@ -1,0 +1,20 @@
+import { crashScreen } from './support/crash-screen.ts';
+import { expect, test } from './support/fixtures.ts';
+
+test('a deep link opens its screen, and Back leads to Today', async ({ phone, page, server }) => {
+  await phone.signInToDemo();
+
+  await page.goto(`${server.url}/settings/integrations`);
+  await expect(phone.getText('Card payments')).toBeVisible();
+  await phone.tap('Back');
+
+  await expect(phone.getText('Also today')).toBeVisible();
+});
+
+test('after a screen throws, Start again returns to Today', async ({ phone }) => {
+  await crashScreen(phone);
+
+  await phone.tap('Start again');
+
+  await expect(phone.getText('Also today')).toBeVisible();
+});
