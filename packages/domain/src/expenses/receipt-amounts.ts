@@ -23,16 +23,19 @@ export function findReceiptAmounts(texts: string[]): ReceiptAmounts | undefined 
 }
 
 /**
- * Gives each lone label the lone amount on the next line. Returns null if any label has none there, which means that
- * the text is in columns or that amounts precede their labels.
+ * Gives each lone label the lone amount on the next line. Returns null if any label is followed by none or by several,
+ * which means that the text is in columns or that amounts precede their labels.
  */
 function joinSplitLines(lines: ReceiptLine[]): ReceiptLine[] | null {
   const joinedLines = lines.map((line, index) => {
-    const nextLine = lines[index + 1];
-    const isSplit = line.kind !== null && line.amountCents === null && nextLine?.hasWords === false;
-    return isSplit ? { ...line, amountCents: nextLine.amountCents } : line;
+    if (line.kind === null || line.amountCents !== null || getLoneAmount(lines[index + 2]) !== null) return line;
+    return { ...line, amountCents: getLoneAmount(lines[index + 1]) };
   });
   return joinedLines.some(({ kind, amountCents }) => kind !== null && amountCents === null) ? null : joinedLines;
+}
+
+function getLoneAmount(line: ReceiptLine | undefined): number | null {
+  return line?.hasWords === false ? line.amountCents : null;
 }
 
 function readLabelledAmounts(lines: ReceiptLine[]): ReceiptAmounts | undefined {

@@ -17,6 +17,9 @@ const FILLER_WORDS = new Set(['a', 'amount', 'amt', 'aud', 'for', 'invoice', 'it
 const AMOUNT_PATTERN =
   /(?:^|[^\d.,$-]|\.\.)(-?\$? ?-?(?:\d{1,3}(?:,\d{3})+\.|\d+[.,])\d\d)(-| ?CR)?(?: ?AUD)?(?: ?[*#])?$/i;
 
+/** Digits just before an amount may be part of it, as in "1 232.00", so the amount is not trusted. */
+const SPLIT_AMOUNT_PATTERN = /\d[.,]? \d[\d,]*[.,]\d\d\D*$/;
+
 export interface ReceiptLine {
   /** Null if the line's words are not a known label. */
   kind: LabelKind | null;
@@ -25,7 +28,7 @@ export interface ReceiptLine {
 }
 
 export function parseReceiptLine(line: string): ReceiptLine {
-  const match = AMOUNT_PATTERN.exec(line);
+  const match = SPLIT_AMOUNT_PATTERN.test(line) ? null : AMOUNT_PATTERN.exec(line);
   // A zero between letters is a misread O, as in "T0TAL".
   const text = line
     .toLowerCase()

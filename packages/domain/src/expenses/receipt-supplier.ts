@@ -7,7 +7,8 @@ const NAME_PREFIX_PATTERN = /^(welcome to|from:|supplier:)\s*/i;
 
 /** A line with one of these comes after the name, so a name that has not been seen by then was not recognised. */
 const DETAIL_PATTERNS = [
-  /^(a\.?b\.?n|a\.?c\.?n|ph|phone|tel|fax|date|description|qty|attn|to|(sub ?)?total|gst|amount)\b/i,
+  /^(a\.?b\.?n|a\.?c\.?n|ph|phone|tel|fax|date|description|qty|attn|to)\b/i,
+  /^((sub ?)?total|gst|amount)( |$)(inc|ex|due|$)/i,
   /^(bill(ed)?|sold|ship|deliver|invoice) to\b|^customer(?! copy)|^account\b/i,
   /\d{3}|\d[.,:/]\d|^\d+[a-z]? |^(shop|unit|level|lot|page) \d|@|www\.|:/i,
 ];
