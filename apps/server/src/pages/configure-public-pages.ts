@@ -1,20 +1,18 @@
-import { hash } from 'node:crypto';
-import { readFile } from 'node:fs/promises';
 import helmet from '@fastify/helmet';
 import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
 import type { App } from '../http/create-app.ts';
 import { describeError } from '../http/describe-error.ts';
+import { registerFontRoutes } from './font-routes.ts';
+import { getHashSource } from './hash-source.ts';
 import { renderMessagePage, stylesheet } from './render-page.ts';
 
 export const tokenParamsSchema = z.object({ token: z.string().regex(/^[\w-]{22}$/) });
 
-const FONT_SUBSETS = ['latin', 'latin-ext', 'vietnamese'];
-
 /** The policy of every public page. A route that needs more extends it in its `helmet` option. */
 export const contentSecurityDirectives = {
   defaultSrc: ["'none'"],
-  styleSrc: [`'sha256-${hash('sha256', stylesheet, 'base64')}'`],
+  styleSrc: [getHashSource(stylesheet)],
   imgSrc: ["'self'", 'data:'],
   fontSrc: ["'self'"],
   formAction: ["'self'"],
@@ -38,19 +36,17 @@ export async function configurePublicPages(app: App): Promise<void> {
   });
 
   app.setNotFoundHandler((_request, reply) => sendUnknownLinkPage(reply));
+  setErrorPages(app, sendUnknownLinkPage);
+  await registerFontRoutes(app);
+}
+
+/** Answers a refused request with `sendNotFoundPage`, and an unexpected failure with a page that asks to try again. */
+export function setErrorPages(app: App, sendNotFoundPage: (reply: FastifyReply) => FastifyReply): void {
   app.setErrorHandler((error, request, reply) => {
     const { statusCode } = describeError(error, request.log);
-    if (statusCode < 500) return sendUnknownLinkPage(reply);
+    if (statusCode < 500) return sendNotFoundPage(reply);
     return sendPage(reply.status(500), renderMessagePage('Something went wrong', 'Please try again in a moment.'));
   });
-
-  for (const subset of FONT_SUBSETS) {
-    const fontUrl = import.meta.resolve(`@fontsource-variable/inter/files/inter-${subset}-wght-normal.woff2`);
-    const font = await readFile(new URL(fontUrl));
-    app.get(`/fonts/inter-${subset}.woff2`, (_request, reply) =>
-      reply.type('font/woff2').header('cache-control', 'public, max-age=2592000').send(font),
-    );
-  }
 }
 
 export function sendPage(reply: FastifyReply, pageHtml: string): FastifyReply {

@@ -1,5 +1,5 @@
-import { hash } from 'node:crypto';
 import { html } from 'ghtml';
+import { getHashSource } from './hash-source.ts';
 import type { Detail } from './render-email.ts';
 
 // The buttons stay hidden without JavaScript or a clipboard. A tap on a value then selects all of it.
@@ -18,7 +18,7 @@ for (const button of navigator.clipboard ? document.querySelectorAll('[data-copy
 }`;
 
 /** What a page's content security policy must allow in `scriptSrc` to show `renderCopyableDetails`. */
-export const copyScriptSource = `'sha256-${hash('sha256', copyScript, 'base64')}'`;
+export const copyScriptSource = getHashSource(copyScript);
 
 export function renderCopyableDetails(details: Detail[]): string {
   const rows = details.map(

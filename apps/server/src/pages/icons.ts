@@ -13,7 +13,7 @@ export const icons = {
   unlink: readIcon('unlink'),
 };
 
-function readIcon(name: string): string {
+export function readIcon(name: string): string {
   const svg = readFileSync(new URL(import.meta.resolve(`lucide-static/icons/${name}.svg`)), 'utf8');
-  return svg.replace('<svg', '<svg aria-hidden="true"');
+  return svg.replace('<svg', '<svg aria-hidden="true"').replace(/\s+/g, ' ');
 }

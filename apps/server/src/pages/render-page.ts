@@ -7,10 +7,22 @@ import { icons } from './icons.ts';
 
 const colorVariables = Object.entries(lightColors).map(([name, value]) => `--${name}: ${value};`);
 
+/** The colour variables and fonts that every stylesheet starts with. */
+export const baseStylesheet = `:root { ${colorVariables.join(' ')} }\n${readFileSync(new URL('fonts.css', import.meta.url), 'utf8')}`;
+
 /** Inlined in every page, which saves a round trip on a slow connection. */
-export const stylesheet = `:root { ${colorVariables.join(' ')} }\n${readFileSync(new URL('page.css', import.meta.url), 'utf8')}`;
+export const stylesheet = baseStylesheet + readFileSync(new URL('page.css', import.meta.url), 'utf8');
 
 export function renderPage(title: string, bodyHtml: string, headHtml = ''): string {
+  return renderHtmlDocument(
+    title,
+    bodyHtml,
+    html`<link rel="icon" href="data:," /><style>!${stylesheet}</style>!${headHtml}`,
+  );
+}
+
+/** Returns a page with no stylesheet or icon but those in `headHtml`. */
+export function renderHtmlDocument(title: string, bodyHtml: string, headHtml: string): string {
   return html`<!doctype html>
     <html lang="en-AU">
       <head>
@@ -18,8 +30,6 @@ export function renderPage(title: string, bodyHtml: string, headHtml = ''): stri
         <meta name="viewport" content="width=device-width, initial-scale=1" />
         <meta name="format-detection" content="telephone=no" />
         <title>${title}</title>
-        <link rel="icon" href="data:," />
-        <style>!${stylesheet}</style>
         !${headHtml}
       </head>
       <body>!${bodyHtml}</body>

@@ -1,0 +1,31 @@
+import type { Dependencies } from '../../../dependencies.ts';
+import type { App } from '../../../http/create-app.ts';
+import { registerFontRoutes } from '../../../pages/font-routes.ts';
+import { configureWebsitePages, sendUnknownSitePage } from '../configure-website-pages.ts';
+import { registerPublishedSiteRoutes } from '../site-routes.ts';
+import { loadSiteByDomain } from '../site.ts';
+import { isVerifiedDomain } from './verified-domain.ts';
+
+/**
+ * Passes each request for a verified domain from `app` to `domainApp`, which is given one website's routes and no others.
+ * Call it before `app` has routes or scopes, so that its hook runs first.
+ */
+export async function routeCustomDomains(app: App, domainApp: App, dependencies: Dependencies): Promise<void> {
+  await configureWebsitePages(domainApp);
+  await registerFontRoutes(domainApp);
+  registerPublishedSiteRoutes(domainApp, dependencies, {
+    route: '',
+    loadSite: ({ hostname }) => loadSiteByDomain(dependencies, hostname),
+  });
+  domainApp.setNotFoundHandler((_request, reply) => sendUnknownSitePage(reply));
+  await domainApp.ready();
+
+  app.addHook('onClose', () => domainApp.close());
+  app.addHook('onRequest', async (request, reply) => {
+    // `/health` reports on the process, so it must answer under any Host while the database is down.
+    if (request.routeOptions.url === '/health') return;
+    if (!(await isVerifiedDomain(dependencies, request.hostname))) return;
+    reply.hijack();
+    domainApp.routing(request.raw, reply.raw);
+  });
+}
