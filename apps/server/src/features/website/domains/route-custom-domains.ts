@@ -6,6 +6,9 @@ import { registerPublishedSiteRoutes } from '../site-routes.ts';
 import { loadSiteByDomain } from '../site.ts';
 import { isVerifiedDomain } from './verified-domain.ts';
 
+/** These give their own answer, under any Host, while the database is unreachable. */
+const STATUS_ROUTES = ['/health', '/ready'];
+
 /**
  * Passes each request for a verified domain from `app` to `domainApp`, which is given one website's routes and no others.
  * Call it before `app` has routes or scopes, so that its hook runs first.
@@ -22,9 +25,11 @@ export async function routeCustomDomains(app: App, domainApp: App, dependencies:
 
   app.addHook('onClose', () => domainApp.close());
   app.addHook('onRequest', async (request, reply) => {
-    // `/health` reports on the process, so it must answer under any Host while the database is down.
-    if (request.routeOptions.url === '/health') return;
-    if (!(await isVerifiedDomain(dependencies, request.hostname))) return;
+    const isCustomDomain = await isVerifiedDomain(dependencies, request.hostname).catch((error: unknown) => {
+      if (STATUS_ROUTES.includes(request.routeOptions.url ?? '')) return false;
+      throw error;
+    });
+    if (!isCustomDomain) return;
     reply.hijack();
     domainApp.routing(request.raw, reply.raw);
   });

@@ -1,0 +1,46 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+import { FormTextField } from '../../ui/forms/form-fields.tsx';
+import { FormModal } from '../../ui/forms/form-screen.tsx';
+import { listTextSchemas } from './list-text.ts';
+import { useEditWebsite } from './use-website.ts';
+
+export type ListField = keyof typeof listTextSchemas;
+
+const wording = {
+  services: { title: 'Services', label: 'The work you do', hint: 'One on each line, most important first.' },
+  areas: {
+    title: 'Service areas',
+    label: 'Suburbs, towns or regions',
+    hint: 'One on each line, or separated by commas. The first goes in your page title.',
+  },
+};
+
+interface ListModalProps {
+  field: ListField;
+  items: string[];
+  onClose: () => void;
+}
+
+export function ListModal({ field, items, onClose }: ListModalProps): ReactElement {
+  const editWebsite = useEditWebsite();
+  const { title, label, hint } = wording[field];
+  const form = useForm({
+    resolver: zodResolver(z.object({ items: listTextSchemas[field] })),
+    defaultValues: { items: items.join('\n') },
+  });
+
+  return (
+    <FormModal
+      title={title}
+      submitLabel="Save"
+      form={form}
+      onSubmit={(values) => editWebsite(() => ({ [field]: values.items }))}
+      onClose={onClose}
+    >
+      <FormTextField control={form.control} name="items" label={label} hint={hint} kind="article" autoFocus />
+    </FormModal>
+  );
+}
