@@ -2,7 +2,7 @@ import { isDomainConnected, type Website } from '@trade-service/domain';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import type { ReactElement } from 'react';
 import { useServices } from '../../services/services-context.ts';
-import { useAccount } from '../../sync/account-context.ts';
+import { useAccount, useBusiness } from '../../sync/account-context.ts';
 import { Button } from '../../ui/buttons/button.tsx';
 import { TextButton } from '../../ui/buttons/text-button.tsx';
 import { BackHeader, RecordHeading } from '../../ui/layout/headers.tsx';
@@ -11,17 +11,21 @@ import { Notice } from '../../ui/notice.tsx';
 import { useAction } from '../../ui/use-action.ts';
 import { OfflineBanner } from '../sync-status/offline-banner.tsx';
 import { DnsRecordSection } from './dns-record-section.tsx';
+import { findWebsite } from './use-website.ts';
 import { checkDomain, removeDomain } from './website-commands.ts';
 import { getDomainBadge } from './website-status.ts';
 
 export function DomainSetup({ website, domain }: { website: Website; domain: string }): ReactElement {
   const { feedback } = useServices();
   const account = useAccount();
+  const businessId = useBusiness().id;
   const isConnected = isDomainConnected(website);
 
   const checkRecords = useAction(async () => {
     await checkDomain(account);
-    feedback.showToast('Checked just now', 'success');
+    const checkedWebsite = await findWebsite(account.database.reader, { businessId });
+    if (checkedWebsite && isDomainConnected(checkedWebsite)) feedback.showToast('Your domain is connected', 'success');
+    else feedback.showToast('Not connected yet', 'error');
   });
   const disconnectDomain = useAction(async () => {
     const isConfirmed =

@@ -23,6 +23,6 @@ export function useEditWebsite(): EditWebsite {
   };
 }
 
-function findWebsite(reader: LocalReader, { businessId }: { businessId: string }): Promise<Website | null> {
+export function findWebsite(reader: LocalReader, { businessId }: { businessId: string }): Promise<Website | null> {
   return findRow(reader, 'websites', getWebsiteId(businessId));
 }
