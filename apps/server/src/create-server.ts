@@ -13,6 +13,8 @@ import { emailReceipt } from './features/invoices/send-follow-up.ts';
 import { enqueueSeriesExtensions, EXTEND_SERIES_CRON, extendBusinessSeries } from './features/jobs/extend-series.ts';
 import { checkPushReceipts, pushNotification } from './features/notifications/push-notifications.ts';
 import { endTracking } from './features/visits/tracking-sessions.ts';
+import { CHECK_DOMAINS_CRON, enqueueDomainChecks, runDomainCheck } from './features/website/domains/check-domain.ts';
+import { routeCustomDomains } from './features/website/domains/route-custom-domains.ts';
 import { createApp, type App } from './http/create-app.ts';
 import { deleteExpiredRateLimits, RATE_LIMIT_CLEANUP_CRON } from './http/rate-limit.ts';
 import { registerOpenApi } from './http/status-routes.ts';
@@ -66,6 +68,8 @@ export async function createServer({
   await taskQueue.schedule('enqueueReminders', REMINDER_CRON, () => enqueueReminders(dependencies));
   await taskQueue.startWorker('pushNotification', (task) => pushNotification(dependencies, task));
   await taskQueue.startWorker('checkPushReceipts', (task) => checkPushReceipts(dependencies, task));
+  await taskQueue.startWorker('checkDomain', (task) => runDomainCheck(dependencies, task));
+  await taskQueue.schedule('enqueueDomainChecks', CHECK_DOMAINS_CRON, () => enqueueDomainChecks(dependencies));
   await taskQueue.startWorker('endTracking', (task) => endTracking(dependencies, task));
   await taskQueue.startWorker('expireTracking', (task) => endTracking(dependencies, task));
   await taskQueue.startWorker('extendBusinessSeries', (task) => extendBusinessSeries(dependencies, task));
@@ -76,6 +80,7 @@ export async function createServer({
   );
 
   const app = createApp(logger, trustedProxies);
+  await routeCustomDomains(app, createApp(logger, trustedProxies), dependencies);
   await registerOpenApi(app, dependencies);
   registerRoutes(app, dependencies);
   // Long polls end with the listener, and must end before the HTTP server can close.

@@ -31,6 +31,8 @@ import { quoteKind } from './features/quotes/quote-kind.ts';
 import { registerPublicBookingRoutes } from './features/visits/public-booking-routes.ts';
 import { registerPublicTrackingRoutes } from './features/visits/public-tracking-routes.ts';
 import { registerVisitRoutes } from './features/visits/visit-routes.ts';
+import { registerPublicWebsiteRoutes } from './features/website/public-website-routes.ts';
+import { registerWebsiteRoutes } from './features/website/website-routes.ts';
 import type { App } from './http/create-app.ts';
 import { consumeRateLimit } from './http/rate-limit.ts';
 import { registerStatusRoutes } from './http/status-routes.ts';
@@ -65,6 +67,7 @@ export function registerRoutes(app: App, dependencies: Dependencies): void {
     registerFormReportRoutes(ownerScope, dependencies);
     registerStripeRoutes(ownerScope, dependencies);
     registerVisitRoutes(ownerScope, dependencies);
+    registerWebsiteRoutes(ownerScope, dependencies);
     registerPushTokenRoute(ownerScope, dependencies);
     registerExportRoutes(ownerScope, dependencies);
     await registerClientImportRoutes(ownerScope, dependencies);
@@ -81,6 +84,8 @@ export function registerRoutes(app: App, dependencies: Dependencies): void {
     await reportScope.register(formBody);
     registerDeliveryReportRoutes(reportScope, dependencies);
   });
+
+  app.register((websiteScope: App) => registerPublicWebsiteRoutes(websiteScope, dependencies));
 
   app.register(async (publicScope: App) => {
     await publicScope.register(formBody);

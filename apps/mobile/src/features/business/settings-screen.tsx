@@ -27,6 +27,7 @@ import { cardPaymentStates } from '../integrations/stripe-card.tsx';
 import { FormsRow } from '../forms/forms-row.tsx';
 import { ExportRow } from '../exports/export-row.tsx';
 import { NotificationsRow } from '../notifications/notifications-row.tsx';
+import { WebsiteRow } from '../website/website-row.tsx';
 import { BusinessLogo } from './business-logo.tsx';
 
 export function SettingsScreen(): ReactElement {
@@ -46,6 +47,7 @@ export function SettingsScreen(): ReactElement {
             lineCount={2}
             onPress={() => router.push('/settings/profile')}
           />
+          <WebsiteRow />
         </Card>
         <SubscriptionCard />
         <Section title="Getting paid">

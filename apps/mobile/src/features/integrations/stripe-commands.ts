@@ -1,6 +1,6 @@
-import { emptyResponseSchema, onboardingResponseSchema } from '@trade-service/domain';
-import { noop } from 'es-toolkit/function';
+import { onboardingResponseSchema } from '@trade-service/domain';
 import type { Account } from '../../sync/account.ts';
+import { runCommand } from '../../sync/run-command.ts';
 
 /** Returns the address of Stripe's onboarding form for the business, whose account the first call creates. */
 export async function startStripeOnboarding(account: Account): Promise<string> {
@@ -19,11 +19,4 @@ export function disconnectStripe(account: Account): Promise<void> {
 
 export function addPaymentLink(account: Account, invoiceId: string): Promise<void> {
   return runCommand(account, `/api/invoices/${invoiceId}/payment-link`);
-}
-
-async function runCommand({ sync, api }: Account, path: string): Promise<void> {
-  await sync.flush();
-  await api.post(path, {}, emptyResponseSchema);
-  // The command has succeeded; if this pull fails, a background retry brings the rows.
-  await sync.flush().catch(noop);
 }

@@ -13,6 +13,8 @@ import { Field, type FieldProps } from './field.tsx';
 const inputKinds = {
   sentence: { autoCapitalize: 'sentences' },
   paragraph: { autoCapitalize: 'sentences', multiline: true },
+  article: { autoCapitalize: 'sentences', multiline: true },
+  url: { inputMode: 'url', autoCapitalize: 'none', autoCorrect: false },
   name: { autoCapitalize: 'words', autoCorrect: false },
   address: { autoCapitalize: 'words', autoCorrect: false, autoComplete: 'street-address' },
   email: { inputMode: 'email', autoCapitalize: 'none', autoCorrect: false, autoComplete: 'email' },
@@ -49,6 +51,7 @@ export function TextField({
   const styles = useStyles();
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
+  const isMultiline = 'multiline' in inputKinds[kind];
   const returnKeyProps: TextInputProps = {
     enterKeyHint: onSubmit ? 'done' : 'next',
     submitBehavior: 'submit',
@@ -64,14 +67,14 @@ export function TextField({
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.textSecondary}
           selectionColor={colors.primary}
-          style={[styles.input, kind === 'paragraph' && styles.paragraphInput]}
+          style={[styles.input, isMultiline && styles.paragraphInput, kind === 'article' && styles.articleInput]}
           onFocus={() => setIsFocused(true)}
           onBlur={() => {
             setIsFocused(false);
             onBlur?.();
           }}
           {...inputKinds[kind]}
-          {...(kind !== 'paragraph' && returnKeyProps)}
+          {...(!isMultiline && returnKeyProps)}
           {...inputProps}
         />
         {error !== undefined && <Icon glyph={CircleAlert} color="danger" />}
@@ -103,5 +106,6 @@ const useStyles = createStyles((colors) => ({
     fontFamily: fontFamilies[400],
     fontSize: 16,
   },
+  articleInput: { minHeight: 220 },
   paragraphInput: { minHeight: 88, paddingVertical: spacing.md, textAlignVertical: 'top' },
 }));
