@@ -1,4 +1,4 @@
-import type { XeroRecordKind } from '@trade-service/domain';
+import type { XeroRecordKind, XeroSettings } from '@trade-service/domain';
 import type { Generated, GeneratedAlways } from 'kysely';
 
 export interface OrganisationKey {
@@ -25,6 +25,8 @@ export interface XeroTables {
     refreshedAt: string;
   };
   xeroSyncStates: OrganisationKey & {
+    /** The settings last saved, which setup offers again after a disconnect. */
+    settings: XeroSettings;
     /** Rows up to this `version` have been added to `xeroPendingRecords`. */
     scannedVersion: Generated<number>;
     /** Changes made in Xero before this instant have been added to `xeroPendingRecords`. */

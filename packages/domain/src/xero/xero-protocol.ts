@@ -26,6 +26,7 @@ export const xeroAccountsResponseSchema = z.object({
   choices: xeroAccountChoicesSchema,
   /** `expenses` is null if the organisation lacks the accounts for them. */
   suggestedSettings: xeroSettingsSchema,
+  shouldSendExpenses: z.boolean(),
 });
 export type XeroAccountsResponse = z.infer<typeof xeroAccountsResponseSchema>;
 

@@ -29,6 +29,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       created_at timestamptz not null
     );
     create index on xero_problems (business_id, version);
+    create index on xero_problems (business_id, record_id);
 
     create table xero_authorizations (
       business_id uuid primary key references businesses on delete cascade,
@@ -46,6 +47,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
 
     create table xero_sync_states (
       ${organisationColumns},
+      settings jsonb not null,
       scanned_version bigint not null default 0,
       polled_at timestamptz,
       started_at timestamptz not null,

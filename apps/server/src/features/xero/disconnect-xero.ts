@@ -1,6 +1,7 @@
 import type { Dependencies } from '../../dependencies.ts';
 import { XeroError } from '../../services/xero-gateway.ts';
 import { writeBusiness } from '../../sync/write-business.ts';
+import { deleteProblems } from './save-report.ts';
 
 /**
  * Deletes the business's tokens and revokes them. It succeeds if Xero is unreachable, since the tokens are gone either way.
@@ -15,15 +16,10 @@ export async function disconnectXero(dependencies: Dependencies, businessId: str
     .returning('encryptedRefreshToken')
     .executeTakeFirst();
 
-  await writeBusiness(dependencies, businessId, async ({ store }, transaction) => {
+  await writeBusiness(dependencies, businessId, async (context, transaction) => {
     await transaction.deleteFrom('xeroAuthorizations').where('businessId', '=', businessId).execute();
-    const problems = await transaction
-      .selectFrom('xeroProblems')
-      .select('id')
-      .where('businessId', '=', businessId)
-      .execute();
-    for (const { id } of problems) await store.delete('xeroProblems', id);
-    await store.delete('xeroConnections', businessId);
+    await deleteProblems(context, transaction);
+    await context.store.delete('xeroConnections', businessId);
   });
   if (!tokens) return;
 
