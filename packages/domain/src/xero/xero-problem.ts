@@ -14,7 +14,11 @@ export const xeroProblemCauseSchema = z.discriminatedUnion('code', [
   xeroRejectionSchema,
   z.object({ code: z.literal('contact_archived'), contactName: z.string() }),
   z.object({ code: z.literal('voided_in_xero') }),
-  z.object({ code: z.enum(['total_differs', 'gst_differs', 'balance_differs']), localCents: z.int(), xeroCents: z.int() }),
+  z.object({
+    code: z.enum(['total_differs', 'gst_differs', 'balance_differs']),
+    localCents: z.int(),
+    xeroCents: z.int(),
+  }),
   z.object({ code: z.enum(['overpaid', 'refund_needs_note']), amountCents: z.int() }),
   z.object({ code: z.literal('payment_removed'), paymentId: idSchema, amountCents: z.int() }),
   z.object({

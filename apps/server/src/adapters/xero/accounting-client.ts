@@ -86,7 +86,10 @@ export function createAccountingClient(
 
     const results = readElements(response, { name, schema: z.unknown() });
     if (results.length !== elements.length) {
-      throw new XeroError('outage', `${method} /${name} returned ${results.length} results; expected ${elements.length}`);
+      throw new XeroError(
+        'outage',
+        `${method} /${name} returned ${results.length} results; expected ${elements.length}`,
+      );
     }
     return results.map((result) => {
       const elementRejection = findRejection(result);

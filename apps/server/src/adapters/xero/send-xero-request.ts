@@ -40,7 +40,8 @@ export async function sendXeroRequest(
 export function parseXeroResponse<Body>({ status, body }: XeroResponse, schema: z.ZodType<Body>): Body {
   if (status >= 300) throw new XeroError('outage', `Response has status ${status}; expected 200`);
   const result = schema.safeParse(body);
-  if (!result.success) throw new XeroError('outage', `Response has an unexpected body: ${z.prettifyError(result.error)}`);
+  if (!result.success)
+    throw new XeroError('outage', `Response has an unexpected body: ${z.prettifyError(result.error)}`);
   return result.data;
 }
 

@@ -45,7 +45,11 @@ export function createXeroGateway({ clientId, clientSecret, loginUrl, identityUr
       throw new XeroError('unauthorized', `grant_type ${fields.grant_type} returned invalid_grant`);
     }
     const tokens = parseXeroResponse(response, tokensSchema);
-    return { accessToken: tokens.access_token, refreshToken: tokens.refresh_token, expiresInSeconds: tokens.expires_in };
+    return {
+      accessToken: tokens.access_token,
+      refreshToken: tokens.refresh_token,
+      expiresInSeconds: tokens.expires_in,
+    };
   }
 
   return {

@@ -78,7 +78,11 @@ export function createXeroLedger(client: AccountingClient): XeroLedger {
     createInvoices: (invoices) => client.writeBatch('PUT', collections.invoices, invoices.map(buildInvoiceBody)),
 
     voidInvoice: (id) =>
-      client.write({ method: 'POST', path: `/Invoices/${id}`, body: { Invoices: [{ InvoiceID: id, Status: 'VOIDED' }] } }),
+      client.write({
+        method: 'POST',
+        path: `/Invoices/${id}`,
+        body: { Invoices: [{ InvoiceID: id, Status: 'VOIDED' }] },
+      }),
 
     createPayments: (payments) => client.writeBatch('PUT', collections.payments, payments.map(buildPaymentBody)),
 
@@ -112,7 +116,10 @@ export function createXeroLedger(client: AccountingClient): XeroLedger {
       client.writeBatch(
         'POST',
         collections.bankTransactions,
-        transactions.map((transaction) => ({ ...buildBankTransactionBody(transaction), BankTransactionID: transaction.id })),
+        transactions.map((transaction) => ({
+          ...buildBankTransactionBody(transaction),
+          BankTransactionID: transaction.id,
+        })),
       ),
 
     async deleteBankTransaction(id) {

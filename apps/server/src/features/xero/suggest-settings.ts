@@ -49,7 +49,11 @@ export function listAccountChoices(accounts: XeroAccount[]): XeroAccountChoices 
 }
 
 /** Keeps each account of `previous` that is still a choice, and suggests one for the rest. */
-export function suggestSettings(choices: XeroAccountChoices, previous: XeroSettings | null, today: string): XeroSettings {
+export function suggestSettings(
+  choices: XeroAccountChoices,
+  previous: XeroSettings | null,
+  today: string,
+): XeroSettings {
   const canSendExpenses = choices.bank.length > 0 && choices.expense.length > 0;
   return {
     startDate: previous?.startDate ?? today,

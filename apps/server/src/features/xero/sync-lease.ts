@@ -14,11 +14,10 @@ const leaseExpiry = sql<string>`now() + interval '7 minutes'`;
 
 /** The right to sync one business with one organisation. It expires if its process stops. */
 export interface SyncLease {
-  /** As it was when the lease was acquired. */
   state: Selectable<SyncState>;
   /** Renews the lease before each request, and refuses the request if another process has taken it. */
   authorizer: XeroAuthorizer;
-  update(changes: Updateable<SyncState>): Promise<void>;
+  savePolledAt(polledAt: string): Promise<void>;
   release(changes: Updateable<SyncState>): Promise<void>;
 }
 
@@ -58,7 +57,10 @@ export async function acquireLease(dependencies: Dependencies, key: Organisation
       },
     },
 
-    update: async (changes) => void (await leaseQuery.set(changes).execute()),
+    async savePolledAt(polledAt) {
+      await leaseQuery.set({ polledAt }).execute();
+      state.polledAt = polledAt;
+    },
 
     async release(changes) {
       await leaseQuery.set({ ...changes, idempotencySeed, leaseId: null, leaseExpiresAt: null }).execute();

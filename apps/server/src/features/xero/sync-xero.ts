@@ -8,7 +8,13 @@ import { syncClients } from './contacts/sync-clients.ts';
 import { syncExpenses } from './expenses/sync-expenses.ts';
 import { syncReceipts } from './expenses/sync-receipts.ts';
 import { syncInvoices } from './invoices/sync-invoices.ts';
-import { countPendingRecords, listNextBatch, queueRecords, scanChanges, type PendingRecord } from './pending-records.ts';
+import {
+  countPendingRecords,
+  listNextBatch,
+  queueRecords,
+  scanChanges,
+  type PendingRecord,
+} from './pending-records.ts';
 import { saveReport } from './save-report.ts';
 import { SyncReport, type SyncBatch } from './sync-batch.ts';
 import { acquireLease, type SyncLease } from './sync-lease.ts';
@@ -87,7 +93,7 @@ async function pollChanges({ dependencies: { database, clock }, key, lease, ledg
     const records = recordIds.map((recordId) => ({ recordKind: 'invoice' as const, recordId }));
     await queueRecords(database, key, records);
   }
-  await lease.update({ polledAt });
+  await lease.savePolledAt(polledAt);
 }
 
 async function syncPendingRecords(run: SyncRun): Promise<void> {
@@ -157,8 +163,8 @@ async function finishRun(run: SyncRun, { failureCount, ...changes }: SyncOutcome
 
     if (changes.delay) return changes.delay.retryAt;
     if (connection.status !== 'active') return addMinutes(createdAt, 24 * 60);
-    // A receipt that a phone has yet to upload is checked for at each sync, without a request to Xero.
-    const hasBacklog = Object.keys(waitingCounts).length > 0;
+    // A receipt may never be uploaded, so it waits for the next sync without hastening it.
+    const hasBacklog = Object.keys(waitingCounts).some((recordKind) => recordKind !== 'receipt');
     return hasBacklog ? addMinutes(createdAt, 0.5) : getNextPollAt(run);
   });
   await lease.release({ nextSyncAt, failureCount });

@@ -5,7 +5,12 @@ const MAX_NAME_LENGTH = 245;
 
 /** Xero refuses angle brackets and repeated spaces in a name. */
 export function toContactName(name: string): string {
-  return name.replace(/[<>\s]+/g, ' ').slice(0, MAX_NAME_LENGTH).trim() || 'Unnamed';
+  return (
+    name
+      .replace(/[<>\s]+/g, ' ')
+      .slice(0, MAX_NAME_LENGTH)
+      .trim() || 'Unnamed'
+  );
 }
 
 /** Xero compares names without regard to case. */

@@ -97,7 +97,8 @@ async function linkContacts(
     outcomes.set(source.id, saved ? { contactId: saved.id } : { cause: rejection });
     if (!saved) continue;
     await links.save(kind, source.id, { xeroId: saved.id, snapshot: getContactFields(source) });
-    if (kind === 'client') report.addEvent({ recordKind: kind, recordId: source.id, recordName: saved.name }, 'created');
+    if (kind === 'client')
+      report.addEvent({ recordKind: kind, recordId: source.id, recordName: saved.name }, 'created');
   }
   return outcomes;
 }
@@ -123,7 +124,8 @@ async function findMatchingContact(
 function hasConflictingDetails({ email, phone }: ContactFields, contact: XeroContact): boolean {
   const comparisons: boolean[] = [];
   if (email && contact.email) comparisons.push(email.toLowerCase() === contact.email.toLowerCase());
-  if (phone && contact.phones.length > 0) comparisons.push(contact.phones.map(getLocalDigits).includes(getLocalDigits(phone)));
+  if (phone && contact.phones.length > 0)
+    comparisons.push(contact.phones.map(getLocalDigits).includes(getLocalDigits(phone)));
   return comparisons.length > 0 && !comparisons.includes(true);
 }
 

@@ -58,7 +58,11 @@ export async function findOrCreateInvoices(batch: SyncBatch, invoices: Invoice[]
   return pairs;
 }
 
-function buildInvoice({ dependencies, business, settings }: SyncBatch, invoice: Invoice, contactId: string): NewInvoice {
+function buildInvoice(
+  { dependencies, business, settings }: SyncBatch,
+  invoice: Invoice,
+  contactId: string,
+): NewInvoice {
   const { id, number, issueDate, dueDate, title } = invoice;
   const url = getInvoiceLink(dependencies.publicUrl, invoice);
   if (number === null || issueDate === null || dueDate === null || url === null) {

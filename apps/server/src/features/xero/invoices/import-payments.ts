@@ -36,7 +36,8 @@ export async function importPayments(batch: SyncBatch, state: InvoiceState): Pro
     .map((xeroPayment) => buildImportedPayment(batch, invoice.id, xeroPayment));
   const withdrawals = listStandingPayments(state).filter(
     (payment) =>
-      isFromXeroOrganisation(payment, key.organisationId) && !countedPayments.map(getRef).includes(payment.externalRef ?? ''),
+      isFromXeroOrganisation(payment, key.organisationId) &&
+      !countedPayments.map(getRef).includes(payment.externalRef ?? ''),
   );
   if (additions.length === 0 && withdrawals.length === 0) return;
 

@@ -63,7 +63,11 @@ async function findOrCreateCreditNotes(batch: SyncBatch, states: InvoiceState[])
   return credits;
 }
 
-function buildCreditNote({ settings }: SyncBatch, { invoice, remote }: InvoiceState, note: AdjustmentNote): NewCreditNote {
+function buildCreditNote(
+  { settings }: SyncBatch,
+  { invoice, remote }: InvoiceState,
+  note: AdjustmentNote,
+): NewCreditNote {
   return {
     contactId: remote.contactId,
     number: note.number ?? '',

@@ -22,7 +22,11 @@ export async function syncInvoices(batch: SyncBatch, invoiceIds: string[]): Prom
     const state = await loadState(batch, pair);
     await importPayments(batch, state);
     if (!pair.remote.isVoid) states.push(state);
-    else report.addProblem(pair.record, pair.invoice.status === 'void' ? compareBalances(state) : { code: 'voided_in_xero' });
+    else
+      report.addProblem(
+        pair.record,
+        pair.invoice.status === 'void' ? compareBalances(state) : { code: 'voided_in_xero' },
+      );
   }
 
   await pushPayments(batch, states);
