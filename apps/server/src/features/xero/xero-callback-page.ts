@@ -8,7 +8,7 @@ import { renderPage } from '../../pages/render-page.ts';
 import { XeroError } from '../../services/xero-gateway.ts';
 import { completeConsent, consumeState, XERO_CALLBACK_PATH } from './connect-xero.ts';
 
-const INTEGRATIONS_DEEP_LINK = 'tradeservice://settings/integrations';
+const SETTINGS_DEEP_LINK = 'tradeservice://settings';
 
 const outcomes = {
   setup: { icon: icons.check, heading: 'Xero is connected', message: 'Go back to the app to check your accounts.' },
@@ -22,12 +22,14 @@ export function registerXeroCallbackPage(app: App, dependencies: Dependencies): 
   const querystring = z.object({ state: z.string().max(100), code: z.string().max(2000).optional() });
 
   app.get(XERO_CALLBACK_PATH, { schema: { querystring }, exposeHeadRoute: false }, async ({ query }, reply) => {
-    const { icon, heading, message } = outcomes[await handleCallback(dependencies, query)];
+    const outcome = await handleCallback(dependencies, query);
+    const { icon, heading, message } = outcomes[outcome];
+    const appLink = `${SETTINGS_DEEP_LINK}/${outcome === 'setup' ? 'xero-setup' : 'integrations'}`;
     const body = html`<main class="card message">
       <span class="emblem">!${icon}</span>
       <h1>${heading}</h1>
       <p>${message}</p>
-      <a class="button primary" href="${INTEGRATIONS_DEEP_LINK}">Back to the app</a>
+      <a class="button primary" href="${appLink}">Back to the app</a>
     </main>`;
     return sendPage(reply, renderPage(heading, body));
   });
