@@ -56,6 +56,7 @@ console.log(`
   App preview      ${previewUrl}   (the first load bundles the app, which takes about a minute)
   Dev inbox        ${serverUrl}${INBOX_PATH}
   Fake Stripe      ${serverUrl}/dev/stripe
+  Fake Xero        ${serverUrl}/dev/xero
   Fake DNS         ${serverUrl}/dev/dns
   Server           ${serverUrl}
   Phone bundler    http://${host}:${phonePort}

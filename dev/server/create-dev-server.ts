@@ -23,6 +23,8 @@ import { FAKE_STRIPE_SECRETS, type FakeStripe } from '../fakes/stripe/fake-strip
 import { startFakeStripe } from '../fakes/stripe/start-fake-stripe.ts';
 import { createFakeDnsResolver, type FakeDns } from '../fakes/server/fake-dns.ts';
 import { registerDnsPage } from './dns-page.ts';
+import type { FakeXero } from '../fakes/xero/fake-xero.ts';
+import { startFakeXero } from '../fakes/xero/start-fake-xero.ts';
 import { registerInboxPage } from './inbox-page.ts';
 
 export interface DevServerOptions {
@@ -40,6 +42,7 @@ export interface DevServer {
   dependencies: Dependencies;
   inbox: Inbox;
   stripe: FakeStripe;
+  xero: FakeXero;
   apple: FakeApple;
   dns: FakeDns;
 }
@@ -56,6 +59,7 @@ export async function createDevServer({
   const smtpServer = await startFakeSmtpServer(inbox);
   const apple = await startFakeApple();
   const { stripe, close: closeStripe } = await startFakeStripe(options.publicUrl, clock);
+  const { xero, xeroGateway, close: closeXero } = await startFakeXero(options.publicUrl, clock);
   const { app, dependencies } = await createServer({
     ...options,
     mapTiles: getFakeMapTiles(options.publicUrl),
@@ -70,7 +74,7 @@ export async function createDevServer({
       smsSender: createFakeSmsSender(inbox),
       pushSender: createFakePushSender(inbox),
       routePlanner: null,
-      xeroGateway: null,
+      xeroGateway,
       dnsResolver: createFakeDnsResolver(dns),
       paymentGateway: createStripePaymentGateway({
         ...FAKE_STRIPE_SECRETS,
@@ -91,10 +95,12 @@ export async function createDevServer({
   if (previewOrigin) app.register(cors, { origin: previewOrigin, methods: ['GET', 'POST', 'PUT'], maxAge: 3600 });
   registerInboxPage(app, inbox, options.publicUrl);
   app.get('/dev/stripe', (_request, reply) => reply.redirect(stripe.url));
+  app.get('/dev/xero', (_request, reply) => reply.redirect(xero.url));
   registerFakeMapTiles(app);
   registerDnsPage(app, dns);
   app.addHook('onClose', smtpServer.close);
   app.addHook('onClose', closeStripe);
+  app.addHook('onClose', closeXero);
   app.addHook('onClose', apple.close);
-  return { app, dependencies, inbox, apple, dns, stripe };
+  return { app, dependencies, xero, inbox, apple, dns, stripe };
 }

@@ -64,6 +64,14 @@ const appleKeySchema = z.object({
   APPLE_BASE_URL: z.url().default('https://appleid.apple.com'),
 });
 
+const xeroSchema = z.object({
+  XERO_CLIENT_ID: z.string(),
+  XERO_CLIENT_SECRET: z.string(),
+  XERO_LOGIN_URL: z.url().default('https://login.xero.com'),
+  XERO_IDENTITY_URL: z.url().default('https://identity.xero.com'),
+  XERO_API_URL: z.url().default('https://api.xero.com'),
+});
+
 const twilioSchema = z.object({
   TWILIO_ACCOUNT_SID: z.string(),
   TWILIO_AUTH_TOKEN: z.string(),
@@ -76,6 +84,7 @@ export interface Configuration extends z.infer<typeof serverSchema> {
   subscription: z.infer<typeof subscriptionSchema> | null;
   appleKey: z.infer<typeof appleKeySchema> | null;
   twilio: z.infer<typeof twilioSchema> | null;
+  xero: z.infer<typeof xeroSchema> | null;
 }
 
 /** Throws an error that names each invalid variable. An empty variable counts as unset. */
@@ -88,6 +97,7 @@ export function parseConfiguration(environment: NodeJS.ProcessEnv): Configuratio
     subscription,
     appleKey: parseOptionalGroup(appleKeySchema, variables),
     twilio: parseOptionalGroup(twilioSchema, variables),
+    xero: parseOptionalGroup(xeroSchema, variables),
   };
 }
 

@@ -15,6 +15,7 @@ import { checkPushReceipts, pushNotification } from './features/notifications/pu
 import { endTracking } from './features/visits/tracking-sessions.ts';
 import { CHECK_DOMAINS_CRON, enqueueDomainChecks, runDomainCheck } from './features/website/domains/check-domain.ts';
 import { routeCustomDomains } from './features/website/domains/route-custom-domains.ts';
+import { enqueueXeroSyncs, syncXeroIfDue, XERO_SYNC_CRON } from './features/xero/schedule-syncs.ts';
 import { createApp, type App } from './http/create-app.ts';
 import { deleteExpiredRateLimits, RATE_LIMIT_CLEANUP_CRON } from './http/rate-limit.ts';
 import { registerOpenApi } from './http/status-routes.ts';
@@ -66,6 +67,8 @@ export async function createServer({
   await taskQueue.startWorker('emailReceipt', (task) => emailReceipt(dependencies, task));
   await taskQueue.startWorker('sendDueReminders', (task) => sendDueReminders(dependencies, task));
   await taskQueue.schedule('enqueueReminders', REMINDER_CRON, () => enqueueReminders(dependencies));
+  await taskQueue.startWorker('syncXero', (task) => syncXeroIfDue(dependencies, task));
+  await taskQueue.schedule('enqueueXeroSyncs', XERO_SYNC_CRON, () => enqueueXeroSyncs(dependencies));
   await taskQueue.startWorker('pushNotification', (task) => pushNotification(dependencies, task));
   await taskQueue.startWorker('checkPushReceipts', (task) => checkPushReceipts(dependencies, task));
   await taskQueue.startWorker('checkDomain', (task) => runDomainCheck(dependencies, task));

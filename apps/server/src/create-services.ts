@@ -10,15 +10,24 @@ import { createAppleTokenClient } from './adapters/apple-token-client.ts';
 import { createStripeSubscriptionGateway } from './adapters/stripe-subscription-gateway.ts';
 import { systemClock } from './adapters/system-clock.ts';
 import { createTwilioSmsSender } from './adapters/twilio-sms-sender.ts';
+import { createXeroGateway } from './adapters/xero/xero-gateway.ts';
 import type { Configuration } from './configuration.ts';
 import type { Services } from './services/services.ts';
 
 /** Constructs the real adapters. That of an unconfigured provider is null. */
 export function createServices(configuration: Configuration): Services {
-  const { stripe, subscription, appleKey, twilio } = configuration;
+  const { stripe, subscription, appleKey, twilio, xero } = configuration;
   return {
     clock: systemClock,
-    xeroGateway: null,
+    xeroGateway:
+      xero &&
+      createXeroGateway({
+        clientId: xero.XERO_CLIENT_ID,
+        clientSecret: xero.XERO_CLIENT_SECRET,
+        loginUrl: xero.XERO_LOGIN_URL,
+        identityUrl: xero.XERO_IDENTITY_URL,
+        apiUrl: xero.XERO_API_URL,
+      }),
     dnsResolver: createNodeDnsResolver(),
     fileStorage: createDiskFileStorage(configuration.STORAGE_DIRECTORY),
     identityVerifier: createOidcIdentityVerifier({

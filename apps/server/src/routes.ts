@@ -33,6 +33,8 @@ import { registerPublicTrackingRoutes } from './features/visits/public-tracking-
 import { registerVisitRoutes } from './features/visits/visit-routes.ts';
 import { registerPublicWebsiteRoutes } from './features/website/public-website-routes.ts';
 import { registerWebsiteRoutes } from './features/website/website-routes.ts';
+import { registerXeroCallbackPage } from './features/xero/xero-callback-page.ts';
+import { registerXeroRoutes } from './features/xero/xero-routes.ts';
 import type { App } from './http/create-app.ts';
 import { consumeRateLimit } from './http/rate-limit.ts';
 import { registerStatusRoutes } from './http/status-routes.ts';
@@ -66,6 +68,7 @@ export function registerRoutes(app: App, dependencies: Dependencies): void {
     registerFollowUpRoute(ownerScope, dependencies);
     registerFormReportRoutes(ownerScope, dependencies);
     registerStripeRoutes(ownerScope, dependencies);
+    registerXeroRoutes(ownerScope, dependencies);
     registerVisitRoutes(ownerScope, dependencies);
     registerWebsiteRoutes(ownerScope, dependencies);
     registerPushTokenRoute(ownerScope, dependencies);
@@ -96,6 +99,7 @@ export function registerRoutes(app: App, dependencies: Dependencies): void {
     registerPublicDocumentRoutes(publicScope, dependencies, invoiceKind);
     registerPublicAdjustmentNoteRoute(publicScope, dependencies);
     registerOnboardingPages(publicScope, dependencies);
+    registerXeroCallbackPage(publicScope, dependencies);
     registerSubscriptionReturnPage(publicScope);
     registerPublicBookingRoutes(publicScope, dependencies);
     await registerPublicTrackingRoutes(publicScope, dependencies);
