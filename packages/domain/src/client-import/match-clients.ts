@@ -36,7 +36,7 @@ export function createClientIndex<Client extends ClientIdentity>(clients: Client
     add(client) {
       const name = normalizeName(client.name);
       for (const contact of listContacts(client)) clientsByContact.set(contact, client);
-      for (const detail of [...listContacts(client), ...client.addresses.map(normalizeAddress)]) {
+      for (const detail of [...listContacts(client), ...client.addresses.map(normalizeText)]) {
         clientsByNameAndDetail.set(`${name}\n${detail}`, client);
       }
       const namesakes = namesakesByName.get(name) ?? [];
@@ -47,10 +47,7 @@ export function createClientIndex<Client extends ClientIdentity>(clients: Client
       const name = normalizeName(identity.name);
       const findByDetails = (details: string[]): Client[] =>
         details.flatMap((detail) => clientsByNameAndDetail.get(`${name}\n${detail}`) ?? []);
-      const namesakes = [
-        ...findByDetails(identity.addresses.map(normalizeAddress)),
-        ...(namesakesByName.get(name) ?? []),
-      ];
+      const namesakes = [...findByDetails(identity.addresses.map(normalizeText)), ...(namesakesByName.get(name) ?? [])];
       return findByDetails(listContacts(identity))[0] ?? namesakes.find((client) => !hasConflict(identity, client));
     },
 
@@ -76,7 +73,7 @@ export function getMatchReason(
 
 /** Ignores case, accents and punctuation. */
 export function isSameAddress(left: string, right: string): boolean {
-  return normalizeAddress(left) === normalizeAddress(right);
+  return normalizeText(left) === normalizeText(right);
 }
 
 function listContacts({ phone, email }: ClientIdentity): string[] {
@@ -95,8 +92,9 @@ function normalizeName(name: string): string {
   return splitWords(name).sort().join(' ') || name;
 }
 
-function normalizeAddress(address: string): string {
-  return splitWords(address).join(' ');
+/** Returns the words of `text` in lower case, without accents or punctuation. */
+export function normalizeText(text: string): string {
+  return splitWords(text).join(' ');
 }
 
 function splitWords(text: string): string[] {

@@ -1,12 +1,15 @@
+import { spacing } from '@trade-service/theme';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useLiveQuery, usePagedQuery } from '../../sync/use-live-query.ts';
 import { Chips } from '../../ui/inputs/chips.tsx';
 import { SearchField } from '../../ui/inputs/search-field.tsx';
 import { CardList } from '../../ui/lists/card-list.tsx';
 import { EmptyState, NoResultsState } from '../../ui/states/empty-state.tsx';
+import { ImportButton } from '../client-import/import-button.tsx';
 import { TabScreen } from '../shell/tab-screen.tsx';
 import { useCreateRecord } from '../shell/use-create-record.ts';
 import { useSyncRefreshControl } from '../sync-status/sync-refresh-control.tsx';
@@ -34,16 +37,22 @@ export function ClientListScreen(): ReactElement {
     <EmptyState
       icon={Users}
       title="No clients yet"
-      message="Add a client once, and their details fill in every quote, job and invoice."
+      message="Add or import a client once, and their details fill in every quote, job and invoice."
       action={{ label: 'Add a client', icon: Plus, onPress: openNewClient }}
     />
   );
 
+  const toolbar = (
+    <View style={styles.toolbar}>
+      <View style={styles.search}>
+        <SearchField label="Name, phone or address" value={search} onChangeText={setSearch} />
+      </View>
+      <ImportButton />
+    </View>
+  );
+
   return (
-    <TabScreen
-      title="Clients"
-      toolbar={<SearchField label="Name, phone or address" value={search} onChangeText={setSearch} />}
-    >
+    <TabScreen title="Clients" toolbar={toolbar}>
       <CardList
         query={query}
         getKey={({ client }) => client.id}
@@ -61,3 +70,8 @@ export function ClientListScreen(): ReactElement {
     </TabScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  toolbar: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  search: { flex: 1 },
+});

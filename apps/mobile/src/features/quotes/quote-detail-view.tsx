@@ -12,6 +12,7 @@ import {
 import { router } from 'expo-router';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Check from 'lucide-react-native/icons/check';
+import CircleX from 'lucide-react-native/icons/circle-x';
 import Copy from 'lucide-react-native/icons/copy';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { ReactElement } from 'react';
@@ -47,6 +48,7 @@ export function QuoteDetailView({ quote, job, client, location, deliveries }: Qu
     if (!job) await mutate('acceptQuote', { quoteId: quote.id });
     await openJobInvoice(getQuoteJobId(quote.id));
   });
+  const markDeclined = useAction(() => mutate('declineQuote', { quoteId: quote.id }));
   const status = getQuoteDisplayStatus(quote, useToday());
   const pricing = getQuotePricing(quote, business);
 
@@ -61,6 +63,12 @@ export function QuoteDetailView({ quote, job, client, location, deliveries }: Qu
             subtitle: job ? 'From its job' : 'Also marks the quote accepted',
             icon: ReceiptText,
             onPress: createInvoice.run,
+          },
+          quote.status === 'sent' && {
+            label: 'Mark declined',
+            subtitle: 'The client has said no. Sending it again reopens it.',
+            icon: CircleX,
+            onPress: markDeclined.run,
           },
           { label: 'Duplicate', icon: Copy, onPress: () => openNewQuote({ sourceQuoteId: quote.id }) },
         ]}

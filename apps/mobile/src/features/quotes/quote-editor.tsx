@@ -12,28 +12,32 @@ import { useDeleteDraft } from '../documents/use-delete-draft.ts';
 import { useDocumentActions } from '../documents/use-document-actions.ts';
 import { useDraft } from '../documents/use-draft.ts';
 import { useGuardedUpdate } from '../documents/use-guarded-update.ts';
+import { EnquiryRow } from '../leads/enquiry-row.tsx';
 
 interface QuoteEditorProps {
   quoteId: string;
   /** Null until the first save. */
   quote: Quote | null;
   initialFields: QuoteFields;
+  /** The lead that a new quote is for. */
+  leadId?: string;
 }
 
-export function QuoteEditor({ quoteId, quote, initialFields }: QuoteEditorProps): ReactElement {
+export function QuoteEditor({ quoteId, quote, initialFields, leadId }: QuoteEditorProps): ReactElement {
   const { mutate } = useAccount();
   const { gstRegistered } = useBusiness();
   const today = useToday();
   const guardUpdate = useGuardedUpdate();
   // The client can open a sent quote at any moment, so half-made edits must not be saved to it.
   const isDraft = !quote || quote.status === 'draft';
+  const linkedLeadId = quote ? quote.leadId : leadId;
 
   const draft = useDraft<QuoteFields>({
     schema: quoteFieldsSchema,
     initialFields,
     isStored: quote !== null,
     shouldAutosave: isDraft,
-    create: (fields) => mutate('createQuote', { ...fields, quoteId }),
+    create: (fields) => mutate('createQuote', { ...fields, quoteId, leadId }),
     update: (changes, base) =>
       guardUpdate(base.items, (baseItemsHash) => mutate('updateQuote', { quoteId, changes, baseItemsHash })),
   });
@@ -81,6 +85,8 @@ export function QuoteEditor({ quoteId, quote, initialFields }: QuoteEditorProps)
           <Button label="Save changes" isBusy={saveChanges.isRunning} onPress={saveChanges.run} />
         )
       }
-    />
+    >
+      {linkedLeadId ? <EnquiryRow leadId={linkedLeadId} /> : null}
+    </DocumentEditor>
   );
 }

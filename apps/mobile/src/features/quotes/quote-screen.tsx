@@ -1,10 +1,11 @@
 import { addDays, DEFAULT_QUOTE_VALIDITY_DAYS, type DocumentContent, type Quote } from '@trade-service/domain';
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useToday } from '../../sync/account-context.ts';
 import { useLiveQuery } from '../../sync/use-live-query.ts';
 import { RecordView } from '../../ui/states/query-view.tsx';
 import { NewContent } from '../documents/new-content.tsx';
+import { findLeadDetail, type LeadDetail } from '../leads/lead-queries.ts';
 import { QuoteDetailView } from './quote-detail-view.tsx';
 import { QuoteEditor } from './quote-editor.tsx';
 import { findQuoteContent, findQuoteDetail } from './quote-queries.ts';
@@ -33,17 +34,46 @@ export function QuoteScreen(): ReactElement {
 }
 
 function NewQuote({ quoteId, quote }: { quoteId: string; quote: Quote | null }): ReactElement {
-  const { clientId, sourceQuoteId } = useLocalSearchParams<{ clientId?: string; sourceQuoteId?: string }>();
+  const { clientId, sourceQuoteId, leadId } = useLocalSearchParams<{
+    clientId?: string;
+    sourceQuoteId?: string;
+    leadId?: string;
+  }>();
   const expiresOn = addDays(useToday(), DEFAULT_QUOTE_VALIDITY_DAYS);
   const sourceQuery = useLiveQuery(findQuoteContent, { quoteId: sourceQuoteId ?? null });
   const renderEditor = (content: DocumentContent): ReactElement => (
-    <QuoteEditor quoteId={quoteId} quote={quote} initialFields={quote ?? { ...content, expiresOn }} />
+    <QuoteEditor quoteId={quoteId} quote={quote} initialFields={quote ?? { ...content, expiresOn }} leadId={leadId} />
   );
+
+  if (leadId !== undefined) return <LeadContent leadId={leadId}>{renderEditor}</LeadContent>;
 
   if (sourceQuoteId === undefined) return <NewContent clientId={clientId}>{renderEditor}</NewContent>;
   return (
     <RecordView query={sourceQuery} noun="quote">
       {renderEditor}
+    </RecordView>
+  );
+}
+
+interface LeadContentProps {
+  leadId: string;
+  children: (content: DocumentContent) => ReactElement;
+}
+
+/** Gives `children` blank content for the lead's client and address. */
+function LeadContent({ leadId, children }: LeadContentProps): ReactElement {
+  const query = useLiveQuery(findLeadDetail, { leadId });
+  // The first result is kept, so that the editor stays open if another device deletes the lead.
+  const [firstDetail, setFirstDetail] = useState<LeadDetail | null>(null);
+  if (!firstDetail && query.status === 'success' && query.data) setFirstDetail(query.data);
+
+  return (
+    <RecordView query={firstDetail ? { status: 'success', data: firstDetail } : query} noun="lead">
+      {({ linkedClient }) => (
+        <NewContent clientId={linkedClient?.client.id}>
+          {(content) => children({ ...content, locationId: linkedClient?.location?.id ?? content.locationId })}
+        </NewContent>
+      )}
     </RecordView>
   );
 }

@@ -1,4 +1,12 @@
-import { addDays, toInstant, UNFINISHED_STATES, type Client, type Delivery, type Job } from '@trade-service/domain';
+import {
+  addDays,
+  toInstant,
+  UNFINISHED_STATES,
+  type Client,
+  type Delivery,
+  type Job,
+  type Lead,
+} from '@trade-service/domain';
 import { parseJsonText } from '../../database/json-text.ts';
 import type { LocalReader } from '../../database/local-schema.ts';
 import { findRow } from '../../database/synced-rows.ts';
@@ -6,10 +14,14 @@ import { getSyncSummary } from '../../sync/sync-summary.ts';
 import { listInvoices, type InvoiceSummary } from '../invoices/invoice-queries.ts';
 import { listJobs, type JobSummary } from '../jobs/job-queries.ts';
 import { listVisits, type VisitSummary } from '../jobs/visit-queries.ts';
+import { countOpenLeads, listLeads } from '../leads/lead-queries.ts';
 import { getAmountsOwed, type AmountsOwed } from '../money/money-queries.ts';
 import { listQuotes, type QuoteSummary } from '../quotes/quote-queries.ts';
 
 const ROWS_PER_KIND = 10;
+
+/** Fewer than the other kinds, so that a burst of enquiries does not push the rest off the screen. */
+const LEAD_ROW_COUNT = 3;
 
 /** A finished job with no invoice after this long, such as warranty work, is taken to need none. */
 const INVOICE_REMINDER_DAYS = 60;
@@ -21,6 +33,9 @@ export interface FailedDelivery {
 
 export interface NeedsYou {
   syncIssueCount: number;
+  /** The newest of `newLeadCount`. */
+  newLeads: Lead[];
+  newLeadCount: number;
   failedDeliveries: FailedDelivery[];
   bouncedClients: Client[];
   rescheduleRequests: VisitSummary[];
@@ -40,6 +55,8 @@ export async function getNeedsYou(
   const limit = ROWS_PER_KIND;
   return {
     syncIssueCount: (await getSyncSummary(reader)).issueCount,
+    newLeads: await listLeads(reader, { statuses: ['new'], limit: LEAD_ROW_COUNT }),
+    newLeadCount: (await countOpenLeads(reader)).newCount,
     failedDeliveries: await listFailedDeliveries(reader),
     bouncedClients: await listBouncedClients(reader),
     rescheduleRequests: await listVisits(reader, {

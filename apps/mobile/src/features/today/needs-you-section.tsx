@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import FilePen from 'lucide-react-native/icons/file-pen';
+import Inbox from 'lucide-react-native/icons/inbox';
 import MailX from 'lucide-react-native/icons/mail-x';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -17,6 +18,7 @@ import { Section } from '../../ui/lists/section.tsx';
 import { ErrorState } from '../../ui/states/empty-state.tsx';
 import { getDeliveryLabel } from '../documents/delivery-wording.ts';
 import { useVisitActions } from '../jobs/visit-actions-context.ts';
+import { summarizeLead } from '../leads/lead-wording.ts';
 import { useCreateRecord } from '../shell/use-create-record.ts';
 import { RescheduleRequestRow } from '../visits/reschedule-request-row.tsx';
 import { getNeedsYou } from './needs-you-queries.ts';
@@ -32,6 +34,8 @@ export function NeedsYouSection(): ReactElement | null {
 
   const {
     syncIssueCount,
+    newLeads,
+    newLeadCount,
     failedDeliveries,
     unscheduledJobs,
     unfinishedVisits,
@@ -48,6 +52,24 @@ export function NeedsYouSection(): ReactElement | null {
         title={formatCount(syncIssueCount, 'sync issue')}
         subtitle="Retry or discard what didn't save"
         onPress={() => router.push('/settings/sync')}
+      />
+    ),
+    ...newLeads.map((lead) => (
+      <Row
+        key={lead.id}
+        leading={<IconTile icon={Inbox} tone="info" />}
+        title={`New lead: ${lead.name}`}
+        subtitle={summarizeLead(lead)}
+        onPress={() => router.push(`/leads/${lead.id}`)}
+      />
+    )),
+    newLeadCount > newLeads.length && (
+      <Row
+        key="moreLeads"
+        leading={<IconTile icon={Inbox} tone="info" />}
+        title={formatCount(newLeadCount - newLeads.length, 'more new lead')}
+        subtitle="See them all under Work"
+        onPress={() => router.navigate('/work?section=leads')}
       />
     ),
     ...query.data.bouncedClients.map(({ id, name }) => (

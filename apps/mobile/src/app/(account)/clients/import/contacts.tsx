@@ -1,0 +1,1 @@
+export { ContactImportScreen as default } from '../../../../features/client-import/contact-import-screen.tsx';

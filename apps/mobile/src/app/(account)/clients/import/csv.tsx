@@ -1,0 +1,1 @@
+export { CsvImportScreen as default } from '../../../../features/client-import/csv-import-screen.tsx';

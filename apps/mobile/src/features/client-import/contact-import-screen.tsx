@@ -1,0 +1,68 @@
+import { router } from 'expo-router';
+import BookUser from 'lucide-react-native/icons/book-user';
+import Lock from 'lucide-react-native/icons/lock';
+import Settings from 'lucide-react-native/icons/settings';
+import type { ReactElement } from 'react';
+import { Linking } from 'react-native';
+import { useServices } from '../../services/services-context.ts';
+import { TextButton } from '../../ui/buttons/text-button.tsx';
+import { EditorHeader } from '../../ui/layout/headers.tsx';
+import { Screen, ScrollBody } from '../../ui/layout/screen.tsx';
+import { EmptyState } from '../../ui/states/empty-state.tsx';
+import { QueryView } from '../../ui/states/query-view.tsx';
+import { useAction } from '../../ui/use-action.ts';
+import { ContactPicker } from './contact-picker.tsx';
+import { useContactCandidates } from './use-contact-candidates.ts';
+
+export function ContactImportScreen(): ReactElement {
+  const { contacts } = useServices();
+  const { query, reload } = useContactCandidates();
+  const requestAccess = useAction(async () => {
+    await contacts.requestAccess();
+    reload();
+  });
+  const extendAccess = useAction(async () => {
+    await contacts.extendAccess();
+    reload();
+  });
+
+  if (query.status === 'success' && (query.data.access === 'granted' || query.data.access === 'limited')) {
+    const onExtendAccess = query.data.access === 'limited' ? extendAccess.run : null;
+    return <ContactPicker candidates={query.data.candidates} onExtendAccess={onExtendAccess} />;
+  }
+  return (
+    <Screen header={<EditorHeader title="Contacts" />}>
+      <ScrollBody>
+        <QueryView query={query}>
+          {({ access }) =>
+            access === 'denied' ? (
+              <DeniedState />
+            ) : (
+              <EmptyState
+                icon={BookUser}
+                title="Add clients from your contacts"
+                message="You choose who to add. Everyone else stays on your phone, and your contacts are never changed."
+                action={{ label: 'Continue', icon: BookUser, onPress: requestAccess.run }}
+              />
+            )
+          }
+        </QueryView>
+      </ScrollBody>
+    </Screen>
+  );
+}
+
+function DeniedState(): ReactElement {
+  const openSettings = useAction(() => Linking.openSettings());
+  return (
+    <>
+      <EmptyState
+        icon={Lock}
+        title="Contacts access is off"
+        message="Turn on Contacts for Trade Service in Settings, then come back here."
+        action={{ label: 'Open Settings', icon: Settings, onPress: openSettings.run }}
+      />
+      <TextButton label="Import a CSV file instead" onPress={() => router.replace('/clients/import/csv')} />
+    </>
+  );
+}

@@ -1,0 +1,49 @@
+import { formatPhone } from '@trade-service/domain';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import UserCheck from 'lucide-react-native/icons/user-check';
+import type { ReactElement } from 'react';
+import { Badge } from '../../ui/badge.tsx';
+import { Icon } from '../../ui/icon.tsx';
+import { Row } from '../../ui/lists/row.tsx';
+import { Touchable } from '../../ui/touchable.tsx';
+import type { ContactCandidate } from './contact-candidates.ts';
+
+interface ContactRowProps {
+  candidate: ContactCandidate;
+  isSelected: boolean;
+  onToggle: () => void;
+}
+
+export function ContactRow({ candidate, isSelected, onToggle }: ContactRowProps): ReactElement {
+  const { client, isExistingClient, similarClient } = candidate;
+  if (isExistingClient) {
+    return (
+      <Row
+        leading={<Icon glyph={UserCheck} color="textSecondary" size={26} />}
+        title={client.name}
+        titleColor="textSecondary"
+        subtitle="Already a client"
+      />
+    );
+  }
+  return (
+    <Touchable role="checkbox" aria-checked={isSelected} onPress={onToggle}>
+      <Row
+        leading={
+          <Icon glyph={isSelected ? CircleCheck : Circle} color={isSelected ? 'primary' : 'textSecondary'} size={26} />
+        }
+        title={client.name}
+        subtitle={getSubtitle(candidate)}
+        lineCount={similarClient ? 2 : 1}
+        trailing={similarClient && <Badge label="Duplicate?" tone="warning" />}
+      />
+    </Touchable>
+  );
+}
+
+function getSubtitle({ client: { phone, email, notes }, similarClient }: ContactCandidate): string {
+  if (similarClient) return `Same ${similarClient.reason} as ${similarClient.client.name}`;
+  if (phone) return formatPhone(phone);
+  return email ?? (notes ? 'Incomplete details, kept in their notes' : 'No phone or email');
+}

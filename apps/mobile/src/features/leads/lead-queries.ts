@@ -1,0 +1,83 @@
+import {
+  findLeadLocation,
+  getMatchReason,
+  normalizeText,
+  type ClientMatch,
+  type Lead,
+  type LeadStatus,
+  type Quote,
+} from '@trade-service/domain';
+import { uniqBy } from 'es-toolkit/array';
+import { parseJsonText } from '../../database/json-text.ts';
+import type { LocalReader } from '../../database/local-schema.ts';
+import { findRow, listRows } from '../../database/synced-rows.ts';
+import { findClientDetail, listClients, type ClientSummary } from '../clients/client-queries.ts';
+
+export const OPEN_STATUSES: LeadStatus[] = ['new', 'contacted', 'quoted'];
+
+const MAX_MATCH_COUNT = 5;
+const MAX_SEARCH_RESULT_COUNT = 100;
+
+/** Returns leads, newest first. */
+export async function listLeads(
+  reader: LocalReader,
+  { statuses, limit }: { statuses: LeadStatus[]; limit: number },
+): Promise<Lead[]> {
+  const rows = await reader
+    .selectFrom('leads')
+    .select('data')
+    .where('status', 'in', statuses)
+    .orderBy('createdAt', 'desc')
+    .limit(limit)
+    .execute();
+  return rows.map(({ data }) => parseJsonText(data));
+}
+
+export async function countOpenLeads(reader: LocalReader): Promise<{ openCount: number; newCount: number }> {
+  return reader
+    .selectFrom('leads')
+    .select(({ fn }) => [
+      fn.countAll<number>().as('openCount'),
+      fn.countAll<number>().filterWhere('status', '=', 'new').as('newCount'),
+    ])
+    .where('status', 'in', OPEN_STATUSES)
+    .executeTakeFirstOrThrow();
+}
+
+export interface LeadDetail {
+  lead: Lead;
+  /** Its location is the lead's address, or else the client's first. Null until the lead is converted. */
+  linkedClient: ClientSummary | null;
+  /** Newest first. */
+  quotes: Quote[];
+}
+
+export async function findLeadDetail(
+  reader: LocalReader,
+  { leadId }: { leadId: string | null },
+): Promise<LeadDetail | null> {
+  const lead = await findRow(reader, 'leads', leadId);
+  if (!lead) return null;
+  const clientDetail = await findClientDetail(reader, { clientId: lead.clientId });
+  const locations = clientDetail?.locations.filter(({ isArchived }) => !isArchived) ?? [];
+  const location = findLeadLocation(lead, locations) ?? locations[0] ?? null;
+  const quotes = await listRows(reader, 'quotes', 'leadId', lead.id);
+  return {
+    lead,
+    linkedClient: clientDetail && { client: clientDetail.client, location },
+    quotes: quotes.sort((left, right) => right.createdAt.localeCompare(left.createdAt)),
+  };
+}
+
+/** Returns the clients who have the lead's phone, email or name, in that order. */
+export async function listMatchingClients(reader: LocalReader, lead: Lead): Promise<ClientMatch<ClientSummary>[]> {
+  const matches: ClientMatch<ClientSummary>[] = [];
+  for (const search of [lead.phone, lead.email, normalizeText(lead.name)]) {
+    if (!search) continue;
+    for (const summary of await listClients(reader, { search, isArchived: null, limit: MAX_SEARCH_RESULT_COUNT })) {
+      const reason = getMatchReason(lead, summary.client);
+      if (reason) matches.push({ client: summary, reason });
+    }
+  }
+  return uniqBy(matches, (match) => match.client.client.id).slice(0, MAX_MATCH_COUNT);
+}

@@ -1,0 +1,50 @@
+import { formatPhone, formatShortAddress, joinDetails, type ClientMatch } from '@trade-service/domain';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import type { ReactElement } from 'react';
+import { Avatar } from '../../ui/avatar.tsx';
+import { Card } from '../../ui/lists/card.tsx';
+import { LinkRow, Row } from '../../ui/lists/row.tsx';
+import { Sheet, useCloseSheet } from '../../ui/overlays/sheet.tsx';
+import type { ClientSummary } from '../clients/client-queries.ts';
+
+interface MatchSheetProps {
+  leadName: string;
+  matches: ClientMatch<ClientSummary>[];
+  /** Receives null if the lead is none of the matches. */
+  onSelect: (clientId: string | null) => void;
+  onClose: () => void;
+}
+
+export function MatchSheet({ leadName, onClose, ...listProps }: MatchSheetProps): ReactElement {
+  return (
+    <Sheet title="Already a client?" subtitle={`${leadName} looks like someone you know.`} onClose={onClose}>
+      <MatchList {...listProps} />
+    </Sheet>
+  );
+}
+
+function MatchList({ matches, onSelect }: Pick<MatchSheetProps, 'matches' | 'onSelect'>): ReactElement {
+  const closeSheet = useCloseSheet();
+  return (
+    <>
+      <Card>
+        {matches.map(({ client: { client, location }, reason }) => (
+          <Row
+            key={client.id}
+            leading={<Avatar name={client.name} />}
+            title={client.name}
+            subtitle={joinDetails(
+              `Same ${reason}`,
+              location ? formatShortAddress(location.address) : client.phone && formatPhone(client.phone),
+            )}
+            lineCount={2}
+            onPress={() => closeSheet(() => onSelect(client.id))}
+          />
+        ))}
+      </Card>
+      <Card>
+        <LinkRow label="No, add a new client" icon={UserPlus} onPress={() => closeSheet(() => onSelect(null))} />
+      </Card>
+    </>
+  );
+}
