@@ -6,6 +6,7 @@ import { renderGlyph } from '../scripts/render-glyph.ts';
 import { seedClients } from './demo-clients.ts';
 import { seedForms } from './demo-forms.ts';
 import { seedExpenses } from './demo-expenses.ts';
+import { seedLeads } from './demo-leads.ts';
 import { seedPriceBook } from './demo-price-book.ts';
 import { seedProjects } from './demo-projects.ts';
 import { seedInvoices, seedWeek } from './demo-work.ts';
@@ -63,6 +64,7 @@ export async function seedDemoBusiness(dependencies: Dependencies, accountName: 
 
   const demo = new DemoWriter(dependencies, businessId);
   const clientIds = await seedClients(demo);
+  await seedLeads(demo);
   await seedPriceBook(demo);
   await seedExpenses(demo, (fileId, image) => saveImage(fileStorage, { businessId, fileId }, image));
   await seedInvoices(demo, clientIds);

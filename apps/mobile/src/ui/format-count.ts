@@ -1,4 +1,4 @@
-/** Formats "1 change" or "3 changes". */
+/** Formats "1 change" or "3,000 changes". */
 export function formatCount(count: number, noun: string): string {
-  return `${count} ${noun}${count === 1 ? '' : 's'}`;
+  return `${count.toLocaleString('en-AU')} ${noun}${count === 1 ? '' : 's'}`;
 }

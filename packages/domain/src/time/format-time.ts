@@ -12,6 +12,7 @@ const datePatterns = {
   month: 'LLLL',
   shortMonth: 'LLL',
   monthAndYear: 'LLLL yyyy',
+  weekday: 'ccc',
   weekdayInitial: 'ccccc',
   dayOfMonth: 'd',
 };
