@@ -1,0 +1,114 @@
+import { extractImages } from 'unpdf';
+import { buildImage } from '../dev/testing/build-image.ts';
+import { readPdfText } from '../dev/testing/read-pdf-text.ts';
+import { expect, test } from './support/fixtures.ts';
+import { addPhotos, completeForm, drawSignature, makeTemplateDefault, openJob } from './support/form-steps.ts';
+
+test('acceptance check 8: a default checklist is attached to a new job', async ({ phone }) => {
+  await phone.setUpBusiness();
+  await phone.tap('Settings', 'Forms', 'New form');
+  await phone.fill({ Name: 'Pre-start checklist' });
+  await phone.getLabelled('Default for new jobs').click();
+  await phone.tap('Add field');
+  await phone.fill({ 'Question or label': 'Power isolated' });
+  await phone.getLabelled('Required').click();
+  await phone.tap('Save field', 'Save form', 'Back', 'Back');
+
+  await phone.create('Job');
+  await phone.tap('New client');
+  await phone.fill({ Name: 'Ana Silva' });
+  await phone.tap('Save client');
+  await phone.fill({ Title: 'Ceiling fan' });
+  await phone.tap('Save job');
+
+  await expect(phone.getButton('Pre-start checklist')).toContainText('1 required field to go');
+});
+
+test("a client's acceptance makes a job with the default form", async ({ phone }) => {
+  await phone.signInToDemo();
+  await makeTemplateDefault(phone, 'Condition report');
+  await phone.tap('Send quote to Sam O’Brien');
+  await phone.send('Email');
+
+  await (await phone.openLatestLink()).getByRole('button', { name: 'Accept quote' }).click();
+
+  await expect(phone.getText('Accepted')).toBeVisible();
+  await phone.tap('Back');
+  await openJob(phone, 'Ensuite rough-in');
+  await expect(phone.getButton('Condition report')).toBeVisible();
+});
+
+test("the job editor changes a job's forms", async ({ phone }) => {
+  await phone.signInToDemo();
+  await phone.tap('Hot water replacement', 'Edit', 'Forms');
+
+  await phone.getLabelled('Completion sign-off').click();
+  await phone.getLabelled('Inspection report').click();
+  await phone.pick('Done');
+  await phone.tap('Save job');
+
+  await expect(phone.getButton('Inspection report')).toBeVisible();
+  await expect(phone.getButton('Completion sign-off')).toBeHidden();
+});
+
+test('a form filled in offline is emailed with its photo and signature', async ({ phone, server }) => {
+  await phone.signInToDemo();
+  await phone.setOffline(true);
+  await phone.tap('Hot water replacement', 'Add a form');
+  await phone.pick('Inspection report');
+  await phone.tap('Inspection report');
+  await phone.fill({ 'What was inspected': 'Relief valve', 'Test reading': '0' });
+  await phone.choose('No');
+  await addPhotos(phone, 'Photos', [await buildImage(400, 300).jpeg().toBuffer()]);
+  await phone.tap('Tap to sign');
+  await drawSignature(phone);
+  await phone.tap('Save signature');
+  await completeForm(phone);
+
+  await phone.setOffline(false);
+  await phone.tap('Email report', 'Send');
+
+  await expect(phone.getText(/^Emailed to priya/)).toBeVisible();
+  const pdf = server.inbox.messages[0]?.attachments[0]?.content ?? Buffer.alloc(0);
+  expect(await readPdfText(pdf)).toMatch(/Relief valve.*Test reading 0 Did it pass\? No.*Signed 12 Jan 2027/);
+  const [_logo, photo, signature] = await extractImages(new Uint8Array(pdf), 1);
+  expect(photo).toMatchObject({ width: 400, height: 300 });
+  const darkSampleCount = signature?.data.filter((sample) => sample < 100).length;
+  expect(darkSampleCount).toBeGreaterThan(1000);
+  expect(darkSampleCount).toBeLessThan(30_000);
+});
+
+test('text typed just before leaving is saved', async ({ phone, page }) => {
+  await phone.signInToDemo();
+  await phone.tap('Hot water replacement', 'Completion sign-off');
+
+  await phone.fill({ 'Work carried out': 'Replaced the unit' });
+  await phone.tap('Back');
+  await expect(phone.getButton('Add a form')).toBeVisible();
+  await page.reload();
+  await phone.tap('Completion sign-off');
+
+  await expect(phone.getLabelled('Work carried out')).toHaveValue('Replaced the unit');
+});
+
+test('an every-visit form shows the previous readings', async ({ phone }) => {
+  await phone.signInToDemo();
+  await openJob(phone, 'Pump room check');
+
+  await phone.tap('Pump log');
+
+  await expect(phone.getText('Required · Previous: 465 (8 Jan), 480 (1 Jan)')).toBeVisible();
+});
+
+test('removing an answered form asks first and deletes its answers', async ({ phone }) => {
+  await phone.signInToDemo();
+  await phone.tap('Hot water replacement', 'Completion sign-off');
+  await phone.choose('Yes');
+
+  await phone.tap('More');
+  await phone.pick('Remove from job');
+  await phone.confirm('Delete');
+
+  await expect(phone.getButton('Site safety check')).toBeVisible();
+  await expect(phone.getButton('Completion sign-off')).toBeHidden();
+});
