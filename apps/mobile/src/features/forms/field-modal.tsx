@@ -13,6 +13,8 @@ import { fieldTypes } from './field-types.ts';
 
 const fieldFormSchema = formFieldSchema.omit({ id: true });
 
+const NEW_FIELD: Omit<FormField, 'id'> = { type: 'checkbox', label: '', isRequired: false };
+
 interface FieldModalProps {
   /** Null adds a field. */
   field: FormField | null;
@@ -25,7 +27,7 @@ export function FieldModal({ field, onSave, onRemove, onClose }: FieldModalProps
   const { createId } = useAccount();
   const form = useForm({
     resolver: zodResolver(fieldFormSchema),
-    defaultValues: field ?? { type: 'checkbox', label: '', isRequired: false },
+    defaultValues: field ?? NEW_FIELD,
   });
   const { control } = form;
   const type = useController({ control, name: 'type' }).field;

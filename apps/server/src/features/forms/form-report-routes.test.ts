@@ -11,7 +11,7 @@ import { buildFormField, insertJobWithForm, TEST_NOW } from '@trade-service/doma
 import { range } from 'es-toolkit';
 import { expect } from 'vitest';
 import { buildImage } from '../../../../../dev/testing/build-image.ts';
-import { buildPhoto } from '../../../../../dev/testing/build-photo.ts';
+import { buildPhotos } from '../../../../../dev/testing/build-photos.ts';
 import { readPdfText } from '../../../../../dev/testing/read-pdf-text.ts';
 import { test } from '../../../../../dev/testing/server-test.ts';
 import type { TestOwner } from '../../../../../dev/testing/test-owner.ts';
@@ -86,13 +86,13 @@ test('a report embeds a WebP photo', async ({ owner }) => {
 });
 
 test('a report holds 30 full-size photos in under 5 MB', { timeout: 120_000 }, async ({ owner }) => {
-  const photo = await buildPhoto();
-  const fileIds = await Promise.all(range(30).map(() => uploadImage(owner, photo)));
+  const photos = await buildPhotos(30);
+  const fileIds = await Promise.all(photos.map((photo) => uploadImage(owner, photo)));
   const path = await insertReport(owner, [[buildFormField('photo'), fileIds]]);
 
   const pdf = await downloadPdf(owner, `${path}/pdf`);
 
-  expect(30 * photo.length).toBeGreaterThan(15_000_000);
+  expect(Buffer.concat(photos).length).toBeGreaterThan(15_000_000);
   expect(countImages(pdf)).toBe(30);
   expect(pdf.length).toBeLessThan(5_000_000);
 });
