@@ -147,8 +147,8 @@ test("a client can accept a lapsed owner's quote", async ({ server, owner }) => 
   const quote = await owner.write(insertSentQuote);
   server.time.now = TRIAL_END;
 
-  const body = new URLSearchParams({ revision: String(quote.revision) });
-  await fetch(`${server.url}/q/${quote.publicToken}/accept`, { method: 'POST', body });
+  const body = new URLSearchParams({ answer: 'accept', revision: String(quote.revision) });
+  await fetch(`${server.url}/q/${quote.publicToken}`, { method: 'POST', body });
 
   expect(await owner.store.get('quotes', quote.id)).toMatchObject({ status: 'accepted' });
 });

@@ -6,6 +6,7 @@ import {
   type Client,
   type DocumentContent,
   type MessageDestination,
+  type ServerFeatures,
 } from '@trade-service/domain';
 import { groupBy, sortBy } from 'es-toolkit/array';
 import type { LocalReader } from '../../database/local-schema.ts';
@@ -20,7 +21,7 @@ export interface PlannedInvoice {
   visitIds: string[];
   content: DocumentContent;
   totalCents: number;
-  /** Null if the client has no email or mobile. */
+  /** Null if there is no way to reach the client. */
   destination: MessageDestination | null;
 }
 
@@ -28,12 +29,13 @@ interface BillingOptions {
   lastDate: string | null;
   timezone: string;
   gstRegistered: boolean;
+  features?: ServerFeatures;
 }
 
 /** Groups the completed, unbilled visits of recurring jobs into an invoice per client. Jobs with no items are left out. */
 export async function listPlannedInvoices(
   reader: LocalReader,
-  { lastDate, timezone, gstRegistered }: BillingOptions,
+  { lastDate, timezone, gstRegistered, features }: BillingOptions,
 ): Promise<PlannedInvoice[]> {
   const summaries = await listVisits(reader, {
     firstDate: null,
@@ -59,7 +61,7 @@ export async function listPlannedInvoices(
         visitIds: [first, ...others].map(({ visit }) => visit.id),
         content,
         totalCents: calculateTotals({ ...content, gstRegistered }).totalCents,
-        destination: listDestinations(first.client).at(-1) ?? null,
+        destination: listDestinations(first.client, features).at(-1) ?? null,
       },
     ];
   });

@@ -6,6 +6,7 @@ import Send from 'lucide-react-native/icons/send';
 import { useState, type ReactElement } from 'react';
 import { useServices } from '../../services/services-context.ts';
 import { useAccount, useBusiness, useToday } from '../../sync/account-context.ts';
+import { useServerFeatures } from '../../sync/server-features.ts';
 import { useLiveQuery } from '../../sync/use-live-query.ts';
 import { Button } from '../../ui/buttons/button.tsx';
 import { formatCount } from '../../ui/format-count.ts';
@@ -29,7 +30,7 @@ export function BillingScreen(): ReactElement {
   const [lastDate, setLastDate] = useState<string | null>(null);
   const [excludedKeys, setExcludedKeys] = useState<string[]>([]);
   const [run, setRun] = useState<BillingRun | null>(null);
-  const query = useLiveQuery(listPlannedInvoices, { lastDate, timezone, gstRegistered });
+  const query = useLiveQuery(listPlannedInvoices, { lastDate, timezone, gstRegistered, features: useServerFeatures() });
   const invoices = query.status === 'success' ? query.data.filter(({ key }) => !excludedKeys.includes(key)) : [];
   const sendLabel = `Send ${formatCount(invoices.length, 'invoice')}`;
 

@@ -2,11 +2,13 @@ import { formatMoney, joinDetails } from '@trade-service/domain';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
+import { useServerFeatures } from '../../sync/server-features.ts';
 import { formatCount } from '../../ui/format-count.ts';
 import { Icon } from '../../ui/icon.tsx';
 import { Row } from '../../ui/lists/row.tsx';
 import { Text } from '../../ui/text.tsx';
 import { Touchable } from '../../ui/touchable.tsx';
+import { describeMissingDestination } from '../documents/describe-missing-destination.ts';
 import type { PlannedInvoice } from './billing-queries.ts';
 
 const channelLabels = { email: 'By email', sms: 'By text' };
@@ -22,6 +24,7 @@ export function PlannedInvoiceRow({
   isIncluded,
   onToggle,
 }: PlannedInvoiceRowProps): ReactElement {
+  const features = useServerFeatures();
   return (
     <Touchable role="checkbox" aria-checked={isIncluded} onPress={onToggle}>
       <Row
@@ -33,7 +36,7 @@ export function PlannedInvoiceRow({
           )
         }
         title={client.name}
-        subtitle={`${content.title}\n${joinDetails(formatCount(visitIds.length, 'visit'), destination ? channelLabels[destination.channel] : 'No email or mobile')}`}
+        subtitle={`${content.title}\n${joinDetails(formatCount(visitIds.length, 'visit'), destination ? channelLabels[destination.channel] : describeMissingDestination(features))}`}
         lineCount={3}
         trailing={
           <Text variant="bodyStrong" color={isIncluded ? 'text' : 'textSecondary'} isNumeric>

@@ -23,7 +23,7 @@ export async function sendPlannedInvoice(
     const newInvoiceId = account.createId();
     await account.mutate('createInvoice', { ...content, invoiceId: newInvoiceId, jobId, visitIds, dueDate: null });
     invoiceId = newInvoiceId;
-    if (!destination) return { outcome: 'draft', detail: 'No email or mobile. Open it to share.', invoiceId };
+    if (!destination) return { outcome: 'draft', detail: 'No email address. Open it to share.', invoiceId };
 
     const request = { deliveryId: account.createId(), contentHash: hashContent(content, gstRegistered), destination };
     const { number, failureCode } = await sendDocument(account, { table: 'invoices', documentId: invoiceId }, request);

@@ -4,8 +4,9 @@ import Mail from 'lucide-react-native/icons/mail';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
+import { useServerFeatures } from '../../sync/server-features.ts';
 import { useLiveQuery } from '../../sync/use-live-query.ts';
-import type { Action } from '../../ui/buttons/quick-actions.tsx';
+import type { Action, ActionList } from '../../ui/buttons/quick-actions.tsx';
 import { ActionSheet } from '../../ui/overlays/action-sheet.tsx';
 import { findClientDetail } from '../clients/client-queries.ts';
 import { SheetGate } from '../subscription/subscription-gates.tsx';
@@ -26,22 +27,24 @@ export function SendSheet({
   onSend,
   onClose,
 }: SendSheetProps): ReactElement | null {
+  const { sms } = useServerFeatures();
   const query = useLiveQuery(findClientDetail, { clientId });
   if (query.status !== 'success' || !query.data) return null;
   const { client } = query.data;
+  const notes = [subtitle, sms ? undefined : "Texts aren't available."].filter(Boolean);
   return (
     <SheetGate onClose={onClose}>
       <ActionSheet
         title={`Send to ${client.name}`}
-        subtitle={subtitle}
-        actions={[firstAction, ...getActions(client, onSend)]}
+        subtitle={notes.length > 0 ? notes.join('\n') : undefined}
+        actions={[firstAction, ...getActions(client, sms, onSend)]}
         onClose={onClose}
       />
     </SheetGate>
   );
 }
 
-function getActions(client: Client, onSend: SendSheetProps['onSend']): Action[] {
+function getActions(client: Client, isSmsAvailable: boolean, onSend: SendSheetProps['onSend']): ActionList {
   const { id, email, phone } = client;
   const editClient = (): void => router.push(`/clients/${id}/edit`);
   return [
@@ -53,14 +56,20 @@ function getActions(client: Client, onSend: SendSheetProps['onSend']): Action[] 
           onPress: () => onSend({ channel: 'email', recipient: email }),
         }
       : { label: 'Email', subtitle: 'Add their email address first', icon: Mail, onPress: editClient },
-    phone !== null && isAustralianMobile(phone)
-      ? {
-          label: 'Text message',
-          subtitle: formatPhone(phone),
-          icon: MessageSquare,
-          onPress: () => onSend({ channel: 'sms', recipient: phone }),
-        }
-      : { label: 'Text message', subtitle: 'Add their mobile number first', icon: MessageSquare, onPress: editClient },
+    isSmsAvailable &&
+      (phone !== null && isAustralianMobile(phone)
+        ? {
+            label: 'Text message',
+            subtitle: formatPhone(phone),
+            icon: MessageSquare,
+            onPress: () => onSend({ channel: 'sms', recipient: phone }),
+          }
+        : {
+            label: 'Text message',
+            subtitle: 'Add their mobile number first',
+            icon: MessageSquare,
+            onPress: editClient,
+          }),
     {
       label: 'Share PDF',
       subtitle: 'Send it with another app',

@@ -9,6 +9,7 @@ import Send from 'lucide-react-native/icons/send';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import { useBusiness } from '../../sync/account-context.ts';
+import { useServerFeatures } from '../../sync/server-features.ts';
 import { useLiveQuery } from '../../sync/use-live-query.ts';
 import { ActionSheet } from '../../ui/overlays/action-sheet.tsx';
 import { getBankDetailsAction } from '../business/bank-details-action.ts';
@@ -34,6 +35,7 @@ export function CompleteSheet({ summary, billingActions, onClose }: CompleteShee
   const bankDetailsAction = getBankDetailsAction(business);
   const { openNewInvoice } = useCreateRecord();
   const isLapsed = useCreationBlock() === 'subscription_lapsed';
+  const features = useServerFeatures();
   const { reopenVisit } = useVisitActions();
   const source = { jobId: job.id, visitId: job.scheduleType === 'recurring' ? visit.id : undefined };
   const query = useLiveQuery(findInvoicePrefill, { ...source, timezone });
@@ -43,7 +45,7 @@ export function CompleteSheet({ summary, billingActions, onClose }: CompleteShee
   const { totalCents } = calculateTotals({ ...prefill.fields, deductions: prefill.deductions, gstRegistered });
   const hasPrice = totalCents > 0;
   // An email carries the PDF, so it comes before SMS here.
-  const destination = listDestinations(client).at(-1);
+  const destination = listDestinations(client, features).at(-1);
   const canSend = hasPrice && destination !== undefined && !isLapsed;
 
   return (

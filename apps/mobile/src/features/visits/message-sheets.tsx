@@ -14,6 +14,7 @@ import type { ReactElement } from 'react';
 import { Linking } from 'react-native';
 import { useServices } from '../../services/services-context.ts';
 import { useBusiness } from '../../sync/account-context.ts';
+import { useServerFeatures } from '../../sync/server-features.ts';
 import type { Action } from '../../ui/buttons/quick-actions.tsx';
 import { ActionSheet } from '../../ui/overlays/action-sheet.tsx';
 import { useAction } from '../../ui/use-action.ts';
@@ -29,12 +30,13 @@ interface MessageSheetProps {
 
 export function BookingSheet({ summary, onSend, onClose }: MessageSheetProps): ReactElement {
   const { visit, client } = summary;
+  const actions = useDestinationActions(client, (destination) => onSend(summary, destination));
   return (
     <SheetGate onClose={onClose}>
       <ActionSheet
         title={`Send booking to ${client.name}`}
         subtitle={`${formatDayAndTime(visit.startAt, useBusiness().timezone)}. They can confirm it or ask for another time.`}
-        actions={buildActions(client, listDestinations(client), (destination) => onSend(summary, destination))}
+        actions={actions}
         onClose={onClose}
       />
     </SheetGate>
@@ -44,6 +46,7 @@ export function BookingSheet({ summary, onSend, onClose }: MessageSheetProps): R
 export function OnMyWaySheet({ summary, onSend, onClose }: MessageSheetProps): ReactElement | null {
   const { client } = summary;
   const { status } = usePermission(useServices().location);
+  const actions = useDestinationActions(client, (destination) => onSend(summary, destination));
   const openSettings = useAction(() => Linking.openSettings());
   if (status === null) return null;
 
@@ -58,7 +61,7 @@ export function OnMyWaySheet({ summary, onSend, onClose }: MessageSheetProps): R
             : 'They get a link to follow your location until you tap Start, for up to 2 hours.'
         }
         actions={[
-          ...buildActions(client, listDestinations(client).slice(0, 1), (destination) => onSend(summary, destination)),
+          ...actions.slice(0, 1),
           isDenied && {
             label: 'Turn on location',
             subtitle: 'Opens Settings',
@@ -72,16 +75,14 @@ export function OnMyWaySheet({ summary, onSend, onClose }: MessageSheetProps): R
   );
 }
 
-function buildActions(
-  client: Client,
-  destinations: MessageDestination[],
-  send: (destination: MessageDestination) => void,
-): Action[] {
+function useDestinationActions(client: Client, send: (destination: MessageDestination) => void): Action[] {
+  const features = useServerFeatures();
+  const destinations = listDestinations(client, features);
   if (destinations.length === 0) {
     return [
       {
-        label: 'Add a mobile or email',
-        subtitle: 'This client has neither yet',
+        label: features.sms ? 'Add a mobile or email' : 'Add an email address',
+        subtitle: features.sms ? 'This client has neither yet' : "Texts aren't available",
         icon: UserPen,
         onPress: () => router.push(`/clients/${client.id}/edit`),
       },

@@ -12,9 +12,11 @@ import { useEffect } from 'react';
 import type { LocalReader } from '../../database/local-schema.ts';
 import { useServices } from '../../services/services-context.ts';
 import { useAccount } from '../../sync/account-context.ts';
+import { useServerFeatures } from '../../sync/server-features.ts';
 import { useLiveQuery } from '../../sync/use-live-query.ts';
 import { formatCount } from '../../ui/format-count.ts';
 import { describeFailure, useConcurrentAction } from '../../ui/use-action.ts';
+import { describeMissingDestination } from '../documents/describe-missing-destination.ts';
 import { useDeliveryRequest } from '../documents/use-delivery-request.ts';
 import type { VisitSummary } from '../jobs/visit-queries.ts';
 import { offerPush } from '../notifications/push.ts';
@@ -37,6 +39,7 @@ export function useVisitMessages(): VisitMessages {
   const { feedback, location: locationService } = services;
   const account = useAccount();
   const requestDelivery = useDeliveryRequest();
+  const features = useServerFeatures();
   useStopTrackingOnArrival();
 
   async function postMessage(path: string, body: object): Promise<MessageResult> {
@@ -85,8 +88,10 @@ export function useVisitMessages(): VisitMessages {
     feedback.showToast('Sending…', 'progress');
     const failures: string[] = [];
     for (const summary of summaries) {
-      const [destination] = listDestinations(summary.client);
-      const failure = destination ? await postBooking(summary, destination) : 'No mobile or email.';
+      const [destination] = listDestinations(summary.client, features);
+      const failure = destination
+        ? await postBooking(summary, destination)
+        : `${describeMissingDestination(features)}.`;
       if (failure !== null) failures.push(`${summary.client.name}: ${failure}`);
     }
     showOutcome(failures.length > 0 ? failures.join(' ') : null, `${formatCount(summaries.length, 'client')} told`);

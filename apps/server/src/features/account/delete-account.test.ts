@@ -28,7 +28,11 @@ async function createDemoOwner(server: TestServer): Promise<TestOwner> {
   await owner.send('invoices', await owner.write(insertDraftInvoice));
   await owner.push(owner.buildMutation('updateBusiness', { changes: { licence: '1' } }));
   await owner.request('POST', '/api/push-token', { token: `ExpoPushToken[${owner.businessId}]` });
-  await consumeRateLimit(server.dependencies, { key: `test ${owner.businessId}`, maxRequestCount: 1, windowMinutes: 1 });
+  await consumeRateLimit(server.dependencies, {
+    key: `test ${owner.businessId}`,
+    maxRequestCount: 1,
+    windowMinutes: 1,
+  });
   return owner;
 }
 
@@ -79,8 +83,8 @@ test('every table is either deleted with its user, or holds nothing of a busines
       union
       select conrelid from pg_constraint join cascading on confrelid = cascading.id where confdeltype = 'c'
     )
-    select tablename as name from pg_tables
-    where schemaname = 'public' and tablename::regclass::oid not in (select id from cascading) order by 1
+    select relname as name from pg_class
+    where relnamespace = 'public'::regnamespace and relkind = 'r' and oid not in (select id from cascading) order by 1
   `.execute(server.dependencies.database);
 
   expect(rows.map(({ name }) => name)).toEqual([

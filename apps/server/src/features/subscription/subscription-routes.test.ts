@@ -101,7 +101,11 @@ test('a checkout that completes just before its expiry prevents another', async 
     await server.dependencies.subscriptionGateway?.expireCheckout(checkoutId);
   });
 
-  const result = startSubscription({ ...server.dependencies, subscriptionGateway: gateway }, owner.businessId, server.url);
+  const result = startSubscription(
+    { ...server.dependencies, subscriptionGateway: gateway },
+    owner.businessId,
+    server.url,
+  );
 
   await expect(result).rejects.toMatchObject({ code: 'already_subscribed' });
 });

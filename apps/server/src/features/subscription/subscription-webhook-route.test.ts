@@ -81,7 +81,7 @@ test('a late event does not revive an ended subscription', async ({ server, owne
   expect(await getBusiness(owner)).toMatchObject({ subscriptionState: 'expired' });
 });
 
-test("a late event about an earlier subscription does not end the current one", async ({ server, owner }) => {
+test('a late event about an earlier subscription does not end the current one', async ({ server, owner }) => {
   const { billing } = server.stripe;
   const lateEvent = billing.updateSubscription(await subscribeOwner(owner), { status: 'canceled' });
   await subscribeOwner(owner);

@@ -1,0 +1,43 @@
+import { expect, test } from './support/fixtures.ts';
+import { expireTrial, stayOffline, submitBillingPage } from './support/subscription.ts';
+
+test('acceptance check 11: after the trial a new quote is blocked, until the owner subscribes', async ({ phone }) => {
+  await phone.signInToDemo();
+  await expireTrial(phone);
+
+  await phone.create('Quote');
+  await expect(phone.getText('$29.00 a month')).toBeVisible();
+  await expect(phone.getText('Who is it for?')).toBeHidden();
+
+  await submitBillingPage(phone, 'Subscribe', 'Subscribe');
+  await phone.tap('Priya Raman');
+  await phone.addItem({ description: 'Replace the mixer', price: '180' });
+  await phone.send('Email');
+  await expect(await phone.openLatestLink()).toHaveTitle(/Quote/);
+});
+
+test('a lapsed owner completes a visit and records cash', async ({ phone }) => {
+  await phone.signInToDemo();
+  await expireTrial(phone);
+
+  await phone.tap('Start', 'Complete');
+  await expect(phone.getText('Subscribe to send invoices')).toBeVisible();
+  await phone.pick('Paid in cash');
+
+  await phone.openTab('Money');
+  await expect(phone.getText(/INV-\d+ · Paid in cash/).and(phone.getButton('Priya Raman').locator('*'))).toBeVisible();
+});
+
+test('after 3 days offline, creating waits for a connection', async ({ phone }) => {
+  await phone.signInToDemo();
+  await phone.tap('Settings');
+  await expect(phone.getText("You're subscribed")).toBeVisible();
+  await phone.tap('Back');
+  await stayOffline(phone, 4);
+
+  await phone.create('Client');
+  await expect(phone.getText('Connect to keep creating')).toBeVisible();
+
+  await phone.setOffline(false);
+  await expect(phone.getButton('Save client')).toBeVisible();
+});
