@@ -18,10 +18,10 @@ export const destinationSchema = z.discriminatedUnion('channel', [
 export type Destination = z.infer<typeof destinationSchema>;
 
 /** Returns the ways to reach a client, SMS first. An email address that bounces is left out. */
-export function listDestinations(client: Client): MessageDestination[] {
+export function listDestinations(client: Client, { sms } = { sms: true }): MessageDestination[] {
   const { phone, email } = client;
   const destinations: MessageDestination[] = [];
-  if (phone !== null && isAustralianMobile(phone)) destinations.push({ channel: 'sms', recipient: phone });
+  if (sms && phone !== null && isAustralianMobile(phone)) destinations.push({ channel: 'sms', recipient: phone });
   if (email !== null && !hasInvalidEmail(client)) destinations.push({ channel: 'email', recipient: email });
   return destinations;
 }

@@ -10,6 +10,7 @@ import BellRing from 'lucide-react-native/icons/bell-ring';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useServices } from '../../services/services-context.ts';
 import { useAccount } from '../../sync/account-context.ts';
+import { useServerFeatures } from '../../sync/server-features.ts';
 import type { Action } from '../../ui/buttons/quick-actions.tsx';
 import { useAction } from '../../ui/use-action.ts';
 import { useDeliveryRequest } from '../documents/use-delivery-request.ts';
@@ -20,12 +21,13 @@ export function useFollowUpActions({ invoice, client }: InvoiceDetail, isOverdue
   const { feedback } = useServices();
   const { api, sync } = useAccount();
   const requestDelivery = useDeliveryRequest();
+  const features = useServerFeatures();
 
   const sendMessage = useAction(async (purpose: FollowUpRequest['purpose']) => {
     // An email carries the PDF, so it comes before SMS here.
-    const destination = listDestinations(client).at(-1);
+    const destination = listDestinations(client, features).at(-1);
     if (!destination) {
-      feedback.showToast('Add a working email address or mobile number first.', 'error');
+      feedback.showToast(`Add a working email address ${features.sms ? 'or mobile number ' : ''}first.`, 'error');
       return router.push(`/clients/${client.id}/edit`);
     }
     await sync.flush();
