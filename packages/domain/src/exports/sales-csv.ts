@@ -59,7 +59,7 @@ export function listPaymentColumns(business: Business): CsvColumn<{ row: Payment
     { heading: 'Method', getCell: ({ row }) => row.method },
     defineAmountColumn('Amount', ({ row }) => row.amountCents),
     defineCashGstColumn(business),
-    { heading: 'Stripe reference', getCell: ({ row }) => row.externalRef },
+    { heading: 'Stripe or Xero reference', getCell: ({ row }) => row.externalRef },
   ];
 }
 

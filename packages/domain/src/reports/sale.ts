@@ -1,6 +1,7 @@
 import { groupBy } from 'es-toolkit/array';
 import type { AdjustmentNote } from '../invoices/adjustment-note.ts';
 import type { Invoice, Payment } from '../invoices/invoice.ts';
+import { getPaymentOrigin } from '../invoices/payment-origin.ts';
 import type { GstPortion } from '../money/line-item.ts';
 
 /** An invoice with all of its payments and adjustment notes, of any date. */
@@ -47,7 +48,8 @@ export function buildInvoiceHistories(
   }));
 }
 
-export function getPaymentKind({ amountCents, reversedPaymentId, externalRef }: Payment): SaleKind {
-  if (reversedPaymentId !== null && externalRef === null) return 'reversal';
-  return amountCents < 0 ? 'refund' : 'payment';
+/** A reversal corrects a mistake, whereas a refund moves money. A Stripe refund also has a `reversedPaymentId`. */
+export function getPaymentKind(payment: Payment): SaleKind {
+  if (payment.reversedPaymentId !== null && getPaymentOrigin(payment) !== 'stripe') return 'reversal';
+  return payment.amountCents < 0 ? 'refund' : 'payment';
 }
