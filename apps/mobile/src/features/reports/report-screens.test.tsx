@@ -1,0 +1,52 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { createTestDevice, press, pressLabelled, renderDemoApp } from '../../../test/render-app.tsx';
+import type { FileDownload } from '../../services/file-transfer.ts';
+
+/** Opens Export on a phone whose download is halfway, and finishes when `finish` is called. */
+async function startExport() {
+  const device = createTestDevice();
+  const started = new Promise<{ download: FileDownload; finish: (uri: string) => void }>((resolveStarted) => {
+    device.services.fileDownloader.download = (download) =>
+      new Promise((finish) => resolveStarted({ download, finish }));
+  });
+  await renderDemoApp(device);
+  await pressLabelled('Settings');
+  await press('Export', 'Export everything');
+  await screen.findByText('Downloading');
+  return { device, ...(await started) };
+}
+
+test('a figure opens the records behind it', async () => {
+  await renderDemoApp();
+  await press('Money', 'Reports', 'Year', 'GST on sales');
+
+  expect(await screen.findByText('1A · Jul 2026 – Jun 2027')).toBeOnTheScreen();
+  expect(await screen.findAllByText(/INV-\d+ · Payment$/)).not.toEqual([]);
+});
+
+test('a link to overdue invoices leaves Reports', async () => {
+  await renderDemoApp();
+  await press('Money', 'Reports');
+  await screen.findByText('Who owes you');
+
+  await act(() => router.navigate('/money?status=overdue'));
+
+  expect(await screen.findByText('Owed to you')).toBeOnTheScreen();
+});
+
+test('a finished export opens the share sheet', async () => {
+  const { device, finish } = await startExport();
+
+  await act(() => finish('file:///export.zip'));
+
+  await waitFor(() => expect(device.services.fileSharer.share).toHaveBeenCalledWith('file:///export.zip', 'zip'));
+});
+
+test('Cancel aborts the download', async () => {
+  const { download } = await startExport();
+
+  await press('Cancel');
+
+  expect(download.signal.aborted).toBe(true);
+});

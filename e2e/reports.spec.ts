@@ -1,0 +1,93 @@
+import { readFile } from 'node:fs/promises';
+import { buildItem, insertExpense, insertIssuedInvoice, insertPaymentFor } from '@trade-service/domain/testing';
+import { parseCsv, readArchive } from '../dev/testing/read-archive.ts';
+import { expect, test } from './support/fixtures.ts';
+import type { PhoneDriver } from './support/phone-driver.ts';
+import { writeRecords } from './support/report-records.ts';
+
+/** Opens Reports on a business with $135.00 paid on a $270.00 invoice, and a $70.40 expense. */
+async function openReports(phone: PhoneDriver, { isGstRegistered = true } = {}): Promise<void> {
+  await phone.setUpBusiness({ isGstRegistered });
+  await writeRecords(phone, async (context) => {
+    const items = [buildItem({ qty: 2 }), buildItem({ unitPriceCents: 5000, gstCode: 'FREE' })];
+    await insertPaymentFor(context, await insertIssuedInvoice(context, { items }), 13_500);
+    await insertExpense(context, { supplier: 'Café Kovač', amountCents: 7040 });
+  });
+  await phone.openTab('Money');
+  await phone.choose('Reports');
+  await expect(phone.getButton('Materials')).toBeVisible();
+}
+
+async function tapAndReadSharedFile(phone: PhoneDriver, buttonName: string): Promise<Buffer> {
+  const download = phone.page.waitForEvent('download');
+  await phone.tap(buttonName);
+  return readFile(await (await download).path());
+}
+
+test('offline, the BAS follows the basis and a figure leads to its invoice', async ({ phone }) => {
+  await openReports(phone);
+  await phone.setOffline(true);
+  await expect(phone.getButton('1A GST on sales: $10.00')).toBeVisible();
+  await expect(phone.getButton('GST to pay: $3.60')).toBeVisible();
+
+  await phone.tap('Count income: When paid (cash)');
+  await phone.pick('When invoiced (accrual)');
+  await phone.tap('G1 Total sales: $270.00');
+  await expect(phone.getText('1 record · Inc GST · Accrual basis')).toBeVisible();
+  await phone.tap('Priya Raman');
+
+  await expect(phone.getText('Payments')).toBeVisible();
+});
+
+test('a report shows a change that was made while it was hidden', async ({ phone }) => {
+  await openReports(phone);
+  await phone.tap('Total owed: $135.00', 'Priya Raman', 'Reverse');
+  await phone.confirm('Reverse payment');
+
+  await phone.tap('Back', 'Back');
+
+  await expect(phone.getButton('1A GST on sales: $0.00')).toBeVisible();
+});
+
+test('an unregistered business has no BAS, and its costs include GST', async ({ phone }) => {
+  await openReports(phone, { isGstRegistered: false });
+
+  await expect(phone.getText("You're not registered for GST, so there's no GST to report.")).toBeVisible();
+  await expect(phone.getButton('Profit: $64.60')).toBeVisible();
+});
+
+test('the expenses CSV is shared offline', async ({ phone }) => {
+  await openReports(phone);
+  await phone.setOffline(true);
+
+  const csv = await tapAndReadSharedFile(phone, 'Expenses spreadsheet');
+
+  expect(parseCsv(csv)).toMatchObject([{ Supplier: 'Café Kovač', Total: '70.4' }]);
+});
+
+test("the accountant's ZIP is refused offline, and shared after reconnecting", async ({ phone }) => {
+  await openReports(phone);
+  await phone.setOffline(true);
+  await phone.tap('Export for your accountant', 'Export ZIP');
+  await expect(phone.getText("You're offline. Try again when you have reception.")).toBeVisible();
+  await phone.setOffline(false);
+
+  const archive = readArchive(await tapAndReadSharedFile(phone, 'Try again'));
+
+  expect(archive.paths).toContain('Invoices/INV-0001.pdf');
+});
+
+test('everything is exported while the subscription is lapsed', async ({ phone }) => {
+  await openReports(phone);
+  await writeRecords(phone, ({ store, business }) =>
+    store.update('businesses', business.id, { subscriptionState: 'expired', trialEndsAt: '2027-01-01T00:00:00.000Z' }),
+  );
+  await phone.openTab('Today');
+  await phone.tap('Settings', 'Export');
+
+  const archive = readArchive(await tapAndReadSharedFile(phone, 'Export everything'));
+
+  expect(archive.readCsv('Data/businesses.csv')).toMatchObject([
+    { name: 'Sunny Sparks', subscriptionState: 'expired' },
+  ]);
+});
