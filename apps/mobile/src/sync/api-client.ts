@@ -11,7 +11,7 @@ export interface ApiClientOptions {
   token: string | null;
   /** Aborts the requests in flight, and fails later ones. */
   signal?: AbortSignal;
-  onUnauthenticated?: () => void;
+  onUnauthenticated?: (code: 'unauthenticated' | 'account_deleted') => void;
 }
 
 /** Each method throws a `DomainError`: the server's, or `server_unavailable` if no complete answer arrived. */
@@ -53,7 +53,7 @@ export function createApiClient({ serverUrl, fetch, token, signal, onUnauthentic
       if (response.ok) return await readBody(response);
 
       const { code, message } = errorResponseSchema.parse(await response.json());
-      if (code === 'unauthenticated') onUnauthenticated?.();
+      if (code === 'unauthenticated' || code === 'account_deleted') onUnauthenticated?.(code);
       throw new DomainError(isErrorCode(code) ? code : 'internal_error', message);
     } catch (error) {
       if (error instanceof DomainError) throw error;
