@@ -1,0 +1,41 @@
+import { getStarterContent, getWebsiteId } from '@trade-service/domain';
+import { expect } from 'vitest';
+import { buildImage } from '../../../../../dev/testing/build-image.ts';
+import { test } from '../../../../../dev/testing/server-test.ts';
+import { getWebsite, writeDraft } from '../../../../../dev/testing/test-website.ts';
+import { createSqliteReader } from '../../database/sqlite-store.ts';
+import type { Account } from '../../sync/account.ts';
+import { saveFile } from '../../sync/files.ts';
+import { publishWebsite } from './website-commands.ts';
+
+function readDraft({ database }: Account, businessId: string) {
+  return createSqliteReader(database.reader).get('websites', getWebsiteId(businessId));
+}
+
+test('publishWebsite first sends the edits and photos that were made offline', async ({ owner, phone }) => {
+  const fileId = await saveFile(phone.account, new Uint8Array(await buildImage().jpeg().toBuffer()));
+  await phone.mutate('createWebsite', { content: { ...getStarterContent('cleaning'), photoFileIds: [fileId] } });
+
+  await publishWebsite(phone.account, await readDraft(phone.account, owner.businessId));
+
+  expect((await getWebsite(owner)).publishedContent).toMatchObject({ trade: 'cleaning', photoFileIds: [fileId] });
+});
+
+test('publishWebsite refuses a draft that another device has changed', async ({ owner, phone }) => {
+  await phone.mutate('createWebsite', { content: getStarterContent('plumbing') });
+  const seenDraft = await readDraft(phone.account, owner.businessId);
+  await writeDraft(owner, { headline: 'From the other phone' });
+
+  await expect(publishWebsite(phone.account, seenDraft)).rejects.toMatchObject({ code: 'stale_document' });
+});
+
+test('edits to different fields on two offline phones are both kept', async ({ owner, phone, otherPhone }) => {
+  for (const device of [phone, otherPhone])
+    await device.mutate('createWebsite', { content: getStarterContent('plumbing') });
+  await phone.mutate('updateWebsite', { changes: { headline: 'First phone' } });
+  await otherPhone.mutate('updateWebsite', { changes: { areas: ['Glebe'] } });
+
+  for (const device of [phone, otherPhone]) await device.account.sync.flush();
+
+  expect(await getWebsite(owner)).toMatchObject({ headline: 'First phone', areas: ['Glebe'] });
+});

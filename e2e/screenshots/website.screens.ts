@@ -1,0 +1,146 @@
+import type { Page } from '@playwright/test';
+import { getStarterContent, previewResponseSchema, tradeSchema } from '@trade-service/domain';
+import { range } from 'es-toolkit';
+import { TestOwner } from '../../dev/testing/test-owner.ts';
+import { addDnsRecords, publishSite, uploadPhoto } from '../../dev/testing/test-website.ts';
+import { drawPhoto } from '../support/draw-photo.ts';
+import { expect, test } from '../support/fixtures.ts';
+import { getWebsiteByDomain, visitWebsite } from '../support/website-steps.ts';
+import { capturePage, captureScreen } from './capture.ts';
+
+const AREAS = ['Newtown', 'Balmain', 'Glebe', 'Marrickville', 'Leichhardt', 'Annandale'];
+
+const businessNames = {
+  plumbing: 'Harbour Plumbing',
+  electrical: 'Sunny Sparks',
+  cleaning: 'Fresh Start Cleaning',
+  landscaping: 'Banksia Gardens',
+  pest_control: 'Redback Pest Control',
+  pool_service: 'Clearwater Pools',
+  locksmithing: 'Southern Cross Locks',
+  appliance_repair: 'Nguyen Appliance Repairs',
+  other: 'Dave’s Odd Jobs',
+};
+
+async function captureSite(page: Page, name: string): Promise<void> {
+  await page.waitForLoadState('networkidle');
+  await capturePage(page, name);
+}
+
+test('building a website', async ({ phone, page }) => {
+  await phone.setUpBusiness();
+  await phone.tap('Settings', 'Website');
+  await captureScreen(page, 'website-trades');
+  await phone.tap('Electrical');
+  await captureScreen(page, 'website-draft');
+  await phone.tap('Headline and about');
+  await phone.fill({ Headline: '' });
+  await phone.tap('Save');
+  await captureScreen(page, 'website-text-invalid');
+  await phone.fill({
+    Headline: 'Switchboards, lighting and power points for Illawarra homes, shops and strata buildings',
+  });
+  await phone.tap('Save', 'Service areas');
+  await phone.fill({ 'Suburbs, towns or regions': AREAS.join('\n') });
+  await captureScreen(page, 'website-areas');
+  await phone.tap('Save', 'How do I book?');
+  await captureScreen(page, 'website-question');
+  await phone.tap('Cancel');
+  await phone.getButton('Custom domain').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'website-options');
+  await phone.setOffline(true);
+  await phone.tap('Back', 'Website', 'Publish');
+  await captureScreen(page, 'website-offline');
+});
+
+test('a live website with photos', async ({ phone, page }) => {
+  await phone.signInToDemo();
+  await phone.tap('Settings', 'Website');
+  await captureScreen(page, 'website-live');
+  const visitorPage = await visitWebsite(phone);
+  await captureSite(visitorPage, 'website-logo');
+
+  await phone.tap('Add photo');
+  const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), phone.pick('Choose from gallery')]);
+  const buffers = await Promise.all(range(6).map(drawPhoto));
+  await fileChooser.setFiles(buffers.map((buffer) => ({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer })));
+  await phone.getButton('View photo 6 of 6').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'website-photos');
+  await phone.tap('Change cover');
+  await captureScreen(page, 'website-cover');
+  await phone.pick('Photo 2');
+  await phone.tap('Publish');
+  await expect(phone.getButton('Copy link')).toBeVisible();
+  await visitorPage.reload();
+  await captureSite(visitorPage, 'website-photos');
+});
+
+test('connecting a custom domain', async ({ phone, page, server }) => {
+  const domain = 'www.example.com.au';
+  await phone.signInToDemo();
+  await phone.tap('Settings', 'Website', 'Custom domain');
+  await captureScreen(page, 'domain-empty');
+  await phone.fill({ Domain: 'harbour plumbing' });
+  await phone.tap('Continue');
+  await phone.getText(/^Enter a domain that you own/).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'domain-invalid');
+  await phone.fill({ Domain: domain });
+  await phone.tap('Continue');
+  await expect(phone.getText('TXT record')).toBeVisible();
+  await captureScreen(page, 'domain-records');
+  server.dns.records = [{ type: 'A', hostname: domain, value: '198.51.100.24' }];
+  await phone.tap('Check records');
+  await expect(phone.getText('Wrong value')).toBeVisible();
+  await captureScreen(page, 'domain-failed');
+  server.dns.records = [];
+  addDnsRecords(server.dns, await getWebsiteByDomain(phone, domain));
+  await phone.tap('Check records');
+  await expect(phone.getText('Connected')).toBeVisible();
+  await captureScreen(page, 'domain-connected');
+});
+
+test("each trade's starting website", async ({ page, server }) => {
+  for (const trade of tradeSchema.options) {
+    const owner = await TestOwner.create(server);
+    await owner.push(owner.buildMutation('updateBusiness', { changes: { name: businessNames[trade] } }));
+    await page.goto(await publishSite(owner, getStarterContent(trade)));
+    await captureSite(page, `website-${trade}`);
+  }
+});
+
+test("a website's other pages and states", async ({ page, server }) => {
+  const owner = await TestOwner.create(server);
+  const url = await publishSite(owner, { areas: AREAS });
+  await page.goto(url);
+  await page.getByLabel('Name').fill('Tess Wong');
+  await page.getByLabel('Phone').fill('0491 570');
+  await page.getByRole('button', { name: 'Send enquiry' }).click();
+  await page.getByText('How do I book?').click();
+  await captureSite(page, 'website-enquiry-invalid');
+  await page.goto(`${url}/thanks`);
+  await captureSite(page, 'website-thanks');
+  await page.goto(`${url}-unknown`);
+  await captureSite(page, 'website-unknown');
+
+  const name = 'Woolloomooloo and Greater Eastern Suburbs Plumbing, Drainage & Roofing Services Pty Ltd';
+  await owner.push(
+    owner.buildMutation('updateBusiness', {
+      changes: {
+        name,
+        licence: 'NSW Fair Trading 000000C',
+        address: 'Unit 14, 200 Cowper Wharf Road, Woolloomooloo NSW 2011',
+      },
+    }),
+  );
+  await publishSite(owner, {
+    headline: 'Plumbing, drainage and roofing for homes, shops and strata buildings all over the east',
+    services: ['Backflow prevention device testing and annual certification', 'Taps'],
+    about: '',
+    faqs: [],
+    hasContactForm: false,
+    isAddressShown: true,
+    photoFileIds: [await uploadPhoto(owner, await drawPhoto(0)), await uploadPhoto(owner, await drawPhoto(1))],
+  });
+  await page.goto(previewResponseSchema.parse(await (await owner.request('POST', '/api/website/preview')).json()).url);
+  await captureSite(page, 'website-preview-long');
+});

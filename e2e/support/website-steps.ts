@@ -1,0 +1,29 @@
+import type { Website } from '@trade-service/domain';
+import { expect, type Page } from '@playwright/test';
+import { createPostgresReader } from '../../apps/server/src/database/postgres-store.ts';
+import type { PhoneDriver } from './phone-driver.ts';
+
+/** Opens the address that the builder shows, as a visitor whose browser has no JavaScript. */
+export async function visitWebsite(phone: PhoneDriver): Promise<Page> {
+  const address = phone.getText(/\/s\/[\w-]+$/);
+  await expect(address).toBeVisible();
+  const visitorPage = await phone.page
+    .context()
+    .browser()
+    ?.newPage({ javaScriptEnabled: false, viewport: phone.page.viewportSize() });
+  if (!visitorPage) throw new Error('The page has no browser');
+  phone.page.once('close', () => void visitorPage.close());
+  await visitorPage.goto(`http://${await address.textContent()}`);
+  return visitorPage;
+}
+
+/** Returns the website that has claimed `domain`. */
+export async function getWebsiteByDomain({ server }: PhoneDriver, domain: string): Promise<Website> {
+  const { database } = server.dependencies;
+  const { businessId, id } = await database
+    .selectFrom('websites')
+    .select(['businessId', 'id'])
+    .where('customDomain', '=', domain)
+    .executeTakeFirstOrThrow();
+  return createPostgresReader(database, businessId).get('websites', id);
+}

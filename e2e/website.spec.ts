@@ -1,0 +1,103 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import type { Page } from '@playwright/test';
+import { websiteAccentSchema } from '@trade-service/domain';
+import { TestOwner } from '../dev/testing/test-owner.ts';
+import { addDnsRecords, createDomainName, publishSite, uploadPhoto } from '../dev/testing/test-website.ts';
+import { expect, test } from './support/fixtures.ts';
+import { getWebsiteByDomain, visitWebsite } from './support/website-steps.ts';
+
+async function expectNoAxeViolation(page: Page) {
+  expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
+}
+
+test('acceptance check 10: an enquiry from the published website appears as a new lead', async ({ phone }) => {
+  await phone.setUpBusiness();
+  await phone.tap('Settings', 'Website', 'Electrical', 'Publish');
+  const visitorPage = await visitWebsite(phone);
+
+  await visitorPage.getByLabel('Name').fill('Tess Wong');
+  await visitorPage.getByLabel('Phone').fill('0491 570');
+  await visitorPage.getByLabel('How can we help?').fill('Two new power points');
+  await visitorPage.getByRole('button', { name: 'Send enquiry' }).click();
+  await expect(visitorPage.getByRole('alert')).toBeInViewport();
+  await visitorPage.getByLabel('Phone').fill('0491 570 156');
+  await visitorPage.getByRole('button', { name: 'Send enquiry' }).click();
+  await expect(visitorPage.getByRole('heading', { name: 'Thanks, we have your enquiry' })).toBeVisible();
+
+  await phone.tap('Back', 'Back');
+  await phone.openTab('Work');
+  await phone.choose('Leads');
+  await expect(phone.getButton('Tess Wong')).toContainText('Website');
+  await expect(phone.getButton('Tess Wong')).toContainText('New');
+  await expect(phone.getButton('Tess Wong')).toContainText('Two new power points');
+});
+
+test('an offline edit reaches visitors only once it is published, and unpublishing removes the website', async ({
+  phone,
+  page,
+}) => {
+  await phone.signInToDemo();
+  await phone.tap('Settings', 'Website');
+  const visitorPage = await visitWebsite(phone);
+  const headline = visitorPage.getByRole('heading', { level: 1 });
+
+  await phone.setOffline(true);
+  await phone.tap('Headline and about');
+  await phone.fill({ Headline: 'Taps & <b>drains</b>' });
+  await phone.tap('Save');
+  await expect(phone.getText('Changes to publish')).toBeVisible();
+  await phone.setOffline(false);
+
+  const [previewPage] = await Promise.all([page.context().waitForEvent('page'), phone.tap('Preview')]);
+  await expect(previewPage.getByRole('heading', { level: 1 })).toHaveText('Taps & <b>drains</b>');
+  await previewPage.close();
+  await visitorPage.reload();
+  await expect(headline).toHaveText('Inner West plumbing, on time and tidy.');
+
+  await phone.tap('Publish');
+  await expect(phone.getButton('Copy link')).toBeVisible();
+  await visitorPage.reload();
+  await expect(headline).toHaveText('Taps & <b>drains</b>');
+
+  await phone.tap('More');
+  await phone.pick('Unpublish');
+  await phone.confirm('Unpublish');
+  await expect(phone.getText('Only you can see it')).toBeVisible();
+  expect((await visitorPage.reload())?.status()).toBe(404);
+});
+
+test('a custom domain says why it failed, and connects once its records are added', async ({ phone, server }) => {
+  const domain = createDomainName();
+  await phone.signInToDemo();
+  await phone.tap('Settings', 'Website', 'Custom domain');
+  await phone.fill({ Domain: domain });
+  await phone.tap('Continue', 'Check records');
+  await expect(phone.getText(/^We can't see this TXT record yet/)).toBeVisible();
+
+  addDnsRecords(server.dns, await getWebsiteByDomain(phone, domain));
+  await phone.tap('Check records');
+
+  await expect(phone.getText('Connected')).toBeVisible();
+  const response = await server.app.inject({ url: '/', headers: { host: domain } });
+  expect(response.body).toContain('Inner West plumbing, on time and tidy.');
+});
+
+for (const accent of websiteAccentSchema.options) {
+  test(`axe finds no violation on a website with the ${accent} accent`, async ({ page, server }) => {
+    const owner = await TestOwner.create(server);
+    await page.goto(await publishSite(owner, { accent, areas: ['Newtown'] }));
+    await expectNoAxeViolation(page);
+
+    const url = await publishSite(owner, { photoFileIds: [await uploadPhoto(owner), await uploadPhoto(owner)] });
+    await page.setViewportSize({ width: 1280, height: 800 });
+    await page.goto(url);
+    await page.getByLabel('Name').fill('Tess Wong');
+    await page.getByRole('button', { name: 'Send enquiry' }).click();
+    await expect(page.getByRole('alert')).toBeVisible();
+    await page.getByText('How do I book?').click();
+    await expectNoAxeViolation(page);
+
+    await page.goto(`${url}/thanks`);
+    await expectNoAxeViolation(page);
+  });
+}
