@@ -14,13 +14,15 @@ const STATUS_ROUTES = ['/health', '/ready'];
  * Call it before `app` has routes or scopes, so that its hook runs first.
  */
 export async function routeCustomDomains(app: App, domainApp: App, dependencies: Dependencies): Promise<void> {
-  await configureWebsitePages(domainApp);
-  await registerFontRoutes(domainApp);
-  registerPublishedSiteRoutes(domainApp, dependencies, {
-    route: '',
-    loadSite: ({ hostname }) => loadSiteByDomain(dependencies, hostname),
+  domainApp.register(async (scope: App) => {
+    await configureWebsitePages(scope);
+    await registerFontRoutes(scope);
+    registerPublishedSiteRoutes(scope, dependencies, {
+      route: '',
+      loadSite: ({ hostname }) => loadSiteByDomain(dependencies, hostname),
+    });
+    scope.setNotFoundHandler((_request, reply) => sendUnknownSitePage(reply));
   });
-  domainApp.setNotFoundHandler((_request, reply) => sendUnknownSitePage(reply));
   await domainApp.ready();
 
   app.addHook('onClose', () => domainApp.close());

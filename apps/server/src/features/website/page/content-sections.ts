@@ -1,6 +1,7 @@
 import { html } from 'ghtml';
 import { icons } from '../../../pages/icons.ts';
 import type { Site } from '../site.ts';
+import { renderFaqStructuredData } from './metadata.ts';
 import { getPhotoUrl, renderPhoto } from './site-images.ts';
 import type { NavigationLink } from './site-layout.ts';
 import { websiteIcons } from './website-icons.ts';
@@ -62,7 +63,8 @@ function renderFaqs({ content }: Site): string {
     ({ question, answer }) =>
       html`<details><summary><span>${question}</span>!${websiteIcons.plus}</summary><p>${answer}</p></details>`,
   );
-  return renderList('faqs', items);
+  // The structured data repeats the text, and costs almost nothing to send while it is within gzip's window of the list.
+  return items.length === 0 ? '' : renderList('faqs', items) + renderFaqStructuredData(content.faqs);
 }
 
 function renderList(className: string, itemsHtml: string[]): string {

@@ -1,4 +1,4 @@
-import { formatAbn, joinDetails, tradeLabels, type Trade } from '@trade-service/domain';
+import { formatAbn, joinDetails, tradeLabels, type Faq, type Trade } from '@trade-service/domain';
 import { html } from 'ghtml';
 import type { Site } from '../site.ts';
 import { getLogoUrl, getPhotoUrl } from './site-images.ts';
@@ -16,7 +16,7 @@ export function getSiteTitle({ seller, content: { trade, areas } }: Site): strin
   return joinDetails(seller.name, areas[0] ? `${tradeLabels[trade]} in ${areas[0]}` : tradeLabels[trade]);
 }
 
-/** Returns the description, social tags and structured data of a published site, and nothing for a preview. */
+/** Returns the description, social tags and LocalBusiness data of a published site, and nothing for a preview. */
 export function renderMetadata(site: Site): string {
   const { url, seller, content } = site;
   if (url === null) return '';
@@ -37,8 +37,19 @@ export function renderMetadata(site: Site): string {
     !${imageUrl && html`<meta property="og:image" content="${imageUrl}" />`}
     <meta name="twitter:card" content="${coverFileId ? 'summary_large_image' : 'summary'}" />
     !${renderStructuredData({ ...describeBusiness(site), url: canonicalUrl, description, image: imageUrl ?? undefined, logo: getLogoUrl(url, site) ?? undefined })}
-    !${content.faqs.length > 0 ? renderStructuredData(describeFaqs(site)) : ''}
+    
   `;
+}
+
+export function renderFaqStructuredData(faqs: Faq[]): string {
+  return renderStructuredData({
+    '@type': 'FAQPage',
+    mainEntity: faqs.map(({ question, answer }) => ({
+      '@type': 'Question',
+      name: question,
+      acceptedAnswer: { '@type': 'Answer', text: answer },
+    })),
+  });
 }
 
 function getDescription({ content: { headline, tagline, areas } }: Site): string {
@@ -59,17 +70,6 @@ function describeBusiness({ seller, content }: Site): object {
     address: (content.isAddressShown && seller.address) || { '@type': 'PostalAddress', addressCountry: 'AU' },
     areaServed: content.areas,
     makesOffer: content.services.map((name) => ({ '@type': 'Offer', itemOffered: { '@type': 'Service', name } })),
-  };
-}
-
-function describeFaqs({ content }: Site): object {
-  return {
-    '@type': 'FAQPage',
-    mainEntity: content.faqs.map(({ question, answer }) => ({
-      '@type': 'Question',
-      name: question,
-      acceptedAnswer: { '@type': 'Answer', text: answer },
-    })),
   };
 }
 
