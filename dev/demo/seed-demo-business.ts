@@ -8,6 +8,7 @@ import { seedForms } from './demo-forms.ts';
 import { seedExpenses } from './demo-expenses.ts';
 import { seedLeads } from './demo-leads.ts';
 import { seedPriceBook } from './demo-price-book.ts';
+import { seedWebsite } from './demo-website.ts';
 import { seedProjects } from './demo-projects.ts';
 import { seedInvoices, seedWeek } from './demo-work.ts';
 import { DEMO_TIMEZONE, DemoWriter } from './demo-writer.ts';
@@ -66,6 +67,7 @@ export async function seedDemoBusiness(dependencies: Dependencies, accountName: 
   const clientIds = await seedClients(demo);
   await seedLeads(demo);
   await seedPriceBook(demo);
+  await seedWebsite(dependencies, businessId);
   await seedExpenses(demo, (fileId, image) => saveImage(fileStorage, { businessId, fileId }, image));
   await seedInvoices(demo, clientIds);
   await seedWeek(demo, clientIds);
