@@ -1,0 +1,73 @@
+import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { createTestDevice, fill, press, pressLabelled, renderDemoApp } from '../../../test/render-app.tsx';
+
+const RECEIPT_LINES = ['HARBOUR FUEL', '10/01/27', 'TOTAL $70.40', 'GST $6.40'];
+
+async function renderWithCamera(recognizeText: () => Promise<string[]>): Promise<void> {
+  const device = createTestDevice();
+  device.services.imagePicker.takePhoto = () => Promise.resolve(new Uint8Array(1));
+  device.services.textRecognizer = { recognizeText };
+  await renderDemoApp(device);
+}
+
+async function openJob(): Promise<void> {
+  await pressLabelled('Search');
+  await fill({ 'Search everything': 'Backflow' });
+  await screen.findByText('Jobs');
+  await press('Backflow test');
+}
+
+test("a scanned receipt takes its supplier's last category", async () => {
+  await renderWithCamera(() => Promise.resolve(RECEIPT_LINES));
+
+  await act(() => router.push('/expenses/new?scan=true'));
+
+  expect(await screen.findByRole('radio', { name: 'Fuel', checked: true })).toBeOnTheScreen();
+});
+
+test('an amount typed while the receipt is being read is kept', async () => {
+  const recognition = Promise.withResolvers<string[]>();
+  await renderWithCamera(() => recognition.promise);
+  await act(() => router.push('/expenses/new?scan=true'));
+  await screen.findByText('Reading your receipt…');
+  await fill({ Amount: '55' });
+
+  await act(() => recognition.resolve(RECEIPT_LINES));
+
+  expect(await screen.findByLabelText('Supplier was read from the receipt')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Amount')).toHaveDisplayValue('55');
+});
+
+test('a receipt stays attached when text recognition fails', async () => {
+  jest.spyOn(console, 'warn').mockImplementation();
+  await renderWithCamera(() => Promise.reject(new Error('The model is not downloaded')));
+
+  await act(() => router.push('/expenses/new?scan=true'));
+
+  expect(await screen.findByText("We couldn't read this one. Type the details in.")).toBeOnTheScreen();
+  expect(screen.getByLabelText('View receipt')).toBeOnTheScreen();
+});
+
+test("an edited expense's GST follows its new amount", async () => {
+  await renderDemoApp();
+  await pressLabelled('Search');
+  await fill({ 'Search everything': 'Southern' });
+  await press('Southern Mobile', 'Edit');
+
+  await fill({ Amount: '77' });
+  await press('Save expense');
+
+  expect(await screen.findByLabelText('GST $7.00')).toBeOnTheScreen();
+});
+
+test('a new note shows on its job with its date', async () => {
+  await renderDemoApp();
+  await openJob();
+
+  await press('Add note');
+  await fill({ Note: 'Valve passed at 35 kPa' });
+  await press('Save note');
+
+  expect(await screen.findByRole('button', { name: /Tue 12 Jan, 9:00 am\s*Valve passed at 35 kPa/ })).toBeOnTheScreen();
+});
