@@ -7,7 +7,7 @@ import type { PhoneDriver } from './support/phone-driver.ts';
 
 async function openJob(phone: PhoneDriver): Promise<void> {
   await phone.openTab('Work');
-  await phone.page.getByRole('radio', { name: 'Jobs' }).click();
+  await phone.choose('Jobs');
   await phone.tap('Hot water replacement');
 }
 

@@ -1,3 +1,4 @@
+import { joinDetails } from '@trade-service/domain';
 import { spacing } from '@trade-service/theme';
 import FolderKanban from 'lucide-react-native/icons/folder-kanban';
 import Unlink from 'lucide-react-native/icons/unlink';
@@ -5,7 +6,7 @@ import Wrench from 'lucide-react-native/icons/wrench';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePagedQuery } from '../../sync/use-live-query.ts';
-import { Badge } from '../../ui/badge.tsx';
+
 import { IconTile } from '../../ui/icon-tile.tsx';
 import { SearchField } from '../../ui/inputs/search-field.tsx';
 import { EditorHeader } from '../../ui/layout/headers.tsx';
@@ -52,8 +53,8 @@ export function ExpenseLinkPicker({ onSelect, onClose }: ExpenseLinkPickerProps)
             <Row
               leading={<IconTile icon={jobStatus ? Wrench : FolderKanban} />}
               title={title}
-              subtitle={clientName}
-              trailing={jobStatus ? <Badge {...jobBadges[jobStatus]} /> : <Badge label="Project" tone="neutral" />}
+              subtitle={joinDetails(clientName, jobStatus ? jobBadges[jobStatus].label : 'Project')}
+              trailing={null}
               onPress={() => selectLink(link)}
             />
           )}

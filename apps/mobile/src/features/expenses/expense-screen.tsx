@@ -1,21 +1,18 @@
-import { expenseCategoryLabels, expenseFieldsSchema, formatDate, type Expense } from '@trade-service/domain';
+import { expenseCategoryLabels, formatDate, type Expense } from '@trade-service/domain';
 import { router, useLocalSearchParams } from 'expo-router';
-import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
-import { useAccount, useBusiness } from '../../sync/account-context.ts';
+import { useBusiness } from '../../sync/account-context.ts';
 import { useLiveQuery } from '../../sync/use-live-query.ts';
 import { TextButton } from '../../ui/buttons/text-button.tsx';
-import { BackHeader, goBack, RecordHeading } from '../../ui/layout/headers.tsx';
+import { BackHeader, RecordHeading } from '../../ui/layout/headers.tsx';
 import { Screen, ScrollBody } from '../../ui/layout/screen.tsx';
 import { Card, CardBody } from '../../ui/lists/card.tsx';
-import { MoreMenu } from '../../ui/overlays/action-sheet.tsx';
-import { useOfferUndo } from '../../ui/overlays/snackbar.tsx';
 import { RecordView } from '../../ui/states/query-view.tsx';
-import { useAction } from '../../ui/use-action.ts';
 import { NotesSection } from '../documents/notes-section.tsx';
 import { AmountLines } from '../documents/totals.tsx';
 import { UnsyncedNotice } from '../sync-status/unsynced-notice.tsx';
 import { ExpenseLinkRow } from './expense-link-row.tsx';
+import { ExpenseMenu } from './expense-menu.tsx';
 import { findExpense } from './expense-queries.ts';
 import { ReceiptSection } from './receipt-section.tsx';
 
@@ -70,26 +67,5 @@ function ExpenseView({ expense }: { expense: Expense }): ReactElement {
         <ReceiptSection expense={expense} />
       </ScrollBody>
     </Screen>
-  );
-}
-
-function ExpenseMenu({ expense }: { expense: Expense }): ReactElement {
-  const { mutate } = useAccount();
-  const offerUndo = useOfferUndo();
-  const deleteExpense = useAction(async () => {
-    await mutate('deleteExpense', { expenseId: expense.id });
-    offerUndo({
-      message: 'Expense deleted',
-      isForNextScreen: true,
-      // The same id, so that the materials linked to it are linked again.
-      undo: () => mutate('createExpense', { ...expenseFieldsSchema.parse(expense), expenseId: expense.id }),
-    });
-    goBack();
-  });
-  return (
-    <MoreMenu
-      title={expense.supplier}
-      actions={[{ label: 'Delete expense', icon: Trash, isDestructive: true, onPress: deleteExpense.run }]}
-    />
   );
 }

@@ -1,14 +1,21 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { createTestDevice, fill, press, pressLabelled, renderDemoApp } from '../../../test/render-app.tsx';
+import {
+  createTestDevice,
+  fill,
+  press,
+  pressLabelled,
+  renderDemoApp,
+  type TestDevice,
+} from '../../../test/render-app.tsx';
 
 const RECEIPT_LINES = ['HARBOUR FUEL', '10/01/27', 'TOTAL $70.40', 'GST $6.40'];
 
-async function renderWithCamera(recognizeText: () => Promise<string[]>): Promise<void> {
+function renderWithCamera(recognizeText: () => Promise<string[]>): Promise<TestDevice> {
   const device = createTestDevice();
   device.services.imagePicker.takePhoto = () => Promise.resolve(new Uint8Array(1));
   device.services.textRecognizer = { recognizeText };
-  await renderDemoApp(device);
+  return renderDemoApp(device);
 }
 
 async function openJob(): Promise<void> {
@@ -47,6 +54,16 @@ test('a receipt stays attached when text recognition fails', async () => {
 
   expect(await screen.findByText("We couldn't read this one. Type the details in.")).toBeOnTheScreen();
   expect(screen.getByLabelText('View receipt')).toBeOnTheScreen();
+});
+
+test('Cancel asks before discarding a scanned receipt', async () => {
+  const { services } = await renderWithCamera(() => Promise.resolve([]));
+  await act(() => router.push('/expenses/new?scan=true'));
+  await screen.findByText("We couldn't read this one. Type the details in.");
+
+  await press('Cancel');
+
+  expect(services.feedback.confirm).toHaveBeenCalledWith(expect.objectContaining({ title: 'Discard your changes?' }));
 });
 
 test("an edited expense's GST follows its new amount", async () => {

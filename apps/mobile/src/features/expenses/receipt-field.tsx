@@ -43,9 +43,11 @@ export function ReceiptField({ fileId, onChange, shouldScan = false }: ReceiptFi
         <>
           <ReceiptPreview fileId={fileId} height={180} onDelete={() => onChange(null)} />
           <Touchable onPress={picker.chooseSource} style={styles.retakeButton}>
-            <Text variant="secondaryStrong" color="onInverse">
-              Retake
-            </Text>
+            <View style={styles.retakeLabel}>
+              <Text variant="captionStrong" color="onInverse">
+                Retake
+              </Text>
+            </View>
           </Touchable>
         </>
       )}
@@ -58,11 +60,14 @@ const useStyles = createStyles((colors) => ({
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   retakeButton: {
     position: 'absolute',
-    right: spacing.sm,
-    bottom: spacing.sm,
-    justifyContent: 'center',
+    top: 0,
+    right: 0,
     minHeight: sizes.touchTarget,
-    paddingHorizontal: spacing.lg,
+    padding: spacing.sm,
+  },
+  retakeLabel: {
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
     borderRadius: radii.field,
     backgroundColor: colors.inverseSurface,
   },

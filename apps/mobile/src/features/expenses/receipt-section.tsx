@@ -1,11 +1,14 @@
 import type { Expense } from '@trade-service/domain';
+import Receipt from 'lucide-react-native/icons/receipt';
 import type { ReactElement } from 'react';
 import { useAccount, useBusiness } from '../../sync/account-context.ts';
 import { isUploadQueued } from '../../sync/files.ts';
 import { useLiveQuery } from '../../sync/use-live-query.ts';
 import { Badge } from '../../ui/badge.tsx';
+import { IconTile } from '../../ui/icon-tile.tsx';
+import { Card } from '../../ui/lists/card.tsx';
+import { Row } from '../../ui/lists/row.tsx';
 import { Section } from '../../ui/lists/section.tsx';
-import { Text } from '../../ui/text.tsx';
 import { useConcurrentAction } from '../../ui/use-action.ts';
 
 import { ReceiptField } from './receipt-field.tsx';
@@ -30,14 +33,22 @@ export function ReceiptSection({ expense }: { expense: Expense }): ReactElement 
       </Section>
     );
   }
+  const needsTaxInvoice = gstRegistered && gstCents > 0 && amountCents > TAX_INVOICE_THRESHOLD_CENTS;
   return (
     <Section title="Receipt">
+      <Card>
+        <Row
+          leading={<IconTile icon={Receipt} tone="warning" />}
+          title="No receipt yet"
+          subtitle={
+            needsTaxInvoice
+              ? 'You need a tax invoice to claim the GST on a purchase over $82.50.'
+              : 'Add it now, and it will be here at tax time.'
+          }
+          lineCount={0}
+        />
+      </Card>
       <ReceiptField fileId={null} onChange={attachReceipt} />
-      {gstRegistered && gstCents > 0 && amountCents > TAX_INVOICE_THRESHOLD_CENTS && (
-        <Text variant="secondary" color="textSecondary">
-          You need a tax invoice to claim the GST on a purchase over $82.50.
-        </Text>
-      )}
     </Section>
   );
 }
