@@ -1,10 +1,13 @@
 import { radii, spacing } from '@trade-service/theme';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Icon, type IconGlyph } from '../icon.tsx';
 import { Text } from '../text.tsx';
 import { createStyles } from '../theme.ts';
 import { Touchable } from '../touchable.tsx';
+
+/** With less of the window's width than this for each tile, a long label does not fit an equal share. */
+const MIN_EQUAL_TILE_WIDTH = 76;
 
 export interface Action {
   label: string;
@@ -21,11 +24,12 @@ export type ActionList = (Action | false)[];
 export function QuickActions({ actions }: { actions: ActionList }): ReactElement | null {
   const styles = useStyles();
   const availableActions = actions.filter((action) => action !== false);
+  const isCrowded = useWindowDimensions().width < availableActions.length * MIN_EQUAL_TILE_WIDTH;
   if (availableActions.length === 0) return null;
   return (
     <View style={styles.row}>
       {availableActions.map(({ label, icon, onPress }) => (
-        <Touchable key={label} onPress={onPress} style={styles.tile}>
+        <Touchable key={label} onPress={onPress} style={[styles.tile, isCrowded && styles.fittedTile]}>
           <Icon glyph={icon} color="primary" />
           <Text variant="caption" numberOfLines={1} adjustsFontSizeToFit>
             {label}
@@ -38,8 +42,11 @@ export function QuickActions({ actions }: { actions: ActionList }): ReactElement
 
 const useStyles = createStyles((colors) => ({
   row: { flexDirection: 'row', gap: spacing.sm },
+  fittedTile: { flexBasis: 'auto' },
   tile: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 0,
     alignItems: 'center',
     gap: spacing.xs,
     paddingVertical: spacing.md,
