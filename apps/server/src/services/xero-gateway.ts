@@ -1,4 +1,4 @@
-import type { GstCode, TaxMode, XeroRejection } from '@trade-service/domain';
+import type { GstCode, TaxMode, XeroOrganisation, XeroRejection } from '@trade-service/domain';
 
 /** A failure that stops a sync, unlike the rejection of one record. It holds no token. */
 export class XeroError extends Error {
@@ -18,11 +18,6 @@ export interface XeroTokens {
   accessToken: string;
   refreshToken: string;
   expiresInSeconds: number;
-}
-
-export interface XeroOrganisation {
-  id: string;
-  name: string;
 }
 
 export interface XeroAuthorizer {

@@ -1,3 +1,4 @@
+import type { XeroConnection } from '../xero/xero-connection.ts';
 import type { Payment } from './invoice.ts';
 
 const XERO_PREFIX = 'xero:';
@@ -10,6 +11,11 @@ export function getPaymentOrigin({ externalRef }: Pick<Payment, 'externalRef'>):
 /** Returns the `externalRef` of a payment that was recorded in Xero, and of its reversal. */
 export function buildXeroPaymentRef(organisationId: string, xeroPaymentId: string): string {
   return `${XERO_PREFIX}${organisationId}:${xeroPaymentId}`;
+}
+
+/** Returns true if the payment mirrors one in the connected organisation, which is then the place to remove it. */
+export function isManagedInXero(payment: Payment, connection: XeroConnection | null): boolean {
+  return connection?.organisation ? isFromXeroOrganisation(payment, connection.organisation.id) : false;
 }
 
 export function isFromXeroOrganisation({ externalRef }: Payment, organisationId: string): boolean {

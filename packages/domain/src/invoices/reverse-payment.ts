@@ -3,7 +3,7 @@ import { DomainError } from '../errors/domain-error.ts';
 import { deriveId, idSchema } from '../fields/id.ts';
 import type { MutationContext } from '../mutations/mutation-context.ts';
 import { insertPayment } from './insert-payment.ts';
-import { getPaymentOrigin, isFromXeroOrganisation } from './payment-origin.ts';
+import { getPaymentOrigin, isManagedInXero } from './payment-origin.ts';
 
 export const reversePaymentInputSchema = z.object({ paymentId: idSchema });
 
@@ -20,9 +20,8 @@ export async function reversePayment(
   if (getPaymentOrigin(payment) === 'stripe') {
     throw new DomainError('payment_made_in_stripe', `Payment ${paymentId} has an externalRef from Stripe`);
   }
-  const organisation = (await store.find('xeroConnections', business.id))?.organisation;
-  if (organisation && isFromXeroOrganisation(payment, organisation.id)) {
-    throw new DomainError('payment_made_in_xero', `Payment ${paymentId} is from organisation ${organisation.id}`);
+  if (isManagedInXero(payment, await store.find('xeroConnections', business.id))) {
+    throw new DomainError('payment_made_in_xero', `Payment ${paymentId} is from the connected Xero organisation`);
   }
   const reversalId = deriveId(paymentId, 'reversal');
   if (await store.find('payments', reversalId)) return;

@@ -4,6 +4,9 @@ import { idSchema } from '../fields/id.ts';
 import { paymentSchema } from '../invoices/invoice.ts';
 import { dateSchema, instantSchema } from '../time/time-schemas.ts';
 
+export const xeroOrganisationSchema = z.object({ id: z.string(), name: z.string() });
+export type XeroOrganisation = z.infer<typeof xeroOrganisationSchema>;
+
 const accountKeySchema = z.string().min(1, 'Choose an account.').max(50);
 
 export const xeroSettingsSchema = z.object({
@@ -55,7 +58,7 @@ export const xeroConnectionSchema = z.object({
   id: idSchema,
   /** `setup` waits for the owner to choose the organisation and accounts, and `expired` for them to reconnect. */
   status: z.enum(['setup', 'active', 'expired']),
-  organisation: z.object({ id: z.string(), name: z.string() }).nullable(),
+  organisation: xeroOrganisationSchema.nullable(),
   settings: xeroSettingsSchema.nullable(),
   lastSyncedAt: instantSchema.nullable(),
   waitingCounts: z.partialRecord(xeroRecordKindSchema, z.int()),

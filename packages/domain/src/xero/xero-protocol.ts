@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { idSchema } from '../fields/id.ts';
-import { xeroSettingsSchema } from './xero-connection.ts';
+import { xeroOrganisationSchema, xeroSettingsSchema } from './xero-connection.ts';
 
 const organisationIdSchema = z.string().min(1).max(50);
 
@@ -16,9 +16,7 @@ export const xeroAccountChoicesSchema = z.object({
 });
 export type XeroAccountChoices = z.infer<typeof xeroAccountChoicesSchema>;
 
-export const xeroOrganisationsResponseSchema = z.object({
-  organisations: z.array(z.object({ id: z.string(), name: z.string() })),
-});
+export const xeroOrganisationsResponseSchema = z.object({ organisations: z.array(xeroOrganisationSchema) });
 
 export const xeroAccountsRequestSchema = z.object({ organisationId: organisationIdSchema });
 

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { BackHeader } from '../../ui/layout/headers.tsx';
 import { Screen, ScrollBody } from '../../ui/layout/screen.tsx';
 import { OfflineBanner } from '../sync-status/offline-banner.tsx';
+import { XeroCard } from '../xero/xero-card.tsx';
 import { StripeCard } from './stripe-card.tsx';
 
 export function IntegrationsScreen(): ReactElement {
@@ -9,6 +10,7 @@ export function IntegrationsScreen(): ReactElement {
     <Screen header={<BackHeader title="Integrations" />}>
       <ScrollBody>
         <OfflineBanner />
+        <XeroCard />
         <StripeCard />
       </ScrollBody>
     </Screen>

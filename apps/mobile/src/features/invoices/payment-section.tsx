@@ -1,4 +1,12 @@
-import { formatDate, formatMoney, getLocalDate, joinDetails, type Payment } from '@trade-service/domain';
+import {
+  formatDate,
+  formatMoney,
+  getLocalDate,
+  getPaymentOrigin,
+  isManagedInXero,
+  joinDetails,
+  type Payment,
+} from '@trade-service/domain';
 import Banknote from 'lucide-react-native/icons/banknote';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import Undo2 from 'lucide-react-native/icons/undo-2';
@@ -11,6 +19,7 @@ import { Card } from '../../ui/lists/card.tsx';
 import { Row } from '../../ui/lists/row.tsx';
 import { Section } from '../../ui/lists/section.tsx';
 import { useAction } from '../../ui/use-action.ts';
+import { useXeroConnection } from '../xero/xero-queries.ts';
 
 export const paymentMethodLabels: Record<Payment['method'], string> = {
   cash: 'Cash',
@@ -22,6 +31,7 @@ export function PaymentSection({ payments }: { payments: Payment[] }): ReactElem
   const { feedback } = useServices();
   const { mutate } = useAccount();
   const { timezone } = useBusiness();
+  const xeroConnection = useXeroConnection();
   const reversePayment = useAction(async ({ id, amountCents }: Payment) => {
     const isConfirmed = await feedback.confirm({
       title: `Reverse this ${formatMoney(amountCents)} payment?`,
@@ -41,7 +51,8 @@ export function PaymentSection({ payments }: { payments: Payment[] }): ReactElem
           const isReversal = payment.reversedPaymentId !== null;
           const canReverse =
             !isReversal &&
-            payment.externalRef === null &&
+            getPaymentOrigin(payment) !== 'stripe' &&
+            !isManagedInXero(payment, xeroConnection) &&
             !payments.some(({ reversedPaymentId }) => reversedPaymentId === payment.id);
           return (
             <Row
@@ -68,7 +79,9 @@ export function PaymentSection({ payments }: { payments: Payment[] }): ReactElem
 }
 
 function describePaymentKind({ method, amountCents, reversedPaymentId, externalRef }: Payment): string {
-  if (externalRef !== null) return amountCents < 0 ? 'Stripe refund' : 'Card via Stripe';
+  const origin = getPaymentOrigin({ externalRef });
+  if (origin === 'stripe') return amountCents < 0 ? 'Stripe refund' : 'Card via Stripe';
   if (reversedPaymentId !== null) return 'Reversal';
+  if (origin === 'xero') return 'Recorded in Xero';
   return amountCents < 0 ? 'Refund' : paymentMethodLabels[method];
 }

@@ -1,9 +1,19 @@
 import { DomainError, type XeroResolveRequest } from '@trade-service/domain';
+import { createPostgresReader } from '../../database/postgres-store.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { writeBusiness } from '../../sync/write-business.ts';
 import { getPaymentPairId } from './invoices/import-payments.ts';
 import { queueRecords } from './pending-records.ts';
+import { listProblems } from './save-report.ts';
 import { createXeroLinks } from './xero-links.ts';
+
+/** Queues every record whose problem has not been dismissed. */
+export async function retryProblems({ database }: Dependencies, businessId: string): Promise<void> {
+  const connection = await createPostgresReader(database, businessId).find('xeroConnections', businessId);
+  if (!connection?.organisation) return;
+  const problems = (await listProblems(database, businessId)).filter(({ isDismissed }) => !isDismissed);
+  await queueRecords(database, { businessId, organisationId: connection.organisation.id }, problems);
+}
 
 /** Applies the owner's choice. Unless that is to dismiss the problem, it queues the record for the next sync. */
 export function resolveProblem(

@@ -3,12 +3,13 @@ import {
   DomainError,
   type XeroAccountChoices,
   type XeroAccountsResponse,
+  type XeroOrganisation,
   type XeroSettings,
   type XeroSetupRequest,
 } from '@trade-service/domain';
 import type { OrganisationKey } from '../../database/xero-tables.ts';
 import type { Dependencies } from '../../dependencies.ts';
-import type { XeroOrganisation } from '../../services/xero-gateway.ts';
+
 import { writeBusiness } from '../../sync/write-business.ts';
 import { loadViewContext } from '../documents/load-document.ts';
 import { queueRecords, restartScan } from './pending-records.ts';

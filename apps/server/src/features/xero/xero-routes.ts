@@ -14,7 +14,7 @@ import { getBusinessId } from '../../http/request-session.ts';
 import { XeroError } from '../../services/xero-gateway.ts';
 import { startConsent } from './connect-xero.ts';
 import { disconnectXero } from './disconnect-xero.ts';
-import { resolveProblem } from './resolve-problem.ts';
+import { resolveProblem, retryProblems } from './resolve-problem.ts';
 import { listOrganisations, loadAccounts, saveSetup } from './set-up-xero.ts';
 import { syncXero } from './sync-xero.ts';
 
@@ -47,7 +47,9 @@ export function registerXeroRoutes(app: App, dependencies: Dependencies): void {
   });
 
   app.post('/api/xero/sync', { schema: { response } }, async (request) => {
-    await syncXero(dependencies, getBusinessId(request), { isRequestedByOwner: true });
+    const businessId = getBusinessId(request);
+    await retryProblems(dependencies, businessId);
+    await syncXero(dependencies, businessId, { isRequestedByOwner: true });
     return {};
   });
 

@@ -1,4 +1,4 @@
-import { divideAndRound, expenseCategoryLabels, type Expense, type GstCode } from '@trade-service/domain';
+import { expenseCategoryLabels, type Expense, type GstCode } from '@trade-service/domain';
 import type { XeroLine } from '../../../services/xero-gateway.ts';
 
 /** A receipt rounds each item's GST, so a GST-free part below this is taken to be rounding. */
@@ -19,7 +19,6 @@ export function buildExpenseLines(expense: Expense, gstRegistered: boolean): Xer
 
   if (gstCents === 0) return [buildLine('FREE', totalCents)];
   const gstFreeCents = totalCents - gstCents * 11;
-  const isFullyTaxable = gstCents === divideAndRound(BigInt(totalCents), 11n) || gstFreeCents < MIN_GST_FREE_CENTS;
-  if (isFullyTaxable) return [buildLine('GST', totalCents)];
+  if (gstFreeCents < MIN_GST_FREE_CENTS) return [buildLine('GST', totalCents)];
   return [buildLine('GST', gstCents * 11), buildLine('FREE', gstFreeCents)];
 }

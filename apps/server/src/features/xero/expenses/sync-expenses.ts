@@ -34,10 +34,10 @@ export async function syncExpenses(batch: SyncBatch, expenseIds: string[]): Prom
     const link = expenseLinks.get(recordId);
     const sent = link && snapshotSchema.parse(link.snapshot);
     const record = { recordKind: 'expense' as const, recordId, recordName: expense?.supplier ?? sent?.supplier ?? '' };
-    // Xero can't turn money spent into money received, or hold a transaction of $0.
+    // Xero can't turn money spent into money received.
     const isObsolete = link && sent && Math.sign(sent.amountCents) !== Math.sign(expense?.amountCents ?? 0);
     if (isObsolete && !(await deleteTransaction(batch, record, link))) continue;
-    if (!expense || expense.amountCents === 0) continue;
+    if (!expense) continue;
 
     if (expense.receiptFileId !== null) receiptIds.push(recordId);
     if (!link || isObsolete) items.push({ record, expense, xeroId: null });

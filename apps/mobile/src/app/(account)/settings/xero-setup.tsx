@@ -1,0 +1,1 @@
+export { XeroSetupScreen as default } from '../../../features/xero/xero-setup-screen.tsx';

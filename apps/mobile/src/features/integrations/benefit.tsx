@@ -1,0 +1,23 @@
+import { spacing } from '@trade-service/theme';
+import Check from 'lucide-react-native/icons/check';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '../../ui/icon.tsx';
+import { Text } from '../../ui/text.tsx';
+
+/** One reason to connect an integration. */
+export function Benefit({ text }: { text: string }): ReactElement {
+  return (
+    <View style={styles.benefit}>
+      <Icon glyph={Check} color="primary" />
+      <Text variant="secondary" color="textSecondary" style={styles.text}>
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  benefit: { flexDirection: 'row', gap: spacing.sm },
+  text: { flex: 1 },
+});

@@ -1,0 +1,89 @@
+import type { XeroAccountsResponse, XeroOrganisation } from '@trade-service/domain';
+import Building2 from 'lucide-react-native/icons/building-2';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
+import { useAccount } from '../../sync/account-context.ts';
+import type { Account } from '../../sync/account.ts';
+import { IconTile } from '../../ui/icon-tile.tsx';
+import { EditorHeader } from '../../ui/layout/headers.tsx';
+import { Screen, ScrollBody } from '../../ui/layout/screen.tsx';
+import { Card } from '../../ui/lists/card.tsx';
+import { Row } from '../../ui/lists/row.tsx';
+import { Section } from '../../ui/lists/section.tsx';
+import { EmptyState } from '../../ui/states/empty-state.tsx';
+import { Skeleton } from '../../ui/states/skeleton.tsx';
+import { describeFailure } from '../../ui/use-action.ts';
+import { fetchXeroAccounts, fetchXeroOrganisations } from './xero-commands.ts';
+import { findXeroSummary } from './xero-queries.ts';
+import { SETUP_TITLE, XeroSetupForm } from './xero-setup-form.tsx';
+
+type SetupStep =
+  | { name: 'loading' }
+  | { name: 'failed'; message: string }
+  | { name: 'organisation'; organisations: XeroOrganisation[] }
+  | { name: 'accounts'; organisation: XeroOrganisation; accounts: XeroAccountsResponse; isFirstSetup: boolean };
+
+export function XeroSetupScreen(): ReactElement {
+  const account = useAccount();
+  const [step, setStep] = useState<SetupStep>({ name: 'loading' });
+  useEffect(() => void loadStep(account, null).then(setStep), [account]);
+
+  function showStep(organisation: XeroOrganisation | null): void {
+    setStep({ name: 'loading' });
+    void loadStep(account, organisation).then(setStep);
+  }
+
+  if (step.name === 'accounts') return <XeroSetupForm {...step} />;
+  return (
+    <StepScreen>
+      {step.name === 'loading' && <Skeleton />}
+      {step.name === 'failed' && (
+        <EmptyState
+          icon={CircleAlert}
+          title="Your accounts didn't load"
+          message={step.message}
+          action={{ label: 'Try again', icon: RotateCw, onPress: () => showStep(null) }}
+        />
+      )}
+      {step.name === 'organisation' && (
+        <Section title="Which organisation?">
+          <Card>
+            {step.organisations.map((organisation) => (
+              <Row
+                key={organisation.id}
+                leading={<IconTile icon={Building2} />}
+                title={organisation.name}
+                lineCount={2}
+                onPress={() => showStep(organisation)}
+              />
+            ))}
+          </Card>
+        </Section>
+      )}
+    </StepScreen>
+  );
+}
+
+function StepScreen({ children }: PropsWithChildren): ReactElement {
+  return (
+    <Screen header={<EditorHeader title={SETUP_TITLE} />}>
+      <ScrollBody>{children}</ScrollBody>
+    </Screen>
+  );
+}
+
+/** Asks for the organisation only if none is chosen or set up, and the consent covers several. */
+async function loadStep(account: Account, chosenOrganisation: XeroOrganisation | null): Promise<SetupStep> {
+  try {
+    const organisations = chosenOrganisation ? [chosenOrganisation] : await fetchXeroOrganisations(account);
+    const currentId = (await findXeroSummary(account.database.reader))?.connection.organisation?.id;
+    const organisation =
+      organisations.length === 1 ? organisations[0] : organisations.find(({ id }) => id === currentId);
+    if (!organisation) return { name: 'organisation', organisations };
+    const accounts = await fetchXeroAccounts(account, organisation.id);
+    return { name: 'accounts', organisation, accounts, isFirstSetup: organisation.id !== currentId };
+  } catch (error) {
+    return { name: 'failed', message: describeFailure(error) };
+  }
+}
