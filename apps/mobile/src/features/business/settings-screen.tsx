@@ -23,7 +23,7 @@ import { DeleteAccountCard } from '../account/delete-account-controls.tsx';
 import { SubscriptionCard } from '../subscription/subscription-rows.tsx';
 import { useSignInEmail } from '../auth/session-context.ts';
 import { useSignOut } from '../auth/use-sign-out.ts';
-import { cardPaymentStates } from '../integrations/stripe-card.tsx';
+
 import { FormsRow } from '../forms/forms-row.tsx';
 import { ExportRow } from '../exports/export-row.tsx';
 import { NotificationsRow } from '../notifications/notifications-row.tsx';
@@ -73,7 +73,7 @@ export function SettingsScreen(): ReactElement {
             <Row
               leading={<IconTile icon={Plug} tone="info" />}
               title="Integrations"
-              subtitle={`Stripe · ${cardPaymentStates[business.cardPaymentStatus].badge.label}`}
+              subtitle="Xero and card payments"
               onPress={() => router.push('/settings/integrations')}
             />
           </Card>

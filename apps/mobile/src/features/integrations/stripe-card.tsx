@@ -20,6 +20,7 @@ import { Notice } from '../../ui/notice.tsx';
 import { Text } from '../../ui/text.tsx';
 import { describeFailure, useAction } from '../../ui/use-action.ts';
 import { disconnectStripe, refreshStripeStatus, startStripeOnboarding } from './stripe-commands.ts';
+import { Benefit } from './benefit.tsx';
 import { UnavailableCard } from './unavailable-card.tsx';
 
 const DASHBOARD_URL = 'https://dashboard.stripe.com';
@@ -119,19 +120,6 @@ function useStatusRefresh(): string | null {
   return failure;
 }
 
-function Benefit({ text }: { text: string }): ReactElement {
-  return (
-    <View style={styles.benefit}>
-      <Icon glyph={Check} color="primary" />
-      <Text variant="secondary" color="textSecondary" style={styles.benefitText}>
-        {text}
-      </Text>
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   body: { gap: spacing.md, padding: spacing.lg },
-  benefit: { flexDirection: 'row', gap: spacing.sm },
-  benefitText: { flex: 1 },
 });

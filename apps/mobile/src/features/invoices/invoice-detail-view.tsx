@@ -27,6 +27,7 @@ import { listInvoiceEvents } from '../documents/timeline-events.ts';
 import { TimelineSection } from '../documents/timeline-section.tsx';
 import { ItemsSection } from '../documents/totals.tsx';
 import { UnsyncedNotice } from '../sync-status/unsynced-notice.tsx';
+import { RecordXeroProblems } from '../xero/xero-problem-card.tsx';
 import { AdjustmentSection } from './adjustment-section.tsx';
 import { BalanceCard } from './balance-card.tsx';
 import { InvoiceMenu } from './invoice-menu.tsx';
@@ -60,6 +61,7 @@ export function InvoiceDetailView(detail: InvoiceDetail): ReactElement {
         />
         {status !== 'void' && <FailedDeliveryNotice deliveries={deliveries} />}
         <UnsyncedNotice recordId={invoice.id} />
+        <RecordXeroProblems recordId={invoice.id} />
         {overpaidCents > 0 && (
           <Notice
             tone="warning"
