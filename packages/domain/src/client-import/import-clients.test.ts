@@ -1,8 +1,8 @@
 import { range } from 'es-toolkit/math';
 import { v4 as createId } from 'uuid';
 import { expect, test } from 'vitest';
-import { limits } from '../limits.ts';
-import { countJsonBytes, runMutation } from '../mutations/phone-mutations.ts';
+import { countJsonBytes, limits } from '../limits.ts';
+import { runMutation } from '../mutations/phone-mutations.ts';
 import { createTestContext } from '../testing/test-context.ts';
 import { splitImportBatches, type ImportedClient } from './import-clients.ts';
 

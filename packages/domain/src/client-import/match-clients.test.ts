@@ -1,7 +1,12 @@
 import { expect, test } from 'vitest';
 import { createClientIndex, type ClientIdentity } from './match-clients.ts';
 
-const renee = { name: 'Renée O’Neil', phone: '+61491570156', email: 'renee@example.com', addresses: ['1 High St, Glebe'] };
+const renee = {
+  name: 'Renée O’Neil',
+  phone: '+61491570156',
+  email: 'renee@example.com',
+  addresses: ['1 High St, Glebe'],
+};
 const blank = { name: renee.name, phone: null, email: null, addresses: [] };
 
 test.for<[string, Partial<ClientIdentity>, boolean]>([

@@ -12,7 +12,9 @@ test('an enquiry becomes a new lead from the website, with a notification that o
 
   expect(context.store.getAllRows()).toMatchObject({
     leads: [{ ...leadFields, id: leadId, source: 'website', status: 'new' }],
-    notifications: [{ title: 'New enquiry from Jack Wu', body: 'No hot water', targetTable: 'leads', targetId: leadId }],
+    notifications: [
+      { title: 'New enquiry from Jack Wu', body: 'No hot water', targetTable: 'leads', targetId: leadId },
+    ],
   });
 });
 

@@ -12,6 +12,7 @@ import { CardList } from '../../ui/lists/card-list.tsx';
 import { Card } from '../../ui/lists/card.tsx';
 import { LinkRow } from '../../ui/lists/row.tsx';
 import { EmptyState, NoResultsState } from '../../ui/states/empty-state.tsx';
+import { SheetGate } from '../subscription/subscription-gates.tsx';
 import { listClients } from './client-queries.ts';
 import { ClientRow } from './client-row.tsx';
 import { NewClientFields, useNewClient, type ClientSelection } from './new-client-form.tsx';
@@ -53,7 +54,11 @@ export function ClientPicker({ onSelect, onCancel }: ClientPickerProps): ReactEl
           )
         }
       />
-      {isAdding && <NewClientModal initialName={search} onSelect={onSelect} onClose={() => setIsAdding(false)} />}
+      {isAdding && (
+        <SheetGate onClose={() => setIsAdding(false)}>
+          <NewClientModal initialName={search} onSelect={onSelect} onClose={() => setIsAdding(false)} />
+        </SheetGate>
+      )}
     </Screen>
   );
 }

@@ -8,6 +8,8 @@ import { Button } from '../../ui/buttons/button.tsx';
 import { useAction } from '../../ui/use-action.ts';
 import type { ClientSummary } from '../clients/client-queries.ts';
 import { useCreateRecord } from '../shell/use-create-record.ts';
+import { SubscribePromptSheet } from '../subscription/subscribe-prompt.tsx';
+import { useCreationBlock } from '../subscription/subscription-context.ts';
 import { listMatchingClients, type LeadDetail } from './lead-queries.ts';
 import { MatchSheet } from './match-sheet.tsx';
 
@@ -22,6 +24,8 @@ export function LeadButtons({ lead, quotes }: Pick<LeadDetail, 'lead' | 'quotes'
   const { mutate, database } = useAccount();
   const { openNewQuote } = useCreateRecord();
   const [pendingConversion, setPendingConversion] = useState<PendingConversion | null>(null);
+  const creationBlock = useCreationBlock();
+  const [isPromptOpen, setIsPromptOpen] = useState(false);
 
   async function convertLead(clientId: string | null, onConverted: () => void): Promise<void> {
     await mutate('convertLead', { leadId: lead.id, clientId });
@@ -29,6 +33,7 @@ export function LeadButtons({ lead, quotes }: Pick<LeadDetail, 'lead' | 'quotes'
   }
   const finishConversion = useAction(convertLead);
   const startConversion = useAction(async (onConverted: () => void) => {
+    if (creationBlock) return setIsPromptOpen(true);
     // Converting again gives the client an address that was added to the lead since.
     if (lead.clientId !== null) return convertLead(lead.clientId, onConverted);
     const matches = await listMatchingClients(database.reader, lead);
@@ -56,6 +61,9 @@ export function LeadButtons({ lead, quotes }: Pick<LeadDetail, 'lead' | 'quotes'
           <Button label="Open quote" shouldGrow onPress={() => router.push(`/quotes/${latestQuote.id}`)} />
         )}
       </ButtonRow>
+      {isPromptOpen && creationBlock && (
+        <SubscribePromptSheet block={creationBlock} onClose={() => setIsPromptOpen(false)} />
+      )}
       {pendingConversion && (
         <MatchSheet
           leadName={lead.name}

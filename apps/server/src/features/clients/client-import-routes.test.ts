@@ -9,7 +9,11 @@ const HEADERS = 'Name,Phone,Email,Address';
 const SAM = 'Sam Lee,0491 570 157,sam@example.com,1 High St';
 
 async function previewFile(owner: TestOwner, ...lines: string[]): Promise<CsvPreview> {
-  const response = await owner.request('POST', '/api/clients/import-preview', Buffer.from([HEADERS, ...lines].join('\n')));
+  const response = await owner.request(
+    'POST',
+    '/api/clients/import-preview',
+    Buffer.from([HEADERS, ...lines].join('\n')),
+  );
   return csvPreviewSchema.parse(await response.json());
 }
 
@@ -62,13 +66,16 @@ test('importing any file twice adds nobody', async ({ server }) => {
     fc.constantFrom('', 'a@example.com', 'b@example.com'),
     fc.constantFrom('', '1 High St', '2 Low St'),
   );
-  const property = fc.asyncProperty(fc.array(rowArbitrary, { minLength: 1, maxLength: 12, size: 'max' }), async (rows) => {
-    const owner = await TestOwner.create(server);
-    const lines = rows.map((cells) => cells.join(','));
-    await importFile(owner, ...lines);
+  const property = fc.asyncProperty(
+    fc.array(rowArbitrary, { minLength: 1, maxLength: 12, size: 'max' }),
+    async (rows) => {
+      const owner = await TestOwner.create(server);
+      const lines = rows.map((cells) => cells.join(','));
+      await importFile(owner, ...lines);
 
-    expect(await previewFile(owner, ...lines)).toMatchObject({ newClients: [], similarClients: [] });
-  });
+      expect(await previewFile(owner, ...lines)).toMatchObject({ newClients: [], similarClients: [] });
+    },
+  );
 
   await fc.assert(property, { numRuns: 15 });
 });
@@ -88,7 +95,10 @@ test('a deleted client can be imported again', async ({ owner, phone }) => {
 
   await phone.sync();
 
-  expect(await phone.getAllRows()).toMatchObject({ clients: [{ name: 'Sam Lee' }], locations: [{ address: '1 High St' }] });
+  expect(await phone.getAllRows()).toMatchObject({
+    clients: [{ name: 'Sam Lee' }],
+    locations: [{ address: '1 High St' }],
+  });
 });
 
 test("a row with a client's phone and another name is left for the owner to decide", async ({ owner }) => {

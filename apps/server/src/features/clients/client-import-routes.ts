@@ -4,11 +4,12 @@ import type { Dependencies } from '../../dependencies.ts';
 import type { App } from '../../http/create-app.ts';
 import { consumeRateLimit } from '../../http/rate-limit.ts';
 import { getBusinessId } from '../../http/request-session.ts';
-import { parseClientCsv } from './parse-client-csv.ts';
+import { parseInWorker } from './parse-in-worker.ts';
 import { previewClientImport } from './preview-client-import.ts';
 import { saveImportedClients } from './save-imported-clients.ts';
 
 const PREVIEWS_PER_MINUTE = 10;
+const PARSE_TIMEOUT_MS = 30_000;
 
 /** The server keeps nothing between the two routes: the app posts the preview's clients back in batches. */
 export async function registerClientImportRoutes(app: App, dependencies: Dependencies): Promise<void> {
@@ -24,7 +25,11 @@ export async function registerClientImportRoutes(app: App, dependencies: Depende
         const businessId = getBusinessId(request);
         const key = `import-preview ${businessId}`;
         await consumeRateLimit(dependencies, { key, maxRequestCount: PREVIEWS_PER_MINUTE, windowMinutes: 1 });
-        return previewClientImport(dependencies.database, businessId, parseClientCsv(request.body));
+        return previewClientImport(
+          dependencies.database,
+          businessId,
+          await parseInWorker(request.body, PARSE_TIMEOUT_MS),
+        );
       },
     );
 

@@ -8,7 +8,8 @@ const CLEAN_LINES = [
   'Renée Dubois,renee@example.com,0491 570 157',
 ];
 const CLEAN_TEXT = `${CLEAN_LINES.join('\n')}\n`;
-const TAB_TEXT = 'name\temail\tphone\r\nLee, Sam\tsam@example.com\t0491 570 156\r\nRenée Dubois\trenee@example.com\t0491 570 157\r\n';
+const TAB_TEXT =
+  'name\temail\tphone\r\nLee, Sam\tsam@example.com\t0491 570 156\r\nRenée Dubois\trenee@example.com\t0491 570 157\r\n';
 
 const parseLines = (...lines: string[]): ParsedClientCsv => parseClientCsv(Buffer.from(lines.join('\n')));
 
@@ -25,6 +26,7 @@ test.for<[string, Uint8Array]>([
   ['UTF-16LE and tabs', Buffer.from(`\uFEFF${TAB_TEXT}`, 'utf16le')],
   ['UTF-16BE', Buffer.from(`\uFEFF${CLEAN_TEXT}`, 'utf16le').swap16()],
   ['decomposed accents', Buffer.from(CLEAN_TEXT.normalize('NFD'))],
+  ['a stray NUL', Buffer.from(CLEAN_TEXT.replace('Dubois', 'Dub\0ois'))],
   ['semicolons', Buffer.from(TAB_TEXT.replaceAll('\t', ';'))],
   ['a sep= line', Buffer.from(`sep=|\r\n${TAB_TEXT.replaceAll('\t', '|')}`)],
   ['carriage returns', Buffer.from(CLEAN_LINES.join('\r'))],
@@ -39,7 +41,9 @@ test.for<[string, Uint8Array]>([
   ],
   [
     'spaces around values',
-    Buffer.from('Name , Email , Phone\n "Lee, Sam" , sam@example.com , 0491 570 156\nRenée Dubois , renee@example.com , 0491570157 '),
+    Buffer.from(
+      'Name , Email , Phone\n "Lee, Sam" , sam@example.com , 0491 570 156\nRenée Dubois , renee@example.com , 0491570157 ',
+    ),
   ],
 ])('a file with %s gives the same two clients', ([, bytes]) => {
   const { clients, errors } = parseClientCsv(bytes);
@@ -132,7 +136,9 @@ describe('the layout of an export', () => {
       'Service Zip code': '2042',
     });
 
-    expect(clients).toMatchObject([{ ...sam, name: 'Corner Café', notes: 'Contact: Sam Lee\nEmail: cafe@example.com' }]);
+    expect(clients).toMatchObject([
+      { ...sam, name: 'Corner Café', notes: 'Contact: Sam Lee\nEmail: cafe@example.com' },
+    ]);
   });
 
   test('Google Contacts', () => {
@@ -200,7 +206,10 @@ test.for<[Record<string, string>, string]>([
   [{ Address: '14 Kent St', Suburb: 'Newtown', State: 'NSW' }, '14 Kent St, Newtown NSW'],
   [{ Address: '14 Kent St, Newtown NSW', Suburb: 'Newtown', Postcode: '2042' }, '14 Kent St, Newtown NSW, 2042'],
   [{ Address: '3 Newtown Rd', Suburb: 'Newtown' }, '3 Newtown Rd, Newtown'],
-  [{ 'Address 1': 'Unit 2', 'Address 2': '9 Park Rd', City: 'Darwin', 'Post code': '800' }, 'Unit 2, 9 Park Rd, Darwin 0800'],
+  [
+    { 'Address 1': 'Unit 2', 'Address 2': '9 Park Rd', City: 'Darwin', 'Post code': '800' },
+    'Unit 2, 9 Park Rd, Darwin 0800',
+  ],
   [{ 'Street address': '1 Queen St', Town: 'Auckland', Country: 'New Zealand' }, '1 Queen St, Auckland, New Zealand'],
 ])('the columns %j give the address %s', ([values, address]) => {
   expect(parseRecord({ Name: 'Sam', ...values }).clients[0]?.address).toBe(address);
@@ -209,7 +218,11 @@ test.for<[Record<string, string>, string]>([
 test.for([
   ['Phone', '5550 1234', '“5550 1234” has no area code.'],
   ['Phone', 'ask Jo', "“ask Jo” isn't a phone number."],
-  ['Phone', '4.92E+08', 'The spreadsheet rounded the phone number to “4.92E+08”. Format that column as Text and save again.'],
+  [
+    'Phone',
+    '4.92E+08',
+    'The spreadsheet rounded the phone number to “4.92E+08”. Format that column as Text and save again.',
+  ],
   ['Email', 'sam@', "“sam@” isn't an email address."],
 ] as const)('the %s %s is reported and kept in the notes', ([header, text, message]) => {
   expect(parseRecord({ Name: 'Sam', [header]: text })).toMatchObject({
@@ -220,6 +233,7 @@ test.for([
 
 test.for([
   [',jo@example.com', 'It has no name.'],
+  ['```', 'It has no name.'],
   ['Lee, Jo,jo@example.com', 'It has more values than there are headings'],
   [`${'x'.repeat(201)},`, 'The name is over 200 characters.'],
   ['Total: 2,', 'looks like a total or a footer'],
@@ -258,7 +272,8 @@ test.for<[string, string]>([
   ['no clients under them', 'Name,Phone\n'],
   ["can't tell which column has the names", 'Sam Lee,sam@example.com\nJo Wu,jo@example.com'],
   ["“Name” and “Customer” could each be the client's name, and they differ in row 2", 'Name,Customer\nSam,Bay Strata'],
-  ['Row 3 opens a quotation mark', 'Name,Phone\nSam,\n"Jo,0491 570 156\nAna,'],
+  ['Row 3 has a quotation mark', 'Name,Phone\nSam,\n"Jo,0491 570 156\nAna,'],
+  ['Row 2 has a quotation mark', 'Name,Notes\nJo,"Side gate\nAna,\nSam,"Dog"'],
   ['Excel workbook', 'PK\x03\x04\x14\0\0\0'],
   ['vCard', 'BEGIN:VCARD\nFN:Sam'],
   ["isn't a CSV text file", '\x01\x02\0\0\x03'],

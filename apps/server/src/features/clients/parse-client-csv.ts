@@ -24,9 +24,14 @@ export function parseClientCsv(bytes: Uint8Array): ParsedClientCsv {
     };
   } catch (error) {
     if (!(error instanceof CsvFileError)) throw error;
-    const columns = describeColumns({ headers: [], roles: [], rows: [] });
-    return { clients: [], errors: [{ rowNumber: null, message: error.wording, isSkipped: true }], columns };
+    return buildRefusal(error.wording);
   }
+}
+
+/** Returns the result for a file of which nothing can be imported. */
+export function buildRefusal(message: string): ParsedClientCsv {
+  const columns = describeColumns({ headers: [], roles: [], rows: [] });
+  return { clients: [], errors: [{ rowNumber: null, message, isSkipped: true }], columns };
 }
 
 /** Throws if two columns each claim to be the client's name, and a row has different values in them. */

@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import {
   createClientIndex,
   formatPhone,
@@ -13,6 +14,9 @@ import { sql } from 'kysely';
 import type { Database } from '../../database/database-schema.ts';
 import type { ParsedClientCsv } from './parse-client-csv.ts';
 
+/** Other requests get a turn after this many rows. */
+const ROWS_PER_TASK = 500;
+
 type RowClient = ImportedClient & { rowNumber: number };
 
 /** Sorts a file's clients into new ones, similar ones and duplicates. Writes nothing. */
@@ -27,7 +31,8 @@ export async function previewClientImport(
   const fileIndex = createClientIndex<RowClient>([]);
   const preview: CsvPreview = { columns, newClients: [], similarClients: [], duplicates: [], problems: errors };
 
-  for (const { address, ...fields } of clients) {
+  for (const [index, { address, ...fields }] of clients.entries()) {
+    if (index % ROWS_PER_TASK === 0) await setImmediate();
     const details = { ...fields, addresses: address ? [address] : [] };
     const client = { ...details, clientId: getImportedClientId(businessId, details) };
     const { rowNumber, name } = client;
@@ -39,6 +44,7 @@ export async function previewClientImport(
     const earlierClient = fileIndex.findSamePerson(client);
     if (earlierClient) {
       const isMerged = tryMergeClient(earlierClient, client);
+      fileIndex.add(earlierClient);
       if (isMerged) preview.duplicates.push({ rowNumber, name, mergedRowNumber: earlierClient.rowNumber });
       else preview.problems.push(describeOverflow(rowNumber, earlierClient.rowNumber));
       continue;
@@ -50,23 +56,20 @@ export async function previewClientImport(
     else preview.newClients.push(client);
   }
   return preview;
+}
 
-  /** Adds the details of `source` to `target`, unless they would exceed a limit. Exports repeat a client for each property. */
-  function tryMergeClient(target: RowClient, source: RowClient): boolean {
-    const newAddresses = source.addresses.filter(
-      (text) => !target.addresses.some((other) => isSameAddress(text, other)),
-    );
-    const notes = mergeNotes(target, source);
-    const addressCount = target.addresses.length + newAddresses.length;
-    if (notes.length > limits.textLength || addressCount > MAX_IMPORTED_ADDRESS_COUNT) return false;
+/** Adds the details of `source` to `target`, unless they would exceed a limit. Exports repeat a client for each property. */
+function tryMergeClient(target: RowClient, source: RowClient): boolean {
+  const newAddresses = source.addresses.filter((text) => !target.addresses.some((other) => isSameAddress(text, other)));
+  const notes = mergeNotes(target, source);
+  const addressCount = target.addresses.length + newAddresses.length;
+  if (notes.length > limits.textLength || addressCount > MAX_IMPORTED_ADDRESS_COUNT) return false;
 
-    target.notes = notes;
-    target.phone ??= source.phone;
-    target.email ??= source.email;
-    target.addresses.push(...newAddresses);
-    fileIndex.add(target);
-    return true;
-  }
+  target.notes = notes;
+  target.phone ??= source.phone;
+  target.email ??= source.email;
+  target.addresses.push(...newAddresses);
+  return true;
 }
 
 function mergeNotes(target: RowClient, { phone, email, notes }: RowClient): string {

@@ -1,7 +1,6 @@
 import {
   clientFieldsSchema,
   joinAddress,
-  limits,
   readContactDetails,
   shortTextSchema,
   type CsvProblem,
@@ -44,9 +43,9 @@ export function readClientRow(
 
   const cells = texts.flatMap((text, index) => (text && roles[index] ? { ...roles[index], text } : []));
   const { name: nameText, noteLines: nameNoteLines } = readName(cells);
+  if (!/[\p{L}\p{N}]/u.test(nameText)) return skipRow('It has no name.');
   const name = clientFieldsSchema.shape.name.safeParse(nameText).data;
-  if (!name)
-    return skipRow(nameText.length > limits.nameLength ? 'The name is over 200 characters.' : 'It has no name.');
+  if (!name) return skipRow('The name is over 200 characters.');
 
   const contact = readContactDetails(
     listTexts(cells, 'phone').flatMap(splitPhones),

@@ -7,6 +7,7 @@ import { CsvFileError } from './csv-file-error.ts';
 import { matchHeaders, NAME_FIELDS, type ColumnRole } from './csv-headers.ts';
 
 const DELIMITERS = [',', ';', '\t', '|'];
+const FILE_SIGNATURE_LENGTH = 16;
 const HEADER_SEARCH_ROW_COUNT = 30;
 const HEADER_SEARCH_LENGTH = 65_536;
 
@@ -20,7 +21,7 @@ const PARSE_OPTIONS = {
   record_delimiter: ['\r\n', '\n', '\r'],
   relax_column_count: true,
   relax_quotes: true,
-  ltrim: true,
+  trim: true,
 } satisfies Options;
 
 export interface CsvRow {
@@ -70,7 +71,7 @@ function assertDelimitedText(text: string): void {
   if (text.startsWith('BEGIN:VCARD')) {
     throw new CsvFileError('This is a vCard file, not a CSV file. Export it as CSV, or import from your contacts.');
   }
-  if (text.startsWith('%PDF') || text.slice(0, HEADER_SEARCH_LENGTH).includes('\0')) {
+  if (text.startsWith('%PDF') || text.slice(0, FILE_SIGNATURE_LENGTH).includes('\0')) {
     throw new CsvFileError("This isn't a CSV text file. Open it in your spreadsheet and save it as CSV UTF-8.");
   }
 }
@@ -98,10 +99,11 @@ function parseRecords(text: string, delimiter: string): string[][] {
   try {
     return parse(text, { ...PARSE_OPTIONS, delimiter, to: MAX_RECORD_COUNT }).map((cells) => cells.map(cleanCell));
   } catch (error) {
-    if (!(error instanceof CsvError) || error.code !== 'CSV_QUOTE_NOT_CLOSED') throw error;
+    // PARSE_OPTIONS leave misplaced quotes as the only errors.
+    if (!(error instanceof CsvError)) throw error;
     const rowNumber = Number(error.records) + 1;
     throw new CsvFileError(
-      `Row ${rowNumber} opens a quotation mark (") that is never closed. Remove it and try again.`,
+      `Row ${rowNumber} has a quotation mark (") that isn't closed at the end of its value. Remove it and try again.`,
     );
   }
 }
@@ -109,7 +111,7 @@ function parseRecords(text: string, delimiter: string): string[][] {
 /** Removes invisible characters, placeholders, and the marks that make a spreadsheet treat a value as text. */
 function cleanCell(cell: string): string {
   const text = cell
-    .replace(/[\u200B\u200E\u200F\u202A-\u202E\uFEFF]/g, '')
+    .replace(/[\0\u200B\u200E\u200F\u202A-\u202E\uFEFF]/g, '')
     .replace(/\r\n?/g, '\n')
     .trim()
     .replace(/^="(.*)"$|^'(?=[\d=+@-])/, '$1');
