@@ -1,14 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import type { DemoClientIds } from './demo-clients.ts';
 import { buildMaterial, DEMO_TIMEZONE, type DemoWriter } from './demo-writer.ts';
-import { addJobItem, getLocalDate, updateJob, type LineItem } from '@trade-service/domain';
+import { addJobItem, createJobNote, getLocalDate, updateJob, type LineItem } from '@trade-service/domain';
 
 interface DemoProject {
   clientId: string;
   name: string;
   milestones: [title: string, day: number, isDone: boolean][];
-  /** The titles of the client's jobs to link, each with the materials to add to it. */
-  materialsByJobTitle: Record<string, LineItem[]>;
+  /** The client's jobs to link, by title, and what to add to each. */
+  jobs: Record<string, { materials: LineItem[]; note: string }>;
 }
 
 /** Two projects made of the jobs that are already there: one on time, and one with an overdue milestone. */
@@ -22,9 +22,12 @@ export async function seedProjects(demo: DemoWriter, clients: DemoClientIds): Pr
       ['Rough-in inspected', 9, false],
       ['Fit-off and handover', 24, false],
     ],
-    materialsByJobTitle: {
-      'Kitchen replumb': [buildMaterial('PEX pipe and fittings', 0, 1240), buildMaterial('Sink and tapware', 0, 860)],
-      'Measure up ensuite': [],
+    jobs: {
+      'Kitchen replumb': {
+        materials: [buildMaterial('PEX pipe and fittings', 0, 1240), buildMaterial('Sink and tapware', 0, 860)],
+        note: 'Capped the old ensuite feed under the floor, ready for stage two.',
+      },
+      'Measure up ensuite': { materials: [], note: 'Sam wants a wall-hung toilet. Check the stud spacing.' },
     },
   });
   await addProject(demo, -14, {
@@ -35,12 +38,12 @@ export async function seedProjects(demo: DemoWriter, clients: DemoClientIds): Pr
       ['Compliance certificate lodged', -1, false],
       ['Handover to the building manager', 14, false],
     ],
-    materialsByJobTitle: { 'Pump replacement': [buildMaterial('Booster pump', 0, 1980)] },
+    jobs: { 'Pump replacement': { materials: [buildMaterial('Booster pump', 0, 1980)], note: 'Pump set to 450 kPa.' } },
   });
 }
 
 async function addProject(demo: DemoWriter, day: number, project: DemoProject): Promise<void> {
-  const { clientId, name, milestones, materialsByJobTitle } = project;
+  const { clientId, name, milestones, jobs } = project;
   const projectId = randomUUID();
   const createdAt = demo.getInstant(day, '09:00');
   await demo.mutate(createdAt, 'createProject', { projectId, clientId, name });
@@ -50,10 +53,16 @@ async function addProject(demo: DemoWriter, day: number, project: DemoProject): 
   }
   await demo.write(createdAt, async (context) => {
     for (const { id: jobId, title } of await context.store.list('jobs', 'clientId', clientId)) {
-      const materials = materialsByJobTitle[title];
-      if (!materials) continue;
+      const additions = jobs[title];
+      if (!additions) continue;
       await updateJob(context, { jobId, changes: { projectId }, baseItemsHash: null });
-      for (const item of materials) await addJobItem(context, { jobId, item });
+      for (const item of additions.materials) await addJobItem(context, { jobId, item });
+      await createJobNote(context, {
+        jobNoteId: randomUUID(),
+        jobId,
+        text: additions.note,
+        createdAt: demo.getInstant(-4, '15:30'),
+      });
     }
   });
 }

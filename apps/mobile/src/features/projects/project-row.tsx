@@ -5,10 +5,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useToday } from '../../sync/account-context.ts';
 import { Badge } from '../../ui/badge.tsx';
+import { ProgressBar } from '../../ui/progress-bar.tsx';
 import { Text } from '../../ui/text.tsx';
 import { Touchable } from '../../ui/touchable.tsx';
-import { describeProgress, projectBadges, ProjectProgressBar } from './project-progress.tsx';
 import type { ProjectSummary } from './project-queries.ts';
+import { describeProgress, projectBadges } from './project-wording.ts';
 
 type ProjectRowProps = Omit<ProjectSummary, 'clientName'> & { clientName?: string };
 
@@ -29,7 +30,7 @@ export function ProjectRow({ project, clientName, jobStatuses }: ProjectRowProps
         </View>
         <Badge {...projectBadges[progress.status]} />
       </View>
-      <ProjectProgressBar progress={progress} />
+      <ProgressBar label="Progress" {...progress} />
       <Text variant="secondary" color="textSecondary" numberOfLines={2}>
         {describeNextStep(progress)}
       </Text>

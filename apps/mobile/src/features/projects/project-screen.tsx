@@ -6,15 +6,19 @@ import { useLiveQuery } from '../../sync/use-live-query.ts';
 import { BackHeader, RecordHeading } from '../../ui/layout/headers.tsx';
 import { Screen, ScrollBody } from '../../ui/layout/screen.tsx';
 import { Card } from '../../ui/lists/card.tsx';
+import { Section } from '../../ui/lists/section.tsx';
+import { ProgressBar } from '../../ui/progress-bar.tsx';
 import { RecordView } from '../../ui/states/query-view.tsx';
 import { ClientRow } from '../clients/client-row.tsx';
+import { JobNoteList } from '../job-records/job-note-list.tsx';
 import { MarginCard } from '../margins/margin-card.tsx';
 import { UnsyncedNotice } from '../sync-status/unsynced-notice.tsx';
 import { MilestonesSection } from './milestones-section.tsx';
+import { ProjectExpensesSection } from './project-expenses-section.tsx';
 import { ProjectJobsSection } from './project-jobs-section.tsx';
 import { ProjectMenu } from './project-menu.tsx';
-import { describeProgress, projectBadges, ProjectProgressBar } from './project-progress.tsx';
 import { findProjectDetail, type ProjectDetail } from './project-queries.ts';
+import { describeProgress, projectBadges } from './project-wording.ts';
 
 export function ProjectScreen(): ReactElement {
   const { projectId } = useLocalSearchParams<{ projectId: string }>();
@@ -34,7 +38,7 @@ function ProjectView({ project, client, jobMargins, margin }: ProjectDetail): Re
     <Screen header={<BackHeader trailing={<ProjectMenu project={project} />} />}>
       <ScrollBody>
         <RecordHeading badge={projectBadges[progress.status]} note={describeProgress(progress)} title={project.name} />
-        {progress.totalCount > 0 && <ProjectProgressBar progress={progress} />}
+        {progress.totalCount > 0 && <ProgressBar label="Progress" {...progress} />}
         <UnsyncedNotice recordId={project.id} />
         <Card>
           <ClientRow summary={{ client, location: null }} onPress={() => router.push(`/clients/${client.id}`)} />
@@ -42,6 +46,12 @@ function ProjectView({ project, client, jobMargins, margin }: ProjectDetail): Re
         <MarginCard margin={margin} onPress={() => router.push(`/projects/${project.id}/margin`)} />
         <MilestonesSection project={project} />
         <ProjectJobsSection project={project} jobMargins={jobMargins} />
+        {jobMargins.length > 0 && (
+          <Section title="Job notes">
+            <JobNoteList scope={{ projectId: project.id }} emptyMessage="Notes you add to these jobs show here." />
+          </Section>
+        )}
+        <ProjectExpensesSection projectId={project.id} expenses={margin.expenses} jobMargins={jobMargins} />
       </ScrollBody>
     </Screen>
   );

@@ -1,0 +1,19 @@
+import { randomUUID } from 'node:crypto';
+import { buildMaterial } from '@trade-service/domain/testing';
+import { expect, test } from 'vitest';
+import { getItemFormValues, lineItemFormSchema } from './item-form-schema.ts';
+
+const material = buildMaterial({ expenseId: randomUUID() });
+
+test('editing a material keeps its link to a receipt', () => {
+  expect(lineItemFormSchema.parse({ ...getItemFormValues(material, 'GST'), qty: '2' })).toEqual({
+    ...material,
+    qty: 2,
+  });
+});
+
+test('a material that becomes a service loses its link', () => {
+  const item = lineItemFormSchema.parse({ ...getItemFormValues(material, 'GST'), kind: 'service' });
+
+  expect(item).not.toHaveProperty('expenseId');
+});

@@ -1,0 +1,69 @@
+import { expect, test } from './support/fixtures.ts';
+import { openProjects, signInWithRecords } from './support/margin-records.ts';
+import { buildItem, insertReceipt, issueJobInvoice } from '@trade-service/domain/testing';
+
+test('offline, a $400 part added to a $1,000 job is linked to its receipt in one tap, for a margin of 60%', async ({
+  phone,
+}) => {
+  await signInWithRecords(phone, 'Leaking tap', async (context, { jobId }) => {
+    await issueJobInvoice(context, await context.store.get('jobs', jobId), { items: [buildItem({ qty: 10 })] });
+    await insertReceipt(context, { jobId });
+  });
+  await phone.openTab('Work');
+  await phone.choose('Jobs');
+  await phone.tap('Leaking tap');
+  await expect(phone.getLabelled('Profit $600.00, margin 60%')).toBeVisible();
+  await phone.setOffline(true);
+
+  await phone.tap('Add material');
+  await phone.fill({ Description: 'Pump', 'Price ex GST': '500', 'Your cost each ex GST': '400' });
+  await phone.tap('Save material');
+  await expect(phone.getLabelled('Profit $200.00, margin 20%')).toBeVisible();
+  await phone.tap('Link Pump to its receipt');
+
+  await phone.tap('Profit $600.00, margin 60%');
+  await expect(phone.getText('Counted in the Pipe & Valve Co receipt')).toBeVisible();
+});
+
+test('a project made offline, with a milestone and two jobs, reaches the server', async ({ phone, page, server }) => {
+  await phone.signInToDemo();
+  await phone.setOffline(true);
+  await phone.tap('Create');
+  await phone.pick('Project');
+  await phone.tap('Dev Patel');
+  await phone.fill({ 'Project name': 'Backyard drainage' });
+  await phone.tap('Save project', 'Add milestone');
+  await phone.fill({ Milestone: 'Trench dug' });
+  await phone.tap('Save milestone');
+  await page.getByRole('checkbox', { name: 'Trench dug' }).click();
+  await expect(phone.getText('1 of 1 milestone done')).toBeVisible();
+
+  await phone.tap('Link an existing job', 'Stormwater line');
+  await expect(phone.getText('Invoiced $4,600')).toBeVisible();
+  await phone.tap('New job');
+  await expect(phone.getLabelled('Project: Backyard drainage')).toBeVisible();
+  await phone.fill({ Title: 'Lay ag pipe' });
+  await phone.tap('Save job');
+  await phone.setOffline(false);
+
+  const selectJobs = server.dependencies.database
+    .selectFrom('jobs')
+    .innerJoin('projects', 'projects.id', 'jobs.projectId')
+    .select('jobs.title')
+    .where('projects.name', '=', 'Backyard drainage')
+    .orderBy('jobs.title');
+  await expect.poll(() => selectJobs.execute()).toEqual([{ title: 'Lay ag pipe' }, { title: 'Stormwater line' }]);
+});
+
+test('deleting a project keeps its jobs', async ({ phone }) => {
+  await phone.signInToDemo();
+  await openProjects(phone);
+  await phone.tap('Kitchen and ensuite renovation', 'More');
+  await phone.pick('Delete project');
+  await phone.confirm('Delete');
+
+  await expect(phone.getText('Plant room upgrade')).toBeVisible();
+  await expect(phone.getText('Kitchen and ensuite renovation')).toBeHidden();
+  await phone.choose('Jobs');
+  await expect(phone.getText('Measure up ensuite')).toBeVisible();
+});

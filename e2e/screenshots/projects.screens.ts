@@ -1,0 +1,115 @@
+import { randomUUID } from 'node:crypto';
+import { expect, test } from '../support/fixtures.ts';
+import { openProjects, signInWithRecords } from '../support/margin-records.ts';
+import { captureScreen } from './capture.ts';
+import { addMilestone } from '@trade-service/domain';
+import {
+  buildMaterial,
+  insertJobWithItems,
+  insertProject,
+  insertReceipt,
+  issueJobInvoice,
+} from '@trade-service/domain/testing';
+
+test("a job's profit and materials", async ({ phone, page }) => {
+  await signInWithRecords(phone, 'Hot water replacement', async (context, { jobId }) => {
+    await issueJobInvoice(context, await context.store.get('jobs', jobId));
+    await insertReceipt(context, { jobId, amountCents: 6380 });
+    await insertReceipt(context, { jobId, supplier: 'City tip', category: 'other', amountCents: 7040 });
+  });
+  await phone.tap('Hot water replacement');
+  await expect(phone.getText('Counted twice?')).toBeVisible();
+  await captureScreen(page, 'job-profit-match');
+  await phone.tap('Link Tempering valve to its receipt');
+  await captureScreen(page, 'job-profit');
+  await phone.tap('Profit $693.00, margin 42%');
+  await captureScreen(page, 'job-profit-breakdown');
+  await phone.tap('Tempering valve');
+  await captureScreen(page, 'material-receipt-sheet');
+  await page.keyboard.press('Escape');
+  await phone.tap('Back');
+  await phone.getText('Subtotal').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'job-items');
+  await phone.tap('Add material');
+  await captureScreen(page, 'material-editor');
+  await phone.fill({ 'Your cost each ex GST': 'lots' });
+  await phone.tap('Save material');
+  await captureScreen(page, 'material-editor-invalid');
+});
+
+test('a job with nothing invoiced', async ({ phone, page }) => {
+  await phone.signInToDemo();
+  await openProjects(phone);
+  await phone.tap('Kitchen and ensuite renovation', 'Measure up ensuite');
+  await captureScreen(page, 'job-not-invoiced');
+  await page.getByRole('button', { name: /^No profit yet/ }).click();
+  await captureScreen(page, 'job-profit-breakdown-empty');
+  await phone.tap('Back', 'Edit');
+  await captureScreen(page, 'job-editor-project');
+});
+
+test('projects', async ({ phone, page }) => {
+  await phone.signInToDemo();
+  await openProjects(phone);
+  await captureScreen(page, 'projects');
+  await phone.tap('Kitchen and ensuite renovation');
+  await captureScreen(page, 'project');
+  await phone.getText('Add expense').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'project-jobs');
+  await phone.tap('Rough-in inspected');
+  await captureScreen(page, 'milestone-editor');
+  await phone.tap('Cancel', 'Back', 'Plant room upgrade');
+  await phone.setOffline(true);
+  await page.getByRole('checkbox', { name: 'Handover to the building manager' }).click();
+  await captureScreen(page, 'project-overdue-offline');
+  await phone.tap('Link an existing job');
+  await captureScreen(page, 'project-link-job');
+  await phone.tap('Cancel', 'Bay Strata');
+  await phone.getText('New project').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'client-projects');
+});
+
+test('a first project', async ({ phone, page, server }) => {
+  await phone.setUpBusiness();
+  await openProjects(phone);
+  await captureScreen(page, 'projects-empty');
+  await phone.tap('Add a project', 'New client');
+  await phone.fill({ Name: 'Priya Raman' });
+  await phone.tap('Save client', 'Save project');
+  await captureScreen(page, 'project-editor-invalid');
+  await phone.fill({ 'Project name': 'Granny flat' });
+  await phone.tap('Save project');
+  await captureScreen(page, 'project-empty');
+  await page.goto(`${server.url}/projects/${randomUUID()}`);
+  await expect(phone.getText('This project was deleted')).toBeVisible();
+  await captureScreen(page, 'project-deleted');
+});
+
+test('a project with long names and a large loss', async ({ phone, page }) => {
+  const name = 'Replacement of the hydronic heating and fire services across all four towers of the Rozelle estate';
+  await signInWithRecords(phone, 'Backflow test', async (context, { clientId }) => {
+    const projectId = await insertProject(context, clientId, name);
+    await addMilestone(context, {
+      projectId,
+      milestone: { id: randomUUID(), title: name, dueOn: '2027-01-04', isDone: false },
+    });
+    const items = [buildMaterial({ description: name, unitPriceCents: 700_000_000, unitCostCents: 1_000_000_000 })];
+    const job = await insertJobWithItems(context, items, { clientId, projectId });
+    await issueJobInvoice(context, job);
+    await insertReceipt(context, { projectId, amountCents: 123_456_789 });
+  });
+  await openProjects(phone);
+  await phone.tap(name);
+  await captureScreen(page, 'project-long');
+  await page.getByRole('button', { name: /^Profit -/ }).click();
+  await captureScreen(page, 'project-profit-breakdown-long');
+});
+
+test('search across every kind of record', async ({ phone, page }) => {
+  await phone.signInToDemo();
+  await phone.tap('Search');
+  await phone.fill({ 'Search everything': 'ensuite' });
+  await captureScreen(page, 'search-project');
+  await phone.fill({ 'Search everything': 'evans' });
+  await captureScreen(page, 'search-address');
+});
