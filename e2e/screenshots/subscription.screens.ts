@@ -69,5 +69,6 @@ test('deleting the account', async ({ phone, page }) => {
   await expect(phone.getText('Your account has been deleted.')).toBeVisible();
   await captureScreen(page, 'delete-account-done');
   await phone.tap('Continue with Google');
+  await expect(phone.getText('Your business')).toBeVisible();
   await captureScreen(page, 'delete-account-setup');
 });

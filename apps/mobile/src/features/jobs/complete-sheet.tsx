@@ -77,7 +77,7 @@ export function CompleteSheet({ summary, billingActions, onClose }: CompleteShee
           icon: CreditCard,
           onPress: () => billingActions.openPayment(prefill),
         },
-        {
+        !isLapsed && {
           label: hasPrice ? 'Edit invoice first' : 'Create invoice',
           icon: FilePen,
           onPress: () => openNewInvoice(source),

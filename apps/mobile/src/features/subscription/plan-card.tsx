@@ -1,49 +1,43 @@
+import type { Tone } from '@trade-service/theme';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import CreditCard from 'lucide-react-native/icons/credit-card';
+import FileText from 'lucide-react-native/icons/file-text';
+import Globe from 'lucide-react-native/icons/globe';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useServices } from '../../services/services-context.ts';
 import { useSyncStatus } from '../../sync/account-context.ts';
+import { IconTile } from '../../ui/icon-tile.tsx';
+import type { IconGlyph } from '../../ui/icon.tsx';
 import { Card, CardBody } from '../../ui/lists/card.tsx';
-import { Section } from '../../ui/lists/section.tsx';
+import { Row } from '../../ui/lists/row.tsx';
 import { Text } from '../../ui/text.tsx';
 import { useSessionToken } from '../auth/session-context.ts';
-import { CheckList } from './check-list.tsx';
 import { formatPlanPrice } from './describe-subscription.ts';
 
-const PLAN_FEATURES = [
-  'Unlimited clients, quotes, jobs and invoices',
-  'Card payments, Xero and your own website',
-  'No lock-in. Cancel anytime.',
+const PLAN_FEATURES: { icon: IconGlyph; tone: Tone; title: string; subtitle: string }[] = [
+  { icon: FileText, tone: 'info', title: 'Unlimited quotes and invoices', subtitle: 'With GST worked out to the cent' },
+  { icon: CalendarDays, tone: 'warning', title: 'Jobs, forms and receipts', subtitle: 'With or without reception' },
+  { icon: CreditCard, tone: 'success', title: 'Card payments and Xero', subtitle: 'We add no fees of our own' },
+  { icon: Globe, tone: 'info', title: 'Your own website', subtitle: 'Enquiries arrive as leads' },
 ];
 
-const LAPSED_ACCESS = [
-  'See, edit and export everything',
-  'Finish visits and record payments',
-  'Let clients accept quotes, pay and enquire',
-];
-
-export function PlanCard(): ReactElement {
+export function PlanCard({ hasFeatures = false }: { hasFeatures?: boolean }): ReactElement {
   const price = usePriceText();
   return (
     <Card>
       <CardBody>
         <Text variant="secondary" color="textSecondary">
-          One plan, everything included
+          One plan. Cancel anytime.
         </Text>
         <Text variant={price.isKnown ? 'title' : 'body'} color={price.isKnown ? 'text' : 'textSecondary'}>
           {price.text}
         </Text>
       </CardBody>
-      <CheckList lines={PLAN_FEATURES} />
+      {hasFeatures &&
+        PLAN_FEATURES.map(({ icon, tone, ...texts }) => (
+          <Row key={texts.title} leading={<IconTile icon={icon} tone={tone} />} lineCount={0} {...texts} />
+        ))}
     </Card>
-  );
-}
-
-export function LapsedAccessSection(): ReactElement {
-  return (
-    <Section title="Without it, you can still">
-      <Card>
-        <CheckList lines={LAPSED_ACCESS} />
-      </Card>
-    </Section>
   );
 }
 

@@ -8,7 +8,8 @@ import { EditorHeader } from '../../ui/layout/headers.tsx';
 import { Screen, ScrollBody } from '../../ui/layout/screen.tsx';
 import { Sheet, useCloseSheet } from '../../ui/overlays/sheet.tsx';
 import { EmptyState } from '../../ui/states/empty-state.tsx';
-import { LapsedAccessSection, PlanCard } from './plan-card.tsx';
+import { LapsedAccessSection } from './lapsed-access-section.tsx';
+import { PlanCard } from './plan-card.tsx';
 import { StatusCard } from './status-card.tsx';
 import { useSubscription } from './subscription-context.ts';
 import { useBillingPages } from './use-billing-pages.ts';
@@ -43,7 +44,7 @@ export function SubscribePromptScreen({ block }: { block: CreationBlock }): Reac
     >
       <ScrollBody>
         {summary && <StatusCard summary={summary} />}
-        <PlanCard />
+        <PlanCard hasFeatures />
         <LapsedAccessSection />
       </ScrollBody>
     </Screen>

@@ -45,7 +45,7 @@ export function SubscriptionWarning(): ReactElement | null {
       <Row
         leading={<IconTile icon={icon} tone={tone} />}
         title={phase === 'expired' ? headline : `${label}: ${headline.toLowerCase()}`}
-        subtitle={phase === 'pastDue' ? 'For your subscription' : 'Subscribe to create and send'}
+        subtitle={phase === 'pastDue' ? 'For your subscription' : 'Subscribe to keep going'}
         lineCount={2}
         onPress={openSubscription}
       />

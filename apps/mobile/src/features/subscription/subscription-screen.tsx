@@ -6,7 +6,8 @@ import { BackHeader } from '../../ui/layout/headers.tsx';
 import { Screen, ScrollBody } from '../../ui/layout/screen.tsx';
 import { EmptyState, ErrorState } from '../../ui/states/empty-state.tsx';
 import type { SubscriptionSummary } from './describe-subscription.ts';
-import { LapsedAccessSection, PlanCard } from './plan-card.tsx';
+import { LapsedAccessSection } from './lapsed-access-section.tsx';
+import { PlanCard } from './plan-card.tsx';
 import { StatusCard } from './status-card.tsx';
 import { useSubscription } from './subscription-context.ts';
 import { useBillingPages } from './use-billing-pages.ts';
@@ -29,7 +30,7 @@ export function SubscriptionScreen(): ReactElement {
           />
         )}
         {summary && <StatusCard summary={summary} />}
-        {summary && <PlanCard />}
+        {summary && <PlanCard hasFeatures />}
         {(summary?.phase === 'expired' || summary?.phase === 'cancelling') && <LapsedAccessSection />}
       </ScrollBody>
     </Screen>
