@@ -13,11 +13,53 @@ import { expect } from 'vitest';
 import { openCheckout, sendCardInvoice } from '../../../../dev/testing/card-payments.ts';
 import { changeSubscription, subscribeOwner, test, TRIAL_END } from '../../../../dev/testing/subscription-test.ts';
 import type { TestOwner } from '../../../../dev/testing/test-owner.ts';
+import { publishSite } from '../../../../dev/testing/test-website.ts';
 import { sendDueReminders } from '../features/invoices/automatic-reminders.ts';
 import { routesBlockedByLapse } from './enforce-subscription.ts';
 import { pushMutations } from './push-mutations.ts';
 
 const DAY_MINUTES = 24 * 60;
+
+const ROUTES_ALLOWED_DURING_LAPSE = [
+  'POST /api/auth/nonce',
+  'POST /api/auth/sign-in',
+  'POST /api/auth/sign-out',
+  'POST /api/account/delete',
+  'POST /api/subscription',
+  'POST /api/subscription/plan',
+  'POST /api/subscription/checkout',
+  'POST /api/subscription/portal',
+  'POST /api/business',
+  'POST /api/sync/push',
+  'POST /api/sync/pull',
+  'POST /api/sync/poll',
+  'GET /api/quotes/:documentId/pdf',
+  'GET /api/invoices/:documentId/pdf',
+  'GET /api/adjustmentNotes/:noteId/pdf',
+  'GET /api/formEntries/:entryId/pdf',
+  'POST /api/stripe/connect',
+  'POST /api/stripe/refresh',
+  'POST /api/stripe/disconnect',
+  'POST /api/invoices/:documentId/payment-link',
+  'POST /api/xero/connect',
+  'POST /api/xero/organisations',
+  'POST /api/xero/accounts',
+  'POST /api/xero/setup',
+  'POST /api/xero/sync',
+  'POST /api/xero/resolve',
+  'POST /api/xero/disconnect',
+  'POST /api/tracking/:sessionId/position',
+  'POST /api/website/unpublish',
+  'POST /api/website/preview',
+  'POST /api/website/domain',
+  'POST /api/website/domain/check',
+  'POST /api/website/domain/remove',
+  'POST /api/push-token',
+  'POST /api/exports/estimate',
+  'GET /api/exports/archive',
+  'PUT /api/files/:fileId',
+  'GET /api/files/:fileId',
+];
 
 /** Pushes a new client, and returns the code of its rejection, if any. */
 async function pushClient(owner: TestOwner, createdAt: string): Promise<string | undefined> {
@@ -108,6 +150,33 @@ test('a lapsed owner cannot invoice a job with no completed visit', async ({ ser
   const [result] = await owner.push(owner.buildMutation('createInvoice', invoice));
 
   expect(result?.rejection?.code).toBe('subscription_lapsed');
+});
+
+test('every API route is classified as blocked or allowed during a lapse', ({ server }) => {
+  const apiRoutes = server.routes.filter((route) => route.includes(' /api/') && !route.startsWith('HEAD'));
+
+  expect(apiRoutes.toSorted()).toEqual([...routesBlockedByLapse, ...ROUTES_ALLOWED_DURING_LAPSE].toSorted());
+});
+
+test('a lapsed owner can export everything', async ({ server, owner }) => {
+  server.time.now = TRIAL_END;
+
+  const response = await owner.request('GET', '/api/exports/archive?scope=everything');
+
+  expect(response.headers.get('content-type')).toBe('application/zip');
+  expect((await response.arrayBuffer()).byteLength).toBeGreaterThan(0);
+});
+
+test("a client can enquire on a lapsed owner's website", async ({ server, owner }) => {
+  const url = await publishSite(owner);
+  server.time.now = TRIAL_END;
+
+  await fetch(url, {
+    method: 'POST',
+    body: new URLSearchParams({ name: 'Tess Wong', phone: '0491 570 156', message: 'Leak' }),
+  });
+
+  expect((await owner.getAllRows()).leads).toMatchObject([{ name: 'Tess Wong' }]);
 });
 
 test('each blocked route answers a lapsed owner with a 402', async ({ server, owner }) => {

@@ -13,13 +13,17 @@ import { createPostgresReader } from '../database/postgres-store.ts';
 import type { Dependencies } from '../dependencies.ts';
 import { getBusinessId } from '../http/request-session.ts';
 
-/** The owner's routes that create or send. */
+/** The owner's routes that create or send. This module's test lists all the others, so a new route needs a decision. */
 export const routesBlockedByLapse: ReadonlySet<string> = new Set([
+  'POST /api/clients/import-preview',
+  'POST /api/clients/import',
   'POST /api/quotes/:documentId/send',
   'POST /api/invoices/:documentId/send',
   'POST /api/invoices/:documentId/follow-up',
   'POST /api/visits/:visitId/booking',
   'POST /api/visits/:visitId/on-my-way',
+  'POST /api/formEntries/:entryId/email',
+  'POST /api/website/publish',
 ]);
 
 export function getSubscription({ subscriptionGateway }: Dependencies, business: Business): Subscription {

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { readdir } from 'node:fs/promises';
 import { tableNames } from '@trade-service/domain';
-import { insertDraftInvoice } from '@trade-service/domain/testing';
+import { insertDraftInvoice, insertVisit, TEST_TIMES } from '@trade-service/domain/testing';
 import { mapValues, pickBy } from 'es-toolkit';
 import { sql } from 'kysely';
 import { expect, vi } from 'vitest';
@@ -11,10 +11,11 @@ import { dumpDatabase } from '../../../../../dev/testing/dump-database.ts';
 import type { TestServer } from '../../../../../dev/testing/server-test.ts';
 import { signInWithApple } from '../../../../../dev/testing/sign-in-with-apple.ts';
 import { requestCheckout, subscribeOwner, test, TRIAL_END } from '../../../../../dev/testing/subscription-test.ts';
-import { sendRequest, signIn, TestOwner } from '../../../../../dev/testing/test-owner.ts';
-import { consumeRateLimit } from '../../http/rate-limit.ts';
+import { EMAIL_DESTINATION, sendRequest, signIn, TestOwner } from '../../../../../dev/testing/test-owner.ts';
+import { XeroDriver } from '../../../../../dev/testing/xero-driver.ts';
+import { XeroError } from '../../services/xero-gateway.ts';
 import { retryCleanups } from './account-cleanups.ts';
-import { deleteAccountRows } from './delete-account.ts';
+import { deleteAccount, deleteAccountRows } from './delete-account.ts';
 
 const DELETE_PATH = '/api/account/delete';
 
@@ -27,12 +28,18 @@ async function createDemoOwner(server: TestServer): Promise<TestOwner> {
   await subscribeOwner(owner);
   await owner.send('invoices', await owner.write(insertDraftInvoice));
   await owner.push(owner.buildMutation('updateBusiness', { changes: { licence: '1' } }));
-  await owner.request('POST', '/api/push-token', { token: `ExpoPushToken[${owner.businessId}]` });
-  await consumeRateLimit(server.dependencies, {
-    key: `test ${owner.businessId}`,
-    maxRequestCount: 1,
-    windowMinutes: 1,
+  const visit = await owner.write(insertVisit);
+  const message = { ...TEST_TIMES, deliveryId: randomUUID(), destination: EMAIL_DESTINATION };
+  await owner.request('POST', `/api/visits/${visit.id}/booking`, message);
+  await owner.request('POST', `/api/visits/${visit.id}/on-my-way`, {
+    ...message,
+    deliveryId: randomUUID(),
+    shouldTrack: true,
   });
+  await owner.request('POST', '/api/push-token', { token: `ExpoPushToken[${owner.businessId}]` });
+  await owner.request('POST', '/api/exports/estimate', { scope: 'everything' });
+  await owner.request('POST', '/api/website/preview');
+  await new XeroDriver(owner).connect();
   return owner;
 }
 
@@ -52,6 +59,14 @@ async function listOwnerFiles({ server, businessId }: TestOwner): Promise<string
 async function listPublicUrls({ server, businessId }: TestOwner): Promise<string[]> {
   const { rows } = await sql<{ path: string }>`
     select '/q/' || public_token as path from quotes where business_id = ${businessId} and public_token is not null
+    union all
+    select '/t/' || token from tracking_sessions where business_id = ${businessId}
+    union all
+    select '/s/' || slug from websites where business_id = ${businessId}
+    union all
+    select '/site-preview/' || token from website_previews where business_id = ${businessId}
+    union all
+    select '/b/' || public_token from visits where business_id = ${businessId} and public_token is not null
     union all
     select '/i/' || public_token from invoices where business_id = ${businessId} and public_token is not null
   `.execute(server.dependencies.database);
@@ -97,13 +112,16 @@ test('every table is either deleted with its user, or holds nothing of a busines
   ]);
 });
 
-test('deletion ends every public link', async ({ server }) => {
+test('deletion ends every public link, and the website', async ({ server }) => {
   const owner = await createDemoOwner(server);
   const urls = await listPublicUrls(owner);
   const statusesBefore = await getDistinctStatuses(urls);
 
   await owner.request('POST', DELETE_PATH);
 
+  expect(new Set(urls.map((url) => new URL(url).pathname.split('/')[1]))).toEqual(
+    new Set(['q', 'i', 'b', 't', 's', 'site-preview']),
+  );
   expect(statusesBefore).toEqual(new Set([200]));
   expect(await getDistinctStatuses(urls)).toEqual(new Set([404]));
 });
@@ -137,6 +155,26 @@ test('deletion expires a checkout that is still open', async ({ server, owner })
   await owner.request('POST', DELETE_PATH);
 
   expect(server.stripe.billing.getCheckout(url).status).toBe('expired');
+});
+
+test("deletion revokes Xero's token", async ({ server, owner }) => {
+  await new XeroDriver(owner).connect();
+
+  await owner.request('POST', DELETE_PATH);
+
+  expect(server.xero.grants.at(-1)?.isRevoked).toBe(true);
+});
+
+test("a revocation that Xero's outage prevents is retried", async ({ server, owner }) => {
+  await new XeroDriver(owner).connect();
+  const xeroGateway = vi.mockObject(server.dependencies.xeroGateway);
+  xeroGateway?.revokeToken.mockRejectedValue(new XeroError('outage', 'Status 503'));
+  await deleteAccount({ ...server.dependencies, xeroGateway }, owner.session.userId);
+  expect(server.xero.grants.at(-1)?.isRevoked).toBe(false);
+
+  await retryCleanups(server.dependencies);
+
+  expect(server.xero.grants.at(-1)?.isRevoked).toBe(true);
 });
 
 test("deletion revokes Apple's token, also before setup", async ({ server }) => {
