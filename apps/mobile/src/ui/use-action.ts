@@ -1,7 +1,9 @@
 import { DomainError, errorWording, getErrorCode } from '@trade-service/domain';
-import { router } from 'expo-router';
-import { useRef, useState } from 'react';
+import { createContext, use, useRef, useState } from 'react';
 import { useServices } from '../services/services-context.ts';
+
+/** Called when an action fails with `subscription_lapsed`. Null outside a business. */
+export const LapseHandlerContext = createContext<(() => void) | null>(null);
 
 export interface AsyncAction<Arguments extends unknown[]> {
   run: (...actionArguments: Arguments) => void;
@@ -39,10 +41,11 @@ export function useConcurrentAction<Arguments extends unknown[]>(
   action: (...actionArguments: Arguments) => Promise<unknown>,
 ): (...actionArguments: Arguments) => void {
   const { feedback } = useServices();
+  const handleLapse = use(LapseHandlerContext);
   return (...actionArguments) => {
     action(...actionArguments).catch((error: unknown) => {
       feedback.showToast(describeFailure(error), 'error');
-      if (getErrorCode(error) === 'subscription_lapsed') router.navigate('/settings/subscription');
+      if (getErrorCode(error) === 'subscription_lapsed') handleLapse?.();
     });
   };
 }

@@ -16,7 +16,7 @@ import { getBankDetailsAction } from '../business/bank-details-action.ts';
 import { findInvoicePrefill } from '../invoices/invoice-queries.ts';
 import { useCreateRecord } from '../shell/use-create-record.ts';
 import { useCreationBlock } from '../subscription/subscription-context.ts';
-import { openSubscription } from '../subscription/subscription-rows.tsx';
+import { openSubscription } from '../subscription/open-subscription.ts';
 import type { BillingActions } from './use-billing-actions.ts';
 import { useVisitActions } from './visit-actions-context.ts';
 import type { VisitSummary } from './visit-queries.ts';

@@ -5,7 +5,9 @@ import { useAccount, useBusiness, useSyncStatus, useToday } from '../../sync/acc
 import { createRetryingTask } from '../../sync/retrying-task.ts';
 import { cacheSubscription, findCachedSubscription } from '../../sync/subscription-cache.ts';
 import { useLiveQuery } from '../../sync/use-live-query.ts';
+import { LapseHandlerContext } from '../../ui/use-action.ts';
 import { useSessionToken } from '../auth/session-context.ts';
+import { openSubscription } from './open-subscription.ts';
 import { SubscriptionContext } from './subscription-context.ts';
 
 /** Provides the cached subscription, and keeps it current without ever making a screen wait for the network. */
@@ -15,7 +17,11 @@ export function SubscriptionProvider({ children }: PropsWithChildren): ReactElem
   const cache = query.status === 'success' ? query.data : null;
   const state = useMemo(() => ({ cache, requestRefresh }), [cache, requestRefresh]);
   if (query.status === 'loading') return null;
-  return <SubscriptionContext value={state}>{children}</SubscriptionContext>;
+  return (
+    <SubscriptionContext value={state}>
+      <LapseHandlerContext value={openSubscription}>{children}</LapseHandlerContext>
+    </SubscriptionContext>
+  );
 }
 
 /** Reads at launch, on resuming or reconnecting, each day, and when a sync shows that the subscription has changed. */

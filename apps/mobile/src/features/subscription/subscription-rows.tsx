@@ -1,17 +1,13 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Badge } from '../../ui/badge.tsx';
 import { IconTile } from '../../ui/icon-tile.tsx';
 import { Card } from '../../ui/lists/card.tsx';
 import { Row } from '../../ui/lists/row.tsx';
+import { openSubscription } from './open-subscription.ts';
 import { phaseStyles } from './phase-styles.ts';
 import { useSubscriptionSummary } from './use-subscription-summary.ts';
 
 const TRIAL_WARNING_DAY_COUNT = 2;
-
-export function openSubscription(): void {
-  router.push('/settings/subscription');
-}
 
 /** The way into the Subscription screen, from Settings. */
 export function SubscriptionCard(): ReactElement {

@@ -1,0 +1,5 @@
+import { router } from 'expo-router';
+
+export function openSubscription(): void {
+  router.navigate('/settings/subscription');
+}
