@@ -17,6 +17,7 @@ import { listVisits, type VisitSummary } from '../jobs/visit-queries.ts';
 import { countOpenLeads, listLeads } from '../leads/lead-queries.ts';
 import { getAmountsOwed, type AmountsOwed } from '../money/money-queries.ts';
 import { listQuotes, type QuoteSummary } from '../quotes/quote-queries.ts';
+import { findXeroAttention, type XeroAttention } from '../xero/xero-attention.ts';
 
 const ROWS_PER_KIND = 10;
 
@@ -33,6 +34,7 @@ export interface FailedDelivery {
 
 export interface NeedsYou {
   syncIssueCount: number;
+  xeroAttention: XeroAttention | null;
   /** The newest of `newLeadCount`. */
   newLeads: Lead[];
   newLeadCount: number;
@@ -55,6 +57,7 @@ export async function getNeedsYou(
   const limit = ROWS_PER_KIND;
   return {
     syncIssueCount: (await getSyncSummary(reader)).issueCount,
+    xeroAttention: await findXeroAttention(reader),
     newLeads: await listLeads(reader, { statuses: ['new'], limit: LEAD_ROW_COUNT }),
     newLeadCount: (await countOpenLeads(reader)).newCount,
     failedDeliveries: await listFailedDeliveries(reader),

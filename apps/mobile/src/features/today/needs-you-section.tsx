@@ -21,6 +21,7 @@ import { useVisitActions } from '../jobs/visit-actions-context.ts';
 import { summarizeLead } from '../leads/lead-wording.ts';
 import { useCreateRecord } from '../shell/use-create-record.ts';
 import { RescheduleRequestRow } from '../visits/reschedule-request-row.tsx';
+import { XeroAttentionRow } from '../xero/xero-attention-row.tsx';
 import { getNeedsYou } from './needs-you-queries.ts';
 
 /** What is waiting on the owner, most urgent first, each row leading to its fix. */
@@ -140,6 +141,7 @@ export function NeedsYouSection(): ReactElement | null {
         onPress={() => router.navigate('/money?status=overdue')}
       />
     ),
+    query.data.xeroAttention && <XeroAttentionRow key="xero" attention={query.data.xeroAttention} />,
     ...draftInvoices.map(({ invoice, clientName }) => (
       <Row
         key={invoice.id}
