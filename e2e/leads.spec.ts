@@ -13,7 +13,7 @@ test('a lead is quoted with nothing typed twice, and is won when the client acce
 
   await phone.tap('Back');
   await expect(phone.getButton('Status: Won')).toBeVisible();
-  expect(phone.server.inbox.messages[0]?.recipient).toBe('jack@example.com');
+  expect(phone.server.inbox.messages[0]?.to).toBe('jack@example.com');
 });
 
 test("a lead with a client's phone is offered that client, and is quoted at its own address", async ({ phone }) => {

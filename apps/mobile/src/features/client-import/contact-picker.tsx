@@ -91,10 +91,11 @@ function LimitedAccessCard({ onExtendAccess }: { onExtendAccess: () => void }): 
   return (
     <Card>
       <Row
-        title="Missing someone?"
-        subtitle="You've shared only some of your contacts."
+        title="Share more contacts"
+        titleColor="primary"
+        subtitle="Only the ones you've shared show here."
         lineCount={0}
-        trailing={<TextButton label="Share more" onPress={onExtendAccess} />}
+        onPress={onExtendAccess}
       />
     </Card>
   );

@@ -45,5 +45,5 @@ export function ContactRow({ candidate, isSelected, onToggle }: ContactRowProps)
 function getSubtitle({ client: { phone, email, notes }, similarClient }: ContactCandidate): string {
   if (similarClient) return `Same ${similarClient.reason} as ${similarClient.client.name}`;
   if (phone) return formatPhone(phone);
-  return email ?? (notes ? 'Incomplete details, kept in their notes' : 'No phone or email');
+  return email ?? (notes ? 'Incomplete phone or email' : 'No phone or email');
 }

@@ -45,6 +45,7 @@ export function CsvPreviewView({ fileName, preview, onChangeFile }: CsvPreviewVi
           leading={<IconTile icon={FileSpreadsheet} tone="success" />}
           title={fileName}
           subtitle={newClients.length > 0 ? formatCount(newClients.length, 'new client') : 'Nobody new to add'}
+          lineCount={2}
           trailing={
             !clientImport.isRunning && <TextButton label="Change" accessibleName="Change file" onPress={onChangeFile} />
           }
@@ -85,7 +86,7 @@ export function CsvPreviewView({ fileName, preview, onChangeFile }: CsvPreviewVi
         getKey={({ key }) => key}
         renderRow={({ describe }) => {
           const { title, subtitle, badge } = describe();
-          return <Row title={title} subtitle={subtitle} lineCount={4} trailing={badge && <Badge {...badge} />} />;
+          return <Row title={title} subtitle={subtitle} lineCount={0} trailing={badge && <Badge {...badge} />} />;
         }}
         header={header}
       />

@@ -10,7 +10,7 @@ function buildFile(text: string, byteCount = text.length): PickedFile {
 }
 
 test('calling a new lead opens the dialler and marks it contacted', async () => {
-  const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue();
   await renderDemoApp();
 
   await press('New lead: Jack Wu', 'Call');

@@ -137,7 +137,7 @@ function listAddresses(cells: Cell[]): string[] {
     const isWholeComplete = streetLines.some((line) => whole.includes(line));
     const getPart = (part: AddressPart): string => listParts(part)[0] ?? '';
     const getMissingPart = (part: AddressPart): string =>
-      !isWholeComplete && endsWithPart(whole, getPart(part)) ? '' : getPart(part);
+      !isWholeComplete && isAfterStreet(whole, getPart(part)) ? '' : getPart(part);
 
     return joinAddress({
       streetLines: isWholeComplete ? streetLines : [whole, ...streetLines],
@@ -152,9 +152,9 @@ function listAddresses(cells: Cell[]): string[] {
 }
 
 /** Returns true if `part` appears after the street of `address`. */
-function endsWithPart(address: string, part: string): boolean {
-  const lastLine = address.split(/[,\n]/).slice(1).join(' ');
-  return ` ${lastLine} `.includes(` ${part} `);
+function isAfterStreet(address: string, part: string): boolean {
+  const locality = address.split(/[,\n]/).slice(1).join(' ');
+  return ` ${locality} `.includes(` ${part} `);
 }
 
 function describeInvalidPhone(text: string): string {
