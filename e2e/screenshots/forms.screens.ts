@@ -42,6 +42,7 @@ test('no form templates', async ({ phone, page }) => {
     await phone.tap(name, 'Delete form');
     await phone.confirm('Delete');
     await expect(phone.getButton('New form')).toBeVisible();
+    await expect(phone.getButton(name)).toBeHidden();
   }
   await captureScreen(page, 'form-templates-empty');
   await page.goto(`${phone.server.url}/forms/unknown?account=${phone.accountName}`);

@@ -38,7 +38,7 @@ export function CompletedEntryView(detail: EntryDetail): ReactElement {
   const headerActions = (
     <>
       <TextButton label={previewReport.isRunning ? 'Opening…' : 'View PDF'} onPress={previewReport.run} />
-      <EntryMenu {...detail} />
+      <EntryMenu {...detail} editor={null} />
     </>
   );
   const footer = (

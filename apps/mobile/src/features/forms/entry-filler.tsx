@@ -65,7 +65,7 @@ export function EntryFiller(detail: EntryDetail): ReactElement {
           {editor.hasUnsavedText ? 'Editing' : 'Saved'}
         </Text>
       )}
-      <EntryMenu {...detail} onDelete={editor.discardTypedAnswers} />
+      <EntryMenu {...detail} editor={editor} />
     </>
   );
 

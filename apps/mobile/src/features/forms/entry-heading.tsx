@@ -15,17 +15,14 @@ interface EntryHeadingProps {
 export function EntryHeading({ detail: { entry, job, client }, badge, note }: EntryHeadingProps): ReactElement {
   const { timezone } = useBusiness();
   const { subject, visitStartAt } = entry;
+  const jobLine = joinDetails(subject?.jobTitle ?? job.title, (subject?.client ?? client).name);
   return (
     <>
       <RecordHeading
         badge={badge}
         note={note}
         title={entry.name}
-        subtitle={joinDetails(
-          subject?.jobTitle ?? job.title,
-          (subject?.client ?? client).name,
-          visitStartAt && `Visit ${formatDayAndTime(visitStartAt, timezone)}`,
-        )}
+        subtitle={visitStartAt === null ? jobLine : `${jobLine}\nVisit on ${formatDayAndTime(visitStartAt, timezone)}`}
       />
       <UnsyncedNotice recordId={entry.id} />
     </>

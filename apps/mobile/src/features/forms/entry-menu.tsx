@@ -11,22 +11,24 @@ import { MoreMenu } from '../../ui/overlays/action-sheet.tsx';
 import { useAction } from '../../ui/use-action.ts';
 import type { EntryDetail } from './entry-queries.ts';
 import { hasAnswers } from './form-wording.ts';
+import type { EntryEditor } from './use-entry-editor.ts';
 
 interface EntryMenuProps extends EntryDetail {
-  /** Called just before the entry's answers are deleted. */
-  onDelete?: () => void;
+  /** Null once the entry is completed. */
+  editor: EntryEditor | null;
 }
 
-export function EntryMenu({ entry, isStored, isAttached, onDelete }: EntryMenuProps): ReactElement {
+export function EntryMenu({ entry, isStored, isAttached, editor }: EntryMenuProps): ReactElement {
   const { mutate } = useAccount();
   const { feedback } = useServices();
   const { id: entryId, jobFormId } = entry;
   const isForVisit = entry.visitId !== null;
-  const isOpen = entry.completedAt === null;
+  const isOpen = editor !== null;
 
   const deleteEntry = useAction(async () => {
+    const storedEntry = await editor?.flushEntry();
     const isConfirmed =
-      !hasAnswers(entry) ||
+      !(storedEntry && hasAnswers(storedEntry)) ||
       (await feedback.confirm({
         title: 'Delete these answers?',
         message: "This can't be undone.",
@@ -35,9 +37,9 @@ export function EntryMenu({ entry, isStored, isAttached, onDelete }: EntryMenuPr
         isDestructive: true,
       }));
     if (!isConfirmed) return;
-    onDelete?.();
+    editor?.discardTypedAnswers();
     // Only answers that the user has seen are deleted; another phone may have just started this entry.
-    if (isStored) await mutate('deleteFormEntry', { entryId });
+    if (storedEntry) await mutate('deleteFormEntry', { entryId });
     if (!isForVisit) await mutate('removeJobForm', { jobFormId });
     goBack();
   });

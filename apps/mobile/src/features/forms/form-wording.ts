@@ -53,6 +53,12 @@ export function describePreviousAnswers(
   return `Previous: ${field.type === 'number' ? descriptions.join(', ') : descriptions[0]}`;
 }
 
+/** Returns "pH: 7.4 · Chlorine: 2", or empty text if the entry has no readings. */
+export function describeReadings({ fields, answers }: FormEntry): string {
+  const readingFields = fields.filter(({ id, type }) => type === 'number' && answers[id] !== undefined);
+  return joinDetails(...readingFields.map((field) => `${field.label}: ${formatAnswer(field, answers[field.id])}`));
+}
+
 export function hasAnswers({ answers }: FormEntry): boolean {
   return Object.keys(answers).length > 0;
 }

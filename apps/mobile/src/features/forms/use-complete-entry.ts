@@ -1,4 +1,4 @@
-import { toFormEntryReference, type FormEntry, type FormField } from '@trade-service/domain';
+import { listMissingFields, toFormEntryReference, type FormEntry, type FormField } from '@trade-service/domain';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useServices } from '../../services/services-context.ts';
@@ -15,7 +15,7 @@ interface EntryCompletion {
 
 export function useCompleteEntry(
   entry: FormEntry,
-  { typedAnswers, saveTypedAnswers }: EntryEditor,
+  { typedAnswers, flushEntry }: EntryEditor,
   onInvalid: (firstInvalidField: FormField) => void,
 ): EntryCompletion {
   const { mutate } = useAccount();
@@ -36,8 +36,11 @@ export function useCompleteEntry(
 
   const completeEntry = useAction(async () => {
     Keyboard.dismiss();
-    await saveTypedAnswers();
-    const invalidField = entry.fields.find((field) => errors.has(field.id) || findMissingError(field) !== undefined);
+    const latestEntry = (await flushEntry()) ?? entry;
+    const missingFields = listMissingFields(latestEntry);
+    const invalidField = latestEntry.fields.find(
+      (field) => typedAnswers[field.id]?.error !== undefined || missingFields.includes(field),
+    );
     if (invalidField) {
       setHasTriedCompleting(true);
       return onInvalid(invalidField);

@@ -1,6 +1,7 @@
 import { toFormEntryReference, type FormEntry, type FormField, type SingleAnswer } from '@trade-service/domain';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useStore } from 'zustand';
+import { findRow } from '../../database/synced-rows.ts';
 import { useAccount } from '../../sync/account-context.ts';
 import { useConfirmDiscard, useLeaveGuard } from '../../ui/forms/use-leave-guard.ts';
 import { useConcurrentAction } from '../../ui/use-action.ts';
@@ -14,13 +15,14 @@ export interface EntryEditor {
   hasUnsavedText: boolean;
   saveAnswer: (fieldId: string, answer: SingleAnswer | null) => Promise<void>;
   typeText: (field: FormField, text: string) => void;
-  saveTypedAnswers: () => Promise<void>;
+  /** Saves any typed text, and returns the stored entry, which the screen's copy can lag behind. Null if it has no row. */
+  flushEntry: () => Promise<FormEntry | null>;
   discardTypedAnswers: () => void;
 }
 
 /** Saves a tapped answer at once, and typed text shortly after each keystroke and on leaving. */
 export function useEntryEditor(entry: FormEntry): EntryEditor {
-  const { mutate } = useAccount();
+  const { mutate, database } = useAccount();
   const confirmDiscard = useConfirmDiscard();
   const [typed] = useState(createTypedAnswers);
   const typedAnswers = useStore(typed.state);
@@ -52,7 +54,10 @@ export function useEntryEditor(entry: FormEntry): EntryEditor {
     hasUnsavedText: unsavedAnswers.length > 0,
     saveAnswer,
     typeText: typed.typeText,
-    saveTypedAnswers,
+    async flushEntry() {
+      await saveTypedAnswers();
+      return findRow(database.reader, 'formEntries', entry.id);
+    },
     discardTypedAnswers: () => typed.state.setState({}, true),
   };
 }

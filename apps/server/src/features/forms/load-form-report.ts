@@ -13,7 +13,7 @@ import type { FileStorage } from '../../services/file-storage.ts';
 import { loadViewContext } from '../documents/load-document.ts';
 import { readImage, readLogo, type FileKey } from '../files/images.ts';
 
-// About 290 dpi at the printed size, which keeps a report with the most photos allowed small enough to email.
+// Over 300 dpi at the printed size, yet small enough to email a report that has the most photos allowed.
 const IMAGE_EDGE_PIXELS = 960;
 const JPEG_QUALITY = 70;
 const IMAGE_CONCURRENCY = 3;

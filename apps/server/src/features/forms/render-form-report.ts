@@ -19,8 +19,13 @@ import type { FormReport } from './load-form-report.ts';
 
 const COLUMN_GAP = 12;
 const COLUMN_WIDTH = (CONTENT_WIDTH - COLUMN_GAP) / 2;
-const PHOTO_HEIGHT = 200;
-const SIGNATURE_HEIGHT = 90;
+const PHOTOS_PER_ROW = 3;
+const PHOTO_WIDTH = (CONTENT_WIDTH + COLUMN_GAP) / PHOTOS_PER_ROW - COLUMN_GAP;
+/** A portrait phone photo fills this frame. */
+const PHOTO_FRAME: Frame = [PHOTO_WIDTH, (PHOTO_WIDTH * 4) / 3];
+const SIGNATURE_FRAME: Frame = [COLUMN_WIDTH, 90];
+
+type Frame = [width: number, height: number];
 
 export function renderFormReport(report: FormReport): Promise<Buffer> {
   const { name, fields, seller, logo, completedAt, timezone } = report;
@@ -72,8 +77,8 @@ function buildField(report: FormReport, field: FormField): Content {
   const answer = report.answers[field.id];
   const label: Column = { width: COLUMN_WIDTH, text: splitByFont(field.label), color: colors.textSecondary };
   const signature = getSignature(answer);
-  const [firstPhotoRow, ...otherPhotoRows] = chunk(getPhotoIds(answer), 2).map((fileIds) =>
-    buildRow(fileIds.map((fileId) => buildImage(report, fileId, PHOTO_HEIGHT))),
+  const [firstPhotoRow, ...otherPhotoRows] = chunk(getPhotoIds(answer), PHOTOS_PER_ROW).map((fileIds) =>
+    buildRow(fileIds.map((fileId) => buildImage(report, fileId, PHOTO_FRAME))),
   );
 
   if (firstPhotoRow) {
@@ -94,16 +99,16 @@ function buildField(report: FormReport, field: FormField): Content {
 function buildSignature(report: FormReport, { fileId, signedAt }: Signature): Column {
   return {
     width: COLUMN_WIDTH,
-    stack: [buildImage(report, fileId, SIGNATURE_HEIGHT), `Signed ${formatReportTime(signedAt, report.timezone)}`],
+    stack: [buildImage(report, fileId, SIGNATURE_FRAME), `Signed ${formatReportTime(signedAt, report.timezone)}`],
   };
 }
 
-function buildImage({ images }: FormReport, fileId: string, maxHeight: number): Column {
+function buildImage({ images }: FormReport, fileId: string, frame: Frame): Column {
   const jpeg = images.get(fileId);
   const content: Content = jpeg
-    ? { image: `data:image/jpeg;base64,${jpeg.toString('base64')}`, fit: [COLUMN_WIDTH, maxHeight] }
+    ? { image: `data:image/jpeg;base64,${jpeg.toString('base64')}`, fit: frame }
     : { text: 'Picture not available', color: colors.textSecondary };
-  return { width: COLUMN_WIDTH, stack: [content] };
+  return { width: frame[0], stack: [content] };
 }
 
 function buildRow(columns: Column[]): Content {
