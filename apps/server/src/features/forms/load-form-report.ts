@@ -13,8 +13,8 @@ import type { FileStorage } from '../../services/file-storage.ts';
 import { loadViewContext } from '../documents/load-document.ts';
 import { readImage, readLogo, type FileKey } from '../files/images.ts';
 
-// Over 300 dpi at the printed size, yet small enough to email a report that has the most photos allowed.
-const IMAGE_EDGE_PIXELS = 960;
+// At least 270 dpi in print. It is half a stored photo's edge, a size that the JPEG decoder produces directly.
+const IMAGE_EDGE_PIXELS = 800;
 const JPEG_QUALITY = 70;
 const IMAGE_CONCURRENCY = 3;
 
