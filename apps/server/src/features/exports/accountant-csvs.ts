@@ -30,7 +30,7 @@ export function listAccountantCsvs(database: Database, business: Business, range
           generateRowPages(database, {
             businessId,
             table: 'invoices',
-            sortField: 'issueDate',
+            sortField: 'number',
             // An earlier invoice that was voided in the range reduces the range's accrual figures.
             condition: sql<boolean>`(${isIssuedInRange} or voided_at >= ${startAt} and voided_at < ${endAt})`,
           }),

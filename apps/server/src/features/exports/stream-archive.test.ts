@@ -1,6 +1,9 @@
 import { once } from 'node:events';
 import { buffer } from 'node:stream/consumers';
+import { finished } from 'node:stream/promises';
 import { setTimeout as delay } from 'node:timers/promises';
+import { setFlagsFromString } from 'node:v8';
+import { runInNewContext } from 'node:vm';
 import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';
 import { readArchive } from '../../../../../dev/testing/read-archive.ts';
@@ -41,6 +44,28 @@ test('a reader that stalls stops files from being loaded', async () => {
   stream.destroy();
 
   expect(loadedIndexes.length).toBeLessThan(6);
+});
+
+test('a file that has been sent is not kept in memory', async () => {
+  setFlagsFromString('--expose-gc');
+  const collectGarbage = runInNewContext('gc') as () => void;
+  const references: WeakRef<Buffer>[] = [];
+  let retainedCount = Infinity;
+  const files = range(50).map((index) => async () => {
+    const file = await buildFile(index, 100_000)();
+    if (index === 49) {
+      // A WeakRef holds its target until the current task ends.
+      await delay(0);
+      collectGarbage();
+      retainedCount = references.filter((reference) => reference.deref()).length;
+    }
+    references.push(new WeakRef(file.content));
+    return file;
+  });
+
+  await finished(streamArchive({ csvs: [], files }).resume());
+
+  expect(retainedCount).toBeLessThan(5);
 });
 
 test('destroying the stream stops files from being loaded', async () => {

@@ -21,9 +21,17 @@ export function streamArchive(contents: ArchiveContents): Readable {
 }
 
 async function addEntries(zip: ZipFile, { csvs, files }: ArchiveContents, signal: AbortSignal): Promise<void> {
+  // yazl keeps each entry's callback until the archive ends, so a callback that captured its source would keep every file.
+  const pendingSources: Readable[] = [];
+  function takeSource(callback: (error: Error | null, source: Readable) => void): void {
+    const source = pendingSources.shift();
+    if (source) callback(null, source);
+  }
+
   async function addEntry(path: string, source: Readable, compress: boolean): Promise<void> {
     try {
-      zip.addReadStream(source, path, { compress });
+      pendingSources.push(source);
+      zip.addReadStreamLazy(path, { compress }, takeSource);
       await finished(source, { signal, cleanup: true });
     } finally {
       source.destroy();
