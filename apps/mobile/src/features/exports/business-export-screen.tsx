@@ -32,7 +32,7 @@ export function BusinessExportScreen(): ReactElement {
           <Row
             leading={<IconTile icon={FileSpreadsheet} tone="success" />}
             title="Spreadsheets"
-            subtitle="Clients, jobs, money and every other record"
+            subtitle="Clients, jobs, money and all the rest"
             lineCount={2}
           />
           <Row

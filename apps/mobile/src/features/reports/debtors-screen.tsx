@@ -7,7 +7,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useToday } from '../../sync/account-context.ts';
 import { useLiveQuery } from '../../sync/use-live-query.ts';
-import { Avatar } from '../../ui/avatar.tsx';
+
 import { formatCount } from '../../ui/format-count.ts';
 import { Chips } from '../../ui/inputs/chips.tsx';
 import type { Option } from '../../ui/inputs/choice.ts';
@@ -73,7 +73,6 @@ function DebtorRows({ debtor }: { debtor: Debtor }): ReactElement {
   return (
     <View>
       <Row
-        leading={<Avatar name={debtor.clientName} />}
         title={debtor.clientName}
         subtitle={onlyDebt ? describeDebt(onlyDebt, today) : formatCount(debtor.debts.length, 'invoice')}
         lineCount={2}
@@ -111,7 +110,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
     minHeight: sizes.touchTarget,
-    paddingLeft: spacing.lg + sizes.tile + spacing.md,
+    paddingLeft: spacing.xxl,
     paddingRight: spacing.lg,
   },
   description: { flex: 1 },

@@ -1,4 +1,4 @@
-import { formatReportPeriod, joinDetails } from '@trade-service/domain';
+import { formatReportPeriod } from '@trade-service/domain';
 import { orderBy } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
@@ -40,9 +40,9 @@ export function JobMarginsScreen(): ReactElement {
         header={
           <>
             <TotalCard
-              label={`Jobs invoiced ${formatReportPeriod(period)}`}
+              label="Total profit, over each whole job"
               amountCents={jobs && sumBy(jobs, ({ profitCents }) => profitCents)}
-              detail={joinDetails(jobs && formatCount(jobs.length, 'job'), 'Profit from start to finish')}
+              detail={`${jobs ? formatCount(jobs.length, 'job') : 'Jobs'} invoiced in ${formatReportPeriod(period)}`}
             />
             <Chips label="Order" options={orderOptions} value={order} onChange={setOrder} />
           </>

@@ -8,6 +8,8 @@ import { formatGridValue, listGridValues } from './chart-scale.ts';
 
 export const seriesColors = { income: 'accent', expenses: 'onBrandSecondary' } as const;
 
+const dimmedOpacities = { income: 0.55, expenses: 0.25 };
+
 const PLOT_HEIGHT = 104;
 const MIN_BAR_HEIGHT = 2;
 const LABEL_HEIGHT = typography.caption.lineHeight;
@@ -39,9 +41,9 @@ export function MonthChart({ months, period }: { months: MonthFigures[]; period:
           const isInPeriod = month >= getMonth(period.firstDate);
           return (
             <View key={month} style={styles.column}>
-              <View style={[styles.bars, !isInPeriod && styles.dimmed]}>
-                <Bar series="income" amountCents={income} {...scale} />
-                <Bar series="expenses" amountCents={expenses} {...scale} />
+              <View style={styles.bars}>
+                <Bar series="income" amountCents={income} isDimmed={!isInPeriod} {...scale} />
+                <Bar series="expenses" amountCents={expenses} isDimmed={!isInPeriod} {...scale} />
               </View>
               <Text
                 variant={isInPeriod ? 'captionStrong' : 'caption'}
@@ -62,19 +64,23 @@ export function MonthChart({ months, period }: { months: MonthFigures[]; period:
 interface BarProps {
   series: keyof typeof seriesColors;
   amountCents: number;
+  isDimmed: boolean;
   topCents: number;
   bottomCents: number;
 }
 
-function Bar({ series, amountCents, topCents, bottomCents }: BarProps): ReactElement {
+function Bar({ series, amountCents, isDimmed, topCents, bottomCents }: BarProps): ReactElement {
   const styles = useStyles();
-  const backgroundColor = useColors()[seriesColors[series]];
+  const colors = useColors();
+  const fill = isDimmed
+    ? { backgroundColor: colors.onBrandSecondary, opacity: dimmedOpacities[series] }
+    : { backgroundColor: colors[seriesColors[series]] };
   const pointsPerCent = PLOT_HEIGHT / (topCents - bottomCents);
   const height = amountCents === 0 ? 0 : Math.max(MIN_BAR_HEIGHT, Math.abs(amountCents) * pointsPerCent);
   const zeroOffset = topCents * pointsPerCent;
   const position =
     amountCents < 0 ? [styles.downBar, { top: zeroOffset }] : [styles.upBar, { top: zeroOffset - height }];
-  return <View style={[styles.bar, position, { height, backgroundColor }]} />;
+  return <View style={[styles.bar, position, fill, { height }]} />;
 }
 
 const useStyles = createStyles((colors) => ({
@@ -86,7 +92,7 @@ const useStyles = createStyles((colors) => ({
   zeroLine: { backgroundColor: colors.onBrandSecondary, opacity: 0.5 },
   column: { flex: 1, gap: 6 },
   bars: { flexDirection: 'row', justifyContent: 'center', gap: 2, height: PLOT_HEIGHT, paddingHorizontal: 2 },
-  dimmed: { opacity: 0.45 },
+
   bar: { flex: 1, maxWidth: 14 },
   upBar: { borderTopLeftRadius: 4, borderTopRightRadius: 4 },
   downBar: { borderBottomLeftRadius: 4, borderBottomRightRadius: 4 },

@@ -31,21 +31,26 @@ export function ProfitCard({ report, onSelectPeriod }: ProfitCardProps): ReactEl
       <Touchable
         aria-label={`${label}: ${formatMoney(profit)}`}
         onPress={() => openFigure({ ...report, figure: 'profit' })}
-        style={styles.headline}
       >
-        <View style={styles.headlineTexts}>
+        <View style={styles.headline}>
           <Text variant="secondary" color="onBrandSecondary">
             {joinDetails(label, gstRegistered && 'ex GST')}
           </Text>
-          <Text variant="largeTitle" color="onBrand" isNumeric numberOfLines={1} adjustsFontSizeToFit>
-            {formatMoney(profit)}
-          </Text>
+          <Icon glyph={ChevronRight} color="onBrandSecondary" size={16} />
         </View>
-        <Icon glyph={ChevronRight} color="onBrandSecondary" size={18} />
+        <Text variant="largeTitle" color="onBrand" isNumeric numberOfLines={1} adjustsFontSizeToFit>
+          {formatMoney(profit)}
+        </Text>
       </Touchable>
-      <Touchable aria-label="Income and expenses by month" onPress={() => setIsSheetOpen(true)}>
-        <MonthChart months={report.months} period={report.period} />
-      </Touchable>
+      {report.months.some(({ income, expenses }) => income !== 0 || expenses !== 0) ? (
+        <Touchable aria-label="Income and expenses by month" onPress={() => setIsSheetOpen(true)}>
+          <MonthChart months={report.months} period={report.period} />
+        </Touchable>
+      ) : (
+        <Text variant="secondary" color="onBrandSecondary">
+          Nothing recorded in this period. Your invoices, payments and expenses add up here.
+        </Text>
+      )}
       <View style={styles.tiles}>
         <SeriesTile report={report} figure="income" />
         <SeriesTile report={report} figure="expenses" />
@@ -82,8 +87,7 @@ function SeriesTile({ report, figure }: { report: Report; figure: keyof typeof s
 
 const useStyles = createStyles((colors) => ({
   card: { gap: spacing.md, padding: spacing.lg, borderRadius: radii.card, backgroundColor: colors.brandSurface },
-  headline: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  headlineTexts: { flex: 1 },
+  headline: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   tile: {
     flexGrow: 1,

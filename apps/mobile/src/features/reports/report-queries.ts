@@ -22,7 +22,7 @@ import {
   type MonthFigures,
   type ReportPeriod,
 } from '@trade-service/domain';
-import { orderBy } from 'es-toolkit/array';
+
 import { sql } from 'kysely';
 import { parseJsonText } from '../../database/json-text.ts';
 import type { LocalReader } from '../../database/local-schema.ts';
@@ -75,7 +75,10 @@ export async function listFigureEntries(
   const entries = (await loadLedger(reader, { business, basis, range: period }))
     .filter((entry) => getEntryCents(entry, figure) !== 0)
     .filter((entry) => category === undefined || (entry.kind === 'expense' && entry.category === category));
-  return orderBy(entries, [getSortTime], ['desc']);
+  return entries
+    .map((entry) => ({ entry, sortTime: getSortTime(entry) }))
+    .sort((left, right) => right.sortTime - left.sortTime)
+    .map(({ entry }) => entry);
 }
 
 /** A date parses to midnight UTC, which is that date's morning in every supported time zone. */
