@@ -112,4 +112,8 @@ test('search across every kind of record', async ({ phone, page }) => {
   await captureScreen(page, 'search-project');
   await phone.fill({ 'Search everything': 'evans' });
   await captureScreen(page, 'search-address');
+  await phone.fill({ 'Search everything': 'example' });
+  await phone.tap('More clients');
+  await expect(phone.getText('More clients')).toBeHidden();
+  await captureScreen(page, 'search-more');
 });

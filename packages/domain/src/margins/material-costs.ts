@@ -1,4 +1,5 @@
-import { sortBy } from 'es-toolkit/array';
+import { groupBy, sortBy } from 'es-toolkit/array';
+import { sumBy } from 'es-toolkit/math';
 import { getExpenseCostCents, type Expense } from '../expenses/expense.ts';
 import type { Job } from '../jobs/job.ts';
 import { getVisitPricing } from '../jobs/visit-billing.ts';
@@ -45,10 +46,11 @@ export function listMaterialUses(job: Job, visits: Visit[], shares: InvoiceShare
  * visit, so there a receipt covers visits only until its amount is used up.
  */
 export function priceMaterialUses(uses: MaterialUse[], expenses: Expense[], gstRegistered: boolean): MaterialCost[] {
+  const expensesById = new Map<string | undefined, Expense>(expenses.map((expense) => [expense.id, expense]));
   const usedCents = new Map<string, number>();
   return uses.map((use) => {
     const costCents = calculateMaterialCost(use.item);
-    const expense = expenses.find(({ id }) => id === use.item.expenseId) ?? null;
+    const expense = expensesById.get(use.item.expenseId) ?? null;
     if (expense === null || use.reference !== null) return { ...use, costCents, expense };
 
     const previousCents = usedCents.get(expense.id) ?? 0;
@@ -82,12 +84,13 @@ function hasCost({ item }: MaterialUse): boolean {
  * it is recognised by its description, or by its unit cost if either side has been reworded.
  */
 function subtractJobUses(invoiceUses: MaterialUse[], jobUses: MaterialUse[]): MaterialUse[] {
-  const countThousandths = (use: MaterialUse): MaterialUse & { thousandths: number } => ({
-    ...use,
-    thousandths: Math.round(use.item.qty * 1000),
-  });
-  const invoiceLines = invoiceUses.map(countThousandths);
-  const jobLines = jobUses.map(countThousandths);
+  const countThousandths = ({ item }: MaterialUse): number => Math.round(item.qty * 1000);
+  const invoiceLines = invoiceUses.map((use) => ({ ...use, thousandths: countThousandths(use) }));
+  // A series repeats each line on every visit, which would make the loops below quadratic in its visits.
+  const groups = groupBy(jobUses, ({ item }) => `${item.unitCostCents} ${item.description}`);
+  const jobLines = Object.values(groups).flatMap((uses) =>
+    uses.slice(0, 1).map(({ item }) => ({ item, thousandths: sumBy(uses, countThousandths) })),
+  );
 
   for (const isCopy of [hasSameDescription, hasSameCost]) {
     for (const invoiceLine of invoiceLines) {

@@ -17,3 +17,11 @@ test('a material that becomes a service loses its link', () => {
 
   expect(item).not.toHaveProperty('expenseId');
 });
+
+test('an invalid cost is reported together with the other errors', () => {
+  const values = { ...getItemFormValues(material, 'GST'), unitPriceCents: '', unitCostCents: 'lots' };
+
+  const { error } = lineItemFormSchema.safeParse(values);
+
+  expect(error?.issues.map(({ path }) => path[0])).toEqual(['unitPriceCents', 'unitCostCents']);
+});

@@ -34,6 +34,8 @@ export const lineItemFormSchema: z.ZodType<LineItem, ItemFormValues> = itemFormS
     {
       path: ['unitCostCents'],
       message: 'Enter an amount like 80.00, or leave it blank.',
+      // Shows this error together with those of the other fields.
+      when: () => true,
     },
   )
   .transform(toLineItem)

@@ -30,8 +30,10 @@ export function MarginCard({ margin, onPress, children }: MarginCardProps): Reac
       <MarginBar margin={margin} />
       <View style={styles.line}>
         <LegendEntry label={isInvoiced ? `Invoiced ${formatShortMoney(margin.incomeCents)}` : 'Not invoiced yet'} />
-        <LegendEntry label={`Materials ${formatShortMoney(margin.materialCents)}`} color="info" />
-        <LegendEntry label={`Expenses ${formatShortMoney(margin.expenseCents)}`} color="accent" />
+        <View style={styles.costLegend}>
+          <LegendEntry label={`Materials ${formatShortMoney(margin.materialCents)}`} color="info" />
+          <LegendEntry label={`Expenses ${formatShortMoney(margin.expenseCents)}`} color="accent" />
+        </View>
       </View>
     </>
   );
@@ -116,6 +118,7 @@ const styles = StyleSheet.create({
   trailingFigure: { alignItems: 'flex-end' },
   bar: { flexDirection: 'row', gap: 2, height: 10, borderRadius: radii.round, overflow: 'hidden' },
   segment: { minWidth: 4 },
+  costLegend: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, columnGap: spacing.md, rowGap: 2 },
   legendEntry: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   dot: { width: 8, height: 8, borderRadius: radii.round },
 });

@@ -1,12 +1,10 @@
 import { formatMoney, joinDetails, type Expense, type Margin, type MaterialCost } from '@trade-service/domain';
 import { groupBy } from 'es-toolkit/array';
 import { round, sumBy } from 'es-toolkit/math';
-import Link from 'lucide-react-native/icons/link';
-import Unlink from 'lucide-react-native/icons/unlink';
 import { useState, type ReactElement } from 'react';
-import { ActionSheet } from '../../ui/overlays/action-sheet.tsx';
+import { Sheet } from '../../ui/overlays/sheet.tsx';
 import { AmountRow, AmountSection } from './amount-section.tsx';
-import { getReceiptOptions } from './receipt-options.ts';
+import { ReceiptChoices } from './receipt-choices.tsx';
 import { useLinkMaterial } from './use-link-material.ts';
 
 interface MaterialCostSectionProps {
@@ -50,16 +48,13 @@ function MaterialCostRow({ material, linkableExpenses }: MaterialCostRowProps): 
         onPress={reference && linkableExpenses.length > 0 ? () => setIsChoosing(true) : undefined}
       />
       {isChoosing && reference && (
-        <ActionSheet
-          title="Which receipt paid for it?"
-          subtitle={item.description}
-          onClose={() => setIsChoosing(false)}
-          actions={getReceiptOptions(linkableExpenses).map(({ value, label }) => ({
-            label,
-            icon: value === null ? Unlink : Link,
-            onPress: () => linkMaterial({ item, reference }, value),
-          }))}
-        />
+        <Sheet title="Which receipt paid for it?" subtitle={item.description} onClose={() => setIsChoosing(false)}>
+          <ReceiptChoices
+            expenses={linkableExpenses}
+            linkedId={expense?.id}
+            onChoose={(expenseId) => linkMaterial({ item, reference }, expenseId)}
+          />
+        </Sheet>
       )}
     </>
   );

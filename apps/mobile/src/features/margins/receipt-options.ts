@@ -7,7 +7,7 @@ export function getReceiptOptions(expenses: Expense[]): Option<string | null>[] 
     { value: null, label: 'Not linked' },
     ...expenses.map(({ id, supplier, amountCents, date }) => ({
       value: id,
-      label: joinDetails(supplier, formatMoney(amountCents), formatDate(date, 'day')),
+      label: joinDetails(supplier, formatMoney(amountCents), formatDate(date, 'short')),
     })),
   ];
 }

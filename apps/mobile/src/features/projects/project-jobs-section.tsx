@@ -39,7 +39,7 @@ export function ProjectJobsSection({ project, jobMargins }: ProjectJobsSectionPr
 function ProjectJobRow({ margin }: { margin: JobMargin }): ReactElement {
   const { job, marginPercent, profitCents } = margin;
   const { timezone } = useBusiness();
-  const profit = marginPercent !== null && `Profit ${formatMoney(profitCents)} · ${formatMarginPercent(margin)}`;
+  const profit = marginPercent !== null && `Profit ${formatMoney(profitCents)} (${formatMarginPercent(margin)})`;
   return (
     <Row
       title={job.title}

@@ -21,7 +21,7 @@ export function ProjectList(): ReactElement {
         <EmptyState
           icon={FolderKanban}
           title="No projects yet"
-          message="Group the jobs of a reno or a fit-out, tick off milestones and see what it made."
+          message="Group the jobs of a renovation, tick off milestones and see what it made."
           action={{ label: 'Add a project', icon: Plus, onPress: openNewProject }}
         />
       }

@@ -1,7 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { expect } from 'vitest';
-import { test } from '../../../../../dev/testing/server-test.ts';
-import { TestPhone } from '../../../../../dev/testing/test-phone.ts';
 import {
   buildItem,
   buildMaterial,
@@ -13,6 +10,9 @@ import {
   issueJobInvoice,
   issueVisitInvoice,
 } from '@trade-service/domain/testing';
+import { expect } from 'vitest';
+import { test } from '../../../../../dev/testing/server-test.ts';
+import { TestPhone } from '../../../../../dev/testing/test-phone.ts';
 import { findProjectDetail, listLinkableJobs } from './project-queries.ts';
 
 test("a project adds its jobs' margins to its own expenses", async ({ owner, phone }) => {

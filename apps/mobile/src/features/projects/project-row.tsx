@@ -1,4 +1,4 @@
-import { formatDate, getProjectProgress, joinDetails, type ProjectProgress } from '@trade-service/domain';
+import { formatDate, getProjectProgress, type ProjectProgress } from '@trade-service/domain';
 import { spacing } from '@trade-service/theme';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -17,7 +17,7 @@ export function ProjectRow({ project, clientName, jobStatuses }: ProjectRowProps
   const progress = getProjectProgress(project.milestones, jobStatuses, useToday());
   return (
     <Touchable onPress={() => router.push(`/projects/${project.id}`)} style={styles.row}>
-      <View style={styles.heading}>
+      <View style={styles.line}>
         <View style={styles.texts}>
           <Text variant="bodyStrong" numberOfLines={2}>
             {project.name}
@@ -31,24 +31,29 @@ export function ProjectRow({ project, clientName, jobStatuses }: ProjectRowProps
         <Badge {...projectBadges[progress.status]} />
       </View>
       <ProgressBar label="Progress" {...progress} />
-      <Text variant="secondary" color="textSecondary" numberOfLines={2}>
-        {describeNextStep(progress)}
-      </Text>
+      <NextStep progress={progress} />
     </Touchable>
   );
 }
 
-function describeNextStep(progress: ProjectProgress): string {
-  if (!progress.nextMilestone) return describeProgress(progress);
-  const { title, dueOn } = progress.nextMilestone;
-  return joinDetails(
-    `${progress.doneCount} of ${progress.totalCount}`,
-    `Next: ${title}${dueOn === null ? '' : `, ${formatDate(dueOn, 'day')}`}`,
+function NextStep({ progress }: { progress: ProjectProgress }): ReactElement {
+  const { nextMilestone, status } = progress;
+  return (
+    <View style={styles.line}>
+      <Text variant="secondary" color="textSecondary" numberOfLines={1} style={styles.texts}>
+        {nextMilestone ? `Next: ${nextMilestone.title}` : describeProgress(progress)}
+      </Text>
+      {nextMilestone?.dueOn ? (
+        <Text variant="secondaryStrong" color={status === 'overdue' ? 'danger' : 'textSecondary'}>
+          {formatDate(nextMilestone.dueOn, 'short')}
+        </Text>
+      ) : null}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   texts: { flex: 1 },
 });
