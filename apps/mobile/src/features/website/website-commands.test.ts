@@ -15,6 +15,7 @@ function readDraft({ database }: Account, businessId: string) {
 test('publishWebsite first sends the edits and photos that were made offline', async ({ owner, phone }) => {
   const fileId = await saveFile(phone.account, new Uint8Array(await buildImage().jpeg().toBuffer()));
   await phone.mutate('createWebsite', { content: { ...getStarterContent('cleaning'), photoFileIds: [fileId] } });
+  phone.account.sync.setConditions({ isOnline: true });
 
   await publishWebsite(phone.account, await readDraft(phone.account, owner.businessId));
 
@@ -25,6 +26,7 @@ test('publishWebsite refuses a draft that another device has changed', async ({ 
   await phone.mutate('createWebsite', { content: getStarterContent('plumbing') });
   const seenDraft = await readDraft(phone.account, owner.businessId);
   await writeDraft(owner, { headline: 'From the other phone' });
+  phone.account.sync.setConditions({ isOnline: true });
 
   await expect(publishWebsite(phone.account, seenDraft)).rejects.toMatchObject({ code: 'stale_document' });
 });
@@ -35,7 +37,7 @@ test('edits to different fields on two offline phones are both kept', async ({ o
   await phone.mutate('updateWebsite', { changes: { headline: 'First phone' } });
   await otherPhone.mutate('updateWebsite', { changes: { areas: ['Glebe'] } });
 
-  for (const device of [phone, otherPhone]) await device.account.sync.flush();
+  for (const device of [phone, otherPhone]) await device.sync();
 
   expect(await getWebsite(owner)).toMatchObject({ headline: 'First phone', areas: ['Glebe'] });
 });
