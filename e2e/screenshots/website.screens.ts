@@ -66,6 +66,8 @@ test('a live website with photos', async ({ phone, page }) => {
   await fileChooser.setFiles(buffers.map((buffer) => ({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer })));
   await phone.getButton('View photo 6 of 6').scrollIntoViewIfNeeded();
   await captureScreen(page, 'website-photos');
+  await phone.tap('Publish');
+  await expect(phone.getButton('Copy link')).toBeVisible();
   await phone.tap('Change cover');
   await captureScreen(page, 'website-cover');
   await phone.pick('Photo 2');

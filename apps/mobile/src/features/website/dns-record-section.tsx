@@ -41,7 +41,7 @@ function CopyableValue({ label, copyLabel, value }: { label: string; copyLabel: 
         <Text variant="caption" color="textSecondary">
           {label}
         </Text>
-        <Text variant="bodyStrong" selectable>
+        <Text variant="secondaryStrong" selectable>
           {value}
         </Text>
       </View>

@@ -26,7 +26,7 @@ export function TextModal({ website, onClose }: { website: Website; onClose: () 
         control={control}
         name="headline"
         label="Headline"
-        kind="sentence"
+        kind="paragraph"
         hint="The first thing visitors read."
       />
       <FormTextField

@@ -70,7 +70,7 @@ async function resolveServerAddresses({ dnsResolver, publicUrl }: DnsDependencie
   return isIP(hostname) ? [hostname] : dnsResolver.resolveAddresses(hostname);
 }
 
-// Hexadecimal, because some registrars change the case of a value.
+// Lower-case hexadecimal survives a registrar that lower-cases values.
 function createProof(): string {
-  return `verify-${randomBytes(16).toString('hex')}`;
+  return randomBytes(16).toString('hex');
 }

@@ -37,7 +37,7 @@ export function renderContactSection(site: Site, refusal: EnquiryRefusal | null)
         !${hasForm ? renderEnquiryForm(site, refusal) : ''}
         <ul class="contact-details">
           <li><a href="tel:${seller.phone}">!${renderDetail(icons.phone, 'Call', formatPhone(seller.phone))}</a></li>
-          <li><a href="mailto:${seller.email}">!${renderDetail(websiteIcons.mail, 'Write', seller.email)}</a></li>
+          <li><a href="mailto:${seller.email}">!${renderDetail(websiteIcons.mail, 'Email', seller.email)}</a></li>
           !${content.isAddressShown && seller.address ? html`<li><div>!${renderDetail(websiteIcons.mapPin, 'Find us', seller.address)}</div></li>` : ''}
         </ul>
       </div>

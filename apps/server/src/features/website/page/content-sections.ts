@@ -45,7 +45,8 @@ function renderGallery(site: Site): string {
   const fileIds = site.content.photoFileIds.slice(1);
   const links = fileIds.map((fileId, index) => {
     const alt = `Work by ${site.seller.name}, photo ${index + 1} of ${fileIds.length}`;
-    const photo = renderPhoto(site, { fileId, alt, sizes: '(min-width: 900px) 400px, 50vw', loading: 'lazy' });
+    const sizes = `(min-width: 900px) 560px, ${index === 0 ? 100 : 50}vw`;
+    const photo = renderPhoto(site, { fileId, alt, sizes, loading: 'lazy' });
     return html`<a href="${getPhotoUrl(site.basePath, fileId, 'large.webp')}">!${photo}</a>`;
   });
   return renderList('gallery', links);

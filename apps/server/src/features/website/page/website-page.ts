@@ -19,7 +19,7 @@ export function renderWebsitePage(site: Site, refusal: EnquiryRefusal | null): s
     links: [...sections, { id: 'contact', label: 'Contact' }],
     mainHtml: html`
       !${renderHero(site)}
-      !${sections.length > 0 ? html`<div class="sections">!${sections.map(({ sectionHtml }) => sectionHtml)}!${renderActionBar(site)}</div>` : ''}
+      <div class="sections">!${sections.map(({ sectionHtml }) => sectionHtml)}</div>
       !${renderContactSection(site, refusal)}
     `,
   });
@@ -62,15 +62,4 @@ function getEyebrow({ content: { trade, areas } }: Site): string {
 function renderEmblem({ content }: Site): string {
   const labels = content.services.slice(0, 3).map((service) => html`<p>!${icons.check}<span>${service}</span></p>`);
   return html`<div class="emblem" aria-hidden="true"><div class="disc">!${tradeIcons[content.trade]}</div>!${labels}</div>`;
-}
-
-/** Stays at the bottom of a phone's screen between the hero and the contact section, which have these actions too. */
-function renderActionBar(site: Site): string {
-  if (!site.content.hasContactForm) return html`<div class="action-bar">!${renderCallButton(site, 'solid')}</div>`;
-  return html`
-    <div class="action-bar">
-      <a class="button soft" href="tel:${site.seller.phone}">!${icons.phone} Call</a>
-      <a class="button solid" href="#contact">Request a quote</a>
-    </div>
-  `;
 }

@@ -4,6 +4,9 @@
   margin: 0;
   padding: 0;
 }
+html {
+  scroll-padding-top: 76px;
+}
 body {
   background: var(--background);
   color: var(--text);
@@ -58,7 +61,7 @@ h2 {
   outline-color: var(--highlight);
 }
 @media (prefers-reduced-motion: no-preference) {
-  html:has(.sections):not(:has(.refusal)) {
+  html:not(:has(.refusal)) {
     scroll-behavior: smooth;
   }
   summary svg {
@@ -149,11 +152,16 @@ main {
   border-radius: 50%;
 }
 
+header {
+  position: sticky;
+  top: 0;
+  z-index: 2;
+}
 header .container {
   display: flex;
   align-items: center;
   gap: 16px;
-  min-height: 76px;
+  min-height: 72px;
   padding-block: 12px;
 }
 .brand {
@@ -166,6 +174,12 @@ header .container {
   font-weight: 700;
   letter-spacing: -0.01em;
   line-height: 1.2;
+}
+.brand span {
+  display: -webkit-box;
+  overflow: hidden;
+  -webkit-box-orient: vertical;
+  -webkit-line-clamp: 2;
 }
 .brand svg {
   width: 28px;
@@ -217,6 +231,7 @@ nav,
 }
 .tagline {
   max-width: 32em;
+  text-wrap: pretty;
   margin-top: 16px;
   color: var(--onBrandSecondary);
   font-size: clamp(1.0625rem, 1rem + 0.4vw, 1.3125rem);
@@ -299,12 +314,12 @@ section .container {
   color: var(--text);
 }
 .gallery {
-  display: flex;
-  flex-wrap: wrap;
+  display: grid;
+  grid-template-columns: repeat(6, 1fr);
   gap: 10px;
 }
 .gallery li {
-  flex: 1 0 40%;
+  grid-column: span 3;
 }
 .gallery a {
   display: block;
@@ -314,7 +329,7 @@ section .container {
 }
 .gallery img {
   width: 100%;
-  height: clamp(150px, 24vw, 280px);
+  aspect-ratio: 4 / 3;
   object-fit: cover;
 }
 .gallery a:hover img {
@@ -371,25 +386,6 @@ details p {
   padding-bottom: 20px;
   color: var(--textSecondary);
   white-space: pre-line;
-}
-
-.action-bar {
-  position: sticky;
-  bottom: 0;
-  display: flex;
-  gap: 10px;
-  padding: 10px 20px;
-  border-top: 1px solid var(--border);
-  background: var(--surface);
-}
-.action-bar .button {
-  flex: 1 1 auto;
-  min-height: 50px;
-  padding-inline: 16px;
-}
-.sections a,
-summary {
-  scroll-margin-bottom: 80px;
 }
 
 #contact {
@@ -521,6 +517,12 @@ footer span {
   font-size: 0.875rem;
 }
 
+@media (max-width: 599px) {
+  .gallery li:first-child:nth-last-child(odd) {
+    grid-column: span 6;
+  }
+}
+
 @media (min-width: 600px) {
   .container {
     padding-inline: 32px;
@@ -537,8 +539,13 @@ footer span {
   .services {
     grid-template-columns: repeat(3, 1fr);
   }
+  /* Rows of three, after as many rows of two as it takes to leave no gap. */
   .gallery li {
-    flex-basis: 30%;
+    grid-column: span 2;
+  }
+  .gallery:has(li:first-child:nth-last-child(3n + 2)) li:nth-child(-n + 2),
+  .gallery:has(li:first-child:nth-last-child(3n + 1)) li:nth-child(-n + 4) {
+    grid-column: span 3;
   }
   form {
     grid-template-columns: 1fr 1fr;
@@ -552,13 +559,13 @@ footer span {
 @media (min-width: 900px) {
   header .container {
     gap: 32px;
-    min-height: 92px;
+    min-height: 76px;
   }
   .brand {
     font-size: 1.25rem;
   }
   .hero {
-    padding: 40px 0 88px;
+    padding: 48px 0 88px;
   }
   .hero .container {
     grid-template-columns: 1.15fr 1fr;
@@ -672,9 +679,6 @@ footer span {
   summary {
     padding: 22px 0;
     font-size: 1.0625rem;
-  }
-  .action-bar {
-    display: none;
   }
   #contact .container:has(form) {
     grid-template-rows: auto 1fr;
