@@ -1,10 +1,10 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
-import { websiteAccentSchema } from '@trade-service/domain';
 import { TestOwner } from '../dev/testing/test-owner.ts';
 import { addDnsRecords, createDomainName, publishSite, uploadPhoto } from '../dev/testing/test-website.ts';
 import { expect, test } from './support/fixtures.ts';
 import { getWebsiteByDomain, visitWebsite } from './support/website-steps.ts';
+import { websiteAccentSchema } from '@trade-service/domain';
 
 async function expectNoAxeViolation(page: Page) {
   expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);

@@ -1,7 +1,7 @@
-import { createWebsite, getStarterContent, getWebsiteId, hashDraftContent } from '@trade-service/domain';
 import type { Dependencies } from '../../apps/server/src/dependencies.ts';
 import { publishWebsite } from '../../apps/server/src/features/website/publish-website.ts';
 import { writeBusiness } from '../../apps/server/src/sync/write-business.ts';
+import { createWebsite, getStarterContent, getWebsiteId, hashDraftContent } from '@trade-service/domain';
 
 export async function seedWebsite(dependencies: Dependencies, businessId: string): Promise<void> {
   const content = {

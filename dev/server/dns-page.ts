@@ -1,11 +1,11 @@
 import formBody from '@fastify/formbody';
-import { dnsRecordSchema } from '@trade-service/domain';
 import { html } from 'ghtml';
 import { z } from 'zod';
 import type { App } from '../../apps/server/src/http/create-app.ts';
 import { sendPage } from '../../apps/server/src/pages/configure-public-pages.ts';
 import { renderPage } from '../../apps/server/src/pages/render-page.ts';
 import type { FakeDns, FakeDnsRecord } from '../fakes/server/fake-dns.ts';
+import { dnsRecordSchema } from '@trade-service/domain';
 
 export const DNS_PATH = '/dev/dns';
 

@@ -1,4 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { parseDomainName } from '../../apps/server/src/features/website/domains/domain-name.ts';
+import type { FakeDns } from '../fakes/server/fake-dns.ts';
+import { buildImage } from './build-image.ts';
+import type { TestOwner } from './test-owner.ts';
 import {
   createWebsite,
   getStarterContent,
@@ -9,10 +13,6 @@ import {
   type Website,
   type WebsiteContent,
 } from '@trade-service/domain';
-import { parseDomainName } from '../../apps/server/src/features/website/domains/domain-name.ts';
-import type { FakeDns } from '../fakes/server/fake-dns.ts';
-import { buildImage } from './build-image.ts';
-import type { TestOwner } from './test-owner.ts';
 
 export function getWebsite(owner: TestOwner): Promise<Website> {
   return owner.store.get('websites', getWebsiteId(owner.businessId));

@@ -1,5 +1,4 @@
 import type { Page } from '@playwright/test';
-import { getStarterContent, previewResponseSchema, tradeSchema } from '@trade-service/domain';
 import { range } from 'es-toolkit';
 import { TestOwner } from '../../dev/testing/test-owner.ts';
 import { addDnsRecords, publishSite, uploadPhoto } from '../../dev/testing/test-website.ts';
@@ -7,6 +6,7 @@ import { drawPhoto } from '../support/draw-photo.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { getWebsiteByDomain, visitWebsite } from '../support/website-steps.ts';
 import { capturePage, captureScreen } from './capture.ts';
+import { getStarterContent, previewResponseSchema, tradeSchema } from '@trade-service/domain';
 
 const AREAS = ['Newtown', 'Balmain', 'Glebe', 'Marrickville', 'Leichhardt', 'Annandale'];
 

@@ -1,7 +1,7 @@
-import type { Website } from '@trade-service/domain';
 import { expect, type Page } from '@playwright/test';
 import { createPostgresReader } from '../../apps/server/src/database/postgres-store.ts';
 import type { PhoneDriver } from './phone-driver.ts';
+import type { Website } from '@trade-service/domain';
 
 /** Opens the address that the builder shows, as a visitor whose browser has no JavaScript. */
 export async function visitWebsite(phone: PhoneDriver): Promise<Page> {

@@ -1,5 +1,5 @@
-import { DomainError, type DnsRecord } from '@trade-service/domain';
 import type { DnsResolver } from '../../../apps/server/src/services/dns-resolver.ts';
+import { DomainError, type DnsRecord } from '@trade-service/domain';
 
 export interface FakeDnsRecord extends Pick<DnsRecord, 'type' | 'value'> {
   hostname: string;

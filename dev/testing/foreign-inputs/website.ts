@@ -1,5 +1,5 @@
-import { getStarterContent, type MutationInput } from '@trade-service/domain';
 import type { TestOwner } from '../test-owner.ts';
+import { getStarterContent, type MutationInput } from '@trade-service/domain';
 
 /** Neither input has an id, so each applies to the caller's own website and must leave `owner`'s as it is. */
 export async function buildWebsiteInputs(

@@ -1,5 +1,5 @@
-import { getStarterContent, type MutationInput } from '@trade-service/domain';
 import type { PickRow } from '../pick-row.ts';
+import { getStarterContent, type MutationInput } from '@trade-service/domain';
 
 export function buildRandomWebsiteInputs(
   pickRow: PickRow,
