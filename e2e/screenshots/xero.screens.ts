@@ -1,0 +1,94 @@
+import { buildItem, insertExpense, insertIssuedInvoice, insertPaymentFor } from '@trade-service/domain/testing';
+import { writeBusiness } from '../../apps/server/src/sync/write-business.ts';
+import { expect, test } from '../support/fixtures.ts';
+import type { PhoneDriver } from '../support/phone-driver.ts';
+import { connectXero, resetXero, submitConsent, syncNow, tapSyncNow } from '../support/xero-steps.ts';
+import { capturePage, captureScreen } from './capture.ts';
+
+const LONG_NAME = 'The Owners Corporation of Strata Plan 104729, Harbourside Residences at Pyrmont';
+
+async function writeRecords<Result>(
+  { server: { dependencies }, accountName }: PhoneDriver,
+  write: Parameters<typeof writeBusiness<Result>>[2],
+): Promise<Result> {
+  const { id } = await dependencies.database
+    .selectFrom('businesses')
+    .innerJoin('users', 'users.id', 'businesses.ownerUid')
+    .select('businesses.id')
+    .where('subject', '=', accountName)
+    .executeTakeFirstOrThrow();
+  return writeBusiness(dependencies, id, write);
+}
+
+test('connecting Xero', async ({ phone, page, server }) => {
+  resetXero(phone);
+  server.xero.addOrganisation(LONG_NAME).baseCurrency = 'NZD';
+  await phone.signInToDemo();
+  await phone.tap('Settings', 'Integrations');
+  await captureScreen(page, 'xero-disconnected');
+  const xeroPage = await submitConsent(phone, 'Connect Xero');
+  await capturePage(xeroPage, 'xero-connected');
+  await xeroPage.close();
+  await captureScreen(page, 'xero-unfinished');
+  await phone.tap('Set up Xero');
+  await expect(phone.getText('Which organisation?')).toBeVisible();
+  await captureScreen(page, 'xero-organisations');
+  await phone.tap(LONG_NAME);
+  await captureScreen(page, 'xero-setup-failed');
+  await phone.tap('Try again', 'Harbour Plumbing Pty Ltd');
+  await captureScreen(page, 'xero-setup');
+  await phone.getText('Other').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'xero-setup-expenses');
+  await phone.tap('Materials');
+  await captureScreen(page, 'xero-setup-account');
+  await phone.pick('429 · General Expenses');
+  await phone.tap('Sync from');
+  await phone.choose('This financial year');
+  await expect(phone.getText('1 Jul 2026')).toBeVisible();
+  await phone.tap('Start syncing');
+  await expect(phone.getText('Up to date')).toBeVisible();
+  await captureScreen(page, 'xero-card');
+  await phone.tap('Sync log and settings');
+  await captureScreen(page, 'xero-log');
+  await phone.setOffline(true);
+  await captureScreen(page, 'xero-offline');
+  await phone.tap('Accounts and start date');
+  await captureScreen(page, 'xero-setup-offline');
+});
+
+test('Xero problems', async ({ phone, page, server }) => {
+  const organisation = resetXero(phone, LONG_NAME);
+  await phone.setUpBusiness();
+  await connectXero(phone);
+  await syncNow(phone);
+  await captureScreen(page, 'xero-log-empty');
+
+  await writeRecords(phone, async (context) => {
+    await insertPaymentFor(context, await insertIssuedInvoice(context), 5000);
+    const items = [buildItem({ unitPriceCents: 1_000_000_000, gstCode: 'FREE' })];
+    await insertIssuedInvoice(context, { clientName: LONG_NAME, items });
+  });
+  await tapSyncNow(phone);
+  await captureScreen(page, 'xero-log-long');
+
+  organisation.reconcilePayment('INV-0001', { Amount: 50, Date: '2027-01-11' });
+  organisation.lockDate = '2027-01-12';
+  await writeRecords(phone, (context) => insertExpense(context, { supplier: LONG_NAME }));
+  await tapSyncNow(phone);
+  await captureScreen(page, 'xero-problems');
+  await phone.tap('Is this the same payment?');
+  await captureScreen(page, 'xero-duplicate');
+  await phone.tap('Back');
+
+  organisation.isDown = true;
+  await tapSyncNow(phone);
+  await phone.tap('Back');
+  await captureScreen(page, 'xero-outage');
+
+  server.xero.grants.forEach((grant) => (grant.isRevoked = true));
+  await phone.tap('Sync log and settings', 'Sync now', 'Back');
+  await expect(phone.getText('Expired')).toBeVisible();
+  await captureScreen(page, 'xero-expired');
+  await phone.tap('Back', 'Back');
+  await captureScreen(page, 'xero-needs-you');
+});

@@ -1,0 +1,46 @@
+import { expect, type Page } from '@playwright/test';
+import type { FakeOrganisation } from '../../dev/fakes/xero/fake-organisation.ts';
+import type { PhoneDriver } from './phone-driver.ts';
+
+/** Replaces the fake Xero's organisations with one that is empty. */
+export function resetXero({ server }: PhoneDriver, name = 'Harbour Plumbing Pty Ltd'): FakeOrganisation {
+  server.xero.organisations.length = 0;
+  return server.xero.addOrganisation(name);
+}
+
+/** Taps `button`, submits the fake Xero's consent page with `choice`, and returns the page that follows. */
+export async function submitConsent(phone: PhoneDriver, button: string, choice = 'Allow all'): Promise<Page> {
+  const [xeroPage] = await Promise.all([phone.page.context().waitForEvent('page'), phone.tap(button)]);
+  await xeroPage.getByRole('button', { name: choice }).click();
+  await expect(xeroPage.getByRole('link', { name: 'Back to the app' })).toBeVisible();
+  return xeroPage;
+}
+
+/** Connects Xero from Today with the suggested settings, and returns there. */
+export async function connectXero(phone: PhoneDriver): Promise<void> {
+  await phone.tap('Settings', 'Integrations');
+  await (await submitConsent(phone, 'Connect Xero')).close();
+  await phone.tap('Set up Xero', 'Start syncing');
+  await expect(phone.getText('Up to date')).toBeVisible();
+  await phone.tap('Back', 'Back');
+}
+
+/** From Today, opens the sync log and taps Sync now. */
+export async function syncNow(phone: PhoneDriver): Promise<void> {
+  await phone.tap('Settings', 'Integrations', 'Sync log and settings');
+  await tapSyncNow(phone);
+}
+
+export async function tapSyncNow(phone: PhoneDriver): Promise<void> {
+  await Promise.all([phone.page.waitForResponse('**/api/xero/sync'), phone.tap('Sync now')]);
+  await expect(phone.getButton('Sync now')).toBeEnabled();
+}
+
+/** From Today, emails Ana Silva an invoice for 1.5 × $10.03 plus GST, and stays on it. */
+export async function sendInvoice(phone: PhoneDriver): Promise<void> {
+  await phone.create('Invoice');
+  await phone.tap('Ana Silva');
+  await phone.addItem({ description: 'Copper pipe', qty: '1.5', price: '10.03' });
+  await phone.send('Email');
+  await expect(phone.getButton('Record payment')).toBeVisible();
+}

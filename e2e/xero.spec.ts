@@ -1,0 +1,76 @@
+import { scanSampleReceipt } from './support/choose-images.ts';
+import { expect, test } from './support/fixtures.ts';
+import { connectXero, resetXero, sendInvoice, submitConsent, syncNow, tapSyncNow } from './support/xero-steps.ts';
+
+test.beforeEach(({ phone }) => phone.signInToDemo());
+
+test('an invoice, its payment and an expense each reach Xero once, with equal totals', async ({ phone }) => {
+  const organisation = resetXero(phone);
+  await connectXero(phone);
+  await sendInvoice(phone);
+  await phone.tap('Record payment', 'Save payment', 'Back');
+  await phone.openTab('Work');
+  await phone.choose('Jobs');
+  await phone.tap('Hot water replacement');
+  await scanSampleReceipt(phone, 'Receipt');
+  await phone.tap('Save expense', 'Back');
+  await phone.openTab('Today');
+
+  await syncNow(phone);
+  await tapSyncNow(phone);
+
+  await expect(phone.getText('Up to date')).toBeVisible();
+  expect(organisation.invoices).toMatchObject([{ Total: 16.55, TotalTax: 1.5, Status: 'PAID' }]);
+  expect(organisation.payments).toMatchObject([{ Amount: 16.55 }]);
+  const transactions = organisation.bankTransactions.filter(({ Total }) => Total === 70.4);
+  expect(transactions.map(({ TotalTax, attachments }) => [TotalTax, Object.keys(attachments)])).toEqual([
+    [6.4, ['receipt.jpeg']],
+  ]);
+});
+
+test("an invoice reconciled on the fake Xero's page shows as paid", async ({ phone, page, server }) => {
+  resetXero(phone);
+  await connectXero(phone);
+  await sendInvoice(phone);
+  await phone.tap('Back');
+  await syncNow(phone);
+  const booksPage = await page.context().newPage();
+  await booksPage.goto(`${server.url}/dev/xero`);
+  await booksPage.getByRole('button', { name: 'Reconcile $16.55' }).click();
+  await expect(booksPage.getByText('PAID')).toBeVisible();
+  await booksPage.close();
+
+  await tapSyncNow(phone);
+  await phone.tap('Payment from Xero');
+
+  await expect(phone.getText('Paid in full')).toBeVisible();
+  await expect(phone.getText(/^Recorded in Xero/)).toBeVisible();
+});
+
+test('a rejected invoice says what to do on its own screen, and Retry sends it', async ({ phone }) => {
+  const organisation = resetXero(phone);
+  await connectXero(phone);
+  organisation.lockDate = '2027-01-31';
+  await sendInvoice(phone);
+  await phone.tap('Back');
+  await syncNow(phone);
+  await phone.tap('This date is locked in Xero');
+  await expect(phone.getButton('Record payment')).toBeVisible();
+  organisation.lockDate = '';
+
+  await phone.tap('Retry');
+
+  await expect(phone.getText('This date is locked in Xero')).toBeHidden();
+  expect(organisation.invoices).toHaveLength(1);
+});
+
+test('revoked access shows Reconnect, which resumes syncing', async ({ phone, server }) => {
+  resetXero(phone);
+  await connectXero(phone);
+  server.xero.grants.forEach((grant) => (grant.isRevoked = true));
+  await phone.tap('Settings', 'Integrations', 'Sync log and settings', 'Sync now');
+
+  await (await submitConsent(phone, 'Reconnect')).close();
+
+  await expect(phone.getText('Up to date')).toBeVisible();
+});
