@@ -36,11 +36,11 @@ export async function tapSyncNow(phone: PhoneDriver): Promise<void> {
   await expect(phone.getButton('Sync now')).toBeEnabled();
 }
 
-/** From Today, emails Ana Silva an invoice for 1.5 × $10.03 plus GST, and stays on it. */
+/** From Today, texts Ana Silva an invoice for 1.5 × $10.03 plus GST, and stays on it. */
 export async function sendInvoice(phone: PhoneDriver): Promise<void> {
   await phone.create('Invoice');
   await phone.tap('Ana Silva');
   await phone.addItem({ description: 'Copper pipe', qty: '1.5', price: '10.03' });
-  await phone.send('Email');
+  await phone.send('Text message');
   await expect(phone.getButton('Record payment')).toBeVisible();
 }

@@ -41,7 +41,7 @@ export function XeroScreen(): ReactElement {
     );
   }
 
-  const { status, organisation, settings, log } = summary.connection;
+  const { status, settings, log } = summary.connection;
   return (
     <Screen header={header} footer={status === 'expired' ? <ConnectXeroButton label="Reconnect" /> : <SyncNowButton />}>
       <ScrollBody>
@@ -51,8 +51,8 @@ export function XeroScreen(): ReactElement {
           <Row
             leading={<IconTile icon={SlidersHorizontal} />}
             title="Accounts and start date"
-            subtitle={`${organisation?.name}, from ${formatDate(settings.startDate, 'full')}`}
-            lineCount={3}
+            subtitle={`From ${formatDate(settings.startDate, 'full')}`}
+            lineCount={2}
             onPress={() => router.push('/settings/xero-setup')}
           />
         </Card>

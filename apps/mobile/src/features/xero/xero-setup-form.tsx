@@ -87,7 +87,8 @@ export function XeroSetupForm({ organisation, accounts, isFirstSetup }: XeroSetu
         />
         <CardBody>
           <Text variant="secondary" color="textSecondary">
-            Nothing dated earlier is sent. Choose a day after the last one you entered in Xero yourself.
+            Earlier invoices, their payments and earlier expenses aren't sent. Start after the last day you entered in
+            Xero yourself.
           </Text>
         </CardBody>
       </Card>

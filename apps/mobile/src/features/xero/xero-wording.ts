@@ -70,7 +70,8 @@ export function describeProblem(cause: XeroProblemCause): { title: string; advic
     case 'account_invalid':
       return {
         title: "Xero can't use the account",
-        advice: 'It may have been archived or given a new code. Choose another under Accounts and start date.',
+        advice:
+          'It may have been archived or given a new code. Choose another in the Xero settings, under Integrations.',
       };
     case 'contact_archived':
       return {

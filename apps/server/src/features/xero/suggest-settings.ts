@@ -38,7 +38,7 @@ export function listAccountChoices(accounts: XeroAccount[]): XeroAccountChoices 
   const listOptions = (field: 'id' | 'code', isIncluded: (account: XeroAccount) => boolean): XeroAccountOptions =>
     sortedAccounts.filter(isIncluded).flatMap((account) => {
       const key = account[field];
-      return key === null ? [] : [{ key, label: account.code ? `${account.code} · ${account.name}` : account.name }];
+      return key === null ? [] : [{ key, label: field === 'code' ? `${key} · ${account.name}` : account.name }];
     });
   return {
     sales: listOptions('code', ({ type }) => type === 'income'),

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout } from 'node:timers/promises';
 import { sql, type Selectable, type Updateable } from 'kysely';
 import type { DatabaseSchema } from '../../database/database-schema.ts';
 import type { OrganisationKey } from '../../database/xero-tables.ts';
@@ -7,6 +8,8 @@ import { XeroError, type XeroAuthorizer } from '../../services/xero-gateway.ts';
 import { withAccessToken } from './xero-tokens.ts';
 
 type SyncState = DatabaseSchema['xeroSyncStates'];
+
+const ACQUIRE_INTERVAL_MS = 250;
 
 // Longer than a request with its token refreshes can take, and than Xero keeps an Idempotency-Key.
 // It uses the database's clock, which every process shares.
@@ -21,8 +24,21 @@ export interface SyncLease {
   release(changes: Updateable<SyncState>): Promise<void>;
 }
 
-/** Returns null if another sync holds the lease. */
-export async function acquireLease(dependencies: Dependencies, key: OrganisationKey): Promise<SyncLease | null> {
+/** Returns null if another sync still holds the lease after `timeoutMs`. */
+export async function acquireLease(
+  dependencies: Dependencies,
+  key: OrganisationKey,
+  timeoutMs: number,
+): Promise<SyncLease | null> {
+  const deadlineMs = performance.now() + timeoutMs;
+  for (;;) {
+    const lease = await tryAcquireLease(dependencies, key);
+    if (lease || performance.now() >= deadlineMs) return lease;
+    await setTimeout(ACQUIRE_INTERVAL_MS);
+  }
+}
+
+async function tryAcquireLease(dependencies: Dependencies, key: OrganisationKey): Promise<SyncLease | null> {
   const { database, clock } = dependencies;
   const leaseId = randomUUID();
   const state = await database

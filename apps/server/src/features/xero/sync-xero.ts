@@ -29,6 +29,8 @@ const MAX_BACKOFF_MINUTES = 60;
 const DEFAULT_RETRY_AFTER_SECONDS = 60;
 /** No batch starts after this long, so that the owner's request is answered and other businesses get their turn. */
 const MAX_DURATION_MS = 20_000;
+/** How long the owner's request waits for a sync that is under way. */
+const LEASE_TIMEOUT_MS = 8000;
 
 const batchHandlers: Record<XeroRecordKind, (batch: SyncBatch, recordIds: string[]) => Promise<void>> = {
   client: syncClients,
@@ -47,7 +49,7 @@ interface SyncRun {
 type SyncOutcome = Partial<Pick<XeroConnection, 'delay' | 'lastSyncedAt'>> & { failureCount: number };
 
 /**
- * Queues what changed on either side, and makes Xero and the business agree on it. It does nothing while another sync runs.
+ * Queues what changed on either side, and makes Xero and the business agree on it. One sync runs at a time.
  * The owner's request polls at once and skips the backoff of an outage, but not the wait that a 429 asked for.
  */
 export async function syncXero(
@@ -57,19 +59,22 @@ export async function syncXero(
 ): Promise<void> {
   const { database, clock } = dependencies;
   const gateway = getXeroGateway(dependencies);
-  const connection = await createPostgresReader(database, businessId).find('xeroConnections', businessId);
-  if (!connection?.organisation) return;
-  const key = { businessId, organisationId: connection.organisation.id };
-  const lease = await acquireLease(dependencies, key);
+  const store = createPostgresReader(database, businessId);
+  const organisation = (await store.find('xeroConnections', businessId))?.organisation;
+  if (!organisation) return;
+  const key = { businessId, organisationId: organisation.id };
+  const lease = await acquireLease(dependencies, key, isRequestedByOwner ? LEASE_TIMEOUT_MS : 0);
   if (!lease) return;
 
   const run = { dependencies, key, lease, ledger: gateway.openLedger(key.organisationId, lease.authorizer) };
-  const { status, delay } = connection;
+  // It is read again, since the sync that held the lease may have met a 429.
+  const connection = await store.find('xeroConnections', businessId);
+  const delay = connection?.delay ?? null;
   const isDelayed = delay && delay.retryAt > clock.now() && (delay.reason === 'rate_limit' || !isRequestedByOwner);
   let outcome: SyncOutcome = { delay, failureCount: lease.state.failureCount };
   try {
     await scanChanges(database, key);
-    if (status === 'active' && !isDelayed) {
+    if (connection?.status === 'active' && !isDelayed) {
       if (isRequestedByOwner || getNextPollAt(run) <= clock.now()) await pollChanges(run);
       await syncPendingRecords(run);
       outcome = { delay: null, lastSyncedAt: clock.now(), failureCount: 0 };

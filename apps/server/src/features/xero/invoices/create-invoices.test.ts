@@ -66,7 +66,7 @@ test('random invoices have the same total and GST in Xero', async ({ xero, owner
     })
     .map(buildItem);
   const largeItem = buildItem({ unitPriceCents: 5_000_000 });
-  const samples = fc.sample(fc.array(itemArbitrary, { minLength: 10, maxLength: 20 }), { numRuns: 30, seed: 1 });
+  const samples = await fc.sample(fc.array(itemArbitrary, { minLength: 10, maxLength: 20 }), { numRuns: 30, seed: 1 });
   for (const [index, items] of samples.entries()) {
     const taxMode = index % 2 === 0 ? 'exclusive' : 'inclusive';
     await owner.write((context) => insertIssuedInvoice(context, { items: [largeItem, ...items], taxMode }));
