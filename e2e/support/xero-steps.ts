@@ -17,10 +17,15 @@ export async function submitConsent(phone: PhoneDriver, button: string, choice =
 }
 
 /** Connects Xero from Today with the suggested settings, and returns there. */
-export async function connectXero(phone: PhoneDriver): Promise<void> {
+export async function connectXero(phone: PhoneDriver, { startDateShortcut = '' } = {}): Promise<void> {
   await phone.tap('Settings', 'Integrations');
   await (await submitConsent(phone, 'Connect Xero')).close();
-  await phone.tap('Set up Xero', 'Start syncing');
+  await phone.tap('Set up Xero');
+  if (startDateShortcut) {
+    await phone.tap('Sync from');
+    await phone.pick(startDateShortcut);
+  }
+  await phone.tap('Start syncing');
   await expect(phone.getText('Up to date')).toBeVisible();
   await phone.tap('Back', 'Back');
 }

@@ -19,7 +19,7 @@ import { Card } from '../../ui/lists/card.tsx';
 import { Row } from '../../ui/lists/row.tsx';
 import { Section } from '../../ui/lists/section.tsx';
 import { useAction } from '../../ui/use-action.ts';
-import { useXeroConnection } from '../xero/xero-queries.ts';
+import { useXeroConnection } from '../xero/use-xero-connection.ts';
 
 export const paymentMethodLabels: Record<Payment['method'], string> = {
   cash: 'Cash',

@@ -1,7 +1,6 @@
 import type { XeroConnection, XeroProblem } from '@trade-service/domain';
 import { parseJsonText } from '../../database/json-text.ts';
 import type { LocalReader } from '../../database/local-schema.ts';
-import { useLiveQuery } from '../../sync/use-live-query.ts';
 
 export interface XeroSummary {
   connection: XeroConnection;
@@ -33,10 +32,4 @@ export async function listXeroProblems(
     .limit(limit);
   if (recordId) query = query.where('recordId', '=', recordId);
   return (await query.execute()).map(({ data }) => parseJsonText(data));
-}
-
-/** Returns null until the connection has been read, and if there is none. */
-export function useXeroConnection(): XeroConnection | null {
-  const query = useLiveQuery(findXeroSummary, null);
-  return query.status === 'success' ? (query.data?.connection ?? null) : null;
 }
