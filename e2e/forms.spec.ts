@@ -71,7 +71,7 @@ test('a form filled in offline is emailed with its photo and signature', async (
   await expect(phone.getText(/^Emailed to priya/)).toBeVisible();
   const pdf = server.inbox.messages[0]?.attachments[0]?.content ?? Buffer.alloc(0);
   expect(await readPdfText(pdf)).toMatch(/Relief valve.*Test reading 0 Did it pass\? No.*Signed 12 Jan 2027/);
-  const [_logo, photo, signature] = await extractImages(new Uint8Array(pdf), 1);
+  const [photo, signature] = (await extractImages(new Uint8Array(pdf), 1)).slice(-2);
   expect(photo).toMatchObject({ width: 400, height: 300 });
   const darkSampleCount = signature?.data.filter((sample) => sample < 100).length;
   expect(darkSampleCount).toBeGreaterThan(1000);

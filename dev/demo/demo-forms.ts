@@ -1,4 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { sortBy } from 'es-toolkit';
+import type { DemoClientIds } from './demo-clients.ts';
+import type { DemoWriter } from './demo-writer.ts';
 import {
   addJobForm,
   addMinutes,
@@ -15,9 +18,6 @@ import {
   type SingleAnswer,
 } from '@trade-service/domain';
 import { buildEntryReference } from '@trade-service/domain/testing';
-import { sortBy } from 'es-toolkit';
-import type { DemoClientIds } from './demo-clients.ts';
-import type { DemoWriter } from './demo-writer.ts';
 
 /** Adds the starter templates, two forms on today's main job, and a weekly log with its past readings. */
 export async function seedForms(demo: DemoWriter, clients: DemoClientIds): Promise<void> {

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { EMAIL_DESTINATION, type TestOwner } from '../test-owner.ts';
 import { completeFormEntry, getFormEntryId } from '@trade-service/domain';
 import { buildFormField, insertJobWithForm } from '@trade-service/domain/testing';
-import { EMAIL_DESTINATION, type TestOwner } from '../test-owner.ts';
 
 /** Returns, by route, the response to `otherOwner` asking for a report of `owner`. */
 export async function requestForeignFormReport(

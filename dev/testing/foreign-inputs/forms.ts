@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { answerFormField, getFormEntryId, type MutationInput } from '@trade-service/domain';
-import { buildFormField, insertJobWithForm } from '@trade-service/domain/testing';
 import type { FormMutationName } from '../random-inputs/forms.ts';
 import type { TestOwner } from '../test-owner.ts';
+import { answerFormField, getFormEntryId, type MutationInput } from '@trade-service/domain';
+import { buildFormField, insertJobWithForm } from '@trade-service/domain/testing';
 
 /** Returns an input for each form mutation that names rows of `owner`. */
 export async function buildForeignFormInputs(

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import type { PickRow } from '../pick-row.ts';
 import { getJobFormId, hashFormFields, type MutationInput, type MutationName } from '@trade-service/domain';
 import { buildEntryReference, buildFormField } from '@trade-service/domain/testing';
-import type { PickRow } from '../pick-row.ts';
 
 export type FormMutationName = Extract<
   MutationName,
