@@ -21,6 +21,7 @@ import { Notice } from '../../ui/notice.tsx';
 import { Text } from '../../ui/text.tsx';
 import { FailedDeliveryNotice } from '../documents/delivery-status.tsx';
 import { PhotoGrid } from '../photos/photo-grid.tsx';
+import { SheetGate } from '../subscription/subscription-gates.tsx';
 import { EmailReportModal } from './email-report-modal.tsx';
 import { EntryHeading } from './entry-heading.tsx';
 import { EntryMenu } from './entry-menu.tsx';
@@ -77,12 +78,14 @@ export function CompletedEntryView(detail: EntryDetail): ReactElement {
         </Card>
       </ScrollBody>
       {isEmailing && (
-        <EmailReportModal
-          formName={entry.name}
-          client={client}
-          onSend={emailReport}
-          onClose={() => setIsEmailing(false)}
-        />
+        <SheetGate onClose={() => setIsEmailing(false)}>
+          <EmailReportModal
+            formName={entry.name}
+            client={client}
+            onSend={emailReport}
+            onClose={() => setIsEmailing(false)}
+          />
+        </SheetGate>
       )}
     </Screen>
   );
