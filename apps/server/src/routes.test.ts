@@ -7,6 +7,7 @@ import {
   phoneMutations,
   type MutationInput,
   type MutationName,
+  type PullPage,
 } from '@trade-service/domain';
 import {
   buildClientInput,
@@ -158,7 +159,9 @@ test("a pull holds nothing of another business's", async ({ owner, otherOwner })
 
   const business = await otherOwner.store.get('businesses', otherOwner.businessId);
   const starterForms = await otherOwner.store.list('formTemplates', 'isDefault', false);
-  expect(await response.json()).toEqual(
+  const page = (await response.json()) as PullPage;
+  page.rowsByTable.formTemplates?.sort((left, right) => (left.id < right.id ? -1 : 1));
+  expect(page).toEqual(
     expect.objectContaining({ rowsByTable: { businesses: [business], formTemplates: starterForms }, results: [] }),
   );
 });
