@@ -1,14 +1,19 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { domainRequestSchema, errorWording, getErrorCode } from '@trade-service/domain';
-import Globe from 'lucide-react-native/icons/globe';
+import Copy from 'lucide-react-native/icons/copy';
+import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useAccount } from '../../sync/account-context.ts';
 import { Button } from '../../ui/buttons/button.tsx';
 import { FormTextField } from '../../ui/forms/form-fields.tsx';
+import { IconTile } from '../../ui/icon-tile.tsx';
 import { BackHeader } from '../../ui/layout/headers.tsx';
 import { Screen, ScrollBody } from '../../ui/layout/screen.tsx';
-import { EmptyState } from '../../ui/states/empty-state.tsx';
+import { Card } from '../../ui/lists/card.tsx';
+import { Row } from '../../ui/lists/row.tsx';
+import { Section } from '../../ui/lists/section.tsx';
+import { Text } from '../../ui/text.tsx';
 import { useAction } from '../../ui/use-action.ts';
 import { OfflineBanner } from '../sync-status/offline-banner.tsx';
 import { claimDomain } from './website-commands.ts';
@@ -34,20 +39,35 @@ export function DomainForm(): ReactElement {
     >
       <ScrollBody>
         <OfflineBanner />
-        <EmptyState
-          icon={Globe}
-          title="Use your own address"
-          message="Already own a domain? Add two records where you bought it, and your website shows there."
-        />
+        <Text variant="title" role="heading">
+          Use your own address
+        </Text>
+        <Text color="textSecondary">Show your website at a domain that you already own.</Text>
         <FormTextField
           control={form.control}
           name="domain"
           label="Domain"
           kind="url"
           placeholder="www.example.com.au"
-          hint="Start with www if you can. Your email isn't affected."
+          hint="Start with www if you can."
           onSubmit={submitForm.run}
         />
+        <Section title="What happens next">
+          <Card>
+            <Row
+              leading={<IconTile icon={Copy} tone="info" />}
+              title="Add two records"
+              subtitle="Copy them into the DNS settings where you bought the domain."
+              lineCount={0}
+            />
+            <Row
+              leading={<IconTile icon={Lock} tone="success" />}
+              title="We check and secure it"
+              subtitle="Your website then shows there, with the padlock."
+              lineCount={0}
+            />
+          </Card>
+        </Section>
       </ScrollBody>
     </Screen>
   );
