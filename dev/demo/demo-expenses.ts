@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { calculateIncludedGst, formatPlainAmount, getLocalDate, type ExpenseCategory } from '@trade-service/domain';
 import { memoize } from 'es-toolkit';
 import { renderReceipt, type PrintedLine } from '../testing/render-receipt.ts';
 import { DEMO_TIMEZONE, type DemoWriter } from './demo-writer.ts';
+import { calculateIncludedGst, formatPlainAmount, getLocalDate, type ExpenseCategory } from '@trade-service/domain';
 
 type DemoExpense = [day: number, supplier: string, amountCents: number, category: ExpenseCategory, hasReceipt?: true];
 

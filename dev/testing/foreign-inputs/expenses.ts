@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import type { TestOwner } from '../test-owner.ts';
 import type { MutationInput } from '@trade-service/domain';
 import { buildExpenseInput, insertExpense } from '@trade-service/domain/testing';
-import type { TestOwner } from '../test-owner.ts';
 
 export type ExpenseMutationName = 'createExpense' | 'updateExpense' | 'deleteExpense';
 

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import type { MutationInput } from '@trade-service/domain';
 import type { TestOwner } from '../test-owner.ts';
+import type { MutationInput } from '@trade-service/domain';
 
 export type JobRecordMutationName =
   'createJobNote' | 'updateJobNote' | 'deleteJobNote' | 'createJobPhoto' | 'deleteJobPhoto';

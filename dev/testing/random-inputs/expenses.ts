@@ -1,7 +1,7 @@
-import type { MutationInput } from '@trade-service/domain';
-import { buildExpenseInput } from '@trade-service/domain/testing';
 import type { ExpenseMutationName } from '../foreign-inputs/expenses.ts';
 import type { PickRow } from '../pick-row.ts';
+import type { MutationInput } from '@trade-service/domain';
+import { buildExpenseInput } from '@trade-service/domain/testing';
 
 export function buildRandomExpenseInputs(
   pickRow: PickRow,

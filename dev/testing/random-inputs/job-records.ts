@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import type { MutationInput } from '@trade-service/domain';
 import type { JobRecordMutationName } from '../foreign-inputs/job-records.ts';
 import type { PickRow } from '../pick-row.ts';
+import type { MutationInput } from '@trade-service/domain';
 
 export function buildRandomJobRecordInputs(
   pickRow: PickRow,
