@@ -1,11 +1,10 @@
-import { radii, sizes, spacing } from '@trade-service/theme';
+import { darkColors, radii, sizes, spacing } from '@trade-service/theme';
 import Images from 'lucide-react-native/icons/images';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../ui/buttons/button.tsx';
 import { Text } from '../../ui/text.tsx';
-import { createStyles } from '../../ui/theme.ts';
 import { Touchable } from '../../ui/touchable.tsx';
 import { usePhotoPicker } from '../photos/use-photo-picker.tsx';
 import { ReceiptPreview } from './receipt-preview.tsx';
@@ -18,7 +17,6 @@ interface ReceiptFieldProps {
 }
 
 export function ReceiptField({ fileId, onChange, shouldScan = false }: ReceiptFieldProps): ReactElement {
-  const styles = useStyles();
   const picker = usePhotoPicker({ onPick: onChange });
   const takePhoto = useEffectEvent(picker.takePhoto);
   useEffect(() => {
@@ -56,7 +54,7 @@ export function ReceiptField({ fileId, onChange, shouldScan = false }: ReceiptFi
   );
 }
 
-const useStyles = createStyles((colors) => ({
+const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   retakeButton: {
     position: 'absolute',
@@ -69,6 +67,6 @@ const useStyles = createStyles((colors) => ({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
     borderRadius: radii.field,
-    backgroundColor: colors.inverseSurface,
+    backgroundColor: darkColors.background,
   },
-}));
+});
