@@ -11,6 +11,7 @@ import { RecordView } from '../../ui/states/query-view.tsx';
 import { NotesSection } from '../documents/notes-section.tsx';
 import { AmountLines } from '../documents/totals.tsx';
 import { UnsyncedNotice } from '../sync-status/unsynced-notice.tsx';
+import { RecordXeroProblems } from '../xero/xero-problem-card.tsx';
 import { ExpenseLinkRow } from './expense-link-row.tsx';
 import { ExpenseMenu } from './expense-menu.tsx';
 import { findExpense } from './expense-queries.ts';
@@ -49,6 +50,7 @@ function ExpenseView({ expense }: { expense: Expense }): ReactElement {
           title={expense.supplier}
         />
         <UnsyncedNotice recordId={id} />
+        <RecordXeroProblems recordId={id} />
         <Card>
           <CardBody>
             <AmountLines
