@@ -1,4 +1,4 @@
-import { radii, spacing } from '@trade-service/theme';
+import { radii, sizes, spacing } from '@trade-service/theme';
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Icon, type IconGlyph } from '../icon.tsx';
@@ -27,7 +27,7 @@ export function QuickActions({ actions }: { actions: ActionList }): ReactElement
   const isCrowded = useWindowDimensions().width < availableActions.length * MIN_EQUAL_TILE_WIDTH;
   if (availableActions.length === 0) return null;
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isCrowded && styles.crowdedRow]}>
       {availableActions.map(({ label, icon, onPress }) => (
         <Touchable key={label} onPress={onPress} style={[styles.tile, isCrowded && styles.fittedTile]}>
           <Icon glyph={icon} color="primary" />
@@ -42,7 +42,8 @@ export function QuickActions({ actions }: { actions: ActionList }): ReactElement
 
 const useStyles = createStyles((colors) => ({
   row: { flexDirection: 'row', gap: spacing.sm },
-  fittedTile: { flexBasis: 'auto' },
+  crowdedRow: { gap: spacing.xs },
+  fittedTile: { flexBasis: 'auto', minWidth: sizes.touchTarget },
   tile: {
     flexGrow: 1,
     flexShrink: 1,
