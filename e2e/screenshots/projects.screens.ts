@@ -21,6 +21,7 @@ test("a job's profit and materials", async ({ phone, page }) => {
   await expect(phone.getText('Counted twice?')).toBeVisible();
   await captureScreen(page, 'job-profit-match');
   await phone.tap('Link Tempering valve to its receipt');
+  await expect(phone.getText('Counted twice?')).toBeHidden();
   await captureScreen(page, 'job-profit');
   await phone.tap('Profit $693.00, margin 42%');
   await captureScreen(page, 'job-profit-breakdown');

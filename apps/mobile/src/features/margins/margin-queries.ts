@@ -2,6 +2,9 @@ import {
   calculateJobMargins,
   type Business,
   type Expense,
+  type Invoice,
+  type Job,
+  type Visit,
   type JobMargin,
   type MarginRecords,
 } from '@trade-service/domain';
@@ -17,8 +20,8 @@ export async function listJobMargins(reader: LocalReader, jobIds: string[], busi
 }
 
 export async function findJobMargin(reader: LocalReader, { jobId }: { jobId: string }): Promise<JobMargin | null> {
-  const business = await findBusiness(reader);
-  const [margin] = business ? await listJobMargins(reader, [jobId], business) : [];
+  const [business, records] = await Promise.all([findBusiness(reader), loadMarginRecords(reader, [jobId])]);
+  const [margin] = business ? calculateJobMargins(records, business) : [];
   return margin ?? null;
 }
 
@@ -27,20 +30,34 @@ export function listJobExpenses(reader: LocalReader, { jobId }: { jobId: string 
   return listData(reader.selectFrom('expenses').select('data').where('jobId', '=', jobId).orderBy('date', 'desc'));
 }
 
+// Queries queue behind those of every other open screen, so independent ones are sent together and empty ones skipped.
 async function loadMarginRecords(reader: LocalReader, jobIds: string[]): Promise<MarginRecords> {
-  const selectJobs = reader.selectFrom('jobs').select('data');
-  const selectVisits = reader.selectFrom('visits').select('data');
-  const selectInvoices = reader.selectFrom('invoices').select('data');
-  const selectNotes = reader.selectFrom('adjustmentNotes').select('data');
+  const [jobs, jobInvoices, expenses] = await Promise.all([
+    listData(reader.selectFrom('jobs').select('data').where(isAmong('id', jobIds))),
+    listData(reader.selectFrom('invoices').select('data').where(isAmong('jobId', jobIds))),
+    listData(reader.selectFrom('expenses').select('data').where(isAmong('jobId', jobIds))),
+  ]);
+  const { visits, sharedInvoices, otherJobs } = await loadSeriesRecords(reader, jobs, jobInvoices);
+  const invoices = [...jobInvoices, ...sharedInvoices];
+  const adjustedIds = invoices.filter(({ adjustedCents }) => adjustedCents !== 0).map(({ id }) => id);
+  const notesQuery = reader.selectFrom('adjustmentNotes').select('data').where(isAmong('invoiceId', adjustedIds));
+  const adjustmentNotes = adjustedIds.length > 0 ? await listData(notesQuery) : [];
+  return { jobs, otherJobs, visits, invoices, adjustmentNotes, expenses };
+}
 
-  const jobs = await listData(selectJobs.where(isAmong('id', jobIds)));
+async function loadSeriesRecords(
+  reader: LocalReader,
+  jobs: Job[],
+  jobInvoices: Invoice[],
+): Promise<{ visits: Visit[]; sharedInvoices: Invoice[]; otherJobs: Job[] }> {
   const seriesIds = jobs.filter(({ scheduleType }) => scheduleType === 'recurring').map(({ id }) => id);
+  if (seriesIds.length === 0) return { visits: [], sharedInvoices: [], otherJobs: [] };
+  const selectVisits = reader.selectFrom('visits').select('data');
   const seriesVisits = await listData(
     selectVisits
       .where(isAmong('jobId', seriesIds))
       .where((eb) => eb.or([eb('state', '=', 'done'), eb('invoiceId', 'is not', null)])),
   );
-  const jobInvoices = await listData(selectInvoices.where(isAmong('jobId', jobIds)));
 
   // A monthly invoice for several jobs has no jobId, and is found through its visits.
   const visitInvoiceIds = uniq(seriesVisits.flatMap(({ invoiceId }) => invoiceId ?? []));
@@ -48,25 +65,15 @@ async function loadMarginRecords(reader: LocalReader, jobIds: string[]): Promise
     visitInvoiceIds,
     jobInvoices.map(({ id }) => id),
   );
-  const sharedInvoices = await listData(selectInvoices.where(isAmong('id', sharedInvoiceIds)));
-  const sharedVisits = await listData(selectVisits.where(isAmong('invoiceId', sharedInvoiceIds)));
-  const otherJobIds = difference(uniq(sharedVisits.map(({ jobId }) => jobId)), jobIds);
-
-  const invoices = [...jobInvoices, ...sharedInvoices];
+  const [sharedInvoices, sharedVisits] = await Promise.all([
+    listData(reader.selectFrom('invoices').select('data').where(isAmong('id', sharedInvoiceIds))),
+    listData(selectVisits.where(isAmong('invoiceId', sharedInvoiceIds))),
+  ]);
+  const otherJobIds = difference(uniq(sharedVisits.map(({ jobId }) => jobId)), seriesIds);
   return {
-    jobs,
-    otherJobs: await listData(selectJobs.where(isAmong('id', otherJobIds))),
     visits: uniqBy([...seriesVisits, ...sharedVisits], ({ id }) => id),
-    invoices,
-    adjustmentNotes: await listData(
-      selectNotes.where(
-        isAmong(
-          'invoiceId',
-          invoices.map(({ id }) => id),
-        ),
-      ),
-    ),
-    expenses: await listData(reader.selectFrom('expenses').select('data').where(isAmong('jobId', jobIds))),
+    sharedInvoices,
+    otherJobs: await listData(reader.selectFrom('jobs').select('data').where(isAmong('id', otherJobIds))),
   };
 }
 
