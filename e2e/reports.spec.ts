@@ -1,10 +1,10 @@
 import { readFile } from 'node:fs/promises';
-import { buildItem, insertExpense, insertIssuedInvoice, insertPaymentFor } from '@trade-service/domain/testing';
 import { parseCsv, readArchive } from '../dev/testing/read-archive.ts';
 import { expect, test } from './support/fixtures.ts';
 import type { PhoneDriver } from './support/phone-driver.ts';
 import { writeRecords } from './support/report-records.ts';
 import { expireTrial } from './support/subscription.ts';
+import { buildItem, insertExpense, insertIssuedInvoice, insertPaymentFor } from '@trade-service/domain/testing';
 
 /** Opens Reports on a business with $135.00 paid on a $270.00 invoice, and a $70.40 expense. */
 async function openReports(phone: PhoneDriver, { isGstRegistered = true } = {}): Promise<void> {

@@ -1,8 +1,8 @@
-import { buildItem, insertExpense, insertIssuedInvoice } from '@trade-service/domain/testing';
 import { expect, test } from '../support/fixtures.ts';
 import type { PhoneDriver } from '../support/phone-driver.ts';
 import { insertTradingMonths, writeRecords } from '../support/report-records.ts';
 import { captureScreen } from './capture.ts';
+import { buildItem, insertExpense, insertIssuedInvoice } from '@trade-service/domain/testing';
 
 async function openReports(phone: PhoneDriver): Promise<void> {
   await phone.openTab('Money');

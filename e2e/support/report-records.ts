@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { writeBusiness } from '../../apps/server/src/sync/write-business.ts';
+import type { PhoneDriver } from './phone-driver.ts';
 import {
   addDays,
   addMonths,
@@ -9,8 +11,6 @@ import {
   type MutationContext,
 } from '@trade-service/domain';
 import { buildContent, buildItem, insertClient, insertExpense } from '@trade-service/domain/testing';
-import { writeBusiness } from '../../apps/server/src/sync/write-business.ts';
-import type { PhoneDriver } from './phone-driver.ts';
 
 /** Runs `write` on the server for the signed-in account. The phone gets the rows with its next sync. */
 export async function writeRecords(

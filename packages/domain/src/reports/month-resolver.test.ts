@@ -4,8 +4,8 @@ import { addMinutes, getLocalDate } from '../time/local-time.ts';
 import { timezoneSchema } from '../time/time-schemas.ts';
 import { createMonthResolver } from './month-resolver.ts';
 
-test('around the end of a month, the resolver agrees with getLocalDate in every time zone', () => {
-  fc.assert(
+test('around the end of a month, the resolver agrees with getLocalDate in every time zone', async () => {
+  await fc.assert(
     fc.property(
       fc.constantFrom(...timezoneSchema.options),
       fc.integer({ min: 0, max: 24 }),

@@ -11,8 +11,8 @@ import { Button } from '../../ui/buttons/button.tsx';
 import { Notice } from '../../ui/notice.tsx';
 import { Text } from '../../ui/text.tsx';
 import { ShareBar } from '../reports/share-bar.tsx';
-import { describeProgress, getProgressFraction } from './download-progress.ts';
 import type { DownloadProgress } from './download-archive.ts';
+import { describeProgress, getProgressFraction } from './download-progress.ts';
 import type { ArchiveExport } from './use-archive-export.ts';
 
 export function ExportFooter({ label, archive }: { label: string; archive: ArchiveExport }): ReactElement {

@@ -6,6 +6,7 @@ import type { FileDownload } from '../../services/file-transfer.ts';
 /** Opens Export on a phone whose download is halfway, and finishes when `finish` is called. */
 async function startExport() {
   const device = createTestDevice();
+  device.services.fileSharer.share = jest.fn(() => Promise.resolve());
   const started = new Promise<{ download: FileDownload; finish: (uri: string) => void }>((resolveStarted) => {
     device.services.fileDownloader.download = (download) =>
       new Promise((finish) => resolveStarted({ download, finish }));
