@@ -39,16 +39,14 @@ export function createFakeContacts({
     },
     listContacts: () =>
       Promise.resolve(
-        contacts
-          .slice(0, sharedCount)
-          .map((contact, index) => ({
-            id: String(index),
-            name: '',
-            phones: [],
-            emails: [],
-            addresses: [],
-            ...contact,
-          })),
+        contacts.slice(0, sharedCount).map((contact, index) => ({
+          id: String(index),
+          name: '',
+          phones: [],
+          emails: [],
+          addresses: [],
+          ...contact,
+        })),
       ),
   };
 }

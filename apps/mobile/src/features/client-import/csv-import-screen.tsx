@@ -1,6 +1,6 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import FileX from 'lucide-react-native/icons/file-x';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useState, type ReactElement } from 'react';
 import { useServices } from '../../services/services-context.ts';
 import { useAccount, useSyncStatus } from '../../sync/account-context.ts';
