@@ -25,6 +25,17 @@ export function useClientImport({ batchSize, saveBatch }: ClientImportOptions): 
   const [savedIds] = useState(() => new Set<string>());
   const isStoppedRef = useRef(false);
 
+  const leave = useLeaveGuard(progress !== null, async () => {
+    isStoppedRef.current = await feedback.confirm({
+      title: 'Stop importing?',
+      message: 'The clients imported so far will stay. Import again later to add the rest.',
+      confirmLabel: 'Stop',
+      cancelLabel: 'Keep going',
+      isDestructive: true,
+    });
+    return isStoppedRef.current;
+  });
+
   const { run, isRunning } = useAction(async (clients: ImportedClient[]) => {
     const remainingClients = clients.filter(({ clientId }) => !savedIds.has(clientId));
     const totalCount = savedIds.size + remainingClients.length;
@@ -38,17 +49,6 @@ export function useClientImport({ batchSize, saveBatch }: ClientImportOptions): 
     feedback.playSuccessHaptic();
     feedback.showToast(`${formatCount(totalCount, 'client')} imported`, 'success');
     leave(goBack);
-  });
-
-  const leave = useLeaveGuard(isRunning, async () => {
-    isStoppedRef.current = await feedback.confirm({
-      title: 'Stop importing?',
-      message: 'The clients imported so far will stay. Import again later to add the rest.',
-      confirmLabel: 'Stop',
-      cancelLabel: 'Keep going',
-      isDestructive: true,
-    });
-    return isStoppedRef.current;
   });
 
   return { run, isRunning, progress };
