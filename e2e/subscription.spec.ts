@@ -28,6 +28,16 @@ test('a lapsed owner completes a visit and records cash', async ({ phone }) => {
   await expect(phone.page.getByRole('button', { name: /INV-\d+ · Hot water replacement .* Paid$/ })).toBeVisible();
 });
 
+test('a one-tap send while lapsed sends nothing, and opens the subscription', async ({ phone, server }) => {
+  await phone.signInToDemo();
+  await expireTrial(phone);
+
+  await phone.tap('2 invoices overdue', 'Mia Chen', 'Remind');
+
+  await expect(phone.getButton('Subscribe')).toBeVisible();
+  expect(server.inbox.messages).toEqual([]);
+});
+
 test('after 3 days offline, creating waits for a connection', async ({ phone }) => {
   await phone.signInToDemo();
   await phone.tap('Settings');
