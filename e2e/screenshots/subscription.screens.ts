@@ -72,3 +72,25 @@ test('deleting the account', async ({ phone, page }) => {
   await expect(phone.getText('Your business')).toBeVisible();
   await captureScreen(page, 'delete-account-setup');
 });
+
+test('a server without billing or SMS', async ({ phone, page, server: { dependencies } }) => {
+  const { subscriptionGateway, smsSender } = dependencies;
+  Object.assign(dependencies, { subscriptionGateway: null, smsSender: null });
+  try {
+    await phone.signInToDemo();
+    await phone.tap('Settings', 'Subscription');
+    await expect(phone.getText('Subscribing is unavailable')).toBeVisible();
+    await captureScreen(page, 'subscription-unavailable');
+    await phone.tap('Back', 'Back', 'On My Way');
+    await expect(phone.getText('Email')).toBeVisible();
+    await captureScreen(page, 'on-my-way-without-sms');
+    await phone.pick('Email');
+    await phone.create('Quote');
+    await phone.tap('Priya Raman');
+    await phone.addItem({ description: 'Replace the mixer', price: '180' });
+    await phone.tap('Send');
+    await captureScreen(page, 'send-without-sms');
+  } finally {
+    Object.assign(dependencies, { subscriptionGateway, smsSender });
+  }
+});

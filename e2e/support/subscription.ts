@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
-import { addMinutes } from '@trade-service/domain';
 import { writeBusiness } from '../../apps/server/src/sync/write-business.ts';
 import type { PhoneDriver } from './phone-driver.ts';
+import { addMinutes } from '@trade-service/domain';
 
 /** Puts the owner on a trial that ends in `minuteCount` minutes. The server's clock is shared, so it cannot move. */
 export async function setTrialEnd({ server, accountName }: PhoneDriver, minuteCount: number): Promise<void> {

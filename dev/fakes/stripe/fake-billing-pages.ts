@@ -1,7 +1,7 @@
-import { formatMoney } from '@trade-service/domain';
 import type { FastifyInstance } from 'fastify';
 import type { FakeStripeBilling, FakeSubscription } from './fake-stripe-billing.ts';
 import { sendChoicePage, type PageRoute } from './fake-stripe-pages.ts';
+import { formatMoney } from '@trade-service/domain';
 
 /** The portal's buttons. The last three stand in for what happens to a subscription over time. */
 const portalChoices: Record<string, { label: string; changes: Partial<FakeSubscription> }> = {
