@@ -7,7 +7,7 @@ import typescript from 'typescript-eslint';
 
 const MOBILE = './apps/mobile/src';
 const SERVER = './apps/server/src';
-const TEST_FILES = ['**/*.test.{ts,tsx}', 'apps/mobile/test/**', 'e2e/**'];
+const TEST_FILES = ['**/*.test.{ts,tsx}', 'apps/mobile/test/**', 'e2e/**', 'soak/**'];
 
 /** Forbids the directories `targets` of `root` from importing its directories `sources`. */
 function forbidImports(root, targets, sources) {
@@ -15,7 +15,7 @@ function forbidImports(root, targets, sources) {
 }
 
 const importZones = [
-  { target: ['./apps', './packages'], from: ['./dev', './e2e', './bench'] },
+  { target: ['./apps', './packages'], from: ['./dev', './e2e', './bench', './soak'] },
   { target: './packages', from: './apps' },
   { target: './apps/mobile', from: './apps/server' },
   { target: './apps/server', from: './apps/mobile' },
