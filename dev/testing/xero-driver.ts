@@ -1,3 +1,6 @@
+import { listProblems } from '../../apps/server/src/features/xero/save-report.ts';
+import type { FakeOrganisation } from '../fakes/xero/fake-organisation.ts';
+import type { TestOwner } from './test-owner.ts';
 import {
   onboardingResponseSchema,
   xeroAccountsResponseSchema,
@@ -7,9 +10,6 @@ import {
   type XeroResolveRequest,
   type XeroSettings,
 } from '@trade-service/domain';
-import { listProblems } from '../../apps/server/src/features/xero/save-report.ts';
-import type { FakeOrganisation } from '../fakes/xero/fake-organisation.ts';
-import type { TestOwner } from './test-owner.ts';
 
 /** Uses the Xero routes as an owner does, with a new organisation in the fake Xero. */
 export class XeroDriver {

@@ -1,9 +1,9 @@
-import { buildItem, insertExpense, insertIssuedInvoice, insertPaymentFor } from '@trade-service/domain/testing';
 import { writeBusiness } from '../../apps/server/src/sync/write-business.ts';
 import { expect, test } from '../support/fixtures.ts';
 import type { PhoneDriver } from '../support/phone-driver.ts';
 import { connectXero, resetXero, submitConsent, syncNow, tapSyncNow } from '../support/xero-steps.ts';
 import { capturePage, captureScreen } from './capture.ts';
+import { buildItem, insertExpense, insertIssuedInvoice, insertPaymentFor } from '@trade-service/domain/testing';
 
 const LONG_NAME = 'The Owners Corporation of Strata Plan 104729, Harbourside Residences at Pyrmont';
 

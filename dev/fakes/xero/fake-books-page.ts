@@ -1,10 +1,10 @@
-import { getLocalDate } from '@trade-service/domain';
 import type { FastifyInstance } from 'fastify';
 import { html } from 'ghtml';
 import { sendPage } from '../../../apps/server/src/pages/configure-public-pages.ts';
 import { renderPage } from '../../../apps/server/src/pages/render-page.ts';
 import type { FakeOrganisation } from './fake-organisation.ts';
 import type { FakeXero } from './fake-xero.ts';
+import { getLocalDate } from '@trade-service/domain';
 
 /** A page that shows what each organisation holds, and reconciles an unpaid invoice as an accountant would. */
 export function registerFakeBooksPage(app: FastifyInstance, xero: FakeXero): void {

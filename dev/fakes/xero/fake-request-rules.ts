@@ -1,8 +1,8 @@
-import { addMinutes } from '@trade-service/domain';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { findRequestGrant } from './fake-identity-routes.ts';
 import type { FakeOrganisation } from './fake-organisation.ts';
 import type { FakeXero } from './fake-xero.ts';
+import { addMinutes } from '@trade-service/domain';
 
 export const ACCOUNTING_PREFIX = '/api.xro/2.0';
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { addMinutes } from '@trade-service/domain';
 import type { Clock } from '../../../apps/server/src/services/services.ts';
 import { FakeOrganisation } from './fake-organisation.ts';
+import { addMinutes } from '@trade-service/domain';
 
 export const FAKE_XERO_CREDENTIALS = { clientId: 'fake-xero-client', clientSecret: 'fake-xero-secret' };
 

@@ -1,16 +1,17 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { press, pressLabelled, renderDemoApp, type TestDevice } from '../../../test/render-app.tsx';
 
-declare const nodeFetch: (url: string, request?: object) => Promise<{ text(): Promise<string> }>;
+declare const nodeFetch: (url: string, request: object) => Promise<{ text(): Promise<string> }>;
 
 /** Taps Connect Xero, and allows every organisation on the consent page that the browser was given. */
 async function allowAccess({ services }: TestDevice): Promise<void> {
   await press('Connect Xero');
   await waitFor(() => expect(services.browser.open).toHaveBeenCalled());
   const consentUrl = String(jest.mocked(services.browser.open).mock.lastCall?.[0]);
-  const choice = /value="([^"]+)">Allow all/.exec(await (await nodeFetch(consentUrl)).text())?.[1];
+  const { signal } = new AbortController();
+  const choice = /value="([^"]+)">Allow all/.exec(await (await nodeFetch(consentUrl, { signal })).text())?.[1];
   const headers = { 'content-type': 'application/x-www-form-urlencoded' };
-  await (await nodeFetch(consentUrl, { method: 'POST', headers, body: `choice=${choice}` })).text();
+  await (await nodeFetch(consentUrl, { method: 'POST', signal, headers, body: `choice=${choice}` })).text();
 }
 
 beforeEach(async () => {

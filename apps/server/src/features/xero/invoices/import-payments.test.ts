@@ -62,7 +62,7 @@ test('an invoice reconciled in Xero gets no reminder', async ({ xero, owner, ser
 
 test('payments on several pages of results all come back', async ({ xero, owner }) => {
   const invoices = [];
-  for (const _index of range(5)) invoices.push(await owner.write(insertIssuedInvoice));
+  while (invoices.length < 5) invoices.push(await owner.write(insertIssuedInvoice));
   await xero.sync();
   xero.organisation.maxPageSize = 2;
   for (const { number } of invoices)
