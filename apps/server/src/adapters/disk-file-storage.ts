@@ -1,9 +1,9 @@
-import { mkdir, readdir, readFile, rm } from 'node:fs/promises';
+import { randomInt } from 'node:crypto';
+import { mkdir, open, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname, join, relative } from 'node:path';
-import writeFileAtomic from 'write-file-atomic';
 import type { FileStorage } from '../services/file-storage.ts';
 
-/** write-file-atomic names an unfinished file `<path>.<decimal hash>`. */
+/** An unfinished file is named `<path>.<random integer>`, and a killed process can leave one behind. */
 const TEMPORARY_FILE_PATTERN = /\.\d+$/;
 
 function isNotFoundError(error: unknown): boolean {
@@ -24,7 +24,7 @@ export function createDiskFileStorage(rootDirectory: string): FileStorage {
     async write(businessId, path, content) {
       const filePath = join(rootDirectory, businessId, path);
       await mkdir(dirname(filePath), { recursive: true, mode: 0o700 });
-      await writeFileAtomic(filePath, content);
+      await writeFileAtomically(filePath, content);
     },
 
     async list(businessId) {
@@ -47,4 +47,27 @@ export function createDiskFileStorage(rootDirectory: string): FileStorage {
       await rm(join(rootDirectory, businessId), { recursive: true, force: true });
     },
   };
+}
+
+// The write-file-atomic package ignores a short write, so on a full disk it stores a truncated file and reports success.
+async function writeFileAtomically(filePath: string, content: Buffer): Promise<void> {
+  const temporaryPath = `${filePath}.${randomInt(2 ** 47)}`;
+  try {
+    await writeFile(temporaryPath, content, { flush: true });
+    await rename(temporaryPath, filePath);
+  } finally {
+    await rm(temporaryPath, { force: true });
+  }
+  await flushDirectory(dirname(filePath));
+}
+
+/** Makes a rename in `directoryPath` survive a power failure. Windows cannot flush a directory. */
+async function flushDirectory(directoryPath: string): Promise<void> {
+  if (process.platform === 'win32') return;
+  const directory = await open(directoryPath);
+  try {
+    await directory.sync();
+  } finally {
+    await directory.close();
+  }
 }
