@@ -19,7 +19,18 @@ export interface TaskQueue {
   stop(): Promise<void>;
 }
 
-const retryOptions = { retryLimit: 12, retryDelay: 5, retryBackoff: true };
+const queueOptions = {
+  retryLimit: 12,
+  retryDelay: 5,
+  retryBackoff: true,
+  // A task whose process was killed stops its heartbeat, and is retried at pg-boss's next check, within a minute.
+  heartbeatSeconds: 30,
+  // Only a handler that hangs in a live process reaches this. A first Xero sync can exceed the default of 15 minutes.
+  expireInSeconds: 60 * 60,
+};
+
+// A business gets one of a queue's workers at a time, so its backlog or slow provider leaves the rest to the others.
+const workerOptions = { localConcurrency: 4, localGroupConcurrency: 1, burstWhenBatchFull: true };
 
 const startDelaySeconds: Record<TaskName, number> = {
   emailBankDetailsChange: 0,
@@ -42,19 +53,21 @@ export async function startTaskQueue(databaseUrl: string, logger: Logger): Promi
   const boss = new PgBoss({ connectionString: databaseUrl, max: 3 });
   boss.on('error', (error) => logger.error({ err: error }, 'Task queue failed'));
   await boss.start();
-  for (const name of Object.keys(startDelaySeconds)) await boss.createQueue(name, retryOptions);
+  for (const name of Object.keys(startDelaySeconds)) await boss.createQueue(name, queueOptions);
 
   return {
     async enqueue(transaction, businessId, task) {
-      const options = { startAfter: startDelaySeconds[task.name], db: fromKysely(transaction.withoutPlugins()) };
+      const options = {
+        startAfter: startDelaySeconds[task.name],
+        group: { id: businessId },
+        db: fromKysely(transaction.withoutPlugins()),
+      };
       await boss.send(task.name, { ...task, businessId }, options);
     },
 
     async startWorker<Name extends TaskName>(name: Name, handle: (task: QueuedTask<Name>) => Promise<void>) {
-      // A worker takes one task at a time, and otherwise waits for its next poll before taking another.
-      const workerId: string = await boss.work<QueuedTask<Name>>(name, async (queuedTasks) => {
+      await boss.work<QueuedTask<Name>>(name, workerOptions, async (queuedTasks) => {
         for (const { data } of queuedTasks) await handle(data);
-        boss.notifyWorker(workerId);
       });
     },
 
@@ -64,7 +77,7 @@ export async function startTaskQueue(databaseUrl: string, logger: Logger): Promi
     },
 
     async schedule(name, cron, handle) {
-      await boss.createQueue(name, retryOptions);
+      await boss.createQueue(name, queueOptions);
       await boss.schedule(name, cron);
       await boss.work(name, { pollingIntervalSeconds: 30 }, handle);
     },
