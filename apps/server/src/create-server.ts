@@ -1,5 +1,6 @@
 import type { Logger } from 'pino';
 import { connectDatabase } from './database/connect-database.ts';
+import { createKeyedMutex } from './database/keyed-mutex.ts';
 import { migrateDatabase } from './database/migrate-database.ts';
 import { createTokenCipher } from './database/token-cipher.ts';
 import type { Dependencies, MapTiles } from './dependencies.ts';
@@ -57,6 +58,7 @@ export async function createServer({
     database,
     taskQueue,
     changeListener,
+    rowLockMutex: createKeyedMutex(),
     tokenCipher,
     logger,
   };

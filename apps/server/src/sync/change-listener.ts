@@ -22,7 +22,12 @@ export async function startChangeListener(databaseUrl: string, logger: Logger): 
   const notifyAll = (): void => emitter.eventNames().forEach((businessId) => emitter.emit(businessId));
 
   async function connectClient(): Promise<void> {
-    client = new pg.Client({ connectionString: databaseUrl, keepAlive: true });
+    client = new pg.Client({
+      connectionString: databaseUrl,
+      keepAlive: true,
+      keepAliveInitialDelayMillis: 30_000,
+      connectionTimeoutMillis: 10_000,
+    });
     client.on('notification', ({ payload = '' }) => emitter.emit(payload));
     client.on('error', logError);
     client.once('end', () => {
