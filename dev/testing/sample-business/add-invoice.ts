@@ -1,0 +1,80 @@
+import { randomUUID } from 'node:crypto';
+import type { SampleContext, Site } from './sample-context.ts';
+import {
+  addDays,
+  calculateTotals,
+  getSeller,
+  type DocumentContent,
+  type Invoice,
+  type Job,
+} from '@trade-service/domain';
+
+interface InvoiceOptions {
+  job: Job;
+  content: DocumentContent;
+  site: Site;
+  sequence: number;
+  completedAt: string;
+  date: string;
+  ageDays: number;
+}
+
+/** Adds the invoice of a completed job, with its delivery and payment. Only those of the last month can be unpaid. */
+export function addInvoice(
+  { random, rows, business }: SampleContext,
+  { job, content, site, sequence, completedAt, date, ageDays }: InvoiceOptions,
+): void {
+  const id = randomUUID();
+  const { totalCents } = calculateTotals({ ...content, gstRegistered: business.gstRegistered });
+  const status = random.pickItem<Invoice['status']>(
+    ageDays < 30 ? ['sent', 'partially_paid', 'paid', 'paid', 'paid', 'paid', 'paid'] : ['paid'],
+  );
+  const paidCents = status === 'sent' ? 0 : Math.round(totalCents / (status === 'paid' ? 1 : 2));
+  const { name, email, phone } = site.client;
+
+  rows.invoices.push({
+    ...content,
+    id,
+    status,
+    totalCents,
+    paidCents,
+    jobId: job.id,
+    visitIds: [],
+    stage: null,
+    deductions: [],
+    adjustedCents: 0,
+    shouldAddPaymentLink: false,
+    paymentLinkUrl: null,
+    voidedAt: null,
+    createdAt: completedAt,
+    number: `B-${sequence}`,
+    publicToken: randomUUID(),
+    issueDate: date,
+    dueDate: addDays(date, 7),
+    seller: getSeller(business),
+    buyer: { name, address: site.location.address },
+  });
+  rows.deliveries.push({
+    id: randomUUID(),
+    documentTable: 'invoices',
+    documentId: id,
+    purpose: 'document',
+    channel: email ? 'email' : 'sms',
+    recipient: email ?? String(phone),
+    ...(random.isWithin(2)
+      ? { status: 'failed', failureCode: 'not_delivered' }
+      : { status: 'sent', failureCode: null }),
+    createdAt: completedAt,
+  });
+  if (paidCents === 0) return;
+
+  rows.payments.push({
+    id: randomUUID(),
+    invoiceId: id,
+    amountCents: paidCents,
+    method: random.pickItem(['transfer', 'transfer', 'cash'] as const),
+    receivedAt: completedAt,
+    reversedPaymentId: null,
+    externalRef: null,
+  });
+}
