@@ -1,4 +1,23 @@
+import { sortBy } from 'es-toolkit/array';
 import type { Rows, TableName } from '@trade-service/domain';
 
-/** Returns one of a phone's rows, or undefined if the table is empty. */
-export type PickRow = <Table extends TableName>(table: Table) => Rows[Table] | undefined;
+export type RowsByTable = Record<string, { id: string }[]>;
+
+/** Returns one of the rows that pass `isEligible`, or undefined if there is none. */
+export type PickRow = <Table extends TableName>(
+  table: Table,
+  isEligible?: (row: Rows[Table]) => boolean,
+) => Rows[Table] | undefined;
+
+/** The picker chooses among a table's first three rows, so that two phones often edit the same one. */
+export function createRowPicker(rowsByTable: RowsByTable, choice: number): PickRow {
+  return <Table extends TableName>(table: Table, isEligible: (row: Rows[Table]) => boolean = () => true) => {
+    const rows = (rowsByTable[table] as Rows[Table][]).filter(isEligible);
+    return sortBy(rows, [getSortKey])[choice % Math.min(rows.length, 3)];
+  };
+}
+
+// Ids and tokens are random, so rows are ordered by their other fields to make a seed repeatable.
+function getSortKey(row: object): string {
+  return JSON.stringify(row).replace(/[\da-f-]{36}|Token":"[^"]+/g, '');
+}

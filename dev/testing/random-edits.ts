@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import * as fc from 'fast-check';
-import type { PickRow } from './pick-row.ts';
+import { createRowPicker, type PickRow } from './pick-row.ts';
 import { buildRandomProjectInputs } from './random-inputs/projects.ts';
 import { buildRandomExpenseInputs } from './random-inputs/expenses.ts';
 import { buildRandomJobRecordInputs } from './random-inputs/job-records.ts';
@@ -10,16 +10,15 @@ import { buildRandomFormInputs } from './random-inputs/forms.ts';
 import type { TestPhone } from './test-phone.ts';
 import {
   addMinutes,
+  getOverpaidCents,
   getSavedItemFields,
   hashContent,
   hashItems,
   phoneMutations,
   type MutationInput,
   type MutationName,
-  type Rows,
   buildOneOffSchedule,
   toVisitReference,
-  type TableName,
 } from '@trade-service/domain';
 import {
   buildClientInput,
@@ -46,15 +45,7 @@ export const editArbitrary: fc.Arbitrary<RandomEdit> = fc.record({
 
 /** Makes an edit to the rows that `phone` has. If it lacks a row that the edit needs, it adds a client instead. */
 export async function makeRandomEdit(phone: TestPhone, { name, choice }: RandomEdit): Promise<void> {
-  const rowsByTable = await phone.getAllRows();
-  function pickRow<Table extends TableName>(table: Table): Rows[Table] | undefined {
-    // Ids are random, so rows are ordered by their other fields to make a seed repeatable.
-    const getSortKey = (row: object): string => JSON.stringify(row).replace(/[\da-f-]{36}/g, '');
-    const rows = (rowsByTable[table] ?? []).sort((left, right) => getSortKey(left).localeCompare(getSortKey(right)));
-    return rows[choice % Math.min(rows.length, 3)] as Rows[Table] | undefined;
-  }
-
-  const input = buildInputs(pickRow, choice)[name];
+  const input = buildInputs(createRowPicker(await phone.getAllRows(), choice), choice)[name];
   if (input) await phone.mutate(name, input);
   else await phone.mutate('createClient', buildClientInput({ name: `Client ${choice}` }));
 }
@@ -68,6 +59,12 @@ function buildInputs(pickRow: PickRow, choice: number): { [Name in MutationName]
     pickRow('visits'),
   ];
   const [invoice, payment] = [pickRow('invoices'), pickRow('payments')];
+  const requestedVisit = pickRow('visits', ({ requestedTime }) => requestedTime !== null);
+  const [voidInvoice, overpaidInvoice] = [
+    pickRow('invoices', ({ status }) => status === 'void'),
+    pickRow('invoices', (row) => getOverpaidCents(row) > 0),
+  ];
+  const notification = pickRow('notifications');
   const text = `Text ${choice}`;
   const savedItem = pickRow('savedItems');
   const savedItemFields = getSavedItemFields(buildItem({ description: text }), 'exclusive');
@@ -113,9 +110,12 @@ function buildInputs(pickRow: PickRow, choice: number): { [Name in MutationName]
     addVisit: job && { ...times, visitId: randomUUID(), jobId: job.id },
     moveVisits: visitInput && { moves: [{ ...visitInput, ...times }] },
     undoVisitMoves: visit && { priorVisits: [{ ...visit, ...times }] },
-    acceptRequestedTime: visit && { visitId: visit.id, requestedTime: visit.requestedTime ?? times.startAt },
+    acceptRequestedTime: requestedVisit && {
+      visitId: requestedVisit.id,
+      requestedTime: requestedVisit.requestedTime ?? times.startAt,
+    },
     endSeries: job && { jobId: job.id },
-    markNotificationsRead: { notificationIds: [] },
+    markNotificationsRead: notification && { notificationIds: [notification.id] },
     createInvoice: content && {
       ...content,
       invoiceId: randomUUID(),
@@ -126,7 +126,7 @@ function buildInputs(pickRow: PickRow, choice: number): { [Name in MutationName]
     updateInvoice: invoice && { invoiceId: invoice.id, changes, baseItemsHash: hashItems(invoice.items) },
     deleteInvoice: invoice && { invoiceId: invoice.id },
     voidInvoice: invoice && { invoiceId: invoice.id },
-    reissueInvoice: invoice && { invoiceId: invoice.id },
+    reissueInvoice: voidInvoice && { invoiceId: voidInvoice.id },
     recordPayment: invoice && {
       paymentId: randomUUID(),
       invoiceId: invoice.id,
@@ -136,9 +136,9 @@ function buildInputs(pickRow: PickRow, choice: number): { [Name in MutationName]
       contentHash: hashContent(invoice, true),
     },
     reversePayment: payment && { paymentId: payment.id },
-    recordRefund: invoice && {
+    recordRefund: overpaidInvoice && {
       paymentId: randomUUID(),
-      invoiceId: invoice.id,
+      invoiceId: overpaidInvoice.id,
       amountCents: choice + 1,
       method: 'cash',
     },

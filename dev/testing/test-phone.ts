@@ -13,6 +13,7 @@ import { createMemoryFileStorage } from '../fakes/node/memory-file-storage.ts';
 import { createSqliteOpener } from '../fakes/node/node-sqlite.ts';
 import type { TestOwner } from './test-owner.ts';
 import {
+  addMinutes,
   tableNames,
   type MutationInput,
   type MutationName,
@@ -33,6 +34,8 @@ export const loseResponse: Fetch = async (url, options) => {
 export class TestPhone {
   /** Each request takes the first of these in place of `fetch`, until none are left. */
   nextFetches: Fetch[] = [];
+  /** How far the phone's clock is ahead of the connection's. */
+  clockOffsetMinutes = 0;
   hasSessionExpired = false;
   account!: Account;
   private readonly options: Pick<AccountOptions, 'services' | 'session'>;
@@ -43,7 +46,7 @@ export class TestPhone {
     const services: AccountOptions['services'] = {
       serverUrl,
       fetch: (url, options) => (this.nextFetches.shift() ?? fetch)(url, options),
-      clock,
+      clock: { now: () => addMinutes(clock.now(), this.clockOffsetMinutes) },
       createId: randomUUID,
       fileStorage: createMemoryFileStorage(),
     };

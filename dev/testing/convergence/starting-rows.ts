@@ -1,0 +1,24 @@
+import { randomUUID } from 'node:crypto';
+import { runMutation, type MutationContext } from '@trade-service/domain';
+import {
+  buildExpenseInput,
+  buildItem,
+  buildSeriesSchedule,
+  insertDraftInvoice,
+  insertDraftQuote,
+  insertIssuedInvoice,
+  insertJob,
+  insertSentQuote,
+} from '@trade-service/domain/testing';
+
+/** Inserts rows that both phones have from the start, so that their edits conflict. */
+export async function insertStartingRows(context: MutationContext): Promise<void> {
+  const { id: jobId, clientId } = await insertJob(context, buildSeriesSchedule('FREQ=WEEKLY;COUNT=3'));
+  await runMutation(context, 'addJobItem', { jobId, item: buildItem({ description: 'Valve', kind: 'material' }) });
+  await runMutation(context, 'createProject', { projectId: randomUUID(), clientId, name: 'Bathroom' });
+  await runMutation(context, 'createExpense', buildExpenseInput());
+  await insertDraftQuote(context, { clientId, title: 'Draft quote' });
+  await insertSentQuote(context, { clientId, title: 'Sent quote' });
+  await insertDraftInvoice(context, { clientId, title: 'Draft invoice' });
+  await insertIssuedInvoice(context, { clientId, title: 'Issued invoice' });
+}
