@@ -142,7 +142,7 @@ test('a missing PDF is rendered again from the frozen data', async ({ server, ow
   const invoice = await owner.write(insertDraftInvoice);
   await owner.send('invoices', invoice);
   await owner.write((context) => updateBusiness(context, { changes: { name: 'Bay Plumbing', gstRegistered: false } }));
-  await rm(join(server.storageDirectory, owner.businessId, 'invoices', `${invoice.id}.pdf`));
+  await rm(join(server.storageDirectory, owner.businessId, 'invoices', `${invoice.id}-INV-0001.pdf`));
 
   const response = await owner.request('GET', `/api/invoices/${invoice.id}/pdf`);
 
