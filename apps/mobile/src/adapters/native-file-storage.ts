@@ -9,8 +9,13 @@ export const nativeFileStorage: FileStorage = {
     // The name is unique because two writes to one path can overlap.
     const partialFile = new File(Paths.document, `${path}.${randomUUID()}.partial`);
     partialFile.create({ intermediates: true, overwrite: true });
-    await partialFile.write(content);
-    await partialFile.move(file, { overwrite: true });
+    try {
+      await partialFile.write(content);
+      await partialFile.move(file, { overwrite: true });
+    } catch (error) {
+      if (partialFile.exists) partialFile.delete();
+      throw error;
+    }
     return file.uri;
   },
 
