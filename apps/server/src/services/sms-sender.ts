@@ -6,6 +6,8 @@ export interface Sms {
   /** Set on a message to a client, so that a later failure can be traced to it. */
   deliveryKey?: DeliveryKey;
   body: string;
+  /** How long the message may wait in the provider's queue before it fails. Defaults to the provider's 10 hours. */
+  validityMinutes?: number;
 }
 
 export interface SmsSender {
