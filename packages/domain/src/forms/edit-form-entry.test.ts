@@ -43,6 +43,21 @@ test.each([
   expect(await getEntry()).toMatchObject({ completedAt: TEST_NOW, answers: { [fieldId]: answer } });
 });
 
+test.each([
+  [true, true],
+  [false, undefined],
+])('answering %s after a No was signed sets hasLaterChanges to %s', async (answer, hasLaterChanges) => {
+  const signatureField = buildFormField('signature');
+  const { mutate, getEntry } = await createForm('yes_no', [signatureField]);
+  const signature = { fileId: createId(), signedAt: TEST_NOW };
+  await mutate('answerFormField', { answer: false });
+  await mutate('answerFormField', { fieldId: signatureField.id, answer: signature });
+
+  await mutate('answerFormField', { answer });
+
+  expect((await getEntry()).answers[signatureField.id]).toEqual({ ...signature, hasLaterChanges });
+});
+
 test.each(['checkbox', 'yes_no', 'text', 'number', 'photo', 'signature'] as const)(
   'an unanswered required %s field blocks completion',
   async (type) => {

@@ -1,4 +1,5 @@
 import { omit } from 'es-toolkit/object';
+import { isEqual } from 'es-toolkit/predicate';
 import { z } from 'zod';
 import { getBuyer } from '../documents/parties.ts';
 import { DomainError } from '../errors/domain-error.ts';
@@ -10,10 +11,12 @@ import {
   answerSchemas,
   countPhotos,
   getPhotoIds,
+  getSignature,
   listMissingFields,
   MAX_FORM_PHOTO_COUNT,
   singleAnswerSchema,
   type FormAnswer,
+  type FormAnswers,
 } from './form-answers.ts';
 import {
   buildBlankEntry,
@@ -129,12 +132,26 @@ async function getEditablePhotos(store: Store, input: FieldInput): Promise<{ ent
 }
 
 async function writeAnswer(store: Store, entry: FormEntry, fieldId: string, answer: FormAnswer | null): Promise<void> {
-  const answers = answer === null ? omit(entry.answers, [fieldId]) : { ...entry.answers, [fieldId]: answer };
+  if (isEqual(entry.answers[fieldId] ?? null, answer)) return;
+  const answers: FormAnswers = { ...omit(entry.answers, [fieldId]), ...flagSignaturesBelow(entry, fieldId) };
+  if (answer !== null) answers[fieldId] = answer;
   const byteCount = countJsonBytes({ ...entry, answers });
   if (byteCount > limits.mutationBytes) {
     throw new DomainError('too_large', `Entry has ${byteCount} bytes; expected at most ${limits.mutationBytes}`);
   }
   await store.update('formEntries', entry.id, { answers });
+}
+
+/** Returns the signatures that covered the field's previous answer. One signature does not cover another. */
+function flagSignaturesBelow({ fields, answers }: FormEntry, fieldId: string): FormAnswers {
+  const fieldIndex = fields.findIndex(({ id }) => id === fieldId);
+  const flaggedSignatures: FormAnswers = {};
+  if (fields[fieldIndex]?.type === 'signature') return flaggedSignatures;
+  for (const { id } of fields.slice(fieldIndex + 1)) {
+    const signature = getSignature(answers[id]);
+    if (signature) flaggedSignatures[id] = { ...signature, hasLaterChanges: true };
+  }
+  return flaggedSignatures;
 }
 
 function assertNotCompleted({ id, completedAt }: FormEntry): void {

@@ -6,9 +6,16 @@ import type { FormField } from './form-template.ts';
 
 export const MAX_FORM_PHOTO_COUNT = 60;
 
+export const LATER_CHANGES_WORDING = 'Answers above were changed after signing.';
+
 const READING_PATTERN = /^-?(\d{1,9}|\d{1,3}(,\d{3}){1,2})?(\.\d{0,6})?$/;
 
-const signatureSchema = z.object({ fileId: idSchema, signedAt: instantSchema });
+const signatureSchema = z.object({
+  fileId: idSchema,
+  signedAt: instantSchema,
+  /** Set once an answer above the signature has changed. Signing again clears it. */
+  hasLaterChanges: z.literal(true).optional(),
+});
 export type Signature = z.infer<typeof signatureSchema>;
 
 /** The answer that each type of field takes. A photo field's list is edited one photo at a time. */

@@ -1,4 +1,4 @@
-import { formatDayAndTime, type Signature } from '@trade-service/domain';
+import { formatDayAndTime, LATER_CHANGES_WORDING, type Signature } from '@trade-service/domain';
 import { lightColors, radii, spacing } from '@trade-service/theme';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -66,6 +66,7 @@ export function SignatureView({ label, signature, trailing }: SignatureViewProps
       <View style={styles.caption}>
         <Text variant="secondary" color="textSecondary" style={styles.captionText}>
           Signed {formatDayAndTime(signature.signedAt, timezone)}
+          {signature.hasLaterChanges && `\n${LATER_CHANGES_WORDING}`}
         </Text>
         {trailing}
       </View>
