@@ -81,7 +81,7 @@ export function CompletedEntryView(detail: EntryDetail): ReactElement {
         <SheetGate onClose={() => setIsEmailing(false)}>
           <EmailReportModal
             formName={entry.name}
-            client={client}
+            client={client.name === entry.subject?.client.name ? client : null}
             onSend={emailReport}
             onClose={() => setIsEmailing(false)}
           />

@@ -18,7 +18,8 @@ const recipientFormSchema = emailFormReportRequestSchema.pick({ recipient: true 
 
 interface EmailReportModalProps {
   formName: string;
-  client: Client;
+  /** Null if the job has moved to another client since the form was completed. */
+  client: Client | null;
   onSend: (recipient: string) => Promise<void>;
   onClose: () => void;
 }
@@ -27,7 +28,7 @@ interface EmailReportModalProps {
 export function EmailReportModal({ formName, client, onSend, onClose }: EmailReportModalProps): ReactElement {
   const form = useForm({
     resolver: zodResolver(recipientFormSchema),
-    defaultValues: { recipient: client.email ?? '' },
+    defaultValues: { recipient: client?.email ?? '' },
   });
   return (
     <FormModal
@@ -42,8 +43,8 @@ export function EmailReportModal({ formName, client, onSend, onClose }: EmailRep
         name="recipient"
         label="To"
         kind="email"
-        hint={hasInvalidEmail(client) ? `${client.email} bounced last time.` : undefined}
-        autoFocus={client.email === null}
+        hint={client && hasInvalidEmail(client) ? `${client.email} bounced last time.` : undefined}
+        autoFocus={!client?.email}
       />
       <Card>
         <Row
