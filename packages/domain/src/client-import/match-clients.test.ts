@@ -26,8 +26,16 @@ test('names in another script stay distinct', () => {
   expect(createClientIndex([{ ...blank, name: '王伟' }]).findSamePerson({ ...blank, name: '李娜' })).toBeUndefined();
 });
 
-test('findSharedContact names the shared detail', () => {
-  const match = createClientIndex([renee]).findSharedContact({ ...blank, name: 'Jo Wu', email: renee.email });
+test('a namesake with a detail that the client lacks is similar, and not a duplicate', () => {
+  const client = { ...blank, phone: renee.phone };
+  const index = createClientIndex([client]);
+  const namesake = { ...blank, email: 'other@example.com' };
+
+  expect([index.findDuplicate(namesake), index.findSimilar(namesake)]).toEqual([undefined, { client, reason: 'name' }]);
+});
+
+test('findSimilar names the shared detail', () => {
+  const match = createClientIndex([renee]).findSimilar({ ...blank, name: 'Jo Wu', email: renee.email });
 
   expect(match).toEqual({ client: renee, reason: 'email' });
 });

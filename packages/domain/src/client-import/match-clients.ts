@@ -20,8 +20,10 @@ export interface ClientIndex<Client> {
   add(client: Client): void;
   /** Returns a client with the same name and no evidence of being someone else. */
   findSamePerson(identity: ClientIdentity): Client | undefined;
-  /** Returns a client with the same phone or email, whatever their name. */
-  findSharedContact(identity: ClientIdentity): ClientMatch<Client> | undefined;
+  /** Like `findSamePerson`, but a name alone is not enough if `identity` has a phone, an email or an address. */
+  findDuplicate(identity: ClientIdentity): Client | undefined;
+  /** Returns a client with the same phone or email, whatever their name, or else the result of `findSamePerson`. */
+  findSimilar(identity: ClientIdentity): ClientMatch<Client> | undefined;
 }
 
 /** Bounds the comparisons for a name that thousands of clients share, such as "Tenant". */
@@ -36,7 +38,7 @@ export function createClientIndex<Client extends ClientIdentity>(clients: Client
     add(client) {
       const name = normalizeName(client.name);
       for (const contact of listContacts(client)) clientsByContact.set(contact, client);
-      for (const detail of [...listContacts(client), ...client.addresses.map(normalizeText)]) {
+      for (const detail of listDetails(client)) {
         clientsByNameAndDetail.set(`${name}\n${detail}`, client);
       }
       const namesakes = namesakesByName.get(name) ?? [];
@@ -51,8 +53,18 @@ export function createClientIndex<Client extends ClientIdentity>(clients: Client
       return findByDetails(listContacts(identity))[0] ?? namesakes.find((client) => !hasConflict(identity, client));
     },
 
-    findSharedContact(identity) {
-      const [client] = listContacts(identity).flatMap((contact) => clientsByContact.get(contact) ?? []);
+    findDuplicate(identity) {
+      const client = index.findSamePerson(identity);
+      const details = listDetails(identity);
+      const isConfirmed =
+        client && (details.length === 0 || listDetails(client).some((detail) => details.includes(detail)));
+      return isConfirmed ? client : undefined;
+    },
+
+    findSimilar(identity) {
+      const [client = index.findSamePerson(identity)] = listContacts(identity).flatMap(
+        (contact) => clientsByContact.get(contact) ?? [],
+      );
       const reason = client && getMatchReason(identity, client);
       return client && reason && { client, reason };
     },
@@ -78,6 +90,10 @@ export function isSameAddress(left: string, right: string): boolean {
 
 function listContacts({ phone, email }: ClientIdentity): string[] {
   return [phone, email?.toLowerCase()].filter((contact) => typeof contact === 'string');
+}
+
+function listDetails(identity: ClientIdentity): string[] {
+  return [...listContacts(identity), ...identity.addresses.map(normalizeText)];
 }
 
 function hasConflict(left: ClientIdentity, right: ClientIdentity): boolean {

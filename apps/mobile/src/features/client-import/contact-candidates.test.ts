@@ -30,6 +30,14 @@ test('a contact with no name is named by its number, and an empty one is left ou
   expect(candidates).toMatchObject([{ client: { name: '0491 571 491' } }]);
 });
 
+test('a second contact with the same name and mobile is marked as similar', async ({ phone }) => {
+  const contact = { name: 'Ben', phones: ['0491571491'] };
+
+  const candidates = await listCandidates(phone, contact, { ...contact, emails: ['ben@example.com'] });
+
+  expect(candidates.map(({ similarClient }) => similarClient?.reason)).toEqual([undefined, 'phone']);
+});
+
 test('a contact that two accounts hold is listed once', async ({ phone }) => {
   const candidates = await listCandidates(
     phone,

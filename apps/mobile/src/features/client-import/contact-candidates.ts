@@ -24,7 +24,7 @@ const CONTACTS_PER_TASK = 100;
 export interface ContactCandidate {
   client: ImportedClient;
   isExistingClient: boolean;
-  /** A client of another name with the same phone or email. */
+  /** A client, or an earlier contact, who may be the same person. */
   similarClient: ClientMatch<{ name: string }> | null;
   searchText: string;
 }
@@ -38,18 +38,22 @@ export async function listContactCandidates(
   const existingClients = await listExistingClients(reader);
   const existingIds = new Set(existingClients.map(({ id }) => id));
   const existingIndex = createClientIndex(existingClients);
+  const contactIndex = createClientIndex<ImportedClient>([]);
   // A contact that is stored in two accounts gets the same id twice, and is listed once.
   const candidatesById = new Map<string, ContactCandidate>();
 
   for (const contactChunk of chunk(contacts, CONTACTS_PER_TASK)) {
     for (const client of contactChunk.flatMap((contact) => toImportedClient(businessId, contact) ?? [])) {
       const { clientId, name, email, phone } = client;
+      if (candidatesById.has(clientId)) continue;
+      const samePerson = contactIndex.findSamePerson(client);
       candidatesById.set(clientId, {
         client,
-        isExistingClient: existingIds.has(clientId) || existingIndex.findSamePerson(client) !== undefined,
-        similarClient: existingIndex.findSharedContact(client) ?? null,
+        isExistingClient: existingIds.has(clientId) || existingIndex.findDuplicate(client) !== undefined,
+        similarClient: existingIndex.findSimilar(client) ?? (samePerson && contactIndex.findSimilar(client)) ?? null,
         searchText: normalizeText([name, email, phone, phone?.replace('+61', '0')].join(' ')),
       });
+      contactIndex.add(client);
     }
     await delay(0);
   }

@@ -37,7 +37,7 @@ export async function previewClientImport(
     const client = { ...details, clientId: getImportedClientId(businessId, details) };
     const { rowNumber, name } = client;
 
-    if (existingIds.has(client.clientId) || existingIndex.findSamePerson(client)) {
+    if (existingIds.has(client.clientId) || existingIndex.findDuplicate(client)) {
       preview.duplicates.push({ rowNumber, name, mergedRowNumber: null });
       continue;
     }
@@ -51,7 +51,7 @@ export async function previewClientImport(
     }
 
     fileIndex.add(client);
-    const match = existingIndex.findSharedContact(client);
+    const match = existingIndex.findSimilar(client);
     if (match) preview.similarClients.push({ client, existingName: match.client.name, reason: match.reason });
     else preview.newClients.push(client);
   }
