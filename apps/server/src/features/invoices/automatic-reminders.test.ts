@@ -85,6 +85,24 @@ test('no reminder is sent until the owner turns them on', async ({ server, owner
   expect(await countReminders(owner, invoice)).toBe(0);
 });
 
+test('no reminder is sent for an invoice that was voided in Xero', async ({ server, owner }) => {
+  const invoice = await sendInvoice(owner);
+  const record = { recordKind: 'invoice', recordId: invoice.id, recordName: 'INV-0001' } as const;
+  await owner.write(({ store, createdAt }) =>
+    store.insert('xeroProblems', {
+      ...record,
+      id: invoice.id,
+      cause: { code: 'voided_in_xero' },
+      isDismissed: false,
+      createdAt,
+    }),
+  );
+
+  await runReminders(server, owner, '2027-01-22');
+
+  expect(await countReminders(owner, invoice)).toBe(0);
+});
+
 test('no reminder follows payment', async ({ server, owner }) => {
   const invoice = await sendInvoice(owner);
   await owner.write((context) => insertPaymentFor(context, invoice, 11_000));
