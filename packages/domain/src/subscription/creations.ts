@@ -15,7 +15,7 @@ const lapseRules: Record<MutationName, 'blocked' | 'allowed'> = {
   createJob: 'blocked',
   createProject: 'blocked',
   createInvoice: 'blocked',
-  reissueInvoice: 'blocked',
+
   createStageInvoice: 'blocked',
   createFormTemplate: 'blocked',
   createExpense: 'blocked',
@@ -55,6 +55,7 @@ const lapseRules: Record<MutationName, 'blocked' | 'allowed'> = {
   updateInvoice: 'allowed',
   deleteInvoice: 'allowed',
   voidInvoice: 'allowed',
+  reissueInvoice: 'allowed',
   recordPayment: 'allowed',
   reversePayment: 'allowed',
   recordRefund: 'allowed',
