@@ -41,5 +41,8 @@ async function compressImage(asset: ImagePickerAsset): Promise<Bytes> {
     quality: 0.85,
     output: asset.mimeType === 'image/png' ? 'png' : 'jpg',
   });
-  return new File(uri).bytes();
+  const content = await new File(uri).bytes();
+  // Both are copies in the app's cache, which signing out and deleting the account do not erase.
+  for (const cachedUri of new Set([asset.uri, uri])) new File(cachedUri).delete();
+  return content;
 }
