@@ -6,6 +6,9 @@ import { calculateTotals } from '../money/calculate-totals.ts';
 import { splitByGstCode, sumPortions } from '../money/gst-portions.ts';
 import type { GstCode } from '../money/line-item.ts';
 import { listCashSales } from '../reports/cash-sales.ts';
+import { sumFigure, type FigureName } from '../reports/figures.ts';
+import { buildLedger } from '../reports/ledger.ts';
+import type { DateRange } from '../reports/report-period.ts';
 import { getPaymentKind, saleKindLabels, type InvoiceHistory } from '../reports/sale.ts';
 import { getLocalDate } from '../time/local-time.ts';
 import { defineAmountColumn, type CsvColumn } from './format-csv.ts';
@@ -18,7 +21,15 @@ const statusLabels: Record<Invoice['status'], string> = {
   void: 'Void',
 };
 
-export function listInvoiceColumns(business: Business): CsvColumn<Invoice>[] {
+export function listInvoiceColumns(business: Business, range: DateRange): CsvColumn<InvoiceHistory>[] {
+  const detailColumns = listInvoiceDetailColumns(business).map(({ heading, getCell }) => ({
+    heading,
+    getCell: ({ invoice }: InvoiceHistory) => getCell(invoice),
+  }));
+  return [...detailColumns, ...listAccrualColumns(business, range)];
+}
+
+function listInvoiceDetailColumns(business: Business): CsvColumn<Invoice>[] {
   function getCodeTotalCents(invoice: Invoice, gstCode: GstCode): number {
     const pricing = getInvoicePricing(invoice, business);
     const portions = splitByGstCode(pricing).filter(
@@ -46,6 +57,19 @@ export function listInvoiceColumns(business: Business): CsvColumn<Invoice>[] {
     defineAmountColumn('Adjusted', ({ adjustedCents }) => adjustedCents),
     defineAmountColumn('Paid', ({ paidCents }) => paidCents),
     defineAmountColumn('Balance', getBalanceCents),
+  ];
+}
+
+/** An invoice's effect on the accrual figures of `range`, without its adjustment notes. A void makes it 0 or negative. */
+function listAccrualColumns(business: Business, range: DateRange): CsvColumn<InvoiceHistory>[] {
+  function sumAccrualFigure(history: InvoiceHistory, figure: FigureName): number {
+    const records = { histories: [{ ...history, notes: [] }], expenses: [] };
+    return sumFigure(buildLedger(records, { business, basis: 'accrual', range }), figure);
+  }
+
+  return [
+    defineAmountColumn('Income on the accrual basis', (history) => sumAccrualFigure(history, 'income')),
+    defineAmountColumn('GST on the accrual basis', (history) => sumAccrualFigure(history, 'gstOnSales')),
   ];
 }
 

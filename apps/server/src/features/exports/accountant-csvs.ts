@@ -9,6 +9,7 @@ import {
   type DateRange,
   type Expense,
   type ExpenseCsvRow,
+  type Invoice,
   type InvoiceHistory,
 } from '@trade-service/domain';
 import { sql } from 'kysely';
@@ -20,21 +21,25 @@ export function listAccountantCsvs(database: Database, business: Business, range
   const businessId = business.id;
   const { startAt, endAt } = getInstantRange(range, business.timezone);
   const isIssuedInRange = sql<boolean>`issue_date between ${range.firstDate} and ${range.lastDate}`;
+  const isReceivedInRange = sql<boolean>`received_at >= ${startAt} and received_at < ${endAt}`;
+  const isPrepaidInRange = sql<boolean>`issue_date > ${range.lastDate} and id in (
+    select invoice_id from payments where business_id = ${businessId} and ${isReceivedInRange}
+  )`;
 
   return [
     {
       path: 'Invoices.csv',
       generateText: () =>
         generateCsv(
-          listInvoiceColumns(business),
+          listInvoiceColumns(business, range),
           generateRowPages(database, {
             businessId,
             table: 'invoices',
             sortField: 'number',
-            // An earlier invoice that was voided in the range reduces the range's accrual figures.
-            condition: sql<boolean>`(${isIssuedInRange} or voided_at >= ${startAt} and voided_at < ${endAt})`,
+            // A void of an earlier invoice, and a payment of a later one, change the range's accrual figures too.
+            condition: sql<boolean>`(${isIssuedInRange} or ${isPrepaidInRange} or voided_at >= ${startAt} and voided_at < ${endAt})`,
           }),
-          (invoices) => invoices,
+          (invoices) => loadHistories(database, businessId, invoices),
         ),
     },
     {
@@ -46,7 +51,7 @@ export function listAccountantCsvs(database: Database, business: Business, range
             businessId,
             table: 'payments',
             sortField: 'receivedAt',
-            condition: sql<boolean>`received_at >= ${startAt} and received_at < ${endAt}`,
+            condition: isReceivedInRange,
           }),
           (payments) => attachHistories(database, businessId, payments),
         ),
@@ -88,13 +93,19 @@ async function attachHistories<Row extends { invoiceId: string }>(
   rows: Row[],
 ): Promise<{ row: Row; history: InvoiceHistory }[]> {
   const invoiceIds = rows.map(({ invoiceId }) => invoiceId);
-  const histories = buildInvoiceHistories(
-    await listRowsIn(database, { businessId, table: 'invoices' }, 'id', invoiceIds),
-    await listRowsIn(database, { businessId, table: 'payments' }, 'invoiceId', invoiceIds),
-    await listRowsIn(database, { businessId, table: 'adjustmentNotes' }, 'invoiceId', invoiceIds),
-  );
+  const invoices = await listRowsIn(database, { businessId, table: 'invoices' }, 'id', invoiceIds);
+  const histories = await loadHistories(database, businessId, invoices);
   return rows.flatMap((row) =>
     histories.filter(({ invoice }) => invoice.id === row.invoiceId).map((history) => ({ row, history })),
+  );
+}
+
+async function loadHistories(database: Database, businessId: string, invoices: Invoice[]): Promise<InvoiceHistory[]> {
+  const invoiceIds = invoices.map(({ id }) => id);
+  return buildInvoiceHistories(
+    invoices,
+    await listRowsIn(database, { businessId, table: 'payments' }, 'invoiceId', invoiceIds),
+    await listRowsIn(database, { businessId, table: 'adjustmentNotes' }, 'invoiceId', invoiceIds),
   );
 }
 

@@ -98,6 +98,19 @@ describe("the accountant's archive", () => {
     ]);
   });
 
+  test("a void comes off the period's accrual GST", async ({ owner }) => {
+    await owner.write(async (context) => {
+      const earlierInvoice = await insertIssuedInvoice({ ...context, createdAt: '2026-12-01T00:00:00.000Z' });
+      await voidInvoice(context, { invoiceId: earlierInvoice.id });
+      await voidInvoice(context, { invoiceId: (await insertIssuedInvoice(context)).id });
+      await insertIssuedInvoice(context);
+    });
+
+    const rows = (await downloadArchive(owner, JANUARY)).readCsv('Invoices.csv');
+
+    expect(rows.map((row) => row['GST on the accrual basis'])).toEqual(['-10', '0', '10']);
+  });
+
   test('only the documents issued in the period have PDFs', async ({ owner }) => {
     await owner.write(async (context) => {
       await insertIssuedInvoice({ ...context, createdAt: '2026-12-01T00:00:00.000Z' });
