@@ -7,16 +7,26 @@ import { isGstWithinAmount } from './expense-gst.ts';
 import { expenseFieldsSchema, type ExpenseFields } from './expense.ts';
 
 export const deleteExpenseInputSchema = z.object({ expenseId: idSchema });
-export const createExpenseInputSchema = expenseFieldsSchema.extend({ expenseId: idSchema });
+export const createExpenseInputSchema = expenseFieldsSchema.extend({
+  expenseId: idSchema,
+  /** True if this undoes the deletion of `expenseId`, which keeps its GST whatever the registration is now. */
+  isRestored: z.boolean().optional(),
+});
 export const updateExpenseInputSchema = z.object({ expenseId: idSchema, changes: expenseFieldsSchema.partial() });
 
-/** Also undoes a deletion, when it is given the deleted expense's id. */
 export async function createExpense(
-  { store, createdAt }: MutationContext,
-  { expenseId, ...fields }: z.infer<typeof createExpenseInputSchema>,
+  { store, business, createdAt }: MutationContext,
+  { expenseId, isRestored, ...fields }: z.infer<typeof createExpenseInputSchema>,
 ): Promise<void> {
   assertValidAmounts(fields);
-  await store.insert('expenses', { ...fields, ...(await resolveLinks(store, fields)), id: expenseId, createdAt });
+  const gstCents = business.gstRegistered || isRestored ? fields.gstCents : 0;
+  await store.insert('expenses', {
+    ...fields,
+    ...(await resolveLinks(store, fields)),
+    gstCents,
+    id: expenseId,
+    createdAt,
+  });
 }
 
 export async function updateExpense(

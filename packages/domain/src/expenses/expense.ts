@@ -36,6 +36,7 @@ export const expenseFieldsSchema = z.object({
   date: dateSchema,
   /** Includes GST. Negative on a refund from the supplier. */
   amountCents: amountCentsSchema,
+  /** The GST that the business can claim, which is 0 if it was not registered at the time. */
   gstCents: amountCentsSchema,
   category: expenseCategorySchema,
   notes: textSchema,
@@ -48,10 +49,6 @@ export type ExpenseFields = z.infer<typeof expenseFieldsSchema>;
 export const expenseSchema = expenseFieldsSchema.extend({ id: idSchema, createdAt: instantSchema });
 export type Expense = z.infer<typeof expenseSchema>;
 
-/** A business that is not registered for GST cannot claim it back, so its cost includes the GST. */
-export function getExpenseCostCents(
-  { amountCents, gstCents }: Pick<Expense, 'amountCents' | 'gstCents'>,
-  gstRegistered: boolean,
-): number {
-  return gstRegistered ? amountCents - gstCents : amountCents;
+export function getExpenseCostCents({ amountCents, gstCents }: Pick<Expense, 'amountCents' | 'gstCents'>): number {
+  return amountCents - gstCents;
 }

@@ -212,6 +212,28 @@ describe('a series', () => {
     expect((await getMargin(context, job)).materialCents).toBe(1600);
   });
 
+  test('gives done visits a cost that is entered afterwards', async () => {
+    const context = await createTestContext();
+    const { job } = await insertDoneVisits(context, [{ ...chlorine, unitCostCents: undefined }], { doneCount: 2 });
+    await updateJob(context, { jobId: job.id, changes: { items: [chlorine] }, baseItemsHash: null });
+
+    expect((await getMargin(context, job)).materialCents).toBe(1600);
+  });
+
+  test('counts a receipt once when it is linked after the prices have changed', async () => {
+    const context = await createTestContext();
+    const { job } = await insertDoneVisits(context, [buildMaterial()], { doneCount: 1 });
+    await updateJob(context, {
+      jobId: job.id,
+      changes: { items: [buildMaterial(), buildItem()] },
+      baseItemsHash: null,
+    });
+
+    await linkFirstLine(context, job, (await insertReceipt(context, { jobId: job.id })).id);
+
+    expect((await getMargin(context, job)).costCents).toBe(40_000);
+  });
+
   test('has a linked receipt cover visits until its amount is used up', async () => {
     const context = await createTestContext();
     const { job } = await insertDoneVisits(context, [chlorine], { doneCount: 3 });
@@ -305,7 +327,7 @@ describe('a project', () => {
     await context.store.update('expenses', expense.id, { projectId, jobId: isOnJob ? job.id : null });
 
     const expenses = await context.store.list('expenses', 'projectId', projectId);
-    const margin = calculateProjectMargin([await getMargin(context, job)], expenses, true);
+    const margin = calculateProjectMargin([await getMargin(context, job)], expenses);
 
     expect(margin).toMatchObject({ incomeCents: 100_000, costCents: 40_000 });
   });

@@ -27,7 +27,6 @@ export interface JobMargin extends Margin {
 
 /** Returns the margin of each of `records.jobs`, in that order. */
 export function calculateJobMargins(records: MarginRecords, business: Business): JobMargin[] {
-  const { gstRegistered } = business;
   const sharesByJob = groupBy(listInvoiceShares(records, business), ({ jobId }) => jobId);
   const visitsByJob = groupBy(records.visits, ({ jobId }) => jobId);
   const expensesByJob = groupBy(records.expenses, ({ jobId }) => jobId ?? '');
@@ -36,8 +35,8 @@ export function calculateJobMargins(records: MarginRecords, business: Business):
     const invoiceShares = sharesByJob[job.id] ?? [];
     const expenses = expensesByJob[job.id] ?? [];
     const uses = listMaterialUses(job, visitsByJob[job.id] ?? [], invoiceShares);
-    const materials = priceMaterialUses(uses, expenses, gstRegistered);
-    return { ...calculateMargin({ invoiceShares, materials, expenses }, gstRegistered), job };
+    const materials = priceMaterialUses(uses, expenses);
+    return { ...calculateMargin({ invoiceShares, materials, expenses }), job };
   });
 }
 

@@ -22,9 +22,9 @@ export interface Margin extends MarginSources {
   marginPercent: number | null;
 }
 
-export function calculateMargin(sources: MarginSources, gstRegistered: boolean): Margin {
+export function calculateMargin(sources: MarginSources): Margin {
   const incomeCents = sumBy(sources.invoiceShares, (share) => share.incomeCents);
-  const expenseCents = sumBy(sources.expenses, (expense) => getExpenseCostCents(expense, gstRegistered));
+  const expenseCents = sumBy(sources.expenses, getExpenseCostCents);
   const materialCents = sumBy(sources.materials, ({ costCents, expense }) => (expense ? 0 : costCents));
   const costCents = expenseCents + materialCents;
   const profitCents = incomeCents - costCents;

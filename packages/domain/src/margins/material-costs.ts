@@ -45,7 +45,7 @@ export function listMaterialUses(job: Job, visits: Visit[], shares: InvoiceShare
  * Prices each use, and pairs it with its linked expense if that is among `expenses`. A series uses a line again on each
  * visit, so there a receipt covers visits only until its amount is used up.
  */
-export function priceMaterialUses(uses: MaterialUse[], expenses: Expense[], gstRegistered: boolean): MaterialCost[] {
+export function priceMaterialUses(uses: MaterialUse[], expenses: Expense[]): MaterialCost[] {
   const expensesById = new Map<string | undefined, Expense>(expenses.map((expense) => [expense.id, expense]));
   const usedCents = new Map<string, number>();
   return uses.map((use) => {
@@ -55,7 +55,7 @@ export function priceMaterialUses(uses: MaterialUse[], expenses: Expense[], gstR
 
     const previousCents = usedCents.get(expense.id) ?? 0;
     usedCents.set(expense.id, previousCents + costCents);
-    return { ...use, costCents, expense: previousCents < getExpenseCostCents(expense, gstRegistered) ? expense : null };
+    return { ...use, costCents, expense: previousCents < getExpenseCostCents(expense) ? expense : null };
   });
 }
 
@@ -71,8 +71,18 @@ function listJobUses(job: Job, visits: Visit[], shares: InvoiceShare[]): Materia
   const invoiceIds = new Set<string | null>(shares.map(({ invoice }) => invoice.id));
   const chargedVisits = visits.filter(({ state, invoiceId }) => state === 'done' || invoiceIds.has(invoiceId));
   return sortBy(chargedVisits, ['startAt']).flatMap((visit) =>
-    getVisitPricing({ job, visit }).items.map((item) => ({ item, reference: null })),
+    getVisitPricing({ job, visit }).items.map((item) => ({ item: addLaterCost(item, job), reference: null })),
   );
+}
+
+/** A done visit keeps its own copy of a line, which lacks a cost or a receipt that was entered on the job afterwards. */
+function addLaterCost(item: LineItem, job: Job): LineItem {
+  const jobItem = job.items.find(({ description }) => description === item.description);
+  return {
+    ...item,
+    unitCostCents: item.unitCostCents ?? jobItem?.unitCostCents,
+    expenseId: item.expenseId ?? jobItem?.expenseId,
+  };
 }
 
 function hasCost({ item }: MaterialUse): boolean {

@@ -30,6 +30,6 @@ export function listReceiptMatches({ job, materials, expenses }: JobMargin): Rec
 /** Allows one cent, since a supplier may round the GST the other way. */
 function hasSameAmount(item: LineItem, expense: Expense): boolean {
   const costCents = calculateMaterialCost(item);
-  const amounts = [expense.amountCents, getExpenseCostCents(expense, true)];
+  const amounts = [expense.amountCents, getExpenseCostCents(expense)];
   return costCents > 0 && amounts.some((amountCents) => Math.abs(amountCents - costCents) <= 1);
 }

@@ -3,7 +3,7 @@ import { getInvoicePricing, type Payment } from '../invoices/invoice.ts';
 import { splitByGstCode, subtractPortions } from '../money/gst-portions.ts';
 import type { MonthResolver } from './month-resolver.ts';
 import { getMonth } from './report-period.ts';
-import { getPaymentKind, type InvoiceHistory, type Sale } from './sale.ts';
+import { listUnreversedPayments, type InvoiceHistory, type Sale } from './sale.ts';
 
 /**
  * Returns an invoice's sales on the accrual basis: all of it in the month of its issue or first payment, whichever is
@@ -40,13 +40,9 @@ export function listAccrualSales(
   return [sale, ...adjustments];
 }
 
-/** A payment that the owner reversed was recorded by mistake, so it is ignored. */
 function findFirstPaidAt(payments: Payment[]): string | undefined {
-  const reversedIds = payments
-    .filter((payment) => getPaymentKind(payment) === 'reversal')
-    .map(({ reversedPaymentId }) => reversedPaymentId);
-  return payments
-    .filter(({ id, amountCents }) => amountCents > 0 && !reversedIds.includes(id))
+  return listUnreversedPayments(payments)
+    .filter(({ amountCents }) => amountCents > 0)
     .map(({ receivedAt }) => receivedAt)
     .sort()[0];
 }

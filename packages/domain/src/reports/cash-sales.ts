@@ -2,7 +2,7 @@ import type { Business } from '../business/business.ts';
 import { getInvoicePricing } from '../invoices/invoice.ts';
 import { allocateAmount, splitByGstCode, subtractPortions, sumPortions } from '../money/gst-portions.ts';
 import type { GstPortion } from '../money/line-item.ts';
-import { getPaymentKind, type InvoiceHistory, type Sale } from './sale.ts';
+import { getPaymentKind, listUnreversedPayments, type InvoiceHistory, type Sale } from './sale.ts';
 
 interface InvoiceEvent extends Pick<Sale, 'kind' | 'sourceId'> {
   instant: string;
@@ -49,7 +49,7 @@ function allocatePaidAmount(paidCents: number, billed: GstPortion[], counted: Gs
 /** Returns the events in time order. Of those at one instant, receipts come first and refunds last. */
 function listEvents({ invoice, payments, notes }: InvoiceHistory, issued: GstPortion[]): InvoiceEvent[] {
   const events: InvoiceEvent[] = [];
-  for (const payment of payments) {
+  for (const payment of listUnreversedPayments(payments)) {
     const { id, receivedAt, amountCents } = payment;
     const kind = getPaymentKind(payment);
     events.push({ kind, sourceId: id, instant: receivedAt, paidCents: amountCents, reduction: [] });

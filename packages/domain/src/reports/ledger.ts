@@ -63,7 +63,7 @@ export function buildLedger(
       return buildSaleEntry(sale, history.invoice, month);
     });
   });
-  return selectEntries([...saleEntries, ...expenses.map((expense) => buildExpenseEntry(expense, business))], range);
+  return selectEntries([...saleEntries, ...expenses.map(buildExpenseEntry)], range);
 }
 
 export function selectEntries(entries: LedgerEntry[], { firstDate, lastDate }: DateRange): LedgerEntry[] {
@@ -88,16 +88,15 @@ function buildSaleEntry({ kind, sourceId, occurredOn, portions }: Sale, invoice:
   };
 }
 
-function buildExpenseEntry(expense: ReportedExpense, { gstRegistered }: Business): ExpenseEntry {
-  const netCents = getExpenseCostCents(expense, gstRegistered);
+function buildExpenseEntry(expense: ReportedExpense): ExpenseEntry {
   return {
     key: expense.id,
     kind: 'expense',
     month: getMonth(expense.date),
     occurredOn: { date: expense.date },
     partyName: expense.supplier,
-    gstCents: expense.amountCents - netCents,
-    netCents,
+    gstCents: expense.gstCents,
+    netCents: getExpenseCostCents(expense),
     expenseId: expense.id,
     category: expense.category,
   };

@@ -49,6 +49,13 @@ export function buildInvoiceHistories(
 }
 
 /** A reversal corrects a mistake, whereas a refund moves money. A Stripe refund also has a `reversedPaymentId`. */
+/** Leaves out each reversal and the payment that it reverses, which was recorded by mistake. */
+export function listUnreversedPayments(payments: Payment[]): Payment[] {
+  const reversals = payments.filter((payment) => getPaymentKind(payment) === 'reversal');
+  const omittedIds = reversals.flatMap(({ id, reversedPaymentId }) => [id, reversedPaymentId]);
+  return payments.filter(({ id }) => !omittedIds.includes(id));
+}
+
 export function getPaymentKind(payment: Payment): SaleKind {
   if (payment.reversedPaymentId !== null && getPaymentOrigin(payment) !== 'stripe') return 'reversal';
   return payment.amountCents < 0 ? 'refund' : 'payment';

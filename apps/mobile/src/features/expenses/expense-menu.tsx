@@ -30,7 +30,7 @@ export function ExpenseMenu({ expense }: { expense: Expense }): ReactElement {
     await mutate('deleteExpense', { expenseId: expense.id });
     // The same id, so that the materials that were linked to it are linked again.
     const undo = (): Promise<void> =>
-      mutate('createExpense', { ...expenseFieldsSchema.parse(expense), expenseId: expense.id });
+      mutate('createExpense', { ...expenseFieldsSchema.parse(expense), expenseId: expense.id, isRestored: true });
     if (canUndo) offerUndo({ message: 'Expense deleted', isForNextScreen: true, undo });
     goBack();
   });

@@ -1,6 +1,5 @@
 import type { Business } from '@trade-service/domain';
 import { spacing } from '@trade-service/theme';
-import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import ExternalLink from 'lucide-react-native/icons/external-link';
@@ -13,7 +12,6 @@ import { Badge, type BadgeProps } from '../../ui/badge.tsx';
 import { Button } from '../../ui/buttons/button.tsx';
 import { TextButton } from '../../ui/buttons/text-button.tsx';
 import { IconTile } from '../../ui/icon-tile.tsx';
-import { Icon } from '../../ui/icon.tsx';
 import { Card } from '../../ui/lists/card.tsx';
 import { Row } from '../../ui/lists/row.tsx';
 import { Notice } from '../../ui/notice.tsx';

@@ -51,7 +51,7 @@ export function MarginBreakdown({ name, margin, card, linkableExpenses = [] }: M
               key={expense.id}
               title={expense.supplier}
               subtitle={joinDetails(formatDate(expense.date, 'day'), expenseCategoryLabels[expense.category])}
-              amountCents={getExpenseCostCents(expense, gstRegistered)}
+              amountCents={getExpenseCostCents(expense)}
               onPress={() => router.push(`/expenses/${expense.id}`)}
             />
           ))}

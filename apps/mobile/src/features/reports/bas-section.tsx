@@ -20,8 +20,8 @@ export function BasSection({ report }: { report: Report }): ReactElement {
   const { gstRegistered } = useBusiness();
   const { figures, period, basis } = report;
 
-  // A business that has since deregistered still owes the GST that it charged.
-  if (!gstRegistered && figures.gstOnSales === 0) {
+  // A business that has since deregistered still reports the GST that it charged and paid.
+  if (!gstRegistered && figures.gstOnSales === 0 && figures.gstOnPurchases === 0) {
     return (
       <Section title="BAS">
         <MessageCard>You're not registered for GST, so there's no GST to report.</MessageCard>

@@ -5,9 +5,9 @@ import type { XeroLine } from '../../../services/xero-gateway.ts';
 const MIN_GST_FREE_CENTS = 20;
 
 /** Returns GST-inclusive, positive lines. An expense whose GST is less than 1/11 has a taxable and a GST-free one. */
-export function buildExpenseLines(expense: Expense, gstRegistered: boolean): XeroLine[] {
+export function buildExpenseLines(expense: Expense): XeroLine[] {
   const totalCents = Math.abs(expense.amountCents);
-  const gstCents = gstRegistered ? Math.abs(expense.gstCents) : 0;
+  const gstCents = Math.abs(expense.gstCents);
   const description = expense.notes || expenseCategoryLabels[expense.category];
   const buildLine = (gstCode: GstCode, unitPriceCents: number): XeroLine => ({
     description,

@@ -89,7 +89,7 @@ async function sendExpenses(batch: SyncBatch, settings: ExpenseSettings, items: 
   });
   const writes = (await resolveContacts(batch, 'supplier', supplierItems)).map((item) => ({
     ...item,
-    input: buildTransaction(item, settings, business.gstRegistered),
+    input: buildTransaction(item, settings, business.gstRegistered || item.expense.gstCents !== 0),
   }));
   const creations = writes.filter(({ xeroId }) => xeroId === null);
   const updates = writes.flatMap((item) =>
@@ -115,7 +115,7 @@ async function sendExpenses(batch: SyncBatch, settings: ExpenseSettings, items: 
 function buildTransaction(
   { expense, contactId }: { expense: Expense; contactId: string },
   { bankAccountId, accountCodes }: ExpenseSettings,
-  gstRegistered: boolean,
+  isTaxed: boolean,
 ): NewBankTransaction {
   return {
     isRefund: expense.amountCents < 0,
@@ -124,8 +124,8 @@ function buildTransaction(
     reference: getRecordMarker(expense.id),
     date: expense.date,
     accountCode: accountCodes[expense.category],
-    taxMode: gstRegistered ? 'inclusive' : null,
-    lines: buildExpenseLines(expense, gstRegistered),
+    taxMode: isTaxed ? 'inclusive' : null,
+    lines: buildExpenseLines(expense),
   };
 }
 
