@@ -6,7 +6,15 @@ import type { DocumentContent } from './document-content.ts';
 
 // Staleness is detected by hash, not by a counter: two offline phones can reach the same count with different items.
 
-type HashedContent = DocumentContent & { deductions?: readonly Deduction[] };
+interface HashedContent extends DocumentContent {
+  deductions?: readonly Deduction[];
+  /** An invoice's. Null follows the payment terms. */
+  dueDate?: string | null;
+  /** A quote's. */
+  expiresOn?: string;
+}
+
+const DEADLINE_SEPARATOR = '/';
 
 /** The `hashItems` of the list that an edit started from. Null overwrites, after the user has chosen to. */
 export const baseItemsHashSchema = z.string().nullable();
@@ -25,7 +33,13 @@ export function hashContent(content: HashedContent, gstRegistered: boolean): str
   const deductionKeys = deductions
     .map(({ invoiceId, gstCode, subtotalCents, gstCents }) => `${invoiceId} ${gstCode} ${subtotalCents} ${gstCents}`)
     .sort();
-  return hashValues([clientId, locationId, title, hashItems(items), taxMode, notes, deductionKeys, gstRegistered]);
+  const values = [clientId, locationId, title, hashItems(items), taxMode, notes, deductionKeys, gstRegistered];
+  return [hashValues(values), content.expiresOn ?? content.dueDate ?? ''].join(DEADLINE_SEPARATOR);
+}
+
+/** Returns the due or expiry date that `contentHash` was made with. */
+export function getHashedDeadline(contentHash: string): string | null {
+  return contentHash.split(DEADLINE_SEPARATOR)[1] || null;
 }
 
 export function assertItemsUnchanged(items: readonly LineItem[], baseItemsHash: string | null): void {

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { DomainError } from '../errors/domain-error.ts';
 import { idSchema } from '../fields/id.ts';
 import { shortTextSchema, textSchema } from '../fields/text.ts';
+import { countJsonBytes, limits } from '../limits.ts';
 import { assertValidTotals } from '../money/calculate-totals.ts';
 import { lineItemsSchema, taxModeSchema } from '../money/line-item.ts';
 import type { MutationContext } from '../mutations/mutation-context.ts';
@@ -19,8 +20,13 @@ export type DocumentContent = z.infer<typeof documentContentSchema>;
 
 export async function assertValidContent(
   { store, business }: MutationContext,
-  { clientId, locationId, items, taxMode }: DocumentContent,
+  { clientId, locationId, title, items, taxMode, notes }: DocumentContent,
 ): Promise<void> {
+  // Each edit is within the limit, but several can add up to more.
+  const byteCount = countJsonBytes({ title, items, notes });
+  if (byteCount > limits.mutationBytes) {
+    throw new DomainError('too_large', `Content has ${byteCount} bytes; expected at most ${limits.mutationBytes}`);
+  }
   assertValidTotals({ items, taxMode, gstRegistered: business.gstRegistered });
   await store.get('clients', clientId);
   if (locationId === null) return;

@@ -86,6 +86,7 @@ export const errorWording = {
   invalid_domain: 'Enter a domain that you own, like www.example.com.au.',
   dns_unavailable: "We couldn't look up your domain. Try again in a few minutes.",
   sms_limit_reached: "You've reached today's limit of 200 text messages.",
+  upload_limit_reached: "You've reached today's limit of 2,000 photos or 1 GB. The rest will upload tomorrow.",
   email_limit_reached: "You've reached today's limit of 1,000 emails.",
   recipient_refused: 'The address or number was refused. Check it and send again.',
   not_delivered: "It didn't reach them. Check the address or number, and send again.",

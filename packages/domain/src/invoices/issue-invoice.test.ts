@@ -68,6 +68,25 @@ test('an invoice that another phone issued with other content is not sent unseen
   });
 });
 
+test('issueInvoice refuses a due date that the user did not see', async () => {
+  const context = await createTestContext();
+  const invoice = await insertDraftInvoice(context, { dueDate: '2027-03-01' });
+  const contentHash = hashContent({ ...invoice, dueDate: '2027-02-01' }, true);
+
+  await expect(issueInvoice(context, { invoiceId: invoice.id, contentHash })).rejects.toMatchObject({
+    code: 'stale_document',
+  });
+});
+
+test("a draft's hash still matches once issuing has set its due date", async () => {
+  const context = await createTestContext();
+  const draft = await insertDraftInvoice(context, { dueDate: null });
+  const input = { invoiceId: draft.id, contentHash: hashContent(draft, true) };
+  await issueInvoice(context, input);
+
+  await expect(issueInvoice(context, input)).resolves.toBeUndefined();
+});
+
 test('issueInvoice refuses an invoice with no items', async () => {
   await expect(insertIssuedInvoice(await createTestContext(), { items: [] })).rejects.toMatchObject({
     code: 'no_items',

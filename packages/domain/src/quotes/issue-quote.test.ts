@@ -5,6 +5,16 @@ import { answerQuote } from './answer-quote.ts';
 import { issueQuote } from './issue-quote.ts';
 import { getQuotePricing } from './quote.ts';
 
+test('issueQuote refuses an expiry date that the user did not see', async () => {
+  const context = await createTestContext();
+  const quote = await insertSentQuote(context);
+  const contentHash = hashContent({ ...quote, expiresOn: '2027-06-30' }, true);
+
+  await expect(issueQuote(context, { quoteId: quote.id, contentHash })).rejects.toMatchObject({
+    code: 'stale_document',
+  });
+});
+
 test('sending a declined quote again reopens it under the same number', async () => {
   const context = await createTestContext();
   const quote = await insertSentQuote(context);
