@@ -8,6 +8,10 @@ export interface VisitSummary extends Parties {
   job: Job;
 }
 
+export async function hasVisitOnWay(reader: LocalReader): Promise<boolean> {
+  return (await reader.selectFrom('visits').select('id').where('state', '=', 'on_way').limit(1).execute()).length > 0;
+}
+
 interface VisitListOptions {
   /** The first local date, or null for no lower bound. */
   firstDate: string | null;

@@ -71,7 +71,7 @@ export async function findProjectDetail(
     ({ job }) => job.startAt ?? job.createdAt,
   ]);
   const projectExpenses = await listRows(reader, 'expenses', 'projectId', projectId);
-  const margin = calculateProjectMargin(jobMargins, projectExpenses, business.gstRegistered);
+  const margin = calculateProjectMargin(jobMargins, projectExpenses);
   return { project, client, jobMargins, margin };
 }
 

@@ -60,6 +60,22 @@ test.for([
   expect((await runSearch(phone, search)).clients).toMatchObject([{ client: { name } }]);
 });
 
+test.for(['100%', 'a_b', "' or 1=1 --", '"', '\\', '.*', '\0'])(
+  'the search %j is text, and matches no client who lacks it',
+  async (text, { phone }) => {
+    await phone.mutate('createClient', buildClientInput({ name: 'Unit 100 axb' }));
+
+    expect((await runSearch(phone, `unit z${text}`)).clients).toEqual([]);
+  },
+);
+
+test.for(['100%', 'a_b', "O'Neil"])('the search %s has no wildcard or quote', async (name, { phone }) => {
+  await phone.mutate('createClient', buildClientInput({ name }));
+  await phone.mutate('createClient', buildClientInput({ name: 'axb 10 Neil' }));
+
+  expect((await runSearch(phone, name)).clients).toMatchObject([{ client: { name } }]);
+});
+
 test('a client is shown with the address that matched', async ({ phone }) => {
   await addClientWithTwoSites(phone);
 
