@@ -1,6 +1,7 @@
 import {
   changePollRequestSchema,
   changePollResponseSchema,
+  currentWorkSchema,
   pullRequestSchema,
   pullResponseSchema,
   pushRequestSchema,
@@ -12,6 +13,7 @@ import { getBusinessId } from '../http/request-session.ts';
 import { getServerFeatures } from '../services/optional-services.ts';
 import { pullChanges } from './pull-changes.ts';
 import { pushMutations } from './push-mutations.ts';
+import { selectCurrentWork } from './select-current-work.ts';
 import { waitForChanges } from './wait-for-changes.ts';
 
 export function registerSyncRoutes(app: App, dependencies: Dependencies): void {
@@ -27,7 +29,12 @@ export function registerSyncRoutes(app: App, dependencies: Dependencies): void {
     async (request) => ({
       ...(await pullChanges(dependencies.database, getBusinessId(request), request.body)),
       features: getServerFeatures(dependencies),
+      serverTime: dependencies.clock.now(),
     }),
+  );
+
+  app.post('/api/sync/current-work', { schema: { response: { 200: currentWorkSchema } } }, (request) =>
+    selectCurrentWork(dependencies, getBusinessId(request)),
   );
 
   app.post(

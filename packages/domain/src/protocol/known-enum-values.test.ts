@@ -5,7 +5,7 @@ test.for([
   { table: 'notifications', fields: { kind: 'review_received' } },
   { table: 'invoices', fields: { stage: 'retention' } },
   { table: 'quotes', fields: { items: [{ kind: 'service' }, { kind: 'hire' }] } },
-  { table: 'xeroProblems', fields: { cause: { code: 'period_locked' } } },
+  { table: 'xeroProblems', fields: { cause: { code: 'currency_differs' } } },
   { table: 'formTemplates', fields: { fields: [{ type: 'barcode' }] } },
 ])('an unknown value in $table requires an update', ({ table, fields }) => {
   expect(() => assertKnownEnumValues({ [table]: [{ id: 'a', ...fields }] })).toThrow(

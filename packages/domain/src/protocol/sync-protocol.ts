@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { idSchema } from '../fields/id.ts';
 import { limits } from '../limits.ts';
+import { instantSchema } from '../time/time-schemas.ts';
 import { serverFeaturesSchema } from './server-features.ts';
 
 export const pushedMutationSchema = z.object({
@@ -50,7 +51,10 @@ export const pullPageSchema = z.object({
 });
 export type PullPage = z.infer<typeof pullPageSchema>;
 
-export const pullResponseSchema = pullPageSchema.extend({ features: serverFeaturesSchema });
+export const pullResponseSchema = pullPageSchema.extend({ features: serverFeaturesSchema, serverTime: instantSchema });
+
+/** The rows that a first sync fetches ahead of their pages, and the version at which that sync will end. */
+export const currentWorkSchema = pullPageSchema.pick({ rowsByTable: true }).extend({ latestVersion: z.int() });
 
 export const changePollRequestSchema = z.object({ cursor: cursorSchema });
 export const changePollResponseSchema = z.object({ hasChanges: z.boolean() });
