@@ -25,7 +25,8 @@ export async function offerPush(account: Account, { push, feedback, secureStorag
   });
   if (!isConfirmed) return;
   await push.requestPermission();
-  await registerPushToken(account, push).catch(logRegistrationFailure);
+  // The caller's spinner must not wait for this: the system's token request has no timeout.
+  registerPushToken(account, push).catch(logRegistrationFailure);
 }
 
 /** Registration is tried again on each launch and reconnection, and the list in the app works without it. */
