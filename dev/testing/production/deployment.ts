@@ -5,6 +5,7 @@ import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 import { execa } from 'execa';
 import getPort from 'get-port';
+import { z } from 'zod';
 import { startFakeSmtpServer } from '../../fakes/server/fake-smtp-server.ts';
 import type { Inbox } from '../../fakes/server/inbox.ts';
 import { LOCAL_CLIENT_ID, startLocalOidcIssuer, type LocalOidcIssuer } from '../../fakes/server/local-oidc-issuer.ts';
@@ -15,7 +16,11 @@ export const PUBLIC_URL = 'https://app.example.com';
 
 export interface ServerProcess {
   url: string;
+  /** Of the server, which is a child of npm. */
+  pid: number;
   logLines: string[];
+  /** Sends SIGKILL, and resolves once the process has ended. */
+  kill: () => Promise<void>;
   /** Sends SIGTERM, and returns the exit code. */
   stop: () => Promise<number | undefined>;
 }
@@ -82,10 +87,17 @@ function runNpmStart(cwd: string, port: number, environment: Record<string, stri
     return (await subprocess).exitCode;
   }
 
+  async function kill(pid: number): Promise<void> {
+    process.kill(pid, 'SIGKILL');
+    await subprocess;
+  }
+
   return new Promise((resolve, reject) => {
     createInterface(subprocess.stdout).on('line', (line) => {
       logLines.push(line);
-      if (line.includes('Server listening')) resolve({ url: `http://127.0.0.1:${port}`, logLines, stop });
+      if (!line.includes('Server listening')) return;
+      const { pid } = z.object({ pid: z.int().positive() }).parse(JSON.parse(line));
+      resolve({ url: `http://127.0.0.1:${port}`, pid, logLines, stop, kill: () => kill(pid) });
     });
     void subprocess.then(({ stderr }) => reject(new Error(`npm start exited: ${stderr}`)));
   });
