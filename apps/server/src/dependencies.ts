@@ -1,5 +1,6 @@
 import type { Logger } from 'pino';
 import type { Database } from './database/database-schema.ts';
+import type { KeyedMutex } from './database/keyed-mutex.ts';
 import type { TokenCipher } from './database/token-cipher.ts';
 import type { Services } from './services/services.ts';
 import type { ChangeListener } from './sync/change-listener.ts';
@@ -10,6 +11,7 @@ export interface Dependencies extends Services {
   database: Database;
   taskQueue: TaskQueue;
   changeListener: ChangeListener;
+  rowLockMutex: KeyedMutex;
   tokenCipher: TokenCipher;
   logger: Logger;
   /** The origin of the links that clients receive. */

@@ -50,8 +50,8 @@ export function isUnauthorized(error: unknown): boolean {
 
 /** Each refresh replaces the refresh token, so it happens under the row's lock, and a process that waited reuses it. */
 function getAccessToken(dependencies: Dependencies, businessId: string, refusedToken: string | null): Promise<string> {
-  const { database, tokenCipher, clock } = dependencies;
-  return database.transaction().execute(async (transaction) => {
+  const { database, rowLockMutex, tokenCipher, clock } = dependencies;
+  async function readOrRefreshToken(transaction: Database): Promise<string> {
     const row = await lockTokens(transaction, businessId);
     const accessToken = await tokenCipher.decrypt(row.encryptedAccessToken);
     const isFresh = row.accessExpiresAt > addMinutes(clock.now(), EXPIRY_MARGIN_MINUTES);
@@ -65,7 +65,10 @@ function getAccessToken(dependencies: Dependencies, businessId: string, refusedT
       .where('businessId', '=', businessId)
       .execute();
     return tokens.accessToken;
-  });
+  }
+  return rowLockMutex.runExclusive(`xeroTokens ${businessId}`, () =>
+    database.transaction().execute(readOrRefreshToken),
+  );
 }
 
 function lockTokens(transaction: Database, businessId: string): Promise<TokenRow> {
