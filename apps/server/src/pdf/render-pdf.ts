@@ -1,17 +1,18 @@
 import { lightColors as colors } from '@trade-service/theme';
 import pdfmake from 'pdfmake';
 import type { TDocumentDefinitions } from 'pdfmake/interfaces.js';
-import { DEFAULT_FONT, fontFamilies, loadDefaultFamily } from './fonts.ts';
+import { DEFAULT_FONT, fontFamilies } from './fonts.ts';
 
 const A4_WIDTH = 595.28;
 export const PAGE_MARGIN = 48;
 export const CONTENT_WIDTH = A4_WIDTH - 2 * PAGE_MARGIN;
+export const BODY_FONT_SIZE = 9.5;
 
-const fontPaths = Object.values(fontFamilies).flatMap(({ normal, bold }) => [normal, bold]);
+const fontSources = Object.values(fontFamilies).flatMap(({ normal, bold }) => [normal, bold]);
 
-pdfmake.setFonts({ ...fontFamilies, [DEFAULT_FONT]: await loadDefaultFamily() });
+pdfmake.setFonts(fontFamilies);
 pdfmake.setUrlAccessPolicy(() => false);
-pdfmake.setLocalAccessPolicy((path) => fontPaths.includes(path));
+pdfmake.setLocalAccessPolicy((path) => fontSources.includes(path));
 pdfmake.setTableLayouts({
   ruled: {
     hLineWidth: (index) => (index === 0 ? 0 : 0.5),
@@ -40,7 +41,7 @@ export function renderPdf(definition: TDocumentDefinitions): Promise<Buffer> {
       pageSize: 'A4',
       pageMargins: [PAGE_MARGIN, PAGE_MARGIN, PAGE_MARGIN, 60],
       language: 'en-AU',
-      defaultStyle: { font: DEFAULT_FONT, fontSize: 9.5, lineHeight: 1.2, color: colors.text },
+      defaultStyle: { font: DEFAULT_FONT, fontSize: BODY_FONT_SIZE, lineHeight: 1.2, color: colors.text },
       ...definition,
     })
     .getBuffer();

@@ -1,8 +1,8 @@
 import { formatMoney, NO_GST_NOTICE, type AmountRow, type GstCode } from '@trade-service/domain';
 import { lightColors as colors } from '@trade-service/theme';
 import type { Content, TableCell } from 'pdfmake/interfaces.js';
-import { splitByFont } from '../../../pdf/fonts.ts';
-import { CONTENT_WIDTH } from '../../../pdf/render-pdf.ts';
+import { fitsOnOneLine, splitByFont } from '../../../pdf/fonts.ts';
+import { BODY_FONT_SIZE, CONTENT_WIDTH } from '../../../pdf/render-pdf.ts';
 import type { DocumentView, LineView } from '../document-view.ts';
 
 const TOTALS_WIDTH = 220;
@@ -26,7 +26,8 @@ export function buildItemTable(view: DocumentView): Content {
     ...columns.map(({ heading }): TableCell => ({ text: heading, alignment: 'right', ...headingStyle })),
   ];
   const lineRows = view.lines.map((line): TableCell[] => [
-    { text: splitByFont(line.description) },
+    // pdfmake measures and draws each word separately, unless the text has noWrap.
+    { text: splitByFont(line.description), noWrap: fitsOnOneLine(line.description, BODY_FONT_SIZE, descriptionWidth) },
     ...columns.map((column): TableCell => ({ text: column.format(line), alignment: 'right', bold: column.isBold })),
   ]);
 
