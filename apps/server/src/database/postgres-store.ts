@@ -7,13 +7,17 @@ import {
   type StoreReader,
   type TableName,
 } from '@trade-service/domain';
-import { mapValues } from 'es-toolkit';
+import { mapValues, snakeCase } from 'es-toolkit';
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from './database-schema.ts';
 
 // Statements here are SQL templates, because the query builder cannot type a table chosen at run time.
 
-const columnLists = mapValues(rowSchemas, (schema) => listColumns(Object.keys(schema.shape)));
+// Each list is text, which Kysely need not transform and compile column by column for every statement.
+const columnLists = mapValues(rowSchemas, (schema) => {
+  const columns = Object.keys(schema.shape).map((field) => `"${snakeCase(field)}" as "${field}"`);
+  return sql.raw(columns.join(', '));
+});
 
 /** Returns the select list of a synced table. It names the row schema's fields, so server-only columns stay private. */
 export function getRowColumns(table: TableName): RawBuilder<unknown> {

@@ -1,14 +1,29 @@
-import { tableNames, type Cursor, type MutationResult, type PullPage, type PullRequest } from '@trade-service/domain';
+import {
+  tableNames,
+  type Cursor,
+  type MutationResult,
+  type PullPage,
+  type PullRequest,
+  type TableName,
+} from '@trade-service/domain';
+import { snakeCase, sumBy } from 'es-toolkit';
 import { sql } from 'kysely';
 import type { Database } from '../database/database-schema.ts';
 import { getRowColumns } from '../database/postgres-store.ts';
 
 const PAGE_ROW_COUNT = 2000;
 
+type VersionedTable = TableName | 'tombstones';
+
 interface VersionRange {
   businessId: string;
   afterVersion: number;
   throughVersion: number;
+}
+
+interface PageRange extends VersionRange {
+  /** The tables that have a row in the range. */
+  changedTables: VersionedTable[];
 }
 
 /** Returns the next page of changes after `cursor`, read from one snapshot. A page never splits a transaction. */
@@ -24,18 +39,18 @@ export async function pullChanges(
       const latest = await getLatestCursor(transaction, businessId);
       const isReset = cursor?.epoch !== latest.epoch || cursor.version > latest.version;
       const afterVersion = isReset ? 0 : cursor.version;
-      const throughVersion = await findPageEnd(transaction, {
+      const page = await findPageRange(transaction, {
         businessId,
         afterVersion,
         throughVersion: latest.version,
       });
-      const hasMore = throughVersion < latest.version;
+      const hasMore = page.throughVersion < latest.version;
 
       return {
-        cursor: { epoch: latest.epoch, version: throughVersion },
+        cursor: { epoch: latest.epoch, version: page.throughVersion },
         isReset,
         hasMore,
-        ...(await selectChanges(transaction, { businessId, afterVersion, throughVersion })),
+        ...(await selectChanges(transaction, page)),
         results: hasMore ? [] : await selectResults(transaction, businessId, pendingMutationIds),
       };
     });
@@ -49,36 +64,48 @@ export function getLatestCursor(database: Database, businessId: string): Promise
     .executeTakeFirstOrThrow();
 }
 
-/** Returns the version of the page's last row, or the end of `range` if all of it fits. */
-async function findPageEnd(transaction: Database, range: VersionRange): Promise<number> {
+/** Shortens `range` to one page, and finds the tables that it changes, so that no other table is queried. */
+async function findPageRange(transaction: Database, range: VersionRange): Promise<PageRange> {
+  if (range.afterVersion === range.throughVersion) return { ...range, changedTables: [] };
   const versionQueries = [...tableNames, 'tombstones'].map(
     (table) => sql`(
-      select version from ${sql.table(table)}
+      select ${sql.lit(table)} as table_name, version from ${sql.table(table)}
       where business_id = ${range.businessId} and version > ${range.afterVersion}
       order by version limit ${PAGE_ROW_COUNT}
     )`,
   );
-  const { rows } = await sql<{ version: number }>`
-    ${sql.join(versionQueries, sql` union all `)} order by version offset ${PAGE_ROW_COUNT - 1} limit 1
+  const { rows } = await sql<{ tableName: VersionedTable; rowCount: number; lastVersion: number }>`
+    select table_name, count(*) as row_count, max(version) as last_version from (
+      ${sql.join(versionQueries, sql` union all `)}
+      order by version fetch first ${sql.lit(PAGE_ROW_COUNT)} rows with ties
+    ) as page
+    group by table_name
   `.execute(transaction);
-  return rows[0]?.version ?? range.throughVersion;
+  const isPageFull = sumBy(rows, ({ rowCount }) => rowCount) >= PAGE_ROW_COUNT;
+  return {
+    ...range,
+    throughVersion: isPageFull ? Math.max(...rows.map(({ lastVersion }) => lastVersion)) : range.throughVersion,
+    changedTables: rows.map(({ tableName }) => tableName),
+  };
 }
 
 async function selectChanges(
   transaction: Database,
-  { businessId, afterVersion, throughVersion }: VersionRange,
+  { businessId, afterVersion, throughVersion, changedTables }: PageRange,
 ): Promise<Pick<PullPage, 'deletions' | 'rowsByTable'>> {
-  if (afterVersion === throughVersion) return { deletions: [], rowsByTable: {} };
   const isInRange = sql<boolean>`business_id = ${businessId} and version > ${afterVersion} and version <= ${throughVersion}`;
 
   const rowsByTable: PullPage['rowsByTable'] = {};
-  for (const table of tableNames) {
+  for (const table of tableNames.filter((name) => changedTables.includes(name))) {
+    // The columns already have their fields' names, so CamelCasePlugin would copy every row for nothing.
     const { rows } = await sql<{ id: string }>`
-      select ${getRowColumns(table)} from ${sql.table(table)} where ${isInRange}
-    `.execute(transaction);
-    if (rows.length > 0) rowsByTable[table] = rows;
+      select ${getRowColumns(table)} from ${sql.table(snakeCase(table))} where ${isInRange}
+    `.execute(transaction.withoutPlugins());
+    rowsByTable[table] = rows;
   }
-  const deletions = await transaction.selectFrom('tombstones').select(['tableName', 'id']).where(isInRange).execute();
+  const deletions = changedTables.includes('tombstones')
+    ? await transaction.selectFrom('tombstones').select(['tableName', 'id']).where(isInRange).execute()
+    : [];
   return { deletions, rowsByTable };
 }
 
