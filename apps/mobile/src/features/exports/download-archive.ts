@@ -2,6 +2,7 @@ import { archiveEstimateSchema, DomainError, type ArchiveRequest } from '@trade-
 import type { FileDownloader } from '../../services/file-transfer.ts';
 import type { Account } from '../../sync/account.ts';
 import { uploadFiles } from '../../sync/files.ts';
+import { abortOnStall } from './abort-on-stall.ts';
 
 export interface DownloadProgress {
   byteCount: number;
@@ -35,7 +36,7 @@ export async function downloadArchive(
   const directory = `${archivesDirectory}/${createId()}`;
   onProgress({ byteCount: 0, estimatedByteCount });
   try {
-    return await fileDownloader.download({
+    return await abortOnStall(fileDownloader).download({
       ...api.buildRequest(`/api/exports/archive?${new URLSearchParams(request).toString()}`),
       path: `${directory}/${fileName}.zip`,
       signal,
