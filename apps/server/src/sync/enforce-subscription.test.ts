@@ -32,6 +32,7 @@ const ROUTES_ALLOWED_DURING_LAPSE = [
   'POST /api/business',
   'POST /api/sync/push',
   'POST /api/sync/pull',
+  'POST /api/sync/current-work',
   'POST /api/sync/poll',
   'GET /api/quotes/:documentId/pdf',
   'GET /api/invoices/:documentId/pdf',

@@ -9,7 +9,7 @@ import {
 import { noop } from 'es-toolkit/function';
 import { withTimeout } from 'es-toolkit/promise';
 import { useEffect } from 'react';
-import type { LocalReader } from '../../database/local-schema.ts';
+
 import { useServices } from '../../services/services-context.ts';
 import { useAccount } from '../../sync/account-context.ts';
 import { useServerFeatures } from '../../sync/server-features.ts';
@@ -18,7 +18,7 @@ import { formatCount } from '../../ui/format-count.ts';
 import { describeFailure, useConcurrentAction } from '../../ui/use-action.ts';
 import { describeMissingDestination } from '../documents/describe-missing-destination.ts';
 import { useDeliveryRequest } from '../documents/use-delivery-request.ts';
-import type { VisitSummary } from '../jobs/visit-queries.ts';
+import { hasVisitOnWay, type VisitSummary } from '../jobs/visit-queries.ts';
 import { offerPush } from '../notifications/push.ts';
 import { startTracking, stopTracking } from './tracking.ts';
 
@@ -120,8 +120,4 @@ function useStopTrackingOnArrival(): void {
     if (shouldStop)
       stopTracking(services).catch((error: unknown) => console.error('Location updates did not stop', error));
   }, [services, shouldStop]);
-}
-
-async function hasVisitOnWay(reader: LocalReader): Promise<boolean> {
-  return (await reader.selectFrom('visits').select('id').where('state', '=', 'on_way').limit(1).execute()).length > 0;
 }
