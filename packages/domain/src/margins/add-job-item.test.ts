@@ -15,6 +15,17 @@ test('addJobItem refuses a 501st line', async () => {
   });
 });
 
+test('addJobItem refuses the line that takes a job over 1 MB', async () => {
+  const context = await createTestContext();
+  const item = buildItem({ description: 'a'.repeat(10_000) });
+  const job = await insertJobWithItems(
+    context,
+    Array.from({ length: 99 }, () => item),
+  );
+
+  await expect(addJobItem(context, { jobId: job.id, item })).rejects.toMatchObject({ code: 'too_large' });
+});
+
 test("addJobItem leaves a series' done visit at its earlier items", async () => {
   const context = await createTestContext();
   const { job } = await insertDoneVisits(context, [buildItem()], { doneCount: 1 });
