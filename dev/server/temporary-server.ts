@@ -18,6 +18,8 @@ export interface TemporaryServer extends DevServer {
 interface TemporaryServerOptions {
   clock: Clock;
   logger?: Logger;
+  /** Fills the empty database before the server migrates it. */
+  prepareDatabase?: (databaseUrl: string) => Promise<void>;
   /** Adds routes or hooks before the server listens. */
   configure?: (app: App) => void;
 }
@@ -26,9 +28,11 @@ interface TemporaryServerOptions {
 export async function startTemporaryServer({
   clock,
   logger = pino({ level: 'error' }),
+  prepareDatabase,
   configure,
 }: TemporaryServerOptions): Promise<TemporaryServer> {
   const databaseUrl = await createTemporaryDatabase();
+  await prepareDatabase?.(databaseUrl);
   const storageDirectory = await mkdtemp(join(tmpdir(), 'trade-service-'));
   const host = '127.0.0.1';
   const port = await getPort({ host });

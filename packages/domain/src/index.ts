@@ -84,6 +84,8 @@ export * from './price-book/saved-item.ts';
 export * from './projects/index.ts';
 export * from './projects/project.ts';
 export * from './protocol/command-protocol.ts';
+export * from './protocol/known-enum-values.ts';
+export * from './protocol/protocol-version.ts';
 export * from './protocol/server-features.ts';
 export * from './protocol/sync-protocol.ts';
 export * from './protocol/visit-protocol.ts';
