@@ -12,7 +12,11 @@ const PERMANENT_ERROR_CODES: ErrorCode[] = ['invalid_image', 'invalid_input', 't
 /** Writes a file to permanent storage and queues its upload. Returns the id to store in a row. */
 export async function saveFile(dependencies: SyncDependencies, content: Bytes): Promise<string> {
   const fileId = dependencies.createId();
-  await dependencies.fileStorage.write(getFilePath(dependencies, fileId), content);
+  await dependencies.fileStorage.write(getFilePath(dependencies, fileId), content).catch((error: unknown) => {
+    throw new DomainError('file_not_saved', `Cannot write the ${content.length} bytes of file ${fileId}`, {
+      cause: error,
+    });
+  });
   await dependencies.database.write((transaction) => enqueueUpload(transaction, fileId));
   return fileId;
 }
