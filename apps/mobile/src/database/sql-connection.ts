@@ -1,3 +1,4 @@
+import { DomainError } from '@trade-service/domain';
 import {
   SqliteAdapter,
   SqliteIntrospector,
@@ -16,10 +17,11 @@ export interface SqlConnection {
 
 /** Adapts `connection` to Kysely, which runs one query or transaction on it at a time. */
 export function createSqliteDialect(connection: SqlConnection): Dialect {
-  const runStatement = async (sql: string): Promise<void> => void (await connection.query(sql, []));
+  const runStatement = async (sql: string): Promise<void> =>
+    void (await connection.query(sql, []).catch(translateError));
   const kyselyConnection: DatabaseConnection = {
     executeQuery: async <Row>({ sql, parameters }: CompiledQuery) => ({
-      rows: await connection.query<Row>(sql, parameters as SqlParameter[]),
+      rows: await connection.query<Row>(sql, parameters as SqlParameter[]).catch(translateError),
     }),
     streamQuery() {
       throw new Error('SqlConnection does not support streaming');
@@ -36,8 +38,19 @@ export function createSqliteDialect(connection: SqlConnection): Dialect {
       releaseConnection: () => Promise.resolve(),
       beginTransaction: () => runStatement('begin immediate'),
       commitTransaction: () => runStatement('commit'),
-      rollbackTransaction: () => runStatement('rollback'),
+      rollbackTransaction: () => runStatement('rollback').catch(ignoreAutomaticRollback),
       destroy: () => Promise.resolve(),
     }),
   };
+}
+
+// expo-sqlite reports SQLite's result code only as text.
+function translateError(error: unknown): never {
+  if (!String(error).includes('database or disk is full')) throw error;
+  throw new DomainError('storage_full', 'SQLite returned SQLITE_FULL', { cause: error });
+}
+
+/** SQLite rolls back by itself on a full disk or an I/O error, and the caller needs that error rather than this one. */
+function ignoreAutomaticRollback(error: unknown): void {
+  if (!String(error).includes('no transaction is active')) throw error;
 }

@@ -34,6 +34,8 @@ export async function tryInSavepoint(
   try {
     await callback();
   } catch (error) {
+    // A full disk is no refusal of this mutation, and may have ended the transaction.
+    if (error instanceof DomainError && error.code === 'storage_full') throw error;
     if (!(error instanceof DomainError)) console.error('A queued mutation failed on the phone', error);
     await sql`rollback to attempt`.execute(transaction);
     isApplied = false;
