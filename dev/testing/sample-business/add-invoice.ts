@@ -7,10 +7,12 @@ import {
   type DocumentContent,
   type Invoice,
   type Job,
+  type Visit,
 } from '@trade-service/domain';
 
 interface InvoiceOptions {
   job: Job;
+  visits: Visit[];
   content: DocumentContent;
   site: Site;
   sequence: number;
@@ -22,7 +24,7 @@ interface InvoiceOptions {
 /** Adds the invoice of a completed job, with its delivery and payment. Only those of the last month can be unpaid. */
 export function addInvoice(
   { random, rows, business }: SampleContext,
-  { job, content, site, sequence, completedAt, date, ageDays }: InvoiceOptions,
+  { job, visits, content, site, sequence, completedAt, date, ageDays }: InvoiceOptions,
 ): void {
   const id = randomUUID();
   const { totalCents } = calculateTotals({ ...content, gstRegistered: business.gstRegistered });
@@ -32,6 +34,7 @@ export function addInvoice(
   const paidCents = status === 'sent' ? 0 : Math.round(totalCents / (status === 'paid' ? 1 : 2));
   const { name, email, phone } = site.client;
 
+  for (const visit of visits) visit.invoiceId = id;
   rows.invoices.push({
     ...content,
     id,
@@ -39,7 +42,7 @@ export function addInvoice(
     totalCents,
     paidCents,
     jobId: job.id,
-    visitIds: [],
+    visitIds: visits.map((visit) => visit.id),
     stage: null,
     deductions: [],
     adjustedCents: 0,

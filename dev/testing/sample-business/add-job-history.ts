@@ -50,11 +50,15 @@ export function addJobHistory(context: SampleContext, { site, dayOffset, sequenc
   } satisfies Partial<Job>);
   if (status !== 'completed') return;
 
+  if (visits.length > 1 && random.isWithin(3)) {
+    Object.assign(job, { scheduleType: 'recurring', rrule: `FREQ=DAILY;COUNT=${visits.length}`, dates: [] });
+  }
   const completedAt = getInstant(dayOffset, minuteOffset + 60);
   addJobRecords(context, { job, completedAt, date: getDate(dayOffset) });
-  if (dayOffset < -3 || random.isWithin(70)) {
-    addInvoice(context, { job, content, site, sequence, completedAt, date: getDate(dayOffset), ageDays: -dayOffset });
-  }
+  // Some one-off jobs, such as warranty work, are never invoiced.
+  if (job.scheduleType !== 'recurring' && random.isWithin(3)) return;
+  const date = getDate(dayOffset);
+  addInvoice(context, { job, visits, content, site, sequence, completedAt, date, ageDays: -dayOffset });
 }
 
 function buildVisit(jobId: string, jobStatus: Job['status'], dayOffset: number, minuteOffset: number): Visit {

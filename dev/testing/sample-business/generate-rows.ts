@@ -28,6 +28,8 @@ const JOBS_PER_DAY = 5.5;
 const FUTURE_DAY_COUNT = 14;
 const OPEN_SERIES_COUNT = 8;
 const MINUTES_PER_DAY = 1440;
+/** Exceeds the number of jobs, so that two seeds share no job. */
+const JOB_SEED_STRIDE = 1_000_003;
 
 export interface SampleOptions {
   seed: number;
@@ -59,8 +61,11 @@ export async function generateRows(
   const createdAt = addMinutes(TEST_NOW, -Math.ceil(jobCount / JOBS_PER_DAY) * MINUTES_PER_DAY);
   const sites = range(clientCount).flatMap(() => addClient(context, createdAt));
   for (const index of range(jobCount)) {
-    const dayOffset = FUTURE_DAY_COUNT - Math.floor((jobCount - 1 - index) / JOBS_PER_DAY);
-    addJobHistory(context, { site: random.pickItem(sites), dayOffset, sequence: index + 1 });
+    const laterJobCount = jobCount - 1 - index;
+    const dayOffset = FUTURE_DAY_COUNT - Math.floor(laterJobCount / JOBS_PER_DAY);
+    // Each job has its own generator, so that the latest jobs are the same in every size of business.
+    const jobContext = { ...context, random: createRandom(seed * JOB_SEED_STRIDE + laterJobCount) };
+    addJobHistory(jobContext, { site: random.pickItem(sites), dayOffset, sequence: index + 1 });
   }
   return rows;
 }

@@ -61,7 +61,9 @@ export function matchRowOrClient(
 }
 
 function selectMatches(table: 'clients' | 'locations', column: 'id' | 'clientId', word: string): RawBuilder<unknown> {
-  return sql`(select ${sql.ref(column)} from ${sql.table(table)} where instr(searchText, ${word}) > 0)`;
+  // SQLite does not count generated columns as covered, and would read the whole rows of locations.
+  const index = table === 'locations' ? sql`indexed by locations_searchText_clientId_id` : sql``;
+  return sql`(select ${sql.ref(column)} from ${sql.table(table)} ${index} where instr(searchText, ${word}) > 0)`;
 }
 
 function matchWords(search: string, matchWord: (word: string) => RawBuilder<unknown>): RawBuilder<boolean> {

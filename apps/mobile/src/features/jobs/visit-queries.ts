@@ -1,4 +1,5 @@
 import { addDays, toInstant, type Job, type Visit } from '@trade-service/domain';
+import { sql } from 'kysely';
 import { parseJsonText } from '../../database/json-text.ts';
 import type { LocalReader } from '../../database/local-schema.ts';
 import type { Parties } from '../documents/document-queries.ts';
@@ -38,17 +39,21 @@ export async function listVisits(
     .innerJoin('clients', 'clients.id', 'jobs.clientId')
     .leftJoin('locations', 'locations.id', 'jobs.locationId')
     .select(['visits.data as visit', 'jobs.data as job', 'clients.data as client', 'locations.data as location'])
-    .orderBy('visits.startAt', isNewestFirst ? 'desc' : 'asc');
+    // The unary plus stops SQLite from reading every done visit in time order to find the few unbilled ones.
+    .orderBy(unbilled ? sql`+visits.startAt` : sql`visits.startAt`, isNewestFirst ? 'desc' : 'asc');
   query = states ? query.where('state', 'in', states) : query.where('state', '!=', 'skipped');
   if (firstDate) query = query.where('visits.startAt', '>=', toInstant(firstDate, '00:00', timezone));
   if (lastDate) query = query.where('visits.startAt', '<', toInstant(addDays(lastDate, 1), '00:00', timezone));
   if (clientId) query = query.where('jobs.clientId', '=', clientId);
   if (bookingStatus) query = query.where('bookingStatus', '=', bookingStatus);
-  if (unbilled)
-    query = query
-      .where('invoiceId', 'is', null)
+  if (unbilled) {
+    const seriesIds = reader
+      .selectFrom('jobs')
+      .select('id')
       .where('scheduleType', '=', 'recurring')
       .where('billing', 'in', unbilled);
+    query = query.where('invoiceId', 'is', null).where('visits.jobId', 'in', seriesIds);
+  }
   if (limit) query = query.limit(limit);
 
   const rows = await query.execute();

@@ -6,6 +6,7 @@ import {
   type Quote,
   type QuoteDisplayStatus,
 } from '@trade-service/domain';
+import { sql } from 'kysely';
 import { parseJsonText } from '../../database/json-text.ts';
 import type { LocalReader } from '../../database/local-schema.ts';
 import { matchRowOrClient } from '../../database/search-text.ts';
@@ -36,7 +37,8 @@ export async function listQuotes(
   if (search) query = query.where(matchRowOrClient('quotes', search));
   if (filter) query = query.where('status', '=', filter.status === 'expired' ? 'sent' : filter.status);
   if (filter?.status === 'sent') query = query.where('expiresOn', '>=', filter.today);
-  if (filter?.status === 'expired') query = query.where('expiresOn', '<', filter.today);
+  // Expired quotes accumulate, so the unary plus keeps SQLite on the index that has their order.
+  if (filter?.status === 'expired') query = query.where(sql`+expiresOn`, '<', filter.today);
 
   const rows = await query.execute();
   return rows.map(({ data, clientName }) => ({ quote: parseJsonText(data), clientName }));

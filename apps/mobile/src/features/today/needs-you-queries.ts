@@ -9,9 +9,8 @@ import {
 } from '@trade-service/domain';
 import { parseJsonText } from '../../database/json-text.ts';
 import type { LocalReader } from '../../database/local-schema.ts';
-import { findRow } from '../../database/synced-rows.ts';
 import { getSyncSummary } from '../../sync/sync-summary.ts';
-import { listInvoices, type InvoiceSummary } from '../invoices/invoice-queries.ts';
+import { listInvoices, UNPAID_STATUSES, type InvoiceSummary } from '../invoices/invoice-queries.ts';
 import { listJobs, type JobSummary } from '../jobs/job-queries.ts';
 import { listVisits, type VisitSummary } from '../jobs/visit-queries.ts';
 import { countOpenLeads, listLeads } from '../leads/lead-queries.ts';
@@ -60,7 +59,7 @@ export async function getNeedsYou(
     xeroAttention: await findXeroAttention(reader),
     newLeads: await listLeads(reader, { statuses: ['new'], limit: LEAD_ROW_COUNT }),
     newLeadCount: (await countOpenLeads(reader)).newCount,
-    failedDeliveries: await listFailedDeliveries(reader),
+    failedDeliveries: await listFailedDeliveries(reader, today),
     bouncedClients: await listBouncedClients(reader),
     rescheduleRequests: await listVisits(reader, {
       firstDate: null,
@@ -97,11 +96,19 @@ export async function getNeedsYou(
 }
 
 /** Returns the failed deliveries that are the latest of a document which still awaits the client. */
-async function listFailedDeliveries(reader: LocalReader): Promise<FailedDelivery[]> {
+async function listFailedDeliveries(reader: LocalReader, today: string): Promise<FailedDelivery[]> {
+  const openDocuments = reader
+    .selectFrom('invoices')
+    .select(['id', 'number'])
+    .where('status', 'in', UNPAID_STATUSES)
+    .unionAll(
+      reader.selectFrom('quotes').select(['id', 'number']).where('status', '=', 'sent').where('expiresOn', '>=', today),
+    );
   const rows = await reader
-    .selectFrom('deliveries')
-    .select('data')
-    .where('status', '=', 'failed')
+    .selectFrom(openDocuments.as('documents'))
+    .innerJoin('deliveries', 'deliveries.documentId', 'documents.id')
+    .select(['deliveries.data', 'documents.number'])
+    .where('deliveries.status', '=', 'failed')
     .where(({ not, exists, selectFrom }) =>
       not(
         exists(
@@ -112,16 +119,9 @@ async function listFailedDeliveries(reader: LocalReader): Promise<FailedDelivery
         ),
       ),
     )
+    .orderBy('deliveries.createdAt')
     .execute();
-
-  const failedDeliveries: FailedDelivery[] = [];
-  for (const delivery of rows.map(({ data }) => parseJsonText(data))) {
-    if (delivery.documentTable !== 'quotes' && delivery.documentTable !== 'invoices') continue;
-    const document = await findRow(reader, delivery.documentTable, delivery.documentId);
-    if (document?.status === 'sent' || document?.status === 'partially_paid')
-      failedDeliveries.push({ delivery, number: document.number });
-  }
-  return failedDeliveries;
+  return rows.map(({ data, number }) => ({ delivery: parseJsonText(data), number }));
 }
 
 async function listBouncedClients(reader: LocalReader): Promise<Client[]> {
