@@ -26,6 +26,7 @@ import { getReport, listFigureEntries } from '../../apps/mobile/src/features/rep
 import { searchRecords } from '../../apps/mobile/src/features/search/search-records.ts';
 import { getNeedsYou } from '../../apps/mobile/src/features/today/needs-you-queries.ts';
 import { findXeroSummary, listXeroProblems } from '../../apps/mobile/src/features/xero/xero-queries.ts';
+import { findFirstSyncPercent } from '../../apps/mobile/src/sync/first-sync.ts';
 import { getSyncSummary } from '../../apps/mobile/src/sync/sync-summary.ts';
 import type { Subjects } from './sample-business/find-subjects.ts';
 import { addDays, type ReportPeriod } from '@trade-service/domain';
@@ -51,6 +52,7 @@ export const todayQueries = [
   bind(getNeedsYou, { today, timezone }),
   bind(listUnreadIds, null),
   bind(hasVisitOnWay, null),
+  bind(findFirstSyncPercent, null),
 ];
 
 export function getListQueries({ clientId }: Subjects): QueriesByScreen {

@@ -5,5 +5,8 @@ export async function eraseLocalDatabase(transaction: LocalTransaction): Promise
   for (const table of [...tableNames, 'outbox', 'syncIssues', 'priorRows', 'stagedPages', 'uploads'] as const) {
     await transaction.deleteFrom(table).execute();
   }
-  await transaction.updateTable('syncState').set({ cursor: null, subscription: null, lastSyncedAt: null }).execute();
+  await transaction
+    .updateTable('syncState')
+    .set({ cursor: null, subscription: null, lastSyncedAt: null, firstSyncVersion: null })
+    .execute();
 }

@@ -70,6 +70,8 @@ export interface LocalSchema {
     features: JsonText<ServerFeatures> | null;
     subscription: JsonText<CachedSubscription> | null;
     lastSyncedAt: string | null;
+    /** The version at which the first sync will end. Null until the current work has arrived. */
+    firstSyncVersion: number | null;
   };
   uploads: { fileId: string };
 }

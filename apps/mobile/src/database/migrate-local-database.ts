@@ -125,7 +125,7 @@ const migrations: string[][] = [
     )`,
     'create table priorRows (id text, tableName text, data text, searchText text, primary key (id, tableName))',
     'create table stagedPages (sequence integer primary key autoincrement, page text not null)',
-    'create table syncState (cursor text, features text, subscription text, lastSyncedAt text)',
+    'create table syncState (cursor text, features text, subscription text, lastSyncedAt text, firstSyncVersion integer)',
     'insert into syncState default values',
     'create table uploads (fileId text primary key)',
   ],

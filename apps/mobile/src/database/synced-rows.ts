@@ -1,4 +1,4 @@
-import type { IndexedFields, Rows, TableName } from '@trade-service/domain';
+import { isTableName, type IndexedFields, type PullPage, type Rows, type TableName } from '@trade-service/domain';
 import { sql } from 'kysely';
 import { parseJsonText, type JsonText } from './json-text.ts';
 import type { LocalReader, LocalTransaction } from './local-schema.ts';
@@ -40,6 +40,13 @@ export async function upsertRows(
     insert or replace into ${sql.table(table)} (id, data, searchText)
     select value ->> 0, value -> 1, value ->> 2 from json_each(${entries})
   `.execute(transaction);
+}
+
+/** Writes the server's rows. A table that only a newer server has is ignored. */
+export async function upsertTables(transaction: LocalTransaction, rowsByTable: PullPage['rowsByTable']): Promise<void> {
+  for (const [tableName, rows] of Object.entries(rowsByTable)) {
+    if (isTableName(tableName)) await upsertRows(transaction, tableName, rows);
+  }
 }
 
 export async function deleteRow(transaction: LocalTransaction, table: TableName, id: string): Promise<void> {

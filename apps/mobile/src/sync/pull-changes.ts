@@ -9,13 +9,15 @@ import {
 import { parseJsonText, toJsonText } from '../database/json-text.ts';
 import type { LocalReader, LocalTransaction } from '../database/local-schema.ts';
 import { restorePriorRows } from '../database/prior-rows.ts';
-import { deleteRow, upsertRows } from '../database/synced-rows.ts';
+import { deleteRow, upsertTables } from '../database/synced-rows.ts';
+import { fetchCurrentWork } from './first-sync.ts';
 import { moveToSyncIssues, replayOutbox } from './outbox.ts';
 import type { SyncDependencies } from './sync-dependencies.ts';
 
 /** Pulls pages until the phone is current. They are staged and applied together, so screens never see half a sync. */
 export async function pullChanges({ database, api, clock }: SyncDependencies): Promise<void> {
   for (let hasMore = true; hasMore;) {
+    await fetchCurrentWork({ database, api });
     const { cursor, lastSyncedAt } = await getSyncState(database.reader);
     const pendingMutations = await database.reader.selectFrom('outbox').select('id').execute();
     const pendingMutationIds = pendingMutations.map(({ id }) => id);
@@ -32,6 +34,7 @@ export async function pullChanges({ database, api, clock }: SyncDependencies): P
           cursor: toJsonText(page.cursor),
           features: toJsonText(features),
           lastSyncedAt: page.hasMore ? lastSyncedAt : clock.now(),
+          ...(page.isReset && { firstSyncVersion: null }),
         })
         .execute();
     });
@@ -94,7 +97,5 @@ async function writePage(transaction: LocalTransaction, { isReset, deletions, ro
   for (const { tableName, id } of deletions) {
     if (isTableName(tableName)) await deleteRow(transaction, tableName, id);
   }
-  for (const [tableName, rows] of Object.entries(rowsByTable)) {
-    if (isTableName(tableName)) await upsertRows(transaction, tableName, rows);
-  }
+  await upsertTables(transaction, rowsByTable);
 }

@@ -7,6 +7,7 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area
 import { IconButton } from '../../ui/buttons/icon-button.tsx';
 import { Screen } from '../../ui/layout/screen.tsx';
 import { Text } from '../../ui/text.tsx';
+import { FirstSyncProgress } from '../sync-status/first-sync-progress.tsx';
 import { OfflineBanner } from '../sync-status/offline-banner.tsx';
 import { CreateButton } from './create-button.tsx';
 
@@ -18,7 +19,7 @@ interface TabScreenProps {
   children: ReactNode;
 }
 
-/** The frame of every tab: its title, Search, Create and the offline banner. */
+/** The frame of every tab: its title, Search, Create, and the state of the sync. */
 export function TabScreen({ title, toolbar, children }: TabScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
   const header = (
@@ -37,6 +38,7 @@ export function TabScreen({ title, toolbar, children }: TabScreenProps): ReactEl
         <CreateButton />
       </View>
       <OfflineBanner />
+      <FirstSyncProgress />
       {toolbar}
     </View>
   );

@@ -6,6 +6,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useBusiness, useToday } from '../../sync/account-context.ts';
+import { findFirstSyncPercent } from '../../sync/first-sync.ts';
 import { useLiveQuery } from '../../sync/use-live-query.ts';
 import { ScrollBody } from '../../ui/layout/screen.tsx';
 import { Card } from '../../ui/lists/card.tsx';
@@ -29,6 +30,10 @@ export function TodayScreen(): ReactElement {
   const { timezone } = useBusiness();
   const today = useToday();
   const query = useLiveQuery(listVisits, { firstDate: today, lastDate: today, timezone });
+  // Until the first sync ends, a job can be here without its invoice, and would seem to need one.
+  const percentQuery = useLiveQuery(findFirstSyncPercent, null);
+  const hasAllRecords = percentQuery.status === 'success' && percentQuery.data === null;
+
   return (
     <TabScreen title={<TodayTitle />}>
       <ScrollBody refreshControl={useSyncRefreshControl()}>
@@ -36,7 +41,7 @@ export function TodayScreen(): ReactElement {
         <QueryView query={query}>
           {(visits) => (visits.length > 0 ? <DayVisits visits={visits} /> : <NoVisits />)}
         </QueryView>
-        <NeedsYouSection />
+        {hasAllRecords && <NeedsYouSection />}
       </ScrollBody>
     </TabScreen>
   );
