@@ -16,6 +16,7 @@ import { Screen } from '../../ui/layout/screen.tsx';
 import { CardList } from '../../ui/lists/card-list.tsx';
 import { EmptyState } from '../../ui/states/empty-state.tsx';
 import { useAction } from '../../ui/use-action.ts';
+import { suspendQuery } from '../reports/use-focused-query.ts';
 import { OfflineBanner } from '../sync-status/offline-banner.tsx';
 import { listPlannedInvoices } from './billing-queries.ts';
 import { BillingRunView, type BillingRun } from './billing-run-view.tsx';
@@ -30,7 +31,9 @@ export function BillingScreen(): ReactElement {
   const [lastDate, setLastDate] = useState<string | null>(null);
   const [excludedKeys, setExcludedKeys] = useState<string[]>([]);
   const [run, setRun] = useState<BillingRun | null>(null);
-  const query = useLiveQuery(listPlannedInvoices, { lastDate, timezone, gstRegistered, features: useServerFeatures() });
+  const options = { lastDate, timezone, gstRegistered, features: useServerFeatures() };
+  // Each invoice of a run changes the visits, so planning again would take time quadratic in the client count.
+  const query = useLiveQuery(run ? suspendQuery : listPlannedInvoices, options);
   const invoices = query.status === 'success' ? query.data.filter(({ key }) => !excludedKeys.includes(key)) : [];
   const sendLabel = `Send ${formatCount(invoices.length, 'invoice')}`;
 

@@ -11,6 +11,7 @@ export function useFocusedQuery<Parameters, Data>(
   return useLiveQuery<Parameters, Data>(useIsFocused() ? query : suspendQuery, parameters);
 }
 
-function suspendQuery(): Promise<never> {
+/** Stands in for a query that need not run, and leaves its last result in place. */
+export function suspendQuery(): Promise<never> {
   return new Promise(() => undefined);
 }
