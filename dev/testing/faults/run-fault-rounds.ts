@@ -40,7 +40,7 @@ export async function runFaultRounds(
   const workload = new Workload(system);
   await workload.runRound();
 
-  const timings = await fc.sample(timingArbitrary, { seed, numRuns: roundCount, plugins: [fc.unbiased()] });
+  const timings = await fc.sample(fc.noBias(timingArbitrary), { seed, numRuns: roundCount });
   for (const [index, timing] of timings.entries()) {
     const work = workload.runRound();
     await Promise.all([work, faults[index % faults.length]?.(system, { timing, work })]);
