@@ -8,6 +8,7 @@ import {
   registerSubscriptionRoutes,
 } from './features/subscription/subscription-routes.ts';
 import { registerSubscriptionWebhookRoute } from './features/subscription/subscription-webhook-route.ts';
+import { assertProtocolSupported } from './sync/assert-protocol-supported.ts';
 import { assertRouteAllowed } from './sync/enforce-subscription.ts';
 import { registerBusinessRoutes } from './features/business/business-routes.ts';
 import { registerOnboardingPages, registerStripeRoutes } from './features/card-payments/stripe-routes.ts';
@@ -43,6 +44,10 @@ import { registerSyncRoutes } from './sync/sync-routes.ts';
 
 /** Registers every route in one of four kinds of scope: sign-in, the owner's, the providers' webhooks, and the public pages. */
 export function registerRoutes(app: App, dependencies: Dependencies): void {
+  app.addHook('onRequest', (request, _reply, done) => {
+    assertProtocolSupported(request);
+    done();
+  });
   registerStatusRoutes(app, dependencies);
 
   app.register((signInScope: App, _options, done) => {
