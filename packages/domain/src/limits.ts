@@ -6,10 +6,14 @@ export const limits = {
   nameLength: 200,
   mutationBytes: 1_000_000,
   requestBytes: 2_000_000,
+  requestDepth: 32,
+  requestValueCount: 200_000,
   pushMutationCount: 100,
   imageBytes: 10_000_000,
   imagePixels: 50_000_000,
   imageEdgePixels: 1600,
+  dailyUploadCount: 2000,
+  dailyUploadBytes: 1_000_000_000,
   dailyMessageCount: { sms: 200, email: 1000 },
 } as const;
 

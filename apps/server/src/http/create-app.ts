@@ -11,6 +11,7 @@ import {
   type RawServerDefault,
 } from 'fastify';
 import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import { assertJsonShape } from './assert-json-shape.ts';
 import { describeError } from './describe-error.ts';
 
 const SHUTDOWN_GRACE_MS = 20_000;
@@ -41,6 +42,10 @@ export function createApp(logger: FastifyBaseLogger, trustedProxies: string[]): 
     done();
   });
 
+  app.addHook('preValidation', (request, _reply, done) => {
+    assertJsonShape(request.body);
+    done();
+  });
   // A connection that is still open after its request would otherwise hold up shutdown until it times out.
   app.addHook('preClose', (done) => {
     setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_GRACE_MS).unref();
@@ -48,7 +53,7 @@ export function createApp(logger: FastifyBaseLogger, trustedProxies: string[]): 
   });
 
   app.setErrorHandler((error, request, reply) => {
-    const { statusCode, ...body } = describeError(error, request.log);
+    const { statusCode, ...body } = describeError(error, request);
     return reply.status(statusCode).send(body);
   });
   return app;

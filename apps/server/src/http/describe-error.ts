@@ -1,5 +1,5 @@
 import { DomainError, type ErrorCode } from '@trade-service/domain';
-import type { FastifyBaseLogger } from 'fastify';
+import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 
 const statusCodes: Partial<Record<ErrorCode, number>> = {
@@ -15,11 +15,16 @@ const statusCodes: Partial<Record<ErrorCode, number>> = {
   rate_limited: 429,
   sms_limit_reached: 429,
   email_limit_reached: 429,
+  upload_limit_reached: 429,
+  server_unavailable: 503,
   stripe_unavailable: 503,
   xero_unavailable: 503,
   invalid_domain: 400,
   dns_unavailable: 503,
 };
+
+/** A validation error lists every issue, and a large body can have thousands. */
+const MAX_MESSAGE_LENGTH = 1000;
 
 /** Fastify's errors for a request that is malformed, too large or fails its schema. */
 const requestErrorSchema = z.object({ statusCode: z.number().min(400).max(499), message: z.string() });
@@ -31,13 +36,20 @@ export interface ErrorDescription {
 }
 
 /** Maps an error to a response. An unexpected error is logged, and its message stays on the server. */
-export function describeError(error: unknown, logger: FastifyBaseLogger): ErrorDescription {
+export function describeError(error: unknown, request: FastifyRequest): ErrorDescription {
   if (error instanceof DomainError) {
     return { statusCode: statusCodes[error.code] ?? 409, code: error.code, message: error.message };
   }
   const requestError = requestErrorSchema.safeParse(error).data;
-  if (requestError) return { ...requestError, code: requestError.statusCode === 413 ? 'too_large' : 'invalid_input' };
+  if (requestError?.statusCode === 413) {
+    const message = `The body has more than ${request.routeOptions.bodyLimit} bytes`;
+    return { statusCode: 413, code: 'too_large', message };
+  }
+  if (requestError) {
+    const message = requestError.message.slice(0, MAX_MESSAGE_LENGTH);
+    return { statusCode: requestError.statusCode, code: 'invalid_input', message };
+  }
 
-  logger.error({ err: error }, 'Request failed');
+  request.log.error({ err: error }, 'Request failed');
   return { statusCode: 500, code: 'internal_error', message: 'Internal server error' };
 }

@@ -9,21 +9,23 @@ export interface RateLimit {
   key: string;
   maxRequestCount: number;
   windowMinutes: number;
+  /** How many requests this one counts as. Defaults to 1. */
+  weight?: number;
 }
 
 /** Counts one request in PostgreSQL, so that all processes share the count. Throws `rate_limited` past the limit. */
 export async function consumeRateLimit(
   { database, clock }: Pick<Dependencies, 'database' | 'clock'>,
-  { key, maxRequestCount, windowMinutes }: RateLimit,
+  { key, maxRequestCount, windowMinutes, weight = 1 }: RateLimit,
 ): Promise<void> {
   const now = clock.now();
   const isWindowOpen = sql<boolean>`rate_limits.expires_at > ${now}`;
   const { requestCount } = await database
     .insertInto('rateLimits')
-    .values({ key, requestCount: 1, expiresAt: addMinutes(now, windowMinutes) })
+    .values({ key, requestCount: weight, expiresAt: addMinutes(now, windowMinutes) })
     .onConflict((conflict) =>
       conflict.column('key').doUpdateSet({
-        requestCount: sql`case when ${isWindowOpen} then rate_limits.request_count + 1 else 1 end`,
+        requestCount: sql`case when ${isWindowOpen} then rate_limits.request_count else 0 end + excluded.request_count`,
         expiresAt: sql`case when ${isWindowOpen} then rate_limits.expires_at else excluded.expires_at end`,
       }),
     )

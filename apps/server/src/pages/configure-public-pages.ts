@@ -43,7 +43,7 @@ export async function configurePublicPages(app: App): Promise<void> {
 /** Answers a refused request with `sendNotFoundPage`, and an unexpected failure with a page that asks to try again. */
 export function setErrorPages(app: App, sendNotFoundPage: (reply: FastifyReply) => FastifyReply): void {
   app.setErrorHandler((error, request, reply) => {
-    const { statusCode } = describeError(error, request.log);
+    const { statusCode } = describeError(error, request);
     if (statusCode < 500) return sendNotFoundPage(reply);
     return sendPage(reply.status(500), renderMessagePage('Something went wrong', 'Please try again in a moment.'));
   });

@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import { addMinutes } from '@trade-service/domain';
 import sharp from 'sharp';
 import { expect } from 'vitest';
 import { buildImage } from '../../../../../dev/testing/build-image.ts';
+import { consumeUploadBytes } from './upload-limits.ts';
 import { test } from '../../../../../dev/testing/server-test.ts';
 import type { TestOwner } from '../../../../../dev/testing/test-owner.ts';
 
@@ -55,4 +57,24 @@ test('an upload over 10 MB is refused', async ({ server, owner }) => {
   const response = await server.app.inject({ method: 'PUT', url: path, headers, payload: Buffer.alloc(10_000_001) });
 
   expect(response.statusCode).toBe(413);
+});
+
+test("an upload past the day's bytes is refused, and stored a day later", async ({ server, owner }) => {
+  const image = await buildImage().png().toBuffer();
+  await consumeUploadBytes(server.dependencies, owner.businessId, 1_000_000_000);
+
+  const refusal = await owner.request('PUT', path, image);
+  server.time.now = addMinutes(server.time.now, 24 * 60);
+  const retry = await owner.request('PUT', path, image);
+
+  expect([refusal.status, retry.status]).toEqual([429, 200]);
+});
+
+test("the day's last kilobyte can be used, and another business has its own", async ({ server, owner, otherOwner }) => {
+  const image = await buildImage().png().toBuffer();
+  await consumeUploadBytes(server.dependencies, owner.businessId, 999_999_000);
+
+  const responses = [await owner.request('PUT', path, image), await otherOwner.request('PUT', path, image)];
+
+  expect(responses.map(({ status }) => status)).toEqual([200, 200]);
 });

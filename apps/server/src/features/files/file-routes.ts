@@ -3,11 +3,16 @@ import { z } from 'zod';
 import type { Dependencies } from '../../dependencies.ts';
 import type { App } from '../../http/create-app.ts';
 import { getBusinessId } from '../../http/request-session.ts';
-import { readImage, saveImage } from './images.ts';
+import { hasImage, readImage, saveImage } from './images.ts';
+import { createImageNormalizer } from './normalize-image.ts';
+import { consumeUploadBytes, consumeUploadCount } from './upload-limits.ts';
 
 const params = z.object({ fileId: idSchema });
 
-export async function registerFileRoutes(app: App, { fileStorage }: Dependencies): Promise<void> {
+export async function registerFileRoutes(app: App, dependencies: Dependencies): Promise<void> {
+  const { fileStorage } = dependencies;
+  const normalizeImage = createImageNormalizer();
+
   await app.register((fileScope: App, _options, done) => {
     fileScope.addContentTypeParser('application/octet-stream', { parseAs: 'buffer' }, (_request, body, onParsed) =>
       onParsed(null, body),
@@ -20,7 +25,13 @@ export async function registerFileRoutes(app: App, { fileStorage }: Dependencies
         schema: { params, body: z.instanceof(Buffer), response: { 200: emptyResponseSchema } },
       },
       async (request) => {
-        await saveImage(fileStorage, { businessId: getBusinessId(request), ...request.params }, request.body);
+        const key = { businessId: getBusinessId(request), ...request.params };
+        // A file never changes, so a repeated upload does nothing.
+        if (await hasImage(fileStorage, key)) return {};
+        await consumeUploadCount(dependencies, key.businessId);
+        const content = await normalizeImage(request.body);
+        await consumeUploadBytes(dependencies, key.businessId, content.length);
+        await saveImage(fileStorage, key, content);
         return {};
       },
     );

@@ -1,4 +1,4 @@
-import { DomainError, limits } from '@trade-service/domain';
+import { DomainError } from '@trade-service/domain';
 import sharp from 'sharp';
 import type { FileStorage } from '../../services/file-storage.ts';
 
@@ -7,20 +7,14 @@ export interface FileKey {
   fileId: string;
 }
 
-const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp'];
 const LOGO_EDGE_PIXELS = 240;
 
-/** Stores an upload upright, reduced and without metadata. A file never changes, so a repeated upload does nothing. */
-export async function saveImage(
-  fileStorage: FileStorage,
-  { businessId, fileId }: FileKey,
-  upload: Buffer,
-): Promise<void> {
-  if (await fileStorage.read(businessId, getImagePath(fileId))) return;
-  const content = await normalizeImage(upload).catch((error: unknown) => {
-    throw new DomainError('invalid_image', `The body is not a usable image: ${String(error)}`, { cause: error });
-  });
-  await fileStorage.write(businessId, getImagePath(fileId), content);
+export async function hasImage(fileStorage: FileStorage, { businessId, fileId }: FileKey): Promise<boolean> {
+  return (await fileStorage.read(businessId, getImagePath(fileId))) !== null;
+}
+
+export function saveImage(fileStorage: FileStorage, { businessId, fileId }: FileKey, content: Buffer): Promise<void> {
+  return fileStorage.write(businessId, getImagePath(fileId), content);
 }
 
 export async function readImage(
@@ -54,17 +48,6 @@ export async function readLogo(
     .toBuffer();
   await fileStorage.write(businessId, logoPath, logo);
   return logo;
-}
-
-async function normalizeImage(upload: Buffer): Promise<Buffer> {
-  const image = sharp(upload, { limitInputPixels: limits.imagePixels });
-  const { format } = await image.metadata();
-  if (!ACCEPTED_FORMATS.includes(format))
-    throw new Error(`format is ${format}; expected ${ACCEPTED_FORMATS.join(', ')}`);
-  return image
-    .autoOrient()
-    .resize(limits.imageEdgePixels, limits.imageEdgePixels, { fit: 'inside', withoutEnlargement: true })
-    .toBuffer();
 }
 
 function getImagePath(fileId: string): string {
