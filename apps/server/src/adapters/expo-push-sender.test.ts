@@ -40,3 +40,12 @@ test('listDeadTickets ignores receipts that are fine or not ready', async () => 
 
   expect(await createExpoPushSender({ baseUrl }).listDeadTickets(['fine', 'gone', 'pending'])).toEqual(['gone']);
 });
+
+test.for([
+  { name: 'an error', data: [{ status: 'error', details: { error: 'MessageRateExceeded' } }] },
+  { name: 'missing', data: [] },
+])('send throws if the only ticket is $name, so that the task is retried', async ({ data }) => {
+  const { baseUrl } = await startJsonServer({ data });
+
+  await expect(createExpoPushSender({ baseUrl }).send(['a'], message)).rejects.toThrow(/accepted none of 1/);
+});

@@ -38,7 +38,13 @@ export function createExpoPushSender({ baseUrl, accessToken }: { baseUrl: string
         const ticketId = tickets[index]?.id;
         if (ticketId !== undefined) tokensByTicketId[ticketId] = token;
       });
-      return { deadTokens: tokens.filter((_, index) => isDeviceGone(tickets[index])), tokensByTicketId };
+      const deadTokens = tokens.filter((_, index) => isDeviceGone(tickets[index]));
+      // Throwing retries the task, which would repeat the message on any phone that has it.
+      if (Object.keys(tokensByTicketId).length === 0 && deadTokens.length < tokens.length) {
+        const errorNames = tickets.map(({ details }) => details?.error ?? 'unknown');
+        throw new Error(`Expo push accepted none of ${tokens.length} messages: ${errorNames.join(', ')}`);
+      }
+      return { deadTokens, tokensByTicketId };
     },
 
     async listDeadTickets(ticketIds) {

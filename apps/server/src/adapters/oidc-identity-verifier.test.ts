@@ -2,6 +2,7 @@ import { fastify } from 'fastify';
 import { exportJWK, generateKeyPair, SignJWT, type JWTPayload } from 'jose';
 import { afterAll, expect, test } from 'vitest';
 import { buildFakeIdToken } from '../../../../dev/fakes/fake-id-token.ts';
+import { startJsonServer } from '../../../../dev/testing/start-json-server.ts';
 import { createOidcIdentityVerifier } from './oidc-identity-verifier.ts';
 
 const nonce = 'a'.repeat(64);
@@ -67,4 +68,16 @@ test.each([
   await expect(verifier.verify({ provider: 'google', idToken, nonce })).rejects.toMatchObject({
     code: 'invalid_identity',
   });
+});
+
+test.for([
+  { name: 'has status 503', statusCode: 503 },
+  { name: 'holds no keys field', statusCode: 200 },
+])("a key set response that $name is an outage, not the user's fault", async ({ statusCode }) => {
+  const provider = { jwksUrl: (await startJsonServer({}, statusCode)).baseUrl, clientIds: ['ios-client'] };
+  const failingVerifier = createOidcIdentityVerifier({ apple: provider, google: provider });
+
+  const verification = failingVerifier.verify({ provider: 'google', idToken: await signToken({}), nonce });
+
+  await expect(verification).rejects.toMatchObject({ code: 'server_unavailable' });
 });

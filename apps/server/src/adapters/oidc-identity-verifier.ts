@@ -10,6 +10,9 @@ const issuers: Record<IdentityProvider, string[]> = {
   google: ['https://accounts.google.com', 'accounts.google.com'],
 };
 
+/** jose's codes for a key set request that timed out, had another status than 200, or returned no key set. */
+const KEY_SET_FAILURE_CODES = [errors.JWKSTimeout.code, errors.JOSEError.code, errors.JWKSInvalid.code];
+
 const claimsSchema = z.object({
   sub: z.string().min(1),
   nonce: z.string(),
@@ -32,7 +35,10 @@ export function createOidcIdentityVerifier(options: OidcOptions): IdentityVerifi
         algorithms: ['RS256', 'ES256'],
         requiredClaims: ['exp'],
       }).catch((error: unknown) => {
-        if (!(error instanceof errors.JOSEError)) throw error;
+        if (!(error instanceof errors.JOSEError) || KEY_SET_FAILURE_CODES.includes(error.code)) {
+          const message = `The key set of ${provider} could not be loaded: ${String(error)}`;
+          throw new DomainError('server_unavailable', message, { cause: error });
+        }
         throw new DomainError('invalid_identity', `idToken failed verification: ${error.message}`);
       });
 

@@ -8,7 +8,7 @@ const sms = { to: '+61491570156', body: 'Quote for $1 & more' };
 
 async function startTwilio(
   statusCode: number,
-  responseBody: object,
+  responseBody: object | string,
 ): Promise<{ sender: SmsSender; requests: object[] }> {
   const requests: object[] = [];
   const app = fastify().register(formBody);
@@ -61,4 +61,25 @@ test.each([
   const { sender } = await startTwilio(statusCode, { code: twilioCode, message: 'Refused' });
 
   await expect(sender.send(sms)).rejects.toMatchObject({ code });
+});
+
+test('send gives validityMinutes in seconds', async () => {
+  const { sender, requests } = await startTwilio(201, { sid: 'SM1', status: 'queued' });
+
+  await sender.send({ ...sms, validityMinutes: 10 });
+
+  expect(requests).toMatchObject([{ body: { ValidityPeriod: '600' } }]);
+});
+
+test('an accepted message counts as sent even if the body of the response is cut short', async () => {
+  const { sender } = await startTwilio(201, '{"sid": "S');
+
+  await expect(sender.send(sms)).resolves.toBeUndefined();
+});
+
+test("a gateway's error page throws delivery_failed after one request, since a retry could send twice", async () => {
+  const { sender, requests } = await startTwilio(502, '<html>Bad gateway</html>');
+
+  await expect(sender.send(sms)).rejects.toMatchObject({ code: 'delivery_failed' });
+  expect(requests).toHaveLength(1);
 });

@@ -27,7 +27,7 @@ export function createTwilioSmsSender({
   publicUrl,
 }: TwilioOptions): SmsSender {
   return {
-    async send({ to, body, deliveryKey }) {
+    async send({ to, body, deliveryKey, validityMinutes }) {
       const response = await fetch(`${baseUrl}/2010-04-01/Accounts/${accountSid}/Messages.json`, {
         method: 'POST',
         headers: { authorization: `Basic ${btoa(`${accountSid}:${authToken}`)}` },
@@ -36,14 +36,16 @@ export function createTwilioSmsSender({
           From: fromNumber,
           Body: body,
           SmartEncoded: 'true',
+          ...(validityMinutes && { ValidityPeriod: String(validityMinutes * 60) }),
           ...(deliveryKey && { StatusCallback: getSmsReportUrl(publicUrl, deliveryKey) }),
         }),
         signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
       });
-      const responseBody: unknown = await response.json();
+      // The status says that Twilio has the message, so a body that is cut short must not have it sent again.
+      const responseBody: unknown = await response.json().catch(() => null);
       if (response.ok) return;
 
-      const { code } = twilioErrorSchema.parse(responseBody);
+      const code = twilioErrorSchema.safeParse(responseBody).data?.code ?? 0;
       throw new DomainError(
         REFUSED_RECIPIENT_CODES.includes(code) ? 'recipient_refused' : 'delivery_failed',
         `Twilio returned HTTP ${response.status} with code ${code}`,

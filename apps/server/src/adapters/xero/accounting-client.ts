@@ -67,12 +67,18 @@ export function createAccountingClient(
     });
   }
 
+  /** Every collection exists, so a 404 for one means that the connection has been removed. */
+  function assertOrganisationExists({ status }: XeroResponse): void {
+    if (status === 404) throw new XeroError('unauthorized', `Organisation ${organisationId} is not found`);
+  }
+
   const writeBatch: AccountingClient['writeBatch'] = async (method, collection, elements) => {
     if (elements.length === 0) return [];
     const { name, schema } = collection;
     const body = { [name]: elements };
     const response = await send({ method, path: `/${name}`, query: { summarizeErrors: 'false' }, body });
 
+    assertOrganisationExists(response);
     const rejection = findRequestRejection(response);
     if (rejection && elements.length === 1) return [{ saved: null, rejection }];
     if (rejection) {
@@ -109,7 +115,7 @@ export function createAccountingClient(
         const pageQuery = { ...query, page: String(page), pageSize: String(PAGE_SIZE) };
         const response = await send({ method: 'GET', path: `/${collection.name}`, query: pageQuery, headers });
         if (response.status === 304) return elements;
-        if (response.status === 404) throw new XeroError('unauthorized', `Organisation ${organisationId} is not found`);
+        assertOrganisationExists(response);
 
         const pageElements = readElements(response, collection);
         elements.push(...pageElements);

@@ -15,6 +15,7 @@ import { endTrackingSessions } from './tracking-sessions.ts';
 import { deliverVisitMessage, loadVisitView, type VisitKey } from './visit-view.ts';
 
 export const TRACKING_PATH = '/t';
+const SMS_VALIDITY_MINUTES = 10;
 
 type OnMyWayCommand = VisitKey & OnMyWayRequest;
 
@@ -35,6 +36,7 @@ export function sendOnMyWay(dependencies: Dependencies, command: OnMyWayCommand)
         await deliverVisitMessage(dependencies, command, view, {
           heading: 'On the way',
           summary: `${view.seller.name} is on the way to you for: ${view.title}.`,
+          validityMinutes: SMS_VALIDITY_MINUTES,
           details: [],
           action:
             token === null

@@ -46,13 +46,15 @@ export async function loadVisitView({ database }: Dependencies, { businessId, vi
 export interface VisitMessage extends Pick<EmailContent, 'heading' | 'details' | 'action'> {
   /** One sentence that names the business. It opens the SMS and the email. */
   summary: string;
+  /** Set on a message that would mislead if its SMS arrived later than this. */
+  validityMinutes?: number;
 }
 
 export async function deliverVisitMessage(
   dependencies: Dependencies,
   { businessId, deliveryId, destination }: { businessId: string; deliveryId: string; destination: MessageDestination },
   { seller, buyer }: VisitView,
-  { summary, ...content }: VisitMessage,
+  { summary, validityMinutes, ...content }: VisitMessage,
 ): Promise<void> {
   const { emailSender, fileStorage } = dependencies;
   const envelope = { to: destination.recipient, deliveryKey: { businessId, deliveryId } };
@@ -61,6 +63,7 @@ export async function deliverVisitMessage(
     const linkLine = content.action && `${content.action.label}: ${content.action.link}`;
     return getSmsSender(dependencies).send({
       ...envelope,
+      validityMinutes,
       body: [summary, linkLine, callLine].filter(Boolean).join('\n'),
     });
   }
