@@ -20,6 +20,7 @@ import { enqueueXeroSyncs, syncXeroIfDue, XERO_SYNC_CRON } from './features/xero
 import { createApp, type App } from './http/create-app.ts';
 import { deleteExpiredRateLimits, RATE_LIMIT_CLEANUP_CRON } from './http/rate-limit.ts';
 import { registerOpenApi } from './http/status-routes.ts';
+import { createPdfThread } from './pdf/pdf-thread.ts';
 import { registerRoutes } from './routes.ts';
 import type { Services } from './services/services.ts';
 import { startChangeListener } from './sync/change-listener.ts';
@@ -59,6 +60,7 @@ export async function createServer({
     taskQueue,
     changeListener,
     rowLockMutex: createKeyedMutex(),
+    pdfThread: createPdfThread(),
     tokenCipher,
     logger,
   };
@@ -92,6 +94,7 @@ export async function createServer({
   app.addHook('preClose', () => changeListener.stop());
   app.addHook('onClose', async () => {
     await taskQueue.stop();
+    await dependencies.pdfThread.stop();
     await database.destroy();
   });
   return { app, dependencies };
