@@ -2,6 +2,7 @@ import type { Logger } from 'pino';
 import type { Database } from './database/database-schema.ts';
 import type { KeyedMutex } from './database/keyed-mutex.ts';
 import type { TokenCipher } from './database/token-cipher.ts';
+import type { PdfThread } from './pdf/pdf-thread.ts';
 import type { Services } from './services/services.ts';
 import type { ChangeListener } from './sync/change-listener.ts';
 import type { TaskQueue } from './tasks/task-queue.ts';
@@ -12,6 +13,7 @@ export interface Dependencies extends Services {
   taskQueue: TaskQueue;
   changeListener: ChangeListener;
   rowLockMutex: KeyedMutex;
+  pdfThread: PdfThread;
   tokenCipher: TokenCipher;
   logger: Logger;
   /** The origin of the links that clients receive. */

@@ -4,7 +4,7 @@ import type { Dependencies } from '../../dependencies.ts';
 import { readLogo } from '../files/images.ts';
 import type { DocumentKind, ViewContext } from './document-kind.ts';
 import type { DocumentView } from './document-view.ts';
-import { renderDocumentPdf } from './pdf/render-document-pdf.ts';
+import { renderDocumentInThread } from './render-document-in-thread.ts';
 
 export interface DocumentKey {
   businessId: string;
@@ -44,14 +44,15 @@ export async function loadDocumentView(
 
 /** Returns the stored PDF of a frozen document, rendering and storing it if it is missing. Others are rendered. */
 export async function loadDocumentPdf(
-  { fileStorage }: Dependencies,
+  { fileStorage, pdfThread }: Dependencies,
   businessId: string,
   view: DocumentView,
 ): Promise<Buffer> {
   const storedPdf = view.frozenPdfPath === null ? null : await fileStorage.read(businessId, view.frozenPdfPath);
   if (storedPdf) return storedPdf;
 
-  const pdf = await renderDocumentPdf(view, await readLogo(fileStorage, businessId, view.seller.logoFileId));
+  const logo = await readLogo(fileStorage, businessId, view.seller.logoFileId);
+  const pdf = await renderDocumentInThread(pdfThread, businessId, view, logo);
   if (view.frozenPdfPath !== null) await fileStorage.write(businessId, view.frozenPdfPath, pdf);
   return pdf;
 }
