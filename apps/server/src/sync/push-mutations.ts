@@ -7,6 +7,7 @@ import {
   type PushResponse,
 } from '@trade-service/domain';
 import type { Database } from '../database/database-schema.ts';
+import { isDatabaseOutage } from '../database/is-database-outage.ts';
 import type { Dependencies } from '../dependencies.ts';
 import { assertMutationAllowed } from './enforce-subscription.ts';
 import { writeBusiness } from './write-business.ts';
@@ -22,6 +23,8 @@ export async function pushMutations(
     try {
       results.push(await processMutation(dependencies, businessId, mutation));
     } catch (error) {
+      // The phone counts a failedMutationId against that mutation, and an outage is not its fault.
+      if (isDatabaseOutage(error)) throw error;
       dependencies.logger.error({ err: error, businessId, mutationName: mutation.name }, 'Mutation failed');
       return { results, failedMutationId: mutation.id };
     }

@@ -11,11 +11,11 @@ import { CHANGE_CHANNEL } from './change-listener.ts';
  * Every write to a synced table goes through here. `write` must not call a network service or render a PDF.
  */
 export async function writeBusiness<Result>(
-  { database, taskQueue, clock }: Dependencies,
+  { database, rowLockMutex, taskQueue, clock }: Dependencies,
   businessId: string,
   write: (context: MutationContext, transaction: Database) => Promise<Result>,
 ): Promise<Result> {
-  return database.transaction().execute(async (transaction) => {
+  async function writeUnderLock(transaction: Database): Promise<Result> {
     const { business, version } = await lockBusiness(transaction, businessId);
     const context: MutationContext = {
       store: createPostgresStore(transaction, businessId, version),
@@ -28,7 +28,8 @@ export async function writeBusiness<Result>(
       },
     };
     return write(context, transaction);
-  });
+  }
+  return rowLockMutex.runExclusive(`businesses ${businessId}`, () => database.transaction().execute(writeUnderLock));
 }
 
 export function createPublicToken(): string {
