@@ -10,8 +10,9 @@ import { renderEmail } from '../../pages/render-email.ts';
 import type { Email } from '../../services/email-sender.ts';
 import { formatRegistration } from '../documents/seller-details.ts';
 import { sendMessage } from '../documents/send-message.ts';
+import { formatReportTime } from './format-report-time.ts';
 import { loadFormReport, type FormReport, type FormReportRequest } from './load-form-report.ts';
-import { formatReportTime, renderFormReport } from './render-form-report.ts';
+import { renderReportInThread } from './render-report-in-thread.ts';
 
 export async function emailFormReport(
   dependencies: Dependencies,
@@ -30,7 +31,7 @@ export async function emailFormReport(
     prepare: () => Promise.resolve(),
     deliver: async () =>
       dependencies.emailSender.send({
-        ...buildReportEmail(report, await renderFormReport(report)),
+        ...buildReportEmail(report, await renderReportInThread(dependencies.pdfThread, businessId, report)),
         to: recipient,
         deliveryKey: { businessId, deliveryId },
       }),

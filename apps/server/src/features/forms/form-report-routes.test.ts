@@ -78,6 +78,23 @@ test('a report shows a signature and its time', async ({ owner }) => {
   expect(await readPdfText(pdf)).toContain('Signed 12 Jan 2027, 9:00 am');
 });
 
+test('a report says that an answer was changed after the signature', async ({ owner }) => {
+  const fileId = await uploadImage(owner, await buildImage(600, 300).png().toBuffer());
+  const [answerField, signatureField] = [buildFormField('yes_no'), buildFormField('signature')];
+  const entryId = await owner.write(async (context) => {
+    const entry = await insertJobWithForm(context, [answerField, signatureField]);
+    await answerFormField(context, { entry, fieldId: answerField.id, answer: false });
+    await answerFormField(context, { entry, fieldId: signatureField.id, answer: { fileId, signedAt: TEST_NOW } });
+    await answerFormField(context, { entry, fieldId: answerField.id, answer: true });
+    await completeFormEntry(context, { entry });
+    return getFormEntryId(entry);
+  });
+
+  const text = await readPdfText(await downloadPdf(owner, `/api/formEntries/${entryId}/pdf`));
+
+  expect(text).toContain('9:00 am Answers above were changed after signing.');
+});
+
 test('a report embeds a WebP photo', async ({ owner }) => {
   const fileId = await uploadImage(owner, await buildImage().webp().toBuffer());
   const path = await insertReport(owner, [[buildFormField('photo'), [fileId]]]);

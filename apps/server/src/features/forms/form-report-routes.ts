@@ -10,7 +10,7 @@ import type { App } from '../../http/create-app.ts';
 import { getBusinessId } from '../../http/request-session.ts';
 import { emailFormReport } from './email-form-report.ts';
 import { loadFormReport } from './load-form-report.ts';
-import { renderFormReport } from './render-form-report.ts';
+import { renderReportInThread } from './render-report-in-thread.ts';
 
 const params = z.object({ entryId: idSchema });
 const querystring = z.object({ shouldAllowMissingFiles: z.stringbool().default(false) });
@@ -23,7 +23,7 @@ export function registerFormReportRoutes(app: App, dependencies: Dependencies): 
       .type('application/pdf')
       .header('cache-control', 'no-store')
       .header('content-disposition', `inline; filename="${getFormReportFileName(report.name)}"`)
-      .send(await renderFormReport(report));
+      .send(await renderReportInThread(dependencies.pdfThread, businessId, report));
   });
 
   app.post(

@@ -1,10 +1,10 @@
 import {
   formatAnswer,
   formatDate,
-  formatTime,
   getLocalDate,
   getPhotoIds,
   getSignature,
+  LATER_CHANGES_WORDING,
   type FormField,
   type Signature,
 } from '@trade-service/domain';
@@ -15,6 +15,7 @@ import { splitByFont } from '../../pdf/fonts.ts';
 import { buildFooter, buildLabel, buildLetterhead } from '../../pdf/letterhead.ts';
 import { CONTENT_WIDTH, renderPdf } from '../../pdf/render-pdf.ts';
 import { formatRegistration } from '../documents/seller-details.ts';
+import { formatReportTime } from './format-report-time.ts';
 import type { FormReport } from './load-form-report.ts';
 
 const COLUMN_GAP = 12;
@@ -48,10 +49,6 @@ export function renderFormReport(report: FormReport): Promise<Buffer> {
       ...fields.map((field) => buildField(report, field)),
     ],
   });
-}
-
-export function formatReportTime(instant: string, timezone: string): string {
-  return `${formatDate(getLocalDate(instant, timezone), 'full')}, ${formatTime(instant, timezone)}`;
 }
 
 function buildSummary({ subject: { client, jobTitle }, visitStartAt, completedAt, timezone }: FormReport): Content {
@@ -96,10 +93,14 @@ function buildField(report: FormReport, field: FormField): Content {
   return [buildRow([label, value]), buildRule()];
 }
 
-function buildSignature(report: FormReport, { fileId, signedAt }: Signature): Column {
+function buildSignature(report: FormReport, { fileId, signedAt, hasLaterChanges }: Signature): Column {
   return {
     width: COLUMN_WIDTH,
-    stack: [buildImage(report, fileId, SIGNATURE_FRAME), `Signed ${formatReportTime(signedAt, report.timezone)}`],
+    stack: [
+      buildImage(report, fileId, SIGNATURE_FRAME),
+      `Signed ${formatReportTime(signedAt, report.timezone)}`,
+      hasLaterChanges ? LATER_CHANGES_WORDING : [],
+    ],
   };
 }
 
