@@ -37,6 +37,24 @@ test('a watched query ignores a commit that only read its table', async () => {
   expect(query).toHaveBeenCalledTimes(1);
 });
 
+test('commits during a run of a watched query cause one more run, which alone reports', async () => {
+  const database = await openLocalDatabase(await createSqliteOpener()('test.db'));
+  const commitsDone = Promise.withResolvers<void>();
+  const query = vi.fn(async (reader: LocalReader) => {
+    const rows = await reader.selectFrom('clients').select('id').execute();
+    await commitsDone.promise;
+    return rows.length;
+  });
+  const onResult = vi.fn();
+  database.watch(query, { onResult, onError: (error) => expect.fail(String(error)) });
+
+  for (const id of ['a', 'b', 'c']) await database.write((transaction) => upsertRows(transaction, 'clients', [{ id }]));
+  commitsDone.resolve();
+
+  await expect.poll(() => onResult.mock.calls).toEqual([[3]]);
+  expect(query).toHaveBeenCalledTimes(2);
+});
+
 test('a write that throws is rolled back', async () => {
   const { database } = await watchClientIds();
 

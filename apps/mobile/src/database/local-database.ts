@@ -35,24 +35,32 @@ export async function openLocalDatabase(connection: SqlConnection): Promise<Loca
     watch(query, observer) {
       const readTables = new Set<string>();
       const reader = database.withPlugin(new TableCollector(readTables, () => true));
-      let latestRunId = 0;
+      let state: 'idle' | 'running' | 'outdated' | 'stopped' = 'idle';
 
-      // A run that a commit overtook can mix old and new rows, so only the latest run reports.
       const runQuery = (): void => {
-        const runId = ++latestRunId;
+        state = 'running';
         query(reader).then(
-          (result) => runId === latestRunId && observer.onResult(result),
-          (error: unknown) => runId === latestRunId && observer.onError(error),
+          (result) => finishRun(() => observer.onResult(result)),
+          (error: unknown) => finishRun(() => observer.onError(error)),
         );
       };
+      // A run that commits overtook can mix old and new rows. It is repeated once, however many they were.
+      const finishRun = (report: () => void): void => {
+        if (state === 'outdated') return runQuery();
+        if (state === 'stopped') return;
+        state = 'idle';
+        report();
+      };
       const rerunIfAffected = (writtenTables: Set<string>): void => {
-        if ([...writtenTables].some((table) => readTables.has(table))) runQuery();
+        if (![...writtenTables].some((table) => readTables.has(table))) return;
+        if (state === 'idle') runQuery();
+        else state = 'outdated';
       };
 
       commitListeners.add(rerunIfAffected);
       runQuery();
       return () => {
-        latestRunId += 1;
+        state = 'stopped';
         commitListeners.delete(rerunIfAffected);
       };
     },

@@ -8,7 +8,7 @@ import {
   type Pricing,
 } from '@trade-service/domain';
 import CirclePlus from 'lucide-react-native/icons/circle-plus';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useBusiness } from '../../sync/account-context.ts';
 import { TextButton } from '../../ui/buttons/text-button.tsx';
 import { SelectRow } from '../../ui/inputs/select-row.tsx';
@@ -69,12 +69,7 @@ export function ItemsEditor({ title = 'Items', items, taxMode, deductions, onCha
       >
         <Card>
           {items.map((item, index) => (
-            <ItemRow
-              key={index}
-              item={item}
-              gstRegistered={gstRegistered}
-              onPress={() => setEditing({ item, index })}
-            />
+            <EditableItemRow key={index} item={item} index={index} gstRegistered={gstRegistered} onEdit={setEditing} />
           ))}
           {getDeductionLines({ ...pricing, deductions }).map((line, index) => (
             <ItemRow key={`deduction-${index}`} item={line} gstRegistered={gstRegistered} />
@@ -111,3 +106,15 @@ export function ItemsEditor({ title = 'Items', items, taxMode, deductions, onCha
     </>
   );
 }
+
+interface EditableItemRowProps {
+  item: LineItem;
+  index: number;
+  gstRegistered: boolean;
+  onEdit: (line: EditedLine) => void;
+}
+
+// Memoised, because the editor renders on each keystroke in any of its fields and can have 500 lines.
+const EditableItemRow = memo(function EditableItemRow({ item, index, gstRegistered, onEdit }: EditableItemRowProps) {
+  return <ItemRow item={item} gstRegistered={gstRegistered} onPress={() => onEdit({ item, index })} />;
+});
