@@ -1,4 +1,4 @@
-import { currentWorkSchema } from '@trade-service/domain';
+import { assertKnownEnumValues, currentWorkSchema } from '@trade-service/domain';
 import { parseJsonText } from '../database/json-text.ts';
 import type { LocalReader } from '../database/local-schema.ts';
 import { restorePriorRows } from '../database/prior-rows.ts';
@@ -15,6 +15,7 @@ export async function fetchCurrentWork({ database, api }: Pick<SyncDependencies,
   if (state.cursor === null || state.lastSyncedAt !== null || state.firstSyncVersion !== null) return;
 
   const { rowsByTable, latestVersion } = await api.post('/api/sync/current-work', {}, currentWorkSchema);
+  assertKnownEnumValues(rowsByTable);
   await database.write(async (transaction) => {
     await restorePriorRows(transaction);
     await upsertTables(transaction, rowsByTable);

@@ -1,4 +1,5 @@
 import {
+  assertKnownEnumValues,
   isTableName,
   pullResponseSchema,
   tableNames,
@@ -15,13 +16,15 @@ import { moveToSyncIssues, replayOutbox } from './outbox.ts';
 import type { SyncDependencies } from './sync-dependencies.ts';
 
 /** Pulls pages until the phone is current. They are staged and applied together, so screens never see half a sync. */
-export async function pullChanges({ database, api, clock }: SyncDependencies): Promise<void> {
+export async function pullChanges({ database, api }: SyncDependencies): Promise<void> {
   for (let hasMore = true; hasMore;) {
     await fetchCurrentWork({ database, api });
     const { cursor, lastSyncedAt } = await getSyncState(database.reader);
     const pendingMutations = await database.reader.selectFrom('outbox').select('id').execute();
     const pendingMutationIds = pendingMutations.map(({ id }) => id);
-    const { features, ...page } = await api.post('/api/sync/pull', { cursor, pendingMutationIds }, pullResponseSchema);
+    const request = { cursor, pendingMutationIds };
+    const { features, serverTime, ...page } = await api.post('/api/sync/pull', request, pullResponseSchema);
+    assertKnownEnumValues(page.rowsByTable);
     hasMore = page.hasMore;
 
     await database.write(async (transaction) => {
@@ -33,7 +36,7 @@ export async function pullChanges({ database, api, clock }: SyncDependencies): P
         .set({
           cursor: toJsonText(page.cursor),
           features: toJsonText(features),
-          lastSyncedAt: page.hasMore ? lastSyncedAt : clock.now(),
+          lastSyncedAt: page.hasMore ? lastSyncedAt : serverTime,
           ...(page.isReset && { firstSyncVersion: null }),
         })
         .execute();

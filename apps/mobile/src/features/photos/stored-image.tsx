@@ -57,8 +57,8 @@ export function StoredImage({
 
 function UnavailableImage({ isThumbnail }: { isThumbnail: boolean }): ReactElement {
   const styles = useStyles();
-  const isOnline = useSyncStatus((status) => status.isOnline);
-  const message = isOnline ? "This photo hasn't arrived from your other device yet" : 'Connect to see this photo';
+  const isConnected = useSyncStatus(({ isOnline, errorCode }) => isOnline === true && errorCode === null);
+  const message = isConnected ? "This photo hasn't arrived from your other device yet" : 'Connect to see this photo';
   return (
     <View accessible role="img" aria-label={message} style={[styles.unavailable, isThumbnail && styles.compact]}>
       <Icon glyph={CloudOff} color="textSecondary" />
