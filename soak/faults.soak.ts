@@ -1,7 +1,8 @@
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, beforeAll, expect, test } from 'vitest';
 import { defineFaultTests } from '../dev/testing/faults/define-fault-tests.ts';
 import { startFaultySystem } from '../dev/testing/faults/faulty-system.ts';
 import { runFaultRounds } from '../dev/testing/faults/run-fault-rounds.ts';
+import { Workload } from '../dev/testing/faults/workload.ts';
 
 // Covers the 2 minutes until a delivery expires, and then a retry.
 const TASK_POLL_OPTIONS = { timeout: 5 * 60_000, interval: 2000 };
@@ -9,8 +10,10 @@ const TASK_POLL_OPTIONS = { timeout: 5 * 60_000, interval: 2000 };
 const system = await startFaultySystem();
 afterAll(() => system.close());
 
-const workload = await runFaultRounds(system, { seed: 2, roundCount: 200 });
-await defineFaultTests(system, workload);
+const workload = new Workload(system);
+beforeAll(() => runFaultRounds(system, workload, { seed: 2, roundCount: 200 }), 60 * 60_000);
+
+defineFaultTests(system, workload);
 
 async function queryRows(text: string): Promise<object[]> {
   return (await system.database.query<object>(text)).rows;

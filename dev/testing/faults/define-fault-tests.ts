@@ -1,17 +1,25 @@
 import type { Invoice, Payment } from '@trade-service/domain';
 import { range, uniq } from 'es-toolkit';
 import sharp from 'sharp';
-import { expect, test } from 'vitest';
+import { beforeAll, expect, test } from 'vitest';
 import { createSqliteReader } from '../../../apps/mobile/src/database/sqlite-store.ts';
+import type { TestPhone } from '../test-phone.ts';
 import type { FaultySystem } from './faulty-system.ts';
 import { INVOICE_TOTAL_CENTS, type Workload } from './workload.ts';
 
 /** Defines the checks that follow the rounds. They read the server's rows through a new phone's first sync. */
-export async function defineFaultTests({ owner, phone, inbox }: FaultySystem, workload: Workload): Promise<void> {
-  const newPhone = await owner.createPhone();
-  const rows = await newPhone.getAllRows();
-  const invoices = rows.invoices as Invoice[];
-  const payments = rows.payments as Payment[];
+export function defineFaultTests({ owner, phone, inbox }: FaultySystem, workload: Workload): void {
+  let newPhone: TestPhone;
+  let invoices: Invoice[];
+  let payments: Payment[];
+
+  beforeAll(async () => {
+    newPhone = await owner.createPhone();
+    const rows = await newPhone.getAllRows();
+    invoices = rows.invoices as Invoice[];
+    payments = rows.payments as Payment[];
+  });
+
   const listEmailedDeliveryIds = () => inbox.messages.map(({ deliveryKey }) => deliveryKey?.deliveryId);
 
   test("the server has each client's last acknowledged edit", async () => {

@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { setTimeout } from 'node:timers/promises';
 import * as fc from 'fast-check';
 import type { FaultySystem } from './faulty-system.ts';
-import { Workload } from './workload.ts';
+import type { Workload } from './workload.ts';
 
 /** The seed fixes these. The order in which concurrent requests reach the server still varies between runs. */
 interface FaultTiming {
@@ -35,9 +35,9 @@ const faults: ((system: FaultySystem, round: Round) => Promise<void>)[] = [
 /** Runs `roundCount` rounds of the workload, with the faults in turn, one in each. */
 export async function runFaultRounds(
   system: FaultySystem,
+  workload: Workload,
   { seed, roundCount }: { seed: number; roundCount: number },
-): Promise<Workload> {
-  const workload = new Workload(system);
+): Promise<void> {
   await workload.runRound();
 
   const timings = await fc.sample(fc.noBias(timingArbitrary), { seed, numRuns: roundCount });
@@ -49,7 +49,6 @@ export async function runFaultRounds(
   // Without faults, so that no step of the checks meets a truncation that is still pending.
   system.proxy.truncateResponses([]);
   await workload.runRound();
-  return workload;
 }
 
 async function killServer(system: FaultySystem, round: Round): Promise<void> {
