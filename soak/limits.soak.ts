@@ -24,8 +24,11 @@ test('an image takes 50 megapixels and no more', async ({ owner }) => {
   expect([await upload(10_000), await upload(10_001)]).toEqual(['accepted', expect.stringContaining('50000000')]);
 });
 
-test('eight interlaced images of 50 megapixels at once are all stored', async ({ owner }) => {
-  const image = await buildImage(10_000, 5000).ensureAlpha().png({ progressive: true }).toBuffer();
+test.for([
+  { format: 'PNG', build: () => buildImage(10_000, 5000).ensureAlpha().png({ progressive: true }) },
+  { format: 'JPEG', build: () => buildImage(10_000, 5000).jpeg({ progressive: true, chromaSubsampling: '4:4:4' }) },
+])('eight interlaced $format images of 50 megapixels at once are all stored', async ({ build }, { owner }) => {
+  const image = await build().toBuffer();
 
   const outcomes = await Promise.all(range(8).map(() => owner.upload(image)));
 
@@ -66,6 +69,7 @@ test('a CSV takes 10 MB and no more', async ({ owner }) => {
 test.for([
   { name: 'one row of commas', text: `Name,Phone\n${','.repeat(9_999_000)}a` },
   { name: 'a header of commas', text: `Name${',a'.repeat(4_999_000)}\nJo` },
+  { name: '20,000 rows of commas', text: `Name\n${`Jo${','.repeat(495)}\n`.repeat(20_000)}` },
   { name: 'one cell', text: `Name,Notes\nJo,${'a'.repeat(9_999_000)}` },
 ])('10 MB of CSV that is $name gets an answer', async ({ text }, { owner }) => {
   const { newClients, problems } = await previewCsv(owner, text);

@@ -14,6 +14,8 @@ const MAX_CONCURRENT_PIXELS = limits.imageEdgePixels ** 2;
 export type ImageNormalizer = (upload: Buffer) => Promise<Buffer>;
 
 export function createImageNormalizer(): ImageNormalizer {
+  // libvips would keep each decoder, with up to 300 MB of a progressive JPEG, though no image is decoded twice.
+  sharp.cache(false);
   // An interlaced image is held whole while it is decoded, outside the heap, so large images are decoded one at a time.
   const mutex = new Mutex();
 
