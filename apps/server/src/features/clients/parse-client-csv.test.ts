@@ -263,6 +263,18 @@ test('the columns that hold data are listed by the field that they fill', () => 
   });
 });
 
+test('a value in column 500 is read, whatever padding follows it', () => {
+  const { clients } = parseLines(`${'Other,'.repeat(499)}Name`, `${','.repeat(499)}Sam Lee${','.repeat(16_000)}`, '');
+
+  expect(clients).toMatchObject([{ name: 'Sam Lee' }]);
+});
+
+test('a value in column 501 is refused', () => {
+  const { errors } = parseLines('Name', `Sam Lee${','.repeat(500)}a`);
+
+  expect(errors[0]?.message).toContain('more than 500 columns');
+});
+
 test('20,000 rows are within the limit', () => {
   expect(parseLines('Name', range(20_000).join('\n')).clients).toHaveLength(20_000);
 });

@@ -7,6 +7,7 @@ import { CsvFileError } from './csv-file-error.ts';
 import { matchHeaders, NAME_FIELDS, type ColumnRole } from './csv-headers.ts';
 
 const DELIMITERS = [',', ';', '\t', '|'];
+const MAX_COLUMN_COUNT = 500;
 const FILE_SIGNATURE_LENGTH = 16;
 const HEADER_SEARCH_ROW_COUNT = 30;
 const HEADER_SEARCH_LENGTH = 65_536;
@@ -97,7 +98,9 @@ function findHeaderRow(text: string): { delimiter: string; headerIndex: number }
 
 function parseRecords(text: string, delimiter: string): string[][] {
   try {
-    return parse(text, { ...PARSE_OPTIONS, delimiter, to: MAX_RECORD_COUNT }).map((cells) => cells.map(cleanCell));
+    // The rest of a wider row stays in one cell, so that a row of millions of delimiters allocates no cell for each.
+    const options = { ...PARSE_OPTIONS, delimiter, to: MAX_RECORD_COUNT, ignore_last_delimiters: MAX_COLUMN_COUNT + 1 };
+    return parse(text, options).map((cells) => removePadding(cells, delimiter).map(cleanCell));
   } catch (error) {
     // PARSE_OPTIONS leave misplaced quotes as the only errors.
     if (!(error instanceof CsvError)) throw error;
@@ -106,6 +109,14 @@ function parseRecords(text: string, delimiter: string): string[][] {
       `Row ${rowNumber} has a quotation mark (") that isn't closed at the end of its value. Remove it and try again.`,
     );
   }
+}
+
+/** Drops the empty columns past the limit, with which a spreadsheet can pad a row. Throws if one has a value. */
+function removePadding(cells: string[], delimiter: string): string[] {
+  if (new RegExp(`[^\\s"${delimiter}]`).test(cells[MAX_COLUMN_COUNT] ?? '')) {
+    throw new CsvFileError(`This file has more than ${MAX_COLUMN_COUNT} columns. Delete the ones you don't need.`);
+  }
+  return cells.slice(0, MAX_COLUMN_COUNT);
 }
 
 /** Removes invisible characters, placeholders, and the marks that make a spreadsheet treat a value as text. */
