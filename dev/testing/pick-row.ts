@@ -9,11 +9,12 @@ export type PickRow = <Table extends TableName>(
   isEligible?: (row: Rows[Table]) => boolean,
 ) => Rows[Table] | undefined;
 
-/** The picker chooses among a table's first three rows, so that two phones often edit the same one. */
-export function createRowPicker(rowsByTable: RowsByTable, choice: number): PickRow {
+/** The picker chooses among a table's first `candidateCount` rows. With few, two phones often edit the same one. */
+export function createRowPicker(rowsByTable: RowsByTable, choice: number, candidateCount = 3): PickRow {
   return <Table extends TableName>(table: Table, isEligible: (row: Rows[Table]) => boolean = () => true) => {
     const rows = (rowsByTable[table] as Rows[Table][]).filter(isEligible);
-    return sortBy(rows, [getSortKey])[choice % Math.min(rows.length, 3)];
+    const entries = rows.map((row) => ({ row, sortKey: getSortKey(row) }));
+    return sortBy(entries, ['sortKey'])[choice % Math.min(rows.length, candidateCount)]?.row;
   };
 }
 

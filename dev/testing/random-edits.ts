@@ -34,7 +34,7 @@ export interface RandomEdit {
   choice: number;
 }
 
-const mutationNames = Object.keys(phoneMutations) as MutationName[];
+export const mutationNames = Object.keys(phoneMutations) as MutationName[];
 // Creations are weighted, so that the other mutations have rows to work on.
 const weightedNames = mutationNames.flatMap((name) => (name.startsWith('create') ? [name, name] : [name]));
 
@@ -50,7 +50,11 @@ export async function makeRandomEdit(phone: TestPhone, { name, choice }: RandomE
   else await phone.mutate('createClient', buildClientInput({ name: `Client ${choice}` }));
 }
 
-function buildInputs(pickRow: PickRow, choice: number): { [Name in MutationName]: MutationInput<Name> | undefined } {
+/** Returns an input for each mutation, or undefined where `pickRow` lacks a row that it needs. */
+export function buildInputs(
+  pickRow: PickRow,
+  choice: number,
+): { [Name in MutationName]: MutationInput<Name> | undefined } {
   const [client, location, quote, job, visit] = [
     pickRow('clients'),
     pickRow('locations'),

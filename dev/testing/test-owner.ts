@@ -74,6 +74,11 @@ export class TestOwner {
   /** Does nothing to a business that the session's user already has, apart from saving the setup's fields. */
   static async setUpBusiness(server: TemporaryServer, session: Session): Promise<TestOwner> {
     await sendRequest(`${server.url}/api/business`, { token: session.token, body: businessSetup });
+    return TestOwner.find(server, session);
+  }
+
+  /** Returns the owner of the business that the session's user already has. */
+  static async find(server: TemporaryServer, session: Session): Promise<TestOwner> {
     const { id } = await server.dependencies.database
       .selectFrom('businesses')
       .select('id')

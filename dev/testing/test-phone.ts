@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { parseJsonText } from '../../apps/mobile/src/database/json-text.ts';
 import { createSqliteReader } from '../../apps/mobile/src/database/sqlite-store.ts';
-import type { Fetch } from '../../apps/mobile/src/services/services.ts';
+import type { Fetch, Services } from '../../apps/mobile/src/services/services.ts';
 import {
   createAccount,
   openUserDatabase,
@@ -21,9 +21,13 @@ import {
   type StoreReader,
 } from '@trade-service/domain';
 
-type Connection = Pick<AccountOptions['services'], 'serverUrl' | 'fetch' | 'clock'>;
+/** Without `openDatabase`, the phone starts with an empty database in memory. */
+type Connection = Pick<Services, 'serverUrl' | 'fetch' | 'clock'> & Partial<Pick<Services, 'openDatabase'>>;
 
 export const loseRequest: Fetch = () => Promise.reject(new TypeError('Network request failed'));
+
+export const hangRequest: Fetch = (_url, { signal }) =>
+  new Promise((_resolve, reject) => signal.addEventListener('abort', () => reject(new Error('Request aborted'))));
 
 export const loseResponse: Fetch = async (url, options) => {
   await (await fetch(url, options)).arrayBuffer();
@@ -39,10 +43,11 @@ export class TestPhone {
   hasSessionExpired = false;
   account!: Account;
   private readonly options: Pick<AccountOptions, 'services' | 'session'>;
-  private readonly storage = { openDatabase: createSqliteOpener() };
+  private readonly storage: Pick<Services, 'openDatabase'>;
   private controller = new AbortController();
 
-  private constructor(session: Session, { serverUrl, fetch, clock }: Connection) {
+  private constructor(session: Session, { serverUrl, fetch, clock, openDatabase = createSqliteOpener() }: Connection) {
+    this.storage = { openDatabase };
     const services: AccountOptions['services'] = {
       serverUrl,
       fetch: (url, options) => (this.nextFetches.shift() ?? fetch)(url, options),
@@ -58,9 +63,15 @@ export class TestPhone {
   }
 
   static async connect(session: Session, connection: Connection): Promise<TestPhone> {
+    const phone = await TestPhone.open(session, connection);
+    await phone.sync();
+    return phone;
+  }
+
+  /** Opens the phone's database without syncing. */
+  static async open(session: Session, connection: Connection): Promise<TestPhone> {
     const phone = new TestPhone(session, connection);
     await phone.restart();
-    await phone.sync();
     return phone;
   }
 

@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { expect } from 'vitest';
 import type { Fetch } from '../../../apps/mobile/src/services/services.ts';
+import { listSchemaErrors } from '../list-schema-errors.ts';
 import { createRowPicker, type RowsByTable } from '../pick-row.ts';
 import { makeRandomEdit } from '../random-edits.ts';
 import type { TestServer } from '../server-test.ts';
@@ -10,7 +11,7 @@ import { generateScenario, type Action, type NetworkFault } from './scenario.ts'
 import { buildServerWrite } from './server-actions.ts';
 import { ServerHistory, type AppliedWrite } from './server-history.ts';
 import { insertStartingRows } from './starting-rows.ts';
-import { addMinutes, DomainError, rowSchemas, tableNames, type Rows } from '@trade-service/domain';
+import { addMinutes, DomainError, tableNames, type Rows } from '@trade-service/domain';
 import { createTestContext } from '@trade-service/domain/testing';
 
 export interface ScenarioCoverage {
@@ -25,6 +26,7 @@ export async function checkConvergence(server: TestServer, seed: number): Promis
   const owner = await TestOwner.create(server);
   await owner.write(insertStartingRows);
   const startingRows = await owner.getAllRows();
+  const startTime = server.time.now;
   const phones = [await TestPhone.create(owner), await TestPhone.create(owner)] as const;
   const history = new ServerHistory(owner);
   const queuedIds = new Set<string>();
@@ -44,6 +46,9 @@ export async function checkConvergence(server: TestServer, seed: number): Promis
   expect(await phones[0].getAllRows()).toEqual(serverRows);
   expect(await phones[1].getAllRows()).toEqual(serverRows);
   expect(listSchemaErrors(serverRows)).toEqual([]);
+
+  // A slow clock backdates nothing.
+  expect(history.writes.filter(({ createdAt }) => createdAt < startTime)).toEqual([]);
 
   // No edit is lost: each was applied, or is under Sync issues, and none is both.
   const issues = [...(await phones[0].listIssues()), ...(await phones[1].listIssues())];
@@ -105,15 +110,6 @@ async function replayWrites(
     if (!isDeepStrictEqual(store.getAllRows(), priorRows)) effectiveWriteNames.push(name);
   }
   return { modelRows: store.getAllRows(), effectiveWriteNames };
-}
-
-function listSchemaErrors(rowsByTable: RowsByTable): string[] {
-  return tableNames.flatMap((table) =>
-    (rowsByTable[table] ?? []).flatMap((row) => {
-      const { error } = rowSchemas[table].safeParse(row);
-      return error ? [`${table}: ${error.message}`] : [];
-    }),
-  );
 }
 
 function ignoreRefusal(error: unknown): void {

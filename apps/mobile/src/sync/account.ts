@@ -1,8 +1,9 @@
-import type { MutationInput, MutationName, Session } from '@trade-service/domain';
+import { instantSchema, type MutationInput, type MutationName, type Session } from '@trade-service/domain';
 import { openLocalDatabase, type LocalDatabase } from '../database/local-database.ts';
 import type { Services } from '../services/services.ts';
 import { createApiClient, type ApiClientOptions } from './api-client.ts';
 import { enqueueMutation } from './outbox.ts';
+import { getSyncState } from './pull-changes.ts';
 import { assertMutationAllowed } from './subscription-cache.ts';
 import type { SyncDependencies } from './sync-dependencies.ts';
 import { createSyncEngine, type SyncEngine } from './sync-engine.ts';
@@ -45,9 +46,19 @@ export function createAccount({ services, session, database, signal, onUnauthent
       const mutation = { id: createId(), name, input, createdAt: clock.now() };
       await database.write(async (transaction) => {
         await assertMutationAllowed(transaction, mutation);
-        await enqueueMutation(transaction, mutation);
+        const { lastSyncedAt } = await getSyncState(transaction);
+        await enqueueMutation(transaction, {
+          ...mutation,
+          createdAt: correctEditTime(mutation.createdAt, lastSyncedAt),
+        });
       });
       sync.requestSync();
     },
   };
+}
+
+/** An edit is never earlier than the server's time at the last pull, so a slow clock cannot backdate an invoice. */
+function correctEditTime(phoneTime: string, lastSyncedAt: string | null): string {
+  if (lastSyncedAt === null) return phoneTime;
+  return phoneTime >= lastSyncedAt && instantSchema.safeParse(phoneTime).success ? phoneTime : lastSyncedAt;
 }
