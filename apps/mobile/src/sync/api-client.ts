@@ -1,4 +1,10 @@
-import { DomainError, errorResponseSchema, isErrorCode } from '@trade-service/domain';
+import {
+  DomainError,
+  errorResponseSchema,
+  isErrorCode,
+  PROTOCOL_VERSION,
+  PROTOCOL_VERSION_HEADER,
+} from '@trade-service/domain';
 import type { z } from 'zod';
 import type { Bytes, Fetch } from '../services/services.ts';
 
@@ -33,7 +39,10 @@ interface Request<Body> {
 }
 
 export function createApiClient({ serverUrl, fetch, token, signal, onUnauthenticated }: ApiClientOptions): ApiClient {
-  const authorizationHeader: Record<string, string> = token === null ? {} : { authorization: `Bearer ${token}` };
+  const commonHeaders = {
+    [PROTOCOL_VERSION_HEADER]: String(PROTOCOL_VERSION),
+    ...(token !== null && { authorization: `Bearer ${token}` }),
+  };
 
   async function sendRequest<Body>({ method, path, content, timeoutMs, readBody }: Request<Body>): Promise<Body> {
     const controller = new AbortController();
@@ -42,7 +51,7 @@ export function createApiClient({ serverUrl, fetch, token, signal, onUnauthentic
     signal?.addEventListener('abort', abort);
     if (signal?.aborted) abort();
 
-    const headers = { ...authorizationHeader, ...(content && { 'content-type': content.type }) };
+    const headers = { ...commonHeaders, ...(content && { 'content-type': content.type }) };
     try {
       const response = await fetch(serverUrl + path, {
         method,
@@ -51,6 +60,8 @@ export function createApiClient({ serverUrl, fetch, token, signal, onUnauthentic
         signal: controller.signal,
       });
       if (response.ok) return await readBody(response);
+      // A proxy's refusal has no JSON body.
+      if (response.status === 413) throw new DomainError('too_large', `${method} ${path} got status 413`);
 
       const { code, message } = errorResponseSchema.parse(await response.json());
       if (code === 'unauthenticated' || code === 'account_deleted') onUnauthenticated?.(code);
@@ -71,7 +82,7 @@ export function createApiClient({ serverUrl, fetch, token, signal, onUnauthentic
         path,
         content: { type: 'application/json', body: JSON.stringify(body) },
         timeoutMs: DEFAULT_TIMEOUT_MS,
-        readBody: async (response) => responseSchema.parse(await response.json()),
+        readBody: async (response) => parseResponse(responseSchema, await response.json()),
       }),
 
     postFile: (path, body, responseSchema) =>
@@ -80,7 +91,7 @@ export function createApiClient({ serverUrl, fetch, token, signal, onUnauthentic
         path,
         content: { type: 'application/octet-stream', body },
         timeoutMs: FILE_TIMEOUT_MS,
-        readBody: async (response) => responseSchema.parse(await response.json()),
+        readBody: async (response) => parseResponse(responseSchema, await response.json()),
       }),
 
     upload: (path, body) =>
@@ -100,6 +111,16 @@ export function createApiClient({ serverUrl, fetch, token, signal, onUnauthentic
         readBody: async (response) => new Uint8Array(await response.arrayBuffer()),
       }),
 
-    buildRequest: (path) => ({ url: serverUrl + path, headers: authorizationHeader }),
+    buildRequest: (path) => ({ url: serverUrl + path, headers: commonHeaders }),
   };
+}
+
+/** A response whose only fault is an unknown enum value comes from a newer server. */
+function parseResponse<Result>(responseSchema: z.ZodType<Result>, body: unknown): Result {
+  const result = responseSchema.safeParse(body, { reportInput: true });
+  if (result.success) return result.data;
+  if (result.error.issues.every(({ code, input }) => code === 'invalid_value' && typeof input === 'string')) {
+    throw new DomainError('update_required', 'The response has an unknown enum value', { cause: result.error });
+  }
+  throw result.error;
 }

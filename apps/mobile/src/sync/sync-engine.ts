@@ -53,7 +53,13 @@ export function createSyncEngine(dependencies: SyncDependencies, signal: AbortSi
     const { isOnline, isInForeground } = status.getState();
     const { cursor } = await getSyncState(dependencies.database.reader);
     if (!isOnline || !isInForeground || !cursor) return;
-    const { hasChanges } = await dependencies.api.post('/api/sync/poll', { cursor }, changePollResponseSchema);
+    const { hasChanges } = await dependencies.api
+      .post('/api/sync/poll', { cursor }, changePollResponseSchema)
+      .catch((error: unknown) => {
+        // An idle app makes no other request that would tell it.
+        if (getErrorCode(error) === 'update_required') status.setState({ errorCode: 'update_required' });
+        throw error;
+      });
     if (hasChanges) await syncTask.run();
     else pollTask.request();
   }, signal);

@@ -11,6 +11,7 @@ import { useAction } from '../../ui/use-action.ts';
 import { useSignOut } from '../auth/use-sign-out.ts';
 import { CenteredScreen } from '../shell/centered-screen.tsx';
 import { useConnectionProblem } from './offline-banner.tsx';
+import { UpdatePrompt, useIsUpdateRequired } from './update-prompt.tsx';
 
 /** Shown between signing in on a phone and the arrival of the business. */
 export function FirstSyncScreen(): ReactElement {
@@ -19,6 +20,16 @@ export function FirstSyncScreen(): ReactElement {
   const problem = useConnectionProblem();
   const retrySync = useAction(() => sync.flush());
   const signOut = useSignOut();
+  const isUpdateRequired = useIsUpdateRequired();
+
+  if (isUpdateRequired) {
+    return (
+      <CenteredScreen>
+        <UpdatePrompt message="This version is too old to download your business. Everything will be here once you update." />
+        <TextButton label="Sign out" onPress={signOut.run} />
+      </CenteredScreen>
+    );
+  }
 
   if (problem === null) {
     return (

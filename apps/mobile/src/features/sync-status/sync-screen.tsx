@@ -20,6 +20,7 @@ import { useAction } from '../../ui/use-action.ts';
 import { listSyncIssues } from './describe-sync-issue.ts';
 import { useConnectionProblem } from './offline-banner.tsx';
 import { SyncIssueCard } from './sync-issue-card.tsx';
+import { UpdatePrompt, useIsUpdateRequired } from './update-prompt.tsx';
 
 export function SyncScreen(): ReactElement {
   const { sync } = useAccount();
@@ -27,21 +28,27 @@ export function SyncScreen(): ReactElement {
   const summaryQuery = useLiveQuery(getSyncSummary, null);
   const issuesQuery = useLiveQuery(listSyncIssues, { timezone });
   const syncNow = useAction(() => sync.flush());
+  const isUpdateRequired = useIsUpdateRequired();
 
   return (
     <Screen
       header={<BackHeader title="Sync" />}
       footer={
-        <Button
-          label="Sync now"
-          icon={RefreshCw}
-          variant="secondary"
-          isBusy={syncNow.isRunning}
-          onPress={syncNow.run}
-        />
+        !isUpdateRequired && (
+          <Button
+            label="Sync now"
+            icon={RefreshCw}
+            variant="secondary"
+            isBusy={syncNow.isRunning}
+            onPress={syncNow.run}
+          />
+        )
       }
     >
       <ScrollBody>
+        {isUpdateRequired && (
+          <UpdatePrompt message="This version is too old to sync or send. Your changes are safe on this phone, and will sync once you update." />
+        )}
         <QueryView query={summaryQuery}>{(summary) => <StatusCard summary={summary} />}</QueryView>
         <QueryView query={issuesQuery}>
           {(issues) => (
