@@ -1,11 +1,10 @@
-import { getLocalTime } from '@trade-service/domain';
+import { getWallClock } from './wall-clock.ts';
 
 export const MINUTES_PER_DAY = 24 * 60;
 
 /** Returns the wall-clock time of `instant` in minutes, so 9:00 am is 540 even on a day of 23 or 25 hours. */
 export function getMinuteOfDay(instant: string, timezone: string): number {
-  const time = getLocalTime(instant, timezone);
-  return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
+  return getWallClock(instant, timezone).minuteOfDay;
 }
 
 /** Returns `minuteOfDay` as `HH:mm`. */

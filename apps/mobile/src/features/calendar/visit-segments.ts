@@ -1,7 +1,8 @@
-import { getLocalDate, type TimeRange } from '@trade-service/domain';
+import type { TimeRange } from '@trade-service/domain';
 import type { VisitSummary } from '../jobs/visit-queries.ts';
 import { listDates } from './calendar-period.ts';
-import { getMinuteOfDay, MINUTES_PER_DAY } from './minute-of-day.ts';
+import { MINUTES_PER_DAY } from './minute-of-day.ts';
+import { getWallClock } from './wall-clock.ts';
 
 /** The part of a time range that falls on one local date. Its minutes are wall-clock minutes of that date. */
 export interface DaySegment {
@@ -24,16 +25,16 @@ export function splitVisit(summary: VisitSummary, timezone: string): VisitSegmen
 
 /** Returns one segment for each local date that the time range occupies. */
 export function splitByDate({ startAt, endAt }: TimeRange, timezone: string): DaySegment[] {
-  const firstDate = getLocalDate(startAt, timezone);
-  const lastDate = getLocalDate(endAt, timezone);
+  const { date: firstDate, minuteOfDay: startMinute } = getWallClock(startAt, timezone);
+  const { date: lastDate, minuteOfDay: endMinute } = getWallClock(endAt, timezone);
   return listDates({ firstDate, lastDate })
     .map((date) => ({
       date,
-      startMinute: date === firstDate ? getMinuteOfDay(startAt, timezone) : 0,
-      endMinute: date === lastDate ? getMinuteOfDay(endAt, timezone) : MINUTES_PER_DAY,
+      startMinute: date === firstDate ? startMinute : 0,
+      endMinute: date === lastDate ? endMinute : MINUTES_PER_DAY,
       isContinuation: date !== firstDate,
     }))
-    .filter(({ endMinute }) => endMinute > 0);
+    .filter((segment) => segment.endMinute > 0);
 }
 
 export function filterByDate(segments: VisitSegment[], date: string): VisitSegment[] {
