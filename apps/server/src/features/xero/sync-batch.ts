@@ -9,7 +9,7 @@ import type {
 import type { OrganisationKey } from '../../database/xero-tables.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Clock } from '../../services/services.ts';
-import type { BatchWrite, WriteResult, XeroLedger, XeroTotals } from '../../services/xero-gateway.ts';
+import type { BatchWrite, WriteResult, XeroContact, XeroLedger, XeroTotals } from '../../services/xero-gateway.ts';
 import type { XeroLinks } from './xero-links.ts';
 
 /** What the sync of one batch of records uses. */
@@ -20,6 +20,8 @@ export interface SyncBatch {
   business: Business;
   settings: XeroSettings;
   ledger: XeroLedger;
+  /** Lists the organisation's contacts once for all batches of a sync. A batch appends those that it creates. */
+  getContacts: () => Promise<XeroContact[]>;
   links: XeroLinks;
   report: SyncReport;
 }

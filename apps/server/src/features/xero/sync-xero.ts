@@ -1,4 +1,5 @@
 import { addMinutes, xeroRecordKindSchema, type XeroConnection, type XeroRecordKind } from '@trade-service/domain';
+import { once } from 'es-toolkit';
 import { createPostgresReader } from '../../database/postgres-store.ts';
 import type { OrganisationKey } from '../../database/xero-tables.ts';
 import type { Dependencies } from '../../dependencies.ts';
@@ -44,6 +45,7 @@ interface SyncRun {
   key: OrganisationKey;
   lease: SyncLease;
   ledger: XeroLedger;
+  getContacts: SyncBatch['getContacts'];
 }
 
 type SyncOutcome = Partial<Pick<XeroConnection, 'delay' | 'lastSyncedAt'>> & { failureCount: number };
@@ -66,7 +68,8 @@ export async function syncXero(
   const lease = await acquireLease(dependencies, key, isRequestedByOwner ? LEASE_TIMEOUT_MS : 0);
   if (!lease) return;
 
-  const run = { dependencies, key, lease, ledger: gateway.openLedger(key.organisationId, lease.authorizer) };
+  const ledger = gateway.openLedger(key.organisationId, lease.authorizer);
+  const run = { dependencies, key, lease, ledger, getContacts: once(() => ledger.listAllContacts()) };
   // It is read again, since the sync that held the lease may have met a 429.
   const connection = await store.find('xeroConnections', businessId);
   const delay = connection?.delay ?? null;
@@ -115,7 +118,7 @@ async function syncPendingRecords(run: SyncRun): Promise<void> {
 }
 
 async function syncBatch(
-  { dependencies, key, ledger }: SyncRun,
+  { dependencies, key, ledger, getContacts }: SyncRun,
   recordKind: XeroRecordKind,
   records: PendingRecord[],
 ): Promise<void> {
@@ -130,6 +133,7 @@ async function syncBatch(
     key,
     store,
     ledger,
+    getContacts,
     business: await store.get('businesses', key.businessId),
     settings: connection.settings,
     links: createXeroLinks(database, key),

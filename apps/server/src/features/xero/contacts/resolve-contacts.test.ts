@@ -16,6 +16,16 @@ test('two clients with one name get a contact each', async ({ xero, owner }) => 
   expect(invoices.map(({ Contact }) => Contact.ContactID)).toEqual(contacts.map(({ ContactID }) => ContactID));
 });
 
+test('clients with one name get a contact each across the batches of one sync', async ({ xero, owner }) => {
+  await owner.write(async (context) => {
+    for (let count = 0; count < 41; count += 1) await insertIssuedInvoice(context);
+  });
+
+  await xero.sync();
+
+  expect(new Set(xero.organisation.contacts.map(({ Name }) => Name)).size).toBe(41);
+});
+
 test("the owner's contact with the same name and email is used, on the last of several pages", async ({
   xero,
   owner,

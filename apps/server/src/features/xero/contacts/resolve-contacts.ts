@@ -70,7 +70,7 @@ async function linkContacts(
   const outcomes = new Map<string, ContactOutcome>();
   if (sources.length === 0) return outcomes;
   // One list costs fewer requests than a search for each name, and puts none of the owner's text in a query.
-  const contacts = await ledger.listAllContacts();
+  const contacts = await batch.getContacts();
 
   const newSources: ContactSource[] = [];
   for (const source of sources) {
@@ -96,6 +96,7 @@ async function linkContacts(
   for (const { source, saved, rejection } of await writeItems(ledger.createContacts, items)) {
     outcomes.set(source.id, saved ? { contactId: saved.id } : { cause: rejection });
     if (!saved) continue;
+    contacts.push(saved);
     await links.save(kind, source.id, { xeroId: saved.id, snapshot: getContactFields(source) });
     if (kind === 'client')
       report.addEvent({ recordKind: kind, recordId: source.id, recordName: saved.name }, 'created');
