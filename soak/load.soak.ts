@@ -23,6 +23,8 @@ import { TestPhone } from '../dev/testing/test-phone.ts';
 const BUSINESS_COUNT = 100;
 const MINUTE_COUNT = 5;
 const MINUTE_MS = 60_000;
+/** Below each of the phone's request timeouts, so an earlier abort comes from a restart of the app. */
+const MIN_TIMEOUT_MS = 30_000;
 const MEGABYTE = 2 ** 20;
 
 /** A business has a phone for each of these, which does it once a minute. */
@@ -48,9 +50,8 @@ const recordRequest: Fetch = async (url, options) => {
     if (!response.ok) requestFailures.push(`${route}: status ${response.status}`);
     return response;
   } catch (error) {
-    // A restart of the app aborts its long poll.
-    const isAbortedPoll = route === '/api/sync/poll' && options.signal?.aborted;
-    if (!isAbortedPoll) requestFailures.push(`${route}: ${String(error)}`);
+    const isAbortedByRestart = options.signal?.aborted && performance.now() - startMs < MIN_TIMEOUT_MS;
+    if (!isAbortedByRestart) requestFailures.push(`${route}: ${String(error)}`);
     throw error;
   }
 };
