@@ -1,10 +1,10 @@
-import { phoneMutations } from '@trade-service/domain';
 import { range } from 'es-toolkit';
 import { expect } from 'vitest';
 import { pushGeneratedMutations } from '../dev/testing/generated-input/push-generated-mutations.ts';
 import { sendGeneratedRequests } from '../dev/testing/generated-input/send-generated-requests.ts';
 import { test } from '../dev/testing/server-test.ts';
 import { TestOwner } from '../dev/testing/test-owner.ts';
+import { phoneMutations } from '@trade-service/domain';
 
 test('no generated input makes a mutation, or the export of what it wrote, fail', async ({ server }) => {
   const failures: string[] = [];

@@ -1,4 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import { chunk, countBy, range } from 'es-toolkit';
+import { expect } from 'vitest';
+import { findBusiness } from '../apps/mobile/src/database/find-business.ts';
+import { buildImage } from '../dev/testing/build-image.ts';
+import type { CappedOwner } from '../dev/testing/limits/capped-owner.ts';
+import { test } from '../dev/testing/limits/capped-server-test.ts';
 import {
   buildOneOffSchedule,
   csvPreviewSchema,
@@ -10,12 +16,6 @@ import {
   type CsvPreview,
 } from '@trade-service/domain';
 import { buildClientInput, buildContent, buildItem } from '@trade-service/domain/testing';
-import { chunk, countBy, range } from 'es-toolkit';
-import { expect } from 'vitest';
-import { findBusiness } from '../apps/mobile/src/database/find-business.ts';
-import { buildImage } from '../dev/testing/build-image.ts';
-import type { CappedOwner } from '../dev/testing/limits/capped-owner.ts';
-import { test } from '../dev/testing/limits/capped-server-test.ts';
 
 test('an image takes 50 megapixels and no more', async ({ owner }) => {
   const upload = async (width: number): Promise<string> =>

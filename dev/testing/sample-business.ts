@@ -1,4 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { buildImage } from './build-image.ts';
+import { sendCardInvoice } from './card-payments.ts';
+import { EMAIL_DESTINATION, type TestOwner } from './test-owner.ts';
+import { getWebsite, publishSite, uploadPhoto } from './test-website.ts';
 import {
   buildOneOffSchedule,
   completeFormEntry,
@@ -22,10 +26,6 @@ import {
   insertFormTemplate,
   TEST_TIMES,
 } from '@trade-service/domain/testing';
-import { buildImage } from './build-image.ts';
-import { sendCardInvoice } from './card-payments.ts';
-import { EMAIL_DESTINATION, type TestOwner } from './test-owner.ts';
-import { getWebsite, publishSite, uploadPhoto } from './test-website.ts';
 
 export const SAMPLE_UNIT_COST_CENTS = 4321;
 export const SAMPLE_EXPENSE_CENTS = 8765;

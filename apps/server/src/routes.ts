@@ -1,34 +1,32 @@
 import formBody from '@fastify/formbody';
 import type { Dependencies } from './dependencies.ts';
+import { registerAccountRoutes } from './features/account/account-routes.ts';
 import { registerSignInRoutes, registerSignOutRoute } from './features/auth/auth-routes.ts';
 import { authenticateRequest } from './features/auth/sessions.ts';
-import { registerAccountRoutes } from './features/account/account-routes.ts';
-import {
-  registerSubscriptionReturnPage,
-  registerSubscriptionRoutes,
-} from './features/subscription/subscription-routes.ts';
-import { registerSubscriptionWebhookRoute } from './features/subscription/subscription-webhook-route.ts';
-import { assertProtocolSupported } from './sync/assert-protocol-supported.ts';
-import { assertRouteAllowed } from './sync/enforce-subscription.ts';
 import { registerBusinessRoutes } from './features/business/business-routes.ts';
 import { registerOnboardingPages, registerStripeRoutes } from './features/card-payments/stripe-routes.ts';
 import { registerStripeWebhookRoute } from './features/card-payments/stripe-webhook-route.ts';
+import { registerClientImportRoutes } from './features/clients/client-import-routes.ts';
 import { registerDeliveryReportRoutes } from './features/documents/delivery-report-routes.ts';
 import { registerDocumentRoutes, registerPublicDocumentRoutes } from './features/documents/document-routes.ts';
 import { registerExportRoutes } from './features/exports/export-routes.ts';
-import { registerClientImportRoutes } from './features/clients/client-import-routes.ts';
 import { registerFileRoutes } from './features/files/file-routes.ts';
+import { registerFormReportRoutes } from './features/forms/form-report-routes.ts';
 import {
   registerAdjustmentNoteRoute,
   registerPublicAdjustmentNoteRoute,
 } from './features/invoices/adjustment-note-routes.ts';
-import { registerFormReportRoutes } from './features/forms/form-report-routes.ts';
 import { registerFollowUpRoute } from './features/invoices/follow-up-route.ts';
 import { invoiceKind } from './features/invoices/invoice-kind.ts';
 import { registerPublicInvoiceRoutes } from './features/invoices/public-invoice-routes.ts';
 import { registerPushTokenRoute } from './features/notifications/push-notifications.ts';
 import { registerPublicQuoteRoutes } from './features/quotes/public-quote-routes.ts';
 import { quoteKind } from './features/quotes/quote-kind.ts';
+import {
+  registerSubscriptionReturnPage,
+  registerSubscriptionRoutes,
+} from './features/subscription/subscription-routes.ts';
+import { registerSubscriptionWebhookRoute } from './features/subscription/subscription-webhook-route.ts';
 import { registerPublicBookingRoutes } from './features/visits/public-booking-routes.ts';
 import { registerPublicTrackingRoutes } from './features/visits/public-tracking-routes.ts';
 import { registerVisitRoutes } from './features/visits/visit-routes.ts';
@@ -40,6 +38,8 @@ import type { App } from './http/create-app.ts';
 import { consumeRateLimit } from './http/rate-limit.ts';
 import { registerStatusRoutes } from './http/status-routes.ts';
 import { configurePublicPages } from './pages/configure-public-pages.ts';
+import { assertProtocolSupported } from './sync/assert-protocol-supported.ts';
+import { assertRouteAllowed } from './sync/enforce-subscription.ts';
 import { registerSyncRoutes } from './sync/sync-routes.ts';
 
 /** Registers every route in one of four kinds of scope: sign-in, the owner's, the providers' webhooks, and the public pages. */

@@ -1,4 +1,11 @@
 import { randomUUID } from 'node:crypto';
+import type { TestOwner } from '../test-owner.ts';
+import { buildForeignExpenseInputs } from './expenses.ts';
+import { buildForeignFormInputs } from './forms.ts';
+import { buildForeignJobRecordInputs } from './job-records.ts';
+import { buildForeignLeadInputs } from './leads.ts';
+import { buildForeignProjectInputs } from './projects.ts';
+import { buildWebsiteInputs } from './website.ts';
 import {
   acceptBooking,
   buildOneOffSchedule,
@@ -21,13 +28,6 @@ import {
   TEST_NOW,
   TEST_TIMES,
 } from '@trade-service/domain/testing';
-import type { TestOwner } from '../test-owner.ts';
-import { buildForeignExpenseInputs } from './expenses.ts';
-import { buildForeignFormInputs } from './forms.ts';
-import { buildForeignJobRecordInputs } from './job-records.ts';
-import { buildForeignLeadInputs } from './leads.ts';
-import { buildForeignProjectInputs } from './projects.ts';
-import { buildWebsiteInputs } from './website.ts';
 
 export type MutationInputs = { [Name in MutationName]: MutationInput<Name> };
 

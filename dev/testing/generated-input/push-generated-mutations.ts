@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { phoneMutations, pushResponseSchema, type MutationName } from '@trade-service/domain';
 import * as fc from 'fast-check';
 import { z } from 'zod';
 import { buildMutationInputs } from '../foreign-inputs/build-mutation-inputs.ts';
 import type { TestOwner } from '../test-owner.ts';
 import { buildInputArbitrary, collectValuesByField } from './input-arbitrary.ts';
+import { phoneMutations, pushResponseSchema, type MutationName } from '@trade-service/domain';
 
 export interface GeneratedRun {
   seed: number;

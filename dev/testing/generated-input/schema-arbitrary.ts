@@ -65,7 +65,7 @@ export function buildSchemaArbitrary(schema: JsonSchema, hints: Hints): fc.Arbit
       return fc.boolean();
     case 'null':
       return fc.constant(null);
-    default:
+    case undefined:
       return anyJsonArbitrary;
   }
 }

@@ -1,5 +1,3 @@
-import { hashContent, hashDraftContent } from '@trade-service/domain';
-import { businessSetup, TEST_TIMES } from '@trade-service/domain/testing';
 import * as fc from 'fast-check';
 import { listRouteSchemas, type RouteSchemas } from '../route-schemas.ts';
 import { createSampleBusiness } from '../sample-business.ts';
@@ -9,6 +7,8 @@ import { XeroDriver } from '../xero-driver.ts';
 import { buildInputArbitrary, collectValuesByField } from './input-arbitrary.ts';
 import type { GeneratedRun } from './push-generated-mutations.ts';
 import { anyJsonArbitrary, buildSchemaArbitrary, type Hints } from './schema-arbitrary.ts';
+import { hashContent, hashDraftContent } from '@trade-service/domain';
+import { businessSetup, TEST_TIMES } from '@trade-service/domain/testing';
 
 export interface RequestReport {
   /** Each request that got a 5xx. */

@@ -2,10 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { request, type IncomingMessage } from 'node:http';
 import { json } from 'node:stream/consumers';
-import { errorResponseSchema, pushResponseSchema, type MutationName } from '@trade-service/domain';
 import type { LocalOidcIssuer } from '../../fakes/server/local-oidc-issuer.ts';
 import { RemoteOwner } from '../production/remote-owner.ts';
 import { sendRequest } from '../test-owner.ts';
+import { errorResponseSchema, pushResponseSchema, type MutationName } from '@trade-service/domain';
 
 /** Sends input straight to a server process, past the checks of the phone, and returns `accepted` or the refusal. */
 export class CappedOwner {

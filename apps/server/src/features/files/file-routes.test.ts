@@ -3,9 +3,9 @@ import { addMinutes } from '@trade-service/domain';
 import sharp from 'sharp';
 import { expect } from 'vitest';
 import { buildImage } from '../../../../../dev/testing/build-image.ts';
-import { consumeUploadBytes } from './upload-limits.ts';
 import { test } from '../../../../../dev/testing/server-test.ts';
 import type { TestOwner } from '../../../../../dev/testing/test-owner.ts';
+import { consumeUploadBytes } from './upload-limits.ts';
 
 const path = `/api/files/${randomUUID()}`;
 

@@ -11,8 +11,8 @@ import {
 import { createPostgresReader } from '../../database/postgres-store.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { renderEmail, type EmailContent } from '../../pages/render-email.ts';
-import { formatRegistration } from '../documents/seller-details.ts';
 import { getSmsSender } from '../../services/optional-services.ts';
+import { formatRegistration } from '../documents/seller-details.ts';
 import { readLogo } from '../files/images.ts';
 
 export interface VisitKey {
