@@ -39,7 +39,8 @@ export function addJobHistory(context: SampleContext, { site, dayOffset, sequenc
   if (random.isWithin(33)) addQuote(context, { job, content, site, sequence });
   if (!isPast && random.isWithin(10)) return;
 
-  const status = isPast ? (random.isWithin(2) ? 'cancelled' : 'completed') : 'scheduled';
+  const pastStatus = random.isWithin(2) ? 'cancelled' : 'completed';
+  const status = isPast ? pastStatus : 'scheduled';
   const visits = range(firstDayOffset, dayOffset + 1).map((day) => buildVisit(job.id, status, day, minuteOffset));
   rows.visits.push(...visits);
   Object.assign(job, {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { insertIssuedInvoice, insertPaymentFor, insertSentQuote, TEST_NOW } from '@trade-service/domain/testing';
 import { addMinutes, type Delivery, type MutationContext } from '@trade-service/domain';
+import { insertIssuedInvoice, insertPaymentFor, insertSentQuote, TEST_NOW } from '@trade-service/domain/testing';
 import { expect } from 'vitest';
 import { test } from '../../../../../dev/testing/server-test.ts';
 import type { TestPhone } from '../../../../../dev/testing/test-phone.ts';

@@ -20,10 +20,10 @@ import { listVisits, type VisitSummary } from '../jobs/visit-queries.ts';
 import { UnreadDot } from '../notifications/notifications-row.tsx';
 import { TabScreen } from '../shell/tab-screen.tsx';
 import { useCreateRecord } from '../shell/use-create-record.ts';
+import { SubscriptionWarning } from '../subscription/subscription-rows.tsx';
 import { useSyncRefreshControl } from '../sync-status/sync-refresh-control.tsx';
 import { NeedsYouSection } from './needs-you-section.tsx';
 import { NextVisitCard } from './next-visit-card.tsx';
-import { SubscriptionWarning } from '../subscription/subscription-rows.tsx';
 import { TodayVisitRow } from './today-visit-row.tsx';
 
 export function TodayScreen(): ReactElement {
