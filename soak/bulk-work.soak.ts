@@ -14,7 +14,7 @@ import { afterAll, expect, test } from 'vitest';
 import { systemClock } from '../apps/server/src/adapters/system-clock.ts';
 import { FAKE_XERO_CREDENTIALS } from '../dev/fakes/xero/fake-xero.ts';
 import { startFakeXero } from '../dev/fakes/xero/start-fake-xero.ts';
-import { listWarningsAndErrors, MONITORED_NODE_OPTIONS } from '../dev/testing/load/server-log.ts';
+import { listWarningsAndErrors, MONITORED_ENVIRONMENT } from '../dev/testing/load/server-log.ts';
 import { summarizeDurations } from '../dev/testing/load/summarize-durations.ts';
 import { createDeployment } from '../dev/testing/production/deployment.ts';
 import { RemoteOwner } from '../dev/testing/production/remote-owner.ts';
@@ -33,7 +33,7 @@ const { xero, close: closeXero } = await startFakeXero(publicUrl, systemClock);
 const server = await deployment.startProcess({
   port,
   environment: {
-    NODE_OPTIONS: MONITORED_NODE_OPTIONS,
+    ...MONITORED_ENVIRONMENT,
     PUBLIC_URL: publicUrl,
     XERO_CLIENT_ID: FAKE_XERO_CREDENTIALS.clientId,
     XERO_CLIENT_SECRET: FAKE_XERO_CREDENTIALS.clientSecret,

@@ -11,7 +11,7 @@ import { buildImage } from '../dev/testing/build-image.ts';
 import {
   listMemorySamples,
   listWarningsAndErrors,
-  MONITORED_NODE_OPTIONS,
+  MONITORED_ENVIRONMENT,
   type MemorySample,
 } from '../dev/testing/load/server-log.ts';
 import { summarizeDurations } from '../dev/testing/load/summarize-durations.ts';
@@ -34,7 +34,7 @@ const CLIENT_COUNT_PER_MINUTE = 3;
 const deployment = await createDeployment();
 afterAll(() => deployment.close());
 const server = await deployment.startProcess({
-  environment: { NODE_OPTIONS: MONITORED_NODE_OPTIONS, SIGN_IN_REQUESTS_PER_MINUTE: '1000' },
+  environment: { ...MONITORED_ENVIRONMENT, SIGN_IN_REQUESTS_PER_MINUTE: '1000' },
 });
 
 const photo = new Uint8Array(await buildImage(1600, 1200).jpeg().toBuffer());
