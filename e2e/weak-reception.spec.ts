@@ -1,0 +1,91 @@
+import type { Locator, Page } from '@playwright/test';
+import { delay } from 'es-toolkit/promise';
+import { seedDemoBusiness } from '../dev/demo/seed-demo-business.ts';
+import { expect, test } from './support/fixtures.ts';
+import { listScreenPaths } from './support/list-screen-paths.ts';
+
+const LATENCY_MS = 5000;
+const REQUEST_TIMEOUT_MS = 40_000;
+const FAILURE_TITLE = /^(Something went wrong|This link doesn't work|This .* was deleted)$/;
+
+test('every screen opens, and stops loading, while the connection hangs', async ({ phone, page }) => {
+  await phone.signInToDemo();
+  await hangRequests(page);
+  await page.reload();
+  await expect(phone.getText('Also today')).toBeVisible();
+
+  for (const path of await listScreenPaths(phone)) {
+    await test.step(path, async () => {
+      await openScreen(page, path);
+      await waitForTimeouts(page);
+      await expect(page.getByText(FAILURE_TITLE)).toHaveCount(0);
+    });
+  }
+});
+
+test('every screen opens, and stops loading, with 5 s of latency', async ({ phone, page }) => {
+  await phone.signInToDemo();
+  await page.route('**/api/**', (route) => delay(LATENCY_MS).then(() => route.continue()));
+
+  for (const path of await listScreenPaths(phone)) {
+    await test.step(path, async () => {
+      await openScreen(page, path);
+      await expect(getSpinners(page)).toHaveCount(0, { timeout: REQUEST_TIMEOUT_MS });
+      await expect(page.getByText(FAILURE_TITLE)).toHaveCount(0);
+    });
+  }
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+});
+
+test('a first sync that hangs offers to try again', async ({ phone, page }) => {
+  await seedDemoBusiness(phone.server.dependencies, phone.accountName);
+  await hangRequests(page, '**/api/sync/**');
+  await phone.signIn();
+  await expect(phone.getText('Getting your business')).toBeVisible();
+
+  await waitForTimeouts(page);
+
+  await expect(phone.getButton('Try again')).toBeVisible();
+});
+
+test('a send that hangs ends with the draft kept', async ({ phone, page }) => {
+  await phone.signInToDemo();
+  await hangRequests(page);
+  await phone.tap('Invoice Tom Nguyen');
+  await phone.send('Email');
+  await expect(getSpinners(page)).toBeVisible();
+
+  await waitForTimeouts(page);
+
+  await phone.tap('Close');
+  await expect(phone.getText('Send invoice to Tom Nguyen')).toBeVisible();
+});
+
+async function hangRequests(page: Page, pattern = '**/api/**'): Promise<void> {
+  await page.route(pattern, () => undefined);
+}
+
+/** Follows a link to `path` within the running app, which is much faster than loading the page again. */
+async function openScreen(page: Page, path: string): Promise<void> {
+  const previousText = await page.locator('body').innerText();
+  await page.evaluate((url) => {
+    history.pushState(null, '', url);
+    dispatchEvent(new PopStateEvent('popstate'));
+  }, path);
+  await expect(page.locator('body')).not.toHaveText(previousText, { useInnerText: true });
+  await expect(page.getByRole('button').first()).toBeVisible();
+}
+
+/** Spinners and skeletons. A bar that shows an amount has a value. */
+function getSpinners(page: Page): Locator {
+  return page.locator('[role=progressbar]:not([aria-valuenow])').filter({ visible: true });
+}
+
+/** Advances the browser's clock by one request timeout at a time, until no spinner is left. */
+async function waitForTimeouts(page: Page): Promise<void> {
+  async function countSpinnersAfterTimeout(): Promise<number> {
+    await page.clock.fastForward(REQUEST_TIMEOUT_MS);
+    return getSpinners(page).count();
+  }
+  await expect.poll(countSpinnersAfterTimeout, { intervals: [100] }).toBe(0);
+}
