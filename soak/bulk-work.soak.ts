@@ -1,13 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { mkdir, rm } from 'node:fs/promises';
 import { setTimeout } from 'node:timers/promises';
-import {
-  MAX_IMPORT_BATCH_SIZE,
-  onboardingResponseSchema,
-  xeroAccountsResponseSchema,
-  type Invoice,
-} from '@trade-service/domain';
-import { buildClientInput, buildContent, buildItem } from '@trade-service/domain/testing';
 import { range } from 'es-toolkit';
 import getPort from 'get-port';
 import { afterAll, expect, test } from 'vitest';
@@ -19,6 +12,13 @@ import { summarizeDurations } from '../dev/testing/load/summarize-durations.ts';
 import { createDeployment } from '../dev/testing/production/deployment.ts';
 import { RemoteOwner } from '../dev/testing/production/remote-owner.ts';
 import { sendRequest } from '../dev/testing/test-owner.ts';
+import {
+  MAX_IMPORT_BATCH_SIZE,
+  onboardingResponseSchema,
+  xeroAccountsResponseSchema,
+  type Invoice,
+} from '@trade-service/domain';
+import { buildClientInput, buildContent, buildItem } from '@trade-service/domain/testing';
 
 const INVOICE_COUNT = 100;
 const LINE_COUNT = 100;

@@ -1,9 +1,9 @@
-import { insertClient } from '@trade-service/domain/testing';
 import { noop } from 'es-toolkit';
 import { pino } from 'pino';
 import { expect, onTestFinished } from 'vitest';
 import { connectDatabase } from '../apps/server/src/database/connect-database.ts';
 import { test } from '../dev/testing/server-test.ts';
+import { insertClient } from '@trade-service/domain/testing';
 
 test("a frozen process releases a business's lock", { timeout: 120_000 }, async ({ server, owner }) => {
   const frozenDatabase = connectDatabase(server.databaseUrl, pino({ level: 'silent' }));

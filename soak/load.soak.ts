@@ -1,7 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout } from 'node:timers/promises';
-import { hashContent, sendResponseSchema } from '@trade-service/domain';
-import { buildClientInput, buildContent } from '@trade-service/domain/testing';
 import { mapValues, median, range } from 'es-toolkit';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import type { Fetch } from '../apps/mobile/src/services/services.ts';
@@ -19,6 +17,8 @@ import { createDeployment } from '../dev/testing/production/deployment.ts';
 import { RemoteOwner } from '../dev/testing/production/remote-owner.ts';
 import { EMAIL_DESTINATION } from '../dev/testing/test-owner.ts';
 import { TestPhone } from '../dev/testing/test-phone.ts';
+import { hashContent, sendResponseSchema } from '@trade-service/domain';
+import { buildClientInput, buildContent } from '@trade-service/domain/testing';
 
 const BUSINESS_COUNT = 100;
 const MINUTE_COUNT = 5;

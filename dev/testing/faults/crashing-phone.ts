@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { DatabaseSync } from 'node:sqlite';
-import type { Session } from '@trade-service/domain';
 import { noop } from 'es-toolkit';
 import { openLocalDatabase } from '../../../apps/mobile/src/database/local-database.ts';
 import type { SqlConnection, SqlParameter } from '../../../apps/mobile/src/database/sql-connection.ts';
 import { createAccount, type Account, type AccountOptions } from '../../../apps/mobile/src/sync/account.ts';
 import { systemClock } from '../../../apps/server/src/adapters/system-clock.ts';
 import { createMemoryFileStorage } from '../../fakes/node/memory-file-storage.ts';
+import type { Session } from '@trade-service/domain';
 
 /** The app's database and sync engine on a SQLite file. It can stop between any two statements, as a killed app does. */
 export class CrashingPhone {

@@ -1,4 +1,3 @@
-import type { Invoice, Payment } from '@trade-service/domain';
 import { range, uniq } from 'es-toolkit';
 import sharp from 'sharp';
 import { beforeAll, expect, test } from 'vitest';
@@ -6,6 +5,7 @@ import { createSqliteReader } from '../../../apps/mobile/src/database/sqlite-sto
 import type { TestPhone } from '../test-phone.ts';
 import type { FaultySystem } from './faulty-system.ts';
 import { INVOICE_TOTAL_CENTS, type Workload } from './workload.ts';
+import type { Invoice, Payment } from '@trade-service/domain';
 
 /** Defines the checks that follow the rounds. They read the server's rows through a new phone's first sync. */
 export function defineFaultTests({ owner, phone, inbox }: FaultySystem, workload: Workload): void {
@@ -20,7 +20,7 @@ export function defineFaultTests({ owner, phone, inbox }: FaultySystem, workload
     payments = rows.payments as Payment[];
   });
 
-  const listEmailedDeliveryIds = () => inbox.messages.map(({ deliveryKey }) => deliveryKey?.deliveryId);
+  const listEmailedDeliveryIds = (): unknown[] => inbox.messages.map(({ deliveryKey }) => deliveryKey?.deliveryId);
 
   test("the server has each client's last acknowledged edit", async () => {
     for (const [clientId, notes] of workload.notesByClientId) {

@@ -1,7 +1,6 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { onboardingResponseSchema } from '@trade-service/domain';
 import pg from 'pg';
 import { systemClock } from '../../../apps/server/src/adapters/system-clock.ts';
 import type { Inbox } from '../../fakes/server/inbox.ts';
@@ -11,6 +10,7 @@ import { createDeployment, type ServerProcess } from '../production/deployment.t
 import { RemoteOwner } from '../production/remote-owner.ts';
 import { CrashingPhone } from './crashing-phone.ts';
 import { TruncatingProxy } from './truncating-proxy.ts';
+import { onboardingResponseSchema } from '@trade-service/domain';
 
 /** A production process behind a proxy, and an owner who has a phone and takes cards through the fake Stripe. */
 export interface FaultySystem {

@@ -1,10 +1,10 @@
-import { buildClientInput } from '@trade-service/domain/testing';
 import { noop } from 'es-toolkit';
 import { sql } from 'kysely';
 import { expect, vi } from 'vitest';
 import { saveFile } from '../../../apps/mobile/src/sync/files.ts';
 import { test } from '../server-test.ts';
 import type { TestPhone } from '../test-phone.ts';
+import { buildClientInput } from '@trade-service/domain/testing';
 
 /** Longer than a page, so that a row which holds it needs a new one. */
 const LONG_NOTES = 'x'.repeat(10_000);

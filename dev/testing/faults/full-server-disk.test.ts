@@ -1,4 +1,3 @@
-import { buildClientInput, insertDraftInvoice } from '@trade-service/domain/testing';
 import { noop } from 'es-toolkit';
 import { sql } from 'kysely';
 import { describe, expect, onTestFinished, vi } from 'vitest';
@@ -6,6 +5,7 @@ import { isUploadQueued, saveFile, uploadFiles } from '../../../apps/mobile/src/
 import { MAX_FAILURE_COUNT } from '../../../apps/mobile/src/sync/sync-once.ts';
 import { buildImage } from '../build-image.ts';
 import { test, type TestServer } from '../server-test.ts';
+import { buildClientInput, insertDraftInvoice } from '@trade-service/domain/testing';
 
 const photo = new Uint8Array(await buildImage().jpeg().toBuffer());
 

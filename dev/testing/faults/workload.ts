@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { hashContent, sendResponseSchema, type Invoice } from '@trade-service/domain';
-import { buildClientInput, buildContent } from '@trade-service/domain/testing';
 import { retry } from 'es-toolkit';
 import { createSqliteReader } from '../../../apps/mobile/src/database/sqlite-store.ts';
 import { saveFile, uploadFileIfQueued } from '../../../apps/mobile/src/sync/files.ts';
 import { buildImage } from '../build-image.ts';
 import { EMAIL_DESTINATION } from '../test-owner.ts';
 import type { FaultySystem } from './faulty-system.ts';
+import { hashContent, sendResponseSchema, type Invoice } from '@trade-service/domain';
+import { buildClientInput, buildContent } from '@trade-service/domain/testing';
 
 export const INVOICE_TOTAL_CENTS = 11_000;
 

@@ -1,4 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { systemClock } from '../../../apps/server/src/adapters/system-clock.ts';
+import type { LocalOidcIssuer } from '../../fakes/server/local-oidc-issuer.ts';
+import { EMAIL_DESTINATION, sendRequest } from '../test-owner.ts';
+import { TestPhone } from '../test-phone.ts';
 import {
   hashContent,
   nonceResponseSchema,
@@ -8,10 +12,6 @@ import {
   type Session,
 } from '@trade-service/domain';
 import { buildClientInput, buildContent, businessSetup } from '@trade-service/domain/testing';
-import { systemClock } from '../../../apps/server/src/adapters/system-clock.ts';
-import type { LocalOidcIssuer } from '../../fakes/server/local-oidc-issuer.ts';
-import { EMAIL_DESTINATION, sendRequest } from '../test-owner.ts';
-import { TestPhone } from '../test-phone.ts';
 
 /** An owner with a phone, who reaches production processes over HTTP only. Requests take turns between `serverUrls`. */
 export class RemoteOwner {
