@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import * as fc from 'fast-check';
 import { createRowPicker, type PickRow } from './pick-row.ts';
-import { buildRandomProjectInputs } from './random-inputs/projects.ts';
 import { buildRandomExpenseInputs } from './random-inputs/expenses.ts';
-import { buildRandomJobRecordInputs } from './random-inputs/job-records.ts';
-import { buildRandomWebsiteInputs } from './random-inputs/website.ts';
-import { buildRandomLeadInputs } from './random-inputs/leads.ts';
 import { buildRandomFormInputs } from './random-inputs/forms.ts';
+import { buildRandomJobRecordInputs } from './random-inputs/job-records.ts';
+import { buildRandomLeadInputs } from './random-inputs/leads.ts';
+import { buildRandomProjectInputs } from './random-inputs/projects.ts';
+import { buildRandomWebsiteInputs } from './random-inputs/website.ts';
 import type { TestPhone } from './test-phone.ts';
 import {
   addMinutes,
