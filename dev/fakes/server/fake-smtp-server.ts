@@ -30,6 +30,11 @@ export async function startFakeSmtpServer(inbox: Inbox): Promise<{ url: string; 
     },
   });
 
+  // A sender that is killed in the middle of a message resets its connection.
+  server.on('error', (error: NodeJS.ErrnoException) => {
+    if (error.code !== 'ECONNRESET' && error.code !== 'EPIPE') throw error;
+  });
+
   const listener = server.listen(0, '127.0.0.1');
   await once(listener, 'listening');
   const { port } = listener.address() as AddressInfo;
