@@ -57,7 +57,11 @@ export default defineConfig(
       'import-x/no-restricted-paths': ['error', { zones: importZones }],
       'import-x/order': [
         'error',
-        { alphabetize: { order: 'asc' }, groups: ['builtin', 'external', 'parent', 'sibling'] },
+        {
+          alphabetize: { order: 'asc' },
+          'newlines-between': 'never',
+          groups: ['builtin', 'external', 'parent', 'sibling'],
+        },
       ],
     },
   },
@@ -77,7 +81,7 @@ export default defineConfig(
   },
   {
     files: ['packages/**/*.ts'],
-    rules: { 'no-restricted-imports': ['error', { patterns: ['node:*', 'react*', 'expo*', 'kysely'] }] },
+    rules: { 'no-restricted-imports': ['error', { patterns: ['node:*', 'react*', 'expo', 'expo-*', 'kysely'] }] },
   },
   {
     files: TEST_FILES,

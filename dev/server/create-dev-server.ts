@@ -1,30 +1,30 @@
 import cors from '@fastify/cors';
 import type { Logger } from 'pino';
+import { createAppleTokenClient } from '../../apps/server/src/adapters/apple-token-client.ts';
 import { createDiskFileStorage } from '../../apps/server/src/adapters/disk-file-storage.ts';
 import { createProviderReportReader } from '../../apps/server/src/adapters/provider-report-reader.ts';
 import { createSmtpEmailSender } from '../../apps/server/src/adapters/smtp-email-sender.ts';
 import { createStripePaymentGateway } from '../../apps/server/src/adapters/stripe-payment-gateway.ts';
-import { createAppleTokenClient } from '../../apps/server/src/adapters/apple-token-client.ts';
 import { createStripeSubscriptionGateway } from '../../apps/server/src/adapters/stripe-subscription-gateway.ts';
-import { startFakeApple, type FakeApple } from '../fakes/server/fake-apple-server.ts';
-import { FAKE_BILLING_SETTINGS } from '../fakes/stripe/fake-stripe-billing.ts';
 import { createServer } from '../../apps/server/src/create-server.ts';
 import type { Dependencies } from '../../apps/server/src/dependencies.ts';
 import type { App } from '../../apps/server/src/http/create-app.ts';
 import type { Clock } from '../../apps/server/src/services/services.ts';
+import { startFakeApple, type FakeApple } from '../fakes/server/fake-apple-server.ts';
 import { FAKE_REPORT_SECRETS } from '../fakes/server/fake-delivery-reports.ts';
+import { createFakeDnsResolver, type FakeDns } from '../fakes/server/fake-dns.ts';
 import { fakeIdentityVerifier } from '../fakes/server/fake-identity-verifier.ts';
 import { getFakeMapTiles, registerFakeMapTiles } from '../fakes/server/fake-map-tiles.ts';
 import { createFakePushSender } from '../fakes/server/fake-push-sender.ts';
 import { createFakeSmsSender } from '../fakes/server/fake-sms-sender.ts';
 import { startFakeSmtpServer } from '../fakes/server/fake-smtp-server.ts';
 import type { Inbox } from '../fakes/server/inbox.ts';
+import { FAKE_BILLING_SETTINGS } from '../fakes/stripe/fake-stripe-billing.ts';
 import { FAKE_STRIPE_SECRETS, type FakeStripe } from '../fakes/stripe/fake-stripe.ts';
 import { startFakeStripe } from '../fakes/stripe/start-fake-stripe.ts';
-import { createFakeDnsResolver, type FakeDns } from '../fakes/server/fake-dns.ts';
-import { registerDnsPage } from './dns-page.ts';
 import type { FakeXero } from '../fakes/xero/fake-xero.ts';
 import { startFakeXero } from '../fakes/xero/start-fake-xero.ts';
+import { registerDnsPage } from './dns-page.ts';
 import { registerInboxPage } from './inbox-page.ts';
 
 export interface DevServerOptions {

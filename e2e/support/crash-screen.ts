@@ -1,5 +1,4 @@
 import { expect } from '@playwright/test';
-
 import type { PhoneDriver } from './phone-driver.ts';
 
 /** Opens notifications whose titles are objects, which React throws on. */

@@ -1,12 +1,12 @@
+import { createAppleTokenClient } from './adapters/apple-token-client.ts';
 import { createDiskFileStorage } from './adapters/disk-file-storage.ts';
 import { createExpoPushSender } from './adapters/expo-push-sender.ts';
+import { createNodeDnsResolver } from './adapters/node-dns-resolver.ts';
 import { createOidcIdentityVerifier } from './adapters/oidc-identity-verifier.ts';
 import { createOsrmRoutePlanner } from './adapters/osrm-route-planner.ts';
 import { createProviderReportReader } from './adapters/provider-report-reader.ts';
 import { createSmtpEmailSender } from './adapters/smtp-email-sender.ts';
 import { createStripePaymentGateway } from './adapters/stripe-payment-gateway.ts';
-import { createNodeDnsResolver } from './adapters/node-dns-resolver.ts';
-import { createAppleTokenClient } from './adapters/apple-token-client.ts';
 import { createStripeSubscriptionGateway } from './adapters/stripe-subscription-gateway.ts';
 import { systemClock } from './adapters/system-clock.ts';
 import { createTwilioSmsSender } from './adapters/twilio-sms-sender.ts';

@@ -9,8 +9,8 @@ import * as createProjects from './migrations/006-create-projects.ts';
 import * as createExpenses from './migrations/007-create-expenses.ts';
 import * as createForms from './migrations/008-create-forms.ts';
 import * as createJobRecords from './migrations/009-create-job-records.ts';
-import * as createWebsites from './migrations/011-create-websites.ts';
 import * as createLeads from './migrations/010-create-leads.ts';
+import * as createWebsites from './migrations/011-create-websites.ts';
 import * as createXero from './migrations/012-create-xero.ts';
 import * as createSubscriptions from './migrations/013-create-subscriptions.ts';
 

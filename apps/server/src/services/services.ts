@@ -1,3 +1,4 @@
+import type { AppleTokenClient } from './apple-token-client.ts';
 import type { DeliveryReportReader } from './delivery-reports.ts';
 import type { DnsResolver } from './dns-resolver.ts';
 import type { EmailSender } from './email-sender.ts';
@@ -8,7 +9,6 @@ import type { PushSender } from './push-sender.ts';
 import type { RoutePlanner } from './route-planner.ts';
 import type { SmsSender } from './sms-sender.ts';
 import type { SubscriptionGateway } from './subscription-gateway.ts';
-import type { AppleTokenClient } from './apple-token-client.ts';
 import type { XeroGateway } from './xero-gateway.ts';
 
 export interface Clock {

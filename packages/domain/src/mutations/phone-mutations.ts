@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { updateBusiness, updateBusinessInputSchema } from '../business/update-business.ts';
+import { importClients, importClientsInputSchema } from '../client-import/import-clients.ts';
 import { createClient, createClientInputSchema } from '../clients/create-client.ts';
 import { createLocation, createLocationInputSchema } from '../clients/create-location.ts';
 import { deleteClient, deleteClientInputSchema } from '../clients/delete-client.ts';
@@ -14,50 +15,6 @@ import {
   updateExpense,
   updateExpenseInputSchema,
 } from '../expenses/edit-expenses.ts';
-import {
-  createJobNote,
-  createJobNoteInputSchema,
-  deleteJobNote,
-  deleteJobNoteInputSchema,
-  updateJobNote,
-  updateJobNoteInputSchema,
-} from '../job-records/job-notes.ts';
-import {
-  createJobPhoto,
-  createJobPhotoInputSchema,
-  deleteJobPhoto,
-  deleteJobPhotoInputSchema,
-} from '../job-records/job-photos.ts';
-import { createAdjustmentNote, createAdjustmentNoteInputSchema } from '../invoices/create-adjustment-note.ts';
-import { createInvoice, createInvoiceInputSchema } from '../invoices/create-invoice.ts';
-import { createStageInvoice, createStageInvoiceInputSchema } from '../invoices/create-stage-invoice.ts';
-import { deleteInvoice, deleteInvoiceInputSchema } from '../invoices/delete-invoice.ts';
-import { recordPayment, recordPaymentInputSchema } from '../invoices/record-payment.ts';
-import { recordRefund, recordRefundInputSchema } from '../invoices/record-refund.ts';
-import { reissueInvoice, reissueInvoiceInputSchema } from '../invoices/reissue-invoice.ts';
-import { reversePayment, reversePaymentInputSchema } from '../invoices/reverse-payment.ts';
-import { updateInvoice, updateInvoiceInputSchema } from '../invoices/update-invoice.ts';
-import { voidInvoice, voidInvoiceInputSchema } from '../invoices/void-invoice.ts';
-import { addVisit, addVisitInputSchema } from '../jobs/add-visit.ts';
-import { acceptRequestedTime, acceptRequestedTimeInputSchema } from '../jobs/booking.ts';
-import { cancelJob, cancelJobInputSchema } from '../jobs/cancel-job.ts';
-import { createJob, createJobInputSchema } from '../jobs/create-job.ts';
-import { moveVisits, moveVisitsInputSchema, undoVisitMoves, undoVisitMovesInputSchema } from '../jobs/move-visits.ts';
-import { scheduleJob, scheduleJobInputSchema } from '../jobs/schedule-job.ts';
-import { endSeries, seriesInputSchema } from '../jobs/series.ts';
-import { updateJob, updateJobInputSchema } from '../jobs/update-job.ts';
-import { completeVisit, reopenVisit, skipVisit, startVisit, visitInputSchema } from '../jobs/visit-progress.ts';
-import { importClients, importClientsInputSchema } from '../client-import/import-clients.ts';
-import { convertLead, convertLeadInputSchema } from '../leads/convert-lead.ts';
-import {
-  createLead,
-  createLeadInputSchema,
-  deleteLead,
-  leadIdInputSchema,
-  markLeadContacted,
-  updateLead,
-  updateLeadInputSchema,
-} from '../leads/edit-lead.ts';
 import {
   addJobForm,
   addJobFormInputSchema,
@@ -85,10 +42,61 @@ import {
   updateFormTemplate,
   updateFormTemplateInputSchema,
 } from '../forms/edit-form-templates.ts';
+import { createAdjustmentNote, createAdjustmentNoteInputSchema } from '../invoices/create-adjustment-note.ts';
+import { createInvoice, createInvoiceInputSchema } from '../invoices/create-invoice.ts';
+import { createStageInvoice, createStageInvoiceInputSchema } from '../invoices/create-stage-invoice.ts';
+import { deleteInvoice, deleteInvoiceInputSchema } from '../invoices/delete-invoice.ts';
+import { recordPayment, recordPaymentInputSchema } from '../invoices/record-payment.ts';
+import { recordRefund, recordRefundInputSchema } from '../invoices/record-refund.ts';
+import { reissueInvoice, reissueInvoiceInputSchema } from '../invoices/reissue-invoice.ts';
+import { reversePayment, reversePaymentInputSchema } from '../invoices/reverse-payment.ts';
+import { updateInvoice, updateInvoiceInputSchema } from '../invoices/update-invoice.ts';
+import { voidInvoice, voidInvoiceInputSchema } from '../invoices/void-invoice.ts';
+import {
+  createJobNote,
+  createJobNoteInputSchema,
+  deleteJobNote,
+  deleteJobNoteInputSchema,
+  updateJobNote,
+  updateJobNoteInputSchema,
+} from '../job-records/job-notes.ts';
+import {
+  createJobPhoto,
+  createJobPhotoInputSchema,
+  deleteJobPhoto,
+  deleteJobPhotoInputSchema,
+} from '../job-records/job-photos.ts';
+import { addVisit, addVisitInputSchema } from '../jobs/add-visit.ts';
+import { acceptRequestedTime, acceptRequestedTimeInputSchema } from '../jobs/booking.ts';
+import { cancelJob, cancelJobInputSchema } from '../jobs/cancel-job.ts';
+import { createJob, createJobInputSchema } from '../jobs/create-job.ts';
+import { moveVisits, moveVisitsInputSchema, undoVisitMoves, undoVisitMovesInputSchema } from '../jobs/move-visits.ts';
+import { scheduleJob, scheduleJobInputSchema } from '../jobs/schedule-job.ts';
+import { endSeries, seriesInputSchema } from '../jobs/series.ts';
+import { updateJob, updateJobInputSchema } from '../jobs/update-job.ts';
+import { completeVisit, reopenVisit, skipVisit, startVisit, visitInputSchema } from '../jobs/visit-progress.ts';
+import { convertLead, convertLeadInputSchema } from '../leads/convert-lead.ts';
+import {
+  createLead,
+  createLeadInputSchema,
+  deleteLead,
+  leadIdInputSchema,
+  markLeadContacted,
+  updateLead,
+  updateLeadInputSchema,
+} from '../leads/edit-lead.ts';
 import { countJsonBytes, limits } from '../limits.ts';
-import { declineQuote, declineQuoteInputSchema } from '../quotes/decline-quote.ts';
 import { addJobItem, addJobItemInputSchema } from '../margins/add-job-item.ts';
 import { linkMaterial, linkMaterialInputSchema } from '../margins/link-material.ts';
+import { markNotificationsRead, markNotificationsReadInputSchema } from '../notifications/mark-notifications-read.ts';
+import {
+  createSavedItem,
+  deleteSavedItem,
+  recordSavedItemUse,
+  savedItemIdInputSchema,
+  savedItemInputSchema,
+  updateSavedItem,
+} from '../price-book/edit-price-book.ts';
 import {
   addMilestone,
   addMilestoneInputSchema,
@@ -105,17 +113,9 @@ import {
   renameProject,
   renameProjectInputSchema,
 } from '../projects/edit-project.ts';
-import { markNotificationsRead, markNotificationsReadInputSchema } from '../notifications/mark-notifications-read.ts';
-import {
-  createSavedItem,
-  deleteSavedItem,
-  recordSavedItemUse,
-  savedItemIdInputSchema,
-  savedItemInputSchema,
-  updateSavedItem,
-} from '../price-book/edit-price-book.ts';
 import { acceptQuote, acceptQuoteInputSchema } from '../quotes/accept-quote.ts';
 import { createQuote, createQuoteInputSchema } from '../quotes/create-quote.ts';
+import { declineQuote, declineQuoteInputSchema } from '../quotes/decline-quote.ts';
 import { deleteQuote, deleteQuoteInputSchema } from '../quotes/delete-quote.ts';
 import { updateQuote, updateQuoteInputSchema } from '../quotes/update-quote.ts';
 import {

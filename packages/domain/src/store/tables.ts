@@ -3,12 +3,12 @@ import { businessSchema } from '../business/business.ts';
 import { clientSchema, locationSchema } from '../clients/client.ts';
 import { deliverySchema } from '../documents/delivery.ts';
 import { expenseSchema } from '../expenses/expense.ts';
-import { adjustmentNoteSchema } from '../invoices/adjustment-note.ts';
-import { invoiceSchema, paymentSchema } from '../invoices/invoice.ts';
-import { jobNoteSchema, jobPhotoSchema } from '../job-records/job-record.ts';
 import { formEntrySchema } from '../forms/form-entry.ts';
 import { formTemplateSchema } from '../forms/form-template.ts';
 import { jobFormSchema } from '../forms/job-form.ts';
+import { adjustmentNoteSchema } from '../invoices/adjustment-note.ts';
+import { invoiceSchema, paymentSchema } from '../invoices/invoice.ts';
+import { jobNoteSchema, jobPhotoSchema } from '../job-records/job-record.ts';
 import { jobSchema } from '../jobs/job.ts';
 import { visitSchema } from '../jobs/visit.ts';
 import { leadSchema } from '../leads/lead.ts';
@@ -16,9 +16,9 @@ import { notificationSchema } from '../notifications/notification.ts';
 import { savedItemSchema } from '../price-book/saved-item.ts';
 import { projectSchema } from '../projects/project.ts';
 import { quoteSchema } from '../quotes/quote.ts';
+import { websiteSchema } from '../website/website.ts';
 import { xeroConnectionSchema } from '../xero/xero-connection.ts';
 import { xeroProblemSchema } from '../xero/xero-problem.ts';
-import { websiteSchema } from '../website/website.ts';
 
 /** The tables that sync. A row holds exactly the fields of its schema, on both sides. */
 export const rowSchemas = {

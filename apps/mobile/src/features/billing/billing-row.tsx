@@ -5,7 +5,6 @@ import { router } from 'expo-router';
 import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactElement } from 'react';
 import { useBusiness } from '../../sync/account-context.ts';
-
 import { formatCount } from '../../ui/format-count.ts';
 import { IconTile } from '../../ui/icon-tile.tsx';
 import { Card } from '../../ui/lists/card.tsx';

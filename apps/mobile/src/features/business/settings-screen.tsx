@@ -6,12 +6,10 @@ import Landmark from 'lucide-react-native/icons/landmark';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Plug from 'lucide-react-native/icons/plug';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-
 import type { ReactElement } from 'react';
 import { useBusiness } from '../../sync/account-context.ts';
 import { getSyncSummary, type SyncSummary } from '../../sync/sync-summary.ts';
 import { useLiveQuery } from '../../sync/use-live-query.ts';
-
 import { formatCount } from '../../ui/format-count.ts';
 import { IconTile } from '../../ui/icon-tile.tsx';
 import { BackHeader } from '../../ui/layout/headers.tsx';
@@ -20,13 +18,12 @@ import { Card } from '../../ui/lists/card.tsx';
 import { Row } from '../../ui/lists/row.tsx';
 import { Section } from '../../ui/lists/section.tsx';
 import { DeleteAccountCard } from '../account/delete-account-controls.tsx';
-import { SubscriptionCard } from '../subscription/subscription-rows.tsx';
 import { useSignInEmail } from '../auth/session-context.ts';
 import { useSignOut } from '../auth/use-sign-out.ts';
-
-import { FormsRow } from '../forms/forms-row.tsx';
 import { ExportRow } from '../exports/export-row.tsx';
+import { FormsRow } from '../forms/forms-row.tsx';
 import { NotificationsRow } from '../notifications/notifications-row.tsx';
+import { SubscriptionCard } from '../subscription/subscription-rows.tsx';
 import { WebsiteRow } from '../website/website-row.tsx';
 import { BusinessLogo } from './business-logo.tsx';
 

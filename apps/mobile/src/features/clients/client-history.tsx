@@ -1,7 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import CirclePlus from 'lucide-react-native/icons/circle-plus';
 import { useState, type ReactElement } from 'react';
-
 import { usePagedQuery, type PagedQueryState } from '../../sync/use-live-query.ts';
 import { SegmentedControl } from '../../ui/inputs/segmented-control.tsx';
 import { Card } from '../../ui/lists/card.tsx';

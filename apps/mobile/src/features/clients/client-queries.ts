@@ -1,5 +1,4 @@
 import type { Client, Location } from '@trade-service/domain';
-
 import { parseJsonText } from '../../database/json-text.ts';
 import type { LocalReader } from '../../database/local-schema.ts';
 import { matchClient } from '../../database/search-text.ts';

@@ -6,7 +6,6 @@ import Wrench from 'lucide-react-native/icons/wrench';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePagedQuery } from '../../sync/use-live-query.ts';
-
 import { IconTile } from '../../ui/icon-tile.tsx';
 import { SearchField } from '../../ui/inputs/search-field.tsx';
 import { EditorHeader } from '../../ui/layout/headers.tsx';

@@ -10,7 +10,6 @@ import { Card } from '../../ui/lists/card.tsx';
 import { Row } from '../../ui/lists/row.tsx';
 import { Section } from '../../ui/lists/section.tsx';
 import { useConcurrentAction } from '../../ui/use-action.ts';
-
 import { ReceiptField } from './receipt-field.tsx';
 import { ReceiptPreview } from './receipt-preview.tsx';
 

@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-
 import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
 import { useToday } from '../../sync/account-context.ts';
 import { createExpenseFormSchema, type ExpenseFormOutput, type ExpenseFormValues } from './expense-form-values.ts';

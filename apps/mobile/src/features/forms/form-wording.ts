@@ -9,7 +9,6 @@ import {
   type FormField,
   type FormTemplate,
 } from '@trade-service/domain';
-
 import { formatCount } from '../../ui/format-count.ts';
 
 /** Matches a text of more than 120 characters, and captures the first 120. */

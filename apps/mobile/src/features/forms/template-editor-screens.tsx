@@ -11,7 +11,6 @@ import { useServices } from '../../services/services-context.ts';
 import { useAccount } from '../../sync/account-context.ts';
 import { useLiveQuery } from '../../sync/use-live-query.ts';
 import { RecordView } from '../../ui/states/query-view.tsx';
-
 import { TemplateEditor } from './template-editor.tsx';
 import { findTemplate } from './template-queries.ts';
 

@@ -17,8 +17,8 @@ import { Row } from '../../ui/lists/row.tsx';
 import { Notice } from '../../ui/notice.tsx';
 import { Text } from '../../ui/text.tsx';
 import { describeFailure, useAction } from '../../ui/use-action.ts';
-import { disconnectStripe, refreshStripeStatus, startStripeOnboarding } from './stripe-commands.ts';
 import { Benefit } from './benefit.tsx';
+import { disconnectStripe, refreshStripeStatus, startStripeOnboarding } from './stripe-commands.ts';
 import { UnavailableCard } from './unavailable-card.tsx';
 
 const DASHBOARD_URL = 'https://dashboard.stripe.com';

@@ -22,7 +22,6 @@ import { Avatar } from '../../ui/avatar.tsx';
 import { FormSegmentedField, FormTextField } from '../../ui/forms/form-fields.tsx';
 import { FormScreen } from '../../ui/forms/form-screen.tsx';
 import { moneyTextSchema } from '../../ui/forms/text-schemas.ts';
-
 import { DateRow } from '../../ui/inputs/picker-row.tsx';
 import { Card } from '../../ui/lists/card.tsx';
 import { Row } from '../../ui/lists/row.tsx';

@@ -6,11 +6,9 @@ import {
   type Job,
   type Schedule,
 } from '@trade-service/domain';
-
 import { useLocalSearchParams } from 'expo-router';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
-
 import type { z } from 'zod';
 import { useAccount, useBusiness } from '../../sync/account-context.ts';
 import { Button } from '../../ui/buttons/button.tsx';
@@ -28,8 +26,8 @@ import { ClientCard } from '../documents/client-card.tsx';
 import { ItemsEditor } from '../documents/items-editor.tsx';
 import { useDraft } from '../documents/use-draft.ts';
 import { useGuardedUpdate } from '../documents/use-guarded-update.ts';
-import { ProjectField } from '../projects/project-field.tsx';
 import { JobFormsField } from '../forms/job-forms-field.tsx';
+import { ProjectField } from '../projects/project-field.tsx';
 import { ScheduleEditor } from './schedule-editor.tsx';
 import { suggestTimes } from './suggest-times.ts';
 

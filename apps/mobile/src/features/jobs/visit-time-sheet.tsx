@@ -1,7 +1,6 @@
 import type { TimeRange } from '@trade-service/domain';
 import { useState, type ReactElement } from 'react';
 import { Button } from '../../ui/buttons/button.tsx';
-
 import { Card } from '../../ui/lists/card.tsx';
 import { Sheet, useCloseSheet, type SheetProps } from '../../ui/overlays/sheet.tsx';
 import { FinishTimeRow, StartTimeRow, VisitDateRow } from './time-rows.tsx';

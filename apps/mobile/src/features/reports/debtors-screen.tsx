@@ -7,7 +7,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useToday } from '../../sync/account-context.ts';
 import { useLiveQuery } from '../../sync/use-live-query.ts';
-
 import { formatCount } from '../../ui/format-count.ts';
 import { Chips } from '../../ui/inputs/chips.tsx';
 import type { Option } from '../../ui/inputs/choice.ts';

@@ -22,7 +22,6 @@ import {
   type MonthFigures,
   type ReportPeriod,
 } from '@trade-service/domain';
-
 import { sql } from 'kysely';
 import { parseJsonText } from '../../database/json-text.ts';
 import type { LocalReader } from '../../database/local-schema.ts';

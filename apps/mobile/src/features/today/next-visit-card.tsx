@@ -1,10 +1,8 @@
 import { formatShortAddress, formatTime, formatTimeRange, joinDetails } from '@trade-service/domain';
 import { radii, sizes, spacing } from '@trade-service/theme';
 import { router } from 'expo-router';
-
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import KeyRound from 'lucide-react-native/icons/key-round';
-
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useBusiness } from '../../sync/account-context.ts';

@@ -9,7 +9,6 @@ import {
 import { noop } from 'es-toolkit/function';
 import { withTimeout } from 'es-toolkit/promise';
 import { useEffect } from 'react';
-
 import { useServices } from '../../services/services-context.ts';
 import { useAccount } from '../../sync/account-context.ts';
 import { useServerFeatures } from '../../sync/server-features.ts';

@@ -1,8 +1,8 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { LeadList } from '../leads/lead-list.tsx';
 import { SegmentedControl } from '../../ui/inputs/segmented-control.tsx';
 import { JobList } from '../jobs/job-list.tsx';
+import { LeadList } from '../leads/lead-list.tsx';
 import { ProjectList } from '../projects/project-list.tsx';
 import { QuoteList } from '../quotes/quote-list.tsx';
 import { TabScreen } from '../shell/tab-screen.tsx';

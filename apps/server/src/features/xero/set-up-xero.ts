@@ -9,7 +9,6 @@ import {
 } from '@trade-service/domain';
 import type { OrganisationKey } from '../../database/xero-tables.ts';
 import type { Dependencies } from '../../dependencies.ts';
-
 import { writeBusiness } from '../../sync/write-business.ts';
 import { loadViewContext } from '../documents/load-document.ts';
 import { queueRecords, restartScan } from './pending-records.ts';
