@@ -9,31 +9,32 @@ const PAGE_ROW_COUNT = 40;
 
 /**
  * Returns the result of `query`, kept current as the tables that it reads change.
- * `query` must be a module-level function, and `parameters` plain JSON. While new parameters load, the last result stays.
+ * `query` must be a module-level function, and `parameters` plain JSON. While new parameters load, the last result stays,
+ * as it does while `isSuspended`.
  */
 export function useLiveQuery<Parameters, Data>(
   query: (reader: LocalReader, parameters: Parameters) => Promise<Data>,
   parameters: Parameters,
+  { isSuspended = false } = {},
 ): QueryState<Data> {
   const { database } = useAccount();
   const [state, setState] = useState<QueryState<Data>>({ status: 'loading' });
   const [attemptCount, setAttemptCount] = useState(0);
   const parametersText = toJsonText(parameters);
 
-  useEffect(
-    () =>
-      database.watch((reader) => query(reader, parseJsonText(parametersText)), {
-        onResult(data) {
-          const nextState = { status: 'success', data } as const;
-          setState((previousState) => (isEqual(previousState, nextState) ? previousState : nextState));
-        },
-        onError(error) {
-          console.error(`Query ${query.name} failed`, error);
-          setState({ status: 'error', retry: () => setAttemptCount(attemptCount + 1) });
-        },
-      }),
-    [database, query, parametersText, attemptCount],
-  );
+  useEffect(() => {
+    if (isSuspended) return;
+    return database.watch((reader) => query(reader, parseJsonText(parametersText)), {
+      onResult(data) {
+        const nextState = { status: 'success', data } as const;
+        setState((previousState) => (isEqual(previousState, nextState) ? previousState : nextState));
+      },
+      onError(error) {
+        console.error(`Query ${query.name} failed`, error);
+        setState({ status: 'error', retry: () => setAttemptCount(attemptCount + 1) });
+      },
+    });
+  }, [database, query, parametersText, attemptCount, isSuspended]);
   return state;
 }
 

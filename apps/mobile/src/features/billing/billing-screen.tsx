@@ -16,7 +16,6 @@ import { Screen } from '../../ui/layout/screen.tsx';
 import { CardList } from '../../ui/lists/card-list.tsx';
 import { EmptyState } from '../../ui/states/empty-state.tsx';
 import { useAction } from '../../ui/use-action.ts';
-import { suspendQuery } from '../reports/use-focused-query.ts';
 import { OfflineBanner } from '../sync-status/offline-banner.tsx';
 import { listPlannedInvoices } from './billing-queries.ts';
 import { BillingRunView, type BillingRun } from './billing-run-view.tsx';
@@ -33,7 +32,7 @@ export function BillingScreen(): ReactElement {
   const [run, setRun] = useState<BillingRun | null>(null);
   const options = { lastDate, timezone, gstRegistered, features: useServerFeatures() };
   // Each invoice of a run changes the visits, so planning again would take time quadratic in the client count.
-  const query = useLiveQuery(run ? suspendQuery : listPlannedInvoices, options);
+  const query = useLiveQuery(listPlannedInvoices, options, { isSuspended: Boolean(run) });
   const invoices = query.status === 'success' ? query.data.filter(({ key }) => !excludedKeys.includes(key)) : [];
   const sendLabel = `Send ${formatCount(invoices.length, 'invoice')}`;
 

@@ -8,10 +8,5 @@ export function useFocusedQuery<Parameters, Data>(
   query: (reader: LocalReader, parameters: Parameters) => Promise<Data>,
   parameters: Parameters,
 ): QueryState<Data> {
-  return useLiveQuery<Parameters, Data>(useIsFocused() ? query : suspendQuery, parameters);
-}
-
-/** Stands in for a query that need not run, and leaves its last result in place. */
-export function suspendQuery(): Promise<never> {
-  return new Promise(() => undefined);
+  return useLiveQuery<Parameters, Data>(query, parameters, { isSuspended: !useIsFocused() });
 }
