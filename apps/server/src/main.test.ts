@@ -160,7 +160,7 @@ describe('two processes on one database', () => {
     expect(await response.json()).toMatchObject({ position: { lat: -33.9, lng: 151.18 } });
   });
 
-  test('run a scheduled task once', { timeout: 150_000 }, async () => {
+  test('run a scheduled task once', { timeout: 200_000 }, async () => {
     const client = new pg.Client(deployment.environment.DATABASE_URL);
     await client.connect();
     onTestFinished(() => client.end());
@@ -169,11 +169,11 @@ describe('two processes on one database', () => {
         .rows;
     await client.query("delete from pgboss.job where name = 'enqueueSeriesExtensions'");
 
-    // Moves the daily run to now. Each process checks the schedule every 30 seconds.
-    const dueAt = new Date(Date.now() + 10_000);
+    // Moves the daily run to the next minute. The current one could be too old by the next check of the schedule.
+    const dueAt = new Date(Date.now() + 60_000);
     const cron = `${dueAt.getUTCMinutes()} ${dueAt.getUTCHours()} * * *`;
     await client.query("update pgboss.schedule set cron = $1 where name = 'enqueueSeriesExtensions'", [cron]);
 
-    await expect.poll(listRuns, { timeout: 140_000, interval: 500 }).toEqual([{ state: 'completed' }]);
+    await expect.poll(listRuns, { timeout: 190_000, interval: 500 }).toEqual([{ state: 'completed' }]);
   });
 });
