@@ -25,6 +25,22 @@ test('offline, a $400 part added to a $1,000 job is linked to its receipt in one
   await expect(phone.getText('Counted in the Pipe & Valve Co receipt')).toBeVisible();
 });
 
+test("an invoice for extra work counts in its job's profit", async ({ phone }) => {
+  await signInWithRecords(phone, 'Leaking tap', async (context, { jobId }) => {
+    await issueJobInvoice(context, await context.store.get('jobs', jobId), { items: [buildItem({ qty: 10 })] });
+  });
+  await phone.openTab('Work');
+  await phone.choose('Jobs');
+  await phone.tap('Leaking tap', 'More');
+  await phone.pick('Invoice extra work');
+  await phone.addItem({ description: 'Second tap', price: '200' });
+
+  await phone.send('Text message');
+  await phone.tap('Back');
+
+  await expect(phone.getLabelled('Profit $1,200.00, margin 100%')).toBeVisible();
+});
+
 test('a project made offline, with a milestone and two jobs, reaches the server', async ({ phone, page, server }) => {
   await phone.signInToDemo();
   await phone.setOffline(true);

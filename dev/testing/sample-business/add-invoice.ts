@@ -44,6 +44,7 @@ export function addInvoice(
     jobId: job.id,
     visitIds: visits.map((visit) => visit.id),
     stage: null,
+    extraJobId: null,
     deductions: [],
     adjustedCents: 0,
     shouldAddPaymentLink: false,

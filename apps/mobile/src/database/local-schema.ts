@@ -34,6 +34,7 @@ export interface LocalSchema {
     | 'paidCents'
     | 'adjustedCents'
     | 'stage'
+    | 'extraJobId'
     | 'createdAt'
   >;
   adjustmentNotes: SyncedTable<'adjustmentNotes', 'invoiceId' | 'issueDate' | 'createdAt'>;

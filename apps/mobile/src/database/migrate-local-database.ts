@@ -66,11 +66,13 @@ const migrations: string[][] = [
         'paidCents',
         'adjustedCents',
         'stage',
+        'extraJobId',
         'createdAt',
       ],
       [
         'clientId, createdAt',
         'jobId, stage, status',
+        'extraJobId',
         'number',
         'issueDate',
         'status, createdAt',

@@ -10,6 +10,7 @@ import { invoiceFieldsSchema } from './invoice.ts';
 export const createInvoiceInputSchema = invoiceFieldsSchema.extend({
   invoiceId: idSchema,
   jobId: idSchema.nullable(),
+  extraJobId: idSchema.nullable().default(null),
   /** The visits that the invoice bills. */
   visitIds: z.array(idSchema).max(limits.lineCount).default([]),
   shouldAddPaymentLink: invoiceFieldsSchema.shape.shouldAddPaymentLink.default(true),
@@ -20,7 +21,9 @@ export async function createInvoice(
   { invoiceId, ...fields }: z.infer<typeof createInvoiceInputSchema>,
 ): Promise<void> {
   await assertValidContent(context, fields);
-  if (fields.jobId !== null) await context.store.get('jobs', fields.jobId);
+  for (const jobId of [fields.jobId, fields.extraJobId]) {
+    if (jobId !== null) await context.store.get('jobs', jobId);
+  }
   await context.store.insert('invoices', {
     ...fields,
     id: invoiceId,

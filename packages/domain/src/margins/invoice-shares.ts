@@ -32,7 +32,8 @@ interface ShareOptions {
 export function splitInvoiceByJob(invoice: Invoice, { notes, jobVisits, business }: ShareOptions): InvoiceShare[] {
   const incomeCents = sumPortions(getAdjustedPortions(invoice, notes, business)).subtotalCents;
   const itemIndexes = [...invoice.items.keys()];
-  if (invoice.jobId !== null) return [{ jobId: invoice.jobId, invoice, incomeCents, itemIndexes }];
+  const soleJobId = invoice.jobId ?? invoice.extraJobId;
+  if (soleJobId !== null) return [{ jobId: soleJobId, invoice, incomeCents, itemIndexes }];
 
   const jobIds = uniq(jobVisits.map(({ job }) => job.id)).sort();
   const lineJobIds = assignLinesToJobs(invoice.items, jobVisits, business.timezone);

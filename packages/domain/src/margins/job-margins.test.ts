@@ -67,6 +67,16 @@ describe('income', () => {
     expect(formatMarginPercent(await getMargin(context, job))).toBe('—');
   });
 
+  test('an invoice for extra work adds its income, and a second part like the first', async () => {
+    const { context, job } = await setUpJob();
+    await issueJobInvoice(context, job);
+    const extra = { ...job, invoiceId: createId(), jobId: null, extraJobId: job.id, dueDate: null };
+    await runMutation(context, 'createInvoice', extra);
+    await issueInvoice(context, { invoiceId: extra.invoiceId, contentHash: null });
+
+    expect(await getMargin(context, job)).toMatchObject({ incomeCents: 200_000, materialCents: 80_000 });
+  });
+
   test('a void invoice is left out', async () => {
     const { context, job } = await setUpJob();
     await voidInvoice(context, { invoiceId: (await issueJobInvoice(context, job)).id });

@@ -1,4 +1,4 @@
-import { groupBy, sortBy } from 'es-toolkit/array';
+import { groupBy, partition, sortBy } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
 import { getExpenseCostCents, type Expense } from '../expenses/expense.ts';
 import type { Job } from '../jobs/job.ts';
@@ -32,13 +32,13 @@ export interface MaterialCost extends MaterialUse {
 
 /** Returns the job's materials that have a cost or a receipt, then those that only its invoices have. */
 export function listMaterialUses(job: Job, visits: Visit[], shares: InvoiceShare[]): MaterialUse[] {
-  const invoiceUses = shares.flatMap(({ invoice, itemIndexes }) =>
-    invoice.items
-      .map((item, index): MaterialUse => ({ item, reference: { table: 'invoices', documentId: invoice.id, index } }))
-      .filter((use, index) => itemIndexes.includes(index) && hasCost(use)),
-  );
+  const [extraShares, jobShares] = partition(shares, ({ invoice }) => invoice.extraJobId === job.id);
   const jobUses = listJobUses(job, visits, shares).filter(hasCost);
-  return [...jobUses, ...subtractJobUses(invoiceUses, jobUses)];
+  return [
+    ...jobUses,
+    ...subtractJobUses(jobShares.flatMap(listInvoiceUses), jobUses),
+    ...extraShares.flatMap(listInvoiceUses),
+  ];
 }
 
 /**
@@ -61,6 +61,12 @@ export function priceMaterialUses(uses: MaterialUse[], expenses: Expense[]): Mat
 
 export function calculateMaterialCost(item: LineItem): number {
   return calculateLineAmount({ ...item, unitPriceCents: item.unitCostCents ?? 0 });
+}
+
+function listInvoiceUses({ invoice, itemIndexes }: InvoiceShare): MaterialUse[] {
+  return invoice.items
+    .map((item, index): MaterialUse => ({ item, reference: { table: 'invoices', documentId: invoice.id, index } }))
+    .filter((use, index) => itemIndexes.includes(index) && hasCost(use));
 }
 
 /** A series uses its items on each visit that is done, or that was invoiced in advance. */

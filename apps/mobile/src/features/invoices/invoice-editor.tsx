@@ -30,6 +30,8 @@ export interface InvoiceEditorProps {
   /** Null until the first save. */
   invoice: Invoice | null;
   jobId: string | null;
+  /** The job that a new invoice is extra work for. */
+  extraJobId?: string;
   /** The visits that a new invoice bills. */
   visitIds?: string[];
   initialFields: InvoiceFields;
@@ -39,6 +41,7 @@ export function InvoiceEditor({
   invoiceId,
   invoice,
   jobId,
+  extraJobId,
   visitIds,
   initialFields,
 }: InvoiceEditorProps): ReactElement {
@@ -54,7 +57,7 @@ export function InvoiceEditor({
     initialFields,
     isStored: invoice !== null,
     shouldAutosave: true,
-    create: (fields) => mutate('createInvoice', { ...fields, invoiceId, jobId, visitIds }),
+    create: (fields) => mutate('createInvoice', { ...fields, invoiceId, jobId, extraJobId, visitIds }),
     update: (changes, base) =>
       guardUpdate(base.items, (baseItemsHash) => mutate('updateInvoice', { invoiceId, changes, baseItemsHash })),
   });

@@ -37,7 +37,8 @@ export function InvoiceScreen(): ReactElement {
 }
 
 function NewInvoice(props: Pick<InvoiceEditorProps, 'invoiceId' | 'invoice'>): ReactElement {
-  const { clientId, jobId, visitId, sourceInvoiceId } = useLocalSearchParams<{
+  const { clientId, extraJobId, jobId, visitId, sourceInvoiceId } = useLocalSearchParams<{
+    extraJobId?: string;
     clientId?: string;
     jobId?: string;
     visitId?: string;
@@ -54,7 +55,12 @@ function NewInvoice(props: Pick<InvoiceEditorProps, 'invoiceId' | 'invoice'>): R
     return (
       <NewContent clientId={clientId}>
         {(content) => (
-          <InvoiceEditor {...props} jobId={null} initialFields={props.invoice ?? buildInvoiceFields(content)} />
+          <InvoiceEditor
+            {...props}
+            jobId={null}
+            extraJobId={extraJobId}
+            initialFields={props.invoice ?? buildInvoiceFields(content)}
+          />
         )}
       </NewContent>
     );

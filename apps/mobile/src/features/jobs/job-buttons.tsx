@@ -70,7 +70,7 @@ function InvoiceButton({ job, visits, invoices }: JobDetail): ReactElement {
     job.scheduleType === 'recurring' && visits.some(({ state, invoiceId }) => state === 'done' && invoiceId === null);
   const invoice = hasUnbilledVisit
     ? undefined
-    : invoices.findLast(({ status, stage }) => status !== 'void' && stage === null);
+    : invoices.findLast(({ status, stage, extraJobId }) => status !== 'void' && stage === null && extraJobId === null);
   if (invoice)
     return (
       <Button

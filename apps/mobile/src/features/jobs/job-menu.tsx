@@ -57,7 +57,7 @@ export function JobMenu({ job }: { job: Job }): ReactElement {
           label: 'Invoice extra work',
           subtitle: "Separate from the job's price",
           icon: FilePlus,
-          onPress: () => openNewInvoice({ clientId: job.clientId }),
+          onPress: () => openNewInvoice({ clientId: job.clientId, extraJobId: job.id }),
         },
         job.status !== 'cancelled' &&
           job.scheduleType !== 'recurring' && {

@@ -65,6 +65,7 @@ export async function findJobDetail(reader: LocalReader, { jobId }: { jobId: str
     .where(({ or, eb, selectFrom }) =>
       or([
         eb('jobId', '=', jobId),
+        eb('extraJobId', '=', jobId),
         eb(
           'id',
           'in',

@@ -82,13 +82,13 @@ function renderInvoiceRows(shares: InvoiceShare[]): ReactElement[] {
   ));
 }
 
-function describeInvoice({ issueDate, stage, deductions, adjustedCents, jobId }: Invoice): string {
+function describeInvoice({ issueDate, stage, deductions, adjustedCents, jobId, extraJobId }: Invoice): string {
   return joinDetails(
     issueDate !== null && formatDate(issueDate, 'day'),
     stage !== null && stageLabels[stage],
     deductions.length > 0 && 'Less earlier invoices',
     adjustedCents > 0 && 'Less adjustments',
-    jobId === null && 'Shared between jobs',
+    jobId === null && (extraJobId === null ? 'Shared between jobs' : 'Extra work'),
   );
 }
 

@@ -34,7 +34,12 @@ export function listJobExpenses(reader: LocalReader, { jobId }: { jobId: string 
 async function loadMarginRecords(reader: LocalReader, jobIds: string[]): Promise<MarginRecords> {
   const [jobs, jobInvoices, expenses] = await Promise.all([
     listData(reader.selectFrom('jobs').select('data').where(isAmong('id', jobIds))),
-    listData(reader.selectFrom('invoices').select('data').where(isAmong('jobId', jobIds))),
+    listData(
+      reader
+        .selectFrom('invoices')
+        .select('data')
+        .where(({ or }) => or([isAmong('jobId', jobIds), isAmong('extraJobId', jobIds)])),
+    ),
     listData(reader.selectFrom('expenses').select('data').where(isAmong('jobId', jobIds))),
   ]);
   const { visits, sharedInvoices, otherJobs } = await loadSeriesRecords(reader, jobs, jobInvoices);
@@ -78,7 +83,7 @@ async function loadSeriesRecords(
 }
 
 /** Binds `ids` as one JSON array, since SQLite limits the number of parameters. */
-function isAmong(column: 'id' | 'jobId' | 'invoiceId', ids: string[]): RawBuilder<boolean> {
+function isAmong(column: 'id' | 'jobId' | 'extraJobId' | 'invoiceId', ids: string[]): RawBuilder<boolean> {
   return sql`${sql.ref(column)} in (select value from json_each(${JSON.stringify(ids)}))`;
 }
 

@@ -21,7 +21,7 @@ export async function listRankedJobs(
     .where('status', '!=', 'void');
   // A monthly invoice for several jobs has no jobId, and is found through its visits.
   const rows = await invoices
-    .select('jobId')
+    .select(({ fn }) => fn.coalesce('jobId', 'extraJobId').as('jobId'))
     .union(
       reader
         .selectFrom('visits')

@@ -12,7 +12,8 @@ interface RecordCreators {
   openNewProject: (prefill?: { clientId: string }) => void;
   openNewJob: (prefill?: { clientId: string; projectId?: string } | { date: string; time?: string }) => void;
   openNewInvoice: (
-    prefill?: { clientId: string } | { jobId: string; visitId?: string } | { sourceInvoiceId: string },
+    prefill?:
+      { clientId: string; extraJobId?: string } | { jobId: string; visitId?: string } | { sourceInvoiceId: string },
   ) => void;
 }
 
