@@ -21,8 +21,8 @@ test("acceptance check 4: dragging next week's visit of a weekly job to Thursday
   page,
 }) => {
   const priorStarts = await listServerStarts(phone, 'Grease trap service');
-  await phone.choose('Week');
-  await phone.tap('Next week');
+  await phone.chooseOption('Week');
+  await phone.tapButtons('Next week');
   const block = getVisitBlock(page, 'Grease trap service');
   await expect(block).toHaveAccessibleName(/Wed 20 Jan, 8:00 am/);
   const thursday = await hoverCenter(page.getByRole('radio', { name: /^Thursday 21 January/ }));
@@ -33,7 +33,7 @@ test("acceptance check 4: dragging next week's visit of a weekly job to Thursday
   await expect
     .poll(() => listServerStarts(phone, 'Grease trap service'))
     .toEqual(priorStarts.with(priorStarts.indexOf('Wed 20 Jan, 8:00 am'), 'Thu 21 Jan, 8:00 am'));
-  await phone.tap('Next week');
+  await phone.tapButtons('Next week');
   await expect(block).toHaveAccessibleName(/Wed 27 Jan, 8:00 am – 9:00 am/);
 });
 
@@ -50,7 +50,7 @@ test('Undo puts a dragged visit back', async ({ phone, page }) => {
   await dragVisit(block, { y: HOUR_HEIGHT });
   await expect(block).toHaveAccessibleName(/11:00 am – 2:00 pm/);
 
-  await phone.tap('Undo');
+  await phone.tapButtons('Undo');
 
   await expect(block).toHaveAccessibleName(/10:00 am – 1:00 pm/);
 });
@@ -95,9 +95,9 @@ test('a done visit does not lift', async ({ page }) => {
 });
 
 test("a rained-out day's unfinished visits move in 3 taps, and keep their times", async ({ phone }) => {
-  await phone.tap('Move day');
-  await phone.choose('Sat 16 Jan');
-  await phone.tap('Move to Sat 16 Jan');
+  await phone.tapButtons('Move day');
+  await phone.chooseOption('Sat 16 Jan');
+  await phone.tapButtons('Move to Sat 16 Jan');
 
   const titles = ['Blocked drain', 'Hot water replacement', 'Backflow test', 'Leaking tap'];
   await expect
@@ -106,19 +106,19 @@ test("a rained-out day's unfinished visits move in 3 taps, and keep their times"
 });
 
 test('tap budget: moving a day other than today takes 4 taps', async ({ phone }) => {
-  await phone.choose('Wednesday 13 January, 3 visits');
-  await phone.tap('Move day');
-  await phone.choose('Sat 16 Jan');
-  await phone.tap('Move to Sat 16 Jan');
+  await phone.chooseOption('Wednesday 13 January, 3 visits');
+  await phone.tapButtons('Move day');
+  await phone.chooseOption('Sat 16 Jan');
+  await phone.tapButtons('Move to Sat 16 Jan');
 
   await expect(phone.getLabelled('Saturday 16 January, 3 visits')).toBeVisible();
 });
 
 test('one Undo puts a whole day back', async ({ phone }) => {
-  await phone.tap('Move day', 'Move to Wed 13 Jan');
+  await phone.tapButtons('Move day', 'Move to Wed 13 Jan');
   await expect(phone.getLabelled('Tuesday 12 January, 1 visit')).toBeVisible();
 
-  await phone.tap('Undo');
+  await phone.tapButtons('Undo');
 
   await expect(phone.getLabelled('Tuesday 12 January, 4 visits')).toBeVisible();
 });
@@ -130,25 +130,25 @@ test('tapping a visit opens its job', async ({ phone, page }) => {
 });
 
 test('the Move button moves a visit without dragging', async ({ phone, page }) => {
-  await phone.tap('Move Backflow test');
+  await phone.tapButtons('Move Backflow test');
   await page.getByRole('button', { name: /^Start:/ }).click();
-  await phone.choose('3:00 pm');
+  await phone.chooseOption('3:00 pm');
   await expect(phone.getButton('Start: 3:00 pm')).toBeVisible();
 
-  await phone.tap('Move visit');
+  await phone.tapButtons('Move visit');
 
   await expect(getVisitBlock(page, 'Backflow test')).toHaveAccessibleName(/3:00 pm – 4:00 pm/);
 });
 
 test('tapping an empty slot starts a job at that time', async ({ phone, page }) => {
-  await phone.tap('Next day', 'Add a job, Wed 13 Jan, 10 am', 'Tom Nguyen');
+  await phone.tapButtons('Next day', 'Add a job, Wed 13 Jan, 10 am', 'Tom Nguyen');
 
   await expect(page.getByRole('button', { name: /^Date:.*Wed 13 Jan/ })).toBeVisible();
   await expect(page.getByRole('button', { name: /^Start.*: 10:00 am/ })).toBeVisible();
 });
 
 test('the day opens at its first visit', async ({ phone, page }) => {
-  await phone.choose('Thursday 14 January, 1 visit');
+  await phone.chooseOption('Thursday 14 January, 1 visit');
 
   await expect(getVisitBlock(page, 'Replace mixer')).toBeInViewport({ ratio: 1 });
 });
@@ -168,15 +168,15 @@ test('swiping the week strip right shows the previous week', async ({ phone, pag
 test("Sunday's overnight visit also shows on Monday of the next week", async ({ phone, page }) => {
   await addDemoJobs(phone, [{ title: 'Night shutdown', day: 5, time: '22:00', minutes: 240 }]);
 
-  await phone.choose('Week');
-  await phone.tap('Next week');
+  await phone.chooseOption('Week');
+  await phone.tapButtons('Next week');
 
   await expect(getVisitBlock(page, 'Night shutdown')).toHaveAccessibleName(/Mon 18 Jan, 10:00 pm – 2:00 am/);
 });
 
 test('dragging the second day of an overnight visit moves the whole visit', async ({ phone, page }) => {
   await addDemoJobs(phone, [{ title: 'Night shutdown', day: 0, time: '22:00', minutes: 240 }]);
-  await phone.choose('Wednesday 13 January, 4 visits');
+  await phone.chooseOption('Wednesday 13 January, 4 visits');
 
   await dragVisit(getVisitBlock(page, 'Night shutdown'), { y: HOUR_HEIGHT * 3 });
 
@@ -185,7 +185,7 @@ test('dragging the second day of an overnight visit moves the whole visit', asyn
 
 for (const view of ['Day', 'Week', 'Month']) {
   test(`the ${view} view has no accessibility violations`, async ({ phone, page }) => {
-    await phone.choose(view);
+    await phone.chooseOption(view);
     await expect(page.getByRole('button', { name: /Backflow test/ }).last()).toBeVisible();
 
     const { violations } = await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze();

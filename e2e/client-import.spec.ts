@@ -7,7 +7,7 @@ test('contacts are imported offline, without the duplicates', async ({ phone }) 
   await phone.setOffline(true);
   await openImport(phone, 'From your contacts');
 
-  await phone.tap('Continue', 'Select all', 'Import 7 clients');
+  await phone.tapButtons('Continue', 'Select all', 'Import 7 clients');
 
   await expect(phone.getText('8 Alma Ave, Enmore')).toBeVisible();
   await expect(phone.getText('Tom hot water')).toBeHidden();
@@ -16,7 +16,7 @@ test('contacts are imported offline, without the duplicates', async ({ phone }) 
 test('a CSV file is imported, and adds nobody the second time', async ({ phone }) => {
   await openImport(phone, 'From a CSV file');
   await chooseCsv(phone, SAMPLE_CSV);
-  await phone.tap('Import 3 clients');
+  await phone.tapButtons('Import 3 clients');
   await expect(phone.getText('8 Alma Ave, Enmore 2042')).toBeVisible();
 
   await openImport(phone, 'From a CSV file');

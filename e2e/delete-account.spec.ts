@@ -7,23 +7,23 @@ test('deleting the account signs out both phones, and the next sign-in starts af
   await otherPhone.page.clock.setSystemTime(phone.server.dependencies.clock.now());
   await otherPhone.signInToDemo();
 
-  await phone.tap('Settings', 'Delete account');
+  await phone.tapButtons('Settings', 'Delete account');
   await expect(phone.getText('Keep your tax records for five years')).toBeVisible();
-  await phone.tap('Delete my account');
-  await phone.confirm('Delete for good');
+  await phone.tapButtons('Delete my account');
+  await phone.confirmDialog('Delete for good');
 
   await expect(phone.getText('Your account has been deleted.')).toBeVisible();
   await expect(otherPhone.getText('Your account has been deleted.')).toBeVisible();
   await otherPhone.page.close();
-  await phone.tap('Continue with Google');
+  await phone.tapButtons('Continue with Google');
   await expect(phone.getText('Your business')).toBeVisible();
 });
 
 test('a user who has not finished setup can delete their account', async ({ phone, server }) => {
   await phone.signIn();
 
-  await phone.tap('Delete account');
-  await phone.confirm('Delete for good');
+  await phone.tapButtons('Delete account');
+  await phone.confirmDialog('Delete for good');
 
   await expect(phone.getText('Your account has been deleted.')).toBeVisible();
   const users = server.dependencies.database.selectFrom('users').select('id').where('subject', '=', phone.accountName);

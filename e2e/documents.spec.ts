@@ -6,60 +6,60 @@ import { expect, test } from './support/fixtures.ts';
 test.beforeEach(({ phone }) => phone.signInToDemo());
 
 test('switching to prices that include GST updates the totals', async ({ phone }) => {
-  await phone.tap('Send quote to Sam O’Brien', 'Prices: Exclude GST');
+  await phone.tapButtons('Send quote to Sam O’Brien', 'Prices: Exclude GST');
 
-  await phone.pick('Include GST');
+  await phone.pickSheetRow('Include GST');
 
   for (const label of ['GST included $210.91', 'Total $2,320.00']) await expect(phone.getLabelled(label)).toBeVisible();
 });
 
 test('closing a draft straight after typing keeps the text', async ({ phone }) => {
-  await phone.tap('Send quote to Sam O’Brien');
+  await phone.tapButtons('Send quote to Sam O’Brien');
 
-  await phone.fill({ Title: 'Main bathroom' });
-  await phone.tap('Close');
+  await phone.fillFields({ Title: 'Main bathroom' });
+  await phone.tapButtons('Close');
 
   await expect(phone.getText('Draft · Main bathroom')).toBeVisible();
 });
 
 test('a new quote that was never edited is not kept', async ({ phone }) => {
-  await phone.create('Quote');
+  await phone.startRecord('Quote');
 
-  await phone.tap('Ana Silva', 'Close');
+  await phone.tapButtons('Ana Silva', 'Close');
 
   await expect(phone.getText('Send quote to Sam O’Brien')).toBeVisible();
   await expect(phone.getText('Send quote to Ana Silva')).toBeHidden();
 });
 
 test('deleting a draft with unsaved typing removes it', async ({ phone }) => {
-  await phone.tap('Send quote to Sam O’Brien');
-  await phone.fill({ Title: 'Main bathroom' });
+  await phone.tapButtons('Send quote to Sam O’Brien');
+  await phone.fillFields({ Title: 'Main bathroom' });
 
-  await phone.tap('More');
-  await phone.pick('Delete draft');
-  await phone.confirm('Delete');
+  await phone.tapButtons('More');
+  await phone.pickSheetRow('Delete draft');
+  await phone.confirmDialog('Delete');
 
   await expect(phone.getText('Also today')).toBeVisible();
   await expect(phone.getText('Send quote to Sam O’Brien')).toBeHidden();
 });
 
 test('a failed send shows "Not sent" and can be repeated under the same number', async ({ phone, page, server }) => {
-  await phone.tap('Invoice Tom Nguyen');
+  await phone.tapButtons('Invoice Tom Nguyen');
   server.inbox.isDown = true;
-  await phone.send('Text message');
+  await phone.sendDocument('Text message');
   await expect(page.getByRole('status')).toContainText('Not sent');
-  await phone.tap('Back', 'INV-0142 not sent');
+  await phone.tapButtons('Back', 'INV-0142 not sent');
   server.inbox.isDown = false;
 
-  await phone.send('Text message');
+  await phone.sendDocument('Text message');
 
   await expect(page.getByRole('status')).toHaveText('INV-0142 sent');
 });
 
 test('sharing a draft quote numbers it and hands over its PDF', async ({ phone, page }) => {
-  await phone.tap('Send quote to Sam O’Brien');
+  await phone.tapButtons('Send quote to Sam O’Brien');
 
-  const [download] = await Promise.all([page.waitForEvent('download'), phone.send('Share PDF')]);
+  const [download] = await Promise.all([page.waitForEvent('download'), phone.sendDocument('Share PDF')]);
 
   expect(await readPdfText(await readFile(await download.path()))).toMatch(/Quote Q-0034.*Total \(AUD\) \$2,552\.00/);
 });

@@ -7,13 +7,13 @@ import type { PhoneDriver } from './support/phone-driver.ts';
 
 async function openJob(phone: PhoneDriver): Promise<void> {
   await phone.openTab('Work');
-  await phone.choose('Jobs');
-  await phone.tap('Hot water replacement');
+  await phone.chooseOption('Jobs');
+  await phone.tapButtons('Hot water replacement');
 }
 
 async function openExpenses(phone: PhoneDriver): Promise<void> {
   await phone.openTab('Money');
-  await phone.choose('Expenses');
+  await phone.chooseOption('Expenses');
 }
 
 /** Returns whether the server has the $70.40 expense, on a job and with its receipt's file. */
@@ -43,10 +43,10 @@ test("acceptance check 7: a receipt scanned offline updates the job's costs, and
   await phone.setOffline(true);
 
   await scanSampleReceipt(phone, 'Receipt');
-  await phone.tap('Save expense');
+  await phone.tapButtons('Save expense');
 
   await expect(phone.getText('Expenses $64')).toBeVisible();
-  await phone.tap('Pipe & Valve Co');
+  await phone.tapButtons('Pipe & Valve Co');
   await expect(phone.getText('Waiting to upload')).toBeVisible();
   expect(await isReceiptOnServer(phone)).toBe(false);
 
@@ -61,13 +61,13 @@ test('a receipt saved without a connection uploads after the app restarts', asyn
   // The preview needs the network to load, so only the API is cut off.
   await page.route('**/api/**', (route) => route.abort());
   await scanSampleReceipt(phone, 'Receipt');
-  await phone.tap('Save expense');
+  await phone.tapButtons('Save expense');
   await expect(phone.getText('Expenses $64')).toBeVisible();
   await page.goto('about:blank');
   expect(await isReceiptOnServer(phone)).toBe(false);
   await page.unroute('**/api/**');
 
-  await phone.open();
+  await phone.openApp();
 
   await expect.poll(() => isReceiptOnServer(phone)).toBe(true);
 });
@@ -75,30 +75,30 @@ test('a receipt saved without a connection uploads after the app restarts', asyn
 test('with the camera denied, a receipt comes from the gallery', async ({ phone }) => {
   await denyCamera(phone);
   await openExpenses(phone);
-  await phone.tap('Scan receipt');
+  await phone.tapButtons('Scan receipt');
 
-  await chooseImages(phone, [await renderReceipt(SAMPLE_RECEIPT)], () => phone.pick('Choose from gallery'));
+  await chooseImages(phone, [await renderReceipt(SAMPLE_RECEIPT)], () => phone.pickSheetRow('Choose from gallery'));
 
   await expect(phone.getLabelled('Amount')).toHaveValue('$70.40');
 });
 
 test("Undo restores a deleted expense to its month's total", async ({ phone }) => {
   await openExpenses(phone);
-  await phone.tap('Tradies Tool Shed', 'More');
-  await phone.pick('Delete expense');
+  await phone.tapButtons('Tradies Tool Shed', 'More');
+  await phone.pickSheetRow('Delete expense');
   await expect(phone.getLabelled('January 2027: $374.90')).toBeVisible();
 
-  await phone.tap('Undo');
+  await phone.tapButtons('Undo');
 
   await expect(phone.getLabelled('January 2027: $703.90')).toBeVisible();
 });
 
 test('Export shares the filtered expenses of a period', async ({ phone, page }) => {
   await openExpenses(phone);
-  await phone.choose('Fuel');
-  await phone.tap('Export');
+  await phone.chooseOption('Fuel');
+  await phone.tapButtons('Export');
 
-  const [download] = await Promise.all([page.waitForEvent('download'), phone.pick('This quarter')]);
+  const [download] = await Promise.all([page.waitForEvent('download'), phone.pickSheetRow('This quarter')]);
 
   const rows = (await readFile(await download.path(), 'utf8')).trim().split('\n');
   expect(rows.slice(1)).toEqual([expect.stringMatching(/Harbour Fuel.*91\.55/)]);
@@ -106,15 +106,15 @@ test('Export shares the filtered expenses of a period', async ({ phone, page }) 
 
 test('the viewer moves between photos, and deletes the one in view', async ({ phone }) => {
   await openJob(phone);
-  await phone.tap('Add photo');
+  await phone.tapButtons('Add photo');
   const images = await Promise.all([buildImage().jpeg().toBuffer(), buildImage().jpeg().toBuffer()]);
-  await chooseImages(phone, images, () => phone.pick('Choose from gallery'));
-  await phone.tap('View photo 1 of 2', 'Next photo');
+  await chooseImages(phone, images, () => phone.pickSheetRow('Choose from gallery'));
+  await phone.tapButtons('View photo 1 of 2', 'Next photo');
   await expect(phone.getText('2 of 2')).toBeVisible();
 
-  await phone.tap('Delete photo');
+  await phone.tapButtons('Delete photo');
 
   await expect(phone.getButton('View photo 1 of 1')).toBeVisible();
-  await phone.tap('Undo');
+  await phone.tapButtons('Undo');
   await expect(phone.getButton('View photo 2 of 2')).toBeVisible();
 });

@@ -6,20 +6,20 @@ import { addPhotos, completeForm, drawSignature, makeTemplateDefault, openJob } 
 
 test('acceptance check 8: a default checklist is attached to a new job', async ({ phone }) => {
   await phone.setUpBusiness();
-  await phone.tap('Settings', 'Forms', 'New form');
-  await phone.fill({ Name: 'Pre-start checklist' });
+  await phone.tapButtons('Settings', 'Forms', 'New form');
+  await phone.fillFields({ Name: 'Pre-start checklist' });
   await phone.getLabelled('Default for new jobs').click();
-  await phone.tap('Add field');
-  await phone.fill({ 'Question or label': 'Power isolated' });
+  await phone.tapButtons('Add field');
+  await phone.fillFields({ 'Question or label': 'Power isolated' });
   await phone.getLabelled('Required').click();
-  await phone.tap('Save field', 'Save form', 'Back', 'Back');
+  await phone.tapButtons('Save field', 'Save form', 'Back', 'Back');
 
-  await phone.create('Job');
-  await phone.tap('New client');
-  await phone.fill({ Name: 'Ana Silva' });
-  await phone.tap('Save client');
-  await phone.fill({ Title: 'Ceiling fan' });
-  await phone.tap('Save job');
+  await phone.startRecord('Job');
+  await phone.tapButtons('New client');
+  await phone.fillFields({ Name: 'Ana Silva' });
+  await phone.tapButtons('Save client');
+  await phone.fillFields({ Title: 'Ceiling fan' });
+  await phone.tapButtons('Save job');
 
   await expect(phone.getButton('Pre-start checklist')).toContainText('1 required field to go');
 });
@@ -27,25 +27,25 @@ test('acceptance check 8: a default checklist is attached to a new job', async (
 test("a client's acceptance makes a job with the default form", async ({ phone }) => {
   await phone.signInToDemo();
   await makeTemplateDefault(phone, 'Condition report');
-  await phone.tap('Send quote to Sam O’Brien');
-  await phone.send('Email');
+  await phone.tapButtons('Send quote to Sam O’Brien');
+  await phone.sendDocument('Email');
 
   await (await phone.openLatestLink()).getByRole('button', { name: 'Accept quote' }).click();
 
   await expect(phone.getText('Accepted')).toBeVisible();
-  await phone.tap('Back');
+  await phone.tapButtons('Back');
   await openJob(phone, 'Ensuite rough-in');
   await expect(phone.getButton('Condition report')).toBeVisible();
 });
 
 test("the job editor changes a job's forms", async ({ phone }) => {
   await phone.signInToDemo();
-  await phone.tap('Hot water replacement', 'Edit', 'Forms');
+  await phone.tapButtons('Hot water replacement', 'Edit', 'Forms');
 
   await phone.getLabelled('Completion sign-off').click();
   await phone.getLabelled('Inspection report').click();
-  await phone.pick('Done');
-  await phone.tap('Save job');
+  await phone.pickSheetRow('Done');
+  await phone.tapButtons('Save job');
 
   await expect(phone.getButton('Inspection report')).toBeVisible();
   await expect(phone.getButton('Completion sign-off')).toBeHidden();
@@ -54,19 +54,19 @@ test("the job editor changes a job's forms", async ({ phone }) => {
 test('a form filled in offline is emailed with its photo and signature', async ({ phone, server }) => {
   await phone.signInToDemo();
   await phone.setOffline(true);
-  await phone.tap('Hot water replacement', 'Add a form');
-  await phone.pick('Inspection report');
-  await phone.tap('Inspection report');
-  await phone.fill({ 'What was inspected': 'Relief valve', 'Test reading': '0' });
-  await phone.choose('No');
+  await phone.tapButtons('Hot water replacement', 'Add a form');
+  await phone.pickSheetRow('Inspection report');
+  await phone.tapButtons('Inspection report');
+  await phone.fillFields({ 'What was inspected': 'Relief valve', 'Test reading': '0' });
+  await phone.chooseOption('No');
   await addPhotos(phone, 'Photos', [await buildImage(400, 300).jpeg().toBuffer()]);
-  await phone.tap('Tap to sign');
+  await phone.tapButtons('Tap to sign');
   await drawSignature(phone);
-  await phone.tap('Save signature');
+  await phone.tapButtons('Save signature');
   await completeForm(phone);
 
   await phone.setOffline(false);
-  await phone.tap('Email report', 'Send');
+  await phone.tapButtons('Email report', 'Send');
 
   await expect(phone.getText(/^Emailed to priya/)).toBeVisible();
   const pdf = server.inbox.messages[0]?.attachments[0]?.content ?? Buffer.alloc(0);
@@ -80,13 +80,13 @@ test('a form filled in offline is emailed with its photo and signature', async (
 
 test('text typed just before leaving is saved', async ({ phone, page }) => {
   await phone.signInToDemo();
-  await phone.tap('Hot water replacement', 'Completion sign-off');
+  await phone.tapButtons('Hot water replacement', 'Completion sign-off');
 
-  await phone.fill({ 'Work carried out': 'Replaced the unit' });
-  await phone.tap('Back');
+  await phone.fillFields({ 'Work carried out': 'Replaced the unit' });
+  await phone.tapButtons('Back');
   await expect(phone.getButton('Add a form')).toBeVisible();
   await page.reload();
-  await phone.tap('Completion sign-off');
+  await phone.tapButtons('Completion sign-off');
 
   await expect(phone.getLabelled('Work carried out')).toHaveValue('Replaced the unit');
 });
@@ -95,19 +95,19 @@ test('an every-visit form shows the previous readings', async ({ phone }) => {
   await phone.signInToDemo();
   await openJob(phone, 'Pump room check');
 
-  await phone.tap('Pump log');
+  await phone.tapButtons('Pump log');
 
   await expect(phone.getText('Required · Previous: 465 (8 Jan), 480 (1 Jan)')).toBeVisible();
 });
 
 test('removing an answered form asks first and deletes its answers', async ({ phone }) => {
   await phone.signInToDemo();
-  await phone.tap('Hot water replacement', 'Completion sign-off');
-  await phone.choose('Yes');
+  await phone.tapButtons('Hot water replacement', 'Completion sign-off');
+  await phone.chooseOption('Yes');
 
-  await phone.tap('More');
-  await phone.pick('Remove from job');
-  await phone.confirm('Delete');
+  await phone.tapButtons('More');
+  await phone.pickSheetRow('Remove from job');
+  await phone.confirmDialog('Delete');
 
   await expect(phone.getButton('Site safety check')).toBeVisible();
   await expect(phone.getButton('Completion sign-off')).toBeHidden();

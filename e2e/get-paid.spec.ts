@@ -8,11 +8,11 @@ import type { PhoneDriver } from './support/phone-driver.ts';
 /** Sends a 10% deposit of $179.85 for the job that is next on Today. */
 async function sendDeposit(phone: PhoneDriver): Promise<void> {
   await phone.openTab('Work');
-  await phone.choose('Jobs');
-  await phone.tap('Hot water replacement', 'More');
-  await phone.pick('Deposit or progress invoice');
-  await phone.tap('Create invoice');
-  await phone.send('Email');
+  await phone.chooseOption('Jobs');
+  await phone.tapButtons('Hot water replacement', 'More');
+  await phone.pickSheetRow('Deposit or progress invoice');
+  await phone.tapButtons('Create invoice');
+  await phone.sendDocument('Email');
   await expect(phone.getButton('Record payment')).toBeVisible();
 }
 
@@ -20,8 +20,8 @@ test.beforeEach(({ phone }) => phone.signInToDemo());
 
 test('acceptance check 6: paying by card on the public page pays the invoice', async ({ phone }) => {
   await connectStripe(phone);
-  await phone.tap('Invoice Tom Nguyen');
-  await phone.send('Email');
+  await phone.tapButtons('Invoice Tom Nguyen');
+  await phone.sendDocument('Email');
   const clientPage = await phone.openLatestLink();
 
   await clientPage.getByRole('button', { name: 'Pay by card' }).click();
@@ -35,13 +35,13 @@ test('acceptance check 6: paying by card on the public page pays the invoice', a
 
 test('reissuing a void deposit sends it again under a new number', async ({ phone }) => {
   await sendDeposit(phone);
-  await phone.tap('More');
-  await phone.pick('Void invoice');
-  await phone.confirm('Void invoice');
+  await phone.tapButtons('More');
+  await phone.pickSheetRow('Void invoice');
+  await phone.confirmDialog('Void invoice');
 
-  await phone.tap('More');
-  await phone.pick('Reissue');
-  await phone.send('Email');
+  await phone.tapButtons('More');
+  await phone.pickSheetRow('Reissue');
+  await phone.sendDocument('Email');
 
   await expect(phone.getText('Tax Invoice INV-0143')).toBeVisible();
   await expect(phone.getLabelled('Total $179.85')).toBeVisible();
@@ -49,8 +49,8 @@ test('reissuing a void deposit sends it again under a new number', async ({ phon
 
 test('a declined card and a cancelled checkout leave the invoice unpaid', async ({ phone }) => {
   await connectStripe(phone);
-  await phone.tap('Invoice Tom Nguyen');
-  await phone.send('Email');
+  await phone.tapButtons('Invoice Tom Nguyen');
+  await phone.sendDocument('Email');
   const clientPage = await phone.openLatestLink();
 
   for (const name of ['Pay by card', 'Use a declined card', 'Cancel'])
@@ -63,10 +63,10 @@ test('a declined card and a cancelled checkout leave the invoice unpaid', async 
 
 test('the app, the PDF, the public page and Stripe show the same total', async ({ phone, server }) => {
   await connectStripe(phone);
-  await phone.tap('Invoice Tom Nguyen');
+  await phone.tapButtons('Invoice Tom Nguyen');
   await phone.addItem({ description: 'Copper pipe', qty: '2.3', price: '52.50' });
   await phone.addItem({ description: 'Water', price: '10.05', options: ['GST-free'] });
-  await phone.send('Email');
+  await phone.sendDocument('Email');
   const clientPage = await phone.openLatestLink();
 
   await expect(phone.getLabelled('GST $28.08')).toBeVisible();
@@ -81,10 +81,10 @@ test('the app, the PDF, the public page and Stripe show the same total', async (
 
 test('an invoice sent while Stripe is down says that it has no payment link', async ({ phone, page, server }) => {
   await connectStripe(phone);
-  await phone.tap('Invoice Tom Nguyen');
+  await phone.tapButtons('Invoice Tom Nguyen');
   server.stripe.isDown = true;
 
-  await phone.send('Email');
+  await phone.sendDocument('Email');
 
   await expect(page.getByRole('status')).toContainText('sent without a payment link');
 });
@@ -92,14 +92,14 @@ test('an invoice sent while Stripe is down says that it has no payment link', as
 test('tap budget: a new quote with two saved items is sent in 8 taps', async ({ phone, server }) => {
   const search = phone.getLabelled('Search saved items');
   const taps = [
-    () => phone.tap('Create'),
-    () => phone.pick('Quote'),
-    () => phone.tap('Mia Chen'),
-    () => phone.tap('Call-out and first hour'),
+    () => phone.tapButtons('Create'),
+    () => phone.pickSheetRow('Quote'),
+    () => phone.tapButtons('Mia Chen'),
+    () => phone.tapButtons('Call-out and first hour'),
     () => search.click().then(() => search.fill('valve')),
-    () => phone.tap('Tempering valve'),
-    () => phone.tap('Send'),
-    () => phone.pick('Email'),
+    () => phone.tapButtons('Tempering valve'),
+    () => phone.tapButtons('Send'),
+    () => phone.pickSheetRow('Email'),
   ];
 
   for (const tap of taps) await tap();
@@ -111,33 +111,33 @@ test('tap budget: a new quote with two saved items is sent in 8 taps', async ({ 
 test('the final invoice deducts the deposit', async ({ phone }) => {
   await sendDeposit(phone);
 
-  await phone.tap('Back', 'More');
-  await phone.pick('Create invoice');
+  await phone.tapButtons('Back', 'More');
+  await phone.pickSheetRow('Create invoice');
 
   await expect(phone.getText(/^Less deposit INV-\d+$/)).toBeVisible();
   await expect(phone.getLabelled('Total $1,618.65')).toBeVisible();
 });
 
 test('an adjustment note lowers what is overdue', async ({ phone }) => {
-  await phone.tap('2 invoices overdue', 'Mia Chen', 'More');
-  await phone.pick('Adjustment note');
+  await phone.tapButtons('2 invoices overdue', 'Mia Chen', 'More');
+  await phone.pickSheetRow('Adjustment note');
 
-  await phone.fill({ 'Amount off inc GST': '110', Reason: 'Late arrival' });
-  await phone.tap('Issue adjustment note');
+  await phone.fillFields({ 'Amount off inc GST': '110', Reason: 'Late arrival' });
+  await phone.tapButtons('Issue adjustment note');
 
   await expect(phone.getText('ADJ-0002 · Late arrival')).toBeVisible();
-  await phone.tap('Back');
+  await phone.tapButtons('Back');
   await expect(phone.getText('$1,320.00 overdue')).toBeVisible();
 });
 
 test('recording a refund clears an overpayment', async ({ phone }) => {
-  await phone.tap('2 invoices overdue', 'Mia Chen', 'Record payment');
-  await phone.fill({ Amount: '450' });
-  await phone.tap('Save payment');
+  await phone.tapButtons('2 invoices overdue', 'Mia Chen', 'Record payment');
+  await phone.fillFields({ Amount: '450' });
+  await phone.tapButtons('Save payment');
   await expect(phone.getText('Overpaid by $10.00')).toBeVisible();
 
-  await phone.tap('Record refund');
-  await phone.pick('Cash');
+  await phone.tapButtons('Record refund');
+  await phone.pickSheetRow('Cash');
 
   await expect(phone.getText('Refunded $10.00')).toBeVisible();
   await expect(phone.getText('Overpaid by $10.00')).toBeHidden();
@@ -145,34 +145,34 @@ test('recording a refund clears an overpayment', async ({ phone }) => {
 
 test('cash at the end of a job with a deposit is for the rest only', async ({ phone }) => {
   await sendDeposit(phone);
-  await phone.tap('Back', 'Back');
+  await phone.tapButtons('Back', 'Back');
   await phone.openTab('Today');
 
-  await phone.tap('More actions');
-  await phone.pick('Complete');
-  await phone.pick('Paid in cash');
+  await phone.tapButtons('More actions');
+  await phone.pickSheetRow('Complete');
+  await phone.pickSheetRow('Paid in cash');
 
   await expect(phone.page.getByRole('status')).toHaveText('$1,618.65 cash recorded');
 });
 
 test('one tap sends a reminder, which the timeline shows', async ({ phone, server }) => {
-  await phone.tap('2 invoices overdue', 'Mia Chen');
+  await phone.tapButtons('2 invoices overdue', 'Mia Chen');
 
-  await phone.tap('Remind');
+  await phone.tapButtons('Remind');
 
   await expect(phone.getText('Reminder sent')).toBeVisible();
   await expect.poll(() => server.inbox.messages.at(-1)?.subject).toMatch(/^Reminder: Tax Invoice/);
 });
 
 test('a bounced email is listed on Today until the address is corrected', async ({ phone, server }) => {
-  await phone.tap('Invoice Tom Nguyen');
-  await phone.send('Email');
+  await phone.tapButtons('Invoice Tom Nguyen');
+  await phone.sendDocument('Email');
   await reportBounce(server.url, await phone.getLatestDeliveryKey());
   await expect(phone.getText('Not delivered')).toBeVisible();
-  await phone.tap('Back', 'Email to Tom Nguyen bounced');
+  await phone.tapButtons('Back', 'Email to Tom Nguyen bounced');
 
-  await phone.fill({ Email: 'tom.nguyen@example.com' });
-  await phone.tap('Save');
+  await phone.fillFields({ Email: 'tom.nguyen@example.com' });
+  await phone.tapButtons('Save');
 
   await expect(phone.getText('Needs you')).toBeVisible();
   await expect(phone.getText('Email to Tom Nguyen bounced')).toBeHidden();
@@ -180,19 +180,19 @@ test('a bounced email is listed on Today until the address is corrected', async 
 
 test('a duplicated quote is sent under a new number', async ({ phone, page }) => {
   await phone.openTab('Work');
-  await phone.tap('Dev Patel', 'More');
+  await phone.tapButtons('Dev Patel', 'More');
 
-  await phone.pick('Duplicate');
-  await phone.send('Email');
+  await phone.pickSheetRow('Duplicate');
+  await phone.sendDocument('Email');
 
   await expect(page.getByRole('status')).toHaveText('Q-0034 sent');
   await expect(phone.getLabelled('Total $1,925.00')).toBeVisible();
 });
 
 test('a duplicated invoice is an editable draft with the same items', async ({ phone }) => {
-  await phone.tap('2 invoices overdue', 'Mia Chen', 'More');
+  await phone.tapButtons('2 invoices overdue', 'Mia Chen', 'More');
 
-  await phone.pick('Duplicate');
+  await phone.pickSheetRow('Duplicate');
 
   await expect(phone.getLabelled('Title')).toHaveValue('Burst pipe repair');
   await expect(phone.getLabelled('Total $440.00')).toBeVisible();
@@ -200,8 +200,8 @@ test('a duplicated invoice is an editable draft with the same items', async ({ p
 
 test('the public page copies the account number, and is accessible', async ({ phone, page }) => {
   await connectStripe(phone);
-  await phone.tap('Invoice Tom Nguyen');
-  await phone.send('Email');
+  await phone.tapButtons('Invoice Tom Nguyen');
+  await phone.sendDocument('Email');
   const link = (await phone.openLatestLink()).url();
   await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
   const clientPage = await page.context().newPage();

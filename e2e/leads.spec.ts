@@ -3,23 +3,23 @@ import { expect, test } from './support/fixtures.ts';
 test.beforeEach(({ phone }) => phone.signInToDemo());
 
 test('a lead is quoted with nothing typed twice, and is won when the client accepts', async ({ phone }) => {
-  await phone.tap('New lead: Jack Wu', 'Create quote');
+  await phone.tapButtons('New lead: Jack Wu', 'Create quote');
   await expect(phone.getText(/27 Station St/)).toBeVisible();
   await phone.addItem({ description: 'Hot water repair', price: '320' });
-  await phone.send('Email');
+  await phone.sendDocument('Email');
 
   const clientPage = await phone.openLatestLink();
   await clientPage.getByRole('button', { name: /^Accept/ }).click();
 
-  await phone.tap('Back');
+  await phone.tapButtons('Back');
   await expect(phone.getButton('Status: Won')).toBeVisible();
   expect(phone.server.inbox.messages[0]?.to).toBe('jack@example.com');
 });
 
 test("a lead with a client's phone is offered that client, and is quoted at its own address", async ({ phone }) => {
-  await phone.tap('New lead: Thomas Nguyen', 'Create quote');
+  await phone.tapButtons('New lead: Thomas Nguyen', 'Create quote');
 
-  await phone.pick('Tom Nguyen');
+  await phone.pickSheetRow('Tom Nguyen');
 
   await expect(phone.getButton('Add item')).toBeVisible();
   await expect(phone.getText('Tom Nguyen')).toBeVisible();
@@ -28,11 +28,11 @@ test("a lead with a client's phone is offered that client, and is quoted at its 
 
 test('a lead is added and converted offline', async ({ phone }) => {
   await phone.setOffline(true);
-  await phone.tap('Create');
-  await phone.pick('Lead');
-  await phone.fill({ Name: 'Nora Bell', Phone: '0491 574 118' });
+  await phone.tapButtons('Create');
+  await phone.pickSheetRow('Lead');
+  await phone.fillFields({ Name: 'Nora Bell', Phone: '0491 574 118' });
 
-  await phone.tap('Save lead', 'Convert to client');
+  await phone.tapButtons('Save lead', 'Convert to client');
   await phone.setOffline(false);
 
   const { database } = phone.server.dependencies;
@@ -42,13 +42,13 @@ test('a lead is added and converted offline', async ({ phone }) => {
 
 test('a lead marked lost leaves the open list', async ({ phone }) => {
   await phone.openTab('Work');
-  await phone.choose('Leads');
+  await phone.chooseOption('Leads');
 
-  await phone.tap('Ruby Walsh', 'Status: Contacted');
-  await phone.pick('Lost');
+  await phone.tapButtons('Ruby Walsh', 'Status: Contacted');
+  await phone.pickSheetRow('Lost');
 
-  await phone.tap('Back');
+  await phone.tapButtons('Back');
   await expect(phone.getText('Open 2')).toBeVisible();
-  await phone.choose('Lost');
+  await phone.chooseOption('Lost');
   await expect(phone.getText('Ruby Walsh')).toBeVisible();
 });

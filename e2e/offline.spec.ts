@@ -5,9 +5,9 @@ test.beforeEach(({ phone }) => phone.signInToDemo());
 
 test('an invoice paid on the spot offline gets its number after reconnecting', async ({ phone }) => {
   await phone.setOffline(true);
-  await phone.tap('Invoice Tom Nguyen', 'More');
-  await phone.pick('Record payment');
-  await phone.tap('Save payment');
+  await phone.tapButtons('Invoice Tom Nguyen', 'More');
+  await phone.pickSheetRow('Record payment');
+  await phone.tapButtons('Save payment');
   await expect(phone.getText('Waiting to sync')).toBeVisible();
 
   await phone.setOffline(false);
@@ -18,19 +18,19 @@ test('an invoice paid on the spot offline gets its number after reconnecting', a
 
 test('a send while offline keeps the draft, and Today lists it', async ({ phone, page }) => {
   await phone.setOffline(true);
-  await phone.tap('Invoice Tom Nguyen');
+  await phone.tapButtons('Invoice Tom Nguyen');
 
-  await phone.send('Email');
+  await phone.sendDocument('Email');
 
   await expect(page.getByRole('status')).toContainText("You're offline");
-  await phone.tap('Close');
+  await phone.tapButtons('Close');
   await expect(phone.getText('Send invoice to Tom Nguyen')).toBeVisible();
   await expect(phone.getText('1 change will sync')).toBeVisible();
 });
 
 test('the app starts with its data and unsent edits when the server is unreachable', async ({ phone, page }) => {
   await page.route('**/api/**', (route) => route.abort());
-  await phone.tap('Start');
+  await phone.tapButtons('Start');
   await expect(phone.getText('In progress')).toBeVisible();
 
   await page.reload();
@@ -42,10 +42,10 @@ test('the app starts with its data and unsent edits when the server is unreachab
 test('a rejected edit is shown with what was typed, and can be discarded', async ({ phone }) => {
   await recordRejectedPayment(phone);
 
-  await phone.tap('1 sync issue');
+  await phone.tapButtons('1 sync issue');
 
   for (const text of ['This invoice is void.', 'Amount: $440.00']) await expect(phone.getText(text)).toBeVisible();
-  await phone.tap('Discard');
-  await phone.confirm('Discard');
+  await phone.tapButtons('Discard');
+  await phone.confirmDialog('Discard');
   await expect(phone.getText('Payment not recorded')).toBeHidden();
 });

@@ -10,18 +10,18 @@ test('offline, a $400 part added to a $1,000 job is linked to its receipt in one
     await insertReceipt(context, { jobId });
   });
   await phone.openTab('Work');
-  await phone.choose('Jobs');
-  await phone.tap('Leaking tap');
+  await phone.chooseOption('Jobs');
+  await phone.tapButtons('Leaking tap');
   await expect(phone.getLabelled('Profit $600.00, margin 60%')).toBeVisible();
   await phone.setOffline(true);
 
-  await phone.tap('Add material');
-  await phone.fill({ Description: 'Pump', 'Price ex GST': '500', 'Your cost each ex GST': '400' });
-  await phone.tap('Save material');
+  await phone.tapButtons('Add material');
+  await phone.fillFields({ Description: 'Pump', 'Price ex GST': '500', 'Your cost each ex GST': '400' });
+  await phone.tapButtons('Save material');
   await expect(phone.getLabelled('Profit $200.00, margin 20%')).toBeVisible();
-  await phone.tap('Link Pump to its receipt');
+  await phone.tapButtons('Link Pump to its receipt');
 
-  await phone.tap('Profit $600.00, margin 60%');
+  await phone.tapButtons('Profit $600.00, margin 60%');
   await expect(phone.getText('Counted in the Pipe & Valve Co receipt')).toBeVisible();
 });
 
@@ -30,13 +30,13 @@ test("an invoice for extra work counts in its job's profit", async ({ phone }) =
     await issueJobInvoice(context, await context.store.get('jobs', jobId), { items: [buildItem({ qty: 10 })] });
   });
   await phone.openTab('Work');
-  await phone.choose('Jobs');
-  await phone.tap('Leaking tap', 'More');
-  await phone.pick('Invoice extra work');
+  await phone.chooseOption('Jobs');
+  await phone.tapButtons('Leaking tap', 'More');
+  await phone.pickSheetRow('Invoice extra work');
   await phone.addItem({ description: 'Second tap', price: '200' });
 
-  await phone.send('Text message');
-  await phone.tap('Back');
+  await phone.sendDocument('Text message');
+  await phone.tapButtons('Back');
 
   await expect(phone.getLabelled('Profit $1,200.00, margin 100%')).toBeVisible();
 });
@@ -44,22 +44,22 @@ test("an invoice for extra work counts in its job's profit", async ({ phone }) =
 test('a project made offline, with a milestone and two jobs, reaches the server', async ({ phone, page, server }) => {
   await phone.signInToDemo();
   await phone.setOffline(true);
-  await phone.tap('Create');
-  await phone.pick('Project');
-  await phone.tap('Dev Patel');
-  await phone.fill({ 'Project name': 'Backyard drainage' });
-  await phone.tap('Save project', 'Add milestone');
-  await phone.fill({ Milestone: 'Trench dug' });
-  await phone.tap('Save milestone');
+  await phone.tapButtons('Create');
+  await phone.pickSheetRow('Project');
+  await phone.tapButtons('Dev Patel');
+  await phone.fillFields({ 'Project name': 'Backyard drainage' });
+  await phone.tapButtons('Save project', 'Add milestone');
+  await phone.fillFields({ Milestone: 'Trench dug' });
+  await phone.tapButtons('Save milestone');
   await page.getByRole('checkbox', { name: 'Trench dug' }).click();
   await expect(phone.getText('1 of 1 milestone done')).toBeVisible();
 
-  await phone.tap('Link an existing job', 'Stormwater line');
+  await phone.tapButtons('Link an existing job', 'Stormwater line');
   await expect(phone.getText('Invoiced $4,600')).toBeVisible();
-  await phone.tap('New job');
+  await phone.tapButtons('New job');
   await expect(phone.getLabelled('Project: Backyard drainage')).toBeVisible();
-  await phone.fill({ Title: 'Lay ag pipe' });
-  await phone.tap('Save job');
+  await phone.fillFields({ Title: 'Lay ag pipe' });
+  await phone.tapButtons('Save job');
   await phone.setOffline(false);
 
   const selectJobs = server.dependencies.database
@@ -74,12 +74,12 @@ test('a project made offline, with a milestone and two jobs, reaches the server'
 test('deleting a project keeps its jobs', async ({ phone }) => {
   await phone.signInToDemo();
   await openProjects(phone);
-  await phone.tap('Kitchen and ensuite renovation', 'More');
-  await phone.pick('Delete project');
-  await phone.confirm('Delete');
+  await phone.tapButtons('Kitchen and ensuite renovation', 'More');
+  await phone.pickSheetRow('Delete project');
+  await phone.confirmDialog('Delete');
 
   await expect(phone.getText('Plant room upgrade')).toBeVisible();
   await expect(phone.getText('Kitchen and ensuite renovation')).toBeHidden();
-  await phone.choose('Jobs');
+  await phone.chooseOption('Jobs');
   await expect(phone.getText('Measure up ensuite')).toBeVisible();
 });

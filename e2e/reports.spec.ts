@@ -15,13 +15,13 @@ async function openReports(phone: PhoneDriver, { isGstRegistered = true } = {}):
     await insertExpense(context, { supplier: 'Café Kovač', amountCents: 7040 });
   });
   await phone.openTab('Money');
-  await phone.choose('Reports');
+  await phone.chooseOption('Reports');
   await expect(phone.getButton('Materials')).toBeVisible();
 }
 
 async function tapAndReadSharedFile(phone: PhoneDriver, buttonName: string): Promise<Buffer> {
   const download = phone.page.waitForEvent('download');
-  await phone.tap(buttonName);
+  await phone.tapButtons(buttonName);
   return readFile(await (await download).path());
 }
 
@@ -31,21 +31,21 @@ test('offline, the BAS follows the basis and a figure leads to its invoice', asy
   await expect(phone.getButton('1A GST on sales: $10.00')).toBeVisible();
   await expect(phone.getButton('GST to pay: $3.60')).toBeVisible();
 
-  await phone.tap('Count income: When paid (cash)');
-  await phone.pick('When invoiced (accrual)');
-  await phone.tap('G1 Total sales: $270.00');
+  await phone.tapButtons('Count income: When paid (cash)');
+  await phone.pickSheetRow('When invoiced (accrual)');
+  await phone.tapButtons('G1 Total sales: $270.00');
   await expect(phone.getText('1 record · Inc GST · Accrual basis')).toBeVisible();
-  await phone.tap('Priya Raman');
+  await phone.tapButtons('Priya Raman');
 
   await expect(phone.getText('Payments')).toBeVisible();
 });
 
 test('a report shows a change that was made while it was hidden', async ({ phone }) => {
   await openReports(phone);
-  await phone.tap('Total owed: $135.00', 'Priya Raman', 'Reverse');
-  await phone.confirm('Reverse payment');
+  await phone.tapButtons('Total owed: $135.00', 'Priya Raman', 'Reverse');
+  await phone.confirmDialog('Reverse payment');
 
-  await phone.tap('Back', 'Back');
+  await phone.tapButtons('Back', 'Back');
 
   await expect(phone.getButton('1A GST on sales: $0.00')).toBeVisible();
 });
@@ -69,7 +69,7 @@ test('the expenses CSV is shared offline', async ({ phone }) => {
 test("the accountant's ZIP is refused offline, and shared after reconnecting", async ({ phone }) => {
   await openReports(phone);
   await phone.setOffline(true);
-  await phone.tap('Export for your accountant', 'Export ZIP');
+  await phone.tapButtons('Export for your accountant', 'Export ZIP');
   await expect(phone.getText("You're offline. Try again when you have reception.")).toBeVisible();
   await phone.setOffline(false);
 
@@ -81,7 +81,7 @@ test("the accountant's ZIP is refused offline, and shared after reconnecting", a
 test('everything is exported while the subscription is lapsed', async ({ phone }) => {
   await phone.setUpBusiness();
   await expireTrial(phone);
-  await phone.tap('Settings', 'Export');
+  await phone.tapButtons('Settings', 'Export');
 
   const archive = readArchive(await tapAndReadSharedFile(phone, 'Export everything'));
 

@@ -3,24 +3,24 @@ import { expect, test } from './support/fixtures.ts';
 
 test('acceptance check 1: setup rejects a changed ABN digit and completes with the valid ABN', async ({ phone }) => {
   await phone.signIn();
-  await phone.fill({ 'Business name': 'Sunny Sparks', ABN: '51 824 753 557' });
-  await phone.tap('Continue');
+  await phone.fillFields({ 'Business name': 'Sunny Sparks', ABN: '51 824 753 557' });
+  await phone.tapButtons('Continue');
   await expect(phone.getText("That ABN isn't valid. Check each digit.")).toBeVisible();
 
-  await phone.fill({ ABN: '51 824 753 556' });
-  await phone.tap('Continue');
-  await phone.fill({ Phone: '0491 570 006' });
-  await phone.tap('Start 7-day free trial');
+  await phone.fillFields({ ABN: '51 824 753 556' });
+  await phone.tapButtons('Continue');
+  await phone.fillFields({ Phone: '0491 570 006' });
+  await phone.tapButtons('Start 7-day free trial');
 
   await expect(phone.getText('No visits today')).toBeVisible();
-  await phone.tap('Settings');
+  await phone.tapButtons('Settings');
   await expect(phone.getText('7 days left')).toBeVisible();
 });
 
 test('a logo chosen in settings appears on the public page', async ({ phone, page }) => {
   await phone.signInToDemo();
-  await phone.tap('Settings', 'Harbour Plumbing');
-  const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), phone.tap('Change logo')]);
+  await phone.tapButtons('Settings', 'Harbour Plumbing');
+  const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), phone.tapButtons('Change logo')]);
   const upload = page.waitForRequest((request) => request.method() === 'PUT');
   await fileChooser.setFiles({
     name: 'logo.webp',
@@ -28,8 +28,8 @@ test('a logo chosen in settings appears on the public page', async ({ phone, pag
     buffer: await buildImage(480, 240).webp().toBuffer(),
   });
   await expect(page.locator('img').last()).toHaveJSProperty('naturalHeight', 240);
-  await phone.tap('Save', 'Back', 'Send quote to Sam O’Brien');
-  await phone.send('Email');
+  await phone.tapButtons('Save', 'Back', 'Send quote to Sam O’Brien');
+  await phone.sendDocument('Email');
   await upload;
 
   const clientPage = await phone.openLatestLink();
@@ -39,10 +39,10 @@ test('a logo chosen in settings appears on the public page', async ({ phone, pag
 
 test('a used invoice number is refused beside its field', async ({ phone }) => {
   await phone.signInToDemo();
-  await phone.tap('Settings', 'GST and invoicing');
+  await phone.tapButtons('Settings', 'GST and invoicing');
 
-  await phone.fill({ 'Next invoice number': '140' });
-  await phone.tap('Save');
+  await phone.fillFields({ 'Next invoice number': '140' });
+  await phone.tapButtons('Save');
 
   await expect(phone.getText('That number has already been used. Choose another.')).toBeVisible();
 });
@@ -50,7 +50,7 @@ test('a used invoice number is refused beside its field', async ({ phone }) => {
 test('after signing out and in again, the business is back', async ({ phone }) => {
   await phone.signInToDemo();
 
-  await phone.tap('Settings', 'Sign out', 'Continue with Apple');
+  await phone.tapButtons('Settings', 'Sign out', 'Continue with Apple');
 
   await expect(phone.getText('Backflow test')).toBeVisible();
 });

@@ -6,7 +6,7 @@ test('a deep link opens its screen, and Back leads to Today', async ({ phone, pa
 
   await page.goto(`${server.url}/settings/integrations`);
   await expect(phone.getText('Card payments')).toBeVisible();
-  await phone.tap('Back');
+  await phone.tapButtons('Back');
 
   await expect(phone.getText('Also today')).toBeVisible();
 });
@@ -14,7 +14,7 @@ test('a deep link opens its screen, and Back leads to Today', async ({ phone, pa
 test('after a screen throws, Start again returns to Today', async ({ phone }) => {
   await crashScreen(phone);
 
-  await phone.tap('Start again');
+  await phone.tapButtons('Start again');
 
   await expect(phone.getText('Also today')).toBeVisible();
 });

@@ -5,14 +5,14 @@ test('acceptance check 11: after the trial a new quote is blocked, until the own
   await phone.signInToDemo();
   await expireTrial(phone);
 
-  await phone.create('Quote');
+  await phone.startRecord('Quote');
   await expect(phone.getText('$29.00 a month')).toBeVisible();
   await expect(phone.getText('Who is it for?')).toBeHidden();
 
   await submitBillingPage(phone, 'Subscribe', 'Subscribe');
-  await phone.tap('Priya Raman');
+  await phone.tapButtons('Priya Raman');
   await phone.addItem({ description: 'Replace the mixer', price: '180' });
-  await phone.send('Email');
+  await phone.sendDocument('Email');
   await expect(await phone.openLatestLink()).toHaveTitle(/Quote/);
 });
 
@@ -20,9 +20,9 @@ test('a lapsed owner completes a visit and records cash', async ({ phone }) => {
   await phone.signInToDemo();
   await expireTrial(phone);
 
-  await phone.tap('Start', 'Complete');
+  await phone.tapButtons('Start', 'Complete');
   await expect(phone.getText('Subscribe to send invoices')).toBeVisible();
-  await phone.pick('Paid in cash');
+  await phone.pickSheetRow('Paid in cash');
 
   await phone.openTab('Money');
   await expect(phone.page.getByRole('button', { name: /INV-\d+ · Hot water replacement .* Paid$/ })).toBeVisible();
@@ -32,7 +32,7 @@ test('a one-tap send while lapsed sends nothing, and opens the subscription', as
   await phone.signInToDemo();
   await expireTrial(phone);
 
-  await phone.tap('2 invoices overdue', 'Mia Chen', 'Remind');
+  await phone.tapButtons('2 invoices overdue', 'Mia Chen', 'Remind');
 
   await expect(phone.getButton('Subscribe')).toBeVisible();
   expect(server.inbox.messages).toEqual([]);
@@ -40,12 +40,12 @@ test('a one-tap send while lapsed sends nothing, and opens the subscription', as
 
 test('after 3 days offline, creating waits for a connection', async ({ phone }) => {
   await phone.signInToDemo();
-  await phone.tap('Settings');
+  await phone.tapButtons('Settings');
   await expect(phone.getText("You're subscribed")).toBeVisible();
-  await phone.tap('Back');
+  await phone.tapButtons('Back');
   await stayOffline(phone, 4);
 
-  await phone.create('Client');
+  await phone.startRecord('Client');
   await expect(phone.getText('Connect to keep creating')).toBeVisible();
 
   await phone.setOffline(false);

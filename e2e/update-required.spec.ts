@@ -4,9 +4,9 @@ import { expect, test } from './support/fixtures.ts';
 test('an app that is too old says to update, and keeps its edits', async ({ phone, page }) => {
   await phone.signInToDemo();
   await actAsOldApp(page);
-  await phone.tap('Start');
+  await phone.tapButtons('Start');
 
-  await phone.tap('Update the app to sync');
+  await phone.tapButtons('Update the app to sync');
 
   await expect(phone.getButton('Open the App Store')).toBeVisible();
   await expect(phone.getText(/^1 change waiting to sync/)).toBeVisible();

@@ -7,9 +7,9 @@ test('acceptance check 5: a reschedule request shows on the visit and notifies t
   phone,
   server,
 }) => {
-  await phone.tap('Backflow test');
-  await phone.pick('Send confirmation');
-  await phone.pick('Email');
+  await phone.tapButtons('Backflow test');
+  await phone.pickSheetRow('Send confirmation');
+  await phone.pickSheetRow('Email');
   const clientPage = await phone.openLatestLink();
 
   await clientPage.getByText('Request reschedule').click();
@@ -20,12 +20,12 @@ test('acceptance check 5: a reschedule request shows on the visit and notifies t
   await expect(clientPage.getByText('Request sent')).toBeVisible();
   await expect(phone.getText('Asked to move')).toBeVisible();
   await expect.poll(() => server.inbox.pushes.map(({ title }) => title)).toContain('Bay Strata asked to reschedule');
-  await phone.tap('Settings', 'Notifications', 'Bay Strata asked to reschedule');
+  await phone.tapButtons('Settings', 'Notifications', 'Bay Strata asked to reschedule');
   await expect(phone.getText(/Prefers Fri 15 Jan, 2:30 pm/)).toBeVisible();
 });
 
 test('the owner takes a requested time in one tap', async ({ phone }) => {
-  await phone.tap('Accept time');
+  await phone.tapButtons('Accept time');
 
   await expect(phone.getText('Moved to Thu 14 Jan, 9:00 am')).toBeVisible();
   await expect(phone.getText('Mia Chen asked to reschedule')).toBeHidden();
@@ -38,8 +38,8 @@ test('acceptance check 9: On My Way takes 2 taps, and the page shows a moving po
   await context.grantPermissions(['geolocation']);
   await context.setGeolocation({ latitude: -33.8525, longitude: 151.179 });
 
-  await phone.tap('On My Way');
-  await phone.pick('Text message');
+  await phone.tapButtons('On My Way');
+  await phone.pickSheetRow('Text message');
 
   const clientPage = await phone.openLatestLink({ javaScriptEnabled: true });
   await expect(clientPage.getByRole('heading')).toHaveText('About 12 minutes');
@@ -49,25 +49,25 @@ test('acceptance check 9: On My Way takes 2 taps, and the page shows a moving po
   await expect(clientPage.getByRole('heading')).toHaveText('About 6 minutes');
   await expect(marker).not.toHaveAttribute('style', firstStyle);
 
-  await phone.tap('Start');
+  await phone.tapButtons('Start');
   await expect(clientPage.getByRole('heading')).toHaveText('Tracking ended');
 });
 
 test('with location denied, On My Way goes without a link', async ({ phone, context, server }) => {
   await context.grantPermissions([]);
-  await phone.tap('On My Way');
+  await phone.tapButtons('On My Way');
   await expect(phone.getText('Location is off, so the message goes without a map link.')).toBeVisible();
 
-  await phone.pick('Text message');
+  await phone.pickSheetRow('Text message');
 
   await expect(phone.getText('On the way')).toBeVisible();
   expect(server.inbox.messages).toMatchObject([{ text: expect.not.stringContaining('http') }]);
 });
 
 test('completing a visit and sending its invoice takes 3 taps', async ({ phone, server }) => {
-  await phone.tap('More actions');
-  await phone.pick('Complete');
-  await phone.pick('Send invoice');
+  await phone.tapButtons('More actions');
+  await phone.pickSheetRow('Complete');
+  await phone.pickSheetRow('Send invoice');
 
   await expect
     .poll(() => server.inbox.messages)
@@ -77,54 +77,54 @@ test('completing a visit and sending its invoice takes 3 taps', async ({ phone, 
 test('completing a visit and recording cash takes 3 taps, and works offline', async ({ phone }) => {
   await phone.setOffline(true);
 
-  await phone.tap('Leaking tap');
-  await phone.pick('Complete');
-  await phone.pick('Paid in cash');
+  await phone.tapButtons('Leaking tap');
+  await phone.pickSheetRow('Complete');
+  await phone.pickSheetRow('Paid in cash');
 
   await phone.setOffline(false);
   await phone.openTab('Money');
-  await phone.choose('Paid');
+  await phone.chooseOption('Paid');
   await expect(phone.getText('INV-0142 · Leaking tap')).toBeVisible();
 });
 
 test('a recurring job is picked in plain words, with its next five dates', async ({ phone, page }) => {
   await phone.setOffline(true);
-  await phone.create('Job');
-  await phone.tap('Mia Chen');
-  await phone.fill({ Title: 'Pool service' });
+  await phone.startRecord('Job');
+  await phone.tapButtons('Mia Chen');
+  await phone.fillFields({ Title: 'Pool service' });
 
-  await phone.choose('Recurring');
-  await phone.tap('Repeats: Every week');
-  await phone.pick('Every fortnight');
+  await phone.chooseOption('Recurring');
+  await phone.tapButtons('Repeats: Every week');
+  await phone.pickSheetRow('Every fortnight');
   await page.getByRole('checkbox', { name: 'Friday' }).click();
 
   await expect(phone.getText('Next: Tue 12 Jan, Fri 15 Jan, Tue 26 Jan, Fri 29 Jan, Tue 9 Feb')).toBeVisible();
-  await phone.tap('Save job');
+  await phone.tapButtons('Save job');
   for (const text of ['Every fortnight on Tue and Fri', 'Fri 29 Jan, 10:00 am'])
     await expect(phone.getText(text)).toBeVisible();
 });
 
 test('a multi-day job has a visit on each chosen day', async ({ phone, page }) => {
-  await phone.tap('Schedule Lena Kovač');
-  await phone.choose('Multi-day');
+  await phone.tapButtons('Schedule Lena Kovač');
+  await phone.chooseOption('Multi-day');
 
   await page.getByRole('checkbox', { name: 'Monday 18 January' }).click();
-  await phone.tap('Save job');
+  await phone.tapButtons('Save job');
 
-  await phone.tap('Gas bayonet for the deck');
-  await phone.pick('Open job');
+  await phone.tapButtons('Gas bayonet for the deck');
+  await phone.pickSheetRow('Open job');
   for (const day of ['Tue 12', 'Wed 13', 'Mon 18']) await expect(phone.getText(`${day} Jan, 10:00 am`)).toBeVisible();
 });
 
 test('Move offers to tell the client the new time', async ({ phone, server }) => {
-  await phone.tap('Leaking tap');
-  await phone.pick('Move');
-  await phone.tap('Date: Today · Tue 12 Jan');
-  await phone.choose('Tomorrow');
-  await phone.tap('Move visit');
+  await phone.tapButtons('Leaking tap');
+  await phone.pickSheetRow('Move');
+  await phone.tapButtons('Date: Today · Tue 12 Jan');
+  await phone.chooseOption('Tomorrow');
+  await phone.tapButtons('Move visit');
 
-  await phone.tap('Tell client');
-  await phone.pick('Text message');
+  await phone.tapButtons('Tell client');
+  await phone.pickSheetRow('Text message');
 
   await expect.poll(() => server.inbox.messages[0]?.text).toContain('booked you in for Wed 13 Jan, 3:30 pm');
 });
@@ -132,8 +132,8 @@ test('Move offers to tell the client the new time', async ({ phone, server }) =>
 test('invoicing every recurring client takes 3 taps from Money', async ({ phone, server }) => {
   await phone.openTab('Money');
 
-  await phone.tap('Monthly billing', 'Send 2 invoices');
-  await phone.confirm('Send');
+  await phone.tapButtons('Monthly billing', 'Send 2 invoices');
+  await phone.confirmDialog('Send');
 
   await expect(phone.getText('2 of 2 sent')).toBeVisible();
   expect(server.inbox.messages.map(({ to }) => to)).toEqual(['accounts@example.com', 'cafe@example.com']);
@@ -145,11 +145,11 @@ test('invoicing every recurring client takes 3 taps from Money', async ({ phone,
 test('the booking and tracking pages have no accessibility violations', async ({ phone, page, context, server }) => {
   await context.grantPermissions(['geolocation']);
   await context.setGeolocation({ latitude: -33.87, longitude: 151.2 });
-  await phone.tap('Leaking tap');
-  await phone.pick('Send confirmation');
-  await phone.pick('Text message');
-  await phone.tap('On My Way');
-  await phone.pick('Text message');
+  await phone.tapButtons('Leaking tap');
+  await phone.pickSheetRow('Send confirmation');
+  await phone.pickSheetRow('Text message');
+  await phone.tapButtons('On My Way');
+  await phone.pickSheetRow('Text message');
   await expect.poll(() => server.inbox.messages).toHaveLength(2);
 
   for (const { text } of server.inbox.messages) {

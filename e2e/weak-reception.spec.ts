@@ -51,13 +51,13 @@ test('a first sync that hangs offers to try again', async ({ phone, page }) => {
 test('a send that hangs ends with the draft kept', async ({ phone, page }) => {
   await phone.signInToDemo();
   await hangRequests(page);
-  await phone.tap('Invoice Tom Nguyen');
-  await phone.send('Email');
+  await phone.tapButtons('Invoice Tom Nguyen');
+  await phone.sendDocument('Email');
   await expect(getSpinners(page)).toBeVisible();
 
   await waitForTimeouts(page);
 
-  await phone.tap('Close');
+  await phone.tapButtons('Close');
   await expect(phone.getText('Send invoice to Tom Nguyen')).toBeVisible();
 });
 

@@ -12,7 +12,7 @@ async function expectNoAxeViolation(page: Page) {
 
 test('acceptance check 10: an enquiry from the published website appears as a new lead', async ({ phone }) => {
   await phone.setUpBusiness();
-  await phone.tap('Settings', 'Website', 'Electrical', 'Publish');
+  await phone.tapButtons('Settings', 'Website', 'Electrical', 'Publish');
   const visitorPage = await visitWebsite(phone);
 
   await visitorPage.getByLabel('Name').fill('Tess Wong');
@@ -24,9 +24,9 @@ test('acceptance check 10: an enquiry from the published website appears as a ne
   await visitorPage.getByRole('button', { name: 'Send enquiry' }).click();
   await expect(visitorPage.getByRole('heading', { name: 'Thanks, we have your enquiry' })).toBeVisible();
 
-  await phone.tap('Back', 'Back');
+  await phone.tapButtons('Back', 'Back');
   await phone.openTab('Work');
-  await phone.choose('Leads');
+  await phone.chooseOption('Leads');
   await expect(phone.getButton('Tess Wong')).toContainText('Website');
   await expect(phone.getButton('Tess Wong')).toContainText('New');
   await expect(phone.getButton('Tess Wong')).toContainText('Two new power points');
@@ -37,31 +37,31 @@ test('an offline edit reaches visitors only once it is published, and unpublishi
   page,
 }) => {
   await phone.signInToDemo();
-  await phone.tap('Settings', 'Website');
+  await phone.tapButtons('Settings', 'Website');
   const visitorPage = await visitWebsite(phone);
   const headline = visitorPage.getByRole('heading', { level: 1 });
 
   await phone.setOffline(true);
-  await phone.tap('Headline and about');
-  await phone.fill({ Headline: 'Taps & <b>drains</b>' });
-  await phone.tap('Save');
+  await phone.tapButtons('Headline and about');
+  await phone.fillFields({ Headline: 'Taps & <b>drains</b>' });
+  await phone.tapButtons('Save');
   await expect(phone.getText('Changes to publish')).toBeVisible();
   await phone.setOffline(false);
 
-  const [previewPage] = await Promise.all([page.context().waitForEvent('page'), phone.tap('Preview')]);
+  const [previewPage] = await Promise.all([page.context().waitForEvent('page'), phone.tapButtons('Preview')]);
   await expect(previewPage.getByRole('heading', { level: 1 })).toHaveText('Taps & <b>drains</b>');
   await previewPage.close();
   await visitorPage.reload();
   await expect(headline).toHaveText('Inner West plumbing, on time and tidy.');
 
-  await phone.tap('Publish');
+  await phone.tapButtons('Publish');
   await expect(phone.getButton('Copy link')).toBeVisible();
   await visitorPage.reload();
   await expect(headline).toHaveText('Taps & <b>drains</b>');
 
-  await phone.tap('More');
-  await phone.pick('Unpublish');
-  await phone.confirm('Unpublish');
+  await phone.tapButtons('More');
+  await phone.pickSheetRow('Unpublish');
+  await phone.confirmDialog('Unpublish');
   await expect(phone.getText('Only you can see it')).toBeVisible();
   expect((await visitorPage.reload())?.status()).toBe(404);
 });
@@ -69,13 +69,13 @@ test('an offline edit reaches visitors only once it is published, and unpublishi
 test('a custom domain says why it failed, and connects once its records are added', async ({ phone, server }) => {
   const domain = createDomainName();
   await phone.signInToDemo();
-  await phone.tap('Settings', 'Website', 'Custom domain');
-  await phone.fill({ Domain: domain });
-  await phone.tap('Continue', 'Check records');
+  await phone.tapButtons('Settings', 'Website', 'Custom domain');
+  await phone.fillFields({ Domain: domain });
+  await phone.tapButtons('Continue', 'Check records');
   await expect(phone.getText(/^We can't see this TXT record yet/)).toBeVisible();
 
   addDnsRecords(server.dns, await getWebsiteByDomain(phone, domain));
-  await phone.tap('Check records');
+  await phone.tapButtons('Check records');
 
   await expect(phone.getText('Connected')).toBeVisible();
   const response = await server.app.inject({ url: '/', headers: { host: domain } });

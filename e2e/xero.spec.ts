@@ -9,12 +9,12 @@ test('an invoice, its payment and an expense each reach Xero once, with equal to
   // The sample receipt is dated yesterday.
   await connectXero(phone, { startDateShortcut: 'This month' });
   await sendInvoice(phone);
-  await phone.tap('Record payment', 'Save payment', 'Back');
+  await phone.tapButtons('Record payment', 'Save payment', 'Back');
   await phone.openTab('Work');
-  await phone.choose('Jobs');
-  await phone.tap('Hot water replacement');
+  await phone.chooseOption('Jobs');
+  await phone.tapButtons('Hot water replacement');
   await scanSampleReceipt(phone, 'Receipt');
-  await phone.tap('Save expense', 'Back');
+  await phone.tapButtons('Save expense', 'Back');
   await phone.openTab('Today');
 
   await syncNow(phone);
@@ -35,7 +35,7 @@ test("an invoice reconciled on the fake Xero's page shows as paid", async ({ pho
   resetXero(phone);
   await connectXero(phone);
   await sendInvoice(phone);
-  await phone.tap('Back');
+  await phone.tapButtons('Back');
   await syncNow(phone);
   const booksPage = await page.context().newPage();
   await booksPage.goto(`${server.url}/dev/xero`);
@@ -44,7 +44,7 @@ test("an invoice reconciled on the fake Xero's page shows as paid", async ({ pho
   await booksPage.close();
 
   await tapSyncNow(phone);
-  await phone.tap('Payment from Xero');
+  await phone.tapButtons('Payment from Xero');
 
   await expect(phone.getText('Paid in full')).toBeVisible();
   await expect(phone.getText(/^Recorded in Xero/)).toBeVisible();
@@ -55,13 +55,13 @@ test('a rejected invoice says what to do on its own screen, and Retry sends it',
   await connectXero(phone);
   organisation.lockDate = '2027-01-31';
   await sendInvoice(phone);
-  await phone.tap('Back');
+  await phone.tapButtons('Back');
   await syncNow(phone);
-  await phone.tap('This date is locked in Xero');
+  await phone.tapButtons('This date is locked in Xero');
   await expect(phone.getButton('Record payment')).toBeVisible();
   organisation.lockDate = '';
 
-  await phone.tap('Retry');
+  await phone.tapButtons('Retry');
 
   await expect(phone.getText('This date is locked in Xero')).toBeHidden();
   expect(organisation.invoices).toHaveLength(1);
@@ -71,7 +71,7 @@ test('revoked access shows Reconnect, which resumes syncing', async ({ phone, se
   resetXero(phone);
   await connectXero(phone);
   server.xero.grants.forEach((grant) => (grant.isRevoked = true));
-  await phone.tap('Settings', 'Integrations', 'Sync log and settings', 'Sync now');
+  await phone.tapButtons('Settings', 'Integrations', 'Sync log and settings', 'Sync now');
 
   await (await submitConsent(phone, 'Reconnect')).close();
 

@@ -12,18 +12,18 @@ test.beforeEach(async ({ phone }) => {
 
 test('calendar views', async ({ phone, page }) => {
   await captureGrid(page, 'calendar-day');
-  await phone.choose('Week');
+  await phone.chooseOption('Week');
   await captureGrid(page, 'calendar-week');
-  await phone.choose('Month');
+  await phone.chooseOption('Month');
   await expect(phone.getLabelled('Wednesday 27 January, 1 visit')).toBeVisible();
   await captureScreen(page, 'calendar-month');
-  await phone.choose('Sunday 17 January, 0 visits');
+  await phone.chooseOption('Sunday 17 January, 0 visits');
   await captureScreen(page, 'calendar-month-free-day');
-  await phone.choose('Day');
+  await phone.chooseOption('Day');
   await captureGrid(page, 'calendar-free-day');
-  await phone.tap('Go to today', 'Move day');
+  await phone.tapButtons('Go to today', 'Move day');
   await captureScreen(page, 'calendar-move-day');
-  await phone.tap('Move to Wed 13 Jan');
+  await phone.tapButtons('Move to Wed 13 Jan');
   await expect(phone.getButton('Undo')).toBeVisible();
   await captureScreen(page, 'calendar-day-moved');
 });
@@ -34,17 +34,17 @@ test('calendar overlaps', async ({ phone, page }) => {
     { title: 'Drop off keys', day: 1, time: '08:45', minutes: 15 },
     { title: 'Night shutdown', day: 1, time: '22:00', minutes: 240 },
   ]);
-  await phone.choose('Wednesday 13 January, 6 visits');
+  await phone.chooseOption('Wednesday 13 January, 6 visits');
   await captureGrid(page, 'calendar-overlaps');
-  await phone.tap('Next day');
+  await phone.tapButtons('Next day');
   await getVisitBlock(page, 'Night shutdown').scrollIntoViewIfNeeded();
   await captureGrid(page, 'calendar-overnight');
-  await phone.choose('Week');
+  await phone.chooseOption('Week');
   await captureGrid(page, 'calendar-week-overlaps');
 });
 
 test('calendar drag in the day view', async ({ phone, page }) => {
-  await phone.tap('Next day');
+  await phone.tapButtons('Next day');
   const { x, y } = await liftVisit(getVisitBlock(page, 'Grease trap service'));
   await page.mouse.move(x, y + HOUR_HEIGHT * 1.25, { steps: 8 });
   await expect(getDragBanner(page)).toHaveText('Wed 13 Jan, 9:15 am');
@@ -52,7 +52,7 @@ test('calendar drag in the day view', async ({ phone, page }) => {
 });
 
 test('calendar drag in the week view', async ({ phone, page }) => {
-  await phone.choose('Week');
+  await phone.chooseOption('Week');
   const { x, y } = await liftVisit(getVisitBlock(page, 'Grease trap service'));
   await page.mouse.move(x + 48, y + HOUR_HEIGHT, { steps: 8 });
   await expect(getDragBanner(page)).toHaveText('Thu 14 Jan, 9:00 am');

@@ -4,27 +4,27 @@ import { capturePage, captureScreen } from './capture.ts';
 
 test('a quote', async ({ phone, page, server }) => {
   await phone.signInToDemo();
-  await phone.tap('Send quote to Sam O’Brien');
+  await phone.tapButtons('Send quote to Sam O’Brien');
   await captureScreen(page, 'quote-editor');
-  await phone.tap('Pipe and fittings');
+  await phone.tapButtons('Pipe and fittings');
   await captureScreen(page, 'item-editor');
-  await phone.fill({ Quantity: '0', 'Price ex GST': '1.005' });
-  await phone.tap('Save item');
+  await phone.fillFields({ Quantity: '0', 'Price ex GST': '1.005' });
+  await phone.tapButtons('Save item');
   await captureScreen(page, 'item-editor-invalid');
-  await phone.tap('Cancel');
-  await phone.confirm('Discard');
-  await phone.tap('Send');
+  await phone.tapButtons('Cancel');
+  await phone.confirmDialog('Discard');
+  await phone.tapButtons('Send');
   await captureScreen(page, 'send-sheet');
-  await phone.pick('Email');
+  await phone.pickSheetRow('Email');
   await expect(phone.getButton('Mark accepted')).toBeVisible();
   await captureScreen(page, 'quote-sent');
 
   const clientPage = await phone.openLatestLink();
   await capturePage(clientPage, 'quote');
-  await phone.tap('Edit');
+  await phone.tapButtons('Edit');
   await phone.addItem({ description: 'Returning client', price: '100', options: ['Discount'] });
   await captureScreen(page, 'quote-editor-sent');
-  await phone.tap('Save changes', 'View PDF');
+  await phone.tapButtons('Save changes', 'View PDF');
   await page.waitForEvent('popup');
   await clientPage.getByRole('button', { name: 'Accept quote' }).click();
   await capturePage(clientPage, 'quote-revised');
@@ -44,30 +44,30 @@ test('a quote', async ({ phone, page, server }) => {
 test('an invoice', async ({ phone, page, server }) => {
   await phone.signInToDemo();
   await phone.completeNextVisit();
-  await phone.tap('Invoice Priya Raman');
+  await phone.tapButtons('Invoice Priya Raman');
   await captureScreen(page, 'invoice-editor');
   server.inbox.isDown = true;
-  await phone.send('Email');
+  await phone.sendDocument('Email');
   await expect(phone.getButton('Record payment')).toBeVisible();
   await captureScreen(page, 'invoice-not-sent');
   server.inbox.isDown = false;
-  await phone.send('Email');
+  await phone.sendDocument('Email');
   const clientPage = await phone.openLatestLink();
   await capturePage(clientPage, 'invoice');
   await captureScreen(page, 'invoice-sent');
 
-  await phone.tap('Record payment');
+  await phone.tapButtons('Record payment');
   await captureScreen(page, 'payment');
-  await phone.tap('Save payment');
+  await phone.tapButtons('Save payment');
   await captureScreen(page, 'invoice-paid');
   await clientPage.reload();
   await capturePage(clientPage, 'invoice-paid');
 
-  await phone.tap('Reverse');
-  await phone.confirm('Reverse payment');
-  await phone.tap('More');
-  await phone.pick('Void invoice');
-  await phone.confirm('Void invoice');
+  await phone.tapButtons('Reverse');
+  await phone.confirmDialog('Reverse payment');
+  await phone.tapButtons('More');
+  await phone.pickSheetRow('Void invoice');
+  await phone.confirmDialog('Void invoice');
   await captureScreen(page, 'invoice-void');
   await clientPage.reload();
   await capturePage(clientPage, 'invoice-void');
@@ -95,26 +95,26 @@ test('public pages of old documents', async ({ phone, page, server }) => {
 
 test('long names and the largest amount', async ({ phone, page }) => {
   await phone.signInToDemo();
-  await phone.create('Invoice');
+  await phone.startRecord('Invoice');
   await captureScreen(page, 'client-picker');
-  await phone.tap('New client');
-  await phone.fill({
+  await phone.tapButtons('New client');
+  await phone.fillFields({
     Name: 'The Owners Corporation of Strata Plan 104872 Woolloomooloo Wharf',
     Email: 'accounts.payable.woolloomooloo.wharf@example.com',
     Address: 'Level 14, Suite 1402, 6 Cowper Wharf Roadway, Woolloomooloo NSW 2011',
   });
-  await phone.tap('Save client');
-  await phone.fill({ Title: 'Complete replacement of the hydraulic services in all residential towers' });
+  await phone.tapButtons('Save client');
+  await phone.fillFields({ Title: 'Complete replacement of the hydraulic services in all residential towers' });
   await phone.addItem({
     description: 'Design, supply and installation of all hydraulic services',
     price: '10,000,000',
     options: ['GST-free'],
   });
   await captureScreen(page, 'long-invoice-editor');
-  await phone.send('Email');
+  await phone.sendDocument('Email');
   await capturePage(await phone.openLatestLink(), 'long-invoice');
   await captureScreen(page, 'long-invoice');
-  await phone.tap('Back');
+  await phone.tapButtons('Back');
   await phone.openTab('Money');
   await captureScreen(page, 'long-money');
 });

@@ -15,32 +15,32 @@ function renderPhoto(glyph: string, background: string): Promise<Buffer> {
 test('the form builder', async ({ phone, page }) => {
   await phone.signInToDemo();
   await makeTemplateDefault(phone, 'Site safety check');
-  await phone.tap('Settings', 'Forms');
+  await phone.tapButtons('Settings', 'Forms');
   await captureScreen(page, 'form-templates');
-  await phone.tap('Inspection report');
+  await phone.tapButtons('Inspection report');
   await captureScreen(page, 'form-builder');
-  await phone.tap('Reorder');
+  await phone.tapButtons('Reorder');
   await captureScreen(page, 'form-builder-reorder');
-  await phone.tap('Done', 'Test reading');
+  await phone.tapButtons('Done', 'Test reading');
   await captureScreen(page, 'form-field');
-  await phone.tap('Cancel', 'Preview');
+  await phone.tapButtons('Cancel', 'Preview');
   await captureScreen(page, 'form-preview');
-  await phone.tap('Close', 'Cancel', 'New form', 'Save form');
+  await phone.tapButtons('Close', 'Cancel', 'New form', 'Save form');
   await captureScreen(page, 'form-builder-invalid');
 
-  await phone.fill({ Name: 'Annual hot water, tempering valve and backflow prevention compliance inspection' });
-  await phone.tap('Add field');
-  await phone.fill({ 'Question or label': LONG_LABEL });
-  await phone.tap('Save field', 'Preview');
+  await phone.fillFields({ Name: 'Annual hot water, tempering valve and backflow prevention compliance inspection' });
+  await phone.tapButtons('Add field');
+  await phone.fillFields({ 'Question or label': LONG_LABEL });
+  await phone.tapButtons('Save field', 'Preview');
   await captureScreen(page, 'form-long-names');
 });
 
 test('no form templates', async ({ phone, page }) => {
   await phone.setUpBusiness();
-  await phone.tap('Settings', 'Forms');
+  await phone.tapButtons('Settings', 'Forms');
   for (const name of ['Completion sign-off', 'Condition report', 'Inspection report', 'Site safety check']) {
-    await phone.tap(name, 'Delete form');
-    await phone.confirm('Delete');
+    await phone.tapButtons(name, 'Delete form');
+    await phone.confirmDialog('Delete');
     await expect(phone.getButton('New form')).toBeVisible();
     await expect(phone.getButton(name)).toBeHidden();
   }
@@ -52,26 +52,26 @@ test('no form templates', async ({ phone, page }) => {
 
 test("a job's forms", async ({ phone, page }) => {
   await phone.signInToDemo();
-  await phone.tap('More actions');
+  await phone.tapButtons('More actions');
   await captureScreen(page, 'visit-sheet-forms');
-  await phone.pick('Open job');
+  await phone.pickSheetRow('Open job');
   await phone.getButton('Completion sign-off').scrollIntoViewIfNeeded();
   await captureScreen(page, 'job-forms');
-  await phone.tap('Add a form');
+  await phone.tapButtons('Add a form');
   await captureScreen(page, 'job-add-form');
-  await phone.pick('Condition report');
-  await phone.tap('Edit');
+  await phone.pickSheetRow('Condition report');
+  await phone.tapButtons('Edit');
   await phone.getButton('Forms').scrollIntoViewIfNeeded();
   await captureScreen(page, 'job-editor-forms');
-  await phone.tap('Forms');
+  await phone.tapButtons('Forms');
   await captureScreen(page, 'job-editor-forms-sheet');
 });
 
 test('filling in and sending a form', async ({ phone, page, server }) => {
   await phone.signInToDemo();
-  await phone.tap('Hot water replacement', 'Completion sign-off');
+  await phone.tapButtons('Hot water replacement', 'Completion sign-off');
   await captureScreen(page, 'form-filler-blank');
-  await phone.fill({ 'Work carried out': 'Replaced the 250 L unit and the tempering valve.' });
+  await phone.fillFields({ 'Work carried out': 'Replaced the 250 L unit and the tempering valve.' });
   await page.getByRole('checkbox', { name: 'Work tested' }).click();
   const photos = [
     renderPhoto('heater', '#52708A'),
@@ -80,27 +80,27 @@ test('filling in and sending a form', async ({ phone, page, server }) => {
   ];
   await addPhotos(phone, 'Photos of the finished work', await Promise.all(photos));
   await captureScreen(page, 'form-filler');
-  await phone.tap('Complete form');
+  await phone.tapButtons('Complete form');
   await captureScreen(page, 'form-filler-required');
-  await phone.choose('Yes');
-  await phone.tap('Tap to sign', 'Type a name instead');
-  await phone.fill({ 'Full name': 'Priya Raman' });
+  await phone.chooseOption('Yes');
+  await phone.tapButtons('Tap to sign', 'Type a name instead');
+  await phone.fillFields({ 'Full name': 'Priya Raman' });
   await captureScreen(page, 'signature-typed');
-  await phone.tap('Draw instead');
+  await phone.tapButtons('Draw instead');
   await drawSignature(phone);
   await captureScreen(page, 'signature-pad');
-  await phone.tap('Save signature');
+  await phone.tapButtons('Save signature');
   await phone.getButton('Remove Client’s signature').scrollIntoViewIfNeeded();
   await captureScreen(page, 'form-filler-signed');
 
   await phone.setOffline(true);
   await completeForm(phone);
-  await phone.tap('Share');
+  await phone.tapButtons('Share');
   await captureScreen(page, 'form-completed-offline');
   await phone.setOffline(false);
-  await phone.tap('Email report');
+  await phone.tapButtons('Email report');
   await captureScreen(page, 'form-email');
-  await phone.tap('Send');
+  await phone.tapButtons('Send');
   await expect(phone.getText(/^Emailed to/)).toBeVisible();
   await captureScreen(page, 'form-completed');
   await mkdir(join(screenshotDirectory, 'pdf'), { recursive: true });
@@ -113,11 +113,11 @@ test('an every-visit form', async ({ phone, page }) => {
   await openJob(phone, 'Pump room check');
   await phone.getButton('All visits of Pump log').scrollIntoViewIfNeeded();
   await captureScreen(page, 'job-visit-form');
-  await phone.tap('All visits of Pump log');
+  await phone.tapButtons('All visits of Pump log');
   await captureScreen(page, 'form-visits');
-  await phone.tap('Fri 15 Jan');
-  await phone.fill({ 'Outlet pressure (kPa)': '452', 'Hours run': '12,80' });
+  await phone.tapButtons('Fri 15 Jan');
+  await phone.fillFields({ 'Outlet pressure (kPa)': '452', 'Hours run': '12,80' });
   await captureScreen(page, 'form-previous-readings');
-  await phone.tap('More');
+  await phone.tapButtons('More');
   await captureScreen(page, 'form-menu');
 });

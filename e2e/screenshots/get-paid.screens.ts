@@ -17,32 +17,32 @@ async function saveLatestPdf({ server }: PhoneDriver, name: string): Promise<voi
 
 test('the price book', async ({ phone, page }) => {
   await phone.signInToDemo();
-  await phone.tap('Settings', 'Price book');
+  await phone.tapButtons('Settings', 'Price book');
   await captureScreen(page, 'price-book');
-  await phone.tap('Tempering valve');
+  await phone.tapButtons('Tempering valve');
   await captureScreen(page, 'saved-item');
-  await phone.tap('Cancel', 'Back', 'GST and invoicing');
+  await phone.tapButtons('Cancel', 'Back', 'GST and invoicing');
   await phone.getLabelled('Automatic reminders').click();
   await captureScreen(page, 'automatic-reminders');
-  await phone.tap('Save', 'Back', 'Send quote to Sam O’Brien');
+  await phone.tapButtons('Save', 'Back', 'Send quote to Sam O’Brien');
   await phone.getButton('Jet blast a drain').scrollIntoViewIfNeeded();
   await captureScreen(page, 'price-book-suggestions');
-  await phone.tap('Jet blast a drain', 'Reorder');
+  await phone.tapButtons('Jet blast a drain', 'Reorder');
   await captureScreen(page, 'reorder-items');
-  await phone.tap('Done', 'Add item');
-  await phone.fill({ Description: 'hour' });
+  await phone.tapButtons('Done', 'Add item');
+  await phone.fillFields({ Description: 'hour' });
   await captureScreen(page, 'item-suggestions');
 });
 
 test('an empty price book', async ({ phone, page }) => {
   await phone.setUpBusiness();
-  await phone.tap('Settings', 'Price book');
+  await phone.tapButtons('Settings', 'Price book');
   await captureScreen(page, 'price-book-empty');
 });
 
 test('connecting Stripe', async ({ phone, page }) => {
   await phone.signInToDemo();
-  await phone.tap('Settings', 'Integrations');
+  await phone.tapButtons('Settings', 'Integrations');
   await captureScreen(page, 'integrations');
   await (await submitOnboarding(phone, 'Connect Stripe', 'Save for later')).close();
   await captureScreen(page, 'integrations-unfinished');
@@ -51,7 +51,7 @@ test('connecting Stripe', async ({ phone, page }) => {
   await stripePage.close();
   await captureScreen(page, 'integrations-connected');
   await phone.setOffline(true);
-  await phone.tap('Back', 'Integrations');
+  await phone.tapButtons('Back', 'Integrations');
   await captureScreen(page, 'integrations-offline');
 });
 
@@ -59,14 +59,14 @@ test('a deposit, paid by card and then adjusted', async ({ phone, page, server }
   await phone.signInToDemo();
   await connectStripe(phone);
   await phone.openTab('Work');
-  await phone.choose('Jobs');
-  await phone.tap('Hot water replacement', 'More');
-  await phone.pick('Deposit or progress invoice');
+  await phone.chooseOption('Jobs');
+  await phone.tapButtons('Hot water replacement', 'More');
+  await phone.pickSheetRow('Deposit or progress invoice');
   await captureScreen(page, 'deposit');
-  await phone.tap('Create invoice');
+  await phone.tapButtons('Create invoice');
   await expect(phone.getButton('Priya Raman')).toBeVisible();
   await captureScreen(page, 'invoice-payment-link');
-  await phone.send('Email');
+  await phone.sendDocument('Email');
   const clientPage = await phone.openLatestLink();
   const scriptedPage = await page.context().newPage();
   await scriptedPage.goto(clientPage.url());
@@ -80,41 +80,41 @@ test('a deposit, paid by card and then adjusted', async ({ phone, page, server }
   await clientPage.getByRole('button', { name: /^Pay \$/ }).click();
   await expect(phone.getText('Receipt sent')).toBeVisible();
 
-  await phone.tap('More');
-  await phone.pick('Adjustment note');
-  await phone.fill({ 'Amount off inc GST': '55', Reason: 'Smaller unit chosen' });
+  await phone.tapButtons('More');
+  await phone.pickSheetRow('Adjustment note');
+  await phone.fillFields({ 'Amount off inc GST': '55', Reason: 'Smaller unit chosen' });
   await captureScreen(page, 'adjustment-note');
-  await phone.tap('Issue adjustment note');
+  await phone.tapButtons('Issue adjustment note');
   await expect(phone.getText('ADJ-0002 · Smaller unit chosen')).toBeVisible();
   await captureScreen(page, 'invoice-overpaid');
   await phone.getText('Created').scrollIntoViewIfNeeded();
   await captureScreen(page, 'invoice-timeline');
   await clientPage.reload();
   await capturePage(clientPage, 'invoice-overpaid');
-  await phone.tap('Receipt');
+  await phone.tapButtons('Receipt');
   await expect.poll(() => server.inbox.messages.length).toBe(3);
   await saveLatestPdf(phone, 'adjustment-note');
   await clientPage.goto(`${server.url}${INBOX_PATH}/2`);
   await capturePage(clientPage, 'receipt-email');
 
-  await phone.tap('Back', 'More');
+  await phone.tapButtons('Back', 'More');
   await captureScreen(page, 'job-menu-with-deposit');
-  await phone.pick('Create invoice');
+  await phone.pickSheetRow('Create invoice');
   await captureScreen(page, 'final-invoice');
-  await phone.send('Email');
+  await phone.sendDocument('Email');
   await expect.poll(() => server.inbox.messages.length).toBe(4);
   await saveLatestPdf(phone, 'final-invoice');
 });
 
 test('a reminder that bounces', async ({ phone, page, server }) => {
   await phone.signInToDemo();
-  await phone.tap('2 invoices overdue', 'Mia Chen');
+  await phone.tapButtons('2 invoices overdue', 'Mia Chen');
   await captureScreen(page, 'invoice-overdue');
-  await phone.tap('Remind');
+  await phone.tapButtons('Remind');
   await reportBounce(server.url, await phone.getLatestDeliveryKey());
   await expect(phone.getText('Reminder not delivered')).toBeVisible();
   await captureScreen(page, 'invoice-bounced');
-  await phone.tap('Back');
+  await phone.tapButtons('Back');
   await phone.openTab('Today');
   await phone.getButton('Email to Mia Chen bounced').scrollIntoViewIfNeeded();
   await captureScreen(page, 'today-bounced');

@@ -8,36 +8,36 @@ test('leads', async ({ phone, page }) => {
   await phone.getText('New lead: Thomas Nguyen').scrollIntoViewIfNeeded();
   await captureScreen(page, 'today-new-leads');
   await phone.openTab('Work');
-  await phone.choose('Leads');
+  await phone.chooseOption('Leads');
   await captureScreen(page, 'leads');
-  await phone.tap('Thomas Nguyen');
+  await phone.tapButtons('Thomas Nguyen');
   await captureScreen(page, 'lead');
-  await phone.tap('Create quote');
+  await phone.tapButtons('Create quote');
   await captureScreen(page, 'lead-match');
-  await phone.pick('Tom Nguyen');
+  await phone.pickSheetRow('Tom Nguyen');
   await phone.addItem({ description: 'Ensuite rough-in', price: '2400' });
   await captureScreen(page, 'lead-quote');
-  await phone.tap('Close');
+  await phone.tapButtons('Close');
   await captureScreen(page, 'lead-quoted');
-  await phone.tap('Back');
-  await phone.choose('Won');
+  await phone.tapButtons('Back');
+  await phone.chooseOption('Won');
   await captureScreen(page, 'leads-empty');
 });
 
 test('a lead entered offline', async ({ phone, page }) => {
   await phone.signInToDemo();
   await phone.setOffline(true);
-  await phone.tap('Create');
-  await phone.pick('Lead');
-  await phone.fill({ Phone: '5550', Email: 'nora@' });
-  await phone.tap('Save lead');
+  await phone.tapButtons('Create');
+  await phone.pickSheetRow('Lead');
+  await phone.fillFields({ Phone: '5550', Email: 'nora@' });
+  await phone.tapButtons('Save lead');
   await captureScreen(page, 'lead-invalid');
-  await phone.fill({
+  await phone.fillFields({
     Name: 'Inner West Strata and Building Management Services Pty Ltd',
     Phone: '',
     Email: 'maintenance.requests.inner.west.strata@example.com',
   });
-  await phone.tap('Save lead');
+  await phone.tapButtons('Save lead');
   await captureScreen(page, 'lead-long-offline');
   await phone.setOffline(false);
   await page.goto(`${phone.server.url}/leads/${crypto.randomUUID()}`);
@@ -48,11 +48,11 @@ test('a lead entered offline', async ({ phone, page }) => {
 test('importing contacts', async ({ phone, page }) => {
   await phone.signInToDemo();
   await phone.openTab('Clients');
-  await phone.tap('Import clients');
+  await phone.tapButtons('Import clients');
   await captureScreen(page, 'import-sources');
-  await phone.pick('From your contacts');
+  await phone.pickSheetRow('From your contacts');
   await captureScreen(page, 'contacts-intro');
-  await phone.tap('Continue');
+  await phone.tapButtons('Continue');
   await phone.getText('Grace Okafor').click();
   await phone.getText('Ben Carter').click();
   await captureScreen(page, 'contacts');
@@ -63,7 +63,7 @@ for (const access of ['denied', 'limited']) {
     await page.addInitScript(`localStorage.setItem('contactsAccess', '${access}')`);
     await phone.signInToDemo();
     await openImport(phone, 'From your contacts');
-    await phone.tap('Continue');
+    await phone.tapButtons('Continue');
     await captureScreen(page, `contacts-${access}`);
   });
 }
@@ -80,9 +80,9 @@ test('importing a CSV file', async ({ phone, page }) => {
   await chooseCsv(phone, SAMPLE_CSV, 'Choose another file');
   await expect(phone.getText('3 new clients')).toBeVisible();
   await captureScreen(page, 'csv-preview');
-  await phone.choose('Duplicates 3');
+  await phone.chooseOption('Duplicates 3');
   await captureScreen(page, 'csv-duplicates');
-  await phone.choose('Problems 2');
+  await phone.chooseOption('Problems 2');
   await captureScreen(page, 'csv-problems');
 });
 
@@ -92,7 +92,7 @@ test('a CSV import that is interrupted', async ({ phone, page }) => {
   await page.route('**/api/clients/import', (route) => route.continue(), { times: 1 });
   await openImport(phone, 'From a CSV file');
   await chooseCsv(phone, ['Name', ...range(2400).map((index) => `Client ${index + 1}`)].join('\n'));
-  await phone.tap('Import 2,400 clients');
+  await phone.tapButtons('Import 2,400 clients');
   await expect(phone.getButton('Import the rest')).toBeVisible();
   await captureScreen(page, 'csv-interrupted');
 });

@@ -7,21 +7,21 @@ test('working offline', async ({ phone, page }) => {
   await phone.setOffline(true);
   await phone.completeNextVisit();
   await captureScreen(page, 'today-offline');
-  await phone.tap('Invoice Priya Raman');
-  await phone.send('Email');
+  await phone.tapButtons('Invoice Priya Raman');
+  await phone.sendDocument('Email');
   await captureScreen(page, 'invoice-send-offline');
-  await phone.tap('More');
-  await phone.pick('Record payment');
-  await phone.tap('Save payment');
+  await phone.tapButtons('More');
+  await phone.pickSheetRow('Record payment');
+  await phone.tapButtons('Save payment');
   await captureScreen(page, 'invoice-waiting-to-sync');
-  await phone.tap('Back', 'Settings', 'Sign out');
+  await phone.tapButtons('Back', 'Settings', 'Sign out');
   await captureScreen(page, 'sign-out-warning');
 });
 
 test('a rejected edit', async ({ phone, page }) => {
   await phone.signInToDemo();
   await recordRejectedPayment(phone);
-  await phone.tap('1 sync issue');
+  await phone.tapButtons('1 sync issue');
   await expect(phone.getText('Payment not recorded')).toBeVisible();
   await captureScreen(page, 'sync-issues');
 });

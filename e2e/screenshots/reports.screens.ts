@@ -6,7 +6,7 @@ import { buildItem, insertExpense, insertIssuedInvoice } from '@trade-service/do
 
 async function openReports(phone: PhoneDriver): Promise<void> {
   await phone.openTab('Money');
-  await phone.choose('Reports');
+  await phone.chooseOption('Reports');
 }
 
 async function captureFrom(phone: PhoneDriver, text: string, name: string): Promise<void> {
@@ -20,12 +20,12 @@ test('reports', async ({ phone, page }) => {
   await openReports(phone);
   await expect(phone.getButton('Materials')).toBeVisible();
   await captureScreen(page, 'reports-quarter');
-  await phone.choose('Year');
+  await phone.chooseOption('Year');
   await captureScreen(page, 'reports-year');
-  await phone.tap('Income and expenses by month');
+  await phone.tapButtons('Income and expenses by month');
   await captureScreen(page, 'reports-months');
-  await phone.pick('December 2026');
-  await phone.choose('Quarter');
+  await phone.pickSheetRow('December 2026');
+  await phone.chooseOption('Quarter');
   await captureFrom(phone, 'BAS', 'reports-bas');
   await captureFrom(phone, 'Who owes you', 'reports-debts');
   await captureFrom(phone, 'Tax time', 'reports-tax-time');
@@ -35,13 +35,13 @@ test('the lists behind reports', async ({ phone, page }) => {
   await phone.setUpBusiness();
   await writeRecords(phone, insertTradingMonths);
   await openReports(phone);
-  await phone.choose('Year');
-  await phone.tap('Profit · ex GST');
+  await phone.chooseOption('Year');
+  await phone.tapButtons('Profit · ex GST');
   await captureScreen(page, 'reports-records');
-  await phone.tap('Back', 'Total owed');
+  await phone.tapButtons('Back', 'Total owed');
   await captureScreen(page, 'reports-debtors');
-  await phone.tap('Back', 'See all 21 jobs');
-  await phone.choose('Lowest');
+  await phone.tapButtons('Back', 'See all 21 jobs');
+  await phone.chooseOption('Lowest');
   await captureScreen(page, 'reports-jobs');
 });
 
@@ -50,9 +50,9 @@ test('reports with no records, then with extreme ones', async ({ phone, page }) 
   await openReports(phone);
   await captureScreen(page, 'reports-empty');
   await captureFrom(phone, 'BAS', 'reports-empty-sections');
-  await phone.tap('Income');
+  await phone.tapButtons('Income');
   await captureScreen(page, 'reports-records-empty');
-  await phone.tap('Back');
+  await phone.tapButtons('Back');
 
   await writeRecords(phone, async (context) => {
     const name = 'The Owners Corporation of Strata Plan 48213, Wentworth Point Waterfront';
@@ -64,29 +64,29 @@ test('reports with no records, then with extreme ones', async ({ phone, page }) 
   await phone.setOffline(true);
   await captureFrom(phone, 'Quarter', 'reports-extreme');
   await captureFrom(phone, 'Expenses by category', 'reports-extreme-sections');
-  await phone.tap('Total owed');
+  await phone.tapButtons('Total owed');
   await captureScreen(page, 'reports-debtors-extreme');
 });
 
 test('exports', async ({ phone, page }) => {
   await phone.signInToDemo();
-  await phone.tap('Settings', 'Export');
+  await phone.tapButtons('Settings', 'Export');
   await captureScreen(page, 'export-everything');
-  await phone.tap('Export for your accountant');
+  await phone.tapButtons('Export for your accountant');
   await captureScreen(page, 'export-accountant');
 
   // Holding the request keeps the progress on screen.
   await page.route('**/api/exports/archive*', () => undefined, { times: 1 });
-  await phone.tap('Export ZIP');
+  await phone.tapButtons('Export ZIP');
   await expect(phone.getText('Downloading')).toBeVisible();
   await captureScreen(page, 'export-running');
-  await phone.tap('Cancel');
+  await phone.tapButtons('Cancel');
   await phone.setOffline(true);
   await captureScreen(page, 'export-offline');
-  await phone.tap('Export ZIP');
+  await phone.tapButtons('Export ZIP');
   await captureScreen(page, 'export-failed');
   await phone.setOffline(false);
-  await phone.tap('Try again');
+  await phone.tapButtons('Try again');
   await expect(phone.getText('Your export is ready')).toBeVisible();
   await captureScreen(page, 'export-ready');
 });

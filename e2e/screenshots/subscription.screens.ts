@@ -13,9 +13,9 @@ test('the states of a subscription', async ({ phone, page }) => {
   await setTrialEnd(phone, 2 * DAY_MINUTES);
   await captureState('Free trial: 2 days left', 'today-trial-ending');
   await setTrialEnd(phone, 5 * DAY_MINUTES);
-  await phone.tap('Settings');
+  await phone.tapButtons('Settings');
   await captureState('5 days left', 'settings-trial');
-  await phone.tap('Subscription');
+  await phone.tapButtons('Subscription');
   await captureState('$29.00 a month', 'subscription-trial');
   await setTrialEnd(phone, -1);
   await submitBillingPage(phone, 'Subscribe', 'Subscribe');
@@ -35,40 +35,40 @@ test('a lapse', async ({ phone, page }) => {
   await phone.signInToDemo();
   await expireTrial(phone);
   await captureScreen(page, 'today-lapsed');
-  await phone.tap('On My Way');
+  await phone.tapButtons('On My Way');
   await captureScreen(page, 'subscribe-sheet');
-  await phone.pick('Not now');
-  await phone.tap('Start', 'Complete');
+  await phone.pickSheetRow('Not now');
+  await phone.tapButtons('Start', 'Complete');
   await captureScreen(page, 'complete-lapsed');
-  await phone.pick('Later');
-  await phone.create('Quote');
+  await phone.pickSheetRow('Later');
+  await phone.startRecord('Quote');
   await captureScreen(page, 'subscribe-prompt');
-  await phone.tap('Not now');
+  await phone.tapButtons('Not now');
   await phone.setOffline(true);
-  await phone.create('Job');
+  await phone.startRecord('Job');
   await captureScreen(page, 'subscribe-prompt-offline');
 });
 
 test('a subscription that could not be checked', async ({ phone, page }) => {
   await phone.signInToDemo();
-  await phone.tap('Settings');
+  await phone.tapButtons('Settings');
   await expect(phone.getText("You're subscribed")).toBeVisible();
-  await phone.tap('Back');
+  await phone.tapButtons('Back');
   await stayOffline(phone, 4);
-  await phone.create('Client');
+  await phone.startRecord('Client');
   await captureScreen(page, 'subscription-unverified');
 });
 
 test('deleting the account', async ({ phone, page }) => {
   await phone.signInToDemo();
-  await phone.tap('Settings', 'Delete account');
+  await phone.tapButtons('Settings', 'Delete account');
   await captureScreen(page, 'delete-account');
-  await phone.tap('Delete my account');
+  await phone.tapButtons('Delete my account');
   await captureScreen(page, 'delete-account-confirm');
-  await phone.confirm('Delete for good');
+  await phone.confirmDialog('Delete for good');
   await expect(phone.getText('Your account has been deleted.')).toBeVisible();
   await captureScreen(page, 'delete-account-done');
-  await phone.tap('Continue with Google');
+  await phone.tapButtons('Continue with Google');
   await expect(phone.getText('Your business')).toBeVisible();
   await captureScreen(page, 'delete-account-setup');
 });
@@ -78,17 +78,17 @@ test('a server without billing or SMS', async ({ phone, page, server: { dependen
   Object.assign(dependencies, { subscriptionGateway: null, smsSender: null });
   try {
     await phone.signInToDemo();
-    await phone.tap('Settings', 'Subscription');
+    await phone.tapButtons('Settings', 'Subscription');
     await expect(phone.getText('Subscribing is unavailable')).toBeVisible();
     await captureScreen(page, 'subscription-unavailable');
-    await phone.tap('Back', 'Back', 'On My Way');
+    await phone.tapButtons('Back', 'Back', 'On My Way');
     await expect(phone.getText('Email')).toBeVisible();
     await captureScreen(page, 'on-my-way-without-sms');
-    await phone.pick('Email');
-    await phone.create('Quote');
-    await phone.tap('Priya Raman');
+    await phone.pickSheetRow('Email');
+    await phone.startRecord('Quote');
+    await phone.tapButtons('Priya Raman');
     await phone.addItem({ description: 'Replace the mixer', price: '180' });
-    await phone.tap('Send');
+    await phone.tapButtons('Send');
     await captureScreen(page, 'send-without-sms');
   } finally {
     Object.assign(dependencies, { subscriptionGateway, smsSender });

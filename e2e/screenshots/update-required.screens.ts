@@ -6,10 +6,10 @@ import { captureScreen } from './capture.ts';
 test('an app that is too old', async ({ phone, page }) => {
   await phone.signInToDemo();
   await actAsOldApp(page);
-  await phone.tap('Start');
+  await phone.tapButtons('Start');
   await expect(phone.getText('Update the app to sync')).toBeVisible();
   await captureScreen(page, 'today-update-required');
-  await phone.tap('Update the app to sync');
+  await phone.tapButtons('Update the app to sync');
   await captureScreen(page, 'sync-update-required');
 });
 
@@ -22,7 +22,7 @@ test('signing in on an app that is too old', async ({ phone, page }) => {
 
   await page.unrouteAll();
   await actAsOldApp(page, '**/api/sync/**');
-  await phone.tap('Continue with Google');
+  await phone.tapButtons('Continue with Google');
   await expect(phone.getText('Update Trade Service')).toBeVisible();
   await captureScreen(page, 'first-sync-update-required');
 });

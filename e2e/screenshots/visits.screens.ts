@@ -4,15 +4,15 @@ import { capturePage, captureScreen } from './capture.ts';
 test('On My Way', async ({ phone, page, context }) => {
   await phone.signInToDemo();
   await context.grantPermissions([]);
-  await phone.tap('On My Way');
+  await phone.tapButtons('On My Way');
   await captureScreen(page, 'on-my-way-denied');
   await page.keyboard.press('Escape');
 
   await context.grantPermissions(['geolocation']);
   await context.setGeolocation({ latitude: -33.915, longitude: 151.165 });
-  await phone.tap('On My Way');
+  await phone.tapButtons('On My Way');
   await captureScreen(page, 'on-my-way');
-  await phone.pick('Text message');
+  await phone.pickSheetRow('Text message');
   await expect(phone.getText('On the way')).toBeVisible();
   await captureScreen(page, 'today-on-the-way');
 
@@ -23,20 +23,20 @@ test('On My Way', async ({ phone, page, context }) => {
   await clientPage.reload();
   await expect(clientPage.getByTitle('Their location')).toBeVisible();
   await capturePage(clientPage, 'tracking-no-tiles');
-  await phone.tap('Start');
+  await phone.tapButtons('Start');
   await expect(clientPage.getByText('The location is no longer being shared.')).toBeVisible();
   await capturePage(clientPage, 'tracking-ended');
 
-  await phone.tap('Complete');
+  await phone.tapButtons('Complete');
   await captureScreen(page, 'complete-sheet');
 });
 
 test('a booking', async ({ phone, page }) => {
   await phone.signInToDemo();
-  await phone.tap('Backflow test');
-  await phone.pick('Send confirmation');
+  await phone.tapButtons('Backflow test');
+  await phone.pickSheetRow('Send confirmation');
   await captureScreen(page, 'booking-sheet');
-  await phone.pick('Email');
+  await phone.pickSheetRow('Email');
 
   const clientPage = await phone.openLatestLink();
   await capturePage(clientPage, 'booking');
@@ -51,31 +51,31 @@ test('a booking', async ({ phone, page }) => {
   await clientPage.getByRole('button', { name: 'Keep this time instead' }).click();
   await capturePage(clientPage, 'booking-accepted');
 
-  await phone.tap('Pick another');
+  await phone.tapButtons('Pick another');
   await captureScreen(page, 'move-sheet');
-  await phone.tap('Start: 2:00 pm');
-  await phone.choose('10:00 am');
-  await phone.tap('Move visit');
+  await phone.tapButtons('Start: 2:00 pm');
+  await phone.chooseOption('10:00 am');
+  await phone.tapButtons('Move visit');
   await captureScreen(page, 'visit-moved');
-  await phone.tap('Settings', 'Notifications');
+  await phone.tapButtons('Settings', 'Notifications');
   await captureScreen(page, 'notifications');
 });
 
 test('a series', async ({ phone, page }) => {
   await phone.signInToDemo();
   await phone.openTab('Work');
-  await phone.choose('Jobs');
-  await phone.tap('Grease trap service');
+  await phone.chooseOption('Jobs');
+  await phone.tapButtons('Grease trap service');
   await captureScreen(page, 'job-recurring');
-  await phone.tap('Edit');
+  await phone.tapButtons('Edit');
   await phone.getText(/^Next:/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'job-editor-recurring');
-  await phone.choose('Multi-day');
+  await phone.chooseOption('Multi-day');
   await captureScreen(page, 'job-editor-multi-day');
-  await phone.tap('Cancel');
-  await phone.confirm('Discard');
-  await phone.tap('Corner Café');
-  await phone.choose('Visits');
+  await phone.tapButtons('Cancel');
+  await phone.confirmDialog('Discard');
+  await phone.tapButtons('Corner Café');
+  await phone.chooseOption('Visits');
   await phone.getText('Wed 6 Jan, 8:00 am').scrollIntoViewIfNeeded();
   await captureScreen(page, 'client-visits');
 });
@@ -95,10 +95,10 @@ test('swiping a visit', async ({ phone, page }) => {
 test('monthly billing', async ({ phone, page }) => {
   await phone.signInToDemo();
   await phone.openTab('Money');
-  await phone.tap('Monthly billing');
+  await phone.tapButtons('Monthly billing');
   await captureScreen(page, 'billing');
-  await phone.tap('Send 2 invoices');
-  await phone.confirm('Send');
+  await phone.tapButtons('Send 2 invoices');
+  await phone.confirmDialog('Send');
   await expect(phone.getText('2 of 2 sent')).toBeVisible();
   await captureScreen(page, 'billing-sent');
 });

@@ -29,49 +29,52 @@ async function captureSite(page: Page, name: string): Promise<void> {
 
 test('building a website', async ({ phone, page }) => {
   await phone.setUpBusiness();
-  await phone.tap('Settings', 'Website');
+  await phone.tapButtons('Settings', 'Website');
   await captureScreen(page, 'website-trades');
-  await phone.tap('Electrical');
+  await phone.tapButtons('Electrical');
   await captureScreen(page, 'website-draft');
-  await phone.tap('Headline and about');
-  await phone.fill({ Headline: '' });
-  await phone.tap('Save');
+  await phone.tapButtons('Headline and about');
+  await phone.fillFields({ Headline: '' });
+  await phone.tapButtons('Save');
   await captureScreen(page, 'website-text-invalid');
-  await phone.fill({
+  await phone.fillFields({
     Headline: 'Switchboards, lighting and power points for Illawarra homes, shops and strata buildings',
   });
-  await phone.tap('Save', 'Service areas');
-  await phone.fill({ 'Suburbs, towns or regions': AREAS.join('\n') });
+  await phone.tapButtons('Save', 'Service areas');
+  await phone.fillFields({ 'Suburbs, towns or regions': AREAS.join('\n') });
   await captureScreen(page, 'website-areas');
-  await phone.tap('Save', 'How do I book?');
+  await phone.tapButtons('Save', 'How do I book?');
   await captureScreen(page, 'website-question');
-  await phone.tap('Cancel');
+  await phone.tapButtons('Cancel');
   await phone.getButton('Custom domain').scrollIntoViewIfNeeded();
   await captureScreen(page, 'website-options');
   await phone.setOffline(true);
-  await phone.tap('Back', 'Website', 'Publish');
+  await phone.tapButtons('Back', 'Website', 'Publish');
   await captureScreen(page, 'website-offline');
 });
 
 test('a live website with photos', async ({ phone, page }) => {
   await phone.signInToDemo();
-  await phone.tap('Settings', 'Website');
+  await phone.tapButtons('Settings', 'Website');
   await captureScreen(page, 'website-live');
   const visitorPage = await visitWebsite(phone);
   await captureSite(visitorPage, 'website-logo');
 
-  await phone.tap('Add photo');
-  const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), phone.pick('Choose from gallery')]);
+  await phone.tapButtons('Add photo');
+  const [fileChooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    phone.pickSheetRow('Choose from gallery'),
+  ]);
   const buffers = await Promise.all(range(6).map(drawPhoto));
   await fileChooser.setFiles(buffers.map((buffer) => ({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer })));
   await phone.getButton('View photo 6 of 6').scrollIntoViewIfNeeded();
   await captureScreen(page, 'website-photos');
-  await phone.tap('Publish');
+  await phone.tapButtons('Publish');
   await expect(phone.getButton('Copy link')).toBeVisible();
-  await phone.tap('Change cover');
+  await phone.tapButtons('Change cover');
   await captureScreen(page, 'website-cover');
-  await phone.pick('Photo 2');
-  await phone.tap('Publish');
+  await phone.pickSheetRow('Photo 2');
+  await phone.tapButtons('Publish');
   await expect(phone.getButton('Copy link')).toBeVisible();
   await visitorPage.reload();
   await captureSite(visitorPage, 'website-photos');
@@ -80,23 +83,23 @@ test('a live website with photos', async ({ phone, page }) => {
 test('connecting a custom domain', async ({ phone, page, server }) => {
   const domain = 'www.example.com.au';
   await phone.signInToDemo();
-  await phone.tap('Settings', 'Website', 'Custom domain');
+  await phone.tapButtons('Settings', 'Website', 'Custom domain');
   await captureScreen(page, 'domain-empty');
-  await phone.fill({ Domain: 'harbour plumbing' });
-  await phone.tap('Continue');
+  await phone.fillFields({ Domain: 'harbour plumbing' });
+  await phone.tapButtons('Continue');
   await phone.getText(/^Enter a domain that you own/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'domain-invalid');
-  await phone.fill({ Domain: domain });
-  await phone.tap('Continue');
+  await phone.fillFields({ Domain: domain });
+  await phone.tapButtons('Continue');
   await expect(phone.getText('TXT record')).toBeVisible();
   await captureScreen(page, 'domain-records');
   server.dns.records = [{ type: 'A', hostname: domain, value: '198.51.100.24' }];
-  await phone.tap('Check records');
+  await phone.tapButtons('Check records');
   await expect(phone.getText('Wrong value')).toBeVisible();
   await captureScreen(page, 'domain-failed');
   server.dns.records = [];
   addDnsRecords(server.dns, await getWebsiteByDomain(phone, domain));
-  await phone.tap('Check records');
+  await phone.tapButtons('Check records');
   await expect(phone.getText('Connected')).toBeVisible();
   await captureScreen(page, 'domain-connected');
 });

@@ -10,31 +10,31 @@ test('tabs and search', async ({ phone, page }) => {
     await phone.openTab(tab);
     await captureScreen(page, tab.toLowerCase());
   }
-  await phone.choose('Jobs');
+  await phone.chooseOption('Jobs');
   await captureScreen(page, 'work-jobs');
-  await phone.tap('Search');
+  await phone.tapButtons('Search');
   await captureScreen(page, 'search-empty');
-  await phone.fill({ 'Search everything': 'priya' });
+  await phone.fillFields({ 'Search everything': 'priya' });
   await captureScreen(page, 'search');
-  await phone.fill({ 'Search everything': 'zebra' });
+  await phone.fillFields({ 'Search everything': 'zebra' });
   await captureScreen(page, 'search-no-results');
-  await phone.tap('Cancel', 'Create');
+  await phone.tapButtons('Cancel', 'Create');
   await captureScreen(page, 'create-sheet');
 });
 
 test('a job', async ({ phone, page }) => {
   await phone.signInToDemo();
-  await phone.tap('Backflow test');
+  await phone.tapButtons('Backflow test');
   await captureScreen(page, 'visit-sheet');
   await page.keyboard.press('Escape');
-  await phone.tap('Start');
+  await phone.tapButtons('Start');
   await captureScreen(page, 'today-started');
-  await phone.tap('Hot water replacement');
+  await phone.tapButtons('Hot water replacement');
   await captureScreen(page, 'job');
-  await phone.tap('Complete visit');
-  await phone.pick('Later');
+  await phone.tapButtons('Complete visit');
+  await phone.pickSheetRow('Later');
   await captureScreen(page, 'job-done');
-  await phone.tap('Back', 'Schedule Lena Kovač');
+  await phone.tapButtons('Back', 'Schedule Lena Kovač');
   await captureScreen(page, 'job-editor');
   await page.getByRole('button', { name: /^Date:/ }).click();
   await captureScreen(page, 'date-sheet');
@@ -43,19 +43,19 @@ test('a job', async ({ phone, page }) => {
 test('a client', async ({ phone, page }) => {
   await phone.signInToDemo();
   await phone.openTab('Clients');
-  await phone.tap('Bay Strata');
+  await phone.tapButtons('Bay Strata');
   await captureScreen(page, 'client');
-  await phone.choose('Invoices');
+  await phone.chooseOption('Invoices');
   await phone.getText('Annual valve service').scrollIntoViewIfNeeded();
   await captureScreen(page, 'client-history');
-  await phone.tap('12 Evans St, Rozelle');
+  await phone.tapButtons('12 Evans St, Rozelle');
   await captureScreen(page, 'location-editor');
-  await phone.tap('Cancel', 'Edit');
+  await phone.tapButtons('Cancel', 'Edit');
   await captureScreen(page, 'client-editor');
-  await phone.tap('Cancel', 'More');
-  await phone.pick('Delete client');
+  await phone.tapButtons('Cancel', 'More');
+  await phone.pickSheetRow('Delete client');
   await captureScreen(page, 'client-delete-blocked');
-  await phone.confirm('Archive');
+  await phone.confirmDialog('Archive');
   await captureScreen(page, 'client-archived');
 });
 

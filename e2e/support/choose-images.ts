@@ -13,7 +13,7 @@ export async function chooseImages(
 
 /** Taps `buttonName`, which opens the camera, and photographs a receipt for $70.40. */
 export async function scanSampleReceipt(phone: PhoneDriver, buttonName: string): Promise<void> {
-  await chooseImages(phone, [await renderReceipt(SAMPLE_RECEIPT)], () => phone.tap(buttonName));
+  await chooseImages(phone, [await renderReceipt(SAMPLE_RECEIPT)], () => phone.tapButtons(buttonName));
   await phone.getText('Read from your receipt. Check before saving.').waitFor();
 }
 

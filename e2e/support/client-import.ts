@@ -15,12 +15,12 @@ export const SAMPLE_CSV = [
 
 export async function openImport(phone: PhoneDriver, source: 'From your contacts' | 'From a CSV file'): Promise<void> {
   await phone.openTab('Clients');
-  await phone.tap('Import clients');
-  await phone.pick(source);
+  await phone.tapButtons('Import clients');
+  await phone.pickSheetRow(source);
 }
 
 export async function chooseCsv(phone: PhoneDriver, text: string, buttonLabel = 'Choose a file'): Promise<void> {
   const fileChooser = phone.page.waitForEvent('filechooser');
-  await phone.tap(buttonLabel);
+  await phone.tapButtons(buttonLabel);
   await (await fileChooser).setFiles({ name: 'customers.csv', mimeType: 'text/csv', buffer: Buffer.from(text) });
 }

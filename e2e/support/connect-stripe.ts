@@ -3,7 +3,7 @@ import type { PhoneDriver } from './phone-driver.ts';
 
 /** From the Integrations screen, opens the fake Stripe's onboarding form and submits it with `choice`. */
 export async function submitOnboarding(phone: PhoneDriver, button: string, choice: string): Promise<Page> {
-  const [stripePage] = await Promise.all([phone.page.context().waitForEvent('page'), phone.tap(button)]);
+  const [stripePage] = await Promise.all([phone.page.context().waitForEvent('page'), phone.tapButtons(button)]);
   await stripePage.getByRole('button', { name: choice }).click();
   await expect(stripePage.getByRole('link', { name: 'Back to the app' })).toBeVisible();
   return stripePage;
@@ -11,8 +11,8 @@ export async function submitOnboarding(phone: PhoneDriver, button: string, choic
 
 /** Connects Stripe from Today, and returns there. */
 export async function connectStripe(phone: PhoneDriver): Promise<void> {
-  await phone.tap('Settings', 'Integrations');
+  await phone.tapButtons('Settings', 'Integrations');
   await (await submitOnboarding(phone, 'Connect Stripe', 'Finish setup')).close();
   await expect(phone.getText('Connected')).toBeVisible();
-  await phone.tap('Back', 'Back');
+  await phone.tapButtons('Back', 'Back');
 }

@@ -11,6 +11,6 @@ export async function crashScreen(phone: PhoneDriver): Promise<void> {
     });
   });
   await phone.signInToDemo();
-  await phone.tap('Settings', 'Notifications');
+  await phone.tapButtons('Settings', 'Notifications');
   await expect(phone.getText('Something went wrong')).toBeVisible();
 }

@@ -19,29 +19,29 @@ export async function drawSignature({ page }: PhoneDriver): Promise<void> {
 }
 
 export async function addPhotos(phone: PhoneDriver, fieldLabel: string, photos: Buffer[]): Promise<void> {
-  await phone.tap(`Add to ${fieldLabel}`);
+  await phone.tapButtons(`Add to ${fieldLabel}`);
   const chooser = phone.page.waitForEvent('filechooser');
-  await phone.pick('Choose from gallery');
+  await phone.pickSheetRow('Choose from gallery');
   await (await chooser).setFiles(photos.map((buffer) => ({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer })));
   await expect(phone.getButton(`View photo ${photos.length} of ${photos.length}`)).toBeVisible();
 }
 
 export async function completeForm(phone: PhoneDriver): Promise<void> {
-  await phone.tap('Complete form');
-  await phone.confirm('Complete');
+  await phone.tapButtons('Complete form');
+  await phone.confirmDialog('Complete');
   await expect(phone.getButton('Email report')).toBeVisible();
 }
 
 export async function openJob(phone: PhoneDriver, title: string): Promise<void> {
   await phone.openTab('Work');
-  await phone.choose('Jobs');
-  await phone.tap(title);
+  await phone.chooseOption('Jobs');
+  await phone.tapButtons(title);
 }
 
 export async function makeTemplateDefault(phone: PhoneDriver, name: string): Promise<void> {
-  await phone.tap('Settings', 'Forms', name);
+  await phone.tapButtons('Settings', 'Forms', name);
   await phone.getLabelled('Default for new jobs').click();
-  await phone.tap('Save form');
+  await phone.tapButtons('Save form');
   await expect(phone.getText('Default')).toBeVisible();
-  await phone.tap('Back', 'Back');
+  await phone.tapButtons('Back', 'Back');
 }

@@ -19,5 +19,5 @@ export async function signInWithRecords(
 
 export async function openProjects(phone: PhoneDriver): Promise<void> {
   await phone.openTab('Work');
-  await phone.choose('Projects');
+  await phone.chooseOption('Projects');
 }

@@ -44,11 +44,11 @@ export class PhoneDriver {
   }
 
   /** Taps each button in turn. */
-  async tap(...names: string[]): Promise<void> {
+  async tapButtons(...names: string[]): Promise<void> {
     for (const name of names) await this.getButton(name).click();
   }
 
-  async choose(option: string): Promise<void> {
+  async chooseOption(option: string): Promise<void> {
     await this.getTopmost(this.page.getByRole('radio', { name: option, exact: true })).click();
   }
 
@@ -56,16 +56,16 @@ export class PhoneDriver {
     await this.page.getByRole('tab', { name }).click();
   }
 
-  async fill(valuesByLabel: Record<string, string>): Promise<void> {
+  async fillFields(valuesByLabel: Record<string, string>): Promise<void> {
     for (const [label, value] of Object.entries(valuesByLabel)) await this.getLabelled(label).fill(value);
   }
 
-  async confirm(label: string): Promise<void> {
+  async confirmDialog(label: string): Promise<void> {
     await this.page.getByRole('alertdialog').getByRole('button', { name: label, exact: true }).click();
   }
 
   /** Picks a row of the open sheet, and waits for that sheet to close. */
-  async pick(name: string): Promise<void> {
+  async pickSheetRow(name: string): Promise<void> {
     const row = this.page.locator('dialog[open]:not([role=alertdialog])').getByText(name, { exact: true }).last();
     const element = await row.elementHandle();
     await row.click();
@@ -74,22 +74,22 @@ export class PhoneDriver {
 
   /** Starts and completes the visit on Today's card, and leaves the bill for later. */
   async completeNextVisit(): Promise<void> {
-    await this.tap('Start', 'Complete');
-    await this.pick('Later');
+    await this.tapButtons('Start', 'Complete');
+    await this.pickSheetRow('Later');
   }
 
-  async create(kind: 'Quote' | 'Job' | 'Invoice' | 'Client'): Promise<void> {
-    await this.tap('Create');
-    await this.pick(kind);
+  async startRecord(kind: 'Quote' | 'Job' | 'Invoice' | 'Client'): Promise<void> {
+    await this.tapButtons('Create');
+    await this.pickSheetRow(kind);
   }
 
-  async open(): Promise<void> {
+  async openApp(): Promise<void> {
     await this.page.goto(`${this.server.url}/?account=${this.accountName}`);
   }
 
   async signIn(): Promise<void> {
-    await this.open();
-    await this.tap('Continue with Google');
+    await this.openApp();
+    await this.tapButtons('Continue with Google');
   }
 
   async signInToDemo(): Promise<void> {
@@ -100,26 +100,26 @@ export class PhoneDriver {
 
   async setUpBusiness({ isGstRegistered = true } = {}): Promise<void> {
     await this.signIn();
-    await this.fill({ 'Business name': 'Sunny Sparks', ABN: '51 824 753 556' });
-    if (!isGstRegistered) await this.choose('No');
-    await this.tap('Continue');
-    await this.fill({ Phone: '0491 570 006' });
-    await this.tap('Start 7-day free trial');
+    await this.fillFields({ 'Business name': 'Sunny Sparks', ABN: '51 824 753 556' });
+    if (!isGstRegistered) await this.chooseOption('No');
+    await this.tapButtons('Continue');
+    await this.fillFields({ Phone: '0491 570 006' });
+    await this.tapButtons('Start 7-day free trial');
     await expect(this.getText('No visits today')).toBeVisible();
   }
 
   async addItem({ description, qty = '1', price, options = [] }: ItemInput): Promise<void> {
-    await this.tap('Add item');
-    await this.fill({ Description: description, Quantity: qty });
+    await this.tapButtons('Add item');
+    await this.fillFields({ Description: description, Quantity: qty });
     await this.page.getByLabel(/^Price( |$)/).fill(price);
-    for (const option of options) await this.choose(option);
-    await this.tap('Save item');
+    for (const option of options) await this.chooseOption(option);
+    await this.tapButtons('Save item');
     await expect(this.getLabelled('Description')).toBeHidden();
   }
 
-  async send(channel: 'Email' | 'Text message' | 'Share PDF'): Promise<void> {
-    await this.tap('Send');
-    await this.pick(channel);
+  async sendDocument(channel: 'Email' | 'Text message' | 'Share PDF'): Promise<void> {
+    await this.tapButtons('Send');
+    await this.pickSheetRow(channel);
   }
 
   async setOffline(isOffline: boolean): Promise<void> {

@@ -7,7 +7,7 @@ export async function recordRejectedPayment(phone: PhoneDriver): Promise<void> {
   const { dependencies } = phone.server;
   await phone.setOffline(true);
   await phone.openTab('Money');
-  await phone.tap('Mia Chen', 'Record payment', 'Save payment', 'Back');
+  await phone.tapButtons('Mia Chen', 'Record payment', 'Save payment', 'Back');
 
   const { businessId, invoiceId } = await dependencies.database
     .selectFrom('invoices')

@@ -27,7 +27,7 @@ export async function expireTrial(phone: PhoneDriver): Promise<void> {
 
 /** Taps `button`, which opens one of the fake Stripe's pages, and submits that page with `choice`. */
 export async function submitBillingPage(phone: PhoneDriver, button: string, choice: string): Promise<void> {
-  const [stripePage] = await Promise.all([phone.page.context().waitForEvent('page'), phone.tap(button)]);
+  const [stripePage] = await Promise.all([phone.page.context().waitForEvent('page'), phone.tapButtons(button)]);
   await stripePage.getByRole('button', { name: choice, exact: true }).click();
   await expect(stripePage.getByRole('link', { name: 'Back to the app' })).toBeVisible();
   await stripePage.close();

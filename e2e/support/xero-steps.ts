@@ -10,7 +10,7 @@ export function resetXero({ server }: PhoneDriver, name = 'Harbour Plumbing Pty 
 
 /** Taps `button`, submits the fake Xero's consent page with `choice`, and returns the page that follows. */
 export async function submitConsent(phone: PhoneDriver, button: string, choice = 'Allow all'): Promise<Page> {
-  const [xeroPage] = await Promise.all([phone.page.context().waitForEvent('page'), phone.tap(button)]);
+  const [xeroPage] = await Promise.all([phone.page.context().waitForEvent('page'), phone.tapButtons(button)]);
   await xeroPage.getByRole('button', { name: choice }).click();
   await expect(xeroPage.getByRole('link', { name: 'Back to the app' })).toBeVisible();
   return xeroPage;
@@ -18,34 +18,34 @@ export async function submitConsent(phone: PhoneDriver, button: string, choice =
 
 /** Connects Xero from Today with the suggested settings, and returns there. */
 export async function connectXero(phone: PhoneDriver, { startDateShortcut = '' } = {}): Promise<void> {
-  await phone.tap('Settings', 'Integrations');
+  await phone.tapButtons('Settings', 'Integrations');
   await (await submitConsent(phone, 'Connect Xero')).close();
-  await phone.tap('Set up Xero');
+  await phone.tapButtons('Set up Xero');
   if (startDateShortcut) {
-    await phone.tap('Sync from');
-    await phone.pick(startDateShortcut);
+    await phone.tapButtons('Sync from');
+    await phone.pickSheetRow(startDateShortcut);
   }
-  await phone.tap('Start syncing');
+  await phone.tapButtons('Start syncing');
   await expect(phone.getText('Up to date')).toBeVisible();
-  await phone.tap('Back', 'Back');
+  await phone.tapButtons('Back', 'Back');
 }
 
 /** From Today, opens the sync log and taps Sync now. */
 export async function syncNow(phone: PhoneDriver): Promise<void> {
-  await phone.tap('Settings', 'Integrations', 'Sync log and settings');
+  await phone.tapButtons('Settings', 'Integrations', 'Sync log and settings');
   await tapSyncNow(phone);
 }
 
 export async function tapSyncNow(phone: PhoneDriver): Promise<void> {
-  await Promise.all([phone.page.waitForResponse('**/api/xero/sync'), phone.tap('Sync now')]);
+  await Promise.all([phone.page.waitForResponse('**/api/xero/sync'), phone.tapButtons('Sync now')]);
   await expect(phone.getButton('Sync now')).toBeEnabled();
 }
 
 /** From Today, texts Ana Silva an invoice for 1.5 × $10.03 plus GST, and stays on it. */
 export async function sendInvoice(phone: PhoneDriver): Promise<void> {
-  await phone.create('Invoice');
-  await phone.tap('Ana Silva');
+  await phone.startRecord('Invoice');
+  await phone.tapButtons('Ana Silva');
   await phone.addItem({ description: 'Copper pipe', qty: '1.5', price: '10.03' });
-  await phone.send('Text message');
+  await phone.sendDocument('Text message');
   await expect(phone.getButton('Record payment')).toBeVisible();
 }

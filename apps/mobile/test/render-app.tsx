@@ -113,21 +113,21 @@ export async function renderDemoApp(device = createTestDevice()): Promise<TestDe
     signal: new AbortController().signal,
   });
   await renderApp(device);
-  await press('Continue with Google');
+  await pressByText('Continue with Google');
   await screen.findByText('Needs you');
   return device;
 }
 
 /** Presses each control in turn, by its text. The last match is the one on top. */
-export async function press(...texts: string[]): Promise<void> {
+export async function pressByText(...texts: string[]): Promise<void> {
   for (const text of texts) await pressLast(await screen.findAllByText(text));
 }
 
-export async function pressLabelled(label: string): Promise<void> {
+export async function pressByLabel(label: string): Promise<void> {
   await pressLast(await screen.findAllByLabelText(label));
 }
 
-export async function fill(valuesByLabel: Record<string, string>): Promise<void> {
+export async function fillFields(valuesByLabel: Record<string, string>): Promise<void> {
   for (const [label, value] of Object.entries(valuesByLabel))
     await fireEvent.changeText(await screen.findByLabelText(label), value);
 }

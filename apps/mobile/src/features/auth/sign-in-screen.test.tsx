@@ -1,8 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import {
   createTestDevice,
-  press,
-  pressLabelled,
+  pressByText,
+  pressByLabel,
   renderApp,
   renderDemoApp,
   type TestDevice,
@@ -23,10 +23,10 @@ test.each([
   ['is refused by the server', () => Promise.resolve({ idToken: 'forged' }), /We couldn't sign you in/],
 ])('a sign-in that %s stays on the screen and can be retried', async (_name, signIn, message) => {
   await renderApp(createDeviceWhoseFirstSignIn(signIn));
-  await press('Continue with Google');
+  await pressByText('Continue with Google');
   await screen.findByText(message);
 
-  await press('Continue with Google');
+  await pressByText('Continue with Google');
 
   expect(await screen.findByText('Your business')).toBeOnTheScreen();
 });
@@ -34,11 +34,11 @@ test.each([
 test('signing out with unsynced work warns first', async () => {
   const device = await renderDemoApp();
   await act(() => device.setOnline(false));
-  await press('Start');
+  await pressByText('Start');
   await screen.findByText('1 change will sync');
 
-  await pressLabelled('Settings');
-  await press('Sign out');
+  await pressByLabel('Settings');
+  await pressByText('Sign out');
 
   await screen.findByText('Continue with Google');
   expect(device.services.feedback.confirm).toHaveBeenCalledWith(
@@ -54,11 +54,11 @@ test('an expired sign-in keeps unsynced work', async () => {
     fetch(url, isExpired ? { ...options, headers: { ...options.headers, authorization: 'Bearer expired' } } : options);
   await renderDemoApp(device);
   isExpired = true;
-  await press('Start');
+  await pressByText('Start');
   await screen.findByText(/Your sign-in has expired/);
   isExpired = false;
 
-  await press('Continue with Google');
+  await pressByText('Continue with Google');
 
   expect(await screen.findByText('In progress')).toBeOnTheScreen();
 });

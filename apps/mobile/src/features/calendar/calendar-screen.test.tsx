@@ -2,7 +2,13 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 // Installs the gesture and animation mocks, which must precede the gesture library's first import.
 import 'expo-router/testing-library';
 import { createGestureController } from 'react-native-gesture-handler/jest-utils';
-import { createTestDevice, press, pressLabelled, renderDemoApp, type TestDevice } from '../../../test/render-app.tsx';
+import {
+  createTestDevice,
+  pressByText,
+  pressByLabel,
+  renderDemoApp,
+  type TestDevice,
+} from '../../../test/render-app.tsx';
 
 /** The grid grows with the text, and React Native's Jest preset has a font scale of 2. */
 const HOUR_HEIGHT = 128;
@@ -23,7 +29,7 @@ beforeEach(async () => {
     };
   };
   await renderDemoApp(device);
-  await press('Calendar');
+  await pressByText('Calendar');
   await screen.findByLabelText(/^Backflow test, .*1:45 pm – 2:45 pm/);
 });
 
@@ -49,49 +55,49 @@ test('pressing a visit opens its job', async () => {
 });
 
 test('the next day shows its own visits', async () => {
-  await pressLabelled('Next day');
+  await pressByLabel('Next day');
 
   expect(await screen.findByLabelText(/^Grease trap service, .*Wed 13 Jan/)).toBeOnTheScreen();
 });
 
 test('a free day says how to add a job', async () => {
-  await pressLabelled('Sunday 17 January, 0 visits');
+  await pressByLabel('Sunday 17 January, 0 visits');
 
   expect(await screen.findByText('Tap a time to add a job.')).toBeOnTheScreen();
 });
 
 test('Today returns from another day', async () => {
-  await pressLabelled('Next day');
+  await pressByLabel('Next day');
 
-  await pressLabelled('Go to today');
+  await pressByLabel('Go to today');
 
   expect(await screen.findByText('Tue 12 Jan')).toBeOnTheScreen();
 });
 
 test('a date of the week view opens that day', async () => {
-  await press('Week');
+  await pressByText('Week');
 
-  await pressLabelled('Wednesday 13 January, 3 visits');
+  await pressByLabel('Wednesday 13 January, 3 visits');
 
   expect(await screen.findByText('Wed 13 Jan')).toBeOnTheScreen();
 });
 
 test('a date of the month view lists its visits', async () => {
-  await press('Month');
+  await pressByText('Month');
 
-  await pressLabelled('Wednesday 27 January, 1 visit');
+  await pressByLabel('Wednesday 27 January, 1 visit');
 
   expect(await screen.findByText('Grease trap service')).toBeOnTheScreen();
 });
 
 test('Try again loads a week that failed to load', async () => {
-  await press('Week');
+  await pressByText('Week');
   isDatabaseFailing = true;
-  await pressLabelled('Next week');
+  await pressByLabel('Next week');
   await screen.findByText("This didn't load");
   isDatabaseFailing = false;
 
-  await press('Try again');
+  await pressByText('Try again');
 
   expect(await screen.findByLabelText(/^Grease trap service, .*Wed 20 Jan/)).toBeOnTheScreen();
 });
@@ -133,7 +139,7 @@ test('a done visit has no Move button', () => {
 });
 
 test('Move day counts only the unfinished visits', async () => {
-  await press('Move day');
+  await pressByText('Move day');
 
   expect(await screen.findByText('Move 3 visits')).toBeOnTheScreen();
 });

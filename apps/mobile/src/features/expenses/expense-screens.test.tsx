@@ -2,9 +2,9 @@ import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import {
   createTestDevice,
-  fill,
-  press,
-  pressLabelled,
+  fillFields,
+  pressByText,
+  pressByLabel,
   renderDemoApp,
   type TestDevice,
 } from '../../../test/render-app.tsx';
@@ -19,10 +19,10 @@ function renderWithCamera(recognizeText: () => Promise<string[]>): Promise<TestD
 }
 
 async function openJob(): Promise<void> {
-  await pressLabelled('Search');
-  await fill({ 'Search everything': 'Backflow' });
+  await pressByLabel('Search');
+  await fillFields({ 'Search everything': 'Backflow' });
   await screen.findByText('Jobs');
-  await press('Backflow test');
+  await pressByText('Backflow test');
 }
 
 test("a scanned receipt takes its supplier's last category", async () => {
@@ -38,7 +38,7 @@ test('an amount typed while the receipt is being read is kept', async () => {
   await renderWithCamera(() => recognition.promise);
   await act(() => router.push('/expenses/new?scan=true'));
   await screen.findByText('Reading your receipt…');
-  await fill({ Amount: '55' });
+  await fillFields({ Amount: '55' });
 
   await act(() => recognition.resolve(RECEIPT_LINES));
 
@@ -61,19 +61,19 @@ test('Cancel asks before discarding a scanned receipt', async () => {
   await act(() => router.push('/expenses/new?scan=true'));
   await screen.findByText("We couldn't read this one. Type the details in.");
 
-  await press('Cancel');
+  await pressByText('Cancel');
 
   expect(services.feedback.confirm).toHaveBeenCalledWith(expect.objectContaining({ title: 'Discard your changes?' }));
 });
 
 test("an edited expense's GST follows its new amount", async () => {
   await renderDemoApp();
-  await pressLabelled('Search');
-  await fill({ 'Search everything': 'Southern' });
-  await press('Southern Mobile', 'Edit');
+  await pressByLabel('Search');
+  await fillFields({ 'Search everything': 'Southern' });
+  await pressByText('Southern Mobile', 'Edit');
 
-  await fill({ Amount: '77' });
-  await press('Save expense');
+  await fillFields({ Amount: '77' });
+  await pressByText('Save expense');
 
   expect(await screen.findByLabelText('GST $7.00')).toBeOnTheScreen();
 });
@@ -82,9 +82,9 @@ test('a new note shows on its job with its date', async () => {
   await renderDemoApp();
   await openJob();
 
-  await press('Add note');
-  await fill({ Note: 'Valve passed at 35 kPa' });
-  await press('Save note');
+  await pressByText('Add note');
+  await fillFields({ Note: 'Valve passed at 35 kPa' });
+  await pressByText('Save note');
 
   expect(await screen.findByRole('button', { name: /Tue 12 Jan, 9:00 am\s*Valve passed at 35 kPa/ })).toBeOnTheScreen();
 });

@@ -2,37 +2,37 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 // Installs the gesture and animation mocks, which must precede the gesture library's first import.
 import 'expo-router/testing-library';
 import { createGestureController } from 'react-native-gesture-handler/jest-utils';
-import { fill, press, pressLabelled, renderDemoApp } from '../../../test/render-app.tsx';
+import { fillFields, pressByText, pressByLabel, renderDemoApp } from '../../../test/render-app.tsx';
 
 beforeEach(() => renderDemoApp());
 
 test('a new form appears in Settings with its default badge', async () => {
-  await pressLabelled('Settings');
-  await press('Forms', 'New form');
+  await pressByLabel('Settings');
+  await pressByText('Forms', 'New form');
 
-  await fill({ Name: 'Backflow test report' });
+  await fillFields({ Name: 'Backflow test report' });
   await fireEvent(screen.getByLabelText('Default for new jobs'), 'valueChange', true);
-  await press('Add field');
-  await fill({ 'Question or label': 'Pressure (kPa)' });
-  await press('Number', 'Save field');
+  await pressByText('Add field');
+  await fillFields({ 'Question or label': 'Pressure (kPa)' });
+  await pressByText('Number', 'Save field');
   await screen.findByText('Pressure (kPa)');
-  await press('Save form');
+  await pressByText('Save form');
 
   expect(await screen.findByText('1 field')).toBeOnTheScreen();
   expect(screen.getByText('Default')).toBeOnTheScreen();
 });
 
 test('completing a form names the required fields that have no answer', async () => {
-  await press('Hot water replacement', 'Completion sign-off', 'No');
+  await pressByText('Hot water replacement', 'Completion sign-off', 'No');
   await screen.findByText('1 of 7 answered');
 
-  await press('Complete form');
+  await pressByText('Complete form');
 
   expect(await screen.findByText('Still to answer: Client’s signature')).toBeOnTheScreen();
 });
 
 test('a stray touch is refused as a signature', async () => {
-  await press('Hot water replacement', 'Completion sign-off', 'Tap to sign');
+  await pressByText('Hot water replacement', 'Completion sign-off', 'Tap to sign');
   const gesture = createGestureController('sign');
   await act(() => {
     gesture.begin({ x: 20, y: 20 });
@@ -41,14 +41,14 @@ test('a stray touch is refused as a signature', async () => {
     gesture.end();
   });
 
-  await press('Save signature');
+  await pressByText('Save signature');
 
   expect(await screen.findByText('Sign in the box first.')).toBeOnTheScreen();
   expect(screen.getByText('Clear')).toBeOnTheScreen();
 });
 
 test('a completed form has no inputs', async () => {
-  await press('Hot water replacement', 'Site safety check');
+  await pressByText('Hot water replacement', 'Site safety check');
 
   expect(await screen.findByText('Old unit is heavy. Use the trolley on the steps.')).toBeOnTheScreen();
   expect(screen.queryAllByRole('checkbox')).toEqual([]);

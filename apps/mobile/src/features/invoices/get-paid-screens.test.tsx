@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { fill, press, pressLabelled, renderDemoApp } from '../../../test/render-app.tsx';
+import { fillFields, pressByText, pressByLabel, renderDemoApp } from '../../../test/render-app.tsx';
 
 /** Opens a route below the current record's. A menu row would wait for the native sheet, which never closes here. */
 async function openSubpage(name: string): Promise<void> {
@@ -11,65 +11,65 @@ async function openSubpage(name: string): Promise<void> {
 beforeEach(() => renderDemoApp());
 
 test('a new saved item appears in the price book', async () => {
-  await pressLabelled('Settings');
-  await press('Price book', 'New saved item');
+  await pressByLabel('Settings');
+  await pressByText('Price book', 'New saved item');
 
-  await fill({ Description: 'Camera inspection', 'Price ex GST': '275' });
-  await press('Save item');
+  await fillFields({ Description: 'Camera inspection', 'Price ex GST': '275' });
+  await pressByText('Save item');
 
   expect(await screen.findByText('$275.00 ex GST')).toBeOnTheScreen();
 });
 
 test('picking a suggestion while typing a description fills in its price', async () => {
-  await press('Send quote to Sam O’Brien', 'Add item');
+  await pressByText('Send quote to Sam O’Brien', 'Add item');
 
-  await fill({ Description: 'temper' });
-  await press('Tempering valve');
+  await fillFields({ Description: 'temper' });
+  await pressByText('Tempering valve');
 
   expect(await screen.findByDisplayValue('95.00')).toBeOnTheScreen();
 });
 
 test('an item can be saved to the price book from a quote', async () => {
-  await press('Send quote to Sam O’Brien', 'Pipe and fittings');
+  await pressByText('Send quote to Sam O’Brien', 'Pipe and fittings');
   await fireEvent(await screen.findByLabelText('Save to price book'), 'valueChange', true);
-  await press('Save item');
+  await pressByText('Save item');
 
-  await fill({ 'Search saved items': 'fittings' });
+  await fillFields({ 'Search saved items': 'fittings' });
 
   expect(await screen.findByText('$640.00 ex GST · Material')).toBeOnTheScreen();
 });
 
 test('moving a line up changes the order', async () => {
-  await press('Send quote to Sam O’Brien', 'Reorder');
+  await pressByText('Send quote to Sam O’Brien', 'Reorder');
 
-  await pressLabelled('Move Pipe and fittings up');
+  await pressByLabel('Move Pipe and fittings up');
 
   expect(await screen.findByLabelText('Move Labour up')).toBeOnTheScreen();
 });
 
 test('the Integrations screen offers to connect Stripe', async () => {
-  await pressLabelled('Settings');
+  await pressByLabel('Settings');
 
-  await press('Integrations');
+  await pressByText('Integrations');
 
   expect(await screen.findByText('Connect Stripe')).toBeOnTheScreen();
 });
 
 test("a deposit is a percentage of the job's total", async () => {
-  await press('Work', 'Jobs', 'Backflow test');
+  await pressByText('Work', 'Jobs', 'Backflow test');
   await openSubpage('deposit');
 
-  await fill({ 'Percentage of the job': '25' });
+  await fillFields({ 'Percentage of the job': '25' });
 
   expect(await screen.findByLabelText('This invoice $44.00')).toBeOnTheScreen();
 });
 
 test('an adjustment above the invoice is refused beside its field', async () => {
-  await press('Money', 'Part paid');
+  await pressByText('Money', 'Part paid');
   await openSubpage('adjustment');
 
-  await fill({ 'Amount off inc GST': '4000', Reason: 'Pump returned' });
-  await press('Issue adjustment note');
+  await fillFields({ 'Amount off inc GST': '4000', Reason: 'Pump returned' });
+  await pressByText('Issue adjustment note');
 
   expect(await screen.findByText("You can't take off more than you invoiced.")).toBeOnTheScreen();
 });

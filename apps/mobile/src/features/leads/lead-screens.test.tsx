@@ -2,7 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { Linking } from 'react-native';
 import { createFakeContacts } from '../../../../../dev/fakes/device/fake-contacts.ts';
-import { createTestDevice, press, renderDemoApp } from '../../../test/render-app.tsx';
+import { createTestDevice, pressByText, renderDemoApp } from '../../../test/render-app.tsx';
 import type { PickedFile } from '../../services/file-picker.ts';
 
 function buildFile(text: string, byteCount = text.length): PickedFile {
@@ -13,7 +13,7 @@ test('calling a new lead opens the dialler and marks it contacted', async () => 
   const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue();
   await renderDemoApp();
 
-  await press('New lead: Jack Wu', 'Call');
+  await pressByText('New lead: Jack Wu', 'Call');
 
   expect(await screen.findByLabelText('Status: Contacted')).toBeOnTheScreen();
   expect(openUrl).toHaveBeenCalledWith('tel:+61491572665');
@@ -26,7 +26,7 @@ test('denied access to contacts leads to Settings', async () => {
   await renderDemoApp(device);
   await act(() => router.push('/clients/import/contacts'));
 
-  await press('Continue', 'Open Settings');
+  await pressByText('Continue', 'Open Settings');
 
   expect(openSettings).toHaveBeenCalled();
 });
@@ -38,7 +38,7 @@ test('a file over 10 MB is refused without being read', async () => {
   await renderDemoApp(device);
   await act(() => router.push('/clients/import/csv'));
 
-  await press('Choose a file');
+  await pressByText('Choose a file');
 
   expect(await screen.findByText(/bigger than 10 MB/)).toBeOnTheScreen();
   expect(file.readBytes).not.toHaveBeenCalled();
@@ -56,7 +56,7 @@ test('an import that loses its connection can be finished', async () => {
   await renderDemoApp(device);
   await act(() => router.push('/clients/import/csv'));
 
-  await press('Choose a file', 'Import 1 client', 'Import the rest');
+  await pressByText('Choose a file', 'Import 1 client', 'Import the rest');
 
   await waitFor(() => expect(feedback.showToast).toHaveBeenLastCalledWith('1 client imported', 'success'));
 });

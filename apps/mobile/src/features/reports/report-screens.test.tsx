@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { createTestDevice, press, pressLabelled, renderDemoApp } from '../../../test/render-app.tsx';
+import { createTestDevice, pressByText, pressByLabel, renderDemoApp } from '../../../test/render-app.tsx';
 import type { FileDownload } from '../../services/file-transfer.ts';
 
 /** Opens Export on a phone whose download is halfway, and finishes when `finish` is called. */
@@ -12,15 +12,15 @@ async function startExport() {
       new Promise((finish) => resolveStarted({ download, finish }));
   });
   await renderDemoApp(device);
-  await pressLabelled('Settings');
-  await press('Export', 'Export everything');
+  await pressByLabel('Settings');
+  await pressByText('Export', 'Export everything');
   await screen.findByText('Downloading');
   return { device, ...(await started) };
 }
 
 test('a figure opens the records behind it', async () => {
   await renderDemoApp();
-  await press('Money', 'Reports', 'Year', 'GST on sales');
+  await pressByText('Money', 'Reports', 'Year', 'GST on sales');
 
   expect(await screen.findByText('1A · Jul 2026 – Jun 2027')).toBeOnTheScreen();
   expect(await screen.findAllByText(/INV-\d+ · Payment$/)).not.toEqual([]);
@@ -28,7 +28,7 @@ test('a figure opens the records behind it', async () => {
 
 test('a link to overdue invoices leaves Reports', async () => {
   await renderDemoApp();
-  await press('Money', 'Reports');
+  await pressByText('Money', 'Reports');
   await screen.findByText('Who owes you');
 
   await act(() => router.navigate('/money?status=overdue'));
@@ -47,7 +47,7 @@ test('a finished export opens the share sheet', async () => {
 test('Cancel aborts the download', async () => {
   const { download } = await startExport();
 
-  await press('Cancel');
+  await pressByText('Cancel');
 
   expect(download.signal.aborted).toBe(true);
 });

@@ -6,7 +6,7 @@ import { range } from 'es-toolkit/math';
 // Installs the gesture and animation mocks, which must precede the gesture library's first import.
 import 'expo-router/testing-library';
 import { createGestureController } from 'react-native-gesture-handler/jest-utils';
-import { createTestDevice, fill, press, renderDemoApp } from '../../../test/render-app.tsx';
+import { createTestDevice, fillFields, pressByText, renderDemoApp } from '../../../test/render-app.tsx';
 import { parseJsonText } from '../../database/json-text.ts';
 import { openLocalDatabase, type LocalDatabase } from '../../database/local-database.ts';
 import { upsertRows } from '../../database/synced-rows.ts';
@@ -55,7 +55,7 @@ async function openQuoteOf100Lines(): Promise<void> {
     'quotes',
     drafts.map(({ data }) => ({ ...parseJsonText(data), items })),
   );
-  await press('Send quote to Sam O’Brien');
+  await pressByText('Send quote to Sam O’Brien');
   await screen.findByText('Line 100');
 }
 
@@ -63,7 +63,7 @@ test('a keystroke in the title of a 100-line quote renders no line', async () =>
   await openQuoteOf100Lines();
   const listRendered = trackRenders(screen.getAllByText(/^Line \d+$/));
 
-  await fill({ Title: 'B' });
+  await fillFields({ Title: 'B' });
 
   expect(screen.getByDisplayValue('B')).toBeOnTheScreen();
   expect(listRendered()).toEqual([]);
@@ -73,16 +73,16 @@ test('editing one of 100 lines renders that line and the totals', async () => {
   await openQuoteOf100Lines();
   const listRendered = trackRenders(screen.getAllByText(/^Line \d+$/));
 
-  await press('Line 50');
-  await fill({ Quantity: '2' });
-  await press('Save item');
+  await pressByText('Line 50');
+  await fillFields({ Quantity: '2' });
+  await pressByText('Save item');
 
   expect(await screen.findByLabelText('Total $11,110.00')).toBeOnTheScreen();
   expect(listRendered()).toEqual(['Line 50']);
 });
 
 test('dragging a visit renders nothing of the grid', async () => {
-  await press('Calendar');
+  await pressByText('Calendar');
   await screen.findByLabelText(/^Backflow test, /);
   const gridTexts = within(screen.getByTestId('time-grid')).getAllByText(/./);
   const gesture = createGestureController('drag Backflow test');
@@ -112,7 +112,7 @@ test('a list of 500 clients reads one page, and renders only the rows near the s
     })),
   );
 
-  await press('Clients');
+  await pressByText('Clients');
 
   expect((await screen.findAllByText(/^Aaron \d+$/)).length).toBeLessThan(30);
   expect(largestResultRowCount).toBe(40);
@@ -130,7 +130,7 @@ test("a job's 60 photos show as a few thumbnails, each decoded at the size of it
     jobs.flatMap(({ id }) => range(60).map(() => buildPhoto(id))),
   );
 
-  await press('Work', 'Jobs', 'Backflow test');
+  await pressByText('Work', 'Jobs', 'Backflow test');
 
   const listImages = (): HostElement[] => screen.container.queryAll(({ props }) => 'allowDownscaling' in props);
   await waitFor(() =>

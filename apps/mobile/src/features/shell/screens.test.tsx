@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { fill, press, pressLabelled, renderDemoApp } from '../../../test/render-app.tsx';
+import { fillFields, pressByText, pressByLabel, renderDemoApp } from '../../../test/render-app.tsx';
 
 beforeEach(() => renderDemoApp());
 
@@ -19,7 +19,7 @@ test.each([
   [['Money', 'Monthly billing'], 'Send 2 invoices'],
   [['2 invoices overdue'], 'INV-0138 · 12 days late'],
 ])('pressing %j shows "%s"', async (texts, expected) => {
-  await press(...texts);
+  await pressByText(...texts);
 
   expect(await screen.findByText(expected)).toBeOnTheScreen();
 });
@@ -31,44 +31,44 @@ test.each([
   ['Sync', 'Sync issues'],
   ['Notifications', 'Lena Kovač accepted your quote'],
 ])('the setting %s shows "%s"', async (row, expected) => {
-  await pressLabelled('Settings');
+  await pressByLabel('Settings');
 
-  await press(row);
+  await pressByText(row);
 
   expect(await screen.findByText(expected)).toBeOnTheScreen();
 });
 
 test('search finds an invoice by its number', async () => {
-  await pressLabelled('Search');
+  await pressByLabel('Search');
 
-  await fill({ 'Search everything': 'inv-0139' });
+  await fillFields({ 'Search everything': 'inv-0139' });
 
   expect(await screen.findByText('INV-0139 · 9 days late')).toBeOnTheScreen();
 });
 
 test('Undo reverses taking a requested time', async () => {
-  await press('Accept time');
+  await pressByText('Accept time');
   await screen.findByText('Moved to Thu 14 Jan, 9:00 am');
 
-  await press('Undo');
+  await pressByText('Undo');
 
   expect(await screen.findByText('Mia Chen asked to reschedule')).toBeOnTheScreen();
 });
 
 test('a discount is typed without a minus key, and lowers the total', async () => {
-  await press('Send quote to Sam O’Brien', 'Add item', 'Discount');
+  await pressByText('Send quote to Sam O’Brien', 'Add item', 'Discount');
 
-  await fill({ Description: 'Neighbour', 'Amount off ex GST': '20' });
-  await press('Save item');
+  await fillFields({ Description: 'Neighbour', 'Amount off ex GST': '20' });
+  await pressByText('Save item');
 
   expect(await screen.findByLabelText('Total $2,530.00')).toBeOnTheScreen();
 });
 
 test('a discount above the total is refused beside its field', async () => {
-  await press('Send quote to Sam O’Brien', 'Add item', 'Discount');
+  await pressByText('Send quote to Sam O’Brien', 'Add item', 'Discount');
 
-  await fill({ Description: 'Neighbour', 'Amount off ex GST': '5000' });
-  await press('Save item');
+  await fillFields({ Description: 'Neighbour', 'Amount off ex GST': '5000' });
+  await pressByText('Save item');
 
   expect(await screen.findByText("The total can't be less than $0.")).toBeOnTheScreen();
 });

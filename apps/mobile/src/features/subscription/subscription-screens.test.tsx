@@ -2,7 +2,13 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import type { Subscription } from '@trade-service/domain';
 import { router } from 'expo-router';
 import { createFakeBilling } from '../../../../../dev/fakes/device/fake-billing.ts';
-import { createTestDevice, press, pressLabelled, renderDemoApp, type TestDevice } from '../../../test/render-app.tsx';
+import {
+  createTestDevice,
+  pressByText,
+  pressByLabel,
+  renderDemoApp,
+  type TestDevice,
+} from '../../../test/render-app.tsx';
 import { openUserDatabase } from '../../sync/account.ts';
 import { readStoredSession } from '../auth/stored-session.ts';
 
@@ -19,15 +25,15 @@ test('a link to a creation screen shows the prompt while lapsed, and the screen 
   await screen.findByText('$29.00 a month');
   expect(screen.queryByText('Save client')).toBeNull();
 
-  await press('Subscribe');
+  await pressByText('Subscribe');
 
   expect(await screen.findByText('Save client')).toBeOnTheScreen();
 });
 
 test('a server without billing says so, and blocks nothing', async () => {
   await renderWithSubscription({ subscriptionState: 'expired', isBillingEnabled: false });
-  await pressLabelled('Settings');
-  await press('Subscription');
+  await pressByLabel('Settings');
+  await pressByText('Subscription');
   await screen.findByText('Subscribing is unavailable');
 
   await act(() => router.push('/clients/new'));
@@ -38,9 +44,9 @@ test('a server without billing says so, and blocks nothing', async () => {
 test("deleting the account erases the phone's copy and its session", async () => {
   const { services } = await renderDemoApp();
   const session = await readStoredSession(services.secureStorage);
-  await pressLabelled('Settings');
+  await pressByLabel('Settings');
 
-  await press('Delete account', 'Delete my account');
+  await pressByText('Delete account', 'Delete my account');
 
   await screen.findByText('Your account has been deleted.');
   await waitFor(async () => expect(await readStoredSession(services.secureStorage)).toBeNull());

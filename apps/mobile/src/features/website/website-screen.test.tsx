@@ -1,25 +1,25 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { fill, press, pressLabelled, renderDemoApp, type TestDevice } from '../../../test/render-app.tsx';
+import { fillFields, pressByText, pressByLabel, renderDemoApp, type TestDevice } from '../../../test/render-app.tsx';
 
 let device: TestDevice;
 
 beforeEach(async () => {
   device = await renderDemoApp();
-  await pressLabelled('Settings');
-  await press('Website');
+  await pressByLabel('Settings');
+  await pressByText('Website');
 });
 
 async function editHeadline(headline: string): Promise<void> {
-  await press('Headline and about');
-  await fill({ Headline: headline });
-  await press('Save');
+  await pressByText('Headline and about');
+  await fillFields({ Headline: headline });
+  await pressByText('Save');
 }
 
 test('an edit is published from the builder', async () => {
   await editHeadline('Taps fixed today');
   expect(await screen.findAllByText('Changes to publish')).not.toHaveLength(0);
 
-  await press('Publish');
+  await pressByText('Publish');
 
   expect(await screen.findByText('Copy link')).toBeOnTheScreen();
 });
@@ -27,7 +27,7 @@ test('an edit is published from the builder', async () => {
 test('Preview opens a private link in the browser', async () => {
   await editHeadline('Taps fixed today');
 
-  await press('Preview');
+  await pressByText('Preview');
 
   await waitFor(() =>
     expect(device.services.browser.open).toHaveBeenCalledWith(expect.stringMatching(/\/site-preview\/[\w-]{22}$/)),
@@ -38,7 +38,7 @@ test('publishing offline says so', async () => {
   await act(() => device.setOnline(false));
   await editHeadline('Taps fixed today');
 
-  await press('Publish');
+  await pressByText('Publish');
 
   await waitFor(() =>
     expect(device.services.feedback.showToast).toHaveBeenCalledWith(expect.stringContaining("You're offline"), 'error'),
@@ -46,20 +46,20 @@ test('publishing offline says so', async () => {
 });
 
 test('Undo restores a removed question', async () => {
-  await press('How do I book?', 'Remove question');
+  await pressByText('How do I book?', 'Remove question');
   await waitFor(() => expect(screen.queryByText('How do I book?')).toBeNull());
 
-  await press('Undo');
+  await pressByText('Undo');
 
   expect(await screen.findByText('How do I book?')).toBeOnTheScreen();
 });
 
 test("a DNS record's name can be copied", async () => {
-  await press('Custom domain');
-  await fill({ Domain: 'www.example.com.au' });
-  await press('Continue');
+  await pressByText('Custom domain');
+  await fillFields({ Domain: 'www.example.com.au' });
+  await pressByText('Continue');
 
-  await pressLabelled('Copy TXT name');
+  await pressByLabel('Copy TXT name');
 
   expect(device.services.clipboard.copy).toHaveBeenCalledWith('_trade-service.www');
 });

@@ -1,11 +1,11 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { press, pressLabelled, renderDemoApp, type TestDevice } from '../../../test/render-app.tsx';
+import { pressByText, pressByLabel, renderDemoApp, type TestDevice } from '../../../test/render-app.tsx';
 
 declare const nodeFetch: (url: string, request: object) => Promise<{ text(): Promise<string> }>;
 
 /** Taps Connect Xero, and allows every organisation on the consent page that the browser was given. */
 async function allowAccess({ services }: TestDevice): Promise<void> {
-  await press('Connect Xero');
+  await pressByText('Connect Xero');
   await waitFor(() => expect(services.browser.open).toHaveBeenCalled());
   const consentUrl = String(jest.mocked(services.browser.open).mock.lastCall?.[0]);
   const { signal } = new AbortController();
@@ -16,30 +16,30 @@ async function allowAccess({ services }: TestDevice): Promise<void> {
 
 beforeEach(async () => {
   const device = await renderDemoApp();
-  await pressLabelled('Settings');
-  await press('Integrations');
+  await pressByLabel('Settings');
+  await pressByText('Integrations');
   await allowAccess(device);
 });
 
 test('setup preselects the accounts of the chosen organisation', async () => {
-  await press('Set up Xero', 'Family Trust');
+  await pressByText('Set up Xero', 'Family Trust');
 
   expect(await screen.findByLabelText('Sales: 200 · Sales')).toBeOnTheScreen();
   expect(screen.getByLabelText('Fuel: 449 · Motor Vehicle Expenses')).toBeOnTheScreen();
 });
 
 test('finishing setup without expenses starts the sync', async () => {
-  await press('Set up Xero', 'Family Trust');
+  await pressByText('Set up Xero', 'Family Trust');
   await fireEvent(await screen.findByLabelText('Send expenses'), 'valueChange', false);
 
-  await press('Start syncing', 'Sync log and settings');
+  await pressByText('Start syncing', 'Sync log and settings');
 
   expect(await screen.findByText('Up to date')).toBeOnTheScreen();
   expect(screen.getByText('Nothing sent yet')).toBeOnTheScreen();
 });
 
 test('disconnecting offers to connect again', async () => {
-  await pressLabelled('Disconnect Xero');
+  await pressByLabel('Disconnect Xero');
 
   expect(await screen.findByText('Connect Xero')).toBeOnTheScreen();
 });
