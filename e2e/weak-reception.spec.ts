@@ -1,12 +1,19 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import { delay } from 'es-toolkit/promise';
 import { seedDemoBusiness } from '../dev/demo/seed-demo-business.ts';
 import { expect, test } from './support/fixtures.ts';
-import { listScreenPaths } from './support/list-screen-paths.ts';
+import type { PhoneDriver } from './support/phone-driver.ts';
+import {
+  buildPath,
+  FAILURE_TITLE,
+  followLink,
+  getDemoRecordIds,
+  getSpinners,
+  listAccountRoutes,
+} from './support/screen-routes.ts';
 
 const LATENCY_MS = 5000;
 const REQUEST_TIMEOUT_MS = 40_000;
-const FAILURE_TITLE = /^(Something went wrong|This link doesn't work|This .* was deleted)$/;
 
 test('every screen opens, and stops loading, while the connection hangs', async ({ phone, page }) => {
   await phone.signInToDemo();
@@ -65,20 +72,18 @@ async function hangRequests(page: Page, pattern = '**/api/**'): Promise<void> {
   await page.route(pattern, () => undefined);
 }
 
-/** Follows a link to `path` within the running app, which is much faster than loading the page again. */
-async function openScreen(page: Page, path: string): Promise<void> {
-  const previousText = await page.locator('body').innerText();
-  await page.evaluate((url) => {
-    history.pushState(null, '', url);
-    dispatchEvent(new PopStateEvent('popstate'));
-  }, path);
-  await expect(page.locator('body')).not.toHaveText(previousText, { useInnerText: true });
-  await expect(page.getByRole('button').first()).toBeVisible();
+async function listScreenPaths(phone: PhoneDriver): Promise<string[]> {
+  const recordIds = await getDemoRecordIds(phone);
+  // Reversed, because `openScreen` needs the screen to change and the app starts on the first route.
+  return listAccountRoutes()
+    .reverse()
+    .map((route) => buildPath(route, recordIds));
 }
 
-/** Spinners and skeletons. A bar that shows an amount has a value. */
-function getSpinners(page: Page): Locator {
-  return page.locator('[role=progressbar]:not([aria-valuenow])').filter({ visible: true });
+async function openScreen(page: Page, path: string): Promise<void> {
+  const previousText = await page.locator('body').innerText();
+  await followLink(page, path);
+  await expect(page.locator('body')).not.toHaveText(previousText, { useInnerText: true });
 }
 
 /** Advances the browser's clock by one request timeout at a time, until no spinner is left. */

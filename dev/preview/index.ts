@@ -12,6 +12,7 @@ import { browserFeedback } from './browser-feedback.ts';
 import { browserFileSharer } from './browser-file-sharer.ts';
 import { browserFileStorage, browserImagePicker, browserPdfViewer, browserTextRecognizer } from './browser-files.ts';
 import { createBrowserLocation } from './browser-location.ts';
+import { addDatabaseFaults } from './database-faults.ts';
 import './preview.css';
 
 // The exported preview that tests use has neither variable, and is served by the server itself.
@@ -30,7 +31,7 @@ registerApp({
   clock: { now: () => new Date().toISOString() },
   createId: () => crypto.randomUUID(),
   getDeviceTimezone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
-  openDatabase: openSqliteDatabase,
+  openDatabase: addDatabaseFaults(openSqliteDatabase),
   secureStorage: {
     get: (key) => Promise.resolve(localStorage.getItem(key)),
     set: (key, value) => Promise.resolve(localStorage.setItem(key, value)),

@@ -20,9 +20,18 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
   for (const { directory, colorScheme, viewport } of appVariants) {
     await page.emulateMedia({ colorScheme });
     await page.setViewportSize(viewport);
-    await page.waitForTimeout(SETTLE_MS);
+    await waitForLayout(page);
     await page.screenshot({ path: join(screenshotDirectory, directory, `${name}.png`) });
   }
+}
+
+/** Saves the app's screen as it is, which is in light unless the test changed that. */
+export async function captureLightScreen(page: Page, name: string): Promise<void> {
+  await page.screenshot({ path: join(screenshotDirectory, 'light', `${name}.png`) });
+}
+
+export async function waitForLayout(page: Page): Promise<void> {
+  await page.waitForTimeout(SETTLE_MS);
 }
 
 /** Saves a whole public page or email, on a phone and on a desktop. */
