@@ -5,6 +5,7 @@ import type { App } from '../http/create-app.ts';
 import { describeError } from '../http/describe-error.ts';
 import { registerFontRoutes } from './font-routes.ts';
 import { getHashSource } from './hash-source.ts';
+import { icons } from './icons.ts';
 import { renderMessagePage, stylesheet } from './render-page.ts';
 
 export const tokenParamsSchema = z.object({ token: z.string().regex(/^[\w-]{22}$/) });
@@ -45,7 +46,11 @@ export function setErrorPages(app: App, sendNotFoundPage: (reply: FastifyReply) 
   app.setErrorHandler((error, request, reply) => {
     const { statusCode } = describeError(error, request);
     if (statusCode < 500) return sendNotFoundPage(reply);
-    return sendPage(reply.status(500), renderMessagePage('Something went wrong', 'Please try again in a moment.'));
+    const message = 'Please try again in a moment.';
+    return sendPage(
+      reply.status(500),
+      renderMessagePage({ icon: icons.circleAlert, heading: 'Something went wrong', message }),
+    );
   });
 }
 
@@ -55,5 +60,8 @@ export function sendPage(reply: FastifyReply, pageHtml: string): FastifyReply {
 
 function sendUnknownLinkPage(reply: FastifyReply): FastifyReply {
   const message = 'Check that you opened the whole link, or ask the sender for a new one.';
-  return sendPage(reply.status(404), renderMessagePage("This link doesn't work", message));
+  return sendPage(
+    reply.status(404),
+    renderMessagePage({ icon: icons.unlink, heading: "This link doesn't work", message }),
+  );
 }

@@ -4,6 +4,8 @@ import { readFileSync } from 'node:fs';
 export const icons = {
   calendarPlus: readIcon('calendar-plus'),
   check: readIcon('check'),
+  circleAlert: readIcon('circle-alert'),
+  clock: readIcon('clock'),
   creditCard: readIcon('credit-card'),
   download: readIcon('download'),
   house: readIcon('house'),

@@ -1,7 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { lightColors } from '@trade-service/theme';
 import { html } from 'ghtml';
-import { icons } from './icons.ts';
 
 // ghtml escapes every `${value}`. Only `!${markup}`, which takes the result of another template, is inserted as it is.
 
@@ -36,9 +35,25 @@ export function renderHtmlDocument(title: string, bodyHtml: string, headHtml: st
     </html>`;
 }
 
-export function renderMessagePage(heading: string, message: string): string {
+interface MessagePageOptions {
+  /** One of `icons`. */
+  icon: string;
+  heading: string;
+  message: string;
+  /** A deep link, for a page that the owner reaches from a provider's site. */
+  appLink?: string;
+}
+
+export function renderMessagePage({ icon, heading, message, appLink }: MessagePageOptions): string {
   return renderPage(
     heading,
-    html`<main class="card message"><span class="emblem">!${icons.unlink}</span><h1>${heading}</h1><p>${message}</p></main>`,
+    html`
+      <main class="card message">
+        <span class="emblem">!${icon}</span>
+        <h1>${heading}</h1>
+        <p>${message}</p>
+        !${appLink && html`<a class="button primary" href="${appLink}">Back to the app</a>`}
+      </main>
+    `,
   );
 }

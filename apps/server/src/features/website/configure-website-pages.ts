@@ -4,6 +4,7 @@ import type { FastifyReply } from 'fastify';
 import type { App } from '../../http/create-app.ts';
 import { contentSecurityDirectives, sendPage, setErrorPages } from '../../pages/configure-public-pages.ts';
 import { getHashSource } from '../../pages/hash-source.ts';
+import { icons } from '../../pages/icons.ts';
 import { renderMessagePage } from '../../pages/render-page.ts';
 import { websiteStylesheet } from './page/stylesheet.ts';
 
@@ -26,5 +27,5 @@ export async function configureWebsitePages(app: App): Promise<void> {
 
 export function sendUnknownSitePage(reply: FastifyReply): FastifyReply {
   const message = "There's nothing at this address. Check it for typos, or try again later.";
-  return sendPage(reply.status(404), renderMessagePage('Page not found', message));
+  return sendPage(reply.status(404), renderMessagePage({ icon: icons.unlink, heading: 'Page not found', message }));
 }

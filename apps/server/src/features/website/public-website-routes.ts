@@ -1,8 +1,10 @@
 import { DomainError, WEBSITE_PATH } from '@trade-service/domain';
+import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
 import type { Dependencies } from '../../dependencies.ts';
 import type { App } from '../../http/create-app.ts';
 import { sendPage, setErrorPages, tokenParamsSchema } from '../../pages/configure-public-pages.ts';
+import { icons } from '../../pages/icons.ts';
 import { renderMessagePage } from '../../pages/render-page.ts';
 import { configureWebsitePages } from './configure-website-pages.ts';
 import { renderRobotsFile, renderSitemap } from './crawler-files.ts';
@@ -66,13 +68,19 @@ function registerPreviewRoutes(app: App, dependencies: Dependencies): void {
     reply.headers({ 'x-robots-tag': 'noindex, nofollow', 'cache-control': 'no-store' });
     done();
   });
-  setErrorPages(app, (reply) =>
-    sendPage(reply.status(404), renderMessagePage('This preview has expired', 'Tap Preview in the app for a new one.')),
-  );
+  setErrorPages(app, sendExpiredPreviewPage);
   registerSitePageRoutes(app, dependencies, {
     route: `${PREVIEW_PATH}/:token`,
     loadSite: ({ params }) => loadPreviewSite(dependencies, parseParams(tokenParamsSchema, params).token),
   });
+}
+
+function sendExpiredPreviewPage(reply: FastifyReply): FastifyReply {
+  const message = 'Tap Preview in the app for a new one.';
+  return sendPage(
+    reply.status(404),
+    renderMessagePage({ icon: icons.clock, heading: 'This preview has expired', message }),
+  );
 }
 
 function parseParams<Params>(schema: z.ZodType<Params>, params: unknown): Params {
