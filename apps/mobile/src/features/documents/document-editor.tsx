@@ -20,7 +20,7 @@ const saveStateLabels = { new: '', unsaved: 'Saving…', saved: 'Saved', failed:
 
 interface DocumentEditorProps {
   title: string;
-  draft: Pick<DraftEditor<DocumentContent>, 'fields' | 'errors' | 'saveState' | 'edit'>;
+  draft: Pick<DraftEditor<DocumentContent>, 'fields' | 'errors' | 'saveState' | 'editFields'>;
   /** False for a quote that the client already has, whose edits are saved by a button. */
   isDraft: boolean;
   dateRow: ReactNode;
@@ -44,7 +44,7 @@ export function DocumentEditor({
 }: DocumentEditorProps): ReactElement {
   const { gstRegistered } = useBusiness();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
-  const { fields, errors, saveState, edit } = draft;
+  const { fields, errors, saveState, editFields } = draft;
 
   const headerTrailing = isDraft && (
     <>
@@ -74,7 +74,7 @@ export function DocumentEditor({
     >
       <ScrollBody>
         <OfflineBanner />
-        <ClientCard selection={fields} isClientLocked={!isDraft} onChange={edit}>
+        <ClientCard selection={fields} isClientLocked={!isDraft} onChange={editFields}>
           {dateRow}
           {children}
         </ClientCard>
@@ -84,16 +84,16 @@ export function DocumentEditor({
           placeholder="What the work is"
           value={fields.title}
           error={errors.title}
-          onChangeText={(text) => edit({ title: text })}
+          onChangeText={(text) => editFields({ title: text })}
         />
-        <ItemsEditor items={fields.items} taxMode={fields.taxMode} deductions={deductions} onChange={edit} />
+        <ItemsEditor items={fields.items} taxMode={fields.taxMode} deductions={deductions} onChange={editFields} />
         <TextField
           label="Notes for the client"
           kind="paragraph"
           placeholder="Optional"
           value={fields.notes}
           error={errors.notes}
-          onChangeText={(text) => edit({ notes: text })}
+          onChangeText={(text) => editFields({ notes: text })}
         />
       </ScrollBody>
     </Screen>

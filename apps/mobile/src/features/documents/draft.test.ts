@@ -17,26 +17,26 @@ function setUpDraft({ isStored }: { isStored: boolean }) {
 test('overlapping saves of a new draft create it once', async () => {
   const { draft, create } = setUpDraft({ isStored: false });
 
-  await Promise.all([draft.save(), draft.save()]);
-  await draft.save();
+  await Promise.all([draft.saveFields(), draft.saveFields()]);
+  await draft.saveFields();
 
   expect(create).toHaveBeenCalledTimes(1);
 });
 
 test('a save writes the changed fields only', async () => {
   const { draft, update } = setUpDraft({ isStored: true });
-  draft.edit({ title: 'New ' });
+  draft.editFields({ title: 'New ' });
 
-  await draft.save();
+  await draft.saveFields();
 
   expect(update).toHaveBeenCalledWith({ title: 'New' }, { title: 'Old', notes: '' });
 });
 
 test('a stored change shows in unedited fields, and leaves typing alone', () => {
   const { draft } = setUpDraft({ isStored: true });
-  draft.edit({ title: 'Typing ' });
+  draft.editFields({ title: 'Typing ' });
 
-  draft.receiveStored({ title: 'Remote', notes: 'Remote' });
+  draft.receiveStoredFields({ title: 'Remote', notes: 'Remote' });
 
   expect(draft.state.getState()).toMatchObject({
     fields: { title: 'Typing ', notes: 'Remote' },
@@ -46,20 +46,20 @@ test('a stored change shows in unedited fields, and leaves typing alone', () => 
 
 test('a saved field with a trailing space still takes a stored change', async () => {
   const { draft } = setUpDraft({ isStored: true });
-  draft.edit({ title: 'Tap ' });
-  await draft.save();
+  draft.editFields({ title: 'Tap ' });
+  await draft.saveFields();
 
-  draft.receiveStored({ title: 'Remote', notes: '' });
+  draft.receiveStoredFields({ title: 'Remote', notes: '' });
 
   expect(draft.state.getState().fields).toEqual({ title: 'Remote', notes: '' });
 });
 
 test("a draft's own save does not remove the space being typed", async () => {
   const { draft } = setUpDraft({ isStored: true });
-  draft.edit({ title: 'Tap ' });
-  await draft.save();
+  draft.editFields({ title: 'Tap ' });
+  await draft.saveFields();
 
-  draft.receiveStored({ title: 'Tap', notes: '' });
+  draft.receiveStoredFields({ title: 'Tap', notes: '' });
 
   expect(draft.state.getState().fields.title).toBe('Tap ');
 });
@@ -67,9 +67,9 @@ test("a draft's own save does not remove the space being typed", async () => {
 test('a failed save keeps the edit', async () => {
   const { draft, update } = setUpDraft({ isStored: true });
   update.mockRejectedValueOnce(new Error('disk full'));
-  draft.edit({ title: 'New' });
+  draft.editFields({ title: 'New' });
 
-  await expect(draft.save()).rejects.toThrow('disk full');
+  await expect(draft.saveFields()).rejects.toThrow('disk full');
 
   expect(draft.state.getState()).toMatchObject({
     fields: { title: 'New' },

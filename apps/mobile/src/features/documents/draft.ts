@@ -23,11 +23,11 @@ export interface DraftOptions<Fields> {
 
 export interface Draft<Fields> {
   state: StoreApi<DraftState<Fields>>;
-  edit: (changes: Partial<Fields>) => void;
+  editFields: (changes: Partial<Fields>) => void;
   /** Shows the stored value of each field that has no unsaved edit, so that changes from another device appear. */
-  receiveStored: (storedFields: Fields) => void;
+  receiveStoredFields: (storedFields: Fields) => void;
   /** Creates the record, or writes what changed. Rejects if the fields are invalid or the write is refused. */
-  save: () => Promise<void>;
+  saveFields: () => Promise<void>;
 }
 
 /** The state of an editor whose record can be saved many times while it is open. */
@@ -53,9 +53,9 @@ export function createDraft<Fields extends object>(options: DraftOptions<Fields>
   return {
     state,
 
-    edit: (changes) => state.setState(({ fields }) => ({ fields: { ...fields, ...changes } })),
+    editFields: (changes) => state.setState(({ fields }) => ({ fields: { ...fields, ...changes } })),
 
-    receiveStored: (storedFields) =>
+    receiveStoredFields: (storedFields) =>
       state.setState(({ fields, base }) => {
         const parsedFields = schema.safeParse(fields).data ?? fields;
         // An edited field keeps its old base, so that a save can tell that the stored value has moved on.
@@ -65,7 +65,7 @@ export function createDraft<Fields extends object>(options: DraftOptions<Fields>
         return { fields: { ...fields, ...receivedFields }, base: { ...storedFields, ...editedBase } };
       }),
 
-    save: serializeRuns(() =>
+    saveFields: serializeRuns(() =>
       writeChanges().catch((error: unknown) => {
         state.setState({ hasSaveFailed: true });
         throw error;

@@ -5,7 +5,7 @@ import { goBack } from '../../ui/layout/headers.tsx';
 import { useAction } from '../../ui/use-action.ts';
 
 /** Returns the menu action that deletes the draft being edited, and leaves the editor. */
-export function useDeleteDraft(leave: (navigate: () => void) => void, deleteDraft: () => Promise<void>): Action {
+export function useDeleteDraft(leaveEditor: (navigate: () => void) => void, deleteDraft: () => Promise<void>): Action {
   const { feedback } = useServices();
   const { run } = useAction(async () => {
     const isConfirmed = await feedback.confirm({
@@ -17,7 +17,7 @@ export function useDeleteDraft(leave: (navigate: () => void) => void, deleteDraf
     });
     if (!isConfirmed) return;
     // Leaving first stops the autosave, which would otherwise write to the deleted record.
-    leave(goBack);
+    leaveEditor(goBack);
     await deleteDraft();
   });
   return { label: 'Delete draft', icon: Trash, isDestructive: true, onPress: run };

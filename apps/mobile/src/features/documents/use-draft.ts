@@ -13,11 +13,11 @@ export interface DraftEditor<Fields> {
   /** The first error of each invalid field. A new record shows them only once it has been edited there or submitted. */
   errors: Partial<Record<string, string>>;
   saveState: 'new' | 'unsaved' | 'saved' | 'failed';
-  edit: (changes: Partial<Fields>) => void;
+  editFields: (changes: Partial<Fields>) => void;
   /** Resolves with the saved fields. */
-  save: () => Promise<Fields>;
+  saveFields: () => Promise<Fields>;
   /** Navigates away without saving or asking. */
-  leave: (navigate: () => void) => void;
+  leaveEditor: (navigate: () => void) => void;
 }
 
 interface UseDraftOptions<Fields> extends DraftOptions<Fields> {
@@ -38,7 +38,7 @@ export function useDraft<Fields extends object>({
 
   const storedFields = options.isStored ? options.initialFields : null;
   useEffect(() => {
-    if (storedFields) draft.receiveStored(storedFields);
+    if (storedFields) draft.receiveStoredFields(storedFields);
   }, [draft, storedFields]);
 
   const validation = options.schema.safeParse(fields);
@@ -52,7 +52,7 @@ export function useDraft<Fields extends object>({
 
   async function trySave(): Promise<boolean> {
     try {
-      await draft.save();
+      await draft.saveFields();
       return true;
     } catch (error) {
       feedback.showToast(describeFailure(error), 'error');
@@ -68,7 +68,10 @@ export function useDraft<Fields extends object>({
     return () => clearTimeout(timer);
   }, [isAutosaveDue, fields]);
 
-  const leave = useLeaveGuard(hasUnsavedEdits, async () => (isAutosaveDue && (await trySave())) || confirmDiscard());
+  const navigateUnguarded = useLeaveGuard(
+    hasUnsavedEdits,
+    async () => (isAutosaveDue && (await trySave())) || confirmDiscard(),
+  );
 
   function getSaveState(): DraftEditor<Fields>['saveState'] {
     if (hasUnsavedEdits) return hasSaveFailed || !validation.success ? 'failed' : 'unsaved';
@@ -79,14 +82,14 @@ export function useDraft<Fields extends object>({
     fields,
     errors,
     saveState: getSaveState(),
-    edit: draft.edit,
-    async save() {
-      await draft.save();
+    editFields: draft.editFields,
+    async saveFields() {
+      await draft.saveFields();
       return draft.state.getState().base;
     },
-    leave(navigate) {
+    leaveEditor(navigate) {
       setIsLeaving(true);
-      leave(navigate);
+      navigateUnguarded(navigate);
     },
   };
 }

@@ -62,12 +62,12 @@ export function InvoiceEditor({
       guardUpdate(base.items, (baseItemsHash) => mutate('updateInvoice', { invoiceId, changes, baseItemsHash })),
   });
   const actions = useDocumentActions({ table: 'invoices', documentId: invoiceId }, async () =>
-    hashContent({ ...(await draft.save()), deductions }, business.gstRegistered),
+    hashContent({ ...(await draft.saveFields()), deductions }, business.gstRegistered),
   );
-  const deleteAction = useDeleteDraft(draft.leave, () => mutate('deleteInvoice', { invoiceId }));
+  const deleteAction = useDeleteDraft(draft.leaveEditor, () => mutate('deleteInvoice', { invoiceId }));
   const recordPayment = useAction(async () => {
     assertHasItems(draft.fields);
-    await draft.save();
+    await draft.saveFields();
     router.push(`/invoices/${invoiceId}/payment`);
   });
 
@@ -83,7 +83,7 @@ export function InvoiceEditor({
           today={today}
           dayOffsets={[0, 7, 14, 30]}
           value={resolveDueDate(draft.fields.dueDate, today, business)}
-          onChange={(dueDate) => draft.edit({ dueDate })}
+          onChange={(dueDate) => draft.editFields({ dueDate })}
         />
       }
       menuActions={[
@@ -109,7 +109,7 @@ export function InvoiceEditor({
           label="Add payment link"
 
           value={draft.fields.shouldAddPaymentLink}
-          onChange={(shouldAddPaymentLink) => draft.edit({ shouldAddPaymentLink })}
+          onChange={(shouldAddPaymentLink) => draft.editFields({ shouldAddPaymentLink })}
         />
       ) : (
         <Row

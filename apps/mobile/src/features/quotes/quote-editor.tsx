@@ -42,16 +42,16 @@ export function QuoteEditor({ quoteId, quote, initialFields, leadId }: QuoteEdit
       guardUpdate(base.items, (baseItemsHash) => mutate('updateQuote', { quoteId, changes, baseItemsHash })),
   });
   const actions = useDocumentActions({ table: 'quotes', documentId: quoteId }, async () =>
-    hashContent(await draft.save(), gstRegistered),
+    hashContent(await draft.saveFields(), gstRegistered),
   );
-  const deleteAction = useDeleteDraft(draft.leave, () => mutate('deleteQuote', { quoteId }));
+  const deleteAction = useDeleteDraft(draft.leaveEditor, () => mutate('deleteQuote', { quoteId }));
   const markAccepted = useAction(async () => {
-    await draft.save();
+    await draft.saveFields();
     await mutate('acceptQuote', { quoteId });
   });
   const saveChanges = useAction(async () => {
-    await draft.save();
-    draft.leave(goBack);
+    await draft.saveFields();
+    draft.leaveEditor(goBack);
   });
 
   return (
@@ -66,7 +66,7 @@ export function QuoteEditor({ quoteId, quote, initialFields, leadId }: QuoteEdit
           dayOffsets={[7, 14, 30, 60]}
           error={draft.fields.expiresOn < today ? "This date has passed, so the client can't accept." : undefined}
           value={draft.fields.expiresOn}
-          onChange={(expiresOn) => draft.edit({ expiresOn })}
+          onChange={(expiresOn) => draft.editFields({ expiresOn })}
         />
       }
       menuActions={[
