@@ -94,6 +94,7 @@ export const errorWording = {
   recipient_refused: 'The address or number was refused. Check it and send again.',
   not_delivered: "It didn't reach them. Check the address or number, and send again.",
   delivery_failed: "The message didn't go through. Please send it again.",
+  delivery_unconfirmed: "We can't tell if it was sent. Check its timeline before you send it again.",
 } as const;
 
 export type ErrorCode = keyof typeof errorWording;

@@ -53,7 +53,7 @@ export function JobEditor({ jobId, job, initialFields, onSaved }: JobEditorProps
   const { shouldSchedule } = useLocalSearchParams<{ shouldSchedule?: string }>();
   const guardUpdate = useGuardedUpdate();
 
-  const { fields, errors, edit, save, leave } = useDraft<JobFormFields>({
+  const { fields, errors, editFields, saveFields, leaveEditor } = useDraft<JobFormFields>({
     schema: jobFormSchema,
     initialFields,
     isStored: job !== null,
@@ -68,11 +68,11 @@ export function JobEditor({ jobId, job, initialFields, onSaved }: JobEditorProps
     },
   });
   const saveJob = useAction(async () => {
-    await save();
-    leave(onSaved);
+    await saveFields();
+    leaveEditor(onSaved);
   });
 
-  const setSchedule = (schedule: Schedule | null): void => edit({ schedule });
+  const setSchedule = (schedule: Schedule | null): void => editFields({ schedule });
   const addSchedule = (): void => setSchedule(buildOneOffSchedule(suggestTimes({ now: clock.now(), timezone })));
   const addScheduleIfMissing = useEffectEvent(() => fields.schedule ?? addSchedule());
   useEffect(() => {
@@ -90,7 +90,7 @@ export function JobEditor({ jobId, job, initialFields, onSaved }: JobEditorProps
         <ClientCard
           selection={fields}
           onChange={(selection) =>
-            edit({ ...selection, projectId: selection.clientId === fields.clientId ? fields.projectId : null })
+            editFields({ ...selection, projectId: selection.clientId === fields.clientId ? fields.projectId : null })
           }
         />
         <TextField
@@ -100,12 +100,12 @@ export function JobEditor({ jobId, job, initialFields, onSaved }: JobEditorProps
           autoFocus={!job}
           value={fields.title}
           error={errors.title}
-          onChangeText={(title) => edit({ title })}
+          onChangeText={(title) => editFields({ title })}
         />
         <ProjectField
           clientId={fields.clientId}
           projectId={fields.projectId}
-          onChange={(projectId) => edit({ projectId })}
+          onChange={(projectId) => editFields({ projectId })}
         />
         {(!job || isJobOpen(job)) && (
           <Section
@@ -132,16 +132,20 @@ export function JobEditor({ jobId, job, initialFields, onSaved }: JobEditorProps
               label="Invoice"
               options={billingOptions}
               value={fields.billing}
-              onChange={(billing) => edit({ billing })}
+              onChange={(billing) => editFields({ billing })}
             />
           </Card>
         )}
-        <JobFormsField jobId={jobId} choices={fields.formChoices} onChange={(formChoices) => edit({ formChoices })} />
+        <JobFormsField
+          jobId={jobId}
+          choices={fields.formChoices}
+          onChange={(formChoices) => editFields({ formChoices })}
+        />
         <ItemsEditor
           title={isRecurring ? 'Items for each visit' : undefined}
           items={fields.items}
           taxMode={fields.taxMode}
-          onChange={edit}
+          onChange={editFields}
         />
         <TextField
           label="Notes"
@@ -149,7 +153,7 @@ export function JobEditor({ jobId, job, initialFields, onSaved }: JobEditorProps
           placeholder="Only you see these"
           value={fields.notes}
           error={errors.notes}
-          onChangeText={(notes) => edit({ notes })}
+          onChangeText={(notes) => editFields({ notes })}
         />
       </ScrollBody>
     </Screen>
