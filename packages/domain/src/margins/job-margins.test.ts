@@ -45,10 +45,12 @@ async function getMargin({ store, business }: TestContext, { id, clientId }: Job
   return margin;
 }
 
+const pump = buildMaterial({ id: createId() });
+
 /** A job of $1,000.00 before GST, whose first line is a part that cost $400.00. */
 async function setUpJob({ gstRegistered = true } = {}) {
   const context = await createTestContext({ business: { gstRegistered } });
-  return { context, job: await insertJobWithItems(context, [buildMaterial(), buildItem({ qty: 5 })]) };
+  return { context, job: await insertJobWithItems(context, [pump, buildItem({ qty: 5 })]) };
 }
 
 async function setUpLinkedJob(options?: { gstRegistered: boolean }) {
@@ -163,8 +165,10 @@ describe("materials on a job's invoice", () => {
   const valve = buildMaterial({ description: 'Valve', unitCostCents: 5000 });
 
   test.for<[string, LineItem[], number]>([
-    ['a copy counts once', [buildMaterial()], 40_000],
-    ['a reworded copy counts once', [buildMaterial({ description: 'Davey pump' })], 40_000],
+    ['a copy counts once', [pump], 40_000],
+    ['a line typed again counts once', [buildMaterial({ id: createId() })], 40_000],
+    ['a reworded copy counts once', [{ ...pump, description: 'Davey pump' }], 40_000],
+    ['a reworded copy with another cost counts once', [{ ...pump, description: 'Davey', unitCostCents: 1 }], 40_000],
     ["the job's cost replaces that of its copy", [buildMaterial({ unitCostCents: 45_000 })], 40_000],
     ['a line added only on the invoice counts', [buildMaterial(), valve], 45_000],
     ['an added line with the cost of another counts', [{ ...valve, unitCostCents: 40_000 }, buildMaterial()], 80_000],

@@ -33,6 +33,16 @@ test('linkMaterial finds a line that another phone moved', async () => {
   expect((await context.store.get('jobs', job.id)).items).toEqual([buildItem(), buildMaterial({ expenseId })]);
 });
 
+test('linkMaterial finds a line that another phone reworded', async () => {
+  const { context, job, expenseId, setItems } = await setUpJob();
+  const rewordedLine = buildMaterial({ id: createId(), description: 'Davey pump' });
+  await setItems([rewordedLine]);
+
+  await linkFirstLine(context, { ...job, items: [{ ...rewordedLine, description: 'Pump' }] }, expenseId);
+
+  expect((await context.store.get('jobs', job.id)).items).toEqual([{ ...rewordedLine, expenseId }]);
+});
+
 test('linkMaterial refuses a line that another phone removed', async () => {
   const { context, job, expenseId, setItems } = await setUpJob();
   await setItems([buildMaterial({ description: 'Valve' })]);

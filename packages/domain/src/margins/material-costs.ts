@@ -7,6 +7,7 @@ import type { Visit } from '../jobs/visit.ts';
 import { calculateLineAmount } from '../money/calculate-totals.ts';
 import type { LineItem } from '../money/line-item.ts';
 import type { InvoiceShare } from './invoice-shares.ts';
+import { isSameLine } from './match-lines.ts';
 
 /** Where a line is stored. */
 export interface LineReference {
@@ -83,7 +84,7 @@ function listJobUses(job: Job, visits: Visit[], shares: InvoiceShare[]): Materia
 
 /** A done visit keeps its own copy of a line, which lacks a cost or a receipt that was entered on the job afterwards. */
 function addLaterCost(item: LineItem, job: Job): LineItem {
-  const jobItem = job.items.find(({ description }) => description === item.description);
+  const jobItem = job.items.find((line) => isSameLine(line, item));
   return {
     ...item,
     unitCostCents: item.unitCostCents ?? jobItem?.unitCostCents,
@@ -96,19 +97,19 @@ function hasCost({ item }: MaterialUse): boolean {
 }
 
 /**
- * Returns the quantities of `invoiceUses` that `jobUses` do not account for. An invoice's line is a copy with no id, so
- * it is recognised by its description, or by its unit cost if either side has been reworded.
+ * Returns the quantities of `invoiceUses` that `jobUses` do not account for. An invoice's line is matched by its `id`,
+ * and then by its description, which covers a line that was removed and typed again.
  */
 function subtractJobUses(invoiceUses: MaterialUse[], jobUses: MaterialUse[]): MaterialUse[] {
   const countThousandths = ({ item }: MaterialUse): number => Math.round(item.qty * 1000);
   const invoiceLines = invoiceUses.map((use) => ({ ...use, thousandths: countThousandths(use) }));
   // A series repeats each line on every visit, which would make the loops below quadratic in its visits.
-  const groups = groupBy(jobUses, ({ item }) => `${item.unitCostCents} ${item.description}`);
+  const groups = groupBy(jobUses, ({ item }) => `${item.id} ${item.description}`);
   const jobLines = Object.values(groups).flatMap((uses) =>
     uses.slice(0, 1).map(({ item }) => ({ item, thousandths: sumBy(uses, countThousandths) })),
   );
 
-  for (const isCopy of [hasSameDescription, hasSameCost]) {
+  for (const isCopy of [isSameLine, hasSameDescription]) {
     for (const invoiceLine of invoiceLines) {
       for (const jobLine of jobLines) {
         const thousandths = Math.min(invoiceLine.thousandths, jobLine.thousandths);
@@ -126,8 +127,4 @@ function subtractJobUses(invoiceUses: MaterialUse[], jobUses: MaterialUse[]): Ma
 /** A series' invoice puts the visit's date before each description. */
 function hasSameDescription(invoiceItem: LineItem, { description }: LineItem): boolean {
   return invoiceItem.description === description || invoiceItem.description.endsWith(`: ${description}`);
-}
-
-function hasSameCost(invoiceItem: LineItem, jobItem: LineItem): boolean {
-  return invoiceItem.unitCostCents === jobItem.unitCostCents;
 }

@@ -35,10 +35,21 @@ export function JobItemsSection({ job }: { job: Job }): ReactElement {
     guardUpdate(baseItems, (baseItemsHash) =>
       mutate('updateJob', { jobId, changes: { items: newItems }, baseItemsHash }),
     );
-  const saveItem = (item: LineItem): Promise<void> =>
-    editedIndex === items.length
-      ? mutate('addJobItem', { jobId, item })
-      : replaceItems(items, items.toSpliced(editedIndex, 1, item));
+  async function saveItem(item: LineItem): Promise<void> {
+    if (editedIndex === items.length) return mutate('addJobItem', { jobId, item });
+    await replaceItems(items, items.toSpliced(editedIndex, 1, item));
+
+    const expense = findReceipt(item, expenses);
+    if (item.kind !== 'material' || expense === findReceipt(editing?.item ?? item, expenses)) return;
+    await mutate('linkMaterial', {
+      table: 'jobs',
+      documentId: jobId,
+      index: editedIndex,
+      lineId: item.id,
+      description: item.description,
+      expenseId: expense?.id ?? null,
+    });
+  }
   const removeItem = useAction(async () => {
     await replaceItems(items, otherItems);
     setEditing(null);
@@ -85,9 +96,14 @@ export function JobItemsSection({ job }: { job: Job }): ReactElement {
   );
 }
 
-function describeCost({ kind, qty, unitCostCents, expenseId }: LineItem, expenses: Expense[]): string | undefined {
+function findReceipt({ expenseId }: LineItem, expenses: Expense[]): Expense | undefined {
+  return expenses.find(({ id }) => id === expenseId);
+}
+
+function describeCost(item: LineItem, expenses: Expense[]): string | undefined {
+  const { kind, qty, unitCostCents } = item;
   if (kind !== 'material') return undefined;
-  const expense = expenses.find(({ id }) => id === expenseId);
+  const expense = findReceipt(item, expenses);
   const cost = unitCostCents !== undefined && `Cost ${formatMoney(unitCostCents)}${qty === 1 ? '' : ' each'}`;
   return joinDetails(cost, expense && `${expense.supplier} receipt`) || 'No cost entered';
 }

@@ -13,7 +13,7 @@ export function useLinkMaterial(): (line: StoredLine, expenseId: string | null) 
   const { mutate } = useAccount();
   const offerUndo = useOfferUndo();
   return useAction(async ({ item, reference }: StoredLine, expenseId: string | null) => {
-    const line = { ...reference, description: item.description };
+    const line = { ...reference, lineId: item.id, description: item.description };
     await mutate('linkMaterial', { ...line, expenseId });
     if (expenseId === null) return;
     offerUndo({

@@ -1,0 +1,25 @@
+import type { Invoice } from '../invoices/invoice.ts';
+import type { LineItem } from '../money/line-item.ts';
+import type { Store } from '../store/store.ts';
+import { findSameLine, isSameLine } from './match-lines.ts';
+
+/**
+ * Writes each `unitCostCents` that `editedItems` changes on `invoice` to the same material on its job, whose line is the
+ * one that the margin counts. A series is left as it is, since its line prices every visit.
+ */
+export async function copyCostsToJob(store: Store, invoice: Invoice, editedItems: LineItem[]): Promise<void> {
+  const changedLines = editedItems.filter(
+    (item, index) =>
+      item.unitCostCents !== undefined &&
+      item.unitCostCents !== findSameLine(invoice.items, item, index)?.unitCostCents,
+  );
+  if (invoice.jobId === null || changedLines.length === 0) return;
+  const job = await store.find('jobs', invoice.jobId);
+  if (!job || job.scheduleType === 'recurring') return;
+
+  const items = job.items.map((item) => {
+    const changedLine = item.kind === 'material' && changedLines.find((line) => isSameLine(line, item));
+    return changedLine ? { ...item, unitCostCents: changedLine.unitCostCents } : item;
+  });
+  if (items.some((item, index) => item !== job.items[index])) await store.update('jobs', job.id, { items });
+}
