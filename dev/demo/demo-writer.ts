@@ -205,7 +205,7 @@ export class DemoWriter {
 }
 
 export function buildService(description: string, qty: number, priceDollars: number): LineItem {
-  return { description, kind: 'service', qty, unitPriceCents: priceDollars * 100, gstCode: 'GST' };
+  return { id: randomUUID(), description, kind: 'service', qty, unitPriceCents: priceDollars * 100, gstCode: 'GST' };
 }
 
 export function buildMaterial(description: string, priceDollars: number, costDollars: number): LineItem {

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { assertItemsUnchanged, baseItemsHashSchema } from '../documents/content-hash.ts';
 import { assertValidContent } from '../documents/document-content.ts';
 import { idSchema } from '../fields/id.ts';
+import { copyCostsToJob } from '../margins/copy-costs-to-job.ts';
 import type { MutationContext } from '../mutations/mutation-context.ts';
 import { assertInvoiceIsDraft, invoiceFieldsSchema } from './invoice.ts';
 
@@ -20,4 +21,5 @@ export async function updateInvoice(
   if (changes.items) assertItemsUnchanged(invoice.items, baseItemsHash);
   await assertValidContent(context, { ...invoice, ...changes });
   await context.store.update('invoices', invoiceId, changes);
+  if (changes.items) await copyCostsToJob(context.store, invoice, changes.items);
 }

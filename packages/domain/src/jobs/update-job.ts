@@ -3,6 +3,7 @@ import { assertItemsUnchanged, baseItemsHashSchema, hashItems } from '../documen
 import { assertValidContent } from '../documents/document-content.ts';
 import { DomainError } from '../errors/domain-error.ts';
 import { idSchema } from '../fields/id.ts';
+import { keepReceiptLinks } from '../margins/keep-receipt-links.ts';
 import type { MutationContext } from '../mutations/mutation-context.ts';
 import { resolveJobProjectId } from '../projects/job-project.ts';
 import { jobFieldsSchema, type Job } from './job.ts';
@@ -34,6 +35,7 @@ export async function updateJob(
   const { projectId = clientId === job.clientId ? job.projectId : null } = changes;
   await context.store.update('jobs', jobId, {
     ...changes,
+    ...(changes.items && { items: keepReceiptLinks(job.items, changes.items) }),
     projectId: await resolveJobProjectId(context.store, { clientId, projectId }),
   });
 }

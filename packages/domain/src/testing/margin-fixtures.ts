@@ -97,6 +97,6 @@ export async function insertProject(context: MutationContext, clientId: string, 
 
 /** Links the job's first line, which is a material. */
 export async function linkFirstLine(context: MutationContext, job: Job, expenseId: string | null): Promise<void> {
-  const description = job.items[0]?.description;
-  await runMutation(context, 'linkMaterial', { table: 'jobs', documentId: job.id, index: 0, description, expenseId });
+  const line = { index: 0, lineId: job.items[0]?.id, description: job.items[0]?.description };
+  await runMutation(context, 'linkMaterial', { ...line, table: 'jobs', documentId: job.id, expenseId });
 }

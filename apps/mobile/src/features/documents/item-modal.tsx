@@ -62,7 +62,7 @@ export function ItemModal({
   }
 
   async function saveItem(editedItem: LineItem): Promise<void> {
-    await onSave(editedItem);
+    await onSave({ ...editedItem, id: item?.id ?? createId() });
     if (shouldSaveToPriceBook) {
       await mutate('createSavedItem', {
         ...getSavedItemFields(editedItem, otherPricing.taxMode),

@@ -9,7 +9,7 @@ import {
 } from '@trade-service/domain';
 import CirclePlus from 'lucide-react-native/icons/circle-plus';
 import { memo, useState, type ReactElement } from 'react';
-import { useBusiness } from '../../sync/account-context.ts';
+import { useAccount, useBusiness } from '../../sync/account-context.ts';
 import { TextButton } from '../../ui/buttons/text-button.tsx';
 import { SelectRow } from '../../ui/inputs/select-row.tsx';
 import { Card } from '../../ui/lists/card.tsx';
@@ -33,6 +33,7 @@ interface ItemsEditorProps extends PricedFields {
 }
 
 export function ItemsEditor({ title = 'Items', items, taxMode, deductions, onChange }: ItemsEditorProps): ReactElement {
+  const { createId } = useAccount();
   const { gstRegistered } = useBusiness();
   const pricing: Pricing = { items, taxMode, gstRegistered };
   const [editing, setEditing] = useState<EditedLine | null>(null);
@@ -93,7 +94,9 @@ export function ItemsEditor({ title = 'Items', items, taxMode, deductions, onCha
           )}
         </Card>
       </Section>
-      {canAddItem && <PriceBookSection pricing={pricing} onPick={(item) => replaceItems([...items, item])} />}
+      {canAddItem && (
+        <PriceBookSection pricing={pricing} onPick={(item) => replaceItems([...items, { ...item, id: createId() }])} />
+      )}
       {editing && (
         <ItemModal
           item={editing.item}

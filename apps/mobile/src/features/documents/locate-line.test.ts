@@ -12,6 +12,12 @@ test.each([
     expected: 2,
   },
   { name: 'a line that moved is followed', items: [remote, labour], line: { item: labour, index: 0 }, expected: 1 },
+  {
+    name: 'a line that another device edited is found by its id',
+    items: [remote, { ...labour, id: 'line-1', qty: 2 }],
+    line: { item: { ...labour, id: 'line-1' }, index: 0 },
+    expected: 1,
+  },
   { name: 'a line that vanished replaces no other', items: [remote], line: { item: labour, index: 0 }, expected: 1 },
   {
     name: 'the second of two equal lines stays the second',

@@ -10,6 +10,8 @@ export interface EditedLine {
 /** Returns the line's index in `items`, which a sync may have changed since. A new or vanished line goes at the end. */
 export function locateLine(items: LineItem[], { item, index }: EditedLine): number {
   if (isEqual(items[index], item)) return index;
-  const currentIndex = items.findIndex((candidate) => isEqual(candidate, item));
+  const equalIndex = items.findIndex((candidate) => isEqual(candidate, item));
+  if (equalIndex !== -1) return equalIndex;
+  const currentIndex = items.findIndex(({ id }) => id !== undefined && id === item?.id);
   return currentIndex === -1 ? items.length : currentIndex;
 }
