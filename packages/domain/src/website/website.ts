@@ -10,7 +10,7 @@ export const WEBSITE_PATH = '/s';
 /** The content fields are the draft. Only the server's commands write the others. */
 export const websiteSchema = websiteContentSchema.extend({
   id: idSchema,
-  /** Assigned at the first publication, and kept from then on. */
+  /** The end of the default address. Assigned at the first publication, and then changed only by the owner. */
   slug: z.string().nullable(),
   /** What visitors see. Null while the website is unpublished. */
   publishedContent: websiteContentSchema.nullable(),

@@ -13,7 +13,7 @@ import { OfflineBanner } from '../sync-status/offline-banner.tsx';
 import { DnsRecordSection } from './dns-record-section.tsx';
 import { findWebsite } from './use-website.ts';
 import { checkDomain, removeDomain } from './website-commands.ts';
-import { getDomainBadge } from './website-status.ts';
+import { getDomainBadge } from './website-wording.ts';
 
 export function DomainSetup({ website, domain }: { website: Website; domain: string }): ReactElement {
   const { feedback } = useServices();

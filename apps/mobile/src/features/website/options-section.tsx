@@ -1,6 +1,6 @@
 import { getTradeChanges, tradeLabels, tradeSchema, type Website } from '@trade-service/domain';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useBusiness } from '../../sync/account-context.ts';
 import { Badge } from '../../ui/badge.tsx';
 import { SelectRow } from '../../ui/inputs/select-row.tsx';
@@ -9,8 +9,9 @@ import { Card } from '../../ui/lists/card.tsx';
 import { Row } from '../../ui/lists/row.tsx';
 import { Section } from '../../ui/lists/section.tsx';
 import { useConcurrentAction } from '../../ui/use-action.ts';
+import { SlugModal } from './slug-modal.tsx';
 import { useEditWebsite } from './use-website.ts';
-import { getDomainBadge } from './website-status.ts';
+import { getDomainBadge } from './website-wording.ts';
 
 const tradeOptions = tradeSchema.options.map((trade) => ({ value: trade, label: tradeLabels[trade] }));
 
@@ -47,6 +48,7 @@ export function OptionsSection({ website }: { website: Website }): ReactElement 
           lineCount={2}
           onPress={() => router.push('/settings/profile')}
         />
+        {website.slug !== null && <SlugRow slug={website.slug} />}
         <Row
           title="Custom domain"
           subtitle={website.customDomain ?? 'Use an address that you own'}
@@ -55,5 +57,15 @@ export function OptionsSection({ website }: { website: Website }): ReactElement 
         />
       </Card>
     </Section>
+  );
+}
+
+function SlugRow({ slug }: { slug: string }): ReactElement {
+  const [isEditing, setIsEditing] = useState(false);
+  return (
+    <>
+      <Row title="Web address" subtitle={slug} onPress={() => setIsEditing(true)} />
+      {isEditing && <SlugModal slug={slug} onClose={() => setIsEditing(false)} />}
+    </>
   );
 }

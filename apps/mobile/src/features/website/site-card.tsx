@@ -11,7 +11,7 @@ import { createStyles } from '../../ui/theme.ts';
 import { Touchable } from '../../ui/touchable.tsx';
 import { TextModal } from './text-modal.tsx';
 import { tradeIcons } from './trade-icons.ts';
-import { getWebsiteBadge } from './website-status.ts';
+import { formatUrl, getWebsiteBadge } from './website-wording.ts';
 
 /** The top of the draft in its own colours, over the website's status and address. */
 export function SiteCard({ website, liveUrl }: { website: Website; liveUrl: string | null }): ReactElement {
@@ -47,7 +47,7 @@ export function SiteCard({ website, liveUrl }: { website: Website; liveUrl: stri
       <View style={styles.statusLine}>
         <Badge {...getWebsiteBadge(website)} />
         <Text variant="secondary" color="textSecondary" selectable style={styles.address}>
-          {liveUrl?.replace(/^https?:\/\//, '') ?? 'Only you can see it'}
+          {liveUrl === null ? 'Only you can see it' : formatUrl(liveUrl)}
         </Text>
       </View>
       {isEditing && <TextModal website={website} onClose={() => setIsEditing(false)} />}

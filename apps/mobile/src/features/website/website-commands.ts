@@ -20,6 +20,10 @@ export async function createPreviewUrl(account: Account, website: Website): Prom
   return url;
 }
 
+export function changeSlug(account: Account, requestedSlug: string): Promise<void> {
+  return runCommand(account, '/api/website/slug', { requestedSlug });
+}
+
 export function claimDomain(account: Account, domain: string): Promise<void> {
   return runCommand(account, '/api/website/domain', { domain });
 }

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { IconTile } from '../../ui/icon-tile.tsx';
 import { Row } from '../../ui/lists/row.tsx';
 import { useWebsite } from './use-website.ts';
-import { getWebsiteBadge } from './website-status.ts';
+import { getWebsiteBadge } from './website-wording.ts';
 
 /** The row in Settings. */
 export function WebsiteRow(): ReactElement {

@@ -3,6 +3,12 @@ import { syncedColumns } from './synced-columns.ts';
 
 export async function up(database: Kysely<unknown>): Promise<void> {
   await sql`
+    create table website_slugs (
+      slug text primary key,
+      business_id uuid not null references businesses on delete cascade
+    );
+    create index on website_slugs (business_id);
+
     create table websites (
       ${syncedColumns},
       trade text not null,

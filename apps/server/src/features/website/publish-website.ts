@@ -3,7 +3,7 @@ import { createPostgresReader } from '../../database/postgres-store.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { writeBusiness } from '../../sync/write-business.ts';
 import { preparePhotos } from './photos.ts';
-import { reserveSlug } from './slug.ts';
+import { reserveFirstSlug } from './slugs.ts';
 
 /** Makes the draft public, provided that it is still the one whose hash is `contentHash`. */
 export async function publishWebsite(
@@ -20,7 +20,7 @@ export async function publishWebsite(
     const website = await store.get('websites', id);
     assertSameHash(contentHash, hashDraftContent(website));
     await store.update('websites', id, {
-      slug: website.slug ?? (await reserveSlug(transaction, business.name)),
+      slug: website.slug ?? (await reserveFirstSlug(transaction, businessId, business.name)),
       publishedContent: getDraftContent(website),
       publishedAt: createdAt,
     });

@@ -10,7 +10,7 @@ import { enquiryFormSchema, submitEnquiry } from './enquiry.ts';
 import { renderThanksPage } from './page/thanks-page.ts';
 import { renderWebsitePage } from './page/website-page.ts';
 import { photoVariantSchema, readPhoto } from './photos.ts';
-import type { Site } from './site.ts';
+import { getHomePath, type Site } from './site.ts';
 
 /** Where a site's routes are, and how a request there names its site. */
 export interface SiteMount {
@@ -23,7 +23,13 @@ const photoParamsSchema = z.looseObject({ fileId: idSchema, variant: photoVarian
 
 /** The page and its images, which a preview has too. */
 export function registerSitePageRoutes(app: App, { fileStorage }: Dependencies, { route, loadSite }: SiteMount): void {
-  app.get(route || '/', async (request, reply) => sendPage(reply, renderWebsitePage(await loadSite(request), null)));
+  app.get(route || '/', async (request, reply) => {
+    const site = await loadSite(request);
+    const [path, query] = request.url.split('?');
+    // The paths differ for an earlier slug, or one with capitals.
+    if (path !== getHomePath(site)) return reply.redirect(getHomePath(site) + (query ? `?${query}` : ''), 301);
+    return sendPage(reply, renderWebsitePage(site, null));
+  });
 
   app.get(`${route}/logo`, async (request, reply) => {
     const site = await loadSite(request);

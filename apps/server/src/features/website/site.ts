@@ -34,13 +34,16 @@ const PUBLISHED_FIELDS = [
   'dnsRecords',
 ] as const;
 
-export async function loadSiteBySlug(dependencies: Dependencies, slug: string): Promise<Site> {
-  const query = dependencies.database.selectFrom('websites').where('slug', '=', slug);
-  return loadPublishedSite(dependencies, query, `${WEBSITE_PATH}/${slug}`);
+/** `slug` may be an earlier one of the business's. The site's links use the current one. */
+export function loadSiteBySlug(dependencies: Dependencies, slug: string): Promise<Site> {
+  const { database } = dependencies;
+  const businessId = database.selectFrom('websiteSlugs').select('businessId').where('slug', '=', slug);
+  return loadPublishedSite(dependencies, database.selectFrom('websites').where('businessId', '=', businessId));
 }
 
-export function loadSiteByDomain(dependencies: Dependencies, hostname: string): Promise<Site> {
-  return loadPublishedSite(dependencies, selectVerifiedDomain(dependencies.database, hostname), '');
+export async function loadSiteByDomain(dependencies: Dependencies, hostname: string): Promise<Site> {
+  const site = await loadPublishedSite(dependencies, selectVerifiedDomain(dependencies.database, hostname));
+  return { ...site, basePath: '' };
 }
 
 export async function loadPreviewSite({ database, clock }: Dependencies, token: string): Promise<Site> {
@@ -70,12 +73,12 @@ export function getHomePath({ basePath }: Site): string {
 async function loadPublishedSite(
   { database, publicUrl }: Dependencies,
   query: ReturnType<typeof selectVerifiedDomain>,
-  basePath: string,
 ): Promise<Site> {
   const website = await query.select(PUBLISHED_FIELDS).executeTakeFirst();
   if (!website?.publishedContent) throw new DomainError('not_found', 'No published website has this address');
 
   const { businessId, publishedContent: content } = website;
   const business = await createPostgresReader(database, businessId).get('businesses', businessId);
+  const basePath = `${WEBSITE_PATH}/${website.slug}`;
   return { businessId, seller: getSeller(business), content, basePath, url: getWebsiteUrl(website, publicUrl) };
 }

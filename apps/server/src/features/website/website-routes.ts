@@ -3,6 +3,7 @@ import {
   emptyResponseSchema,
   previewResponseSchema,
   publishRequestSchema,
+  slugRequestSchema,
 } from '@trade-service/domain';
 import type { Dependencies } from '../../dependencies.ts';
 import type { App } from '../../http/create-app.ts';
@@ -12,6 +13,7 @@ import { checkDomain } from './domains/check-domain.ts';
 import { claimDomain, removeDomain } from './domains/claim-domain.ts';
 import { createPreviewUrl } from './preview.ts';
 import { publishWebsite, unpublishWebsite } from './publish-website.ts';
+import { changeSlug } from './slugs.ts';
 
 const DOMAIN_CHECKS_PER_MINUTE = 10;
 
@@ -32,6 +34,11 @@ export function registerWebsiteRoutes(app: App, dependencies: Dependencies): voi
   app.post('/api/website/preview', { schema: { response: { 200: previewResponseSchema } } }, async (request) => ({
     url: await createPreviewUrl(dependencies, getBusinessId(request)),
   }));
+
+  app.post('/api/website/slug', { schema: { body: slugRequestSchema, response } }, async (request) => {
+    await changeSlug(dependencies, getBusinessId(request), request.body.requestedSlug);
+    return {};
+  });
 
   app.post('/api/website/domain', { schema: { body: domainRequestSchema, response } }, async (request) => {
     await claimDomain(dependencies, getBusinessId(request), request.body.domain);

@@ -14,3 +14,8 @@ export function getDomainBadge(website: Website): BadgeProps {
     ? { label: 'Not connected', tone: 'warning' }
     : { label: 'Needs setup', tone: 'info' };
 }
+
+/** Removes the scheme, as a browser's address bar does. */
+export function formatUrl(url: string): string {
+  return url.replace(/^https?:\/\//, '');
+}
