@@ -45,6 +45,8 @@ export interface DatabaseSchema extends SyncedTables, AccountTables, XeroTables 
   };
   rateLimits: { key: string; requestCount: number; expiresAt: string };
   signInNonces: { nonce: string; expiresAt: string };
+  /** Every slug that a business has had. */
+  websiteSlugs: { slug: string; businessId: string };
   websitePreviews: { businessId: string; token: string; expiresAt: string };
   pushTokens: { token: string; sessionTokenHash: string };
   trackingSessions: {

@@ -52,6 +52,7 @@ const ROUTES_ALLOWED_DURING_LAPSE = [
   'POST /api/tracking/:sessionId/position',
   'POST /api/website/unpublish',
   'POST /api/website/preview',
+  'POST /api/website/slug',
   'POST /api/website/domain',
   'POST /api/website/domain/check',
   'POST /api/website/domain/remove',

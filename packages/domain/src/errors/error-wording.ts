@@ -86,6 +86,8 @@ export const errorWording = {
   payment_not_reversible: "This payment can't be reversed.",
   sms_unavailable: "Text messages aren't available. Send an email instead.",
   website_photo_missing: "A photo hasn't uploaded yet. Try again in a moment, or remove it.",
+  slug_taken: 'Another business has this address. Try adding your suburb or trade.',
+  slug_limit_reached: "You've used your 10 addresses. Go back to one of them, or add a custom domain.",
   invalid_domain: 'Enter a domain that you own, like www.example.com.au.',
   dns_unavailable: "We couldn't look up your domain. Try again in a few minutes.",
   sms_limit_reached: "You've reached today's limit of 200 text messages.",
