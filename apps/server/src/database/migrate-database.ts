@@ -24,8 +24,8 @@ const migrations = {
   '007-create-expenses': createExpenses,
   '008-create-forms': createForms,
   '009-create-job-records': createJobRecords,
-  '011-create-websites': createWebsites,
   '010-create-leads': createLeads,
+  '011-create-websites': createWebsites,
   '012-create-xero': createXero,
   '013-create-subscriptions': createSubscriptions,
 };

@@ -14,6 +14,7 @@ const documentColumns = sql`
   foreign key (business_id, location_id) references locations
 `;
 
+// Without an index on each foreign key, deleting a business takes time quadratic in its row count.
 export async function up(database: Kysely<unknown>): Promise<void> {
   await sql`
     create table clients (
@@ -55,6 +56,8 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     );
     create index on quotes (business_id, version);
     create index on quotes (business_id, client_id);
+    create index on quotes (business_id, location_id);
+    create index on quotes (business_id, job_id) where job_id is not null;
 
     create table jobs (
       ${syncedColumns},
@@ -66,6 +69,8 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     );
     create index on jobs (business_id, version);
     create index on jobs (business_id, client_id);
+    create index on jobs (business_id, location_id);
+    create index on jobs (business_id, quote_id) where quote_id is not null;
     alter table quotes add foreign key (business_id, job_id) references jobs;
 
     create table visits (
@@ -80,11 +85,13 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     );
     create index on visits (business_id, version);
     create index on visits (business_id, job_id);
+    create index on visits (business_id, start_at);
 
     create table invoices (
       ${syncedColumns},
       ${documentColumns},
       job_id uuid,
+      extra_job_id uuid,
       due_date date,
       paid_cents bigint not null,
       number text,
@@ -94,10 +101,14 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       seller jsonb,
       buyer jsonb,
       unique (business_id, number),
-      foreign key (business_id, job_id) references jobs
+      foreign key (business_id, job_id) references jobs,
+      foreign key (business_id, extra_job_id) references jobs
     );
     create index on invoices (business_id, version);
     create index on invoices (business_id, client_id);
+    create index on invoices (business_id, location_id);
+    create index on invoices (business_id, job_id);
+    create index on invoices (business_id, extra_job_id) where extra_job_id is not null;
 
     create table payments (
       ${syncedColumns},
@@ -111,6 +122,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     );
     create index on payments (business_id, version);
     create index on payments (business_id, invoice_id);
+    create index on payments (business_id, reversed_payment_id) where reversed_payment_id is not null;
 
     create table deliveries (
       ${syncedColumns},

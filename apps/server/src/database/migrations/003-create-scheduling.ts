@@ -1,4 +1,5 @@
 import { sql, type Kysely } from 'kysely';
+import { syncedColumns } from './synced-columns.ts';
 
 export async function up(database: Kysely<unknown>): Promise<void> {
   await sql`
@@ -27,17 +28,14 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     alter table deliveries add purpose text not null default 'document';
 
     create table notifications (
-      business_id uuid not null references businesses on delete cascade,
-      id uuid not null,
-      version bigint not null,
+      ${syncedColumns},
       kind text not null,
       title text not null,
       body text not null,
       target_table text not null,
       target_id uuid not null,
       is_read boolean not null,
-      created_at timestamptz not null,
-      primary key (business_id, id)
+      created_at timestamptz not null
     );
     create index on notifications (business_id, version);
 

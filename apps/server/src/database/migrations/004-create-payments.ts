@@ -1,4 +1,5 @@
 import { sql, type Kysely } from 'kysely';
+import { syncedColumns } from './synced-columns.ts';
 
 export async function up(database: Kysely<unknown>): Promise<void> {
   await sql`
@@ -20,20 +21,16 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       add should_add_payment_link boolean not null default true,
       add payment_link_url text,
       add voided_at timestamptz;
-    create index on invoices (business_id, job_id);
     create index on invoices (business_id, due_date) where status in ('sent', 'partially_paid');
 
     create table adjustment_notes (
-      business_id uuid not null references businesses on delete cascade,
-      id uuid not null,
-      version bigint not null,
+      ${syncedColumns},
       invoice_id uuid not null,
       number text not null,
       reason text not null,
       portions jsonb not null,
       issue_date date not null,
       created_at timestamptz not null,
-      primary key (business_id, id),
       unique (business_id, number),
       foreign key (business_id, invoice_id) references invoices
     );
@@ -41,9 +38,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     create index on adjustment_notes (business_id, invoice_id);
 
     create table saved_items (
-      business_id uuid not null references businesses on delete cascade,
-      id uuid not null,
-      version bigint not null,
+      ${syncedColumns},
       description text not null,
       kind text not null,
       unit_price_cents bigint not null,
@@ -51,8 +46,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       unit_cost_cents bigint,
       tax_mode text not null,
       use_count integer not null,
-      created_at timestamptz not null,
-      primary key (business_id, id)
+      created_at timestamptz not null
     );
     create index on saved_items (business_id, version);
 

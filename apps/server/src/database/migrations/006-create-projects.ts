@@ -16,8 +16,5 @@ export async function up(database: Kysely<unknown>): Promise<void> {
 
     alter table jobs add project_id uuid, add foreign key (business_id, project_id) references projects;
     create index on jobs (business_id, project_id) where project_id is not null;
-
-    alter table invoices add extra_job_id uuid, add foreign key (business_id, extra_job_id) references jobs;
-    create index on invoices (business_id, extra_job_id) where extra_job_id is not null;
   `.execute(database);
 }

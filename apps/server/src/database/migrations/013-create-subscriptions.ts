@@ -24,13 +24,5 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     );
 
     create table deleted_sessions (token_hash text primary key);
-
-    -- Without an index on each foreign key, deleting a business takes time quadratic in its row count.
-    create index on quotes (business_id, location_id);
-    create index on jobs (business_id, location_id);
-    create index on invoices (business_id, location_id);
-    create index on quotes (business_id, job_id) where job_id is not null;
-    create index on jobs (business_id, quote_id) where quote_id is not null;
-    create index on payments (business_id, reversed_payment_id) where reversed_payment_id is not null;
   `.execute(database);
 }
