@@ -7,7 +7,7 @@ import { timeRangeSchema, type TimeRange } from './schedule.ts';
 import { isVisitMovable, visitReferenceSchema, visitSchema, type Visit } from './visit.ts';
 import { buildTimeChanges, getOrRecreateVisit, updateVisit } from './write-visit.ts';
 
-const MAX_MOVE_COUNT = 200;
+export const MAX_MOVE_COUNT = 200;
 
 export const moveVisitsInputSchema = z.object({
   moves: z.array(timeRangeSchema.safeExtend({ visit: visitReferenceSchema })).max(MAX_MOVE_COUNT),
