@@ -114,6 +114,9 @@ export function buildInputs(
     addVisit: job && { ...times, visitId: randomUUID(), jobId: job.id },
     moveVisits: visitInput && { moves: [{ ...visitInput, ...times }] },
     undoVisitMoves: visit && { priorVisits: [{ ...visit, ...times }] },
+    setBookingStatuses: visit && {
+      bookings: [{ visitId: visit.id, startAt: visit.startAt, bookingStatus: 'accepted' }],
+    },
     acceptRequestedTime: requestedVisit && {
       visitId: requestedVisit.id,
       requestedTime: requestedVisit.requestedTime ?? times.startAt,

@@ -69,6 +69,9 @@ export async function buildMutationInputs(owner: TestOwner): Promise<MutationInp
     addVisit: { ...TEST_TIMES, visitId: randomUUID(), jobId },
     moveVisits: { moves: [{ ...visit, ...TEST_TIMES }] },
     undoVisitMoves: { priorVisits: [visit.visit] },
+    setBookingStatuses: {
+      bookings: [{ visitId: visit.visit.id, startAt: visit.visit.startAt, bookingStatus: 'sent' }],
+    },
     acceptRequestedTime: { visitId: visit.visit.id, requestedTime: TEST_NOW },
     endSeries: { jobId },
     markNotificationsRead: { notificationIds },

@@ -122,6 +122,7 @@ test("no mutation reads or changes another business's rows", async ({ owner, oth
     'deleteExpense',
     'deleteJobNote',
     'deleteJobPhoto',
+    'setBookingStatuses',
     'createWebsite',
     'updateWebsite',
   ];

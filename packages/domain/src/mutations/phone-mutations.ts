@@ -73,6 +73,7 @@ import { createJob, createJobInputSchema } from '../jobs/create-job.ts';
 import { moveVisits, moveVisitsInputSchema, undoVisitMoves, undoVisitMovesInputSchema } from '../jobs/move-visits.ts';
 import { scheduleJob, scheduleJobInputSchema } from '../jobs/schedule-job.ts';
 import { endSeries, seriesInputSchema } from '../jobs/series.ts';
+import { setBookingStatuses, setBookingStatusesInputSchema } from '../jobs/set-booking-statuses.ts';
 import { updateJob, updateJobInputSchema } from '../jobs/update-job.ts';
 import { completeVisit, reopenVisit, skipVisit, startVisit, visitInputSchema } from '../jobs/visit-progress.ts';
 import { convertLead, convertLeadInputSchema } from '../leads/convert-lead.ts';
@@ -164,6 +165,7 @@ export const phoneMutations = {
   addVisit: defineMutation(addVisitInputSchema, addVisit),
   moveVisits: defineMutation(moveVisitsInputSchema, moveVisits),
   undoVisitMoves: defineMutation(undoVisitMovesInputSchema, undoVisitMoves),
+  setBookingStatuses: defineMutation(setBookingStatusesInputSchema, setBookingStatuses),
   acceptRequestedTime: defineMutation(acceptRequestedTimeInputSchema, acceptRequestedTime),
   endSeries: defineMutation(seriesInputSchema, endSeries),
   markNotificationsRead: defineMutation(markNotificationsReadInputSchema, markNotificationsRead),

@@ -49,6 +49,7 @@ const lapseRules: Record<MutationName, 'blocked' | 'allowed'> = {
   addVisit: 'allowed',
   moveVisits: 'allowed',
   undoVisitMoves: 'allowed',
+  setBookingStatuses: 'allowed',
   acceptRequestedTime: 'allowed',
   endSeries: 'allowed',
   markNotificationsRead: 'allowed',

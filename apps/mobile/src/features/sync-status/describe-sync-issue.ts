@@ -68,6 +68,7 @@ const titles: Record<string, string> = {
   addVisit: 'New visit not saved',
   moveVisits: 'Visit not moved',
   undoVisitMoves: 'Visit not moved back',
+  setBookingStatuses: 'Booking not marked as confirmed',
   acceptRequestedTime: 'Requested time not accepted',
   endSeries: 'Series not ended',
   markNotificationsRead: 'Notifications not marked read',
