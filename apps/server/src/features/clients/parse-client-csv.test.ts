@@ -25,6 +25,7 @@ test.for<[string, Uint8Array]>([
   ['Windows-1252', Buffer.from(CLEAN_TEXT.replaceAll('\n', '\r\n'), 'latin1')],
   ['UTF-16LE and tabs', Buffer.from(`\uFEFF${TAB_TEXT}`, 'utf16le')],
   ['UTF-16BE', Buffer.from(`\uFEFF${CLEAN_TEXT}`, 'utf16le').swap16()],
+  ['Mac Roman', Buffer.from(CLEAN_LINES.join('\r').replace('é', '\x8E'), 'latin1')],
   ['decomposed accents', Buffer.from(CLEAN_TEXT.normalize('NFD'))],
   ['a stray NUL', Buffer.from(CLEAN_TEXT.replace('Dubois', 'Dub\0ois'))],
   ['semicolons', Buffer.from(TAB_TEXT.replaceAll('\t', ';'))],
@@ -53,6 +54,14 @@ test.for<[string, Uint8Array]>([
     { name: 'Renée Dubois', email: 'renee@example.com', phone: '+61491570157', address: '', notes: '' },
   ]);
   expect(errors).toEqual([]);
+});
+
+test('a UTF-16 file that ends inside a character is refused', () => {
+  const bytes = Buffer.from(`\uFEFF${CLEAN_TEXT}`, 'utf16le').subarray(0, -1);
+
+  expect(parseClientCsv(bytes).errors).toMatchObject([
+    { rowNumber: null, message: "This isn't a CSV text file. Open it in your spreadsheet and save it as CSV UTF-8." },
+  ]);
 });
 
 test('Windows-1252 apostrophes are not taken for Shift-JIS', () => {

@@ -1,8 +1,8 @@
-import { legacyHookDecode } from '@exodus/bytes/encoding.js';
 import { CSV_TOO_LARGE_WORDING, csvLimits } from '@trade-service/domain';
 import { CsvError, parse, type Options } from 'csv-parse/sync';
 import { maxBy, trimEnd } from 'es-toolkit';
-import { chardet } from 'jschardet';
+import { guess_bytes as guessBytes } from 'ftfy-js';
+import { UnicodeDecodeError } from 'ftfy-js/bad-codecs';
 import { CsvFileError } from './csv-file-error.ts';
 import { matchHeaders, NAME_FIELDS, type ColumnRole } from './csv-headers.ts';
 
@@ -15,8 +15,7 @@ const HEADER_SEARCH_LENGTH = 65_536;
 /** Parsing stops here. It allows for a blank row between every two. */
 const MAX_RECORD_COUNT = 2 * csvLimits.rowCount + HEADER_SEARCH_ROW_COUNT + 1;
 
-// A byte order mark, as on Excel's UTF-16, takes precedence over these.
-const ENCODING_OPTIONS = { includeEncodings: ['utf-8', 'windows-1252'], maxBytes: csvLimits.byteCount };
+const NOT_TEXT_WORDING = "This isn't a CSV text file. Open it in your spreadsheet and save it as CSV UTF-8.";
 
 const PARSE_OPTIONS = {
   record_delimiter: ['\r\n', '\n', '\r'],
@@ -41,7 +40,7 @@ export interface CsvTable {
 /** Finds the table of clients in a file. Throws a `CsvFileError` if there is none, or if it exceeds a limit. */
 export function readCsvTable(bytes: Uint8Array): CsvTable {
   if (bytes.length > csvLimits.byteCount) throw new CsvFileError(CSV_TOO_LARGE_WORDING);
-  const decodedText = legacyHookDecode(bytes, chardet.detect(bytes, ENCODING_OPTIONS).encoding ?? undefined);
+  const decodedText = decodeText(bytes);
   assertDelimitedText(decodedText);
 
   // Excel shows no row for a "sep=" line, can pad a sheet with blank rows, and old programs end a file with Ctrl-Z.
@@ -63,6 +62,14 @@ export function readCsvTable(bytes: Uint8Array): CsvTable {
   return { headers, roles: matchHeaders(headers), rows };
 }
 
+function decodeText(bytes: Uint8Array): string {
+  try {
+    return guessBytes(bytes).text.replace(/^\uFEFF/, '');
+  } catch (error) {
+    throw error instanceof UnicodeDecodeError ? new CsvFileError(NOT_TEXT_WORDING) : error;
+  }
+}
+
 function assertDelimitedText(text: string): void {
   if (text.startsWith('PK\x03\x04')) {
     throw new CsvFileError(
@@ -73,7 +80,7 @@ function assertDelimitedText(text: string): void {
     throw new CsvFileError('This is a vCard file, not a CSV file. Export it as CSV, or import from your contacts.');
   }
   if (text.startsWith('%PDF') || text.slice(0, FILE_SIGNATURE_LENGTH).includes('\0')) {
-    throw new CsvFileError("This isn't a CSV text file. Open it in your spreadsheet and save it as CSV UTF-8.");
+    throw new CsvFileError(NOT_TEXT_WORDING);
   }
 }
 
