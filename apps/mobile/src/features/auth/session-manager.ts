@@ -1,7 +1,6 @@
 import {
   deleteAccountResponseSchema,
   getErrorCode,
-  emptyResponseSchema,
   nonceResponseSchema,
   sessionSchema,
   type Session,
@@ -13,6 +12,7 @@ import type { AuthProvider, Services } from '../../services/services.ts';
 import { createAccount, openUserDatabase, type Account } from '../../sync/account.ts';
 import { createApiClient } from '../../sync/api-client.ts';
 import { eraseCopy, eraseCopyIfSynced } from './erase-account-copy.ts';
+import { queueRevocation, sendQueuedRevocation } from './revoke-session.ts';
 import { readStoredSession, storeSession } from './stored-session.ts';
 
 /** `deletedExceptAtApple`: the account is deleted, but the user's Apple Account still lists the app. */
@@ -26,7 +26,7 @@ export type SessionState =
 
 export interface SessionManager {
   state: StoreApi<SessionState>;
-  /** Opens the stored session, if any, without touching the network. */
+  /** Opens the stored session, if any, without waiting for the network. */
   restore(): Promise<void>;
   /** Resolves false if the user cancelled. */
   signIn(provider: AuthProvider): Promise<boolean>;
@@ -73,6 +73,10 @@ export function createSessionManager(services: Services): SessionManager {
     state.setState({ status: 'signedOut', reason }, true);
   }
 
+  function revokeInBackground(): void {
+    sendQueuedRevocation(services).catch((error: unknown) => console.warn('The session was not revoked', error));
+  }
+
   async function closeDeletedAccount(account: Account): Promise<void> {
     accountController.abort();
     state.setState({ status: 'signedOut', reason: 'deleted' }, true);
@@ -85,6 +89,7 @@ export function createSessionManager(services: Services): SessionManager {
     state,
 
     async restore() {
+      revokeInBackground();
       try {
         const session = await readStoredSession(secureStorage);
         if (session) await openSession(session);
@@ -106,6 +111,7 @@ export function createSessionManager(services: Services): SessionManager {
         { ...identity, provider: provider.name, nonce },
         sessionSchema,
       );
+      revokeInBackground();
       await erasure.catch(noop);
       await storeSession(secureStorage, session);
       await openSession(session);
@@ -125,12 +131,9 @@ export function createSessionManager(services: Services): SessionManager {
       if (current.status !== 'signedIn') return;
       const { account, session } = current;
       await closeSession(null);
-      // Signing out works offline. If this request fails, the token is gone from the phone and expires unused.
-      createApiClient({ serverUrl, fetch, token: session.token })
-        .post('/api/auth/sign-out', {}, emptyResponseSchema)
-        .catch(noop);
-
       erasure = eraseCopyIfSynced(account);
+      await queueRevocation(services, session.token);
+      revokeInBackground();
       await erasure;
     },
 

@@ -31,16 +31,17 @@ export function SignInScreen(): ReactElement {
   const sessionManager = useSessionManager();
   const sessionState = useSessionState();
   const reason = sessionState.status === 'signedOut' ? sessionState.reason : null;
-  const [problem, setProblem] = useState<string | null>(null);
-  const notice = problem ?? (reason && signOutMessages[reason]);
+  const [failureMessage, setFailureMessage] = useState<string | null>(null);
+  const notice = failureMessage ?? (reason && signOutMessages[reason]);
 
   const signIn = useAction(async (provider: AuthProvider) => {
-    setProblem(null);
+    setFailureMessage(null);
     try {
-      if (!(await sessionManager.signIn(provider))) setProblem('Sign-in was cancelled. Try again when you are ready.');
+      const isSignedIn = await sessionManager.signIn(provider);
+      if (!isSignedIn) setFailureMessage("Sign-in was cancelled. Try again when you're ready.");
     } catch (error) {
       if (!(error instanceof DomainError)) console.warn(`Sign-in with ${provider.name} failed`, error);
-      setProblem(errorWording[error instanceof DomainError ? error.code : 'invalid_identity']);
+      setFailureMessage(errorWording[error instanceof DomainError ? error.code : 'invalid_identity']);
     }
   });
 
