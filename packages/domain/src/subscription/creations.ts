@@ -15,7 +15,6 @@ const lapseRules: Record<MutationName, 'blocked' | 'allowed'> = {
   createJob: 'blocked',
   createProject: 'blocked',
   createInvoice: 'blocked',
-
   createStageInvoice: 'blocked',
   createFormTemplate: 'blocked',
   createExpense: 'blocked',

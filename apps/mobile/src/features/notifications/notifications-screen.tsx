@@ -23,6 +23,7 @@ import { Screen } from '../../ui/layout/screen.tsx';
 import { CardList } from '../../ui/lists/card-list.tsx';
 import { Card } from '../../ui/lists/card.tsx';
 import { Row } from '../../ui/lists/row.tsx';
+import { preventTimeWrap } from '../../ui/prevent-time-wrap.ts';
 import { EmptyState } from '../../ui/states/empty-state.tsx';
 import { useAction } from '../../ui/use-action.ts';
 import { usePermission } from '../../ui/use-permission.ts';
@@ -43,7 +44,6 @@ const kindTiles: Record<Notification['kind'], { icon: IconGlyph; tone: Tone }> =
 
 export function NotificationsScreen(): ReactElement {
   const account = useAccount();
-  const { timezone } = useBusiness();
   const query = usePagedQuery(listNotifications, {});
   const unreadIds = useUnreadIds();
   const openRecord = useAction((notification: Notification) => openNotification(account, notification));
@@ -63,19 +63,7 @@ export function NotificationsScreen(): ReactElement {
         getKey={({ id }) => id}
         header={<PushPermissionCard />}
         renderRow={(notification) => (
-          <Row
-            leading={
-              <View>
-                <IconTile {...kindTiles[notification.kind]} />
-                {!notification.isRead && <CornerDot />}
-              </View>
-            }
-            title={notification.title}
-            subtitle={`${notification.body}\n${joinDetails(!notification.isRead && 'New', formatDayAndTime(notification.createdAt, timezone))}`}
-            lineCount={0}
-            trailing={null}
-            onPress={() => openRecord.run(notification)}
-          />
+          <NotificationRow notification={notification} onPress={() => openRecord.run(notification)} />
         )}
         emptyState={
           <EmptyState
@@ -89,11 +77,32 @@ export function NotificationsScreen(): ReactElement {
   );
 }
 
+function NotificationRow({ notification, onPress }: { notification: Notification; onPress: () => void }): ReactElement {
+  const { timezone } = useBusiness();
+  const { kind, title, body, isRead, createdAt } = notification;
+  const status = joinDetails(!isRead && 'New', formatDayAndTime(createdAt, timezone));
+  return (
+    <Row
+      leading={
+        <View>
+          <IconTile {...kindTiles[kind]} />
+          {!isRead && <CornerDot />}
+        </View>
+      }
+      title={title}
+      subtitle={preventTimeWrap(`${body}\n${status}`)}
+      lineCount={0}
+      trailing={null}
+      onPress={onPress}
+    />
+  );
+}
+
 function PushPermissionCard(): ReactElement | null {
   const { push } = useServices();
   const account = useAccount();
   const { status, requestPermission } = usePermission(push);
-  const turnOn = useAction(async () => {
+  const enablePush = useAction(async () => {
     if (status === 'denied') return Linking.openSettings();
     await requestPermission();
     await registerPushToken(account, push);
@@ -107,7 +116,7 @@ function PushPermissionCard(): ReactElement | null {
         title="Alerts are off"
         subtitle="Hear straight away when a client answers."
         lineCount={0}
-        trailing={<TextButton label={status === 'denied' ? 'Settings' : 'Turn on'} onPress={turnOn.run} />}
+        trailing={<TextButton label={status === 'denied' ? 'Settings' : 'Turn on'} onPress={enablePush.run} />}
       />
     </Card>
   );

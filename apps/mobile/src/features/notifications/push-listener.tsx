@@ -1,15 +1,15 @@
 import { pushDataSchema } from '@trade-service/domain';
 import { noop } from 'es-toolkit/function';
-import { delay } from 'es-toolkit/promise';
 import { useEffect, useEffectEvent } from 'react';
 import { useServices } from '../../services/services-context.ts';
 import { useAccount, useSyncStatus } from '../../sync/account-context.ts';
 import { useAction } from '../../ui/use-action.ts';
 import { usePermission } from '../../ui/use-permission.ts';
+import { waitForSync } from '../sync-status/wait-for-sync.ts';
 import { logRegistrationFailure, openNotification, registerPushToken } from './push.ts';
 
 /** How long a tap waits for the change that the push announced. After that the record opens, and updates live. */
-const SYNC_WAIT_MS = 1500;
+const SYNC_TIMEOUT_MS = 1500;
 
 /** Keeps the push token registered, and opens the record of a tapped push. */
 export function PushListener(): null {
@@ -22,11 +22,11 @@ export function PushListener(): null {
     if (isOnline && isGranted) registerPushToken(account, push).catch(logRegistrationFailure);
   }, [account, push, isOnline, isGranted]);
 
-  const openTapped = useAction(async (data: unknown) => {
-    await Promise.race([account.sync.flush().catch(noop), delay(SYNC_WAIT_MS)]);
+  const openTappedRecord = useAction(async (data: unknown) => {
+    await waitForSync(account.sync, SYNC_TIMEOUT_MS).catch(noop);
     await openNotification(account, pushDataSchema.parse(data));
   });
-  const handleTap = useEffectEvent(openTapped.run);
+  const handleTap = useEffectEvent(openTappedRecord.run);
   useEffect(() => push.subscribeToTaps((data) => handleTap(data)), [push]);
   return null;
 }

@@ -4,6 +4,7 @@ import { range } from 'es-toolkit/math';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon } from '../../ui/icon.tsx';
+import { preventTimeWrap } from '../../ui/prevent-time-wrap.ts';
 import { Text } from '../../ui/text.tsx';
 import { createStyles } from '../../ui/theme.ts';
 import type { SubscriptionSummary } from './describe-subscription.ts';
@@ -30,7 +31,7 @@ export function StatusCard({ summary }: { summary: SubscriptionSummary }): React
           ))}
         </View>
       )}
-      <Text color="onBrandSecondary">{detail}</Text>
+      <Text color="onBrandSecondary">{preventTimeWrap(detail)}</Text>
     </View>
   );
 }

@@ -3,22 +3,20 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
-import { useAccount } from '../../sync/account-context.ts';
 import { TextButton } from '../../ui/buttons/text-button.tsx';
 import { EmptyState } from '../../ui/states/empty-state.tsx';
 import { useColors } from '../../ui/theme.ts';
-import { useAction } from '../../ui/use-action.ts';
 import { useSignOut } from '../auth/use-sign-out.ts';
 import { CenteredScreen } from '../shell/centered-screen.tsx';
 import { useConnectionProblem } from './offline-banner.tsx';
 import { UpdatePrompt, useIsUpdateRequired } from './update-prompt.tsx';
+import { useSyncNow } from './use-sync-now.ts';
 
 /** Shown between signing in on a phone and the arrival of the business. */
 export function FirstSyncScreen(): ReactElement {
   const colors = useColors();
-  const { sync } = useAccount();
   const problem = useConnectionProblem();
-  const retrySync = useAction(() => sync.flush());
+  const syncNow = useSyncNow();
   const signOut = useSignOut();
   const isUpdateRequired = useIsUpdateRequired();
 
@@ -49,7 +47,7 @@ export function FirstSyncScreen(): ReactElement {
         icon={CloudOff}
         title={problem}
         message="Your business needs to download once. It will carry on by itself when there's a connection."
-        action={{ label: 'Try again', icon: RotateCw, onPress: retrySync.run }}
+        action={{ label: 'Try again', icon: RotateCw, onPress: syncNow.run }}
       />
       <TextButton label="Sign out" onPress={signOut.run} />
     </CenteredScreen>

@@ -40,8 +40,8 @@ export function SyncIssueCard({ issue }: { issue: SyncIssueDescription }): React
       />
       {issue.entries.length > 0 && (
         <CardBody>
-          {issue.entries.map(({ label, text }) => (
-            <Text key={label} variant="secondary" selectable>
+          {issue.entries.map(({ label, text }, index) => (
+            <Text key={index} variant="secondary" selectable>
               <Text variant="secondary" color="textSecondary">{`${label}: `}</Text>
               {text}
             </Text>

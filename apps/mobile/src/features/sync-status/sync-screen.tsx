@@ -3,7 +3,7 @@ import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';
-import { useAccount, useBusiness } from '../../sync/account-context.ts';
+import { useBusiness } from '../../sync/account-context.ts';
 import { getSyncSummary, type SyncSummary } from '../../sync/sync-summary.ts';
 import { useLiveQuery } from '../../sync/use-live-query.ts';
 import { Button } from '../../ui/buttons/button.tsx';
@@ -14,20 +14,20 @@ import { Screen, ScrollBody } from '../../ui/layout/screen.tsx';
 import { Card, CardBody } from '../../ui/lists/card.tsx';
 import { Row } from '../../ui/lists/row.tsx';
 import { Section } from '../../ui/lists/section.tsx';
+import { preventTimeWrap } from '../../ui/prevent-time-wrap.ts';
 import { QueryView } from '../../ui/states/query-view.tsx';
 import { Text } from '../../ui/text.tsx';
-import { useAction } from '../../ui/use-action.ts';
 import { listSyncIssues } from './describe-sync-issue.ts';
 import { useConnectionProblem } from './offline-banner.tsx';
 import { SyncIssueCard } from './sync-issue-card.tsx';
 import { UpdatePrompt, useIsUpdateRequired } from './update-prompt.tsx';
+import { useSyncNow } from './use-sync-now.ts';
 
 export function SyncScreen(): ReactElement {
-  const { sync } = useAccount();
   const { timezone } = useBusiness();
   const summaryQuery = useLiveQuery(getSyncSummary, null);
   const issuesQuery = useLiveQuery(listSyncIssues, { timezone });
-  const syncNow = useAction(() => sync.flush());
+  const syncNow = useSyncNow();
   const isUpdateRequired = useIsUpdateRequired();
 
   return (
@@ -84,7 +84,7 @@ function StatusCard({ summary: { pendingCount, lastSyncedAt } }: { summary: Sync
           problem === null ? <IconTile icon={CloudCheck} tone="success" /> : <IconTile icon={CloudOff} tone="warning" />
         }
         title={problem ?? 'Connected'}
-        subtitle={`${progress}\n${lastSync}`}
+        subtitle={`${progress}\n${preventTimeWrap(lastSync)}`}
         lineCount={0}
       />
     </Card>

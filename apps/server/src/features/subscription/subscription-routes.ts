@@ -1,11 +1,10 @@
 import { billingPageResponseSchema, DomainError, planSchema, subscriptionSchema } from '@trade-service/domain';
-import { html } from 'ghtml';
 import type { Dependencies } from '../../dependencies.ts';
 import type { App } from '../../http/create-app.ts';
 import { getBusinessId } from '../../http/request-session.ts';
 import { sendPage } from '../../pages/configure-public-pages.ts';
 import { icons } from '../../pages/icons.ts';
-import { renderPage } from '../../pages/render-page.ts';
+import { renderMessagePage } from '../../pages/render-page.ts';
 import { findCustomerId, getSubscriptionGateway } from './billing-customers.ts';
 import { readSubscription } from './read-subscription.ts';
 import { startSubscription } from './start-subscription.ts';
@@ -42,13 +41,12 @@ export function registerSubscriptionRoutes(app: App, dependencies: Dependencies)
 /** The page that Stripe's checkout and portal send the owner's browser to, whatever the outcome. */
 export function registerSubscriptionReturnPage(app: App): void {
   app.get(RETURN_PATH, (_request, reply) => {
-    const heading = 'You can close this page';
-    const body = html`<main class="card message">
-      <span class="emblem">!${icons.creditCard}</span>
-      <h1>${heading}</h1>
-      <p>The app shows any change to your subscription.</p>
-      <a class="button primary" href="${SUBSCRIPTION_DEEP_LINK}">Back to the app</a>
-    </main>`;
-    return sendPage(reply, renderPage(heading, body));
+    const page = renderMessagePage({
+      icon: icons.creditCard,
+      heading: 'You can close this page',
+      message: 'The app shows any change to your subscription.',
+      appLink: SUBSCRIPTION_DEEP_LINK,
+    });
+    return sendPage(reply, page);
   });
 }
