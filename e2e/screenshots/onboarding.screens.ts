@@ -1,5 +1,5 @@
 import { expect, test } from '../support/fixtures.ts';
-import { captureScreen } from './capture.ts';
+import { capturePage, captureScreen } from './capture.ts';
 
 test('sign-in and setup', async ({ phone, page }) => {
   await phone.openApp();
@@ -45,10 +45,45 @@ test('a new business', async ({ phone, page }) => {
   await captureScreen(page, 'quote-new');
 });
 
+test('the steps of Getting started', async ({ phone, page }) => {
+  await phone.setUpBusiness();
+  await phone.tapButtons('Add your bank details');
+  await phone.fillFields({ BSB: '062', 'Account number': '12' });
+  await phone.tapButtons('Save');
+  await captureScreen(page, 'settings-bank-invalid');
+  await phone.fillFields({ BSB: '062-000', 'Account number': '12345678' });
+  await phone.tapButtons('Save', 'Add your first client');
+  await phone.fillFields({ Name: 'Sam Lee' });
+  await phone.tapButtons('Save client');
+  await expect(phone.getButton('Edit')).toBeVisible();
+  await phone.tapButtons('Back');
+  await captureScreen(page, 'today-getting-started');
+
+  await phone.tapButtons('Add a job', 'Sam Lee');
+  await phone.fillFields({ Title: 'Ceiling fan' });
+  await phone.tapButtons('Save job');
+  await expect(phone.getButton('Edit')).toBeVisible();
+  await phone.tapButtons('Back');
+  await captureScreen(page, 'today-getting-started-with-visit');
+  await phone.tapButtons('Hide Getting started');
+  await captureScreen(page, 'today-getting-started-hidden');
+});
+
+test('the page on deleting an account', async ({ page, server }) => {
+  await page.goto(`${server.url}/delete-account`);
+  await capturePage(page, 'delete-account');
+});
+
 test('settings', async ({ phone, page }) => {
   await phone.signInToDemo();
   await phone.tapButtons('Settings');
   await captureScreen(page, 'settings');
+  await phone.getButton('Delete account').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'settings-account');
+  await phone.tapButtons('Harbour Plumbing', 'Time zone: Sydney, Canberra');
+  await captureScreen(page, 'time-zone-sheet');
+  await page.keyboard.press('Escape');
+  await phone.tapButtons('Cancel');
   for (const [row, name] of [
     ['Harbour Plumbing', 'profile'],
     ['Bank details', 'bank'],

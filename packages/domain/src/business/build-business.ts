@@ -20,6 +20,7 @@ export function buildBusiness(id: string, setup: BusinessSetup, createdAt: strin
     nextQuoteNo: 1,
     nextAdjustmentNoteNo: 1,
     hasAutomaticReminders: false,
+    isGettingStartedHidden: false,
     cardPaymentStatus: 'disconnected',
     subscriptionState: 'trial',
     trialEndsAt: addMinutes(createdAt, TRIAL_MINUTES),

@@ -60,6 +60,7 @@ export const businessFieldsSchema = businessSetupSchema.extend({
   nextInvoiceNo: sequenceNumberSchema,
   nextQuoteNo: sequenceNumberSchema,
   hasAutomaticReminders: z.boolean(),
+  isGettingStartedHidden: z.boolean(),
 });
 export type BusinessFields = z.infer<typeof businessFieldsSchema>;
 

@@ -1,5 +1,5 @@
-import { screen } from '@testing-library/react-native';
-import { createTestDevice, fillFields, pressByText, renderApp } from '../../../test/render-app.tsx';
+import { screen, waitFor } from '@testing-library/react-native';
+import { createTestDevice, fillFields, pressByLabel, pressByText, renderApp } from '../../../test/render-app.tsx';
 
 beforeEach(async () => {
   await renderApp(createTestDevice());
@@ -27,4 +27,15 @@ test('saving leads to Today', async () => {
   await pressByText('Start 7-day free trial');
 
   expect(await screen.findByText('No visits today')).toBeOnTheScreen();
+});
+
+test('Undo shows Getting started again after it was hidden', async () => {
+  await fillFields({ Phone: '0491 570 006' });
+  await pressByText('Start 7-day free trial');
+  await pressByLabel('Hide Getting started');
+  await waitFor(() => expect(screen.queryByText('4 steps to go')).toBeNull());
+
+  await pressByText('Undo');
+
+  expect(await screen.findByText('4 steps to go')).toBeOnTheScreen();
 });

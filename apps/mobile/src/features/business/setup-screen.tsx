@@ -94,7 +94,7 @@ export function SetupScreen(): ReactElement {
 function Progress({ stepNumber }: { stepNumber: number }): ReactElement {
   const styles = useStyles();
   return (
-    <View role="progressbar" aria-label={`Step ${stepNumber} of 2`} style={styles.progress}>
+    <View accessible role="progressbar" aria-label={`Step ${stepNumber} of 2`} style={styles.progress}>
       <View style={[styles.segment, styles.reachedSegment]} />
       <View style={[styles.segment, stepNumber === 2 && styles.reachedSegment]} />
     </View>

@@ -1,62 +1,48 @@
-import { randomUUID } from 'node:crypto';
-import { addMinutes, type Delivery, type MutationContext } from '@trade-service/domain';
-import { insertIssuedInvoice, insertPaymentFor, insertSentQuote, TEST_NOW } from '@trade-service/domain/testing';
+import { completeVisit, getOccurrenceVisitId, type Job, type MutationContext } from '@trade-service/domain';
+import { buildSeriesSchedule, insertClient, insertJob } from '@trade-service/domain/testing';
+import { range } from 'es-toolkit/math';
 import { expect } from 'vitest';
 import { test } from '../../../../../dev/testing/server-test.ts';
 import type { TestPhone } from '../../../../../dev/testing/test-phone.ts';
-import { getNeedsYou } from './needs-you-queries.ts';
+import { getNeedsYou, type NeedsYou } from './needs-you-queries.ts';
 
-function insertFailedDelivery(
-  { store }: MutationContext,
-  fields: Pick<Delivery, 'documentTable' | 'documentId'> & Partial<Delivery>,
-): Promise<void> {
-  return store.insert('deliveries', {
-    id: randomUUID(),
-    purpose: 'document',
-    channel: 'email',
-    recipient: 'priya@example.com',
-    status: 'failed',
-    failureCode: 'not_delivered',
-    createdAt: TEST_NOW,
-    ...fields,
-  });
-}
-
-async function listFailedNumbers(phone: TestPhone, today = '2027-01-12'): Promise<(string | null)[]> {
+async function syncAndGetNeedsYou(phone: TestPhone, today = '2027-01-12'): Promise<NeedsYou> {
   await phone.sync();
-  const { failedDeliveries } = await getNeedsYou(phone.account.database.reader, {
-    today,
-    timezone: 'Australia/Sydney',
-  });
-  return failedDeliveries.map(({ number }) => number);
+  return getNeedsYou(phone.account.database.reader, { today, timezone: 'Australia/Sydney' });
 }
 
-test('a failed delivery is listed until its invoice is paid', async ({ owner, phone }) => {
-  const invoice = await owner.write(insertIssuedInvoice);
-  await owner.write((context) => insertFailedDelivery(context, { documentTable: 'invoices', documentId: invoice.id }));
-  const unpaidNumbers = await listFailedNumbers(phone);
+/** Inserts a weekly job that is billed monthly, with its visits of 12 and 19 January done. */
+async function insertMonthlyJob(context: MutationContext, changes: Partial<Job> = {}): Promise<void> {
+  const job = await insertJob(context, buildSeriesSchedule('FREQ=WEEKLY;COUNT=3'));
+  await context.store.update('jobs', job.id, { billing: 'monthly', ...changes });
+  for (const date of ['2027-01-12', '2027-01-19']) {
+    await completeVisit(context, { visit: await context.store.get('visits', getOccurrenceVisitId(job.id, date)) });
+  }
+}
 
-  await owner.write((context) => insertPaymentFor(context, invoice, 11_000));
+async function insertBouncedClient(context: MutationContext, name: string, isArchived: boolean): Promise<void> {
+  const email = `${name}@example.com`;
+  await context.store.update('clients', await insertClient(context, name), { email, bouncedEmail: email, isArchived });
+}
 
-  expect(unpaidNumbers).toEqual([invoice.number]);
-  expect(await listFailedNumbers(phone)).toEqual([]);
+test("a monthly client's visits are listed from the first day of the next month", async ({ owner, phone }) => {
+  await owner.write(insertMonthlyJob);
+
+  expect(await syncAndGetNeedsYou(phone, '2027-01-31')).toMatchObject({ monthlyClientCount: 0 });
+  expect(await syncAndGetNeedsYou(phone, '2027-02-01')).toMatchObject({ monthlyClientCount: 1 });
 });
 
-test('a failed delivery is listed until its quote expires', async ({ owner, phone }) => {
-  const quote = await owner.write((context) => insertSentQuote(context, { expiresOn: '2027-02-11' }));
-  await owner.write((context) => insertFailedDelivery(context, { documentTable: 'quotes', documentId: quote.id }));
+test('a monthly job with no items is not listed', async ({ owner, phone }) => {
+  await owner.write((context) => insertMonthlyJob(context, { items: [] }));
 
-  expect(await listFailedNumbers(phone, '2027-02-11')).toEqual([quote.number]);
-  expect(await listFailedNumbers(phone, '2027-02-12')).toEqual([]);
+  expect(await syncAndGetNeedsYou(phone, '2027-02-01')).toMatchObject({ monthlyClientCount: 0 });
 });
 
-test('a later delivery replaces a failed one', async ({ owner, phone }) => {
-  const document = { documentTable: 'invoices', documentId: (await owner.write(insertIssuedInvoice)).id } as const;
+test('bounces of archived clients do not count towards the row limit', async ({ owner, phone }) => {
   await owner.write(async (context) => {
-    await insertFailedDelivery(context, document);
-    const retry = { status: 'sent', failureCode: null, createdAt: addMinutes(TEST_NOW, 1) } as const;
-    await insertFailedDelivery(context, { ...document, ...retry });
+    for (const index of range(10)) await insertBouncedClient(context, `archived${index}`, true);
+    await insertBouncedClient(context, 'priya', false);
   });
 
-  expect(await listFailedNumbers(phone)).toEqual([]);
+  expect(await syncAndGetNeedsYou(phone)).toMatchObject({ bouncedClients: [{ name: 'priya' }] });
 });

@@ -1,22 +1,32 @@
 import {
   addDays,
+  getVisitPricing,
   toInstant,
   UNFINISHED_STATES,
   type Client,
-  type Delivery,
   type Job,
   type Lead,
 } from '@trade-service/domain';
+import { uniqBy } from 'es-toolkit/array';
+import { sql } from 'kysely';
 import { parseJsonText } from '../../database/json-text.ts';
 import type { LocalReader } from '../../database/local-schema.ts';
 import { getSyncSummary } from '../../sync/sync-summary.ts';
-import { listInvoices, UNPAID_STATUSES, type InvoiceSummary } from '../invoices/invoice-queries.ts';
+import { listInvoices, type InvoiceSummary } from '../invoices/invoice-queries.ts';
 import { listJobs, type JobSummary } from '../jobs/job-queries.ts';
 import { listVisits, type VisitSummary } from '../jobs/visit-queries.ts';
 import { countOpenLeads, listLeads } from '../leads/lead-queries.ts';
 import { getAmountsOwed, type AmountsOwed } from '../money/money-queries.ts';
 import { listQuotes, type QuoteSummary } from '../quotes/quote-queries.ts';
 import { findXeroAttention, type XeroAttention } from '../xero/xero-attention.ts';
+import {
+  listFailedBookings,
+  listFailedDocuments,
+  listFailedReports,
+  type FailedBooking,
+  type FailedDocument,
+  type FailedReport,
+} from './failed-delivery-queries.ts';
 
 const ROWS_PER_KIND = 10;
 
@@ -26,10 +36,8 @@ const LEAD_ROW_COUNT = 3;
 /** A finished job with no invoice after this long, such as warranty work, is taken to need none. */
 const INVOICE_REMINDER_DAYS = 60;
 
-export interface FailedDelivery {
-  delivery: Delivery;
-  number: string | null;
-}
+/** A report has no later state that shows that the client has it, since sharing the PDF leaves no delivery. */
+const REPORT_REMINDER_DAYS = 7;
 
 export interface NeedsYou {
   syncIssueCount: number;
@@ -37,29 +45,39 @@ export interface NeedsYou {
   /** The newest of `newLeadCount`. */
   newLeads: Lead[];
   newLeadCount: number;
-  failedDeliveries: FailedDelivery[];
+  failedDocuments: FailedDocument[];
+  failedReports: FailedReport[];
+  failedBookings: FailedBooking[];
   bouncedClients: Client[];
   rescheduleRequests: VisitSummary[];
   unscheduledJobs: JobSummary[];
   unfinishedVisits: VisitSummary[];
   uninvoicedJobs: JobSummary[];
   uninvoicedVisits: VisitSummary[];
+  /** The number of clients who are billed monthly and have an uninvoiced visit before this month. */
+  monthlyClientCount: number;
   draftInvoices: InvoiceSummary[];
   draftQuotes: QuoteSummary[];
   owed: AmountsOwed;
 }
 
-export async function getNeedsYou(
-  reader: LocalReader,
-  { today, timezone }: { today: string; timezone: string },
-): Promise<NeedsYou> {
+interface NeedsYouOptions {
+  today: string;
+  timezone: string;
+}
+
+export async function getNeedsYou(reader: LocalReader, { today, timezone }: NeedsYouOptions): Promise<NeedsYou> {
   const limit = ROWS_PER_KIND;
+  const firstUninvoicedDate = addDays(today, -INVOICE_REMINDER_DAYS);
+  const getDayStart = (date: string): string => toInstant(date, '00:00', timezone);
   return {
     syncIssueCount: (await getSyncSummary(reader)).issueCount,
     xeroAttention: await findXeroAttention(reader),
     newLeads: await listLeads(reader, { statuses: ['new'], limit: LEAD_ROW_COUNT }),
     newLeadCount: (await countOpenLeads(reader)).newCount,
-    failedDeliveries: await listFailedDeliveries(reader, today),
+    failedDocuments: await listFailedDocuments(reader, today),
+    failedReports: await listFailedReports(reader, getDayStart(addDays(today, -REPORT_REMINDER_DAYS))),
+    failedBookings: await listFailedBookings(reader, getDayStart(today)),
     bouncedClients: await listBouncedClients(reader),
     rescheduleRequests: await listVisits(reader, {
       firstDate: null,
@@ -77,51 +95,20 @@ export async function getNeedsYou(
       states: UNFINISHED_STATES,
       limit,
     }),
-    uninvoicedJobs: await listUninvoicedJobs(
-      reader,
-      toInstant(addDays(today, -INVOICE_REMINDER_DAYS), '00:00', timezone),
-    ),
+    uninvoicedJobs: await listUninvoicedJobs(reader, getDayStart(firstUninvoicedDate)),
     uninvoicedVisits: await listVisits(reader, {
-      firstDate: addDays(today, -INVOICE_REMINDER_DAYS),
+      firstDate: firstUninvoicedDate,
       lastDate: null,
       timezone,
       states: ['done'],
       unbilled: ['per_visit'],
       limit,
     }),
+    monthlyClientCount: await countMonthlyClients(reader, { today, timezone }),
     draftInvoices: await listInvoices(reader, { filter: { status: 'draft', today }, limit }),
     draftQuotes: await listQuotes(reader, { filter: { status: 'draft', today }, limit }),
     owed: await getAmountsOwed(reader, { today }),
   };
-}
-
-/** Returns the failed deliveries that are the latest of a document which still awaits the client. */
-async function listFailedDeliveries(reader: LocalReader, today: string): Promise<FailedDelivery[]> {
-  const openDocuments = reader
-    .selectFrom('invoices')
-    .select(['id', 'number'])
-    .where('status', 'in', UNPAID_STATUSES)
-    .unionAll(
-      reader.selectFrom('quotes').select(['id', 'number']).where('status', '=', 'sent').where('expiresOn', '>=', today),
-    );
-  const rows = await reader
-    .selectFrom(openDocuments.as('documents'))
-    .innerJoin('deliveries', 'deliveries.documentId', 'documents.id')
-    .select(['deliveries.data', 'documents.number'])
-    .where('deliveries.status', '=', 'failed')
-    .where(({ not, exists, selectFrom }) =>
-      not(
-        exists(
-          selectFrom('deliveries as later')
-            .select('later.id')
-            .whereRef('later.documentId', '=', 'deliveries.documentId')
-            .whereRef('later.createdAt', '>', 'deliveries.createdAt'),
-        ),
-      ),
-    )
-    .orderBy('deliveries.createdAt')
-    .execute();
-  return rows.map(({ data, number }) => ({ delivery: parseJsonText(data), number }));
 }
 
 async function listBouncedClients(reader: LocalReader): Promise<Client[]> {
@@ -131,9 +118,11 @@ async function listBouncedClients(reader: LocalReader): Promise<Client[]> {
     // SQLite scans its index for this range, and would scan the table for "is not null".
     .where('bouncedEmail', '>', '')
     .whereRef('bouncedEmail', '=', 'email')
+    // The unary plus stops SQLite from choosing the index of isArchived, which matches nearly every client.
+    .where(sql`+isArchived`, '=', 0)
     .limit(ROWS_PER_KIND)
     .execute();
-  return rows.map(({ data }) => parseJsonText(data)).filter(({ isArchived }) => !isArchived);
+  return rows.map(({ data }) => parseJsonText(data));
 }
 
 async function listUninvoicedJobs(
@@ -162,4 +151,17 @@ async function listUninvoicedJobs(
     .limit(ROWS_PER_KIND)
     .execute();
   return rows.map(({ data, clientName }) => ({ job: parseJsonText(data), clientName }));
+}
+
+/** Leaves out visits with no items, as monthly billing does. */
+async function countMonthlyClients(reader: LocalReader, { today, timezone }: NeedsYouOptions): Promise<number> {
+  const summaries = await listVisits(reader, {
+    firstDate: addDays(today, -INVOICE_REMINDER_DAYS),
+    lastDate: addDays(`${today.slice(0, 7)}-01`, -1),
+    timezone,
+    states: ['done'],
+    unbilled: ['monthly'],
+  });
+  const pricedSummaries = summaries.filter((summary) => getVisitPricing(summary).items.length > 0);
+  return uniqBy(pricedSummaries, ({ client }) => client.id).length;
 }

@@ -1,8 +1,6 @@
-import { addDays, formatDate, formatDayAndTime } from '@trade-service/domain';
+import { formatDate } from '@trade-service/domain';
 import { sizes, spacing } from '@trade-service/theme';
 import { router } from 'expo-router';
-import Coffee from 'lucide-react-native/icons/coffee';
-import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useBusiness, useToday } from '../../sync/account-context.ts';
@@ -11,7 +9,6 @@ import { useLiveQuery } from '../../sync/use-live-query.ts';
 import { ScrollBody } from '../../ui/layout/screen.tsx';
 import { Card } from '../../ui/lists/card.tsx';
 import { Section } from '../../ui/lists/section.tsx';
-import { EmptyState } from '../../ui/states/empty-state.tsx';
 import { QueryView } from '../../ui/states/query-view.tsx';
 import { Text } from '../../ui/text.tsx';
 import { Touchable } from '../../ui/touchable.tsx';
@@ -19,11 +16,13 @@ import { BusinessLogo } from '../business/business-logo.tsx';
 import { listVisits, type VisitSummary } from '../jobs/visit-queries.ts';
 import { UnreadDot } from '../notifications/notifications-row.tsx';
 import { TabScreen } from '../shell/tab-screen.tsx';
-import { useCreateRecord } from '../shell/use-create-record.ts';
 import { SubscriptionWarning } from '../subscription/subscription-rows.tsx';
 import { useSyncRefreshControl } from '../sync-status/sync-refresh-control.tsx';
+import { GettingStartedCard } from './getting-started-card.tsx';
+import { findGettingStarted } from './getting-started-queries.ts';
 import { NeedsYouSection } from './needs-you-section.tsx';
 import { NextVisitCard } from './next-visit-card.tsx';
+import { NoVisits } from './no-visits.tsx';
 import { TodayVisitRow } from './today-visit-row.tsx';
 
 export function TodayScreen(): ReactElement {
@@ -33,15 +32,24 @@ export function TodayScreen(): ReactElement {
   // Until the first sync ends, a job can be here without its invoice, and would seem to need one.
   const percentQuery = useLiveQuery(findFirstSyncPercent, null);
   const hasAllRecords = percentQuery.status === 'success' && percentQuery.data === null;
+  const gettingStartedQuery = useLiveQuery(findGettingStarted, null);
+  const gettingStarted = gettingStartedQuery.status === 'success' ? gettingStartedQuery.data : null;
 
   return (
     <TabScreen title={<TodayTitle />}>
       <ScrollBody refreshControl={useSyncRefreshControl()}>
         <SubscriptionWarning />
         <QueryView query={query}>
-          {(visits) => (visits.length > 0 ? <DayVisits visits={visits} /> : <NoVisits />)}
+          {(visits) => {
+            if (visits.length > 0) return <DayVisits visits={visits} />;
+            // The layout depends on the result, and would otherwise change after the first frame.
+            return gettingStartedQuery.status !== 'loading' && <NoVisits isCompact={gettingStarted !== null} />;
+          }}
         </QueryView>
         {hasAllRecords && <NeedsYouSection />}
+        {gettingStarted && query.status === 'success' && (
+          <GettingStartedCard progress={gettingStarted} isProminent={query.data.length === 0} />
+        )}
       </ScrollBody>
     </TabScreen>
   );
@@ -92,32 +100,6 @@ function DayVisits({ visits }: { visits: VisitSummary[] }): ReactElement {
         </Section>
       )}
     </>
-  );
-}
-
-function NoVisits(): ReactElement {
-  const { timezone } = useBusiness();
-  const today = useToday();
-  const { openNewJob } = useCreateRecord();
-  const query = useLiveQuery(listVisits, {
-    firstDate: addDays(today, 1),
-    lastDate: null,
-    timezone,
-    states: ['planned'],
-    limit: 1,
-  });
-  const upcoming = query.status === 'success' ? query.data[0] : undefined;
-  return (
-    <EmptyState
-      icon={Coffee}
-      title="No visits today"
-      message={
-        upcoming
-          ? `Your next visit is ${formatDayAndTime(upcoming.visit.startAt, timezone)} with ${upcoming.client.name}.`
-          : 'Jobs that you book in show up here on the day.'
-      }
-      action={{ label: 'Add a job', icon: Plus, onPress: () => openNewJob({ date: today }) }}
-    />
   );
 }
 

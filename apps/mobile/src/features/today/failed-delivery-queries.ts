@@ -1,0 +1,95 @@
+import type { Delivery, FormEntry } from '@trade-service/domain';
+import type { Expression, ExpressionBuilder, SqlBool } from 'kysely';
+import { parseJsonText } from '../../database/json-text.ts';
+import type { LocalReader, LocalSchema } from '../../database/local-schema.ts';
+import { UNPAID_STATUSES } from '../invoices/invoice-queries.ts';
+import type { VisitSummary } from '../jobs/visit-queries.ts';
+
+// Each query keeps only a failed delivery that is the latest of its record, so sending again removes it.
+
+export interface FailedDocument {
+  delivery: Delivery;
+  number: string | null;
+}
+
+export interface FailedReport {
+  delivery: Delivery;
+  entry: FormEntry;
+}
+
+export interface FailedBooking {
+  delivery: Delivery;
+  summary: VisitSummary;
+}
+
+/** Returns the failed deliveries of unpaid invoices, and of quotes that the client can still accept. */
+export async function listFailedDocuments(reader: LocalReader, today: string): Promise<FailedDocument[]> {
+  const openDocuments = reader
+    .selectFrom('invoices')
+    .select(['id', 'number'])
+    .where('status', 'in', UNPAID_STATUSES)
+    .unionAll(
+      reader.selectFrom('quotes').select(['id', 'number']).where('status', '=', 'sent').where('expiresOn', '>=', today),
+    );
+  const rows = await reader
+    .selectFrom('deliveries')
+    .where(isLatestAndFailed)
+    .innerJoin(openDocuments.as('documents'), 'documents.id', 'deliveries.documentId')
+    .select(['deliveries.data', 'documents.number'])
+    .orderBy('deliveries.createdAt')
+    .execute();
+  return rows.map(({ data, number }) => ({ delivery: parseJsonText(data), number }));
+}
+
+/** Returns the failed emails of form reports that were attempted at or after `earliestAt`. */
+export async function listFailedReports(reader: LocalReader, earliestAt: string): Promise<FailedReport[]> {
+  const rows = await reader
+    .selectFrom('deliveries')
+    .where(isLatestAndFailed)
+    .where('deliveries.createdAt', '>=', earliestAt)
+    .innerJoin('formEntries', 'formEntries.id', 'deliveries.documentId')
+    .select(['deliveries.data as delivery', 'formEntries.data as entry'])
+    .orderBy('deliveries.createdAt')
+    .execute();
+  return rows.map(({ delivery, entry }) => ({ delivery: parseJsonText(delivery), entry: parseJsonText(entry) }));
+}
+
+/** Returns the failed booking confirmations of unanswered visits that start at or after `earliestStartAt`. */
+export async function listFailedBookings(reader: LocalReader, earliestStartAt: string): Promise<FailedBooking[]> {
+  const rows = await reader
+    .selectFrom('deliveries')
+    .where(isLatestAndFailed)
+    // SQLite keeps the order of a cross join, so it starts from the few failed deliveries and not from every visit.
+    .crossJoin('visits')
+    .whereRef('visits.id', '=', 'deliveries.documentId')
+    .innerJoin('jobs', 'jobs.id', 'visits.jobId')
+    .innerJoin('clients', 'clients.id', 'jobs.clientId')
+    .leftJoin('locations', 'locations.id', 'jobs.locationId')
+    .select(['deliveries.data as delivery', 'visits.data as visit', 'jobs.data as job'])
+    .select(['clients.data as client', 'locations.data as location'])
+    .where('visits.state', '=', 'planned')
+    .where('visits.bookingStatus', 'in', ['unconfirmed', 'sent'])
+    .where('visits.startAt', '>=', earliestStartAt)
+    .orderBy('deliveries.createdAt')
+    .execute();
+  return rows
+    .map(({ delivery, visit, job, client, location }) => ({
+      delivery: parseJsonText(delivery),
+      summary: {
+        visit: parseJsonText(visit),
+        job: parseJsonText(job),
+        client: parseJsonText(client),
+        location: parseJsonText(location),
+      },
+    }))
+    .filter(({ delivery }) => delivery.purpose === 'booking');
+}
+
+function isLatestAndFailed(expression: ExpressionBuilder<LocalSchema, 'deliveries'>): Expression<SqlBool> {
+  const laterDeliveries = expression
+    .selectFrom('deliveries as later')
+    .select('later.id')
+    .whereRef('later.documentId', '=', 'deliveries.documentId')
+    .whereRef('later.createdAt', '>', 'deliveries.createdAt');
+  return expression('deliveries.status', '=', 'failed').and(expression.not(expression.exists(laterDeliveries)));
+}
