@@ -24,6 +24,7 @@ import { listAgeTotals, listDebtors } from '../../apps/mobile/src/features/repor
 import { listRankedJobs } from '../../apps/mobile/src/features/reports/job-margin-queries.ts';
 import { getReport, listFigureEntries } from '../../apps/mobile/src/features/reports/report-queries.ts';
 import { searchRecords } from '../../apps/mobile/src/features/search/search-records.ts';
+import { findGettingStarted } from '../../apps/mobile/src/features/today/getting-started-queries.ts';
 import { getNeedsYou } from '../../apps/mobile/src/features/today/needs-you-queries.ts';
 import { findXeroSummary, listXeroProblems } from '../../apps/mobile/src/features/xero/xero-queries.ts';
 import { findFirstSyncPercent } from '../../apps/mobile/src/sync/first-sync.ts';
@@ -50,6 +51,7 @@ const year: ReportPeriod = { unit: 'year', firstDate: '2026-02-01', lastDate: '2
 export const todayQueries = [
   bind(listVisits, { firstDate: today, lastDate: today, timezone }),
   bind(getNeedsYou, { today, timezone }),
+  bind(findGettingStarted, null),
   bind(listUnreadIds, null),
   bind(hasVisitOnWay, null),
   bind(findFirstSyncPercent, null),

@@ -1,6 +1,7 @@
 import formBody from '@fastify/formbody';
 import type { Dependencies } from './dependencies.ts';
 import { registerAccountRoutes } from './features/account/account-routes.ts';
+import { registerDeletionPage } from './features/account/deletion-page.ts';
 import { registerSignInRoutes, registerSignOutRoute } from './features/auth/auth-routes.ts';
 import { authenticateRequest } from './features/auth/sessions.ts';
 import { registerBusinessRoutes } from './features/business/business-routes.ts';
@@ -106,6 +107,7 @@ export function registerRoutes(app: App, dependencies: Dependencies): void {
     registerOnboardingPages(publicScope, dependencies);
     registerXeroCallbackPage(publicScope, dependencies);
     registerSubscriptionReturnPage(publicScope);
+    registerDeletionPage(publicScope);
     registerPublicBookingRoutes(publicScope, dependencies);
     await registerPublicTrackingRoutes(publicScope, dependencies);
   });

@@ -93,7 +93,11 @@ const migrations: string[][] = [
       ['invoiceId', 'receivedAt', 'amountCents'],
       ['invoiceId', 'receivedAt, amountCents'],
     ),
-    ...defineSyncedTable('deliveries', ['documentId', 'status', 'createdAt'], ['documentId, createdAt']),
+    ...defineSyncedTable(
+      'deliveries',
+      ['documentId', 'status', 'createdAt'],
+      ['documentId, createdAt', 'status, createdAt'],
+    ),
     ...defineSyncedTable('projects', ['clientId', 'createdAt'], ['clientId', 'createdAt']),
     ...defineSyncedTable(
       'expenses',

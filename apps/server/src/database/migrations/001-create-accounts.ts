@@ -49,6 +49,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       gst_basis text not null,
       next_invoice_no integer not null,
       next_quote_no integer not null,
+      is_getting_started_hidden boolean not null default false,
       subscription_state text not null,
       trial_ends_at timestamptz not null
     );
