@@ -43,7 +43,8 @@ export const sendRequestSchema = z.object({
 export type SendRequest = z.infer<typeof sendRequestSchema>;
 
 export const sendResponseSchema = deliverySchema.pick({ status: true, failureCode: true }).extend({
-  number: z.string() /** Set if an invoice asked for a payment link and went without. */,
+  number: z.string(),
+  /** Set if an invoice asked for a payment link and went without. */
   isPaymentLinkMissing: z.literal(true).optional(),
 });
 export type SendResponse = z.infer<typeof sendResponseSchema>;
