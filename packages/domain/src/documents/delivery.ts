@@ -26,6 +26,11 @@ export function listDestinations(client: Client, { sms } = { sms: true }): Messa
   return destinations;
 }
 
+/** Returns where an invoice goes when the user is not asked. An email carries the PDF, so it is preferred to SMS. */
+export function findDocumentDestination(client: Client, features: { sms: boolean }): MessageDestination | null {
+  return listDestinations(client, features).at(-1) ?? null;
+}
+
 /** One attempt to send a client a quote, an invoice, a form's report or a message about a visit. */
 export const deliverySchema = z.object({
   id: idSchema,

@@ -5,7 +5,7 @@ import { linkVisits } from '../jobs/visit-billing.ts';
 import { limits } from '../limits.ts';
 import type { MutationContext } from '../mutations/mutation-context.ts';
 import { listPendingDeductions } from './deductions.ts';
-import { invoiceFieldsSchema } from './invoice.ts';
+import { invoiceFieldsSchema, type Invoice } from './invoice.ts';
 
 export const createInvoiceInputSchema = invoiceFieldsSchema.extend({
   invoiceId: idSchema,
@@ -16,9 +16,14 @@ export const createInvoiceInputSchema = invoiceFieldsSchema.extend({
   shouldAddPaymentLink: invoiceFieldsSchema.shape.shouldAddPaymentLink.default(true),
 });
 
+interface CreateInvoiceInput extends z.infer<typeof createInvoiceInputSchema> {
+  /** Not in the schema, so that a phone can set it only through the checks of `createStageInvoice`. */
+  stage?: Invoice['stage'];
+}
+
 export async function createInvoice(
   context: MutationContext,
-  { invoiceId, ...fields }: z.infer<typeof createInvoiceInputSchema>,
+  { invoiceId, stage = null, ...fields }: CreateInvoiceInput,
 ): Promise<void> {
   await assertValidContent(context, fields);
   for (const jobId of [fields.jobId, fields.extraJobId]) {
@@ -28,8 +33,8 @@ export async function createInvoice(
     ...fields,
     id: invoiceId,
     status: 'draft',
-    stage: null,
-    deductions: await listPendingDeductions(context, fields.jobId),
+    stage,
+    deductions: stage === null ? await listPendingDeductions(context, fields.jobId) : [],
     paidCents: 0,
     adjustedCents: 0,
     paymentLinkUrl: null,

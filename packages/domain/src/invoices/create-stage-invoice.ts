@@ -54,6 +54,5 @@ export async function createStageInvoice(
   const title = `${stageLabels[stage]}: ${job.title}`.slice(0, limits.nameLength);
   const { clientId, locationId } = job;
   const fields = { invoiceId, jobId, clientId, locationId, title, items, taxMode, notes: '', dueDate: null };
-  await createInvoice(context, createInvoiceInputSchema.parse(fields));
-  await store.update('invoices', invoiceId, { stage, deductions: [] });
+  await createInvoice(context, { ...createInvoiceInputSchema.parse(fields), stage });
 }

@@ -22,7 +22,7 @@ export const stageSchema = z.enum(['deposit', 'progress']);
 export const invoiceSchema = invoiceFieldsSchema.extend({
   id: idSchema,
   jobId: idSchema.nullable(),
-  /** Set, in place of `jobId`, on an invoice for work beyond that job's price. It counts only in the job's margin. */
+  /** Set, instead of `jobId`, on an invoice for work beyond that job's price. It counts only in the job's margin. */
   extraJobId: idSchema.nullable(),
   /** The visits that it was created for. A void invoice keeps the list, for its replacement. */
   visitIds: z.array(idSchema),

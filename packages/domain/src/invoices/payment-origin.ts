@@ -13,7 +13,7 @@ export function buildXeroPaymentRef(organisationId: string, xeroPaymentId: strin
   return `${XERO_PREFIX}${organisationId}:${xeroPaymentId}`;
 }
 
-/** Returns true if the payment mirrors one in the connected organisation, which is then the place to remove it. */
+/** Returns true if the payment mirrors one in the connected organisation, and so can be removed only in Xero. */
 export function isManagedInXero(payment: Payment, connection: XeroConnection | null): boolean {
   return connection?.organisation ? isFromXeroOrganisation(payment, connection.organisation.id) : false;
 }

@@ -28,7 +28,7 @@ test('an overpayment cannot be refunded twice', async () => {
   await expect(refundByTransfer(context, invoice, 1000)).rejects.toMatchObject({ code: 'refund_too_large' });
 });
 
-test('a payment cannot be reversed while part of it stands refunded', async () => {
+test('a payment cannot be reversed once part of it is refunded', async () => {
   const context = await createTestContext();
   const invoice = await insertIssuedInvoice(context);
   const paymentId = await insertPaymentFor(context, invoice, 12_000);

@@ -27,6 +27,5 @@ export async function reissueInvoice(
   if (await store.find('invoices', replacementId)) return;
 
   const fields = invoiceFieldsSchema.parse({ ...invoice, dueDate: null });
-  await createInvoice(context, { ...fields, invoiceId: replacementId, jobId, extraJobId, visitIds });
-  if (stage !== null) await store.update('invoices', replacementId, { stage, deductions: [] });
+  await createInvoice(context, { ...fields, invoiceId: replacementId, jobId, extraJobId, visitIds, stage });
 }

@@ -5,13 +5,15 @@ import type { BadgeProps } from '../../ui/badge.tsx';
 import { Notice } from '../../ui/notice.tsx';
 import { getDeliveryLabel } from './delivery-wording.ts';
 
-// Both take a document's deliveries newest first.
+export const undeliveredBadge: BadgeProps = { label: 'Not sent', tone: 'danger' };
 
-/** Returns the badge that replaces Sent on a document whose every delivery failed, and otherwise null. */
+// Both functions take a document's deliveries newest first.
+
+/** Returns the badge that replaces Sent on a document that has deliveries but no successful one, and otherwise null. */
 export function findUndeliveredBadge(documentStatus: string, deliveries: Delivery[]): BadgeProps | null {
   const [latest] = deliveries;
-  const isUndelivered = latest && deliveries.every(({ status }) => status === 'failed');
-  return isUndelivered && documentStatus === 'sent' ? { label: getDeliveryLabel(latest), tone: 'danger' } : null;
+  if (!latest || documentStatus !== 'sent' || deliveries.some(({ status }) => status === 'sent')) return null;
+  return { label: getDeliveryLabel(latest), tone: latest.status === 'failed' ? 'danger' : 'neutral' };
 }
 
 export function FailedDeliveryNotice({ deliveries: [latest] }: { deliveries: Delivery[] }): ReactElement | null {

@@ -1,4 +1,5 @@
-import type { Delivery, SendResponse } from '@trade-service/domain';
+import { getErrorCode, type Delivery, type SendResponse } from '@trade-service/domain';
+import { describeFailure } from '../../ui/use-action.ts';
 
 const statusLabels: Record<Delivery['status'], string> = { sending: 'Sending', sent: 'Sent', failed: 'Not sent' };
 
@@ -9,6 +10,12 @@ export function getDeliveryLabel({ purpose, status, failureCode }: Delivery): st
   const label = failureCode === 'not_delivered' ? 'Not delivered' : statusLabels[status];
   const noun = purposeNouns[purpose];
   return noun ? `${noun} ${label.toLowerCase()}` : label;
+}
+
+/** Describes a send that threw. It says "Not sent" only if that is certain. */
+export function describeSendFailure(error: unknown): string {
+  const reason = describeFailure(error);
+  return getErrorCode(error) === 'delivery_unconfirmed' ? reason : `Not sent. ${reason}`;
 }
 
 /** Describes a send that did not fail. */

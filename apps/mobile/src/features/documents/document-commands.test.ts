@@ -1,9 +1,11 @@
+import { randomUUID } from 'node:crypto';
+import { hashContent, sendResponseSchema, type SendResponse } from '@trade-service/domain';
 import { insertDraftQuote } from '@trade-service/domain/testing';
 import { expect } from 'vitest';
 import { test } from '../../../../../dev/testing/server-test.ts';
-import type { TestOwner } from '../../../../../dev/testing/test-owner.ts';
-import type { TestPhone } from '../../../../../dev/testing/test-phone.ts';
-import { getPdfUri, type DocumentReference } from './document-commands.ts';
+import { EMAIL_DESTINATION, type TestOwner } from '../../../../../dev/testing/test-owner.ts';
+import { loseResponse, type TestPhone } from '../../../../../dev/testing/test-phone.ts';
+import { getPdfUri, postDelivery, type DocumentReference } from './document-commands.ts';
 
 async function downloadThenGoOffline(
   owner: TestOwner,
@@ -15,6 +17,26 @@ async function downloadThenGoOffline(
   phone.account.sync.setConditions({ isOnline: false });
   return { reference, uri };
 }
+
+async function postQuote(owner: TestOwner, { account }: TestPhone): Promise<SendResponse> {
+  const quote = await owner.write(insertDraftQuote);
+  const request = { deliveryId: randomUUID(), contentHash: hashContent(quote, true), destination: EMAIL_DESTINATION };
+  return postDelivery(account.api, `/api/quotes/${quote.id}/send`, request, sendResponseSchema);
+}
+
+test('a send whose response is lost is repeated, and delivers once', async ({ server, owner, phone }) => {
+  phone.nextFetches = [loseResponse];
+
+  const { status } = await postQuote(owner, phone);
+
+  expect([status, server.inbox.messages.length]).toEqual(['sent', 1]);
+});
+
+test('a send whose responses are both lost is unconfirmed', async ({ owner, phone }) => {
+  phone.nextFetches = [loseResponse, loseResponse];
+
+  await expect(postQuote(owner, phone)).rejects.toMatchObject({ code: 'delivery_unconfirmed' });
+});
 
 test('a downloaded PDF opens offline', async ({ owner, phone }) => {
   const { reference, uri } = await downloadThenGoOffline(owner, phone);

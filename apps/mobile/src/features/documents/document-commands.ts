@@ -1,14 +1,18 @@
 import {
   deriveId,
+  DomainError,
   getErrorCode,
   sendResponseSchema,
   type DocumentTable,
   type SendRequest,
   type SendResponse,
 } from '@trade-service/domain';
+import { retry } from 'es-toolkit/function';
+import type { z } from 'zod';
 import { findBusiness } from '../../database/find-business.ts';
 import { createSqliteReader } from '../../database/sqlite-store.ts';
 import type { Account } from '../../sync/account.ts';
+import type { ApiClient } from '../../sync/api-client.ts';
 import { uploadFileIfQueued } from '../../sync/files.ts';
 
 export interface DocumentReference {
@@ -20,13 +24,38 @@ type PdfReference = DocumentReference | { table: 'adjustmentNotes'; documentId: 
 
 const pdfNouns = { quotes: 'Quote', invoices: 'Invoice', adjustmentNotes: 'Adjustment-note' };
 
+const RETRY_DELAY_MS = 1000;
+
 export async function sendDocument(
   account: Account,
   { table, documentId }: DocumentReference,
   request: SendRequest,
 ): Promise<SendResponse> {
   await flushForRendering(account);
-  return account.api.post(`/api/${table}/${documentId}/send`, request, sendResponseSchema);
+  return postDelivery(account.api, `/api/${table}/${documentId}/send`, request, sendResponseSchema);
+}
+
+/**
+ * Posts a send. If the response is lost or is a server error, repeats it once, which `deliveryId` makes safe.
+ * Throws `delivery_unconfirmed` if the repeat fails in the same way, since the message may have been sent.
+ */
+export async function postDelivery<Request extends { deliveryId: string }, Outcome>(
+  api: ApiClient,
+  path: string,
+  request: Request,
+  outcomeSchema: z.ZodType<Outcome>,
+): Promise<Outcome> {
+  try {
+    const retryOptions = { retries: 1, delay: RETRY_DELAY_MS, shouldRetry: isOutcomeUnknown };
+    return await retry(() => api.post(path, request, outcomeSchema), retryOptions);
+  } catch (error) {
+    if (!isOutcomeUnknown(error)) throw error;
+    throw new DomainError('delivery_unconfirmed', `Delivery ${request.deliveryId} got no outcome`, { cause: error });
+  }
+}
+
+function isOutcomeUnknown(error: unknown): boolean {
+  return ['server_unavailable', 'internal_error'].includes(getErrorCode(error));
 }
 
 /** Returns the local URI of a document's current PDF. Without a connection, an earlier download of the same state serves. */

@@ -36,15 +36,14 @@ export function DraftButtons({
         <Button label="Preview PDF" variant="secondary" isBusy={previewPdf.isRunning} onPress={previewPdf.run} />
         <Button label="Send" icon={Send} shouldGrow isBusy={sendToDestination.isRunning} onPress={openSheet} />
       </ButtonRow>
-      {isSheetOpen && (
-        <SendSheet
-          clientId={content.clientId}
-          subtitle={sendSubtitle}
-          firstAction={firstSendAction}
-          onSend={sendToDestination.run}
-          onClose={() => setIsSheetOpen(false)}
-        />
-      )}
+      <SendSheet
+        isOpen={isSheetOpen}
+        clientId={content.clientId}
+        subtitle={sendSubtitle}
+        firstAction={firstSendAction}
+        onSend={sendToDestination.run}
+        onClose={() => setIsSheetOpen(false)}
+      />
     </>
   );
 }

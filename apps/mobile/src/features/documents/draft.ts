@@ -60,7 +60,7 @@ export function createDraft<Fields extends object>(options: DraftOptions<Fields>
         const parsedFields = schema.safeParse(fields).data ?? fields;
         // An edited field keeps its old base, so that a save can tell that the stored value has moved on.
         const editedBase = pickBy(base, (_value, field) => field in getChangedFields(base, parsedFields));
-        // The others take the stored value only where it changed, which leaves a typed trailing space in place.
+        // The others take the stored value only where it changed, which leaves a typed trailing space unchanged.
         const receivedFields = omitBy(getChangedFields(base, storedFields), (_value, field) => field in editedBase);
         return { fields: { ...fields, ...receivedFields }, base: { ...storedFields, ...editedBase } };
       }),

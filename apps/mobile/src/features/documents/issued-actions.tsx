@@ -49,9 +49,12 @@ export function IssuedActions({
           call,
         ]}
       />
-      {isSheetOpen && (
-        <SendSheet clientId={client.id} onSend={sendToDestination.run} onClose={() => setIsSheetOpen(false)} />
-      )}
+      <SendSheet
+        isOpen={isSheetOpen}
+        clientId={client.id}
+        onSend={sendToDestination.run}
+        onClose={() => setIsSheetOpen(false)}
+      />
     </>
   );
 }

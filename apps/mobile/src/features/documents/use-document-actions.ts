@@ -1,9 +1,9 @@
 import { errorWording, type Destination } from '@trade-service/domain';
 import { useServices } from '../../services/services-context.ts';
 import { useAccount } from '../../sync/account-context.ts';
-import { describeFailure, useAction, type AsyncAction } from '../../ui/use-action.ts';
+import { useAction, type AsyncAction } from '../../ui/use-action.ts';
 import { offerPush } from '../notifications/push.ts';
-import { describeSend } from './delivery-wording.ts';
+import { describeSend, describeSendFailure } from './delivery-wording.ts';
 import { getPdfUri, sendDocument, type DocumentReference } from './document-commands.ts';
 import { useDeliveryRequest } from './use-delivery-request.ts';
 
@@ -35,10 +35,10 @@ export function useDocumentActions(reference: DocumentReference, prepare: () => 
       if (destination.channel === 'share') return await pdfViewer.share(await getPdfUri(account, reference));
       feedback.playSuccessHaptic();
       feedback.showToast(describeSend(outcome), 'success');
-      if (reference.table === 'quotes') await offerPush(account, services);
     } catch (error) {
-      feedback.showToast(`Not sent. ${describeFailure(error)}`, 'error');
+      return feedback.showToast(describeSendFailure(error), 'error');
     }
+    if (reference.table === 'quotes') await offerPush(account, services);
   });
 
   return { previewPdf, sendToDestination };

@@ -1,5 +1,6 @@
 import { getChangedFields } from '@trade-service/domain';
 import { useEffect, useEffectEvent, useState } from 'react';
+import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 import { useServices } from '../../services/services-context.ts';
 import { useConfirmDiscard, useLeaveGuard } from '../../ui/forms/use-leave-guard.ts';
@@ -60,12 +61,17 @@ export function useDraft<Fields extends object>({
     }
   }
 
-  const autosave = useEffectEvent(() => void trySave());
+  const autosaveFields = useEffectEvent(() => void trySave());
   const isAutosaveDue = shouldAutosave && hasUnsavedEdits && validation.success && !isLeaving;
   useEffect(() => {
     if (!isAutosaveDue) return;
-    const timer = setTimeout(autosave, AUTOSAVE_DELAY_MS);
-    return () => clearTimeout(timer);
+    const timer = setTimeout(autosaveFields, AUTOSAVE_DELAY_MS);
+    // Android pauses timers in the background, where it may then end the process.
+    const subscription = AppState.addEventListener('change', () => autosaveFields());
+    return () => {
+      clearTimeout(timer);
+      subscription.remove();
+    };
   }, [isAutosaveDue, fields]);
 
   const navigateUnguarded = useLeaveGuard(

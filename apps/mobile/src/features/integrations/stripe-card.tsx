@@ -5,12 +5,10 @@ import CreditCard from 'lucide-react-native/icons/credit-card';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Linking, StyleSheet, View } from 'react-native';
-import { useServices } from '../../services/services-context.ts';
 import { useAccount, useBusiness } from '../../sync/account-context.ts';
 import { useServerFeatures } from '../../sync/server-features.ts';
 import { Badge, type BadgeProps } from '../../ui/badge.tsx';
 import { Button } from '../../ui/buttons/button.tsx';
-import { TextButton } from '../../ui/buttons/text-button.tsx';
 import { IconTile } from '../../ui/icon-tile.tsx';
 import { Card } from '../../ui/lists/card.tsx';
 import { Row } from '../../ui/lists/row.tsx';
@@ -18,7 +16,8 @@ import { Notice } from '../../ui/notice.tsx';
 import { Text } from '../../ui/text.tsx';
 import { describeFailure, useAction } from '../../ui/use-action.ts';
 import { Benefit } from './benefit.tsx';
-import { disconnectStripe, refreshStripeStatus, startStripeOnboarding } from './stripe-commands.ts';
+import { DisconnectStripeButton } from './disconnect-stripe-button.tsx';
+import { refreshStripeStatus, startStripeOnboarding } from './stripe-commands.ts';
 import { UnavailableCard } from './unavailable-card.tsx';
 
 const DASHBOARD_URL = 'https://dashboard.stripe.com';
@@ -58,7 +57,6 @@ export function StripeCard(): ReactElement {
 }
 
 function StripeAccountCard(): ReactElement {
-  const { feedback } = useServices();
   const account = useAccount();
   const { cardPaymentStatus: status } = useBusiness();
   const refreshFailure = useStatusRefresh();
@@ -67,16 +65,6 @@ function StripeAccountCard(): ReactElement {
 
   const connectAccount = useAction(async () => Linking.openURL(await startStripeOnboarding(account)));
   const openDashboard = useAction(() => Linking.openURL(DASHBOARD_URL));
-  const disconnectAccount = useAction(async () => {
-    const isConfirmed = await feedback.confirm({
-      title: 'Disconnect Stripe?',
-      message: "Clients won't be able to pay by card. Your Stripe account and past payments stay as they are.",
-      confirmLabel: 'Disconnect',
-      cancelLabel: 'Cancel',
-      isDestructive: true,
-    });
-    if (isConfirmed) await disconnectStripe(account);
-  });
 
   return (
     <Card>
@@ -102,7 +90,7 @@ function StripeAccountCard(): ReactElement {
         ) : (
           <Button label="Open Stripe" variant="secondary" icon={ExternalLink} onPress={openDashboard.run} />
         )}
-        {isConnected && <TextButton label="Disconnect" color="danger" onPress={disconnectAccount.run} />}
+        {isConnected && <DisconnectStripeButton />}
       </View>
     </Card>
   );

@@ -7,7 +7,6 @@ import {
   getInvoiceHeading,
   getInvoicePricing,
   getOverpaidCents,
-  hashContent,
 } from '@trade-service/domain';
 import { router } from 'expo-router';
 import Banknote from 'lucide-react-native/icons/banknote';
@@ -21,7 +20,6 @@ import { Card } from '../../ui/lists/card.tsx';
 import { Notice } from '../../ui/notice.tsx';
 import { ClientRow } from '../clients/client-row.tsx';
 import { findUndeliveredBadge, FailedDeliveryNotice } from '../documents/delivery-status.tsx';
-import { IssuedActions } from '../documents/issued-actions.tsx';
 import { NotesSection } from '../documents/notes-section.tsx';
 import { listInvoiceEvents } from '../documents/timeline-events.ts';
 import { TimelineSection } from '../documents/timeline-section.tsx';
@@ -30,12 +28,12 @@ import { UnsyncedNotice } from '../sync-status/unsynced-notice.tsx';
 import { RecordXeroProblems } from '../xero/xero-problem-card.tsx';
 import { AdjustmentSection } from './adjustment-section.tsx';
 import { BalanceCard } from './balance-card.tsx';
+import { InvoiceActions } from './invoice-actions.tsx';
 import { InvoiceMenu } from './invoice-menu.tsx';
 import type { InvoiceDetail } from './invoice-queries.ts';
 import { invoiceBadges } from './invoice-row.tsx';
 import { PaymentSection } from './payment-section.tsx';
 import { RefundButton } from './refund-button.tsx';
-import { useFollowUpActions } from './use-follow-up-actions.ts';
 
 export function InvoiceDetailView(detail: InvoiceDetail): ReactElement {
   const { invoice, client, location, payments, adjustmentNotes, deliveries } = detail;
@@ -43,7 +41,6 @@ export function InvoiceDetailView(detail: InvoiceDetail): ReactElement {
   const pricing = getInvoicePricing(invoice, business);
   const overpaidCents = getOverpaidCents(invoice);
   const status = getInvoiceDisplayStatus(invoice, useToday());
-  const followUpActions = useFollowUpActions(detail, status === 'overdue');
   const heading = getInvoiceHeading(pricing.gstRegistered);
   const paymentButton = getBalanceCents(invoice) > 0 && (
     <Button label="Record payment" icon={Banknote} onPress={() => router.push(`/invoices/${invoice.id}/payment`)} />
@@ -75,13 +72,7 @@ export function InvoiceDetailView(detail: InvoiceDetail): ReactElement {
           />
         )}
         {status !== 'void' && <BalanceCard invoice={invoice} isCardAccepted={acceptsCardPayment(invoice, business)} />}
-        <IssuedActions
-          reference={{ table: 'invoices', documentId: invoice.id }}
-          contentHash={hashContent(invoice, pricing.gstRegistered)}
-          client={client}
-          canSend={status !== 'void'}
-          extraActions={followUpActions}
-        />
+        <InvoiceActions invoice={invoice} client={client} />
         <Card>
           <ClientRow summary={{ client, location }} onPress={() => router.push(`/clients/${client.id}`)} />
         </Card>

@@ -8,6 +8,7 @@ import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactElement } from 'react';
 import { useServices } from '../../services/services-context.ts';
 import { useAccount, useBusiness } from '../../sync/account-context.ts';
+import { useServerFeatures } from '../../sync/server-features.ts';
 import { MoreMenu } from '../../ui/overlays/action-sheet.tsx';
 import { useAction } from '../../ui/use-action.ts';
 import { addPaymentLink } from '../integrations/stripe-commands.ts';
@@ -18,6 +19,7 @@ export function InvoiceMenu({ invoice }: { invoice: Invoice }): ReactElement {
   const { feedback } = useServices();
   const account = useAccount();
   const { cardPaymentStatus } = useBusiness();
+  const { cardPayments } = useServerFeatures();
   const { openNewInvoice } = useCreateRecord();
   const { id: invoiceId, jobId, number, totalCents, paidCents, adjustedCents, paymentLinkUrl } = invoice;
 
@@ -46,10 +48,11 @@ export function InvoiceMenu({ invoice }: { invoice: Invoice }): ReactElement {
     <MoreMenu
       title={number ?? 'Invoice'}
       actions={[
-        getBalanceCents(invoice) > 0 &&
+        cardPayments &&
+          getBalanceCents(invoice) > 0 &&
           paymentLinkUrl === null && {
             label: 'Add payment link',
-            subtitle: 'Let them pay by card',
+            subtitle: cardPaymentStatus === 'active' ? 'Let them pay by card' : 'Connect Stripe first',
             icon: CreditCard,
             onPress: addLink.run,
           },

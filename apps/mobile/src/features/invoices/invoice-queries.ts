@@ -21,7 +21,13 @@ import type { LocalReader } from '../../database/local-schema.ts';
 import { matchRowOrClient } from '../../database/search-text.ts';
 import { createSqliteReader } from '../../database/sqlite-store.ts';
 import { findRow, listRows } from '../../database/synced-rows.ts';
-import { findParties, listDeliveries, type DocumentListOptions, type Parties } from '../documents/document-queries.ts';
+import {
+  findParties,
+  listDeliveries,
+  selectIsUndelivered,
+  type DocumentListOptions,
+  type Parties,
+} from '../documents/document-queries.ts';
 
 export type InvoiceFilter = 'draft' | 'sent' | 'overdue' | 'paid' | 'void';
 
@@ -30,6 +36,7 @@ export const UNPAID_STATUSES: Invoice['status'][] = ['sent', 'partially_paid'];
 export interface InvoiceSummary {
   invoice: Invoice;
   clientName: string;
+  isUndelivered: boolean;
 }
 
 interface InvoiceListOptions extends DocumentListOptions {
@@ -44,7 +51,11 @@ export async function listInvoices(
   let query = reader
     .selectFrom('invoices')
     .innerJoin('clients', 'clients.id', 'invoices.clientId')
-    .select(['invoices.data', 'clients.name as clientName'])
+    .select([
+      'invoices.data',
+      'clients.name as clientName',
+      selectIsUndelivered(reader, 'invoices').as('isUndelivered'),
+    ])
     .orderBy('invoices.createdAt', 'desc')
     .limit(limit);
   if (clientId) query = query.where('clientId', '=', clientId);
@@ -56,7 +67,11 @@ export async function listInvoices(
   }
 
   const rows = await query.execute();
-  return rows.map(({ data, clientName }) => ({ invoice: parseJsonText(data), clientName }));
+  return rows.map(({ data, clientName, isUndelivered }) => ({
+    invoice: parseJsonText(data),
+    clientName,
+    isUndelivered: isUndelivered === 1,
+  }));
 }
 
 export interface InvoiceDetail extends Parties {

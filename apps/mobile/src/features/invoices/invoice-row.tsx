@@ -19,6 +19,7 @@ import type { BadgeProps } from '../../ui/badge.tsx';
 import { formatCount } from '../../ui/format-count.ts';
 import { Row } from '../../ui/lists/row.tsx';
 import { AmountBadge } from '../documents/amount-badge.tsx';
+import { undeliveredBadge } from '../documents/delivery-status.tsx';
 
 export const invoiceBadges: Record<InvoiceDisplayStatus, BadgeProps> = {
   draft: { label: 'Draft', tone: 'neutral' },
@@ -30,16 +31,24 @@ export const invoiceBadges: Record<InvoiceDisplayStatus, BadgeProps> = {
   void: { label: 'Void', tone: 'neutral' },
 };
 
+interface InvoiceRowProps {
+  invoice: Invoice;
+  clientName?: string;
+  isUndelivered?: boolean;
+}
+
 /** Leads with the client's name if it is given, and otherwise with the invoice's title. */
-export function InvoiceRow({ invoice, clientName }: { invoice: Invoice; clientName?: string }): ReactElement {
+export function InvoiceRow({ invoice, clientName, isUndelivered }: InvoiceRowProps): ReactElement {
   const today = useToday();
   const { totalCents } = calculateTotals(getInvoicePricing(invoice, useBusiness()));
+  const status = getInvoiceDisplayStatus(invoice, today);
+  const badge = isUndelivered && status === 'sent' ? undeliveredBadge : invoiceBadges[status];
   const title = getDisplayTitle(invoice);
   return (
     <Row
       title={clientName ?? title}
       subtitle={joinDetails(invoice.number, describeAmountOwed(invoice, today) ?? (clientName && title))}
-      trailing={<AmountBadge amountCents={totalCents} badge={invoiceBadges[getInvoiceDisplayStatus(invoice, today)]} />}
+      trailing={<AmountBadge amountCents={totalCents} badge={badge} />}
       onPress={() => router.push(`/invoices/${invoice.id}`)}
     />
   );

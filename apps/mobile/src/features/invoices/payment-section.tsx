@@ -33,10 +33,11 @@ export function PaymentSection({ payments }: { payments: Payment[] }): ReactElem
   const { timezone } = useBusiness();
   const xeroConnection = useXeroConnection();
   const reversePayment = useAction(async ({ id, amountCents }: Payment) => {
+    const noun = amountCents < 0 ? 'refund' : 'payment';
     const isConfirmed = await feedback.confirm({
-      title: `Reverse this ${formatMoney(amountCents)} payment?`,
-      message: 'The payment and its reversal both stay on record. No money is moved.',
-      confirmLabel: 'Reverse payment',
+      title: `Reverse this ${formatMoney(Math.abs(amountCents))} ${noun}?`,
+      message: `The ${noun} and its reversal both stay on record. No money is moved.`,
+      confirmLabel: `Reverse ${noun}`,
       cancelLabel: 'Cancel',
       isDestructive: true,
     });

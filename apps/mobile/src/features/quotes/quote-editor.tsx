@@ -1,4 +1,4 @@
-import { hashContent, quoteFieldsSchema, type Quote, type QuoteFields } from '@trade-service/domain';
+import { assertHasItems, hashContent, quoteFieldsSchema, type Quote, type QuoteFields } from '@trade-service/domain';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 import { useAccount, useBusiness, useToday } from '../../sync/account-context.ts';
@@ -46,6 +46,7 @@ export function QuoteEditor({ quoteId, quote, initialFields, leadId }: QuoteEdit
   );
   const deleteAction = useDeleteDraft(draft.leaveEditor, () => mutate('deleteQuote', { quoteId }));
   const markAccepted = useAction(async () => {
+    assertHasItems(draft.fields);
     await draft.saveFields();
     await mutate('acceptQuote', { quoteId });
   });

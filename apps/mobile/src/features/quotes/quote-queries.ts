@@ -11,11 +11,18 @@ import { parseJsonText } from '../../database/json-text.ts';
 import type { LocalReader } from '../../database/local-schema.ts';
 import { matchRowOrClient } from '../../database/search-text.ts';
 import { findRow } from '../../database/synced-rows.ts';
-import { findParties, listDeliveries, type DocumentListOptions, type Parties } from '../documents/document-queries.ts';
+import {
+  findParties,
+  listDeliveries,
+  selectIsUndelivered,
+  type DocumentListOptions,
+  type Parties,
+} from '../documents/document-queries.ts';
 
 export interface QuoteSummary {
   quote: Quote;
   clientName: string;
+  isUndelivered: boolean;
 }
 
 interface QuoteListOptions extends DocumentListOptions {
@@ -30,7 +37,7 @@ export async function listQuotes(
   let query = reader
     .selectFrom('quotes')
     .innerJoin('clients', 'clients.id', 'quotes.clientId')
-    .select(['quotes.data', 'clients.name as clientName'])
+    .select(['quotes.data', 'clients.name as clientName', selectIsUndelivered(reader, 'quotes').as('isUndelivered')])
     .orderBy('quotes.createdAt', 'desc')
     .limit(limit);
   if (clientId) query = query.where('clientId', '=', clientId);
@@ -41,7 +48,11 @@ export async function listQuotes(
   if (filter?.status === 'expired') query = query.where(sql`+expiresOn`, '<', filter.today);
 
   const rows = await query.execute();
-  return rows.map(({ data, clientName }) => ({ quote: parseJsonText(data), clientName }));
+  return rows.map(({ data, clientName, isUndelivered }) => ({
+    quote: parseJsonText(data),
+    clientName,
+    isUndelivered: isUndelivered === 1,
+  }));
 }
 
 export interface QuoteDetail extends Parties {

@@ -13,6 +13,7 @@ import { useBusiness, useToday } from '../../sync/account-context.ts';
 import type { BadgeProps } from '../../ui/badge.tsx';
 import { Row } from '../../ui/lists/row.tsx';
 import { AmountBadge } from '../documents/amount-badge.tsx';
+import { undeliveredBadge } from '../documents/delivery-status.tsx';
 
 export const quoteBadges: Record<QuoteDisplayStatus, BadgeProps> = {
   draft: { label: 'Draft', tone: 'neutral' },
@@ -22,10 +23,17 @@ export const quoteBadges: Record<QuoteDisplayStatus, BadgeProps> = {
   expired: { label: 'Expired', tone: 'warning' },
 };
 
+interface QuoteRowProps {
+  quote: Quote;
+  clientName?: string;
+  isUndelivered?: boolean;
+}
+
 /** Leads with the client's name if it is given, and otherwise with the quote's title. */
-export function QuoteRow({ quote, clientName }: { quote: Quote; clientName?: string }): ReactElement {
+export function QuoteRow({ quote, clientName, isUndelivered }: QuoteRowProps): ReactElement {
   const { totalCents } = calculateTotals(getQuotePricing(quote, useBusiness()));
-  const badge = quoteBadges[getQuoteDisplayStatus(quote, useToday())];
+  const status = getQuoteDisplayStatus(quote, useToday());
+  const badge = isUndelivered && status === 'sent' ? undeliveredBadge : quoteBadges[status];
   const title = getDisplayTitle(quote);
   return (
     <Row

@@ -53,7 +53,7 @@ export async function closeStaleCheckouts(
   return openUrl;
 }
 
-/** Records the session's charge and refunds as Stripe holds them now. Returns its address if it is still open. */
+/** Records the session's charge and refunds as Stripe holds them now. Returns its URL if it is still open. */
 async function reconcileCheckout(dependencies: Dependencies, checkout: Checkout): Promise<string | null> {
   const { url, charge } = await getPaymentGateway(dependencies).getCheckout(checkout);
   if (charge)

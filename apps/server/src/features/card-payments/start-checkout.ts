@@ -9,7 +9,7 @@ import { closeStaleCheckouts } from './reconcile-checkouts.ts';
 import { findAccountId } from './stripe-connection.ts';
 
 /**
- * Returns the address of a payment page for an invoice's current balance, or null if it can't be paid by card.
+ * Returns the URL of a payment page for an invoice's current balance, or null if it can't be paid by card.
  * An invoice has one open page at a time, so two tabs cannot both be paid.
  */
 export async function startCheckout(dependencies: Dependencies, key: DocumentKey): Promise<string | null> {

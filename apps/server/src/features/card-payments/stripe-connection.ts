@@ -12,7 +12,10 @@ export const ONBOARDING_PATH = '/stripe-setup';
 /** How long the links that Stripe sends the owner back to keep working. They need no sign-in. */
 const ONBOARDING_MINUTES = 120;
 
-/** Creates the business's Stripe account unless it has one, and returns the address of its onboarding form. */
+/**
+ * Creates the business's Stripe account, or reconnects the one that it has kept.
+ * Returns the URL of the onboarding form, or of the return page if Stripe needs no more details.
+ */
 export async function startOnboarding(dependencies: Dependencies, businessId: string): Promise<string> {
   const { database, clock } = dependencies;
   const onboarding = {
@@ -26,12 +29,16 @@ export async function startOnboarding(dependencies: Dependencies, businessId: st
     .returning(['accountId', 'idempotencyKey'])
     .executeTakeFirstOrThrow();
 
+  if (connection.accountId !== null) {
+    const status = await reconnectAccount(dependencies, businessId);
+    if (status !== 'onboarding') return getReturnUrl(dependencies, onboarding.onboardingToken);
+  }
   const accountId = connection.accountId ?? (await createAccount(dependencies, businessId, connection.idempotencyKey));
   return createOnboardingLink(dependencies, accountId, onboarding.onboardingToken);
 }
 
 export function createOnboardingLink(dependencies: Dependencies, accountId: string, token: string): Promise<string> {
-  const returnUrl = `${dependencies.publicUrl}${ONBOARDING_PATH}/${token}`;
+  const returnUrl = getReturnUrl(dependencies, token);
   return getPaymentGateway(dependencies).createOnboardingLink({
     accountId,
     returnUrl,
@@ -71,21 +78,45 @@ export async function refreshAccountStatus(
   });
 }
 
-/** Forgets the account, which stays the owner's. A payment that is under way is still recorded. */
-export function disconnectAccount(dependencies: Dependencies, businessId: string): Promise<void> {
+/**
+ * Turns card payments off. A payment that is under way is still recorded.
+ * With `shouldKeepAccount` the next `startOnboarding` reconnects this account; otherwise it creates another.
+ */
+export function disconnectAccount(
+  dependencies: Dependencies,
+  businessId: string,
+  { shouldKeepAccount } = { shouldKeepAccount: false },
+): Promise<void> {
   return writeBusiness(dependencies, businessId, async ({ store }, transaction) => {
-    await transaction.deleteFrom('stripeConnections').where('businessId', '=', businessId).execute();
+    if (!shouldKeepAccount)
+      await transaction.deleteFrom('stripeConnections').where('businessId', '=', businessId).execute();
     await store.update('businesses', businessId, { cardPaymentStatus: 'disconnected' });
   });
 }
 
+/** Returns null while the business is disconnected, even if it has kept its account. */
 export async function findAccountId(database: Database, businessId: string): Promise<string | null> {
   const connection = await database
     .selectFrom('stripeConnections')
+    .innerJoin('businesses', 'businesses.id', 'stripeConnections.businessId')
     .select('accountId')
-    .where('businessId', '=', businessId)
+    .where('businesses.id', '=', businessId)
+    .where('cardPaymentStatus', '!=', 'disconnected')
     .executeTakeFirst();
   return connection?.accountId ?? null;
+}
+
+function getReturnUrl({ publicUrl }: Dependencies, token: string): string {
+  return `${publicUrl}${ONBOARDING_PATH}/${token}`;
+}
+
+/** Leaves `disconnected` before it asks Stripe, so that the owner can still remove an account that Stripe has closed. */
+async function reconnectAccount(dependencies: Dependencies, businessId: string): Promise<AccountStatus | null> {
+  await writeBusiness(dependencies, businessId, async ({ store, business }) => {
+    if (business.cardPaymentStatus === 'disconnected')
+      await store.update('businesses', businessId, { cardPaymentStatus: 'onboarding' });
+  });
+  return refreshAccountStatus(dependencies, businessId);
 }
 
 async function createAccount(dependencies: Dependencies, businessId: string, idempotencyKey: string): Promise<string> {

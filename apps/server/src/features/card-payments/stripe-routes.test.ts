@@ -64,6 +64,35 @@ test('disconnecting removes Pay by card from a sent invoice', async ({ server, o
   expect(await readPageText(server.url, invoice)).not.toContain('Pay by card');
 });
 
+test('connecting again resumes a kept account without onboarding', async ({ server, owner }) => {
+  await connectFakeAccount(server.dependencies, owner.businessId);
+  const accountCount = server.stripe.accounts.size;
+  await owner.request('POST', '/api/stripe/disconnect', { shouldKeepAccount: true });
+
+  await startConnection(owner);
+
+  expect([server.stripe.accounts.size, await getStatus(owner)]).toEqual([accountCount, 'active']);
+});
+
+test('connecting again replaces an account that was not kept', async ({ server, owner }) => {
+  await connectFakeAccount(server.dependencies, owner.businessId);
+  const accountCount = server.stripe.accounts.size;
+  await owner.request('POST', '/api/stripe/disconnect', { shouldKeepAccount: false });
+
+  await startConnection(owner);
+
+  expect([server.stripe.accounts.size, await getStatus(owner)]).toEqual([accountCount + 1, 'onboarding']);
+});
+
+test('a refresh leaves a kept account disconnected', async ({ server, owner }) => {
+  await connectFakeAccount(server.dependencies, owner.businessId);
+  await owner.request('POST', '/api/stripe/disconnect', { shouldKeepAccount: true });
+
+  await owner.request('POST', '/api/stripe/refresh');
+
+  expect(await getStatus(owner)).toBe('disconnected');
+});
+
 test("the payment link is the invoice's own page", async ({ server, owner }) => {
   const invoice = await sendCardInvoice(owner);
 

@@ -19,6 +19,8 @@ import {
 
 const INTEGRATIONS_DEEP_LINK = 'tradeservice://settings/integrations';
 
+const disconnectRequestSchema = z.object({ shouldKeepAccount: z.boolean().default(false) }).nullish();
+
 /** Each of these commands can be repeated safely, so none takes an idempotency key. */
 export function registerStripeRoutes(app: App, dependencies: Dependencies): void {
   const response = { 200: emptyResponseSchema };
@@ -32,8 +34,8 @@ export function registerStripeRoutes(app: App, dependencies: Dependencies): void
     return {};
   });
 
-  app.post('/api/stripe/disconnect', { schema: { response } }, async (request) => {
-    await disconnectAccount(dependencies, getBusinessId(request));
+  app.post('/api/stripe/disconnect', { schema: { body: disconnectRequestSchema, response } }, async (request) => {
+    await disconnectAccount(dependencies, getBusinessId(request), request.body ?? undefined);
     return {};
   });
 

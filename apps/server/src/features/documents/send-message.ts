@@ -8,7 +8,7 @@ import {
 } from '@trade-service/domain';
 import type { Database } from '../../database/database-schema.ts';
 import type { Dependencies } from '../../dependencies.ts';
-import { getSmsSender } from '../../services/optional-services.ts';
+import { getServerFeatures } from '../../services/optional-services.ts';
 import { writeBusiness } from '../../sync/write-business.ts';
 import { assertWithinDailyLimit } from './daily-message-limit.ts';
 import { finishDelivery } from './finish-delivery.ts';
@@ -26,8 +26,8 @@ export interface MessageCommand extends Pick<Delivery, 'documentTable' | 'docume
 
 /** The one path of every message to a client: within the daily limit, at most once, and with its outcome on record. */
 export async function sendMessage(dependencies: Dependencies, command: MessageCommand): Promise<DeliveryOutcome> {
-  // Refuses before `prepare` issues a document that cannot be sent.
-  if (command.destination.channel === 'sms') getSmsSender(dependencies);
+  // Checked first, so that `prepare` does not issue a document that cannot be sent.
+  assertChannelAvailable(dependencies, command.destination);
   const earlierDelivery = await startDelivery(dependencies, command);
   if (earlierDelivery) return { status: earlierDelivery.status, failureCode: earlierDelivery.failureCode };
 
@@ -39,6 +39,12 @@ export async function sendMessage(dependencies: Dependencies, command: MessageCo
     failureCode = getErrorCode(error) === 'recipient_refused' ? 'recipient_refused' : 'delivery_failed';
   }
   return { status: await finishDelivery(dependencies, command, failureCode), failureCode };
+}
+
+function assertChannelAvailable(dependencies: Dependencies, { channel }: Destination): void {
+  if (channel === 'sms' && !getServerFeatures(dependencies).sms) {
+    throw new DomainError('sms_unavailable', 'destination.channel is sms, but smsSender is not configured');
+  }
 }
 
 /** Records the delivery and returns null, unless it has been recorded before, in which case it returns that one. */

@@ -24,7 +24,7 @@ async function countReminders(owner: TestOwner, { id }: Invoice): Promise<number
     .length;
 }
 
-function sendByHand(owner: TestOwner, { id }: Invoice, purpose: string): Promise<Response> {
+function sendManually(owner: TestOwner, { id }: Invoice, purpose: string): Promise<Response> {
   return owner.request('POST', `/api/invoices/${id}/follow-up`, {
     deliveryId: randomUUID(),
     purpose,
@@ -133,28 +133,28 @@ test('no reminder is sent for an invoice that the client never received', async 
   expect(await countReminders(owner, undeliveredInvoice)).toBe(0);
 });
 
-test('an automatic reminder does not closely follow one sent by hand', async ({ server, owner }) => {
+test('an automatic reminder does not closely follow one sent manually', async ({ server, owner }) => {
   const invoice = await sendInvoice(owner);
   server.time.now = toInstant('2027-01-21', '12:00', 'Australia/Sydney');
-  await sendByHand(owner, invoice, 'reminder');
+  await sendManually(owner, invoice, 'reminder');
 
   await runReminders(server, owner, '2027-01-22');
 
   expect(await countReminders(owner, invoice)).toBe(1);
 });
 
-test('a reminder by hand is refused once the invoice is paid', async ({ owner }) => {
+test('a manual reminder is refused once the invoice is paid', async ({ owner }) => {
   const invoice = await sendInvoice(owner);
   await owner.write((context) => insertPaymentFor(context, invoice, 11_000));
 
-  expect(await (await sendByHand(owner, invoice, 'reminder')).json()).toMatchObject({ code: 'invoice_settled' });
+  expect(await (await sendManually(owner, invoice, 'reminder')).json()).toMatchObject({ code: 'invoice_settled' });
 });
 
 test('a receipt states what was paid and what is left', async ({ server, owner }) => {
   const invoice = await sendInvoice(owner);
   await owner.write((context) => insertPaymentFor(context, invoice, 4000));
 
-  await sendByHand(owner, invoice, 'receipt');
+  await sendManually(owner, invoice, 'receipt');
 
   expect(server.inbox.messages.at(-1)?.text).toContain('Invoice total: $110.00\nPaid: $40.00\nBalance: $70.00');
 });
