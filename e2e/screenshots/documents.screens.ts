@@ -46,9 +46,12 @@ test('an invoice', async ({ phone, page, server }) => {
   await phone.completeNextVisit();
   await phone.tapButtons('Invoice Priya Raman');
   await captureScreen(page, 'invoice-editor');
+  await phone.getLabelled('Notes for the client').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'invoice-editor-end');
   server.inbox.isDown = true;
   await phone.sendDocument('Email');
   await expect(phone.getButton('Record payment')).toBeVisible();
+  await expect(phone.getText("The message didn't go through. Please send it again.")).toBeVisible();
   await captureScreen(page, 'invoice-not-sent');
   server.inbox.isDown = false;
   await phone.sendDocument('Email');
@@ -59,6 +62,7 @@ test('an invoice', async ({ phone, page, server }) => {
   await phone.tapButtons('Record payment');
   await captureScreen(page, 'payment');
   await phone.tapButtons('Save payment');
+  await expect(phone.getText('Paid in full')).toBeVisible();
   await captureScreen(page, 'invoice-paid');
   await clientPage.reload();
   await capturePage(clientPage, 'invoice-paid');
@@ -68,9 +72,53 @@ test('an invoice', async ({ phone, page, server }) => {
   await phone.tapButtons('More');
   await phone.pickSheetRow('Void invoice');
   await phone.confirmDialog('Void invoice');
+  await expect(phone.getText('Nothing is owing on this invoice')).toBeVisible();
   await captureScreen(page, 'invoice-void');
-  await clientPage.reload();
+  await phone.tapButtons('More');
+  await captureScreen(page, 'invoice-void-menu');
+  await expect.poll(() => clientPage.reload().then(() => clientPage.content())).toContain('This invoice was cancelled');
   await capturePage(clientPage, 'invoice-void');
+});
+
+test('an expired quote', async ({ phone, page }) => {
+  await phone.signInToDemo();
+  await phone.openTab('Work');
+  await phone.chooseOption('Quotes');
+  await phone.chooseOption('Expired');
+  await phone.tapButtons('Corner Café');
+  await expect(phone.getButton('Extend quote')).toBeVisible();
+  await captureScreen(page, 'quote-expired');
+  await phone.tapButtons('More');
+  await captureScreen(page, 'quote-menu');
+});
+
+test("a new business's first invoice, for a client with no contact details", async ({ phone, page }) => {
+  await phone.setUpBusiness();
+  await phone.startRecord('Invoice');
+  await phone.tapButtons('New client');
+  await phone.fillFields({ Name: 'The Owners Corporation of Strata Plan 104872 Woolloomooloo Wharf' });
+  await phone.tapButtons('Save client');
+  await phone.addItem({ description: 'Call-out', price: '150' });
+  await phone.tapButtons('Send');
+  await captureScreen(page, 'send-sheet-first-invoice');
+  await phone.pickSheetRow('Text message');
+  await captureScreen(page, 'send-recipient');
+  await phone.fillFields({ Mobile: '02 5550 1234' });
+  await phone.tapButtons('Save and send');
+  await captureScreen(page, 'send-recipient-invalid');
+  await phone.tapButtons('Cancel');
+  await phone.confirmDialog('Discard');
+  await phone.setOffline(true);
+  await phone.tapButtons('More');
+  await captureScreen(page, 'invoice-draft-menu');
+  await phone.pickSheetRow('Record payment');
+  await phone.fillFields({ Amount: '0' });
+  await phone.tapButtons('Save payment');
+  await captureScreen(page, 'payment-invalid');
+  await phone.fillFields({ Amount: '100' });
+  await phone.tapButtons('Save payment');
+  await expect(phone.getText('Part paid')).toBeVisible();
+  await captureScreen(page, 'invoice-waiting-to-sync');
 });
 
 test('public pages of old documents', async ({ phone, page, server }) => {
@@ -113,6 +161,7 @@ test('long names and the largest amount', async ({ phone, page }) => {
   await captureScreen(page, 'long-invoice-editor');
   await phone.sendDocument('Email');
   await capturePage(await phone.openLatestLink(), 'long-invoice');
+  await expect(phone.getButton('Record payment')).toBeVisible();
   await captureScreen(page, 'long-invoice');
   await phone.tapButtons('Back');
   await phone.openTab('Money');

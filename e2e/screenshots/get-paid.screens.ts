@@ -19,6 +19,9 @@ test('the price book', async ({ phone, page }) => {
   await phone.signInToDemo();
   await phone.tapButtons('Settings', 'Price book');
   await captureScreen(page, 'price-book');
+  await phone.fillFields({ 'Search saved items': 'gutter' });
+  await captureScreen(page, 'price-book-no-results');
+  await phone.fillFields({ 'Search saved items': '' });
   await phone.tapButtons('Tempering valve');
   await captureScreen(page, 'saved-item');
   await phone.tapButtons('Cancel', 'Back', 'GST and invoicing');
@@ -53,6 +56,8 @@ test('connecting Stripe', async ({ phone, page }) => {
   await phone.setOffline(true);
   await phone.tapButtons('Back', 'Integrations');
   await captureScreen(page, 'integrations-offline');
+  await phone.tapButtons('Disconnect');
+  await captureScreen(page, 'stripe-disconnect');
 });
 
 test('a deposit, paid by card and then adjusted', async ({ phone, page, server }) => {
@@ -65,6 +70,7 @@ test('a deposit, paid by card and then adjusted', async ({ phone, page, server }
   await captureScreen(page, 'deposit');
   await phone.tapButtons('Create invoice');
   await expect(phone.getButton('Priya Raman')).toBeVisible();
+  await phone.getLabelled('Add payment link').scrollIntoViewIfNeeded();
   await captureScreen(page, 'invoice-payment-link');
   await phone.sendDocument('Email');
   const clientPage = await phone.openLatestLink();
@@ -87,6 +93,12 @@ test('a deposit, paid by card and then adjusted', async ({ phone, page, server }
   await phone.tapButtons('Issue adjustment note');
   await expect(phone.getText('ADJ-0002 · Smaller unit chosen')).toBeVisible();
   await captureScreen(page, 'invoice-overpaid');
+  await phone.tapButtons('Record refund');
+  await captureScreen(page, 'refund-sheet');
+  await page.keyboard.press('Escape');
+  await phone.tapButtons('$55.00 off');
+  await captureScreen(page, 'adjustment-note-sheet');
+  await page.keyboard.press('Escape');
   await phone.getText('Created').scrollIntoViewIfNeeded();
   await captureScreen(page, 'invoice-timeline');
   await clientPage.reload();
@@ -110,7 +122,15 @@ test('a reminder that bounces', async ({ phone, page, server }) => {
   await phone.signInToDemo();
   await phone.tapButtons('2 invoices overdue', 'Mia Chen');
   await captureScreen(page, 'invoice-overdue');
+  await phone.tapButtons('More');
+  await captureScreen(page, 'invoice-menu');
+  await page.keyboard.press('Escape');
   await phone.tapButtons('Remind');
+  await expect(phone.getText('Reminder sent')).toBeVisible();
+  const emailPage = await page.context().newPage();
+  await emailPage.goto(`${server.url}${INBOX_PATH}/0`);
+  await capturePage(emailPage, 'reminder-email');
+  await emailPage.close();
   await reportBounce(server.url, await phone.getLatestDeliveryKey());
   await expect(phone.getText('Reminder not delivered')).toBeVisible();
   await captureScreen(page, 'invoice-bounced');

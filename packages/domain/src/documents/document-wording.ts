@@ -9,10 +9,10 @@ export const gstCodeLabels: Record<GstCode, string> = { GST: 'GST 10%', FREE: 'G
 
 export const NO_GST_NOTICE = 'No GST has been charged.';
 
-/** Describes a line as "3 × $120.00 · Material · GST-free". */
+/** Describes a line as "3 × $120.00 · Material · GST-free". A single discount or deduction has no quantity. */
 export function describeLine({ qty, unitPriceCents, kind, gstCode }: LineItem, gstRegistered: boolean): string {
   return joinDetails(
-    `${qty} × ${formatMoney(unitPriceCents)}`,
+    (unitPriceCents >= 0 || qty !== 1) && `${qty} × ${formatMoney(unitPriceCents)}`,
     kind === 'material' && 'Material',
     gstRegistered && gstCode !== 'GST' && gstCodeLabels[gstCode],
   );

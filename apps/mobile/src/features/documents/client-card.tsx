@@ -44,7 +44,12 @@ export function ClientCard({
             onPress={isClientLocked ? undefined : () => setOpenModal('client')}
           />
         ) : (
-          <Row title="Choose a client" subtitle=" " onPress={() => setOpenModal('client')} />
+          // The blank lines keep the row's height while the client loads.
+          <Row
+            title={query.status === 'loading' ? ' ' : 'Choose a client'}
+            subtitle=" "
+            onPress={() => setOpenModal('client')}
+          />
         )}
         {hasOtherLocations && (
           <SelectRow

@@ -1,13 +1,14 @@
 import type { Deduction, DocumentContent } from '@trade-service/domain';
 import { spacing } from '@trade-service/theme';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useBusiness } from '../../sync/account-context.ts';
 import type { ActionList } from '../../ui/buttons/quick-actions.tsx';
 import { TextField } from '../../ui/inputs/text-field.tsx';
 import { EditorHeader } from '../../ui/layout/headers.tsx';
 import { Screen, ScrollBody } from '../../ui/layout/screen.tsx';
+import { Card, CardBody } from '../../ui/lists/card.tsx';
 import { MoreMenu } from '../../ui/overlays/action-sheet.tsx';
 import { Text } from '../../ui/text.tsx';
 import { OfflineBanner } from '../sync-status/offline-banner.tsx';
@@ -18,6 +19,9 @@ import type { DraftEditor } from './use-draft.ts';
 
 const saveStateLabels = { new: '', unsaved: 'Saving…', saved: 'Saved', failed: 'Not saved' };
 
+/** From this text size, the totals would make the footer cover half of the screen. */
+const LARGE_FONT_SCALE = 1.5;
+
 interface DocumentEditorProps {
   title: string;
   draft: Pick<DraftEditor<DocumentContent>, 'fields' | 'errors' | 'saveState' | 'editFields'>;
@@ -27,6 +31,8 @@ interface DocumentEditorProps {
   deductions?: Deduction[];
   /** A further row of the top card. */
   children?: ReactNode;
+  /** A card below the items. */
+  optionsCard?: ReactNode;
   menuActions: ActionList;
   buttons: ReactNode;
 }
@@ -39,12 +45,16 @@ export function DocumentEditor({
   dateRow,
   deductions,
   children,
+  optionsCard,
   menuActions,
   buttons,
 }: DocumentEditorProps): ReactElement {
   const { gstRegistered } = useBusiness();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const { fields, errors, saveState, editFields } = draft;
+
+  const hasLargeText = useWindowDimensions().fontScale >= LARGE_FONT_SCALE;
+  const totals = <Totals pricing={{ ...fields, deductions, gstRegistered }} />;
 
   const headerTrailing = isDraft && (
     <>
@@ -62,7 +72,7 @@ export function DocumentEditor({
   // On a small phone, the totals and the keyboard together would leave no room for the field.
   const footer = (
     <>
-      {!isKeyboardVisible && <Totals pricing={{ ...fields, deductions, gstRegistered }} />}
+      {!isKeyboardVisible && !hasLargeText && totals}
       {buttons}
     </>
   );
@@ -87,6 +97,12 @@ export function DocumentEditor({
           onChangeText={(text) => editFields({ title: text })}
         />
         <ItemsEditor items={fields.items} taxMode={fields.taxMode} deductions={deductions} onChange={editFields} />
+        {hasLargeText && (
+          <Card>
+            <CardBody>{totals}</CardBody>
+          </Card>
+        )}
+        {optionsCard}
         <TextField
           label="Notes for the client"
           kind="paragraph"

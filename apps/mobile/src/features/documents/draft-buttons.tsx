@@ -13,6 +13,7 @@ interface DraftButtonsProps {
   actions: DocumentActions;
   sendSubtitle: string;
   firstSendAction?: Action | false;
+  lastSendAction?: Action;
 }
 
 /** Preview PDF and Send, for the footer of a draft. */
@@ -21,6 +22,7 @@ export function DraftButtons({
   actions: { previewPdf, sendToDestination },
   sendSubtitle,
   firstSendAction,
+  lastSendAction,
 }: DraftButtonsProps): ReactElement {
   const { feedback } = useServices();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -41,6 +43,7 @@ export function DraftButtons({
         clientId={content.clientId}
         subtitle={sendSubtitle}
         firstAction={firstSendAction}
+        lastAction={lastSendAction}
         onSend={sendToDestination.run}
         onClose={() => setIsSheetOpen(false)}
       />

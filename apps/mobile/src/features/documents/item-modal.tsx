@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { getSavedItemFields, type LineItem, type Pricing } from '@trade-service/domain';
+import type { LineItem, Pricing } from '@trade-service/domain';
 import { useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useAccount, useBusiness } from '../../sync/account-context.ts';
@@ -10,6 +10,7 @@ import type { Option } from '../../ui/inputs/choice.ts';
 import { FieldPair } from '../../ui/inputs/field.tsx';
 import { SwitchRow } from '../../ui/inputs/switch-row.tsx';
 import { Card } from '../../ui/lists/card.tsx';
+import { saveToPriceBook } from '../price-book/save-to-price-book.ts';
 import { DescriptionSuggestions } from '../price-book/suggestions.tsx';
 import { ItemDetailFields, PriceField } from './item-fields.tsx';
 import { createItemFormSchema, getItemFormValues } from './item-form-schema.ts';
@@ -38,7 +39,7 @@ export function ItemModal({
   onRemove,
   onClose,
 }: ItemModalProps): ReactElement {
-  const { mutate, createId } = useAccount();
+  const account = useAccount();
   const { defaultGstCode } = useBusiness();
   const [shouldSaveToPriceBook, setShouldSaveToPriceBook] = useState(false);
   const values = getItemFormValues(item, defaultGstCode);
@@ -62,13 +63,8 @@ export function ItemModal({
   }
 
   async function saveItem(editedItem: LineItem): Promise<void> {
-    await onSave({ ...editedItem, id: item?.id ?? createId() });
-    if (shouldSaveToPriceBook) {
-      await mutate('createSavedItem', {
-        ...getSavedItemFields(editedItem, otherPricing.taxMode),
-        savedItemId: createId(),
-      });
-    }
+    await onSave({ ...editedItem, id: item?.id ?? account.createId() });
+    if (shouldSaveToPriceBook) await saveToPriceBook(account, editedItem, otherPricing.taxMode);
   }
 
   return (

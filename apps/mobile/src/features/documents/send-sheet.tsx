@@ -18,6 +18,8 @@ interface SendSheetProps {
   subtitle?: string;
   /** An action to offer above the ways of sending. */
   firstAction?: Action | false;
+  /** An alternative to sending, offered below them. */
+  lastAction?: Action;
   onSend: (destination: Destination) => void;
   onClose: () => void;
 }
@@ -27,6 +29,7 @@ export function SendSheet({
   clientId,
   subtitle,
   firstAction = false,
+  lastAction,
   onSend,
   onClose,
 }: SendSheetProps): ReactElement | null {
@@ -78,6 +81,7 @@ export function SendSheet({
             icon: Share,
             onPress: () => onSend({ channel: 'share', recipient: '' }),
           },
+          lastAction ?? false,
         ]}
         onClose={onClose}
       />

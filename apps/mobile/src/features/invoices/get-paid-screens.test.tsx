@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { fillFields, pressByText, pressByLabel, renderDemoApp } from '../../../test/render-app.tsx';
 
@@ -72,4 +72,61 @@ test('an adjustment above the invoice is refused beside its field', async () => 
   await pressByText('Issue adjustment note');
 
   expect(await screen.findByText("You can't take off more than you invoiced.")).toBeOnTheScreen();
+});
+
+test("the Send sheet offers the client's email address", async () => {
+  await pressByText('Send quote to Sam O’Brien');
+
+  await pressByText('Send');
+
+  expect(await screen.findByText(/@example\.com$/)).toBeOnTheScreen();
+});
+
+test("an editor's client row opens the client picker", async () => {
+  await pressByText('Send quote to Sam O’Brien', 'Sam O’Brien');
+
+  expect(await screen.findByText('Who is it for?')).toBeOnTheScreen();
+});
+
+test("an unpaid invoice's menu offers to void it", async () => {
+  await pressByText('2 invoices overdue', 'Mia Chen');
+
+  await pressByLabel('More');
+
+  expect(await screen.findByText('Void invoice')).toBeOnTheScreen();
+});
+
+test('Remind asks for an email address when the client has no contact details', async () => {
+  await pressByText('2 invoices overdue', 'Mia Chen');
+  await screen.findByText('Remind');
+  await pressByText('Mia Chen', 'Edit');
+  await fillFields({ Email: '', Phone: '' });
+  await pressByText('Save');
+  await waitFor(() => expect(screen.queryByText('Edit client')).toBeNull());
+  await act(() => router.back());
+
+  await pressByText('Remind');
+
+  expect(await screen.findByText('Saved to Mia Chen for next time.')).toBeOnTheScreen();
+});
+
+test('an overpayment offers to record its refund', async () => {
+  await pressByText('2 invoices overdue', 'Mia Chen', 'Record payment');
+  await fillFields({ Amount: '450' });
+  await pressByText('Save payment');
+
+  await pressByText('Record refund');
+
+  expect(await screen.findByText('How did you refund $10.00?')).toBeOnTheScreen();
+});
+
+test("an adjustment note's sheet offers its PDF", async () => {
+  await pressByText('2 invoices overdue', 'Mia Chen');
+  await openSubpage('adjustment');
+  await fillFields({ 'Amount off inc GST': '40', Reason: 'Late arrival' });
+  await pressByText('Issue adjustment note');
+
+  await pressByText('$40.00 off');
+
+  expect(await screen.findByText('Share PDF')).toBeOnTheScreen();
 });

@@ -9,6 +9,7 @@ import {
   getOverpaidCents,
 } from '@trade-service/domain';
 import { router } from 'expo-router';
+import Ban from 'lucide-react-native/icons/ban';
 import Banknote from 'lucide-react-native/icons/banknote';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
@@ -71,7 +72,16 @@ export function InvoiceDetailView(detail: InvoiceDetail): ReactElement {
             detail="Refund it, or reverse a payment entered by mistake."
           />
         )}
-        {status !== 'void' && <BalanceCard invoice={invoice} isCardAccepted={acceptsCardPayment(invoice, business)} />}
+        {status === 'void' ? (
+          <Notice
+            tone="neutral"
+            icon={Ban}
+            title="Nothing is owing on this invoice"
+            detail="To correct it and send it again, tap ••• and then Reissue."
+          />
+        ) : (
+          <BalanceCard invoice={invoice} isCardAccepted={acceptsCardPayment(invoice, business)} />
+        )}
         <InvoiceActions invoice={invoice} client={client} />
         <Card>
           <ClientRow summary={{ client, location }} onPress={() => router.push(`/clients/${client.id}`)} />

@@ -13,8 +13,6 @@ import type { ReactElement } from 'react';
 import { useAccount, useBusiness, useToday } from '../../sync/account-context.ts';
 import { useLiveQuery } from '../../sync/use-live-query.ts';
 import { DateRow } from '../../ui/inputs/picker-row.tsx';
-import { SwitchRow } from '../../ui/inputs/switch-row.tsx';
-import { Row } from '../../ui/lists/row.tsx';
 import { useAction } from '../../ui/use-action.ts';
 import { getBankDetailsAction } from '../business/bank-details-action.ts';
 import { DocumentEditor } from '../documents/document-editor.tsx';
@@ -24,6 +22,7 @@ import { useDocumentActions } from '../documents/use-document-actions.ts';
 import { useDraft } from '../documents/use-draft.ts';
 import { useGuardedUpdate } from '../documents/use-guarded-update.ts';
 import { listJobDeductions } from './invoice-queries.ts';
+import { PaymentLinkCard } from './payment-link-card.tsx';
 
 export interface InvoiceEditorProps {
   invoiceId: string;
@@ -71,6 +70,13 @@ export function InvoiceEditor({
     router.push(`/invoices/${invoiceId}/payment`);
   });
 
+  const paymentAction = {
+    label: 'Record payment',
+    subtitle: 'Paid on the spot. Works offline.',
+    icon: Banknote,
+    onPress: recordPayment.run,
+  };
+
   return (
     <DocumentEditor
       title={getInvoiceHeading(business.gstRegistered)}
@@ -86,38 +92,22 @@ export function InvoiceEditor({
           onChange={(dueDate) => draft.editFields({ dueDate })}
         />
       }
-      menuActions={[
-        {
-          label: 'Record payment',
-          subtitle: 'Paid on the spot. Works offline.',
-          icon: Banknote,
-          onPress: recordPayment.run,
-        },
-        deleteAction,
-      ]}
+      optionsCard={
+        <PaymentLinkCard
+          value={draft.fields.shouldAddPaymentLink}
+          onChange={(shouldAddPaymentLink) => draft.editFields({ shouldAddPaymentLink })}
+        />
+      }
+      menuActions={[paymentAction, deleteAction]}
       buttons={
         <DraftButtons
           content={draft.fields}
           actions={actions}
           firstSendAction={getBankDetailsAction(business)}
+          lastSendAction={paymentAction}
           sendSubtitle="Once sent, it's numbered and can't be edited."
         />
       }
-    >
-      {business.cardPaymentStatus === 'active' ? (
-        <SwitchRow
-          label="Add payment link"
-
-          value={draft.fields.shouldAddPaymentLink}
-          onChange={(shouldAddPaymentLink) => draft.editFields({ shouldAddPaymentLink })}
-        />
-      ) : (
-        <Row
-          title="Add payment link"
-          subtitle="Connect Stripe first"
-          onPress={() => router.push('/settings/integrations')}
-        />
-      )}
-    </DocumentEditor>
+    />
   );
 }

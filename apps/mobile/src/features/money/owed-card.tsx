@@ -20,7 +20,7 @@ export function OwedCard(): ReactElement {
 
   return (
     <View style={styles.card}>
-      <View>
+      <View style={styles.amounts}>
         <Text variant="secondary" color="onBrandSecondary">
           Owed to you
         </Text>
@@ -76,8 +76,10 @@ const useStyles = createStyles((colors) => ({
     borderRadius: radii.card,
     backgroundColor: colors.brandSurface,
   },
-  chart: { gap: 6 },
+  // The amounts take the spare width, so the chart grows only when it wraps onto a line of its own.
+  amounts: { flexGrow: 100, flexShrink: 1 },
+  chart: { flexGrow: 1, gap: 6 },
   bars: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.xs, height: CHART_HEIGHT },
-  bar: { width: 13, borderRadius: 4, backgroundColor: colors.onBrandSecondary, opacity: 0.35 },
+  bar: { flexGrow: 1, width: 13, borderRadius: 4, backgroundColor: colors.onBrandSecondary, opacity: 0.35 },
   currentBar: { backgroundColor: colors.accent, opacity: 1 },
 }));

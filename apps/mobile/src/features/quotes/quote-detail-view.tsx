@@ -49,7 +49,10 @@ export function QuoteDetailView({ quote, job, client, location, deliveries }: Qu
     await openJobInvoice(getQuoteJobId(quote.id));
   });
   const markDeclined = useAction(() => mutate('declineQuote', { quoteId: quote.id }));
-  const status = getQuoteDisplayStatus(quote, useToday());
+  const today = useToday();
+  const status = getQuoteDisplayStatus(quote, today);
+  // A declined quote keeps its status past its expiry date, but can no longer be sent or accepted either.
+  const hasExpired = status !== 'accepted' && quote.expiresOn < today;
   const pricing = getQuotePricing(quote, business);
 
   const headerActions = (
@@ -58,7 +61,7 @@ export function QuoteDetailView({ quote, job, client, location, deliveries }: Qu
       <MoreMenu
         title={getDisplayTitle(quote)}
         actions={[
-          status !== 'expired' && {
+          !hasExpired && {
             label: 'Create invoice',
             subtitle: job ? 'From its job' : 'Also marks the quote accepted',
             icon: ReceiptText,
@@ -83,7 +86,7 @@ export function QuoteDetailView({ quote, job, client, location, deliveries }: Qu
           badge={findUndeliveredBadge(status, deliveries) ?? quoteBadges[status]}
           note={joinDetails(`Quote ${quote.number ?? ''}`.trim(), quote.revision > 1 && `Revision ${quote.revision}`)}
           title={getDisplayTitle(quote)}
-          subtitle={describeTiming(quote, business.timezone)}
+          subtitle={describeTiming(quote, hasExpired, business.timezone)}
         />
         <FailedDeliveryNotice deliveries={deliveries} />
         <UnsyncedNotice recordId={quote.id} />
@@ -91,7 +94,7 @@ export function QuoteDetailView({ quote, job, client, location, deliveries }: Qu
           reference={{ table: 'quotes', documentId: quote.id }}
           contentHash={hashContent(quote, pricing.gstRegistered)}
           client={client}
-          canSend={status !== 'expired'}
+          canSend={!hasExpired}
         />
         <Card>
           <ClientRow summary={{ client, location }} onPress={() => router.push(`/clients/${client.id}`)} />
@@ -127,8 +130,7 @@ function NextStepButton({ quote, job }: Pick<QuoteDetail, 'quote' | 'job'>): Rea
   return <Button label="Mark accepted" icon={Check} onPress={markAccepted.run} />;
 }
 
-function describeTiming({ acceptedAt, expiresOn }: Quote, timezone: string): string {
-  return acceptedAt
-    ? `Accepted ${formatDayAndTime(acceptedAt, timezone)}`
-    : `Valid until ${formatDate(expiresOn, 'day')}`;
+function describeTiming({ acceptedAt, expiresOn }: Quote, hasExpired: boolean, timezone: string): string {
+  if (acceptedAt) return `Accepted ${formatDayAndTime(acceptedAt, timezone)}`;
+  return `${hasExpired ? 'Expired' : 'Valid until'} ${formatDate(expiresOn, 'day')}`;
 }

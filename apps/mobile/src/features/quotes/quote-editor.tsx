@@ -1,6 +1,7 @@
 import { assertHasItems, hashContent, quoteFieldsSchema, type Quote, type QuoteFields } from '@trade-service/domain';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
+import { useServices } from '../../services/services-context.ts';
 import { useAccount, useBusiness, useToday } from '../../sync/account-context.ts';
 import { Button } from '../../ui/buttons/button.tsx';
 import { DateRow } from '../../ui/inputs/picker-row.tsx';
@@ -24,6 +25,7 @@ interface QuoteEditorProps {
 }
 
 export function QuoteEditor({ quoteId, quote, initialFields, leadId }: QuoteEditorProps): ReactElement {
+  const { feedback } = useServices();
   const { mutate } = useAccount();
   const { gstRegistered } = useBusiness();
   const today = useToday();
@@ -52,6 +54,7 @@ export function QuoteEditor({ quoteId, quote, initialFields, leadId }: QuoteEdit
   });
   const saveChanges = useAction(async () => {
     await draft.saveFields();
+    feedback.showToast('Saved. Send it again to let them know.', 'success');
     draft.leaveEditor(goBack);
   });
 

@@ -1,12 +1,11 @@
 import { emptyResponseSchema, idSchema, onboardingResponseSchema } from '@trade-service/domain';
-import { html } from 'ghtml';
 import { z } from 'zod';
 import type { Dependencies } from '../../dependencies.ts';
 import type { App } from '../../http/create-app.ts';
 import { getBusinessId } from '../../http/request-session.ts';
 import { sendPage, tokenParamsSchema } from '../../pages/configure-public-pages.ts';
 import { icons } from '../../pages/icons.ts';
-import { renderPage } from '../../pages/render-page.ts';
+import { renderMessagePage } from '../../pages/render-page.ts';
 import { addPaymentLink } from './payment-link.ts';
 import {
   createOnboardingLink,
@@ -57,13 +56,11 @@ export function registerOnboardingPages(app: App, dependencies: Dependencies): v
     const { businessId } = await getOnboarding(dependencies, request.params.token);
     const status = await refreshAccountStatus(dependencies, businessId);
     const heading = status === 'active' ? 'Stripe is connected' : 'Your progress is saved';
-    const body = html`<main class="card message">
-      <span class="emblem">!${icons.creditCard}</span>
-      <h1>${heading}</h1>
-      <p>You can close this page.</p>
-      <a class="button primary" href="${INTEGRATIONS_DEEP_LINK}">Back to the app</a>
-    </main>`;
-    return sendPage(reply, renderPage(heading, body));
+    const message = 'You can close this page.';
+    return sendPage(
+      reply,
+      renderMessagePage({ icon: icons.creditCard, heading, message, appLink: INTEGRATIONS_DEEP_LINK }),
+    );
   });
 
   app.get(`${ONBOARDING_PATH}/:token/refresh`, options, async ({ params: { token } }, reply) => {

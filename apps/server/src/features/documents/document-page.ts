@@ -1,4 +1,5 @@
 import {
+  formatDate,
   formatMoney,
   formatPhone,
   getInitials,
@@ -46,7 +47,7 @@ export function renderDocumentPage({ view, path, badge, actionsHtml, asideHtml =
         </div>
         <div class="stack">!${renderItems(view)} !${renderNotes(view)}</div>
       </main>
-      <footer>${joinDetails(seller.address, formatPhone(seller.phone), seller.email)}</footer>
+      <footer><p>${seller.address}</p><p>${joinDetails(formatPhone(seller.phone), seller.email)}</p></footer>
     `,
   );
 }
@@ -74,6 +75,7 @@ function renderItems(view: DocumentView): string {
     <section class="card">
       <h2>${view.title || 'Items'}</h2>
       <p class="secondary-text">${view.buyer.address}</p>
+      <p class="secondary-text">Issued ${formatDate(view.issueDate, 'full')}</p>
       <ul class="lines">!${view.lines.map(renderLine)}</ul>
       <dl>
         !${view.subtotalRows.map((row) => renderAmountRow(row, ''))}

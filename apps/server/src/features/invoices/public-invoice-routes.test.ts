@@ -1,5 +1,6 @@
+import { randomUUID } from 'node:crypto';
 import { updateBusiness, voidInvoice } from '@trade-service/domain';
-import { insertIssuedInvoice, insertPaymentFor } from '@trade-service/domain/testing';
+import { buildMaterial, insertIssuedInvoice, insertPaymentFor } from '@trade-service/domain/testing';
 import { expect } from 'vitest';
 import { readPageText } from '../../../../../dev/testing/read-page-text.ts';
 import { test } from '../../../../../dev/testing/server-test.ts';
@@ -10,6 +11,21 @@ test('the page shows the licence', async ({ server, owner }) => {
   expect(await readPageText(server.url, await owner.write(insertIssuedInvoice))).toContain(
     'ABN 51 824 753 556 · QBCC 123456',
   );
+});
+
+test('the page shows the issue date', async ({ server, owner }) => {
+  expect(await readPageText(server.url, await owner.write(insertIssuedInvoice))).toContain('Issued 12 Jan 2027');
+});
+
+test('the page shows a material without the id of its receipt', async ({ server, owner }) => {
+  const expenseId = randomUUID();
+  const items = [buildMaterial({ expenseId })];
+  const { publicToken } = await owner.write((context) => insertIssuedInvoice(context, { items }));
+
+  const html = await (await fetch(`${server.url}/i/${publicToken}`)).text();
+
+  expect(html).toContain('Pump');
+  expect(html).not.toContain(expenseId);
 });
 
 test('the page shows the current bank account', async ({ server, owner }) => {
