@@ -26,8 +26,8 @@ export function createPdfThread(): PdfThread {
     minThreads: 0,
     maxThreads: 1,
     idleTimeout: IDLE_TIMEOUT_MS,
-    // With V8's default, the thread keeps about 70 MB more of garbage resident.
-    resourceLimits: { maxYoungGenerationSizeMb: 12 },
+    // V8 lets a heap hold garbage in proportion to its limits, whose defaults follow the machine's memory.
+    resourceLimits: { maxYoungGenerationSizeMb: 12, maxOldGenerationSizeMb: 512 },
   });
 
   return {

@@ -101,7 +101,8 @@ async function selectChanges(
     const { rows } = await sql<{ id: string }>`
       select ${getRowColumns(table)} from ${sql.table(snakeCase(table))} where ${isInRange}
     `.execute(transaction.withoutPlugins());
-    rowsByTable[table] = rows;
+    // pg's result stays reachable until a major garbage collection. Moving the rows out lets a minor one free them.
+    rowsByTable[table] = rows.splice(0);
   }
   const deletions = changedTables.includes('tombstones')
     ? await transaction.selectFrom('tombstones').select(['tableName', 'id']).where(isInRange).execute()
