@@ -38,7 +38,7 @@ export function createExpoPushSender({ baseUrl, accessToken }: { baseUrl: string
         const ticketId = tickets[index]?.id;
         if (ticketId !== undefined) tokensByTicketId[ticketId] = token;
       });
-      const deadTokens = tokens.filter((_, index) => isDeviceGone(tickets[index]));
+      const deadTokens = tokens.filter((_, index) => isDeviceUnregistered(tickets[index]));
       // Throwing retries the task, which would repeat the message on any phone that has it.
       if (Object.keys(tokensByTicketId).length === 0 && deadTokens.length < tokens.length) {
         const errorNames = tickets.map(({ details }) => details?.error ?? 'unknown');
@@ -49,11 +49,11 @@ export function createExpoPushSender({ baseUrl, accessToken }: { baseUrl: string
 
     async listDeadTickets(ticketIds) {
       const { data: receipts } = receiptsSchema.parse(await postOperation('getReceipts', { ids: ticketIds }));
-      return ticketIds.filter((ticketId) => isDeviceGone(receipts[ticketId]));
+      return ticketIds.filter((ticketId) => isDeviceUnregistered(receipts[ticketId]));
     },
   };
 }
 
-function isDeviceGone(outcome: z.infer<typeof outcomeSchema> | undefined): boolean {
+function isDeviceUnregistered(outcome: z.infer<typeof outcomeSchema> | undefined): boolean {
   return outcome?.details?.error === 'DeviceNotRegistered';
 }

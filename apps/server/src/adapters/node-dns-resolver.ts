@@ -10,7 +10,10 @@ interface NodeDnsResolverOptions {
 
 export function createNodeDnsResolver({ servers, timeoutMs = 4000 }: NodeDnsResolverOptions = {}): DnsResolver {
   // Each lookup has its own Resolver, because a Resolver caches answers and cancels all of its queries at once.
-  async function lookUp<Answer>(hostname: string, query: (resolver: Resolver) => Promise<Answer[]>): Promise<Answer[]> {
+  async function queryRecords<Answer>(
+    hostname: string,
+    query: (resolver: Resolver) => Promise<Answer[]>,
+  ): Promise<Answer[]> {
     const resolver = new Resolver({ timeout: Math.ceil(timeoutMs / 3) });
     if (servers) resolver.setServers(servers);
     const timer = setTimeout(() => resolver.cancel(), timeoutMs);
@@ -26,16 +29,16 @@ export function createNodeDnsResolver({ servers, timeoutMs = 4000 }: NodeDnsReso
 
   return {
     async resolveTxt(hostname) {
-      const records = await lookUp(hostname, (resolver) => resolver.resolveTxt(hostname));
+      const records = await queryRecords(hostname, (resolver) => resolver.resolveTxt(hostname));
       return records.map((chunks) => chunks.join(''));
     },
 
-    resolveCname: (hostname) => lookUp(hostname, (resolver) => resolver.resolveCname(hostname)),
+    resolveCname: (hostname) => queryRecords(hostname, (resolver) => resolver.resolveCname(hostname)),
 
     async resolveAddresses(hostname) {
       const addresses = await Promise.all([
-        lookUp(hostname, (resolver) => resolver.resolve4(hostname)),
-        lookUp(hostname, (resolver) => resolver.resolve6(hostname)),
+        queryRecords(hostname, (resolver) => resolver.resolve4(hostname)),
+        queryRecords(hostname, (resolver) => resolver.resolve6(hostname)),
       ]);
       return addresses.flat();
     },

@@ -1,10 +1,9 @@
-import { html } from 'ghtml';
 import { z } from 'zod';
 import type { Dependencies } from '../../dependencies.ts';
 import type { App } from '../../http/create-app.ts';
 import { sendPage } from '../../pages/configure-public-pages.ts';
 import { icons } from '../../pages/icons.ts';
-import { renderPage } from '../../pages/render-page.ts';
+import { renderMessagePage } from '../../pages/render-page.ts';
 import { XeroError } from '../../services/xero-gateway.ts';
 import { completeConsent, consumeState, XERO_CALLBACK_PATH } from './connect-xero.ts';
 
@@ -23,15 +22,8 @@ export function registerXeroCallbackPage(app: App, dependencies: Dependencies): 
 
   app.get(XERO_CALLBACK_PATH, { schema: { querystring }, exposeHeadRoute: false }, async ({ query }, reply) => {
     const outcome = await handleCallback(dependencies, query);
-    const { icon, heading, message } = outcomes[outcome];
     const appLink = `${SETTINGS_DEEP_LINK}/${outcome === 'setup' ? 'xero-setup' : 'integrations'}`;
-    const body = html`<main class="card message">
-      <span class="emblem">!${icon}</span>
-      <h1>${heading}</h1>
-      <p>${message}</p>
-      <a class="button primary" href="${appLink}">Back to the app</a>
-    </main>`;
-    return sendPage(reply, renderPage(heading, body));
+    return sendPage(reply, renderMessagePage({ ...outcomes[outcome], appLink }));
   });
 }
 
