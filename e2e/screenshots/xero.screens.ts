@@ -3,6 +3,7 @@ import { expect, test } from '../support/fixtures.ts';
 import type { PhoneDriver } from '../support/phone-driver.ts';
 import { connectXero, resetXero, submitConsent, syncNow, tapSyncNow } from '../support/xero-steps.ts';
 import { capturePage, captureScreen } from './capture.ts';
+import { updateBusiness } from '@trade-service/domain';
 import { buildItem, insertExpense, insertIssuedInvoice, insertPaymentFor } from '@trade-service/domain/testing';
 
 const LONG_NAME = 'The Owners Corporation of Strata Plan 104729, Harbourside Residences at Pyrmont';
@@ -59,6 +60,7 @@ test('connecting Xero', async ({ phone, page, server }) => {
 test('Xero problems', async ({ phone, page, server }) => {
   const organisation = resetXero(phone, LONG_NAME);
   await phone.setUpBusiness();
+  await writeRecords(phone, (context) => updateBusiness(context, { changes: { hasAutomaticReminders: true } }));
   await connectXero(phone);
   await syncNow(phone);
   await captureScreen(page, 'xero-log-empty');
@@ -91,4 +93,17 @@ test('Xero problems', async ({ phone, page, server }) => {
   await captureScreen(page, 'xero-expired');
   await phone.tapButtons('Back', 'Back');
   await captureScreen(page, 'xero-needs-you');
+});
+
+test('a server without Xero', async ({ phone, page, server: { dependencies } }) => {
+  const { xeroGateway } = dependencies;
+  dependencies.xeroGateway = null;
+  try {
+    await phone.setUpBusiness();
+    await phone.tapButtons('Settings', 'Integrations');
+    await expect(phone.getText("Xero isn't available right now.")).toBeVisible();
+    await captureScreen(page, 'xero-unavailable');
+  } finally {
+    dependencies.xeroGateway = xeroGateway;
+  }
 });

@@ -18,13 +18,15 @@ const delayTitles = { rate_limit: 'Xero asked us to slow down', outage: "Xero is
 /** The state of the sync, when it last finished, and what is waiting. */
 export function XeroStatusRow({ summary, onPress }: { summary: XeroSummary; onPress?: () => void }): ReactElement {
   const formatInstant = useInstantFormatter();
-  const { lastSyncedAt, delay } = summary.connection;
+  const { hasAutomaticReminders } = useBusiness();
+  const { status, lastSyncedAt, delay } = summary.connection;
   const waitingRecords = describeWaitingRecords(summary.connection);
   const { title, icon, tone } = describeStatus(summary);
   const lines = [
     lastSyncedAt ? `Last synced ${formatInstant(lastSyncedAt)}` : 'Not synced yet',
     waitingRecords && `Waiting: ${waitingRecords}`,
     delay && `Trying again ${formatInstant(delay.retryAt)}`,
+    hasAutomaticReminders && (status === 'expired' || delay) && 'Overdue reminders wait until it syncs',
   ];
   return (
     <Row
