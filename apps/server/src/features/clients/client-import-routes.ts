@@ -1,27 +1,19 @@
 import { csvLimits, csvPreviewSchema, emptyResponseSchema, importClientsInputSchema } from '@trade-service/domain';
-import { Semaphore } from 'es-toolkit';
 import { z } from 'zod';
 import type { Dependencies } from '../../dependencies.ts';
 import type { App } from '../../http/create-app.ts';
 import { consumeRateLimit } from '../../http/rate-limit.ts';
 import { getBusinessId } from '../../http/request-session.ts';
-import type { ParsedClientCsv } from './parse-client-csv.ts';
-import { parseInWorker } from './parse-in-worker.ts';
+import { createWorkerParser } from './parse-in-worker.ts';
 import { previewClientImport } from './preview-client-import.ts';
 import { saveImportedClients } from './save-imported-clients.ts';
 
 const PREVIEWS_PER_MINUTE = 10;
 const PARSE_TIMEOUT_MS = 30_000;
-/** Each worker has a heap of its own, which the process's heap limit does not cover. */
-const MAX_WORKER_COUNT = 2;
 
 /** The server keeps nothing between the two routes: the app posts the preview's clients back in batches. */
 export async function registerClientImportRoutes(app: App, dependencies: Dependencies): Promise<void> {
-  const workerSemaphore = new Semaphore(MAX_WORKER_COUNT);
-  async function parseUpload(upload: Buffer): Promise<ParsedClientCsv> {
-    await workerSemaphore.acquire();
-    return parseInWorker(upload, PARSE_TIMEOUT_MS).finally(() => workerSemaphore.release());
-  }
+  const parseUpload = createWorkerParser();
 
   await app.register((importScope: App, _options, done) => {
     importScope.addContentTypeParser('application/octet-stream', { parseAs: 'buffer' }, (_request, body, onParsed) =>
@@ -35,7 +27,11 @@ export async function registerClientImportRoutes(app: App, dependencies: Depende
         const businessId = getBusinessId(request);
         const key = `import-preview ${businessId}`;
         await consumeRateLimit(dependencies, { key, maxRequestCount: PREVIEWS_PER_MINUTE, windowMinutes: 1 });
-        return previewClientImport(dependencies.database, businessId, await parseUpload(request.body));
+        return previewClientImport(
+          dependencies.database,
+          businessId,
+          await parseUpload(request.body, PARSE_TIMEOUT_MS),
+        );
       },
     );
 

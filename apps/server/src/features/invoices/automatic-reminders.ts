@@ -14,7 +14,7 @@ import { getServerFeatures } from '../../services/optional-services.ts';
 import { isBusinessLapsed } from '../../sync/enforce-subscription.ts';
 import type { ViewContext } from '../documents/document-kind.ts';
 import { loadViewContext } from '../documents/load-document.ts';
-import { selectInvoicesDisputedByXero } from '../xero/disputed-invoices.ts';
+import { selectInvoicesUnconfirmedByXero } from '../xero/unconfirmed-invoices.ts';
 import { sendFollowUp } from './send-follow-up.ts';
 
 export const REMINDER_CRON = '5 * * * *';
@@ -47,7 +47,7 @@ export async function sendDueReminders(
     .where('businessId', '=', businessId)
     .where('status', 'in', ['sent', 'partially_paid'])
     .where('dueDate', '<', context.today)
-    .where('id', 'not in', selectInvoicesDisputedByXero(dependencies.database, businessId))
+    .where('id', 'not in', selectInvoicesUnconfirmedByXero(dependencies, businessId))
     .execute();
   for (const { id } of overdueInvoices) {
     try {
