@@ -59,8 +59,9 @@ async function explainQueries(queries: BoundQuery[] = []): Promise<Plan[]> {
   );
 }
 
-function listScans({ steps }: Plan): string[] {
-  return steps.filter((step) => growingTables.some((table) => new RegExp(`^SCAN ${table}\\b`).test(step)));
+function listUnlimitedScans(plan: Plan): string[] {
+  const scanPattern = new RegExp(`^SCAN (${[...growingTables, 'searchTerms'].join('|')})\\b`);
+  return plan.steps.filter((step) => scanPattern.test(step)).slice(isFirstPageOfIndex(plan) ? 1 : 0);
 }
 
 /** SQLite also calls it a scan to read the first rows of an index, which stops at the limit. */
@@ -72,15 +73,15 @@ function isFirstPageOfIndex({ sql, steps }: Plan): boolean {
 test.for(Object.keys(screens))('the screen "%s" scans no growing table', async (name) => {
   const plans = await explainQueries(screens[name]);
 
-  const scans = plans.flatMap((plan) => listScans(plan).slice(isFirstPageOfIndex(plan) ? 1 : 0));
   expect(plans).not.toEqual([]);
-  expect(scans).toEqual([]);
+  expect(plans.flatMap(listUnlimitedScans)).toEqual([]);
 });
 
-test.for(Object.keys(searches))('the search "%s" scans indexes, and no table', async (name) => {
+test.for(Object.keys(searches))('the search "%s" scans no growing table', async (name) => {
   const plans = await explainQueries(searches[name]);
 
-  expect(plans.flatMap(listScans).filter((step) => !step.includes('INDEX'))).toEqual([]);
+  expect(plans).not.toEqual([]);
+  expect(plans.flatMap(listUnlimitedScans)).toEqual([]);
 });
 
 test.for([

@@ -1,6 +1,7 @@
 import { Kysely, OperationNodeTransformer, type KyselyPlugin, type RootOperationNode, type TableNode } from 'kysely';
 import type { LocalReader, LocalSchema, LocalTransaction } from './local-schema.ts';
 import { migrateLocalDatabase } from './migrate-local-database.ts';
+import { isSearchedTable } from './search-text.ts';
 import { createSqliteDialect, type SqlConnection } from './sql-connection.ts';
 
 export interface Observer<Result> {
@@ -28,6 +29,8 @@ export async function openLocalDatabase(connection: SqlConnection): Promise<Loca
       const writtenTables = new Set<string>();
       const collector = new TableCollector(writtenTables, (node) => node.kind !== 'SelectQueryNode');
       const result = await database.withPlugin(collector).transaction().execute(callback);
+      // Triggers write this table, so no statement names it.
+      if ([...writtenTables].some(isSearchedTable)) writtenTables.add('searchTerms');
       commitListeners.forEach((listener) => listener(writtenTables));
       return result;
     },

@@ -4,6 +4,8 @@ import type { JsonText } from './json-text.ts';
 
 /** A synced row is stored as JSON. `Fields` are also generated columns, for indexes and filters. */
 type SyncedTable<Table extends TableName, Fields extends keyof Rows[Table]> = Pick<Rows[Table], Fields> & {
+  /** SQLite's rowid. It exists on this phone only, and changes when an edit is reverted. */
+  rowNumber: Generated<number>;
   id: string;
   data: JsonText<Rows[Table]>;
   searchText: string;
@@ -56,6 +58,8 @@ export interface LocalSchema {
   jobNotes: SyncedTable<'jobNotes', 'jobId' | 'createdAt'>;
   jobPhotos: SyncedTable<'jobPhotos', 'jobId' | 'createdAt'>;
 
+  /** Each term of each row's `searchText`. Triggers keep it current. */
+  searchTerms: { tableName: TableName; term: string; rowNumber: number };
   outbox: StoredMutation & {
     sequence: Generated<number>;
     isPushed: Generated<SqliteBoolean>;

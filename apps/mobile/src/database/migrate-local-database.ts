@@ -14,11 +14,7 @@ const migrations: string[][] = [
       ['name', 'email', 'bouncedEmail', 'isArchived'],
       ['isArchived, searchText, id', 'bouncedEmail'],
     ),
-    ...defineSyncedTable(
-      'locations',
-      ['clientId', 'address', 'isArchived', 'createdAt'],
-      ['clientId, createdAt', 'searchText, clientId, id'],
-    ),
+    ...defineSyncedTable('locations', ['clientId', 'address', 'isArchived', 'createdAt'], ['clientId, createdAt']),
     ...defineSyncedTable(
       'quotes',
       ['clientId', 'leadId', 'number', 'status', 'expiresOn', 'createdAt'],
@@ -120,6 +116,12 @@ const migrations: string[][] = [
     ),
     ...defineSyncedTable('jobNotes', ['jobId', 'createdAt'], ['jobId, createdAt']),
     ...defineSyncedTable('jobPhotos', ['jobId', 'createdAt'], ['jobId, createdAt']),
+    `create table searchTerms (
+      tableName text, term text, rowNumber integer, primary key (tableName, term, rowNumber)
+    ) without rowid`,
+    ...['clients', 'locations', 'leads', 'quotes', 'jobs', 'invoices', 'projects', 'expenses'].flatMap(
+      defineSearchTriggers,
+    ),
     `create table outbox (
       sequence integer primary key autoincrement, id text not null unique, name text not null, input text not null,
       createdAt text not null, writtenIds text not null,
@@ -146,9 +148,25 @@ export async function migrateLocalDatabase(transaction: LocalTransaction): Promi
   await sql`pragma user_version = ${sql.lit(migrations.length)}`.execute(transaction);
 }
 
+/** Keeps `searchTerms` equal to the terms of `table`.searchText, whichever statement writes the table. */
+function defineSearchTriggers(table: string): string[] {
+  const selectTerms = (row: 'old' | 'new'): string =>
+    `select distinct value from json_each('[' || replace(json_quote(${row}.searchText), ' ', '","') || ']')`;
+  const insertTerms = `insert into searchTerms select '${table}', value, new.rowNumber from (${selectTerms('new')});`;
+  const deleteTerms = `delete from searchTerms
+    where tableName = '${table}' and term in (${selectTerms('old')}) and rowNumber = old.rowNumber;`;
+  return [
+    `create trigger ${table}_insert after insert on ${table} begin ${insertTerms} end`,
+    `create trigger ${table}_delete after delete on ${table} begin ${deleteTerms} end`,
+    `create trigger ${table}_update after update on ${table} when new.searchText != old.searchText
+      begin ${deleteTerms} ${insertTerms} end`,
+  ];
+}
+
 function defineSyncedTable(table: string, generatedFields: string[], indexes: string[]): string[] {
   const columns = [
-    'id text primary key',
+    'rowNumber integer primary key',
+    'id text not null unique',
     'data text not null',
     'searchText text not null',
     ...generatedFields.map((field) => `${field} generated always as (data ->> '${field}')`),

@@ -36,9 +36,11 @@ export async function upsertRows(
   rows: { id: string }[],
 ): Promise<void> {
   const entries = JSON.stringify(rows.map((row) => [row.id, row, buildSearchText(table, row)]));
+  // `insert or replace` would skip the delete trigger. Without `where true`, SQLite parses `on` as part of a join.
   await sql`
-    insert or replace into ${sql.table(table)} (id, data, searchText)
-    select value ->> 0, value -> 1, value ->> 2 from json_each(${entries})
+    insert into ${sql.table(table)} (id, data, searchText)
+    select value ->> 0, value -> 1, value ->> 2 from json_each(${entries}) where true
+    on conflict (id) do update set data = excluded.data, searchText = excluded.searchText
   `.execute(transaction);
 }
 

@@ -76,6 +76,25 @@ test.for(['100%', 'a_b', "O'Neil"])('the search %s has no wildcard or quote', as
   expect((await runSearch(phone, name)).clients).toMatchObject([{ client: { name } }]);
 });
 
+test.for([
+  ['gold', true],
+  ['smith', false],
+  ['luc', true],
+  ['@example', true],
+  ['芳', true],
+] as const)('a word matches from its start or from punctuation: %s gives %s', async ([search, isFound], { phone }) => {
+  await phone.mutate('createClient', buildClientInput({ name: 'Jean-Luc Goldsmith 王芳', email: 'jl@example.com' }));
+
+  expect((await runSearch(phone, search)).clients).toHaveLength(isFound ? 1 : 0);
+});
+
+test('a client is found by a long email address', async ({ phone }) => {
+  const email = 'accounts.payable.department@harbourside-strata-management.com.au';
+  await phone.mutate('createClient', buildClientInput({ email }));
+
+  expect((await runSearch(phone, email)).clients).toMatchObject([{ client: { email } }]);
+});
+
 test('a client is shown with the address that matched', async ({ phone }) => {
   await addClientWithTwoSites(phone);
 

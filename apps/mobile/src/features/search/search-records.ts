@@ -2,6 +2,7 @@ import type { Lead } from '@trade-service/domain';
 import { sql } from 'kysely';
 import { parseJsonText } from '../../database/json-text.ts';
 import type { LocalReader } from '../../database/local-schema.ts';
+import { buildSearchCondition } from '../../database/search-condition.ts';
 import { matchSearch } from '../../database/search-text.ts';
 import { listClients, type ClientSummary } from '../clients/client-queries.ts';
 import { listExpenses, type ExpenseSummary } from '../expenses/expense-queries.ts';
@@ -74,7 +75,7 @@ async function searchLeads(reader: LocalReader, { search, limit }: SearchOptions
   const rows = await reader
     .selectFrom('leads')
     .select('data')
-    .where(matchSearch(sql.ref('searchText'), search))
+    .where(await buildSearchCondition(reader, 'leads', search))
     .orderBy('createdAt', 'desc')
     .limit(limit)
     .execute();
