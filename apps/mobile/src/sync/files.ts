@@ -1,4 +1,11 @@
-import { DomainError, getErrorCode, type ErrorCode } from '@trade-service/domain';
+import {
+  addMinutes,
+  DomainError,
+  getErrorCode,
+  limits,
+  type ErrorCode,
+  type PushedMutation,
+} from '@trade-service/domain';
 import { toJsonText } from '../database/json-text.ts';
 import type { LocalReader, LocalTransaction } from '../database/local-schema.ts';
 import type { Bytes } from '../services/services.ts';
@@ -8,6 +15,10 @@ import type { SyncDependencies } from './sync-dependencies.ts';
 export const UPLOAD_ISSUE_NAME = 'uploadFile';
 
 const PERMANENT_ERROR_CODES: ErrorCode[] = ['invalid_image', 'invalid_input', 'too_large', 'not_found'];
+
+/** A third of the time that the server keeps an unused file, which leaves room for a wrong clock. */
+const RESTORE_AGE_MINUTES = (limits.unusedFileDays / 3) * 24 * 60;
+const UUID_PATTERN = /[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}/g;
 
 /** Writes a file to permanent storage and queues its upload. Returns the id to store in a row. */
 export async function saveFile(dependencies: SyncDependencies, content: Bytes): Promise<string> {
@@ -59,6 +70,31 @@ export async function getFileUri(dependencies: SyncDependencies, fileId: string)
   const { api, fileStorage } = dependencies;
   const path = getFilePath(dependencies, fileId);
   return (await fileStorage.getUri(path)) ?? fileStorage.write(path, await api.download(`/api/files/${fileId}`));
+}
+
+/** Returns the local URI of an image's thumbnail, downloading it first, or of the image itself if the phone has it. */
+export async function getThumbnailUri(dependencies: SyncDependencies, fileId: string): Promise<string> {
+  const { api, fileStorage, userId } = dependencies;
+  const path = `${userId}/thumbnails/${fileId}`;
+  const storedUri = (await fileStorage.getUri(path)) ?? (await fileStorage.getUri(getFilePath(dependencies, fileId)));
+  return storedUri ?? fileStorage.write(path, await api.download(`/api/files/${fileId}?size=thumbnail`));
+}
+
+/**
+ * Returns the phone's files that old mutations refer to. The server may have deleted them as unused while the mutations
+ * waited in the outbox or under Sync issues.
+ */
+export async function listFilesToRestore(
+  dependencies: SyncDependencies,
+  mutations: PushedMutation[],
+): Promise<string[]> {
+  const thresholdAt = addMinutes(dependencies.clock.now(), -RESTORE_AGE_MINUTES);
+  const oldInputs = mutations.filter(({ createdAt }) => createdAt < thresholdAt).map(({ input }) => input);
+  const fileIds: string[] = [];
+  for (const id of new Set(JSON.stringify(oldInputs).match(UUID_PATTERN))) {
+    if (await dependencies.fileStorage.getUri(getFilePath(dependencies, id))) fileIds.push(id);
+  }
+  return fileIds;
 }
 
 /** Returns null on success, and the error code of a permanent refusal. */

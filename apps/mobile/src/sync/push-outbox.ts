@@ -10,6 +10,7 @@ import {
 import { parseJsonText } from '../database/json-text.ts';
 import type { LocalReader } from '../database/local-schema.ts';
 import type { ApiClient } from './api-client.ts';
+import { enqueueUpload, listFilesToRestore } from './files.ts';
 import type { SyncDependencies } from './sync-dependencies.ts';
 
 // Far below the request limit, so that a batch finishes within the timeout on weak reception.
@@ -22,16 +23,19 @@ const REFUSAL_CODES: ErrorCode[] = ['invalid_input', 'too_large'];
  * Pushes the outbox in order. Nothing is removed here: a mutation leaves the outbox with the pull that includes it.
  * Returns the id of the mutation that the server failed on, if any.
  */
-export async function pushOutbox({ database, api }: SyncDependencies): Promise<string | null> {
+export async function pushOutbox(dependencies: SyncDependencies): Promise<string | null> {
+  const { database, api } = dependencies;
   for (;;) {
     const mutations = await readBatch(database.reader);
     if (mutations.length === 0) return null;
 
     const { results, failedMutationId } = await pushBatch(api, mutations);
     const pushedIds = results.map(({ id }) => id);
-    await database.write((transaction) =>
-      transaction.updateTable('outbox').set({ isPushed: 1 }).where('id', 'in', pushedIds).execute(),
-    );
+    const fileIds = await listFilesToRestore(dependencies, mutations);
+    await database.write(async (transaction) => {
+      await transaction.updateTable('outbox').set({ isPushed: 1 }).where('id', 'in', pushedIds).execute();
+      for (const fileId of fileIds) await enqueueUpload(transaction, fileId);
+    });
     if (failedMutationId !== null) return failedMutationId;
   }
 }

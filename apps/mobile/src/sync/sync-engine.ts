@@ -41,6 +41,8 @@ export function createSyncEngine(dependencies: SyncDependencies, signal: AbortSi
       status.setState({ errorCode: getErrorCode(error) });
       throw error;
     }
+    // A push can queue files.
+    uploadTask.request();
     pollTask.request();
   }, signal);
 

@@ -16,7 +16,7 @@ interface StoredImageProps {
   contentFit?: 'cover' | 'contain';
   /** Decodes every pixel, for zooming. By default the image is downsampled to the size of its frame. */
   isFullResolution?: boolean;
-  /** Shows an icon without words when the file is unavailable. */
+  /** Downloads a small copy instead of the file, and shows an icon without words when it is unavailable. */
   isThumbnail?: boolean;
   /** Sizes the frame. */
   style?: StyleProp<ViewStyle>;
@@ -33,7 +33,11 @@ export function StoredImage({
 }: StoredImageProps): ReactElement {
   const styles = useStyles();
   const colors = useColors();
-  const file = useStoredFile(fileId);
+  const requestedFile = useStoredFile(fileId, { isThumbnail });
+  // Without reception, a photo that was only seen in a list still opens, as its thumbnail.
+  const shouldFallBack = !isThumbnail && requestedFile.status === 'unavailable';
+  const thumbnail = useStoredFile(shouldFallBack ? fileId : null, { isThumbnail: true });
+  const file = thumbnail.status === 'ready' ? thumbnail : requestedFile;
 
   return (
     <View style={[styles.frame, style]}>

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   GestureDetector,
@@ -27,6 +27,11 @@ export function ZoomArea({ width, height, isZoomed, onZoomChange, children }: Zo
   // The point of the content that is at the area's centre, as an unscaled offset from the content's own centre.
   const centerX = useSharedValue(0);
   const centerY = useSharedValue(0);
+
+  // The viewer ends the zoom when a button moves to another photo.
+  useEffect(() => {
+    if (!isZoomed) scale.set(withTiming(1));
+  }, [isZoomed, scale]);
 
   const clampCenter = (center: number, length: number): number => {
     'worklet';

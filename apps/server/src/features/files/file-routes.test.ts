@@ -20,6 +20,24 @@ test('an upload is stored upright, within 1600 px and without metadata', async (
   expect(await downloadMetadata(owner)).toEqual({ width: 800, height: 1600, hasExif: false });
 });
 
+test('a thumbnail has a shorter edge of 288 px', async ({ owner }) => {
+  await owner.request('PUT', path, await buildImage(1600, 1200).jpeg().toBuffer());
+
+  const response = await owner.request('GET', `${path}?size=thumbnail`);
+
+  expect(await sharp(await response.arrayBuffer()).metadata()).toMatchObject({
+    format: 'webp',
+    width: 384,
+    height: 288,
+  });
+});
+
+test("another business's thumbnail is not found", async ({ owner, otherOwner }) => {
+  await owner.request('PUT', path, await buildImage().jpeg().toBuffer());
+
+  expect((await otherOwner.request('GET', `${path}?size=thumbnail`)).status).toBe(404);
+});
+
 test('a repeated upload succeeds and keeps the first file', async ({ owner }) => {
   await owner.request('PUT', path, await buildImage(10, 10).webp().toBuffer());
 

@@ -3,11 +3,12 @@ import { z } from 'zod';
 import type { Dependencies } from '../../dependencies.ts';
 import type { App } from '../../http/create-app.ts';
 import { getBusinessId } from '../../http/request-session.ts';
-import { hasImage, readImage, saveImage } from './images.ts';
+import { hasImage, readImage, readThumbnail, saveImage } from './images.ts';
 import { createImageNormalizer } from './normalize-image.ts';
 import { consumeUploadBytes, consumeUploadCount } from './upload-limits.ts';
 
 const params = z.object({ fileId: idSchema });
+const querystring = z.object({ size: z.enum(['original', 'thumbnail']).default('original') });
 
 export async function registerFileRoutes(app: App, dependencies: Dependencies): Promise<void> {
   const { fileStorage } = dependencies;
@@ -36,8 +37,9 @@ export async function registerFileRoutes(app: App, dependencies: Dependencies): 
       },
     );
 
-    fileScope.get('/api/files/:fileId', { schema: { params } }, async (request, reply) => {
-      const image = await readImage(fileStorage, { businessId: getBusinessId(request), ...request.params });
+    fileScope.get('/api/files/:fileId', { schema: { params, querystring } }, async (request, reply) => {
+      const key = { businessId: getBusinessId(request), ...request.params };
+      const image = await (request.query.size === 'thumbnail' ? readThumbnail : readImage)(fileStorage, key);
       return reply.type(image.contentType).header('cache-control', 'no-store').send(image.content);
     });
     done();
