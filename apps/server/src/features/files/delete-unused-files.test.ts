@@ -11,7 +11,7 @@ import { uniq } from 'es-toolkit';
 import { expect } from 'vitest';
 import { z } from 'zod';
 import { buildImage } from '../../../../../dev/testing/build-image.ts';
-import { test } from '../../../../../dev/testing/server-test.ts';
+import { test, type TestServer } from '../../../../../dev/testing/server-test.ts';
 import type { TestOwner } from '../../../../../dev/testing/test-owner.ts';
 import { publishSite, uploadPhoto, writeDraft } from '../../../../../dev/testing/test-website.ts';
 import { deleteUnusedFiles, enqueueFileDeletions } from './delete-unused-files.ts';
@@ -26,7 +26,7 @@ const listPaths = ({ server, businessId }: TestOwner): Promise<string[]> =>
   server.dependencies.fileStorage.list(businessId);
 
 /** Runs the task once after each of the intervals. */
-async function runTaskAfterDays({ server, businessId }: TestOwner, ...dayCounts: number[]): Promise<void> {
+async function runTaskAfterDays(server: TestServer, { businessId }: TestOwner, ...dayCounts: number[]): Promise<void> {
   for (const dayCount of dayCounts) {
     server.time.now = addMinutes(server.time.now, dayCount * DAY_MINUTES);
     await deleteUnusedFiles(server.dependencies, { businessId });
@@ -71,11 +71,11 @@ const referenceWriters: Record<string, (owner: TestOwner, fileId: string) => Pro
   },
 };
 
-test.for(Object.entries(referenceWriters))('the file of %s is kept', async ([, writeReference], { owner }) => {
+test.for(Object.entries(referenceWriters))('the file of %s is kept', async ([, writeReference], { server, owner }) => {
   const fileId = await uploadImage(owner);
   await writeReference(owner, fileId);
 
-  await runTaskAfterDays(owner, 0, 365);
+  await runTaskAfterDays(server, owner, 0, 365);
 
   expect(await listPaths(owner)).toContain(`images/${fileId}`);
 });
@@ -96,10 +96,10 @@ test('the cases above cover every field of a row that holds a file id', () => {
   ]);
 });
 
-test('an unused file is kept for 89 days', async ({ owner }) => {
+test('an unused file is kept for 89 days', async ({ server, owner }) => {
   const fileId = await uploadImage(owner);
 
-  await runTaskAfterDays(owner, 0, 89);
+  await runTaskAfterDays(server, owner, 0, 89);
 
   expect(await listPaths(owner)).toEqual([`images/${fileId}`]);
 });
@@ -111,19 +111,19 @@ test('an unused file is deleted after 90 days, with its resized copies', async (
   await publishSite(owner, { photoFileIds: [] });
   const pathsBefore = await listPaths(owner);
 
-  await runTaskAfterDays(owner, 0, 89, 1);
+  await runTaskAfterDays(server, owner, 0, 89, 1);
 
   expect([pathsBefore.length, await listPaths(owner)]).toEqual([3, []]);
 });
 
-test('the 90 days start again after a file is used', async ({ owner }) => {
+test('the 90 days start again after a file is used', async ({ server, owner }) => {
   const fileId = await uploadImage(owner);
-  await runTaskAfterDays(owner, 0);
+  await runTaskAfterDays(server, owner, 0);
   await setLogo(owner, fileId);
-  await runTaskAfterDays(owner, 7);
+  await runTaskAfterDays(server, owner, 7);
   await setLogo(owner, null);
 
-  await runTaskAfterDays(owner, 7, 89);
+  await runTaskAfterDays(server, owner, 7, 89);
 
   expect(await listPaths(owner)).toEqual([`images/${fileId}`]);
 });
@@ -132,14 +132,14 @@ test("a PDF is kept, even under an unused image's id", async ({ server, owner })
   const pdfPath = `invoices/${await uploadImage(owner)}.pdf`;
   await server.dependencies.fileStorage.write(owner.businessId, pdfPath, Buffer.from('%PDF'));
 
-  await runTaskAfterDays(owner, 0, 90);
+  await runTaskAfterDays(server, owner, 0, 90);
 
   expect(await listPaths(owner)).toEqual([pdfPath]);
 });
 
 test("the weekly schedule deletes a business's expired file", async ({ server, owner }) => {
   await uploadImage(owner);
-  await runTaskAfterDays(owner, 0);
+  await runTaskAfterDays(server, owner, 0);
   server.time.now = addMinutes(server.time.now, 90 * DAY_MINUTES);
 
   await enqueueFileDeletions(server.dependencies);
