@@ -9,6 +9,7 @@ import { discardOrphanedFiles } from './features/account/discard-orphaned-files.
 import { emailBankDetailsChange } from './features/business/email-bank-details-change.ts';
 import { closeStaleCheckouts } from './features/card-payments/reconcile-checkouts.ts';
 import { expireDelivery } from './features/documents/finish-delivery.ts';
+import { deleteUnusedFiles, enqueueFileDeletions, UNUSED_FILES_CRON } from './features/files/delete-unused-files.ts';
 import { enqueueReminders, REMINDER_CRON, sendDueReminders } from './features/invoices/automatic-reminders.ts';
 import { emailReceipt } from './features/invoices/send-follow-up.ts';
 import { enqueueSeriesExtensions, EXTEND_SERIES_CRON, extendBusinessSeries } from './features/jobs/extend-series.ts';
@@ -81,6 +82,8 @@ export async function createServer({
   await taskQueue.startWorker('expireTracking', (task) => endTracking(dependencies, task));
   await taskQueue.startWorker('extendBusinessSeries', (task) => extendBusinessSeries(dependencies, task));
   await taskQueue.schedule('enqueueSeriesExtensions', EXTEND_SERIES_CRON, () => enqueueSeriesExtensions(dependencies));
+  await taskQueue.startWorker('deleteUnusedFiles', (task) => deleteUnusedFiles(dependencies, task));
+  await taskQueue.schedule('enqueueFileDeletions', UNUSED_FILES_CRON, () => enqueueFileDeletions(dependencies));
   await taskQueue.schedule('retryAccountCleanups', ACCOUNT_CLEANUP_CRON, () => retryCleanups(dependencies));
   await taskQueue.schedule('deleteExpiredRateLimits', RATE_LIMIT_CLEANUP_CRON, () =>
     deleteExpiredRateLimits(dependencies),

@@ -14,6 +14,8 @@ export const limits = {
   imageEdgePixels: 1600,
   dailyUploadCount: 2000,
   dailyUploadBytes: 1_000_000_000,
+  /** How long the server keeps an uploaded file that no row refers to. */
+  unusedFileDays: 90,
   dailyMessageCount: { sms: 200, email: 1000 },
 } as const;
 

@@ -41,6 +41,8 @@ export function createDiskFileStorage(rootDirectory: string): FileStorage {
       }
     },
 
+    delete: (businessId, path) => rm(join(rootDirectory, businessId, path), { force: true }),
+
     async deleteBusiness(businessId) {
       // An empty businessId would resolve to rootDirectory, which holds every business's files.
       if (businessId === '') throw new Error('businessId is empty.');

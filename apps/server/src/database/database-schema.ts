@@ -44,6 +44,7 @@ export interface DatabaseSchema extends SyncedTables, AccountTables, XeroTables 
     isOpen: Generated<boolean>;
   };
   rateLimits: { key: string; requestCount: number; expiresAt: string };
+  unusedFiles: { businessId: string; fileId: string; unusedSince: string };
   signInNonces: { nonce: string; expiresAt: string };
   /** Every slug that a business has had. */
   websiteSlugs: { slug: string; businessId: string };

@@ -13,6 +13,7 @@ import * as createLeads from './migrations/010-create-leads.ts';
 import * as createWebsites from './migrations/011-create-websites.ts';
 import * as createXero from './migrations/012-create-xero.ts';
 import * as createSubscriptions from './migrations/013-create-subscriptions.ts';
+import * as createUnusedFiles from './migrations/014-create-unused-files.ts';
 
 const migrations = {
   '001-create-accounts': createAccounts,
@@ -28,6 +29,7 @@ const migrations = {
   '011-create-websites': createWebsites,
   '012-create-xero': createXero,
   '013-create-subscriptions': createSubscriptions,
+  '014-create-unused-files': createUnusedFiles,
 };
 
 /** Applies the pending migrations, under a lock that makes concurrent starts safe. */

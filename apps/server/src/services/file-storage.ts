@@ -6,6 +6,8 @@ export interface FileStorage {
   write(businessId: string, path: string, content: Buffer): Promise<void>;
   /** Returns the sorted paths of all the business's files, in the form that `read` accepts. */
   list(businessId: string): Promise<string[]>;
+  /** Removes one file. Idempotent. */
+  delete(businessId: string, path: string): Promise<void>;
   /** Removes all the business's files. Idempotent. */
   deleteBusiness(businessId: string): Promise<void>;
 }

@@ -45,6 +45,7 @@ const startDelaySeconds: Record<TaskName, number> = {
   checkPushReceipts: 15 * 60,
   extendBusinessSeries: 0,
   checkDomain: 0,
+  deleteUnusedFiles: 0,
   endTracking: 0,
   expireTracking: TRACKING_DURATION_MINUTES * 60 + 5,
 };

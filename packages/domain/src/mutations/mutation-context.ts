@@ -30,6 +30,7 @@ export type Task =
   | { name: 'checkPushReceipts'; tokensByTicketId: Record<string, string> }
   | { name: 'extendBusinessSeries' }
   | { name: 'checkDomain' }
+  | { name: 'deleteUnusedFiles' }
   | { name: 'endTracking' }
   | { name: 'expireTracking' };
 

@@ -1,7 +1,7 @@
 import type { Client, Location } from '@trade-service/domain';
 import { parseJsonText } from '../../database/json-text.ts';
 import type { LocalReader } from '../../database/local-schema.ts';
-import { matchClient } from '../../database/search-text.ts';
+import { buildSearchCondition } from '../../database/search-condition.ts';
 import { findRow } from '../../database/synced-rows.ts';
 
 export interface ClientSummary {
@@ -37,7 +37,7 @@ export async function listClients(
     .orderBy('clients.searchText')
     .limit(limit);
   if (isArchived !== null) query = query.where('clients.isArchived', '=', isArchived ? 1 : 0);
-  if (search.trim()) query = query.where(matchClient(search));
+  if (search.trim()) query = query.where(await buildSearchCondition(reader, 'clients', search));
 
   const rows = await query.execute();
   return rows.map(({ data, locationData }) => ({ client: parseJsonText(data), location: parseJsonText(locationData) }));

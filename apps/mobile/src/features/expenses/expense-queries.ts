@@ -9,7 +9,8 @@ import {
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { parseJsonText } from '../../database/json-text.ts';
 import type { LocalReader, LocalSchema } from '../../database/local-schema.ts';
-import { buildSearchText, matchSearch } from '../../database/search-text.ts';
+import { buildSearchCondition } from '../../database/search-condition.ts';
+import { buildSearchText } from '../../database/search-text.ts';
 import { findRow } from '../../database/synced-rows.ts';
 
 export interface ExpenseFilter {
@@ -35,7 +36,8 @@ export async function listExpenses(
   reader: LocalReader,
   { limit, ...filter }: ExpenseFilter & { limit?: number },
 ): Promise<ExpenseSummary[]> {
-  let query = selectExpenses(reader, filter)
+  const expenses = await selectExpenses(reader, filter);
+  let query = expenses
     .select(['data', linkTitle.as('linkTitle')])
     .orderBy('date', 'desc')
     .orderBy('createdAt', 'desc');
@@ -56,7 +58,8 @@ export async function listExpensesWithTotals(
   const earliestDate = summaries.at(-1)?.expense.date;
   if (earliestDate === undefined) return [];
 
-  const months = await selectExpenses(reader, options)
+  const expenses = await selectExpenses(reader, options);
+  const months = await expenses
     .select([sql<string>`substr(date, 1, 7)`.as('month'), sql<number>`sum(amountCents)`.as('totalCents')])
     .where('date', '>=', `${getMonth(earliestDate)}-01`)
     .groupBy('month')
@@ -136,14 +139,14 @@ export async function findLinkedRecords(
   return { job, project, clientName: client?.name ?? null };
 }
 
-function selectExpenses(
+async function selectExpenses(
   reader: LocalReader,
   { category, isMissingReceipt, jobId, search }: ExpenseFilter,
-): SelectQueryBuilder<LocalSchema, 'expenses', object> {
+): Promise<SelectQueryBuilder<LocalSchema, 'expenses', object>> {
   let query = reader.selectFrom('expenses');
   if (category) query = query.where('category', '=', category);
   if (isMissingReceipt) query = query.where('receiptFileId', 'is', null);
   if (jobId) query = query.where('jobId', '=', jobId);
-  if (search) query = query.where(matchSearch(sql.ref('searchText'), search));
+  if (search) query = query.where(await buildSearchCondition(reader, 'expenses', search));
   return query;
 }

@@ -18,7 +18,7 @@ import { sortBy } from 'es-toolkit/array';
 import { findBusiness } from '../../database/find-business.ts';
 import { parseJsonText } from '../../database/json-text.ts';
 import type { LocalReader } from '../../database/local-schema.ts';
-import { matchRowOrClient } from '../../database/search-text.ts';
+import { buildSearchCondition } from '../../database/search-condition.ts';
 import { createSqliteReader } from '../../database/sqlite-store.ts';
 import { findRow, listRows } from '../../database/synced-rows.ts';
 import {
@@ -59,7 +59,7 @@ export async function listInvoices(
     .orderBy('invoices.createdAt', 'desc')
     .limit(limit);
   if (clientId) query = query.where('clientId', '=', clientId);
-  if (search) query = query.where(matchRowOrClient('invoices', search));
+  if (search) query = query.where(await buildSearchCondition(reader, 'invoices', search));
   if (filter) {
     const { status, today } = filter;
     query = query.where('status', 'in', status === 'sent' || status === 'overdue' ? UNPAID_STATUSES : [status]);

@@ -2,7 +2,7 @@ import { UNFINISHED_STATES, type Invoice, type Job, type Quote, type Visit } fro
 import { sql } from 'kysely';
 import { parseJsonText } from '../../database/json-text.ts';
 import type { LocalReader } from '../../database/local-schema.ts';
-import { matchRowOrClient } from '../../database/search-text.ts';
+import { buildSearchCondition } from '../../database/search-condition.ts';
 import { findRow } from '../../database/synced-rows.ts';
 import { findParties, type DocumentListOptions, type Parties } from '../documents/document-queries.ts';
 
@@ -31,7 +31,7 @@ export async function listJobs(
     .limit(limit);
   if (clientId) query = query.where('clientId', '=', clientId);
   if (scheduleType) query = query.where('scheduleType', '=', scheduleType);
-  if (search) query = query.where(matchRowOrClient('jobs', search));
+  if (search) query = query.where(await buildSearchCondition(reader, 'jobs', search));
   if (statuses) query = query.where('status', 'in', statuses);
 
   if (!statuses) query = query.orderBy('jobs.createdAt', 'desc');

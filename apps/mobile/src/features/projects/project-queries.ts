@@ -11,7 +11,7 @@ import { sql } from 'kysely';
 import { findBusiness } from '../../database/find-business.ts';
 import { parseJsonText, type JsonText } from '../../database/json-text.ts';
 import type { LocalReader } from '../../database/local-schema.ts';
-import { matchRowOrClient } from '../../database/search-text.ts';
+import { buildSearchCondition } from '../../database/search-condition.ts';
 import { findRow, listRows } from '../../database/synced-rows.ts';
 import type { DocumentListOptions } from '../documents/document-queries.ts';
 import { listJobMargins } from '../margins/margin-queries.ts';
@@ -38,7 +38,7 @@ export async function listProjects(
     .orderBy('projects.createdAt', 'desc')
     .limit(limit);
   if (clientId) query = query.where('clientId', '=', clientId);
-  if (search) query = query.where(matchRowOrClient('projects', search));
+  if (search) query = query.where(await buildSearchCondition(reader, 'projects', search));
 
   return (await query.execute()).map(({ data, clientName, jobStatuses }) => ({
     project: parseJsonText(data),

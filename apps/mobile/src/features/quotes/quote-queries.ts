@@ -9,7 +9,7 @@ import {
 import { sql } from 'kysely';
 import { parseJsonText } from '../../database/json-text.ts';
 import type { LocalReader } from '../../database/local-schema.ts';
-import { matchRowOrClient } from '../../database/search-text.ts';
+import { buildSearchCondition } from '../../database/search-condition.ts';
 import { findRow } from '../../database/synced-rows.ts';
 import {
   findParties,
@@ -41,7 +41,7 @@ export async function listQuotes(
     .orderBy('quotes.createdAt', 'desc')
     .limit(limit);
   if (clientId) query = query.where('clientId', '=', clientId);
-  if (search) query = query.where(matchRowOrClient('quotes', search));
+  if (search) query = query.where(await buildSearchCondition(reader, 'quotes', search));
   if (filter) query = query.where('status', '=', filter.status === 'expired' ? 'sent' : filter.status);
   if (filter?.status === 'sent') query = query.where('expiresOn', '>=', filter.today);
   // Expired quotes accumulate, so the unary plus keeps SQLite on the index that has their order.
