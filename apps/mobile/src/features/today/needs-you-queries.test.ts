@@ -38,6 +38,12 @@ test('a monthly job with no items is not listed', async ({ owner, phone }) => {
   expect(await syncAndGetNeedsYou(phone, '2027-02-01')).toMatchObject({ monthlyClientCount: 0 });
 });
 
+test("a job's unfinished visits before today are counted in one row", async ({ owner, phone }) => {
+  await owner.write((context) => insertJob(context, buildSeriesSchedule('FREQ=DAILY;COUNT=50')));
+
+  expect(await syncAndGetNeedsYou(phone, '2027-02-21')).toMatchObject({ unfinishedJobs: [{ visitCount: 40 }] });
+});
+
 test('bounces of archived clients do not count towards the row limit', async ({ owner, phone }) => {
   await owner.write(async (context) => {
     for (const index of range(10)) await insertBouncedClient(context, `archived${index}`, true);

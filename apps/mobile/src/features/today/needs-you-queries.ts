@@ -39,6 +39,15 @@ const INVOICE_REMINDER_DAYS = 60;
 /** A report has no later state that shows that the client has it, since sharing the PDF leaves no delivery. */
 const REPORT_REMINDER_DAYS = 7;
 
+/** Enough that one long job does not hide the others. It bounds the work for an owner who never completes a visit. */
+const MAX_UNFINISHED_VISIT_COUNT = 30;
+
+export interface UnfinishedJob {
+  earliestVisit: VisitSummary;
+  /** The job's unfinished visits that started before today. */
+  visitCount: number;
+}
+
 export interface NeedsYou {
   syncIssueCount: number;
   xeroAttention: XeroAttention | null;
@@ -51,7 +60,7 @@ export interface NeedsYou {
   bouncedClients: Client[];
   rescheduleRequests: VisitSummary[];
   unscheduledJobs: JobSummary[];
-  unfinishedVisits: VisitSummary[];
+  unfinishedJobs: UnfinishedJob[];
   uninvoicedJobs: JobSummary[];
   uninvoicedVisits: VisitSummary[];
   /** The number of clients who are billed monthly and have an uninvoiced visit before this month. */
@@ -88,13 +97,7 @@ export async function getNeedsYou(reader: LocalReader, { today, timezone }: Need
       limit,
     }),
     unscheduledJobs: await listJobs(reader, { statuses: ['draft'], limit }),
-    unfinishedVisits: await listVisits(reader, {
-      firstDate: null,
-      lastDate: addDays(today, -1),
-      timezone,
-      states: UNFINISHED_STATES,
-      limit,
-    }),
+    unfinishedJobs: await listUnfinishedJobs(reader, { today, timezone }),
     uninvoicedJobs: await listUninvoicedJobs(reader, getDayStart(firstUninvoicedDate)),
     uninvoicedVisits: await listVisits(reader, {
       firstDate: firstUninvoicedDate,
@@ -123,6 +126,29 @@ async function listBouncedClients(reader: LocalReader): Promise<Client[]> {
     .limit(ROWS_PER_KIND)
     .execute();
   return rows.map(({ data }) => parseJsonText(data));
+}
+
+async function listUnfinishedJobs(reader: LocalReader, { today, timezone }: NeedsYouOptions): Promise<UnfinishedJob[]> {
+  const summaries = await listVisits(reader, {
+    firstDate: null,
+    lastDate: addDays(today, -1),
+    timezone,
+    states: UNFINISHED_STATES,
+    limit: MAX_UNFINISHED_VISIT_COUNT,
+  });
+  const jobs: UnfinishedJob[] = [];
+  for (const earliestVisit of uniqBy(summaries, ({ job }) => job.id).slice(0, ROWS_PER_KIND)) {
+    const { visitCount } = await reader
+      .selectFrom('visits')
+      .select(({ fn }) => fn.countAll<number>().as('visitCount'))
+      .where('jobId', '=', earliestVisit.job.id)
+      .where('startAt', '>=', earliestVisit.visit.startAt)
+      .where('startAt', '<', toInstant(today, '00:00', timezone))
+      .where('state', 'in', UNFINISHED_STATES)
+      .executeTakeFirstOrThrow();
+    jobs.push({ earliestVisit, visitCount });
+  }
+  return jobs;
 }
 
 async function listUninvoicedJobs(

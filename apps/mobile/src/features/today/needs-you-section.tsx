@@ -1,4 +1,11 @@
-import { formatDayAndTime, formatMoney, getDisplayTitle, joinDetails } from '@trade-service/domain';
+import {
+  formatDate,
+  formatDayAndTime,
+  formatMoney,
+  getDisplayTitle,
+  getLocalDate,
+  joinDetails,
+} from '@trade-service/domain';
 import type { Tone } from '@trade-service/theme';
 import { router } from 'expo-router';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
@@ -27,7 +34,7 @@ import { summarizeLead } from '../leads/lead-wording.ts';
 import { useCreateRecord } from '../shell/use-create-record.ts';
 import { RescheduleRequestRow } from '../visits/reschedule-request-row.tsx';
 import { XeroAttentionRow } from '../xero/xero-attention-row.tsx';
-import { getNeedsYou, type NeedsYou } from './needs-you-queries.ts';
+import { getNeedsYou, type NeedsYou, type UnfinishedJob } from './needs-you-queries.ts';
 
 /** A row that does not apply is false or null. */
 type Rows = (ReactElement | false | null)[];
@@ -46,7 +53,7 @@ function NeedsYouCard({ needsYou }: { needsYou: NeedsYou }): ReactElement | null
     renderSyncIssueRow(needsYou),
     ...renderLeadRows(needsYou),
     ...useFailedMessageRows(needsYou),
-    ...useScheduleRows(needsYou),
+    ...renderScheduleRows(needsYou),
     ...useBillingRows(needsYou),
     ...useIntegrationRows(needsYou),
     ...renderDraftRows(needsYou),
@@ -143,9 +150,7 @@ function useFailedMessageRows({ bouncedClients, failedDocuments, failedBookings,
   ];
 }
 
-function useScheduleRows({ rescheduleRequests, unscheduledJobs, unfinishedVisits }: NeedsYou): Rows {
-  const { timezone } = useBusiness();
-  const { openVisitSheet } = useVisitActions();
+function renderScheduleRows({ rescheduleRequests, unscheduledJobs, unfinishedJobs }: NeedsYou): Rows {
   return [
     ...rescheduleRequests.map((summary) => (
       <RescheduleRequestRow key={`request ${summary.visit.id}`} summary={summary} />
@@ -160,17 +165,31 @@ function useScheduleRows({ rescheduleRequests, unscheduledJobs, unfinishedVisits
         onPress={() => router.push(`/jobs/${job.id}/edit?shouldSchedule=true`)}
       />
     )),
-    ...unfinishedVisits.map((summary) => (
-      <TileRow
-        key={summary.visit.id}
-        icon={CalendarClock}
-        tone="warning"
-        title={`Complete or move ${summary.client.name}`}
-        subtitle={joinDetails(formatDayAndTime(summary.visit.startAt, timezone), summary.job.title)}
-        onPress={() => openVisitSheet(summary)}
-      />
+    ...unfinishedJobs.map((unfinishedJob) => (
+      <UnfinishedJobRow key={unfinishedJob.earliestVisit.visit.id} {...unfinishedJob} />
     )),
   ];
+}
+
+/** Opens the actions of a single visit, and the job of several. */
+function UnfinishedJobRow({ earliestVisit, visitCount }: UnfinishedJob): ReactElement {
+  const { timezone } = useBusiness();
+  const { openVisitSheet } = useVisitActions();
+  const { visit, job, client } = earliestVisit;
+  const isSingle = visitCount === 1;
+  return (
+    <TileRow
+      icon={CalendarClock}
+      tone="warning"
+      title={`${isSingle ? 'Visit' : formatCount(visitCount, 'visit')} not completed`}
+      subtitle={joinDetails(
+        client.name,
+        isSingle ? formatDate(getLocalDate(visit.startAt, timezone), 'day') : job.title,
+      )}
+      lineCount={2}
+      onPress={() => (isSingle ? openVisitSheet(earliestVisit) : router.push(`/jobs/${job.id}`))}
+    />
+  );
 }
 
 function useBillingRows({ uninvoicedVisits, uninvoicedJobs, monthlyClientCount, owed }: NeedsYou): Rows {
