@@ -1,17 +1,8 @@
 import { expect, vi } from 'vitest';
+import { createMemorySecureStorage } from '../../../../../dev/fakes/node/memory-secure-storage.ts';
 import { test } from '../../../../../dev/testing/server-test.ts';
 import { loseRequest, loseResponse } from '../../../../../dev/testing/test-phone.ts';
-import type { SecureStorage } from '../../services/services.ts';
 import { queueRevocation, sendQueuedRevocation } from './revoke-session.ts';
-
-function createMemorySecureStorage(): SecureStorage {
-  const values = new Map<string, string>();
-  return {
-    get: (key) => Promise.resolve(values.get(key) ?? null),
-    set: (key, value) => Promise.resolve(void values.set(key, value)),
-    delete: (key) => Promise.resolve(void values.delete(key)),
-  };
-}
 
 test('a sign-out whose request was lost ends the session at the next attempt', async ({ server, owner }) => {
   const services = { serverUrl: server.url, fetch, secureStorage: createMemorySecureStorage() };

@@ -48,6 +48,7 @@ export function BankDetailsScreen(): ReactElement {
         name="payId"
         label="PayID"
         kind="email"
+        placeholder="Optional"
         hint="The mobile, email or ABN that your bank has registered."
       />
       <Notice tone="info" icon={ShieldCheck} title="We email you whenever these change." />

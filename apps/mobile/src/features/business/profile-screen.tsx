@@ -47,6 +47,7 @@ export function ProfileScreen(): ReactElement {
         name="licence"
         label="Licence"
         kind="code"
+        placeholder="Optional"
         hint="Printed on every quote and invoice."
       />
       <FormTextField control={control} name="email" label="Email" kind="email" />

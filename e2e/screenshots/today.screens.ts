@@ -1,0 +1,50 @@
+import { randomUUID } from 'node:crypto';
+import { buildBlankEntry, type Delivery, type MutationContext } from '@trade-service/domain';
+import {
+  buildFormField,
+  buildSeriesSchedule,
+  insertJob,
+  insertJobWithForm,
+  insertVisit,
+} from '@trade-service/domain/testing';
+import { writeBusiness } from '../../apps/server/src/sync/write-business.ts';
+import { findDemoJob } from '../support/calendar-records.ts';
+import { expect, test } from '../support/fixtures.ts';
+import { captureScreen } from './capture.ts';
+
+function insertFailedDelivery(
+  { store, createdAt }: MutationContext,
+  fields: Pick<Delivery, 'documentTable' | 'documentId' | 'purpose'>,
+): Promise<void> {
+  const failure = { channel: 'email', status: 'failed', failureCode: 'delivery_failed' } as const;
+  return store.insert('deliveries', { ...fields, ...failure, id: randomUUID(), recipient: 'a@example.com', createdAt });
+}
+
+async function insertProblems(context: MutationContext): Promise<void> {
+  const { store, business } = context;
+  const visit = await insertVisit(context, { startAt: '2027-01-14T23:00:00.000Z', endAt: '2027-01-15T00:00:00.000Z' });
+  await insertFailedDelivery(context, { documentTable: 'visits', documentId: visit.id, purpose: 'booking' });
+
+  const entry = buildBlankEntry(await insertJobWithForm(context, [buildFormField('text')], 'Inspection report'));
+  await store.insert('formEntries', entry);
+  await insertFailedDelivery(context, { documentTable: 'formEntries', documentId: entry.id, purpose: 'document' });
+
+  const pastTimes = { startAt: '2027-01-04T23:00:00.000Z', endAt: '2027-01-05T00:00:00.000Z' };
+  await insertVisit(context, pastTimes);
+  await insertJob(context, buildSeriesSchedule('FREQ=DAILY;COUNT=4', pastTimes));
+  await store.update('businesses', business.id, { cardPaymentStatus: 'onboarding' });
+}
+
+test('the problems under Needs you', async ({ phone, page, server }) => {
+  await phone.signInToDemo();
+  const { businessId } = await findDemoJob(phone, 'Backflow test');
+  await writeBusiness(server.dependencies, businessId, insertProblems);
+  await expect(phone.getText('Report not sent')).toBeVisible();
+
+  await phone.getText('Report not sent').evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  await captureScreen(page, 'today-failed-messages');
+  await phone.getText('Stripe needs more details').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'today-unfinished-work');
+  await phone.tapButtons('Confirmation not sent');
+  await captureScreen(page, 'today-confirmation-retry');
+});
