@@ -11,6 +11,17 @@ test('a deep link opens its screen, and Back leads to Today', async ({ phone, pa
   await expect(phone.getText('Also today')).toBeVisible();
 });
 
+test('Work keeps its section while another tab is open', async ({ phone }) => {
+  await phone.signInToDemo();
+  await phone.openTab('Work');
+  await phone.chooseOption('Jobs');
+
+  await phone.openTab('Clients');
+  await phone.openTab('Work');
+
+  await expect(phone.getButton('Backflow test')).toBeVisible();
+});
+
 test('after a screen throws, Start again returns to Today', async ({ phone }) => {
   await crashScreen(phone);
 

@@ -1,5 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { SegmentedControl } from '../../ui/inputs/segmented-control.tsx';
 import { JobList } from '../jobs/job-list.tsx';
 import { LeadList } from '../leads/lead-list.tsx';
@@ -14,10 +14,10 @@ const sectionOptions = [
   { value: 'projects', label: 'Projects' },
 ] as const;
 
+type WorkSection = (typeof sectionOptions)[number]['value'];
+
 export function WorkScreen(): ReactElement {
-  // The section is in the route, so that Today can open the leads.
-  const params = useLocalSearchParams<{ section?: string }>();
-  const section = sectionOptions.find(({ value }) => value === params.section)?.value ?? 'quotes';
+  const section = useSection();
   return (
     <TabScreen
       title="Work"
@@ -36,4 +36,13 @@ export function WorkScreen(): ReactElement {
       {section === 'projects' && <ProjectList />}
     </TabScreen>
   );
+}
+
+/** The section is a route parameter, so that Today can open the leads. A tap on the tab has none, and keeps the last. */
+function useSection(): WorkSection {
+  const params = useLocalSearchParams<{ section?: string }>();
+  const [lastSection, setLastSection] = useState<WorkSection>('quotes');
+  const section = sectionOptions.find(({ value }) => value === params.section)?.value ?? lastSection;
+  if (section !== lastSection) setLastSection(section);
+  return section;
 }
