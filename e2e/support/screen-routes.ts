@@ -15,7 +15,7 @@ const demoRecords: Record<string, [table: TableName, value: string]> = {
   clientId: ['clients', 'Priya Raman'],
   expenseId: ['expenses', 'Tradies Tool Shed'],
   invoiceId: ['invoices', 'Annual valve service'],
-  jobFormId: ['jobForms', 'Pump log'],
+  jobFormId: ['jobForms', 'Completion sign-off'],
   jobId: ['jobs', 'Hot water replacement'],
   leadId: ['leads', 'Jack Wu'],
   projectId: ['projects', 'Kitchen and ensuite renovation'],
