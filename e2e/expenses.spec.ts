@@ -4,6 +4,7 @@ import { renderReceipt, SAMPLE_RECEIPT } from '../dev/testing/render-receipt.ts'
 import { chooseImages, denyCamera, scanSampleReceipt } from './support/choose-images.ts';
 import { expect, test } from './support/fixtures.ts';
 import type { PhoneDriver } from './support/phone-driver.ts';
+import { getBusinessId } from './support/write-records.ts';
 
 async function openJob(phone: PhoneDriver): Promise<void> {
   await phone.openTab('Work');
@@ -17,14 +18,12 @@ async function openExpenses(phone: PhoneDriver): Promise<void> {
 }
 
 /** Returns whether the server has the $70.40 expense, on a job and with its receipt's file. */
-async function isReceiptOnServer({ server, accountName }: PhoneDriver): Promise<boolean> {
-  const { database, fileStorage } = server.dependencies;
+async function isReceiptOnServer(phone: PhoneDriver): Promise<boolean> {
+  const { database, fileStorage } = phone.server.dependencies;
   const expense = await database
     .selectFrom('expenses')
-    .innerJoin('businesses', 'businesses.id', 'expenses.businessId')
-    .innerJoin('users', 'users.id', 'businesses.ownerUid')
-    .select(['expenses.businessId', 'receiptFileId'])
-    .where('subject', '=', accountName)
+    .select(['businessId', 'receiptFileId'])
+    .where('businessId', '=', await getBusinessId(phone))
     .where('amountCents', '=', 7040)
     .where('jobId', 'is not', null)
     .executeTakeFirst();

@@ -25,6 +25,31 @@ test('offline, a $400 part added to a $1,000 job is linked to its receipt in one
   await expect(phone.getText('Counted in the Pipe & Valve Co receipt')).toBeVisible();
 });
 
+test("a receipt chosen in a material's form counts in place of its cost", async ({ phone }) => {
+  await signInWithRecords(phone, 'Hot water replacement', (context, { jobId }) => insertReceipt(context, { jobId }));
+  await phone.tapButtons('Hot water replacement', 'Tempering valve', 'Receipt: Not linked');
+
+  await phone.pickSheetRow('Pipe & Valve Co · $440.00 · 12 Jan');
+  await phone.tapButtons('Save item');
+
+  await expect(phone.getText('Materials $820')).toBeVisible();
+});
+
+test('a material whose description and cost change on the invoice counts once, at the new cost', async ({ phone }) => {
+  await phone.signInToDemo();
+  await phone.tapButtons('Hot water replacement', 'More');
+  await phone.pickSheetRow('Create invoice');
+  await phone.tapButtons('Tempering valve');
+  await phone.fillFields({ Description: 'Mixing valve, 20 mm', 'Your cost each ex GST': '70' });
+  await phone.tapButtons('Save item');
+
+  await phone.sendDocument('Email');
+  await phone.getButton('Record payment').waitFor();
+  await phone.tapButtons('Back');
+
+  await expect(phone.getLabelled('Profit $745.00, margin 46%')).toBeVisible();
+});
+
 test("an invoice for extra work counts in its job's profit", async ({ phone }) => {
   await signInWithRecords(phone, 'Leaking tap', async (context, { jobId }) => {
     await issueJobInvoice(context, await context.store.get('jobs', jobId), { items: [buildItem({ qty: 10 })] });

@@ -25,6 +25,9 @@ test('expenses', async ({ phone, page }) => {
   await scanSampleReceipt(phone, 'Scan receipt');
   await phone.tapButtons('Job or project');
   await captureScreen(page, 'expense-link-picker');
+  await phone.fillFields({ 'Job, project or client': 'zebra' });
+  await captureScreen(page, 'expense-link-picker-no-results');
+  await phone.fillFields({ 'Job, project or client': '' });
   await phone.tapButtons('Hot water replacement');
   await captureScreen(page, 'expense-scanned');
   await phone.tapButtons('Save expense');
@@ -42,6 +45,9 @@ test('a first expense', async ({ phone, page }) => {
   await captureScreen(page, 'expenses-empty');
   await phone.tapButtons('Add an expense');
   await captureScreen(page, 'expense-new');
+  await phone.tapButtons('Date: 12 Jan 2027');
+  await captureScreen(page, 'expense-date');
+  await page.keyboard.press('Escape');
   await denyCamera(phone);
   await phone.tapButtons('Scan receipt');
   await captureScreen(page, 'camera-denied');

@@ -1,14 +1,18 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from '../support/fixtures.ts';
 import { openProjects, signInWithRecords } from '../support/margin-records.ts';
+import { writeRecords } from '../support/write-records.ts';
 import { captureScreen } from './capture.ts';
-import { addMilestone } from '@trade-service/domain';
+import { addMilestone, createStageInvoice, issueInvoice } from '@trade-service/domain';
 import {
+  buildItem,
   buildMaterial,
+  insertClient,
   insertJobWithItems,
   insertProject,
   insertReceipt,
   issueJobInvoice,
+  TEST_TIMES,
 } from '@trade-service/domain/testing';
 
 test("a job's profit and materials", async ({ phone, page }) => {
@@ -47,6 +51,39 @@ test('a job with nothing invoiced', async ({ phone, page }) => {
   await captureScreen(page, 'job-profit-breakdown-empty');
   await phone.tapButtons('Back', 'Edit');
   await captureScreen(page, 'job-editor-project');
+});
+
+test('a three-week job with a deposit, for a business that is not registered for GST', async ({ phone, page }) => {
+  await phone.setUpBusiness({ isGstRegistered: false });
+  await writeRecords(phone, async (context) => {
+    const items = [
+      buildItem({ description: 'Labour, per day', qty: 15, unitPriceCents: 65_000 }),
+      buildMaterial({ description: 'Sandstone pavers', qty: 40, unitPriceCents: 9500, unitCostCents: 6200 }),
+    ];
+    const job = await insertJobWithItems(context, items, {
+      clientId: await insertClient(context, 'Helen Marsh'),
+      schedule: { ...TEST_TIMES, scheduleType: 'multiday', rrule: null, dates: ['2027-01-12', '2027-01-29'] },
+    });
+    const invoiceId = randomUUID();
+    await createStageInvoice(context, { invoiceId, jobId: job.id, stage: 'deposit', amountCents: 135_500 });
+    await issueInvoice(context, { invoiceId, contentHash: null });
+  });
+  await phone.openTab('Work');
+  await phone.chooseOption('Jobs');
+  await phone.tapButtons('Hot water replacement');
+  await expect(phone.getText('Profit so far')).toBeVisible();
+  await captureScreen(page, 'job-forecast');
+  await phone.tapButtons('Make it a project');
+  await captureScreen(page, 'project-from-job');
+  await phone.tapButtons('Save project', 'Add expense');
+  await phone.fillFields({ Amount: '2480', Supplier: 'Stone Yard' });
+  await phone.tapButtons('Save expense');
+  await phone.getText('Counted twice?').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'project-receipt-match');
+  await phone.tapButtons('More');
+  await captureScreen(page, 'project-menu');
+  await phone.pickSheetRow('Rename project');
+  await captureScreen(page, 'project-rename');
 });
 
 test('projects', async ({ phone, page }) => {

@@ -1,6 +1,7 @@
 import { expect, test } from '../support/fixtures.ts';
 import type { PhoneDriver } from '../support/phone-driver.ts';
-import { insertTradingMonths, writeRecords } from '../support/report-records.ts';
+import { insertTradingMonths } from '../support/report-records.ts';
+import { writeRecords } from '../support/write-records.ts';
 import { captureScreen } from './capture.ts';
 import { buildItem, insertExpense, insertIssuedInvoice } from '@trade-service/domain/testing';
 
@@ -49,7 +50,7 @@ test('reports with no records, then with extreme ones', async ({ phone, page }) 
   await phone.setUpBusiness({ isGstRegistered: false });
   await openReports(phone);
   await captureScreen(page, 'reports-empty');
-  await captureFrom(phone, 'BAS', 'reports-empty-sections');
+  await captureFrom(phone, 'Expenses by category', 'reports-empty-sections');
   await phone.tapButtons('Income');
   await captureScreen(page, 'reports-records-empty');
   await phone.tapButtons('Back');

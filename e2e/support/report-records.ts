@@ -1,6 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { writeBusiness } from '../../apps/server/src/sync/write-business.ts';
-import type { PhoneDriver } from './phone-driver.ts';
 import {
   addDays,
   addMonths,
@@ -11,20 +9,6 @@ import {
   type MutationContext,
 } from '@trade-service/domain';
 import { buildContent, buildItem, insertClient, insertExpense } from '@trade-service/domain/testing';
-
-/** Runs `write` on the server for the signed-in account. The phone gets the rows with its next sync. */
-export async function writeRecords(
-  { server, accountName }: PhoneDriver,
-  write: (context: MutationContext) => Promise<unknown>,
-): Promise<void> {
-  const { id } = await server.dependencies.database
-    .selectFrom('businesses')
-    .innerJoin('users', 'users.id', 'businesses.ownerUid')
-    .select('businesses.id')
-    .where('users.subject', '=', accountName)
-    .executeTakeFirstOrThrow();
-  await writeBusiness(server.dependencies, id, (context) => write(context));
-}
 
 const JOBS = [
   { title: 'Hot water replacement', clientName: 'Priya Raman', dollars: 2350, costDollars: 1320 },

@@ -1,10 +1,11 @@
 import { expenseCategoryLabels, type Expense } from '../expenses/expense.ts';
 import { buildFileName } from './file-name.ts';
-import { defineAmountColumn, type CsvColumn } from './format-csv.ts';
+import { defineAmountColumn, defineGstColumn, type CsvColumn } from './format-csv.ts';
 
 export interface ExpenseCsvRow {
   expense: Expense;
   jobTitle: string | null;
+  /** The expense's project, or else its job's. */
   projectName: string | null;
 }
 
@@ -12,8 +13,8 @@ export const expenseCsvColumns: CsvColumn<ExpenseCsvRow>[] = [
   { heading: 'Date', getCell: ({ expense }) => expense.date },
   { heading: 'Supplier', getCell: ({ expense }) => expense.supplier },
   { heading: 'Category', getCell: ({ expense }) => expenseCategoryLabels[expense.category] },
-  defineAmountColumn('Amount ex GST', ({ expense }) => expense.amountCents - expense.gstCents),
-  defineAmountColumn('GST', ({ expense }) => expense.gstCents),
+  defineGstColumn('Amount ex GST', ({ expense }) => expense.amountCents - expense.gstCents),
+  defineGstColumn('GST', ({ expense }) => expense.gstCents),
   defineAmountColumn('Total', ({ expense }) => expense.amountCents),
   { heading: 'Job', getCell: ({ jobTitle }) => jobTitle },
   { heading: 'Project', getCell: ({ projectName }) => projectName },

@@ -5,6 +5,8 @@ export type CsvCell = string | number | boolean | null;
 export interface CsvColumn<Row> {
   heading: string;
   getCell: (row: Row) => CsvCell;
+  /** Marks a column that means nothing to a business with no GST. */
+  isGstOnly?: boolean;
 }
 
 // Without it, Excel decodes a CSV in the system's legacy code page.
@@ -30,6 +32,14 @@ export function formatCsvRows<Row>(columns: CsvColumn<Row>[], rows: Row[]): stri
 /** Returns a column that holds dollars, as a number. */
 export function defineAmountColumn<Row>(heading: string, getCents: (row: Row) => number): CsvColumn<Row> {
   return { heading, getCell: (row) => getCents(row) / 100 };
+}
+
+export function defineGstColumn<Row>(heading: string, getCents: (row: Row) => number): CsvColumn<Row> {
+  return { ...defineAmountColumn(heading, getCents), isGstOnly: true };
+}
+
+export function selectColumns<Row>(columns: CsvColumn<Row>[], { hasGst }: { hasGst: boolean }): CsvColumn<Row>[] {
+  return hasGst ? columns : columns.filter(({ isGstOnly }) => !isGstOnly);
 }
 
 function formatLines(lines: CsvCell[][]): string {

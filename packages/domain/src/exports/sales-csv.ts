@@ -1,3 +1,4 @@
+import { capitalize } from 'es-toolkit/string';
 import type { Business } from '../business/business.ts';
 import { getDisplayTitle } from '../documents/document-content.ts';
 import type { AdjustmentNote } from '../invoices/adjustment-note.ts';
@@ -11,7 +12,7 @@ import { buildLedger } from '../reports/ledger.ts';
 import type { DateRange } from '../reports/report-period.ts';
 import { getPaymentKind, saleKindLabels, type InvoiceHistory } from '../reports/sale.ts';
 import { getLocalDate } from '../time/local-time.ts';
-import { defineAmountColumn, type CsvColumn } from './format-csv.ts';
+import { defineAmountColumn, defineGstColumn, type CsvColumn } from './format-csv.ts';
 
 const statusLabels: Record<Invoice['status'], string> = {
   draft: 'Draft',
@@ -22,8 +23,8 @@ const statusLabels: Record<Invoice['status'], string> = {
 };
 
 export function listInvoiceColumns(business: Business, range: DateRange): CsvColumn<InvoiceHistory>[] {
-  const detailColumns = listInvoiceDetailColumns(business).map(({ heading, getCell }) => ({
-    heading,
+  const detailColumns = listInvoiceDetailColumns(business).map(({ getCell, ...column }) => ({
+    ...column,
     getCell: ({ invoice }: InvoiceHistory) => getCell(invoice),
   }));
   return [...detailColumns, ...listAccrualColumns(business, range)];
@@ -46,14 +47,11 @@ function listInvoiceDetailColumns(business: Business): CsvColumn<Invoice>[] {
     { heading: 'Description', getCell: getDisplayTitle },
     { heading: 'Status', getCell: ({ status }) => statusLabels[status] },
     { heading: 'Voided on', getCell: ({ voidedAt }) => voidedAt && getLocalDate(voidedAt, business.timezone) },
-    defineAmountColumn(
-      'Amount ex GST',
-      (invoice) => calculateTotals(getInvoicePricing(invoice, business)).subtotalCents,
-    ),
-    defineAmountColumn('GST', (invoice) => calculateTotals(getInvoicePricing(invoice, business)).gstCents),
+    defineGstColumn('Amount ex GST', (invoice) => calculateTotals(getInvoicePricing(invoice, business)).subtotalCents),
+    defineGstColumn('GST', (invoice) => calculateTotals(getInvoicePricing(invoice, business)).gstCents),
     defineAmountColumn('Total', ({ totalCents }) => totalCents ?? 0),
-    defineAmountColumn('GST-free items', (invoice) => getCodeTotalCents(invoice, 'FREE')),
-    defineAmountColumn('No GST items', (invoice) => getCodeTotalCents(invoice, 'NONE')),
+    defineGstColumn('GST-free items', (invoice) => getCodeTotalCents(invoice, 'FREE')),
+    defineGstColumn('No GST items', (invoice) => getCodeTotalCents(invoice, 'NONE')),
     defineAmountColumn('Adjusted', ({ adjustedCents }) => adjustedCents),
     defineAmountColumn('Paid', ({ paidCents }) => paidCents),
     defineAmountColumn('Balance', getBalanceCents),
@@ -69,7 +67,7 @@ function listAccrualColumns(business: Business, range: DateRange): CsvColumn<Inv
 
   return [
     defineAmountColumn('Income on the accrual basis', (history) => sumAccrualFigure(history, 'income')),
-    defineAmountColumn('GST on the accrual basis', (history) => sumAccrualFigure(history, 'gstOnSales')),
+    defineGstColumn('GST on the accrual basis', (history) => sumAccrualFigure(history, 'gstOnSales')),
   ];
 }
 
@@ -80,7 +78,7 @@ export function listPaymentColumns(business: Business): CsvColumn<{ row: Payment
     { heading: 'Invoice date', getCell: ({ history }) => history.invoice.issueDate },
     { heading: 'Client', getCell: ({ history }) => history.invoice.buyer?.name ?? null },
     { heading: 'Type', getCell: ({ row }) => saleKindLabels[getPaymentKind(row)] },
-    { heading: 'Method', getCell: ({ row }) => row.method },
+    { heading: 'Method', getCell: ({ row }) => capitalize(row.method) },
     defineAmountColumn('Amount', ({ row }) => row.amountCents),
     defineCashGstColumn(business),
     { heading: 'Stripe or Xero reference', getCell: ({ row }) => row.externalRef },
@@ -97,15 +95,15 @@ export function listAdjustmentNoteColumns(
     { heading: 'Invoice', getCell: ({ history }) => history.invoice.number },
     { heading: 'Client', getCell: ({ history }) => history.invoice.buyer?.name ?? null },
     { heading: 'Reason', getCell: ({ row }) => row.reason },
-    defineAmountColumn('Amount ex GST', ({ row }) => -sumPortions(row.portions).subtotalCents),
-    defineAmountColumn('GST', ({ row }) => -sumPortions(row.portions).gstCents),
+    defineGstColumn('Amount ex GST', ({ row }) => -sumPortions(row.portions).subtotalCents),
+    defineGstColumn('GST', ({ row }) => -sumPortions(row.portions).gstCents),
     defineAmountColumn('Total', ({ row }) => -sumPortions(row.portions).totalCents),
     defineCashGstColumn(business),
   ];
 }
 
 function defineCashGstColumn(business: Business): CsvColumn<{ row: { id: string }; history: InvoiceHistory }> {
-  return defineAmountColumn('GST on the cash basis', ({ row, history }) => {
+  return defineGstColumn('GST on the cash basis', ({ row, history }) => {
     const sale = listCashSales(history, business).find(({ sourceId }) => sourceId === row.id);
     return sumPortions(sale?.portions ?? []).gstCents;
   });

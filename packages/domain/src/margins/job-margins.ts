@@ -1,10 +1,12 @@
 import { groupBy, keyBy } from 'es-toolkit/array';
+import { sumBy } from 'es-toolkit/math';
 import type { Business } from '../business/business.ts';
 import type { Expense } from '../expenses/expense.ts';
 import type { AdjustmentNote } from '../invoices/adjustment-note.ts';
 import { isInForce, type Invoice } from '../invoices/invoice.ts';
 import type { Job } from '../jobs/job.ts';
 import type { Visit } from '../jobs/visit.ts';
+import { calculateTotals } from '../money/calculate-totals.ts';
 import { splitInvoiceByJob, type InvoiceShare } from './invoice-shares.ts';
 import { calculateMargin, type Margin } from './margin.ts';
 import { listMaterialUses, priceMaterialUses } from './material-costs.ts';
@@ -36,8 +38,18 @@ export function calculateJobMargins(records: MarginRecords, business: Business):
     const expenses = expensesByJob[job.id] ?? [];
     const uses = listMaterialUses(job, visitsByJob[job.id] ?? [], invoiceShares);
     const materials = priceMaterialUses(uses, expenses);
-    return { ...calculateMargin({ invoiceShares, materials, expenses }), job };
+    const unbilledCents = calculateUnbilledCents(job, invoiceShares, business);
+    return { ...calculateMargin({ invoiceShares, materials, expenses, unbilledCents }), job };
   });
+}
+
+/** Returns the subtotal of the job's final invoice until that is issued. A series has no final invoice. */
+function calculateUnbilledCents(job: Job, shares: InvoiceShare[], { gstRegistered }: Business): number {
+  if (job.scheduleType === 'recurring' || job.status === 'cancelled') return 0;
+  const jobShares = shares.filter(({ invoice }) => invoice.extraJobId === null);
+  if (jobShares.some(({ invoice }) => invoice.stage === null)) return 0;
+  const { subtotalCents } = calculateTotals({ items: job.items, taxMode: job.taxMode, gstRegistered });
+  return Math.max(0, subtotalCents - sumBy(jobShares, ({ incomeCents }) => incomeCents));
 }
 
 function listInvoiceShares(records: MarginRecords, business: Business): InvoiceShare[] {

@@ -1,6 +1,12 @@
 import { expect, test } from 'vitest';
 import { createTestContext } from '../testing/index.ts';
-import { buildMaterial, insertJobWithItems, insertReceipt } from '../testing/margin-fixtures.ts';
+import {
+  buildMaterial,
+  insertJobWithItems,
+  insertProject,
+  insertReceipt,
+  linkFirstLine,
+} from '../testing/margin-fixtures.ts';
 import { getJobMargin, setUpLinkedPumpJob, setUpPumpJob } from '../testing/margin-scenarios.ts';
 import { listReceiptMatches } from './receipt-matches.ts';
 
@@ -15,7 +21,7 @@ test.for([
     const { context, job } = await setUpPumpJob();
     await insertReceipt(context, { jobId: job.id, amountCents, gstCents });
 
-    expect(listReceiptMatches(await getJobMargin(context, job))).toHaveLength(expected);
+    expect(listReceiptMatches([await getJobMargin(context, job)])).toHaveLength(expected);
   },
 );
 
@@ -23,7 +29,7 @@ test('a linked material is not offered another receipt', async () => {
   const { context, job } = await setUpLinkedPumpJob();
   await insertReceipt(context, { jobId: job.id });
 
-  expect(listReceiptMatches(await getJobMargin(context, job))).toEqual([]);
+  expect(listReceiptMatches([await getJobMargin(context, job)])).toEqual([]);
 });
 
 test('a receipt is offered to one material only', async () => {
@@ -31,5 +37,23 @@ test('a receipt is offered to one material only', async () => {
   const job = await insertJobWithItems(context, [buildMaterial(), buildMaterial()]);
   await insertReceipt(context, { jobId: job.id });
 
-  expect(listReceiptMatches(await getJobMargin(context, job))).toMatchObject([{ reference: { index: 0 } }]);
+  expect(listReceiptMatches([await getJobMargin(context, job)])).toMatchObject([{ reference: { index: 0 } }]);
+});
+
+test("a receipt on the project is offered to a material of the project's job", async () => {
+  const { context, job } = await setUpPumpJob();
+  const expense = await insertReceipt(context, { projectId: await insertProject(context, job.clientId) });
+
+  expect(listReceiptMatches([await getJobMargin(context, job)], [expense])).toMatchObject([{ expense }]);
+});
+
+test("a receipt on the project that one job's material has is not offered to another job", async () => {
+  const { context, job } = await setUpPumpJob();
+  const otherJob = await insertJobWithItems(context, [buildMaterial()], { clientId: job.clientId });
+  const expense = await insertReceipt(context, { projectId: await insertProject(context, job.clientId) });
+  await linkFirstLine(context, otherJob, expense.id);
+
+  const jobMargins = [await getJobMargin(context, job), await getJobMargin(context, otherJob)];
+
+  expect(listReceiptMatches(jobMargins, [expense])).toEqual([]);
 });

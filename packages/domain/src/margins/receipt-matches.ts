@@ -3,28 +3,49 @@ import type { LineItem } from '../money/line-item.ts';
 import type { JobMargin } from './job-margins.ts';
 import { calculateMaterialCost, type LineReference } from './material-costs.ts';
 
-/** A material and an expense that look like one purchase, entered twice. */
-export interface ReceiptMatch {
+export interface StoredLine {
   item: LineItem;
   reference: LineReference;
+}
+
+/** A material and an expense that look like one purchase, entered twice. */
+export interface ReceiptMatch extends StoredLine {
   expense: Expense;
 }
 
-/** Pairs each unlinked material of a job with an unlinked expense of the same amount, with or without its GST. */
-export function listReceiptMatches({ job, materials, expenses }: JobMargin): ReceiptMatch[] {
-  const lines = [
-    ...job.items.map((item, index) => ({ item, reference: { table: 'jobs' as const, documentId: job.id, index } })),
+/** Returns the expenses that can pay for a job's materials: its own, and those of `projectExpenses` that have no job. */
+export function listLinkableExpenses({ expenses }: JobMargin, projectExpenses: Expense[]): Expense[] {
+  return [...expenses, ...projectExpenses.filter(({ jobId }) => jobId === null)];
+}
+
+/** Pairs each unlinked material of the jobs with an unlinked expense of the same amount, with or without its GST. */
+export function listReceiptMatches(jobMargins: JobMargin[], projectExpenses: Expense[] = []): ReceiptMatch[] {
+  const linkedIds = new Set(
+    jobMargins
+      .flatMap((margin) => [...listMaterialLines(margin), ...margin.materials])
+      .map(({ item }) => item.expenseId),
+  );
+
+  const matches: ReceiptMatch[] = [];
+  for (const margin of jobMargins) {
+    const expenses = listLinkableExpenses(margin, projectExpenses);
+    for (const line of listMaterialLines(margin)) {
+      if (expenses.some(({ id }) => id === line.item.expenseId)) continue;
+      const expense = expenses.find((candidate) => !linkedIds.has(candidate.id) && hasSameAmount(line.item, candidate));
+      if (!expense) continue;
+      linkedIds.add(expense.id);
+      matches.push({ ...line, expense });
+    }
+  }
+  return matches;
+}
+
+/** Returns the job's materials, then those that only its invoices have. */
+function listMaterialLines({ job, materials }: JobMargin): StoredLine[] {
+  return [
+    ...job.items.map((item, index): StoredLine => ({ item, reference: { table: 'jobs', documentId: job.id, index } })),
     ...materials.flatMap(({ item, reference }) => (reference?.table === 'invoices' ? [{ item, reference }] : [])),
   ].filter(({ item }) => item.kind === 'material');
-  const takenIds = new Set([...lines, ...materials].map(({ item }) => item.expenseId));
-
-  return lines.flatMap((line) => {
-    if (expenses.some(({ id }) => id === line.item.expenseId)) return [];
-    const expense = expenses.find((candidate) => !takenIds.has(candidate.id) && hasSameAmount(line.item, candidate));
-    if (!expense) return [];
-    takenIds.add(expense.id);
-    return [{ ...line, expense }];
-  });
 }
 
 /** Allows one cent, since a supplier may round the GST the other way. */

@@ -23,6 +23,25 @@ test('a project needs a name', async () => {
   await expect(insertProject(context, clientId, ' ')).rejects.toThrow(/Name the project/);
 });
 
+test('a project that is started from a job takes that job', async () => {
+  const context = await createTestContext();
+  const { id: jobId, clientId } = await insertJobWithItems(context, []);
+  const projectId = createId();
+
+  await runMutation(context, 'createProject', { projectId, clientId, name: 'Backyard', jobId });
+
+  expect((await context.store.get('jobs', jobId)).projectId).toBe(projectId);
+});
+
+test("a project cannot be started from another client's job", async () => {
+  const { context, clientId } = await setUpProject();
+  const { id: jobId } = await insertJobWithItems(context, []);
+
+  const creation = runMutation(context, 'createProject', { projectId: createId(), clientId, name: 'Backyard', jobId });
+
+  await expect(creation).rejects.toMatchObject({ code: 'project_of_other_client' });
+});
+
 test('deleting a project keeps its jobs, unlinked', async () => {
   const { context, clientId, projectId } = await setUpProject();
   const job = await insertJobWithItems(context, [], { clientId, projectId });

@@ -1,18 +1,25 @@
 import { z } from 'zod';
 import { idSchema } from '../fields/id.ts';
+import { updateJob } from '../jobs/update-job.ts';
 import type { MutationContext } from '../mutations/mutation-context.ts';
 import { projectSchema } from './project.ts';
 
 export const projectIdInputSchema = z.object({ projectId: idSchema });
 export const renameProjectInputSchema = projectIdInputSchema.extend({ name: projectSchema.shape.name });
-export const createProjectInputSchema = renameProjectInputSchema.extend({ clientId: idSchema });
+export const createProjectInputSchema = renameProjectInputSchema.extend({
+  clientId: idSchema,
+  /** A job of the client's that joins the project. */
+  jobId: idSchema.optional(),
+});
 
 export async function createProject(
-  { store, createdAt }: MutationContext,
-  { projectId, clientId, name }: z.infer<typeof createProjectInputSchema>,
+  context: MutationContext,
+  { projectId, clientId, name, jobId }: z.infer<typeof createProjectInputSchema>,
 ): Promise<void> {
+  const { store, createdAt } = context;
   await store.get('clients', clientId);
   await store.insert('projects', { id: projectId, clientId, name, milestones: [], createdAt });
+  if (jobId !== undefined) await updateJob(context, { jobId, changes: { projectId }, baseItemsHash: null });
 }
 
 export async function renameProject(

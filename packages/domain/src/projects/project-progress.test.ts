@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import type { Job } from '../jobs/job.ts';
-import { getProjectProgress, sortMilestones } from './project-progress.ts';
+import { getProjectProgress, sortMilestones, suggestMilestoneDate } from './project-progress.ts';
 import type { Milestone } from './project.ts';
 
 const today = '2027-01-12';
@@ -27,4 +27,14 @@ test('milestones sort by due date, and those with none come last', () => {
   const milestones = [null, '2027-03-01', '2027-02-01'].map((dueOn) => buildMilestone(dueOn));
 
   expect(sortMilestones(milestones).map(({ dueOn }) => dueOn)).toEqual(['2027-02-01', '2027-03-01', null]);
+});
+
+test.for<[(string | null)[], string]>([
+  [[], '2027-01-19'],
+  [['2027-01-26', '2027-01-19', null], '2027-02-02'],
+  [['2027-01-01'], '2027-01-19'],
+])('after milestones due on %j, the suggested date is %s', ([dates, expected]) => {
+  const milestones = dates.map((dueOn) => buildMilestone(dueOn));
+
+  expect(suggestMilestoneDate(milestones, today)).toBe(expected);
 });

@@ -1,5 +1,6 @@
 import { sortBy } from 'es-toolkit/array';
 import type { Job } from '../jobs/job.ts';
+import { addDays } from '../time/local-time.ts';
 import type { Milestone } from './project.ts';
 
 export interface ProjectProgress {
@@ -36,6 +37,12 @@ export function getProjectProgress(
 /** Orders milestones by due date. Those with none come last, in the order in which they were added. */
 export function sortMilestones(milestones: Milestone[]): Milestone[] {
   return sortBy(milestones, [({ dueOn }) => Number(dueOn === null), ({ dueOn }) => dueOn ?? '']);
+}
+
+/** Returns the date a week after the last milestone, or a week after `today` if that is later. */
+export function suggestMilestoneDate(milestones: Milestone[], today: string): string {
+  const dates = [today, ...milestones.flatMap(({ dueOn }) => dueOn ?? [])];
+  return addDays(dates.sort().at(-1) ?? today, 7);
 }
 
 export function isMilestoneOverdue({ dueOn, isDone }: Milestone, today: string): boolean {

@@ -48,7 +48,6 @@ export function buildInvoiceHistories(
   }));
 }
 
-/** A reversal corrects a mistake, whereas a refund moves money. A Stripe refund also has a `reversedPaymentId`. */
 /** Leaves out each reversal and the payment that it reverses, which was recorded by mistake. */
 export function listUnreversedPayments(payments: Payment[]): Payment[] {
   const reversals = payments.filter((payment) => getPaymentKind(payment) === 'reversal');
@@ -56,6 +55,7 @@ export function listUnreversedPayments(payments: Payment[]): Payment[] {
   return payments.filter(({ id }) => !omittedIds.includes(id));
 }
 
+/** A reversal corrects a mistake, whereas a refund moves money. A Stripe refund also has a `reversedPaymentId`. */
 export function getPaymentKind(payment: Payment): SaleKind {
   if (payment.reversedPaymentId !== null && getPaymentOrigin(payment) !== 'stripe') return 'reversal';
   return payment.amountCents < 0 ? 'refund' : 'payment';

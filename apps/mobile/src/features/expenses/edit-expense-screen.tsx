@@ -28,7 +28,7 @@ function EditExpenseForm({ expense }: { expense: Expense }): ReactElement {
   // Changes are measured from the expense as it was opened, so another phone's edit of other fields is kept.
   const [original] = useState(expense);
   const expenseForm = useExpenseForm(getExpenseValues(original), gstRegistered || original.gstCents !== 0);
-  const { form, values, update } = expenseForm;
+  const { form, values, updateValues } = expenseForm;
 
   async function saveExpense({ category, ...fields }: ExpenseFormOutput): Promise<void> {
     const changes = getExpenseChanges(original, { ...fields, category: category ?? original.category });
@@ -37,7 +37,7 @@ function EditExpenseForm({ expense }: { expense: Expense }): ReactElement {
 
   return (
     <FormScreen title="Edit expense" submitLabel="Save expense" form={form} onSubmit={saveExpense}>
-      <ReceiptField fileId={values.receiptFileId} onChange={(receiptFileId) => update({ receiptFileId })} />
+      <ReceiptField fileId={values.receiptFileId} onChange={(receiptFileId) => updateValues({ receiptFileId })} />
       <ExpenseFields expenseForm={expenseForm} defaultCategory={original.category} />
     </FormScreen>
   );

@@ -20,7 +20,7 @@ interface ExpenseFieldsProps {
 
 /** The fields below the receipt's photo. */
 export function ExpenseFields({ expenseForm, defaultCategory }: ExpenseFieldsProps): ReactElement {
-  const { form, values, update } = expenseForm;
+  const { form, values, updateValues } = expenseForm;
   const [isPickingLink, setIsPickingLink] = useState(false);
 
   return (
@@ -31,7 +31,7 @@ export function ExpenseFields({ expenseForm, defaultCategory }: ExpenseFieldsPro
           label="Category"
           options={sortBy(categoryOptions, [({ value }) => Number(value !== defaultCategory)])}
           value={values.category ?? defaultCategory}
-          onChange={(category) => update({ category })}
+          onChange={(category) => updateValues({ category })}
         />
       </Section>
       <Card>
@@ -39,10 +39,14 @@ export function ExpenseFields({ expenseForm, defaultCategory }: ExpenseFieldsPro
           link={{ jobId: values.jobId, projectId: values.projectId }}
           onPress={() => setIsPickingLink(true)}
         />
-        <SwitchRow label="This is a refund" value={values.isRefund} onChange={(isRefund) => update({ isRefund })} />
+        <SwitchRow
+          label="This is a refund"
+          value={values.isRefund}
+          onChange={(isRefund) => updateValues({ isRefund })}
+        />
       </Card>
       <FormTextField control={form.control} name="notes" label="Notes" kind="paragraph" placeholder="Optional" />
-      {isPickingLink && <ExpenseLinkPicker onSelect={update} onClose={() => setIsPickingLink(false)} />}
+      {isPickingLink && <ExpenseLinkPicker onSelect={updateValues} onClose={() => setIsPickingLink(false)} />}
     </>
   );
 }

@@ -53,6 +53,7 @@ export function ExpenseLinkPicker({ onSelect, onClose }: ExpenseLinkPickerProps)
               leading={<IconTile icon={jobStatus ? Wrench : FolderKanban} />}
               title={title}
               subtitle={joinDetails(clientName, jobStatus ? jobBadges[jobStatus].label : 'Project')}
+              lineCount={2}
               trailing={null}
               onPress={() => selectLink(link)}
             />

@@ -14,14 +14,25 @@ export function ExpenseLinkRow({ link, onPress }: { link: ExpenseLink; onPress: 
   const query = useLiveQuery(findLinkedRecords, link);
   const records = query.status === 'success' ? query.data : null;
 
+  if (query.status === 'loading' && (link.jobId ?? link.projectId) !== null) {
+    return <Row leading={<IconTile icon={Link} />} title="" onPress={onPress} />;
+  }
   if (records?.job) {
     const subtitle = joinDetails(records.clientName, jobBadges[records.job.status].label);
-    return <Row leading={<IconTile icon={Wrench} />} title={records.job.title} subtitle={subtitle} onPress={onPress} />;
+    return (
+      <Row
+        leading={<IconTile icon={Wrench} />}
+        title={records.job.title}
+        subtitle={subtitle}
+        lineCount={2}
+        onPress={onPress}
+      />
+    );
   }
   if (records?.project) {
     const subtitle = joinDetails(records.clientName, 'Project');
     const icon = <IconTile icon={FolderKanban} />;
-    return <Row leading={icon} title={records.project.name} subtitle={subtitle} onPress={onPress} />;
+    return <Row leading={icon} title={records.project.name} subtitle={subtitle} lineCount={2} onPress={onPress} />;
   }
   return <Row leading={<IconTile icon={Link} />} title="Job or project" subtitle="Optional" onPress={onPress} />;
 }

@@ -29,6 +29,7 @@ const filterOptions: Option<ExpenseFilter>[] = [
 export function ExpenseList(): ReactElement {
   const [filter, setFilter] = useState(NO_FILTER);
   const query = usePagedQuery(listExpensesWithTotals, filter);
+  const hasNoExpenses = filter === NO_FILTER && query.status === 'success' && query.data.length === 0;
 
   return (
     <CardList
@@ -37,10 +38,12 @@ export function ExpenseList(): ReactElement {
       renderRow={({ expense, linkTitle }) => <ExpenseRow expense={expense} linkTitle={linkTitle} />}
       groups={{ getKey: ({ expense }) => getMonth(expense.date), renderHeader: (entry) => <MonthHeader {...entry} /> }}
       header={
-        <>
-          <SpentCard exportedCategory={filter.category} />
-          <Chips label="Filter" options={filterOptions} value={filter} onChange={setFilter} />
-        </>
+        hasNoExpenses ? undefined : (
+          <>
+            <SpentCard exportedCategory={filter.category} />
+            <Chips label="Filter" options={filterOptions} value={filter} onChange={setFilter} />
+          </>
+        )
       }
       emptyState={<NoExpenses filter={filter} />}
       refreshControl={useSyncRefreshControl()}

@@ -44,6 +44,7 @@ export function ExpenseRow({ expense, linkTitle }: { expense: Expense; linkTitle
       leading={<IconTile icon={categoryIcons[expense.category]} />}
       title={expense.supplier}
       subtitle={joinDetails(formatDate(expense.date, 'short'), linkTitle ?? expenseCategoryLabels[expense.category])}
+      lineCount={2}
       trailing={
         <View style={styles.amount}>
           <Text variant="bodyStrong" color={expense.amountCents < 0 ? 'success' : 'text'} isNumeric>

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import {
   createTestDevice,
@@ -76,6 +76,27 @@ test("an edited expense's GST follows its new amount", async () => {
   await pressByText('Save expense');
 
   expect(await screen.findByLabelText('GST $7.00')).toBeOnTheScreen();
+});
+
+test("the job and the date chosen in their pickers show on the expense's form", async () => {
+  await renderDemoApp();
+  await act(() => router.push('/expenses/new'));
+
+  await pressByText('Job or project');
+  await fillFields({ 'Job, project or client': 'Plant room' });
+  await pressByText('Plant room upgrade', '12 Jan 2027', 'Yesterday');
+
+  expect(await screen.findByText('Bay Strata · Project')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Date: 11 Jan 2027')).toBeOnTheScreen();
+});
+
+test("Export shares a period's expenses as a CSV", async () => {
+  const { services } = await renderDemoApp();
+
+  await pressByText('Money', 'Expenses', 'Export', 'Last quarter');
+
+  const fileName = 'Harbour-Plumbing-expenses-2026-10-01-2026-12-31.csv';
+  await waitFor(() => expect(services.fileSharer.share).toHaveBeenCalledWith(expect.stringContaining(fileName), 'csv'));
 });
 
 test('a new note shows on its job with its date', async () => {

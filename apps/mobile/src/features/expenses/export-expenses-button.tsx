@@ -11,7 +11,7 @@ import { useState, type ReactElement } from 'react';
 import { useToday } from '../../sync/account-context.ts';
 import { Button } from '../../ui/buttons/button.tsx';
 import { ActionSheet } from '../../ui/overlays/action-sheet.tsx';
-import { useShareExpensesCsv } from '../reports/use-share-expenses-csv.ts';
+import { useShareExpensesCsv } from '../exports/use-share-expenses-csv.ts';
 
 /** Asks for a period, and shares its expenses as a CSV file. */
 export function ExportExpensesButton({ category }: { category: ExpenseCategory | undefined }): ReactElement {

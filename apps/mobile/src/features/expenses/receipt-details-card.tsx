@@ -24,14 +24,14 @@ export function ReceiptDetailsCard({ expenseForm }: { expenseForm: ExpenseForm }
   );
 }
 
-function useReceiptField({ form, values, update }: ExpenseForm, name: ReceiptField): ReceiptFieldState {
+function useReceiptField({ form, values, updateValues }: ExpenseForm, name: ReceiptField): ReceiptFieldState {
   const { field, fieldState } = useController({ control: form.control, name });
   return {
     ref: field.ref,
     value: values[name],
     error: fieldState.error?.message,
     isSuggested: values.sources[name] === 'receipt',
-    onChangeText: (text) => update(applyEdit(form.getValues(), name, text)),
+    onChangeText: (text) => updateValues(applyEdit(form.getValues(), name, text)),
   };
 }
 
@@ -53,7 +53,7 @@ function AmountRow({ expenseForm, name, label }: AmountRowProps): ReactElement {
   const field = useReceiptField(expenseForm, name);
   const formatAmount = (): void => {
     const amountCents = parseMoney(expenseForm.form.getValues(name));
-    if (amountCents !== null && amountCents >= 0) expenseForm.update({ [name]: formatAmountText(amountCents) });
+    if (amountCents !== null && amountCents >= 0) expenseForm.updateValues({ [name]: formatAmountText(amountCents) });
   };
   return (
     <ReceiptTextRow

@@ -58,8 +58,9 @@ const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   retakeButton: {
     position: 'absolute',
-    top: 0,
     right: 0,
+    bottom: 0,
+    justifyContent: 'flex-end',
     minHeight: sizes.touchTarget,
     padding: spacing.sm,
   },

@@ -7,7 +7,7 @@ export interface ExpenseForm {
   form: UseFormReturn<ExpenseFormValues, unknown, ExpenseFormOutput>;
   values: ExpenseFormValues;
   hasGstField: boolean;
-  update: (changes: Partial<ExpenseFormValues>) => void;
+  updateValues: (changes: Partial<ExpenseFormValues>) => void;
 }
 
 /** Without `hasGstField`, the expense is saved with no GST. */
@@ -20,6 +20,6 @@ export function useExpenseForm(defaultValues: ExpenseFormValues, hasGstField: bo
     form,
     values,
     hasGstField,
-    update: (changes) => form.setValues(changes, { shouldDirty: true, shouldValidate: isSubmitted }),
+    updateValues: (changes) => form.setValues(changes, { shouldDirty: true, shouldValidate: isSubmitted }),
   };
 }

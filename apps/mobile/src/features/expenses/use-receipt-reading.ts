@@ -9,7 +9,7 @@ import type { ExpenseForm } from './use-expense-form.ts';
 export type ReadingStatus = 'idle' | 'reading' | 'read' | 'unreadable';
 
 /** Returns the function that attaches a receipt, or removes it when given null, and fills the form from its text. */
-export function useReceiptReading({ form, update }: ExpenseForm): {
+export function useReceiptReading({ form, updateValues }: ExpenseForm): {
   status: ReadingStatus;
   changeReceipt: (fileId: string | null) => Promise<void>;
 } {
@@ -31,13 +31,13 @@ export function useReceiptReading({ form, update }: ExpenseForm): {
 
   async function changeReceipt(fileId: string | null): Promise<void> {
     latestFileIdRef.current = fileId;
-    update({ receiptFileId: fileId });
+    updateValues({ receiptFileId: fileId });
     if (fileId === null) return setStatus('idle');
 
     setStatus('reading');
     const details = await readReceipt(account.database.reader, await recognizeLines(fileId), today);
     if (latestFileIdRef.current !== fileId) return;
-    update(applyReceiptDetails(form.getValues(), details, today));
+    updateValues(applyReceiptDetails(form.getValues(), details, today));
     setStatus(Object.keys(details).length > 0 ? 'read' : 'unreadable');
   }
   return { status, changeReceipt };

@@ -8,15 +8,15 @@ export function abortOnStall(fileDownloader: FileDownloader): FileDownloader {
   return {
     async download({ signal, onProgress, ...download }) {
       const controller = new AbortController();
-      const abort = (): void => controller.abort();
-      signal.addEventListener('abort', abort);
-      if (signal.aborted) abort();
+      const abortDownload = (): void => controller.abort();
+      signal.addEventListener('abort', abortDownload);
+      if (signal.aborted) abortDownload();
 
       // Ticks are counted, because one timeout would fire on resuming an app whose download went on in the background.
       let idleMs = 0;
       const timer = setInterval(() => {
         idleMs += TICK_MS;
-        if (idleMs >= STALL_TIMEOUT_MS) abort();
+        if (idleMs >= STALL_TIMEOUT_MS) abortDownload();
       }, TICK_MS);
 
       try {
@@ -30,7 +30,7 @@ export function abortOnStall(fileDownloader: FileDownloader): FileDownloader {
         });
       } finally {
         clearInterval(timer);
-        signal.removeEventListener('abort', abort);
+        signal.removeEventListener('abort', abortDownload);
       }
     },
   };

@@ -30,7 +30,7 @@ export function AccountantExportScreen(): ReactElement {
   );
 
   function changePeriod(nextPeriod: ReportPeriod): void {
-    archive.reset();
+    archive.resetExport();
     setPeriod(nextPeriod);
   }
 

@@ -23,7 +23,7 @@ export function ExportFooter({ label, archive }: { label: string; archive: Archi
     return (
       <>
         <ExportProgress progress={state.progress} />
-        <Button label="Cancel" variant="secondary" onPress={archive.reset} />
+        <Button label="Cancel" variant="secondary" onPress={archive.resetExport} />
       </>
     );
   }
@@ -31,7 +31,7 @@ export function ExportFooter({ label, archive }: { label: string; archive: Archi
     return (
       <>
         <Notice tone="success" icon={CircleCheck} title="Your export is ready" />
-        <Button label="Share or save" icon={Share} onPress={() => archive.share(state.uri)} />
+        <Button label="Share or save" icon={Share} onPress={() => archive.shareArchive(state.uri)} />
       </>
     );
   }
@@ -43,7 +43,7 @@ export function ExportFooter({ label, archive }: { label: string; archive: Archi
       {state.status === 'idle' && isOffline && (
         <Notice tone="warning" icon={CloudOff} title="You're offline" detail="This export needs a connection" />
       )}
-      <Button label={state.status === 'failed' ? 'Try again' : label} icon={Download} onPress={archive.start} />
+      <Button label={state.status === 'failed' ? 'Try again' : label} icon={Download} onPress={archive.startExport} />
     </>
   );
 }

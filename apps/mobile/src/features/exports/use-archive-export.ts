@@ -15,10 +15,10 @@ export type ExportState =
 
 export interface ArchiveExport {
   state: ExportState;
-  start: () => void;
+  startExport: () => void;
   /** Aborts a running export, and returns to `idle`. */
-  reset: () => void;
-  share: (uri: string) => void;
+  resetExport: () => void;
+  shareArchive: (uri: string) => void;
 }
 
 /** Downloads an archive and opens the share sheet. Leaving the screen asks first, then aborts the download. */
@@ -39,7 +39,7 @@ export function useArchiveExport(request: ArchiveRequest, fileName: string): Arc
     }),
   );
 
-  const share = useConcurrentAction((uri: string) => fileSharer.share(uri, 'zip'));
+  const shareArchive = useConcurrentAction((uri: string) => fileSharer.share(uri, 'zip'));
 
   async function runExport(signal: AbortSignal): Promise<void> {
     const updateState = (nextState: ExportState): void => {
@@ -50,7 +50,7 @@ export function useArchiveExport(request: ArchiveRequest, fileName: string): Arc
       const onProgress = (progress: DownloadProgress): void => updateState({ status: 'running', progress });
       const uri = await downloadArchive(account, fileDownloader, { request, fileName, signal, onProgress });
       updateState({ status: 'ready', uri });
-      if (!signal.aborted) share(uri);
+      if (!signal.aborted) shareArchive(uri);
     } catch (error) {
       updateState({ status: 'failed', message: describeFailure(error) });
     }
@@ -58,13 +58,13 @@ export function useArchiveExport(request: ArchiveRequest, fileName: string): Arc
 
   return {
     state,
-    share,
-    start() {
+    shareArchive,
+    startExport() {
       controllerRef.current?.abort();
       controllerRef.current = new AbortController();
       void runExport(controllerRef.current.signal);
     },
-    reset() {
+    resetExport() {
       controllerRef.current?.abort();
       setState({ status: 'idle' });
     },

@@ -2,7 +2,6 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useLiveQuery } from '../../sync/use-live-query.ts';
 import { RecordView } from '../../ui/states/query-view.tsx';
-import { JobMarginCard } from './job-margin-card.tsx';
 import { MarginBreakdown } from './margin-breakdown.tsx';
 import { findJobMargin } from './margin-queries.ts';
 
@@ -11,14 +10,7 @@ export function JobMarginScreen(): ReactElement {
   const query = useLiveQuery(findJobMargin, { jobId });
   return (
     <RecordView query={query} noun="job">
-      {(margin) => (
-        <MarginBreakdown
-          name={margin.job.title}
-          margin={margin}
-          card={<JobMarginCard margin={margin} />}
-          linkableExpenses={margin.expenses}
-        />
-      )}
+      {(margin) => <MarginBreakdown name={margin.job.title} margin={margin} jobMargins={[margin]} />}
     </RecordView>
   );
 }

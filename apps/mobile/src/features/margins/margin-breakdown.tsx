@@ -3,10 +3,11 @@ import {
   formatDate,
   getExpenseCostCents,
   joinDetails,
+  listReceiptMatches,
   stageLabels,
-  type Expense,
   type Invoice,
   type InvoiceShare,
+  type JobMargin,
   type Margin,
 } from '@trade-service/domain';
 import { spacing } from '@trade-service/theme';
@@ -20,19 +21,19 @@ import { BackHeader } from '../../ui/layout/headers.tsx';
 import { Screen, ScrollBody } from '../../ui/layout/screen.tsx';
 import { Text } from '../../ui/text.tsx';
 import { AmountRow, AmountSection } from './amount-section.tsx';
+import { MarginCard } from './margin-card.tsx';
 import { MaterialCostSection } from './material-cost-section.tsx';
 
 interface MarginBreakdownProps {
   /** The job's or project's. */
   name: string;
   margin: Margin;
-  card: ReactElement;
-  /** The expenses that a material can be linked to here. */
-  linkableExpenses?: Expense[];
+  /** The margins of the jobs that `margin` covers. */
+  jobMargins: JobMargin[];
 }
 
 /** A screen that lists the invoices, materials and expenses behind a margin. */
-export function MarginBreakdown({ name, margin, card, linkableExpenses = [] }: MarginBreakdownProps): ReactElement {
+export function MarginBreakdown({ name, margin, jobMargins }: MarginBreakdownProps): ReactElement {
   const { gstRegistered } = useBusiness();
   return (
     <Screen header={<BackHeader title="Profit" />}>
@@ -40,11 +41,11 @@ export function MarginBreakdown({ name, margin, card, linkableExpenses = [] }: M
         <Text variant="title" role="heading" style={styles.inset}>
           {name}
         </Text>
-        {card}
+        <MarginCard margin={margin} receiptMatches={listReceiptMatches(jobMargins, margin.expenses)} />
         <AmountSection title="Invoiced" totalCents={margin.incomeCents} emptyText="Invoices count once they're sent.">
           {renderInvoiceRows(margin.invoiceShares)}
         </AmountSection>
-        <MaterialCostSection margin={margin} linkableExpenses={linkableExpenses} />
+        <MaterialCostSection margin={margin} jobMargins={jobMargins} />
         <AmountSection title="Expenses" totalCents={margin.expenseCents} emptyText="No receipts added yet.">
           {sortBy(margin.expenses, ['date', 'createdAt']).map((expense) => (
             <AmountRow
@@ -57,8 +58,8 @@ export function MarginBreakdown({ name, margin, card, linkableExpenses = [] }: M
           ))}
         </AmountSection>
         <Text variant="secondary" color="textSecondary" style={styles.inset}>
-          {gstRegistered ? 'All amounts are ex GST.' : "Costs include GST, as you're not registered."} Profit is what
-          you invoiced, less materials and expenses. Your own time isn't counted as a cost.
+          Profit is what you invoiced, less materials and expenses. Your own time isn't counted as a cost.
+          {gstRegistered && ' All amounts are ex GST.'}
         </Text>
       </ScrollBody>
     </Screen>
@@ -86,7 +87,7 @@ function describeInvoice({ issueDate, stage, deductions, adjustedCents, jobId, e
   return joinDetails(
     issueDate !== null && formatDate(issueDate, 'day'),
     stage !== null && stageLabels[stage],
-    deductions.length > 0 && 'Less earlier invoices',
+    deductions.length > 0 && 'Final invoice',
     adjustedCents > 0 && 'Less adjustments',
     jobId === null && (extraJobId === null ? 'Shared between jobs' : 'Extra work'),
   );

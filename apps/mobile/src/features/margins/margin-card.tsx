@@ -1,30 +1,37 @@
-import { formatMarginPercent, formatMoney, type Margin } from '@trade-service/domain';
+import { formatMarginPercent, formatMoney, type Margin, type Profit, type ReceiptMatch } from '@trade-service/domain';
 import { radii, spacing, type ColorName } from '@trade-service/theme';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../ui/lists/card.tsx';
 import { Text } from '../../ui/text.tsx';
 import { useColors } from '../../ui/theme.ts';
 import { Touchable } from '../../ui/touchable.tsx';
+import { ReceiptMatchRow } from './receipt-match-row.tsx';
 
 interface MarginCardProps {
   margin: Margin;
+  receiptMatches: ReceiptMatch[];
   onPress?: () => void;
-  /** Further rows of the card. */
-  children?: ReactNode;
 }
 
 /** Profit and margin, above a bar that divides the income between materials, expenses and profit. */
-export function MarginCard({ margin, onPress, children }: MarginCardProps): ReactElement {
+export function MarginCard({ margin, receiptMatches, onPress }: MarginCardProps): ReactElement {
   const isInvoiced = margin.invoiceShares.length > 0;
   const profitText = isInvoiced ? formatMoney(margin.profitCents) : '—';
-  const label = isInvoiced
+  // With no income and no cost, a forecast would only repeat the price.
+  const forecast = isInvoiced || margin.costCents !== 0 ? margin.forecast : null;
+  const summary = isInvoiced
     ? `Profit ${profitText}, margin ${formatMarginPercent(margin)}`
     : `No profit yet: nothing invoiced, costs ${formatMoney(margin.costCents)}`;
+  const label = forecast ? `${summary}. Expected profit ${formatProfit(forecast)}` : summary;
   const content = (
     <>
       <View style={styles.line}>
-        <Figure label="Profit" text={profitText} color={isInvoiced ? 'text' : 'textSecondary'} />
+        <Figure
+          label={isInvoiced && forecast ? 'Profit so far' : 'Profit'}
+          text={profitText}
+          color={isInvoiced ? 'text' : 'textSecondary'}
+        />
         <Figure label="Margin" text={formatMarginPercent(margin)} color={getMarginColor(margin)} isTrailing />
       </View>
       <MarginBar margin={margin} />
@@ -35,6 +42,7 @@ export function MarginCard({ margin, onPress, children }: MarginCardProps): Reac
           <LegendEntry label={`Expenses ${formatShortMoney(margin.expenseCents)}`} color="accent" />
         </View>
       </View>
+      {forecast && <ForecastLine forecast={forecast} unbilledCents={margin.unbilledCents} />}
     </>
   );
 
@@ -49,14 +57,46 @@ export function MarginCard({ margin, onPress, children }: MarginCardProps): Reac
           {content}
         </View>
       )}
-      {children}
+      {receiptMatches.map((match) => (
+        <ReceiptMatchRow key={match.expense.id} {...match} />
+      ))}
     </Card>
   );
 }
 
-export function getMarginColor({ marginPercent, profitCents }: Margin): ColorName {
-  if (marginPercent === null) return 'textSecondary';
+/** Formats a profit as "$693.00 (42%)". */
+export function formatProfit(profit: Profit): string {
+  return `${formatMoney(profit.profitCents)} (${formatMarginPercent(profit)})`;
+}
+
+/** A margin is neutral while there is more to invoice, since a deposit rarely covers the materials. */
+function getMarginColor({ marginPercent, profitCents, forecast }: Margin): ColorName {
+  if (marginPercent === null || forecast !== null) return 'textSecondary';
   return profitCents < 0 ? 'danger' : 'success';
+}
+
+function ForecastLine({ forecast, unbilledCents }: { forecast: Profit; unbilledCents: number }): ReactElement {
+  const colors = useColors();
+  return (
+    <View style={[styles.line, styles.forecast, { borderColor: colors.border }]}>
+      <View>
+        <Text variant="caption" color="textSecondary">
+          Expected profit
+        </Text>
+        <Text variant="bodyStrong" color={forecast.profitCents < 0 ? 'danger' : 'success'} isNumeric>
+          {formatProfit(forecast)}
+        </Text>
+      </View>
+      <View style={styles.trailingFigure}>
+        <Text variant="caption" color="textSecondary">
+          Left to invoice
+        </Text>
+        <Text variant="bodyStrong" isNumeric>
+          {formatShortMoney(unbilledCents)}
+        </Text>
+      </View>
+    </View>
+  );
 }
 
 interface FigureProps {
@@ -115,7 +155,8 @@ function formatShortMoney(amountCents: number): string {
 const styles = StyleSheet.create({
   body: { gap: spacing.sm, padding: spacing.lg },
   line: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: spacing.sm, rowGap: 2 },
-  trailingFigure: { alignItems: 'flex-end' },
+  trailingFigure: { alignItems: 'flex-end', marginLeft: 'auto' },
+  forecast: { marginTop: spacing.xs, paddingTop: spacing.md, borderTopWidth: StyleSheet.hairlineWidth },
   bar: { flexDirection: 'row', gap: 2, height: 10, borderRadius: radii.round, overflow: 'hidden' },
   segment: { minWidth: 4 },
   costLegend: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, columnGap: spacing.md, rowGap: 2 },

@@ -1,6 +1,15 @@
-import { formatMoney, joinDetails, type Expense, type Margin, type MaterialCost } from '@trade-service/domain';
+import {
+  formatMoney,
+  joinDetails,
+  listLinkableExpenses,
+  type Expense,
+  type JobMargin,
+  type Margin,
+  type MaterialCost,
+} from '@trade-service/domain';
 import { groupBy } from 'es-toolkit/array';
 import { round, sumBy } from 'es-toolkit/math';
+import { isEqual } from 'es-toolkit/predicate';
 import { useState, type ReactElement } from 'react';
 import { Sheet } from '../../ui/overlays/sheet.tsx';
 import { AmountRow, AmountSection } from './amount-section.tsx';
@@ -9,14 +18,19 @@ import { useLinkMaterial } from './use-link-material.ts';
 
 interface MaterialCostSectionProps {
   margin: Margin;
-  linkableExpenses: Expense[];
+  /** The margins of the jobs that `margin` covers. */
+  jobMargins: JobMargin[];
 }
 
-export function MaterialCostSection({ margin, linkableExpenses }: MaterialCostSectionProps): ReactElement {
+export function MaterialCostSection({ margin, jobMargins }: MaterialCostSectionProps): ReactElement {
+  function listReceipts({ reference }: MaterialCost): Expense[] {
+    const jobMargin = jobMargins.find(({ materials }) => materials.some((use) => isEqual(use.reference, reference)));
+    return jobMargin ? listLinkableExpenses(jobMargin, margin.expenses) : [];
+  }
   return (
     <AmountSection title="Materials" totalCents={margin.materialCents} emptyText="No materials with a cost yet.">
       {mergeVisitUses(margin.materials).map((material, index) => (
-        <MaterialCostRow key={index} material={material} linkableExpenses={linkableExpenses} />
+        <MaterialCostRow key={index} material={material} linkableExpenses={listReceipts(material)} />
       ))}
     </AmountSection>
   );
@@ -31,11 +45,13 @@ function MaterialCostRow({ material, linkableExpenses }: MaterialCostRowProps): 
   const { item, reference, expense, costCents } = material;
   const linkMaterial = useLinkMaterial();
   const [isChoosing, setIsChoosing] = useState(false);
+  const canLink = reference !== null && linkableExpenses.length > 0;
   const subtitle = expense
     ? `Counted in the ${expense.supplier} receipt`
     : joinDetails(
         `${item.qty} × ${formatMoney(item.unitCostCents ?? 0)}`,
         reference?.table === 'invoices' && 'Added on the invoice',
+        canLink && 'Tap to link a receipt',
       );
 
   return (
@@ -45,7 +61,7 @@ function MaterialCostRow({ material, linkableExpenses }: MaterialCostRowProps): 
         subtitle={subtitle}
         amountCents={costCents}
         isExcluded={expense !== null}
-        onPress={reference && linkableExpenses.length > 0 ? () => setIsChoosing(true) : undefined}
+        onPress={canLink ? () => setIsChoosing(true) : undefined}
       />
       {isChoosing && reference && (
         <Sheet title="Which receipt paid for it?" subtitle={item.description} onClose={() => setIsChoosing(false)}>

@@ -1,12 +1,7 @@
-import type { LineItem, LineReference } from '@trade-service/domain';
+import type { StoredLine } from '@trade-service/domain';
 import { useAccount } from '../../sync/account-context.ts';
 import { useOfferUndo } from '../../ui/overlays/snackbar.tsx';
 import { useAction } from '../../ui/use-action.ts';
-
-export interface StoredLine {
-  item: LineItem;
-  reference: LineReference;
-}
 
 /** Returns a function that links a material to an expense, or unlinks it if `expenseId` is null. */
 export function useLinkMaterial(): (line: StoredLine, expenseId: string | null) => void {

@@ -15,6 +15,7 @@ export function JobProjectRow({ projectId }: { projectId: string }): ReactElemen
       leading={<IconTile icon={FolderKanban} />}
       title={project?.name ?? ''}
       subtitle="Project"
+      lineCount={2}
       onPress={() => router.navigate(`/projects/${projectId}`)}
     />
   );

@@ -1,5 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { addDays, getChangedFields, milestoneSchema, type Milestone } from '@trade-service/domain';
+import {
+  getChangedFields,
+  milestoneSchema,
+  suggestMilestoneDate,
+  type Milestone,
+  type Project,
+} from '@trade-service/domain';
 import { useState, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useAccount, useToday } from '../../sync/account-context.ts';
@@ -15,18 +21,19 @@ import { useAction } from '../../ui/use-action.ts';
 const milestoneFormSchema = milestoneSchema.pick({ title: true, dueOn: true });
 
 interface MilestoneModalProps {
-  projectId: string;
+  project: Project;
   /** Null adds a milestone. */
   milestone: Milestone | null;
   onClose: () => void;
 }
 
-export function MilestoneModal({ projectId, milestone, onClose }: MilestoneModalProps): ReactElement {
+export function MilestoneModal({ project, milestone, onClose }: MilestoneModalProps): ReactElement {
+  const projectId = project.id;
   const { mutate, createId } = useAccount();
   const today = useToday();
   const offerUndo = useOfferUndo();
   const [milestoneId] = useState(() => milestone?.id ?? createId());
-  const defaultDueOn = addDays(today, 7);
+  const defaultDueOn = suggestMilestoneDate(project.milestones, today);
   const defaultValues = { title: milestone?.title ?? '', dueOn: milestone ? milestone.dueOn : defaultDueOn };
   const form = useForm({ resolver: zodResolver(milestoneFormSchema), defaultValues });
   const { field: dueOn } = useController({ control: form.control, name: 'dueOn' });
@@ -54,7 +61,7 @@ export function MilestoneModal({ projectId, milestone, onClose }: MilestoneModal
         name="title"
         label="Milestone"
         kind="sentence"
-        placeholder="Rough-in finished"
+        placeholder="First stage finished"
         autoFocus={!milestone}
       />
       <Card>

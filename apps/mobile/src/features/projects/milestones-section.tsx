@@ -11,6 +11,7 @@ import Check from 'lucide-react-native/icons/check';
 import CirclePlus from 'lucide-react-native/icons/circle-plus';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { useServices } from '../../services/services-context.ts';
 import { useAccount, useToday } from '../../sync/account-context.ts';
 import { Badge } from '../../ui/badge.tsx';
 import { Icon } from '../../ui/icon.tsx';
@@ -40,9 +41,7 @@ export function MilestonesSection({ project }: { project: Project }): ReactEleme
           <LinkRow label="Add milestone" icon={CirclePlus} onPress={() => setEditing({ milestone: null })} />
         )}
       </Card>
-      {editing && (
-        <MilestoneModal projectId={project.id} milestone={editing.milestone} onClose={() => setEditing(null)} />
-      )}
+      {editing && <MilestoneModal project={project} milestone={editing.milestone} onClose={() => setEditing(null)} />}
     </Section>
   );
 }
@@ -58,9 +57,11 @@ function MilestoneRow({ projectId, milestone, onEdit }: MilestoneRowProps): Reac
   const styles = useStyles();
   const today = useToday();
   const { mutate } = useAccount();
-  const toggleDone = useAction(() =>
-    mutate('updateMilestone', { projectId, milestoneId, changes: { isDone: !isDone } }),
-  );
+  const { feedback } = useServices();
+  const toggleDone = useAction(async () => {
+    await mutate('updateMilestone', { projectId, milestoneId, changes: { isDone: !isDone } });
+    if (!isDone) feedback.playSuccessHaptic();
+  });
 
   return (
     <View style={styles.row}>

@@ -15,18 +15,24 @@ export function NewProjectScreen(): ReactElement {
 }
 
 function NewProjectForm({ clientId }: { clientId: string }): ReactElement {
+  // A project that is started from a job takes that job, and suggests its title.
+  const { jobId, name: suggestedName = '' } = useLocalSearchParams<{ jobId?: string; name?: string }>();
   const { mutate, createId } = useAccount();
   const [projectId] = useState(createId);
-  const form = useProjectNameForm('');
+  const form = useProjectNameForm(suggestedName);
   const clientQuery = useLiveQuery(findClientDetail, { clientId });
   const detail = clientQuery.status === 'success' ? clientQuery.data : null;
+
+  async function saveProject({ name }: { name: string }): Promise<void> {
+    await mutate('createProject', { projectId, clientId, name, jobId });
+  }
 
   return (
     <FormScreen
       title="New project"
       submitLabel="Save project"
       form={form}
-      onSubmit={({ name }) => mutate('createProject', { projectId, clientId, name })}
+      onSubmit={saveProject}
       onSaved={() => router.replace(`/projects/${projectId}`)}
     >
       {detail && (

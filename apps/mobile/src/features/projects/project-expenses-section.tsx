@@ -2,6 +2,7 @@ import type { Expense, JobMargin } from '@trade-service/domain';
 import { orderBy } from 'es-toolkit/array';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import CirclePlus from 'lucide-react-native/icons/circle-plus';
+import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useState, type ReactElement } from 'react';
 import { Card } from '../../ui/lists/card.tsx';
 import { LinkRow } from '../../ui/lists/row.tsx';
@@ -23,6 +24,9 @@ export function ProjectExpensesSection({ projectId, expenses, jobMargins }: Proj
   const { openNewExpense } = useCreateRecord();
   const [shownCount, setShownCount] = useState(INITIAL_EXPENSE_COUNT);
   const shownExpenses = orderBy(expenses, ['date', 'createdAt'], ['desc', 'desc']).slice(0, shownCount);
+  // An expense on the project's only job counts in the margins of both.
+  const [soleJobMargin] = jobMargins.length === 1 ? jobMargins : [];
+  const link = soleJobMargin ? { jobId: soleJobMargin.job.id } : { projectId };
 
   return (
     <Section title="Expenses">
@@ -41,7 +45,8 @@ export function ProjectExpensesSection({ projectId, expenses, jobMargins }: Proj
             onPress={() => setShownCount(shownCount + PAGE_EXPENSE_COUNT)}
           />
         )}
-        <LinkRow label="Add expense" icon={CirclePlus} onPress={() => openNewExpense({ projectId })} />
+        <LinkRow label="Scan receipt" icon={ScanLine} onPress={() => openNewExpense({ ...link, scan: 'true' })} />
+        <LinkRow label="Add expense" icon={CirclePlus} onPress={() => openNewExpense(link)} />
       </Card>
     </Section>
   );

@@ -1,4 +1,4 @@
-import { formatMarginPercent, formatMoney, type JobMargin, type Project } from '@trade-service/domain';
+import type { JobMargin, Project } from '@trade-service/domain';
 import { router } from 'expo-router';
 import CirclePlus from 'lucide-react-native/icons/circle-plus';
 import Link from 'lucide-react-native/icons/link';
@@ -9,6 +9,7 @@ import { Card } from '../../ui/lists/card.tsx';
 import { LinkRow, Row } from '../../ui/lists/row.tsx';
 import { Section } from '../../ui/lists/section.tsx';
 import { describeSchedule, jobBadges } from '../jobs/job-row.tsx';
+import { formatProfit } from '../margins/margin-card.tsx';
 import { useCreateRecord } from '../shell/use-create-record.ts';
 import { LinkJobModal } from './link-job-modal.tsx';
 
@@ -37,16 +38,20 @@ export function ProjectJobsSection({ project, jobMargins }: ProjectJobsSectionPr
 }
 
 function ProjectJobRow({ margin }: { margin: JobMargin }): ReactElement {
-  const { job, marginPercent, profitCents } = margin;
+  const { job } = margin;
   const { timezone } = useBusiness();
-  const profit = marginPercent !== null && `Profit ${formatMoney(profitCents)} (${formatMarginPercent(margin)})`;
   return (
     <Row
       title={job.title}
-      subtitle={[describeSchedule(job, timezone), profit].filter(Boolean).join('\n')}
+      subtitle={[describeSchedule(job, timezone), describeProfit(margin)].filter(Boolean).join('\n')}
       lineCount={3}
       trailing={<Badge {...jobBadges[job.status]} />}
       onPress={() => router.push(`/jobs/${job.id}`)}
     />
   );
+}
+
+function describeProfit(margin: JobMargin): string | null {
+  if (margin.marginPercent === null) return null;
+  return margin.forecast ? `Expected ${formatProfit(margin.forecast)}` : `Profit ${formatProfit(margin)}`;
 }

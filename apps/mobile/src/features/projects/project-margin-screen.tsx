@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useLiveQuery } from '../../sync/use-live-query.ts';
 import { RecordView } from '../../ui/states/query-view.tsx';
 import { MarginBreakdown } from '../margins/margin-breakdown.tsx';
-import { MarginCard } from '../margins/margin-card.tsx';
 import { findProjectDetail } from './project-queries.ts';
 
 export function ProjectMarginScreen(): ReactElement {
@@ -11,8 +10,8 @@ export function ProjectMarginScreen(): ReactElement {
   const query = useLiveQuery(findProjectDetail, { projectId });
   return (
     <RecordView query={query} noun="project">
-      {({ project, margin }) => (
-        <MarginBreakdown name={project.name} margin={margin} card={<MarginCard margin={margin} />} />
+      {({ project, margin, jobMargins }) => (
+        <MarginBreakdown name={project.name} margin={margin} jobMargins={jobMargins} />
       )}
     </RecordView>
   );

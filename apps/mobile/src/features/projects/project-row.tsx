@@ -40,7 +40,7 @@ function NextStep({ progress }: { progress: ProjectProgress }): ReactElement {
   const { nextMilestone, status } = progress;
   return (
     <View style={styles.line}>
-      <Text variant="secondary" color="textSecondary" numberOfLines={1} style={styles.texts}>
+      <Text variant="secondary" color="textSecondary" numberOfLines={2} style={styles.texts}>
         {nextMilestone ? `Next: ${nextMilestone.title}` : describeProgress(progress)}
       </Text>
       {nextMilestone?.dueOn ? (

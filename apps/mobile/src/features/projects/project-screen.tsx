@@ -1,4 +1,4 @@
-import { getProjectProgress } from '@trade-service/domain';
+import { getProjectProgress, listReceiptMatches } from '@trade-service/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useToday } from '../../sync/account-context.ts';
@@ -43,7 +43,11 @@ function ProjectView({ project, client, jobMargins, margin }: ProjectDetail): Re
         <Card>
           <ClientRow summary={{ client, location: null }} onPress={() => router.push(`/clients/${client.id}`)} />
         </Card>
-        <MarginCard margin={margin} onPress={() => router.push(`/projects/${project.id}/margin`)} />
+        <MarginCard
+          margin={margin}
+          receiptMatches={listReceiptMatches(jobMargins, margin.expenses)}
+          onPress={() => router.push(`/projects/${project.id}/margin`)}
+        />
         <MilestonesSection project={project} />
         <ProjectJobsSection project={project} jobMargins={jobMargins} />
         {jobMargins.length > 0 && (

@@ -26,3 +26,32 @@ test("a material added on the job's screen counts as a cost", async () => {
 
   expect(await screen.findByText('Materials $42.50')).toBeOnTheScreen();
 });
+
+test('a renamed project shows its new name', async () => {
+  await pressByLabel('More');
+  await pressByText('Rename project');
+
+  await fillFields({ 'Project name': 'Ensuite only' });
+  await pressByText('Save project');
+
+  expect(await screen.findByRole('heading', { name: 'Ensuite only' })).toBeOnTheScreen();
+});
+
+test("Link an existing job says so when all the client's jobs are in a project", async () => {
+  await pressByText('Link an existing job');
+
+  expect(await screen.findByText('No jobs to link')).toBeOnTheScreen();
+});
+
+test("a receipt on the project is linked to a job's material from the breakdown", async () => {
+  await pressByText('Add expense');
+  await fillFields({ Amount: '900', Supplier: 'Reece' });
+  await pressByText('Save expense');
+  await screen.findByText('Expenses $818.18');
+
+  await pressByText('Profit', 'Sink and tapware');
+  await screen.findByText('Which receipt paid for it?');
+  await pressByText('Reece');
+
+  expect(await screen.findByText('Counted in the Reece receipt')).toBeOnTheScreen();
+});

@@ -10,24 +10,18 @@ import { createStyles } from '../../ui/theme.ts';
 import { FigureRow } from './figure-row.tsx';
 import { openFigure } from './report-links.ts';
 import type { Report } from './report-queries.ts';
-import { Footnote, MessageCard } from './report-text.tsx';
+import { Footnote } from './report-text.tsx';
 import { basisLabels, basLabels, figureLabels } from './report-wording.ts';
 
 const BAS_FIGURES = ['sales', 'gstOnSales', 'gstOnPurchases'] as const;
 
-export function BasSection({ report }: { report: Report }): ReactElement {
+export function BasSection({ report }: { report: Report }): ReactElement | null {
   const styles = useStyles();
   const { gstRegistered } = useBusiness();
   const { figures, period, basis } = report;
 
   // A business that has since deregistered still reports the GST that it charged and paid.
-  if (!gstRegistered && figures.gstOnSales === 0 && figures.gstOnPurchases === 0) {
-    return (
-      <Section title="BAS">
-        <MessageCard>You're not registered for GST, so there's no GST to report.</MessageCard>
-      </Section>
-    );
-  }
+  if (!gstRegistered && figures.gstOnSales === 0 && figures.gstOnPurchases === 0) return null;
 
   const dueDateText = period.unit === 'quarter' && <Footnote>Due {formatDate(getBasDueDate(period), 'full')}</Footnote>;
   return (

@@ -7,6 +7,7 @@ export interface RankedJob extends Pick<Margin, 'incomeCents' | 'costCents' | 'p
   jobId: string;
   title: string;
   clientName: string;
+  isPartInvoiced: boolean;
 }
 
 /** Returns the jobs that were invoiced in `range`, by the margin of the whole job, highest first. */
@@ -35,10 +36,11 @@ export async function listRankedJobs(
     rows.flatMap(({ jobId }) => jobId ?? []),
     business,
   );
-  const jobs = margins.map(({ job, invoiceShares, incomeCents, costCents, profitCents, marginPercent }) => ({
+  const jobs = margins.map(({ job, invoiceShares, incomeCents, costCents, profitCents, marginPercent, forecast }) => ({
     jobId: job.id,
     title: getDisplayTitle(job),
     clientName: invoiceShares.at(-1)?.invoice.buyer?.name ?? '',
+    isPartInvoiced: forecast !== null,
     incomeCents,
     costCents,
     profitCents,

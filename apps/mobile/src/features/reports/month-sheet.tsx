@@ -26,7 +26,7 @@ function MonthList({ months, onSelect }: MonthListProps): ReactElement {
         <Row
           key={month}
           title={formatDate(`${month}-01`, 'monthAndYear')}
-          subtitle={`${formatMoney(income)} in · ${formatMoney(expenses)} out`}
+          subtitle={`${formatMoney(income)}\u00A0in · ${formatMoney(expenses)}\u00A0out`}
           lineCount={2}
           trailing={<Amount amountCents={income - expenses} />}
           onPress={() => closeSheet(() => onSelect(getReportPeriod('month', `${month}-01`)))}

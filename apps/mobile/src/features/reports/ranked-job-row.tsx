@@ -15,11 +15,11 @@ export function RankedJobRow({ job }: { job: RankedJob }): ReactElement {
     <Touchable onPress={() => router.push(`/jobs/${job.jobId}/margin`)} style={styles.row}>
       <View style={styles.line}>
         <View style={styles.texts}>
-          <Text variant="bodyStrong" numberOfLines={1}>
+          <Text variant="bodyStrong" numberOfLines={2}>
             {job.title}
           </Text>
-          <Text variant="secondary" color="textSecondary" numberOfLines={1}>
-            {joinDetails(job.clientName, job.costCents === 0 && 'No costs')}
+          <Text variant="secondary" color="textSecondary" numberOfLines={2}>
+            {joinDetails(job.clientName, job.isPartInvoiced && 'Part invoiced', job.costCents === 0 && 'No costs')}
           </Text>
         </View>
         <View style={styles.figures}>

@@ -3,13 +3,13 @@ import { router } from 'expo-router';
 import { createTestDevice, pressByText, pressByLabel, renderDemoApp } from '../../../test/render-app.tsx';
 import type { FileDownload } from '../../services/file-transfer.ts';
 
-/** Opens Export on a phone whose download is halfway, and finishes when `finish` is called. */
+/** Opens Export on a phone whose download is halfway, and finishes when `finishDownload` is called. */
 async function startExport() {
   const device = createTestDevice();
   device.services.fileSharer.share = jest.fn(() => Promise.resolve());
-  const started = new Promise<{ download: FileDownload; finish: (uri: string) => void }>((resolveStarted) => {
+  const started = new Promise<{ download: FileDownload; finishDownload: (uri: string) => void }>((resolveStarted) => {
     device.services.fileDownloader.download = (download) =>
-      new Promise((finish) => resolveStarted({ download, finish }));
+      new Promise((finishDownload) => resolveStarted({ download, finishDownload }));
   });
   await renderDemoApp(device);
   await pressByLabel('Settings');
@@ -26,6 +26,16 @@ test('a figure opens the records behind it', async () => {
   expect(await screen.findAllByText(/INV-\d+ · Payment$/)).not.toEqual([]);
 });
 
+test("a month in the chart's sheet becomes the report's period", async () => {
+  await renderDemoApp();
+  await pressByText('Money', 'Reports');
+
+  await pressByLabel('Income and expenses by month');
+  await pressByText('December 2026');
+
+  expect(await screen.findByRole('heading', { name: 'December 2026' })).toBeOnTheScreen();
+});
+
 test('a link to overdue invoices leaves Reports', async () => {
   await renderDemoApp();
   await pressByText('Money', 'Reports');
@@ -37,9 +47,9 @@ test('a link to overdue invoices leaves Reports', async () => {
 });
 
 test('a finished export opens the share sheet', async () => {
-  const { device, finish } = await startExport();
+  const { device, finishDownload } = await startExport();
 
-  await act(() => finish('file:///export.zip'));
+  await act(() => finishDownload('file:///export.zip'));
 
   await waitFor(() => expect(device.services.fileSharer.share).toHaveBeenCalledWith('file:///export.zip', 'zip'));
 });

@@ -11,6 +11,7 @@ import { Card } from '../../ui/lists/card.tsx';
 import { Row } from '../../ui/lists/row.tsx';
 import { Section } from '../../ui/lists/section.tsx';
 import { QueryView } from '../../ui/states/query-view.tsx';
+import { useShareExpensesCsv } from '../exports/use-share-expenses-csv.ts';
 import { useSyncRefreshControl } from '../sync-status/sync-refresh-control.tsx';
 import { BasSection } from './bas-section.tsx';
 import { CategorySection } from './category-section.tsx';
@@ -21,7 +22,6 @@ import { ProfitCard } from './profit-card.tsx';
 import { openAccountantExport } from './report-links.ts';
 import { getReport } from './report-queries.ts';
 import { useFocusedQuery } from './use-focused-query.ts';
-import { useShareExpensesCsv } from './use-share-expenses-csv.ts';
 
 const basisOptions: Option<GstBasis>[] = [
   { value: 'cash', label: 'When paid (cash)' },

@@ -15,7 +15,7 @@ export async function listAccountantContents(
 ): Promise<ArchiveContents> {
   const context = await loadViewContext(dependencies, businessId);
   return {
-    csvs: listAccountantCsvs(dependencies.database, context.business, range),
+    csvs: await listAccountantCsvs(dependencies.database, context.business, range),
     files: [
       ...(await listDocumentFiles(dependencies, context, { table: 'invoices', range })),
       ...(await listDocumentFiles(dependencies, context, { table: 'adjustmentNotes', range })),

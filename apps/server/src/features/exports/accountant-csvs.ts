@@ -5,6 +5,7 @@ import {
   listAdjustmentNoteColumns,
   listInvoiceColumns,
   listPaymentColumns,
+  selectColumns,
   type Business,
   type DateRange,
   type Expense,
@@ -17,8 +18,13 @@ import type { Database } from '../../database/database-schema.ts';
 import type { CsvSource } from './archive-contents.ts';
 import { generateCsv, generateRowPages, listRowsIn } from './row-pages.ts';
 
-export function listAccountantCsvs(database: Database, business: Business, range: DateRange): CsvSource[] {
+export async function listAccountantCsvs(
+  database: Database,
+  business: Business,
+  range: DateRange,
+): Promise<CsvSource[]> {
   const businessId = business.id;
+  const hasGst = business.gstRegistered || (await hasGstRecords(database, businessId));
   const { startAt, endAt } = getInstantRange(range, business.timezone);
   const isIssuedInRange = sql<boolean>`issue_date between ${range.firstDate} and ${range.lastDate}`;
   const isReceivedInRange = sql<boolean>`received_at >= ${startAt} and received_at < ${endAt}`;
@@ -31,7 +37,7 @@ export function listAccountantCsvs(database: Database, business: Business, range
       path: 'Invoices.csv',
       generateText: () =>
         generateCsv(
-          listInvoiceColumns(business, range),
+          selectColumns(listInvoiceColumns(business, range), { hasGst }),
           generateRowPages(database, {
             businessId,
             table: 'invoices',
@@ -46,7 +52,7 @@ export function listAccountantCsvs(database: Database, business: Business, range
       path: 'Payments.csv',
       generateText: () =>
         generateCsv(
-          listPaymentColumns(business),
+          selectColumns(listPaymentColumns(business), { hasGst }),
           generateRowPages(database, {
             businessId,
             table: 'payments',
@@ -60,7 +66,7 @@ export function listAccountantCsvs(database: Database, business: Business, range
       path: 'Adjustment notes.csv',
       generateText: () =>
         generateCsv(
-          listAdjustmentNoteColumns(business),
+          selectColumns(listAdjustmentNoteColumns(business), { hasGst }),
           generateRowPages(database, {
             businessId,
             table: 'adjustmentNotes',
@@ -74,7 +80,7 @@ export function listAccountantCsvs(database: Database, business: Business, range
       path: 'Expenses.csv',
       generateText: () =>
         generateCsv(
-          expenseCsvColumns,
+          selectColumns(expenseCsvColumns, { hasGst }),
           generateRowPages(database, {
             businessId,
             table: 'expenses',
@@ -85,6 +91,16 @@ export function listAccountantCsvs(database: Database, business: Business, range
         ),
     },
   ];
+}
+
+/** Returns whether the business has an invoice or an expense from a time when it was registered for GST. */
+async function hasGstRecords(database: Database, businessId: string): Promise<boolean> {
+  const { rows } = await sql`
+    select from invoices where business_id = ${businessId} and seller ->> 'gstRegistered' = 'true'
+    union all select from expenses where business_id = ${businessId} and gst_cents <> 0
+    limit 1
+  `.execute(database);
+  return rows.length > 0;
 }
 
 async function attachHistories<Row extends { invoiceId: string }>(
@@ -111,12 +127,12 @@ async function loadHistories(database: Database, businessId: string, invoices: I
 
 async function attachWorkNames(database: Database, businessId: string, expenses: Expense[]): Promise<ExpenseCsvRow[]> {
   const jobIds = expenses.map(({ jobId }) => jobId);
-  const projectIds = expenses.map(({ projectId }) => projectId);
   const jobs = await listRowsIn(database, { businessId, table: 'jobs' }, 'id', jobIds);
+  const projectIds = [...expenses, ...jobs].map(({ projectId }) => projectId);
   const projects = await listRowsIn(database, { businessId, table: 'projects' }, 'id', projectIds);
-  return expenses.map((expense) => ({
-    expense,
-    jobTitle: jobs.find(({ id }) => id === expense.jobId)?.title ?? null,
-    projectName: projects.find(({ id }) => id === expense.projectId)?.name ?? null,
-  }));
+  return expenses.map((expense) => {
+    const job = jobs.find(({ id }) => id === expense.jobId);
+    const project = projects.find(({ id }) => id === (expense.projectId ?? job?.projectId));
+    return { expense, jobTitle: job?.title ?? null, projectName: project?.name ?? null };
+  });
 }

@@ -7,7 +7,9 @@ import {
   insertDraftInvoice,
   insertExpense,
   insertIssuedInvoice,
+  insertJobWithItems,
   insertPaymentFor,
+  insertProject,
   insertSentQuote,
 } from '@trade-service/domain/testing';
 import { range } from 'es-toolkit';
@@ -29,6 +31,10 @@ async function uploadImage(owner: TestOwner): Promise<string> {
   const fileId = randomUUID();
   await owner.request('PUT', `/api/files/${fileId}`, await buildImage().jpeg().toBuffer());
   return fileId;
+}
+
+function deregisterFromGst(owner: TestOwner): Promise<void> {
+  return owner.write(({ store }) => store.update('businesses', owner.businessId, { gstRegistered: false }));
 }
 
 describe("the accountant's archive", () => {
@@ -67,7 +73,7 @@ describe("the accountant's archive", () => {
     await owner.write(async (context) => insertPaymentFor(context, await insertIssuedInvoice(context), 5500));
 
     expect((await downloadArchive(owner, JANUARY)).readCsv('Payments.csv')).toMatchObject([
-      { Date: '2027-01-12', Invoice: 'INV-0001', Amount: '55', 'GST on the cash basis': '5' },
+      { Date: '2027-01-12', Invoice: 'INV-0001', Method: 'Cash', Amount: '55', 'GST on the cash basis': '5' },
     ]);
   });
 
@@ -151,6 +157,39 @@ describe("the accountant's archive", () => {
     expect(archive.readFile(`Receipts/${name}.jpg`)).toEqual(
       Buffer.from(await (await owner.request('GET', `/api/files/${receiptFileId}`)).bytes()),
     );
+  });
+
+  test("an expense on a job names the job's project", async ({ owner }) => {
+    await owner.write(async (context) => {
+      const clientId = await insertClient(context);
+      const projectId = await insertProject(context, clientId, 'Backyard');
+      await insertExpense(context, { jobId: (await insertJobWithItems(context, [], { clientId, projectId })).id });
+    });
+
+    expect((await downloadArchive(owner, JANUARY)).readCsv('Expenses.csv')).toMatchObject([{ Project: 'Backyard' }]);
+  });
+
+  test('no CSV mentions GST if the business has never had any', async ({ owner }) => {
+    await deregisterFromGst(owner);
+    await owner.write(async (context) => {
+      await insertIssuedInvoice(context);
+      await insertExpense(context, {});
+    });
+
+    const archive = await downloadArchive(owner, JANUARY);
+
+    const csvs = archive.paths.filter((path) => path.endsWith('.csv')).map((path) => archive.readFile(path).toString());
+    expect(csvs.map((csv) => csv.includes('GST'))).toEqual([false, false, false, false]);
+  });
+
+  test.for([
+    ['an invoice', insertIssuedInvoice],
+    ['an expense', insertExpense],
+  ] as const)('%s from before deregistering keeps the GST columns', async ([, insertRecord], { owner }) => {
+    await owner.write(async (context) => void (await insertRecord(context, {})));
+    await deregisterFromGst(owner);
+
+    expect((await downloadArchive(owner, JANUARY)).readFile('Invoices.csv').toString()).toContain(',GST,');
   });
 
   test('a receipt that has not been uploaded is replaced by a notice', async ({ owner }) => {

@@ -11,12 +11,12 @@ export function streamArchive(contents: ArchiveContents): Readable {
   const zip = new ZipFile();
   const output = new PassThrough();
   const controller = new AbortController();
-  const fail = (error: Error): void => void output.destroy(error);
-  zip.on('error', fail);
+  const destroyOutput = (error: Error): void => void output.destroy(error);
+  zip.on('error', destroyOutput);
   zip.outputStream.pipe(output);
   output.once('close', () => controller.abort());
 
-  addEntries(zip, contents, controller.signal).catch(fail);
+  addEntries(zip, contents, controller.signal).catch(destroyOutput);
   return output;
 }
 

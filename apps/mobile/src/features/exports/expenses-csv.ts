@@ -1,5 +1,12 @@
-import { expenseCsvColumns, formatCsv, type ExpenseCategory, type ExpenseCsvRow } from '@trade-service/domain';
+import {
+  expenseCsvColumns,
+  formatCsv,
+  selectColumns,
+  type ExpenseCategory,
+  type ExpenseCsvRow,
+} from '@trade-service/domain';
 import { sql } from 'kysely';
+import { findBusiness } from '../../database/find-business.ts';
 import { parseJsonText } from '../../database/json-text.ts';
 import type { LocalReader } from '../../database/local-schema.ts';
 
@@ -8,8 +15,6 @@ export interface ExpenseCsvFilter {
   firstDate?: string;
   lastDate?: string;
   category?: ExpenseCategory;
-  jobId?: string;
-  projectId?: string;
 }
 
 /** Returns the CSV of the matching expenses, oldest first, or null if none match. */
@@ -17,7 +22,9 @@ export async function buildExpensesCsv(reader: LocalReader, filter: ExpenseCsvFi
   let query = reader
     .selectFrom('expenses')
     .leftJoin('jobs', 'jobs.id', 'expenses.jobId')
-    .leftJoin('projects', 'projects.id', 'expenses.projectId')
+    .leftJoin('projects', (join) =>
+      join.on('projects.id', '=', sql<string>`coalesce(expenses.projectId, jobs.projectId)`),
+    )
     .select([
       'expenses.data',
       sql<string | null>`jobs.data ->> 'title'`.as('jobTitle'),
@@ -28,12 +35,13 @@ export async function buildExpensesCsv(reader: LocalReader, filter: ExpenseCsvFi
   if (filter.firstDate) query = query.where('expenses.date', '>=', filter.firstDate);
   if (filter.lastDate) query = query.where('expenses.date', '<=', filter.lastDate);
   if (filter.category) query = query.where('expenses.category', '=', filter.category);
-  if (filter.jobId) query = query.where('expenses.jobId', '=', filter.jobId);
-  if (filter.projectId) query = query.where('expenses.projectId', '=', filter.projectId);
 
   const rows = (await query.execute()).map(({ data, ...names }): ExpenseCsvRow => ({
     ...names,
     expense: parseJsonText(data),
   }));
-  return rows.length === 0 ? null : formatCsv(expenseCsvColumns, rows);
+  if (rows.length === 0) return null;
+  const business = await findBusiness(reader);
+  const hasGst = business?.gstRegistered === true || rows.some(({ expense }) => expense.gstCents !== 0);
+  return formatCsv(selectColumns(expenseCsvColumns, { hasGst }), rows);
 }

@@ -4,13 +4,13 @@ import { useAccount, useBusiness } from '../../sync/account-context.ts';
 import { useAction, type AsyncAction } from '../../ui/use-action.ts';
 import { buildExpensesCsv, type ExpenseCsvFilter } from './expenses-csv.ts';
 
-/** Returns the action that shares expenses as a CSV, by default all of them. It works offline. */
-export function useShareExpensesCsv(): AsyncAction<[filter?: ExpenseCsvFilter]> {
+/** Returns the action that shares expenses as a CSV. It works offline. */
+export function useShareExpensesCsv(): AsyncAction<[filter: ExpenseCsvFilter]> {
   const { feedback, fileSharer } = useServices();
   const { database, fileStorage, userId } = useAccount();
   const { name } = useBusiness();
 
-  return useAction(async (filter: ExpenseCsvFilter = {}) => {
+  return useAction(async (filter: ExpenseCsvFilter) => {
     const csv = await buildExpensesCsv(database.reader, filter);
     if (csv === null) return feedback.showToast('There are no expenses to export.', 'error');
 
