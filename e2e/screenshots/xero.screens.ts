@@ -1,25 +1,11 @@
-import { writeBusiness } from '../../apps/server/src/sync/write-business.ts';
 import { expect, test } from '../support/fixtures.ts';
-import type { PhoneDriver } from '../support/phone-driver.ts';
+import { writeRecords } from '../support/write-records.ts';
 import { connectXero, resetXero, submitConsent, syncNow, tapSyncNow } from '../support/xero-steps.ts';
 import { capturePage, captureScreen } from './capture.ts';
 import { updateBusiness } from '@trade-service/domain';
 import { buildItem, insertExpense, insertIssuedInvoice, insertPaymentFor } from '@trade-service/domain/testing';
 
 const LONG_NAME = 'The Owners Corporation of Strata Plan 104729, Harbourside Residences at Pyrmont';
-
-async function writeRecords<Result>(
-  { server: { dependencies }, accountName }: PhoneDriver,
-  write: Parameters<typeof writeBusiness<Result>>[2],
-): Promise<Result> {
-  const { id } = await dependencies.database
-    .selectFrom('businesses')
-    .innerJoin('users', 'users.id', 'businesses.ownerUid')
-    .select('businesses.id')
-    .where('subject', '=', accountName)
-    .executeTakeFirstOrThrow();
-  return writeBusiness(dependencies, id, write);
-}
 
 test('connecting Xero', async ({ phone, page, server }) => {
   resetXero(phone);

@@ -1,18 +1,12 @@
 import { expect } from '@playwright/test';
-import { writeBusiness } from '../../apps/server/src/sync/write-business.ts';
 import type { PhoneDriver } from './phone-driver.ts';
+import { writeRecords } from './write-records.ts';
 import { addMinutes } from '@trade-service/domain';
 
 /** Puts the owner on a trial that ends in `minuteCount` minutes. The server's clock is shared, so it cannot move. */
-export async function setTrialEnd({ server, accountName }: PhoneDriver, minuteCount: number): Promise<void> {
-  const { businessId } = await server.dependencies.database
-    .selectFrom('businesses')
-    .innerJoin('users', 'users.id', 'businesses.ownerUid')
-    .select('businessId')
-    .where('subject', '=', accountName)
-    .executeTakeFirstOrThrow();
-  await writeBusiness(server.dependencies, businessId, ({ store, createdAt }) =>
-    store.update('businesses', businessId, {
+export async function setTrialEnd(phone: PhoneDriver, minuteCount: number): Promise<void> {
+  await writeRecords(phone, ({ store, business, createdAt }) =>
+    store.update('businesses', business.id, {
       subscriptionState: 'trial',
       trialEndsAt: addMinutes(createdAt, minuteCount),
     }),

@@ -24,6 +24,7 @@ import { JobQuickActions } from '../job-records/job-quick-actions.tsx';
 import { JobItemsSection } from '../margins/job-items-section.tsx';
 import { JobMarginSummary } from '../margins/job-margin-card.tsx';
 import { JobProjectRow } from '../projects/job-project-row.tsx';
+import { StartProjectRow } from '../projects/start-project-row.tsx';
 import { UnsyncedNotice } from '../sync-status/unsynced-notice.tsx';
 import { JobButtons } from './job-buttons.tsx';
 import { JobMenu } from './job-menu.tsx';
@@ -72,6 +73,7 @@ function JobDetailView(detail: JobDetail): ReactElement {
         <Card>
           <ClientRow summary={{ client, location }} onPress={() => router.push(`/clients/${client.id}`)} />
           {job.projectId !== null && <JobProjectRow projectId={job.projectId} />}
+          {job.projectId === null && job.scheduleType === 'multiday' && <StartProjectRow job={job} />}
           {quote && (
             <Row
               leading={<IconTile icon={FileText} />}

@@ -9,7 +9,8 @@ interface RecordCreators {
   /** With `scan`, the camera opens at once. */
   openNewExpense: (prefill?: { jobId?: string; projectId?: string; scan?: 'true' }) => void;
   openNewQuote: (prefill?: { clientId: string } | { sourceQuoteId: string } | { leadId: string }) => void;
-  openNewProject: (prefill?: { clientId: string }) => void;
+  /** With `jobId`, that job joins the project. */
+  openNewProject: (prefill?: { clientId: string; jobId?: string; name?: string }) => void;
   openNewJob: (prefill?: { clientId: string; projectId?: string } | { date: string; time?: string }) => void;
   openNewInvoice: (
     prefill?:
