@@ -118,6 +118,24 @@ test('a deposit, paid by card and then adjusted', async ({ phone, page, server }
   await saveLatestPdf(phone, 'final-invoice');
 });
 
+test('a final invoice whose deposit is unpaid', async ({ phone, page, server }) => {
+  await phone.signInToDemo();
+  await phone.openTab('Work');
+  await phone.chooseOption('Jobs');
+  await phone.tapButtons('Hot water replacement', 'More');
+  await phone.pickSheetRow('Deposit or progress invoice');
+  await phone.tapButtons('Create invoice');
+  await phone.sendDocument('Email');
+  await expect(phone.getButton('Record payment')).toBeVisible();
+  await phone.tapButtons('Back', 'More');
+  await phone.pickSheetRow('Create invoice');
+  await phone.sendDocument('Email');
+  await expect(phone.getText('Also owing for this job')).toBeVisible();
+  await captureScreen(page, 'final-invoice-unpaid-deposit');
+  await expect.poll(() => server.inbox.messages.length).toBe(2);
+  await capturePage(await phone.openLatestLink(), 'final-invoice-unpaid-deposit');
+});
+
 test('a reminder that bounces', async ({ phone, page, server }) => {
   await phone.signInToDemo();
   await phone.tapButtons('2 invoices overdue', 'Mia Chen');

@@ -10,7 +10,14 @@ import { calculatePercentage, calculateTotals, findTotalsError } from '../money/
 import { gstCodeSchema, taxModeSchema } from '../money/line-item.ts';
 import { runMutation } from '../mutations/phone-mutations.ts';
 import { buildItem } from '../testing/builders.ts';
-import { createTestContext, insertAdjustmentNote, insertJob, type TestContext } from '../testing/test-context.ts';
+import {
+  createTestContext,
+  insertAdjustmentNote,
+  insertJob,
+  insertPaymentFor,
+  type TestContext,
+} from '../testing/test-context.ts';
+import { listUnpaidDeductedInvoices } from './deductions.ts';
 import { getInvoicePricing, type Invoice } from './invoice.ts';
 import { issueInvoice } from './issue-invoice.ts';
 import { getReplacementInvoiceId, reissueInvoice } from './reissue-invoice.ts';
@@ -110,6 +117,16 @@ test('a final draft deducts a deposit that is issued after it was created', asyn
   expect((await issueDraft(context, finalId)).deductions).toEqual([
     { invoiceId: deposit.id, description: 'Less deposit INV-0001', gstCode: 'GST', subtotalCents: 2000, gstCents: 200 },
   ]);
+});
+
+test('listUnpaidDeductedInvoices leaves out a deposit that is paid', async () => {
+  const context = await createTestContext();
+  const job = await insertJob(context, null);
+  await insertPaymentFor(context, await issueDraft(context, await createDeposit(context, job, 2200)), 2200);
+  const unpaidDeposit = await issueDraft(context, await createDeposit(context, job, 3300));
+  const finalInvoice = await issueDraft(context, await createFinal(context, job));
+
+  expect(await listUnpaidDeductedInvoices(context.store, finalInvoice)).toEqual([unpaidDeposit]);
 });
 
 test('a void deposit is not deducted', async () => {

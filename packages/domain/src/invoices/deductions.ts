@@ -4,7 +4,7 @@ import type { Deduction } from '../money/line-item.ts';
 import type { MutationContext } from '../mutations/mutation-context.ts';
 import type { StoreReader } from '../store/store.ts';
 import { getAdjustedPortions } from './adjustment-note.ts';
-import { isInForce, type Invoice } from './invoice.ts';
+import { getBalanceCents, isInForce, type Invoice } from './invoice.ts';
 
 export const stageLabels = { deposit: 'Deposit', progress: 'Progress payment' };
 
@@ -36,6 +36,17 @@ export async function refreshDraftDeductions(context: MutationContext, jobId: st
       await context.store.update('invoices', invoice.id, { deductions });
     }
   }
+}
+
+/** Returns the invoices that `invoice` deducts and that have a balance, which its own total does not include. */
+export async function listUnpaidDeductedInvoices(store: StoreReader, invoice: Invoice): Promise<Invoice[]> {
+  const invoiceIds = new Set(invoice.deductions.map(({ invoiceId }) => invoiceId));
+  const unpaidInvoices: Invoice[] = [];
+  for (const invoiceId of invoiceIds) {
+    const deductedInvoice = await store.find('invoices', invoiceId);
+    if (deductedInvoice && getBalanceCents(deductedInvoice) > 0) unpaidInvoices.push(deductedInvoice);
+  }
+  return unpaidInvoices;
 }
 
 export function isDeducted({ id }: Invoice, jobInvoices: Invoice[]): boolean {

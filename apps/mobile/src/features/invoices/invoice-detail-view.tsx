@@ -18,6 +18,7 @@ import { Button } from '../../ui/buttons/button.tsx';
 import { BackHeader, RecordHeading } from '../../ui/layout/headers.tsx';
 import { Screen, ScrollBody } from '../../ui/layout/screen.tsx';
 import { Card } from '../../ui/lists/card.tsx';
+import { Section } from '../../ui/lists/section.tsx';
 import { Notice } from '../../ui/notice.tsx';
 import { ClientRow } from '../clients/client-row.tsx';
 import { findUndeliveredBadge, FailedDeliveryNotice } from '../documents/delivery-status.tsx';
@@ -32,12 +33,12 @@ import { BalanceCard } from './balance-card.tsx';
 import { InvoiceActions } from './invoice-actions.tsx';
 import { InvoiceMenu } from './invoice-menu.tsx';
 import type { InvoiceDetail } from './invoice-queries.ts';
-import { invoiceBadges } from './invoice-row.tsx';
+import { invoiceBadges, InvoiceRow } from './invoice-row.tsx';
 import { PaymentSection } from './payment-section.tsx';
 import { RefundButton } from './refund-button.tsx';
 
 export function InvoiceDetailView(detail: InvoiceDetail): ReactElement {
-  const { invoice, client, location, payments, adjustmentNotes, deliveries } = detail;
+  const { invoice, client, location, payments, adjustmentNotes, deliveries, unpaidDeductedInvoices } = detail;
   const business = useBusiness();
   const pricing = getInvoicePricing(invoice, business);
   const overpaidCents = getOverpaidCents(invoice);
@@ -86,6 +87,15 @@ export function InvoiceDetailView(detail: InvoiceDetail): ReactElement {
         <Card>
           <ClientRow summary={{ client, location }} onPress={() => router.push(`/clients/${client.id}`)} />
         </Card>
+        {status !== 'void' && unpaidDeductedInvoices.length > 0 && (
+          <Section title="Also owing for this job">
+            <Card>
+              {unpaidDeductedInvoices.map((unpaidInvoice) => (
+                <InvoiceRow key={unpaidInvoice.id} invoice={unpaidInvoice} />
+              ))}
+            </Card>
+          </Section>
+        )}
         <PaymentSection payments={payments} />
         <AdjustmentSection notes={adjustmentNotes} />
         <ItemsSection pricing={pricing} />

@@ -3,6 +3,7 @@ import {
   documentContentSchema,
   getUnbilledPortions,
   listPendingDeductions,
+  listUnpaidDeductedInvoices,
   selectVisitsToBill,
   sumPortions,
   type AdjustmentNote,
@@ -80,6 +81,7 @@ export interface InvoiceDetail extends Parties {
   payments: Payment[];
   adjustmentNotes: AdjustmentNote[];
   deliveries: Delivery[];
+  unpaidDeductedInvoices: Invoice[];
 }
 
 export async function findInvoiceDetail(
@@ -102,6 +104,7 @@ export async function findInvoiceDetail(
     payments: payments.map(({ data }) => parseJsonText(data)),
     adjustmentNotes: sortBy(await listRows(reader, 'adjustmentNotes', 'invoiceId', invoiceId), ['createdAt']),
     deliveries: await listDeliveries(reader, invoiceId),
+    unpaidDeductedInvoices: await listUnpaidDeductedInvoices(createSqliteReader(reader), invoice),
   };
 }
 

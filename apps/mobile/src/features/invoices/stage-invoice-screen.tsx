@@ -21,6 +21,7 @@ import { FormScreen } from '../../ui/forms/form-screen.tsx';
 import { Card, CardBody } from '../../ui/lists/card.tsx';
 import { Row } from '../../ui/lists/row.tsx';
 import { RecordView } from '../../ui/states/query-view.tsx';
+import { Text } from '../../ui/text.tsx';
 import { AmountLines } from '../documents/totals.tsx';
 import { findJobBilling, type JobBilling } from './invoice-queries.ts';
 
@@ -76,7 +77,7 @@ function StageInvoiceForm({ job, client, unbilledCents }: JobBilling): ReactElem
 
   return (
     <FormScreen
-      title="Part invoice"
+      title="Deposit or progress"
       submitLabel="Create invoice"
       form={form}
       onSubmit={(values) =>
@@ -108,12 +109,12 @@ function StageInvoiceForm({ job, client, unbilledCents }: JobBilling): ReactElem
       <Card>
         <CardBody>
           <AmountLines
-            rows={[
-              ...(billedCents > 0 ? [{ label: 'Already invoiced', amountCents: billedCents }] : []),
-              { label: 'Left for the final invoice', amountCents: Math.max(0, unbilledCents - amountCents) },
-            ]}
+            rows={billedCents > 0 ? [{ label: 'Already invoiced', amountCents: billedCents }] : []}
             total={{ label: 'This invoice', amountCents }}
           />
+          <Text variant="secondary" color="textSecondary">
+            That leaves {formatMoney(Math.max(0, unbilledCents - amountCents))} for the final invoice.
+          </Text>
         </CardBody>
       </Card>
     </FormScreen>

@@ -6,6 +6,7 @@ import {
   getQuoteJobId,
   getQuotePricing,
   hashContent,
+  isJobOpen,
   joinDetails,
   type Quote,
 } from '@trade-service/domain';
@@ -14,6 +15,7 @@ import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Check from 'lucide-react-native/icons/check';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Copy from 'lucide-react-native/icons/copy';
+import Percent from 'lucide-react-native/icons/percent';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { ReactElement } from 'react';
 import { useServices } from '../../services/services-context.ts';
@@ -67,6 +69,13 @@ export function QuoteDetailView({ quote, job, client, location, deliveries }: Qu
             icon: ReceiptText,
             onPress: createInvoice.run,
           },
+          job !== null &&
+            isJobOpen(job) &&
+            job.scheduleType !== 'recurring' && {
+              label: 'Deposit or progress invoice',
+              icon: Percent,
+              onPress: () => router.push(`/jobs/${job.id}/deposit`),
+            },
           quote.status === 'sent' && {
             label: 'Mark declined',
             subtitle: 'The client has said no. Sending it again reopens it.',

@@ -4,7 +4,6 @@ import {
   formatPhone,
   getInitials,
   joinDetails,
-  NO_GST_NOTICE,
   type AmountRow,
   type Seller,
 } from '@trade-service/domain';
@@ -12,7 +11,7 @@ import type { Tone } from '@trade-service/theme';
 import { html } from 'ghtml';
 import { icons } from '../../pages/icons.ts';
 import { renderPage } from '../../pages/render-page.ts';
-import { getDocumentName, type DocumentView, type LineView } from './document-view.ts';
+import { getDocumentName, getNoGstNotice, type DocumentView, type LineView } from './document-view.ts';
 import { formatRegistration } from './seller-details.ts';
 
 export interface DocumentPageOptions {
@@ -82,7 +81,7 @@ function renderItems(view: DocumentView): string {
         !${renderAmountRow({ label: 'Total (AUD)', amountCents: view.totalCents }, 'total')}
         !${view.balanceRows.map((row) => renderAmountRow(row, ''))}
       </dl>
-      !${view.seller.gstRegistered ? '' : html`<p class="secondary-text">${NO_GST_NOTICE}</p>`}
+      !${view.seller.gstRegistered ? '' : html`<p class="secondary-text">${getNoGstNotice(view)}</p>`}
     </section>
   `;
 }

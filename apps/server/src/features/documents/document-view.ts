@@ -4,6 +4,7 @@ import {
   describeLine,
   getDeductionLines,
   getSubtotalRows,
+  NO_GST_NOTICE,
   type AmountRow,
   type Buyer,
   type GstCode,
@@ -71,6 +72,11 @@ export function buildPricingView(pricing: Pricing): PricingView {
     subtotalRows: getSubtotalRows(totals, pricing),
     totalCents: totals.totalCents,
   };
+}
+
+/** Returns the sentence below the total of a seller who is not registered for GST. */
+export function getNoGstNotice({ noun }: DocumentView): string {
+  return noun === 'quote' ? 'No GST applies.' : NO_GST_NOTICE;
 }
 
 /** Returns "Tax Invoice INV-0042", or "Draft Tax Invoice". */

@@ -1,9 +1,14 @@
-import { formatAbn, formatBsb, joinDetails, type Seller } from '@trade-service/domain';
+import { formatAbn, formatBsb, formatPhone, joinDetails, type Seller } from '@trade-service/domain';
 import type { Detail } from '../../pages/render-email.ts';
 
 /** Returns "ABN 51 824 753 556 · Lic. 123456C". Free text such as "QBCC 123456" gets no prefix. */
 export function formatRegistration({ abn, licence }: Seller): string {
   return joinDetails(`ABN ${formatAbn(abn)}`, /^\S+$/.test(licence) ? `Lic. ${licence}` : licence);
+}
+
+/** Returns "Call Harbour Plumbing on 0491 570 006", with no-break spaces in the number. */
+export function formatCallPrompt({ name, phone }: Seller): string {
+  return `Call ${name} on ${formatPhone(phone).replaceAll(' ', '\u00a0')}`;
 }
 
 export function getPaymentDetails({ bankAccount, payId }: Pick<Seller, 'bankAccount' | 'payId'>): Detail[] {

@@ -1,9 +1,10 @@
 import {
   formatDate,
   formatMoney,
-  formatPhone,
+  getBalanceCents,
   sumPortions,
   type AdjustmentNote,
+  type Invoice,
   type InvoiceDisplayStatus,
 } from '@trade-service/domain';
 import { html } from 'ghtml';
@@ -12,6 +13,7 @@ import { icons } from '../../pages/icons.ts';
 import type { Detail } from '../../pages/render-email.ts';
 import { renderDocumentPage, renderNotice, type DocumentPageOptions } from '../documents/document-page.ts';
 import type { DocumentView } from '../documents/document-view.ts';
+import { formatCallPrompt } from '../documents/seller-details.ts';
 
 export interface InvoicePageOptions {
   view: DocumentView;
@@ -20,13 +22,18 @@ export interface InvoicePageOptions {
   overpaidCents: number;
   transferDetails: Detail[];
   adjustmentNotes: AdjustmentNote[];
+  unpaidDeductedInvoices: Invoice[];
   /** After Pay by card: "paid", "cancelled" or "unavailable". */
   checkoutResult: string | undefined;
 }
 
 export function renderInvoicePage(options: InvoicePageOptions): string {
   const { view, path } = options;
-  const asideHtml = (view.requestedAction === 'pay' ? renderTransferCard(options) : '') + renderAdjustmentCard(options);
+  const asideHtml = [
+    view.requestedAction === 'pay' ? renderTransferCard(options) : '',
+    view.isVoid ? '' : renderUnpaidDeductionsCard(options),
+    renderAdjustmentCard(options),
+  ].join('');
   return renderDocumentPage({ view, path, asideHtml, ...renderStatus(options) });
 }
 
@@ -35,7 +42,7 @@ function renderStatus(options: InvoicePageOptions): Pick<DocumentPageOptions, 'b
   const dueDay = formatDate(view.deadline.date, 'day');
   const refundText =
     overpaidCents > 0 &&
-    `You paid ${formatMoney(overpaidCents)} more than was owing. Call ${view.seller.name} on ${formatPhone(view.seller.phone)} about a refund.`;
+    `You paid ${formatMoney(overpaidCents)} more than was owing. ${formatCallPrompt(view.seller)} about a refund.`;
 
   switch (status) {
     case 'paid':
@@ -86,9 +93,19 @@ function renderCheckoutNotice(checkoutResult: string | undefined): string {
 
 function renderTransferCard({ view: { seller, acceptsCard }, transferDetails }: InvoicePageOptions): string {
   if (transferDetails.length === 0) {
-    return html`<section class="card"><h2>${acceptsCard ? 'Other ways to pay' : 'How to pay'}</h2><p>Call ${seller.name} on ${formatPhone(seller.phone)} to arrange payment.</p></section>`;
+    return html`<section class="card"><h2>${acceptsCard ? 'Other ways to pay' : 'How to pay'}</h2><p>${formatCallPrompt(seller)} to arrange payment.</p></section>`;
   }
   return html`<section class="card"><h2>Pay by bank transfer</h2>!${renderCopyableDetails(transferDetails)}</section>`;
+}
+
+// It has no link to those invoices, because a token opens one invoice only.
+function renderUnpaidDeductionsCard({ unpaidDeductedInvoices }: InvoicePageOptions): string {
+  if (unpaidDeductedInvoices.length === 0) return '';
+  const rows = unpaidDeductedInvoices.map(
+    (invoice) =>
+      html`<div><dt>${invoice.number}</dt><dd class="figure">${formatMoney(getBalanceCents(invoice))}</dd></div>`,
+  );
+  return html`<section class="card"><h2>Still owing for this job</h2><p class="secondary-text">Invoiced earlier, and not part of the amount above.</p><dl>!${rows}</dl></section>`;
 }
 
 function renderAdjustmentCard({ path, adjustmentNotes }: InvoicePageOptions): string {

@@ -1,8 +1,9 @@
-import { formatDate, formatPhone, type QuoteDisplayStatus } from '@trade-service/domain';
+import { formatDate, type QuoteDisplayStatus } from '@trade-service/domain';
 import { html } from 'ghtml';
 import { icons } from '../../pages/icons.ts';
 import { renderDocumentPage, renderNotice, type DocumentPageOptions } from '../documents/document-page.ts';
 import type { DocumentView } from '../documents/document-view.ts';
+import { formatCallPrompt } from '../documents/seller-details.ts';
 
 export interface QuotePageOptions {
   view: DocumentView;
@@ -19,7 +20,7 @@ export function renderQuotePage(options: QuotePageOptions): string {
 
 function renderStatus(options: QuotePageOptions): Pick<DocumentPageOptions, 'badge' | 'actionsHtml'> {
   const { view, status, answerResult } = options;
-  const { name, phone } = view.seller;
+  const { seller } = view;
   const expiryDay = formatDate(view.deadline.date, 'day');
 
   switch (status) {
@@ -27,7 +28,7 @@ function renderStatus(options: QuotePageOptions): Pick<DocumentPageOptions, 'bad
       const heading = answerResult === 'recorded' ? 'Thanks, quote accepted' : 'Already accepted';
       return {
         badge: { label: 'Accepted', tone: 'success' },
-        actionsHtml: renderNotice('success', heading, `${name} will be in touch to book a time.`),
+        actionsHtml: renderNotice('success', heading, `${seller.name} will be in touch to book a time.`),
       };
     }
     case 'declined':
@@ -36,17 +37,13 @@ function renderStatus(options: QuotePageOptions): Pick<DocumentPageOptions, 'bad
         actionsHtml: renderNotice(
           'neutral',
           'You declined this quote',
-          `Changed your mind? Call ${name} on ${formatPhone(phone)}.`,
+          `Changed your mind? ${formatCallPrompt(seller)}.`,
         ),
       };
     case 'expired':
       return {
         badge: { label: `Expired ${expiryDay}`, tone: 'warning' },
-        actionsHtml: renderNotice(
-          'warning',
-          'This quote has expired',
-          `Call ${name} on ${formatPhone(phone)} for a new one.`,
-        ),
+        actionsHtml: renderNotice('warning', 'This quote has expired', `${formatCallPrompt(seller)} for a new one.`),
       };
     case 'draft':
     case 'sent':
