@@ -27,7 +27,8 @@ export function createPdfThread(): PdfThread {
     maxThreads: 1,
     idleTimeout: IDLE_TIMEOUT_MS,
     // V8 lets a heap hold garbage in proportion to its limits, whose defaults follow the machine's memory.
-    resourceLimits: { maxYoungGenerationSizeMb: 12, maxOldGenerationSizeMb: 512 },
+    // With a young generation of 12 MB, a long invoice takes 40% longer.
+    resourceLimits: { maxYoungGenerationSizeMb: 48, maxOldGenerationSizeMb: 512 },
   });
 
   return {

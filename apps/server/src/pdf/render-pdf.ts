@@ -14,15 +14,6 @@ pdfmake.setFonts(fontFamilies);
 pdfmake.setUrlAccessPolicy(() => false);
 pdfmake.setLocalAccessPolicy((path) => fontSources.includes(path));
 pdfmake.setTableLayouts({
-  ruled: {
-    hLineWidth: (index) => (index === 0 ? 0 : 0.5),
-    hLineColor: () => colors.border,
-    vLineWidth: () => 0,
-    paddingLeft: () => 0,
-    paddingRight: () => 0,
-    paddingTop: () => 8,
-    paddingBottom: () => 6,
-  },
   panel: {
     fillColor: () => colors.background,
     hLineWidth: () => 0,

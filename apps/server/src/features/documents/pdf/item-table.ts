@@ -1,11 +1,24 @@
 import { formatMoney, NO_GST_NOTICE, type AmountRow, type GstCode } from '@trade-service/domain';
 import { lightColors as colors } from '@trade-service/theme';
-import type { Content, TableCell } from 'pdfmake/interfaces.js';
+import type { Content, CustomTableLayout, TableCell } from 'pdfmake/interfaces.js';
 import { fitsOnOneLine, splitByFont } from '../../../pdf/fonts.ts';
 import { BODY_FONT_SIZE, CONTENT_WIDTH } from '../../../pdf/render-pdf.ts';
 import type { DocumentView, LineView } from '../document-view.ts';
 
 const TOTALS_WIDTH = 220;
+const RULE_WIDTH = 0.5;
+const ROW_PADDING_TOP = 8;
+
+/** Draws the rules below the headings and below the last row. `buildRuleCell` draws those between rows. */
+const itemLayout: CustomTableLayout = {
+  hLineWidth: (index, { table }) => (index === 1 || index === table.body.length ? RULE_WIDTH : 0),
+  hLineColor: () => colors.border,
+  vLineWidth: () => 0,
+  paddingLeft: () => 0,
+  paddingRight: () => 0,
+  paddingTop: () => ROW_PADDING_TOP,
+  paddingBottom: () => 6.5,
+};
 
 const gstColumnLabels: Record<GstCode, string> = { GST: '10%', FREE: 'Free', NONE: 'None' };
 
@@ -22,20 +35,22 @@ export function buildItemTable(view: DocumentView): Content {
   const headingStyle = { fontSize: 8.5, color: colors.textSecondary };
 
   const headingRow: TableCell[] = [
+    { text: '', ...headingStyle },
     { text: 'Description', ...headingStyle },
     ...columns.map(({ heading }): TableCell => ({ text: heading, alignment: 'right', ...headingStyle })),
   ];
-  const lineRows = view.lines.map((line): TableCell[] => [
+  const lineRows = view.lines.map((line, index): TableCell[] => [
+    index === 0 ? '' : buildRuleCell(),
     // pdfmake measures and draws each word separately, unless the text has noWrap.
     { text: splitByFont(line.description), noWrap: fitsOnOneLine(line.description, BODY_FONT_SIZE, descriptionWidth) },
     ...columns.map((column): TableCell => ({ text: column.format(line), alignment: 'right', bold: column.isBold })),
   ]);
 
   return {
-    layout: 'ruled',
+    layout: itemLayout,
     table: {
       headerRows: 1,
-      widths: [descriptionWidth, ...columns.map(({ width }) => width)],
+      widths: [0, descriptionWidth, ...columns.map(({ width }) => width)],
       body: [headingRow, ...lineRows],
     },
   };
@@ -55,6 +70,14 @@ export function buildTotals({ subtotalRows, totalCents, balanceRows, seller }: D
       ...balanceRows.map(buildAmountRow),
       seller.gstRegistered ? [] : { text: NO_GST_NOTICE, color: colors.textSecondary },
     ],
+  };
+}
+
+/** A layout's rule is drawn once for each cell, which takes a tenth of a long invoice's time. This spans the row. */
+function buildRuleCell(): TableCell {
+  const y = -ROW_PADDING_TOP;
+  return {
+    canvas: [{ type: 'line', x1: 0, y1: y, x2: CONTENT_WIDTH, y2: y, lineWidth: RULE_WIDTH, lineColor: colors.border }],
   };
 }
 
