@@ -14,7 +14,7 @@ export const FAILURE_TITLE = /^(Something went wrong|This link doesn't work|This
 const demoRecords: Record<string, [table: TableName, value: string]> = {
   clientId: ['clients', 'Priya Raman'],
   expenseId: ['expenses', 'Tradies Tool Shed'],
-  invoiceId: ['invoices', 'Annual valve service'],
+  invoiceId: ['invoices', 'INV-0140'],
   jobFormId: ['jobForms', 'Completion sign-off'],
   jobId: ['jobs', 'Hot water replacement'],
   leadId: ['leads', 'Jack Wu'],
