@@ -1,3 +1,7 @@
+import { getOneOffVisitId } from '@trade-service/domain';
+import { DemoWriter } from '../../dev/demo/demo-writer.ts';
+import { INBOX_PATH } from '../../dev/server/inbox-page.ts';
+import { findDemoJob } from '../support/calendar-records.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { capturePage, captureScreen } from './capture.ts';
 
@@ -61,16 +65,74 @@ test('a booking', async ({ phone, page }) => {
   await captureScreen(page, 'notifications');
 });
 
+test('a booking that can no longer be answered', async ({ phone, server }) => {
+  await phone.signInToDemo();
+  await phone.tapButtons('Backflow test');
+  await phone.pickSheetRow('Send confirmation');
+  await phone.pickSheetRow('Email');
+  const clientPage = await phone.openLatestLink();
+  const { businessId, jobId } = await findDemoJob(phone, 'Backflow test');
+  const demo = new DemoWriter(server.dependencies, businessId);
+  const visitId = getOneOffVisitId(jobId);
+
+  await demo.scheduleJob(jobId, { day: 2, time: '09:00', minutes: 60 });
+  await clientPage.getByRole('button', { name: 'Accept this time' }).click();
+  await expect(clientPage.getByText('The time has changed')).toBeVisible();
+  await capturePage(clientPage, 'booking-changed');
+
+  await demo.scheduleJob(jobId, { day: -1, time: '09:00', minutes: 60 });
+  for (const [state, name] of [
+    ['planned', 'booking-expired'],
+    ['started', 'booking-under-way'],
+    ['done', 'booking-complete'],
+    ['skipped', 'booking-cancelled'],
+  ] as const) {
+    await demo.write(server.dependencies.clock.now(), ({ store }) => store.update('visits', visitId, { state }));
+    await clientPage.goto(clientPage.url());
+    await capturePage(clientPage, name);
+  }
+
+  for (const [path, name] of Object.entries({ b: 'booking-unknown', t: 'tracking-unknown' })) {
+    await clientPage.goto(`${server.url}/${path}/${'A'.repeat(22)}`);
+    await capturePage(clientPage, name);
+  }
+  await clientPage.goto(`${server.url}${INBOX_PATH}`);
+  await clientPage.getByRole('link', { name: 'HTML version' }).click();
+  await capturePage(clientPage, 'booking-email');
+});
+
+test('a new job', async ({ phone, page }) => {
+  await phone.signInToDemo();
+  await phone.startRecord('Job');
+  await phone.tapButtons('Mia Chen');
+  await captureScreen(page, 'job-editor-recent');
+  await phone.tapButtons('Save job');
+  await captureScreen(page, 'job-editor-invalid');
+  await phone.chooseOption('Grease trap service');
+  await phone.tapButtons('Repeats: Every week');
+  await captureScreen(page, 'job-repeats-sheet');
+});
+
 test('a series', async ({ phone, page }) => {
   await phone.signInToDemo();
   await phone.openTab('Work');
   await phone.chooseOption('Jobs');
   await phone.tapButtons('Grease trap service');
   await captureScreen(page, 'job-recurring');
+  for (const [buttonName, name] of Object.entries({
+    'Visit options': 'visit-sheet',
+    More: 'job-menu',
+    'Add visit': 'add-visit-sheet',
+  })) {
+    await phone.tapButtons(buttonName);
+    await captureScreen(page, name);
+    await page.keyboard.press('Escape');
+  }
   await phone.tapButtons('Edit');
   await phone.getText(/^Next:/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'job-editor-recurring');
   await phone.chooseOption('Multi-day');
+  await phone.chooseOption('2 weeks');
   await captureScreen(page, 'job-editor-multi-day');
   await phone.tapButtons('Cancel');
   await phone.confirmDialog('Discard');
@@ -101,4 +163,20 @@ test('monthly billing', async ({ phone, page }) => {
   await phone.confirmDialog('Send');
   await expect(phone.getText('2 of 2 sent')).toBeVisible();
   await captureScreen(page, 'billing-sent');
+});
+
+test('monthly billing with work left out, and a failure', async ({ phone, page, server }) => {
+  await phone.signInToDemo();
+  const { businessId, clientId } = await findDemoJob(phone, 'Leaking tap');
+  const demo = new DemoWriter(server.dependencies, businessId);
+  await demo.addWeeklyJob({ clientId, title: 'Filter change', items: [] }, { day: -8, time: '15:00' });
+  await phone.openTab('Money');
+  await phone.tapButtons('Monthly billing');
+  await expect(phone.getText('Add a price for Ana Silva')).toBeVisible();
+  await captureScreen(page, 'billing-unpriced');
+  server.inbox.isDown = true;
+  await phone.tapButtons('Send 2 invoices');
+  await phone.confirmDialog('Send');
+  await expect(phone.getButton('Try 2 again')).toBeVisible();
+  await captureScreen(page, 'billing-failed');
 });

@@ -4,8 +4,8 @@ import { idSchema } from '../fields/id.ts';
 import type { MutationContext } from '../mutations/mutation-context.ts';
 import { notifyOwner } from '../notifications/notify-owner.ts';
 import { formatDayAndTime } from '../time/format-time.ts';
-import { addMinutes, countMinutesBetween } from '../time/local-time.ts';
 import { instantSchema } from '../time/time-schemas.ts';
+import { moveStart } from './move-time-range.ts';
 import { moveVisit } from './move-visits.ts';
 import type { TimeRange } from './schedule.ts';
 import { isVisitUpcoming, type Visit } from './visit.ts';
@@ -68,10 +68,7 @@ export async function acceptRequestedTime(
   if (visit.requestedTime !== requestedTime) {
     throw new DomainError('booking_changed', `requestedTime is ${requestedTime}; expected ${visit.requestedTime}`);
   }
-  const times = {
-    startAt: requestedTime,
-    endAt: addMinutes(requestedTime, countMinutesBetween(visit.startAt, visit.endAt)),
-  };
+  const times = moveStart(visit, requestedTime);
   await moveVisit(context, visit, times, { isException: true, bookingStatus: 'accepted', requestedTime: null });
 }
 

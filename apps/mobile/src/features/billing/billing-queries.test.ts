@@ -1,16 +1,17 @@
-import { completeVisit, getOccurrenceVisitId, voidInvoice } from '@trade-service/domain';
+import { completeVisit, getOccurrenceVisitId, updateJob, voidInvoice, type Job } from '@trade-service/domain';
 import { buildSeriesSchedule, insertJob } from '@trade-service/domain/testing';
 import { expect } from 'vitest';
 import { test } from '../../../../../dev/testing/server-test.ts';
 import type { TestOwner } from '../../../../../dev/testing/test-owner.ts';
 import type { TestPhone } from '../../../../../dev/testing/test-phone.ts';
-import { listPlannedInvoices, type PlannedInvoice } from './billing-queries.ts';
-import { sendPlannedInvoice, type BillingResult } from './send-planned-invoice.ts';
+import { findOmittedWork, listPlannedInvoices, type PlannedInvoice } from './billing-queries.ts';
+import { sendPlannedInvoice, type BillingAttempt, type BillingResult } from './send-planned-invoice.ts';
 
 /** A weekly job of $110.00 a visit, with its visits of 12 and 19 January done. */
-async function insertServicedJob(owner: TestOwner): Promise<void> {
+async function insertServicedJob(owner: TestOwner, changes: Partial<Job> = {}): Promise<void> {
   await owner.write(async (context) => {
     const job = await insertJob(context, buildSeriesSchedule('FREQ=WEEKLY;COUNT=3'));
+    await updateJob(context, { jobId: job.id, changes, baseItemsHash: null });
     for (const date of ['2027-01-12', '2027-01-19'])
       await completeVisit(context, { visit: await context.store.get('visits', getOccurrenceVisitId(job.id, date)) });
   });
@@ -25,7 +26,7 @@ async function planInvoices(phone: TestPhone, lastDate: string | null = null): P
   });
 }
 
-function sendAll(phone: TestPhone, invoices: PlannedInvoice[]): Promise<BillingResult[]> {
+function sendAll(phone: TestPhone, invoices: BillingAttempt[]): Promise<BillingResult[]> {
   phone.account.sync.setConditions({ isOnline: true });
   return Promise.all(invoices.map((invoice) => sendPlannedInvoice(phone.account, invoice, true)));
 }
@@ -64,4 +65,57 @@ test('voiding the invoice makes its visits billable again', async ({ owner, phon
 
   expect(plannedAfterSending).toEqual([]);
   expect(await planInvoices(otherPhone)).toMatchObject([{ totalCents: 22_000 }]);
+});
+
+/** Sends `invoices` again, as the attempts that follow `results`. */
+async function retryAll(phone: TestPhone, invoices: PlannedInvoice[], results: BillingResult[]) {
+  await phone.sync();
+  return sendAll(
+    phone,
+    invoices.map((invoice, index) => ({ ...invoice, invoiceId: results[index]?.invoiceId })),
+  );
+}
+
+test('a retry after a failed delivery sends the same invoice', async ({ server, owner, phone }) => {
+  await insertServicedJob(owner);
+  const invoices = await planInvoices(phone);
+  server.inbox.isDown = true;
+  const results = await sendAll(phone, invoices);
+  server.inbox.isDown = false;
+
+  const retryResults = await retryAll(phone, invoices, results);
+
+  expect(retryResults).toMatchObject([{ outcome: 'sent', invoiceId: results[0]?.invoiceId }]);
+  expect(server.inbox.messages).toHaveLength(1);
+});
+
+test('a retry of an invoice that was delivered sends nothing', async ({ server, owner, phone }) => {
+  await insertServicedJob(owner);
+  const invoices = await planInvoices(phone);
+  const results = await sendAll(phone, invoices);
+
+  const retryResults = await retryAll(phone, invoices, results);
+
+  expect(retryResults).toEqual(results);
+  expect(server.inbox.messages).toHaveLength(1);
+});
+
+async function findOmitted(phone: TestPhone, today: string) {
+  await phone.sync();
+  return findOmittedWork(phone.account.database.reader, { today, timezone: 'Australia/Sydney' });
+}
+
+test('a job with completed visits and no items is reported as unpriced', async ({ owner, phone }) => {
+  await insertServicedJob(owner, { billing: 'monthly', items: [] });
+
+  expect(await findOmitted(phone, '2027-01-20')).toMatchObject({ unpricedJobs: [{ visitCount: 2 }] });
+});
+
+test('a past visit that was never completed is reported as unfinished', async ({ owner, phone }) => {
+  await insertServicedJob(owner, { billing: 'monthly' });
+
+  expect(await findOmitted(phone, '2027-01-27')).toMatchObject({
+    unpricedJobs: [],
+    unfinishedVisits: [{ visit: { occurrenceDate: '2027-01-26' } }],
+  });
 });

@@ -1,16 +1,19 @@
 import {
+  addDays,
   buildVisitInvoiceContent,
   calculateTotals,
+  findDocumentDestination,
   getVisitPricing,
-  listDestinations,
+  UNFINISHED_STATES,
   type Client,
   type DocumentContent,
+  type Job,
   type MessageDestination,
   type ServerFeatures,
 } from '@trade-service/domain';
 import { groupBy, sortBy } from 'es-toolkit/array';
 import type { LocalReader } from '../../database/local-schema.ts';
-import { listVisits } from '../jobs/visit-queries.ts';
+import { listVisits, type VisitSummary } from '../jobs/visit-queries.ts';
 
 /** One invoice that monthly billing would send. */
 export interface PlannedInvoice {
@@ -29,13 +32,13 @@ interface BillingOptions {
   lastDate: string | null;
   timezone: string;
   gstRegistered: boolean;
-  features?: ServerFeatures;
+  features?: Pick<ServerFeatures, 'sms'>;
 }
 
 /** Groups the completed, unbilled visits of recurring jobs into an invoice per client. Jobs with no items are left out. */
 export async function listPlannedInvoices(
   reader: LocalReader,
-  { lastDate, timezone, gstRegistered, features }: BillingOptions,
+  { lastDate, timezone, gstRegistered, features = { sms: true } }: BillingOptions,
 ): Promise<PlannedInvoice[]> {
   const summaries = await listVisits(reader, {
     firstDate: null,
@@ -61,9 +64,52 @@ export async function listPlannedInvoices(
         visitIds: [first, ...others].map(({ visit }) => visit.id),
         content,
         totalCents: calculateTotals({ ...content, gstRegistered }).totalCents,
-        destination: listDestinations(first.client, features).at(-1) ?? null,
+        destination: findDocumentDestination(first.client, features),
       },
     ];
   });
   return sortBy(invoices, [({ client }) => client.name.toLowerCase()]);
+}
+
+export interface UnpricedJob {
+  job: Job;
+  client: Client;
+  visitCount: number;
+}
+
+/** Returns the jobs billed monthly that have completed, unbilled visits and no items. */
+export async function listUnpricedJobs(
+  reader: LocalReader,
+  { timezone }: { timezone: string },
+): Promise<UnpricedJob[]> {
+  const summaries = await listVisits(reader, {
+    firstDate: null,
+    lastDate: null,
+    timezone,
+    states: ['done'],
+    unbilled: ['monthly'],
+  });
+  const unpricedSummaries = summaries.filter((summary) => getVisitPricing(summary).items.length === 0);
+  return Object.values(groupBy(unpricedSummaries, ({ job }) => job.id)).flatMap(([first, ...others]) =>
+    first ? [{ job: first.job, client: first.client, visitCount: 1 + others.length }] : [],
+  );
+}
+
+/** Returns the work of jobs billed monthly that `listPlannedInvoices` omits. `unfinishedVisits` is oldest first. */
+export async function findOmittedWork(
+  reader: LocalReader,
+  { today, timezone }: { today: string; timezone: string },
+): Promise<{ unpricedJobs: UnpricedJob[]; unfinishedVisits: VisitSummary[] }> {
+  const pastSummaries = await listVisits(reader, {
+    firstDate: null,
+    lastDate: addDays(today, -1),
+    timezone,
+    states: UNFINISHED_STATES,
+  });
+  return {
+    unpricedJobs: await listUnpricedJobs(reader, { timezone }),
+    unfinishedVisits: pastSummaries.filter(
+      ({ job, visit }) => job.scheduleType === 'recurring' && job.billing === 'monthly' && visit.invoiceId === null,
+    ),
+  };
 }

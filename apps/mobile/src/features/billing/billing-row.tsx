@@ -1,4 +1,5 @@
 import { formatMoney } from '@trade-service/domain';
+import type { Tone } from '@trade-service/theme';
 import { uniqBy } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
 import { router } from 'expo-router';
@@ -10,21 +11,34 @@ import { IconTile } from '../../ui/icon-tile.tsx';
 import { Card } from '../../ui/lists/card.tsx';
 import { Row } from '../../ui/lists/row.tsx';
 import { useFocusedQuery } from '../reports/use-focused-query.ts';
-import { listPlannedInvoices } from './billing-queries.ts';
+import { listPlannedInvoices, listUnpricedJobs } from './billing-queries.ts';
 
 /** The way into monthly billing, shown while recurring visits are waiting to be invoiced. */
 export function BillingRow(): ReactElement | null {
   const { timezone, gstRegistered } = useBusiness();
   const query = useFocusedQuery(listPlannedInvoices, { lastDate: null, timezone, gstRegistered });
-  if (query.status !== 'success' || query.data.length === 0) return null;
+  if (query.status !== 'success') return null;
+  if (query.data.length === 0) return <UnpricedRow />;
 
+  const totalText = formatMoney(sumBy(query.data, ({ totalCents }) => totalCents));
   const clientCount = uniqBy(query.data, ({ client }) => client.id).length;
+  return <BillingCard tone="success" subtitle={`${totalText} ready for ${formatCount(clientCount, 'client')}`} />;
+}
+
+function UnpricedRow(): ReactElement | null {
+  const query = useFocusedQuery(listUnpricedJobs, { timezone: useBusiness().timezone });
+  if (query.status !== 'success' || query.data.length === 0) return null;
+  return <BillingCard tone="warning" subtitle={`Add a price to ${formatCount(query.data.length, 'job')}`} />;
+}
+
+function BillingCard({ tone, subtitle }: { tone: Tone; subtitle: string }): ReactElement {
   return (
     <Card>
       <Row
-        leading={<IconTile icon={Repeat} tone="success" />}
+        leading={<IconTile icon={Repeat} tone={tone} />}
         title="Monthly billing"
-        subtitle={`${formatMoney(sumBy(query.data, ({ totalCents }) => totalCents))} ready for ${formatCount(clientCount, 'client')}`}
+        subtitle={subtitle}
+        lineCount={2}
         onPress={() => router.push('/billing')}
       />
     </Card>

@@ -1,4 +1,5 @@
-import { errorWording, hashContent } from '@trade-service/domain';
+import { deriveId, errorWording, hashContent } from '@trade-service/domain';
+import { findRow, listRows } from '../../database/synced-rows.ts';
 import type { Account } from '../../sync/account.ts';
 import { describeFailure } from '../../ui/use-action.ts';
 import { sendDocument } from '../documents/document-commands.ts';
@@ -12,20 +13,34 @@ export interface BillingResult {
   invoiceId: string | null;
 }
 
-/** Creates and sends one invoice. It never throws, so that one client's failure stops no other. */
+/** A planned invoice, with the `invoiceId` that an earlier attempt created for it. */
+export interface BillingAttempt extends PlannedInvoice {
+  invoiceId?: string | null;
+}
+
+/**
+ * Creates one invoice, unless an earlier attempt did, and sends it. Sync before a repeat, so that it sees every delivery.
+ * It never throws, so that one client's failure stops no other.
+ */
 export async function sendPlannedInvoice(
   account: Account,
-  { content, jobId, visitIds, destination }: PlannedInvoice,
+  attempt: BillingAttempt,
   gstRegistered: boolean,
 ): Promise<BillingResult> {
-  let invoiceId: string | null = null;
+  const { content, destination } = attempt;
+  const { reader } = account.database;
+  let invoiceId = attempt.invoiceId ?? null;
   try {
-    const newInvoiceId = account.createId();
-    await account.mutate('createInvoice', { ...content, invoiceId: newInvoiceId, jobId, visitIds, dueDate: null });
-    invoiceId = newInvoiceId;
-    if (!destination) return { outcome: 'draft', detail: 'No email address. Open it to share.', invoiceId };
+    invoiceId ??= await createInvoice(account, attempt);
+    if (!destination) return { outcome: 'draft', detail: 'Open it to share the PDF', invoiceId };
 
-    const request = { deliveryId: account.createId(), contentHash: hashContent(content, gstRegistered), destination };
+    const deliveries = await listRows(reader, 'deliveries', 'documentId', invoiceId);
+    if (deliveries.some(({ status }) => status !== 'failed')) {
+      return { outcome: 'sent', detail: (await findRow(reader, 'invoices', invoiceId))?.number ?? '', invoiceId };
+    }
+    // The id repeats until the server has recorded a delivery, so an attempt that got no response is not sent twice.
+    const deliveryId = deriveId(invoiceId, `billing delivery ${deliveries.length}`);
+    const request = { deliveryId, contentHash: hashContent(content, gstRegistered), destination };
     const { number, failureCode } = await sendDocument(account, { table: 'invoices', documentId: invoiceId }, request);
     return failureCode === null
       ? { outcome: 'sent', detail: number, invoiceId }
@@ -33,4 +48,10 @@ export async function sendPlannedInvoice(
   } catch (error) {
     return { outcome: 'failed', detail: describeFailure(error), invoiceId };
   }
+}
+
+async function createInvoice(account: Account, { content, jobId, visitIds }: PlannedInvoice): Promise<string> {
+  const invoiceId = account.createId();
+  await account.mutate('createInvoice', { ...content, invoiceId, jobId, visitIds, dueDate: null });
+  return invoiceId;
 }

@@ -1,4 +1,4 @@
-import { calculateTotals, formatMoney, formatPhone, listDestinations } from '@trade-service/domain';
+import { calculateTotals, findDocumentDestination, formatMoney, formatPhone } from '@trade-service/domain';
 import { noop } from 'es-toolkit/function';
 import Banknote from 'lucide-react-native/icons/banknote';
 import Clock from 'lucide-react-native/icons/clock';
@@ -44,9 +44,8 @@ export function CompleteSheet({ summary, billingActions, onClose }: CompleteShee
   const prefill = query.data;
   const { totalCents } = calculateTotals({ ...prefill.fields, deductions: prefill.deductions, gstRegistered });
   const hasPrice = totalCents > 0;
-  // An email carries the PDF, so it comes before SMS here.
-  const destination = listDestinations(client, features).at(-1);
-  const canSend = hasPrice && destination !== undefined && !isLapsed;
+  const destination = findDocumentDestination(client, features);
+  const canSend = hasPrice && destination !== null && !isLapsed;
 
   return (
     <ActionSheet

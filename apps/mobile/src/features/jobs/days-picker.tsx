@@ -1,7 +1,8 @@
-import { addDays, formatDate, getWeekStart } from '@trade-service/domain';
+import { addDays, formatDate, getWeekdayIndex, getWeekStart } from '@trade-service/domain';
 import { spacing } from '@trade-service/theme';
 import { xor } from 'es-toolkit/array';
 import { range } from 'es-toolkit/math';
+import { isEqual } from 'es-toolkit/predicate';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactElement } from 'react';
@@ -9,10 +10,12 @@ import { StyleSheet, View } from 'react-native';
 import { useToday } from '../../sync/account-context.ts';
 import { IconButton } from '../../ui/buttons/icon-button.tsx';
 import { formatCount } from '../../ui/format-count.ts';
+import { Chips } from '../../ui/inputs/chips.tsx';
 import { Text } from '../../ui/text.tsx';
 import { DayToggle } from './day-toggle.tsx';
 
 const WEEK_COUNT = 3;
+const SHORTCUT_WEEK_COUNTS = [1, 2, 3, 4];
 
 interface DaysPickerProps {
   initialDate: string;
@@ -27,6 +30,8 @@ export function DaysPicker({ initialDate, dates, onChange }: DaysPickerProps): R
   const [firstDate, setFirstDate] = useState(getWeekStart(initialDate));
   const weeks = range(WEEK_COUNT).map((week) => range(7).map((day) => addDays(firstDate, week * 7 + day)));
   const span = `${formatDate(firstDate, 'short')} – ${formatDate(addDays(firstDate, WEEK_COUNT * 7 - 1), 'short')}`;
+  const listShortcutDates = (weekCount: number): string[] => listWorkdays(initialDate, weekCount);
+  const selectedWeekCount = SHORTCUT_WEEK_COUNTS.find((weekCount) => isEqual(listShortcutDates(weekCount), dates));
 
   return (
     <View style={styles.picker}>
@@ -69,8 +74,29 @@ export function DaysPicker({ initialDate, dates, onChange }: DaysPickerProps): R
           ))}
         </View>
       ))}
+      <View style={styles.shortcuts}>
+        <Text variant="secondary" color="textSecondary">
+          Or every weekday for
+        </Text>
+        <Chips
+          label="Every weekday for"
+          options={SHORTCUT_WEEK_COUNTS.map((weekCount) => ({
+            value: weekCount,
+            label: formatCount(weekCount, 'week'),
+          }))}
+          value={selectedWeekCount ?? 0}
+          onChange={(weekCount) => onChange(listShortcutDates(weekCount))}
+        />
+      </View>
     </View>
   );
+}
+
+/** Returns the Mondays to Fridays of `weekCount` weeks from `firstDate`. */
+function listWorkdays(firstDate: string, weekCount: number): string[] {
+  return range(weekCount * 7)
+    .map((dayOffset) => addDays(firstDate, dayOffset))
+    .filter((date) => getWeekdayIndex(date) < 5);
 }
 
 const styles = StyleSheet.create({
@@ -79,4 +105,5 @@ const styles = StyleSheet.create({
   title: { flex: 1, marginLeft: spacing.sm },
   weekdays: { marginTop: spacing.sm },
   weekday: { flex: 1 },
+  shortcuts: { marginTop: spacing.sm, paddingHorizontal: spacing.sm },
 });

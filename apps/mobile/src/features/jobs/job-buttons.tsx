@@ -1,24 +1,31 @@
-import { getLocalDate, isBookingOpen, isVisitMovable } from '@trade-service/domain';
-import { router } from 'expo-router';
+import { formatDayAndTime, getLocalDate, isBookingOpen } from '@trade-service/domain';
+import { spacing } from '@trade-service/theme';
+import { router, useLocalSearchParams } from 'expo-router';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Check from 'lucide-react-native/icons/check';
 import Play from 'lucide-react-native/icons/play';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Send from 'lucide-react-native/icons/send';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useBusiness, useNow, useToday } from '../../sync/account-context.ts';
 import { ButtonRow } from '../../ui/buttons/button-row.tsx';
 import { Button } from '../../ui/buttons/button.tsx';
 import { DoubleTapGuard } from '../../ui/buttons/double-tap-guard.tsx';
+import { TextButton } from '../../ui/buttons/text-button.tsx';
+import { Text } from '../../ui/text.tsx';
 import { useCreateRecord } from '../shell/use-create-record.ts';
 import type { JobDetail } from './job-queries.ts';
+import { selectCurrentVisit } from './select-visits.ts';
 import { useVisitActions } from './visit-actions-context.ts';
 import type { VisitSummary } from './visit-queries.ts';
 
 /** The footer of a job, which leads with its next step: schedule, confirm, start, complete, then invoice. */
 export function JobButtons(detail: JobDetail): ReactElement {
   const { job, client, location, visits } = detail;
-  const visit = visits.find(({ state }) => state === 'started') ?? visits.find(isVisitMovable);
+  const { visitId } = useLocalSearchParams<{ visitId?: string }>();
+  const visit = selectCurrentVisit(visits, { visitId, today: useToday(), timezone: useBusiness().timezone });
+  const summary = visit && { visit, job, client, location };
 
   if (job.status === 'draft') {
     return (
@@ -30,9 +37,26 @@ export function JobButtons(detail: JobDetail): ReactElement {
     );
   }
   return (
-    <DoubleTapGuard stepKey={`${visit?.id} ${visit?.state}`}>
-      {visit ? <VisitButtons summary={{ visit, job, client, location }} /> : <InvoiceButton {...detail} />}
-    </DoubleTapGuard>
+    <>
+      {summary && visits.length > 1 && <VisitCaption summary={summary} />}
+      <DoubleTapGuard stepKey={`${visit?.id} ${visit?.state}`}>
+        {summary ? <VisitButtons summary={summary} /> : <InvoiceButton {...detail} />}
+      </DoubleTapGuard>
+    </>
+  );
+}
+
+/** Says which of several visits the buttons act on. */
+function VisitCaption({ summary }: { summary: VisitSummary }): ReactElement {
+  const { timezone } = useBusiness();
+  const { openVisitSheet } = useVisitActions();
+  return (
+    <View style={styles.caption}>
+      <Text variant="secondaryStrong" style={styles.captionText}>
+        Visit on {formatDayAndTime(summary.visit.startAt, timezone)}
+      </Text>
+      <TextButton label="Options" accessibleName="Visit options" onPress={() => openVisitSheet(summary)} />
+    </View>
   );
 }
 
@@ -82,3 +106,8 @@ function InvoiceButton({ job, visits, invoices }: JobDetail): ReactElement {
     );
   return <Button label="Create invoice" icon={ReceiptText} onPress={() => openNewInvoice({ jobId: job.id })} />;
 }
+
+const styles = StyleSheet.create({
+  caption: { flexDirection: 'row', alignItems: 'center', marginVertical: -spacing.md, marginLeft: spacing.xs },
+  captionText: { flex: 1 },
+});

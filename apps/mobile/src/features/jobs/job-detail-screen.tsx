@@ -51,7 +51,7 @@ function JobDetailView(detail: JobDetail): ReactElement {
   const headerActions = (
     <>
       <TextButton label="Edit" onPress={() => router.push(`/jobs/${job.id}/edit`)} />
-      <JobMenu job={job} />
+      <JobMenu {...detail} />
     </>
   );
 

@@ -28,6 +28,8 @@ import { useDraft } from '../documents/use-draft.ts';
 import { useGuardedUpdate } from '../documents/use-guarded-update.ts';
 import { JobFormsField } from '../forms/job-forms-field.tsx';
 import { ProjectField } from '../projects/project-field.tsx';
+import { copyJobFields } from './copy-job.ts';
+import { RecentJobChips } from './recent-job-chips.tsx';
 import { ScheduleEditor } from './schedule-editor.tsx';
 import { suggestTimes } from './suggest-times.ts';
 
@@ -48,7 +50,7 @@ interface JobEditorProps {
 }
 
 export function JobEditor({ jobId, job, initialFields, onSaved }: JobEditorProps): ReactElement {
-  const { mutate, clock } = useAccount();
+  const { mutate, createId, clock } = useAccount();
   const { timezone } = useBusiness();
   const { shouldSchedule } = useLocalSearchParams<{ shouldSchedule?: string }>();
   const guardUpdate = useGuardedUpdate();
@@ -79,6 +81,7 @@ export function JobEditor({ jobId, job, initialFields, onSaved }: JobEditorProps
     if (shouldSchedule) addScheduleIfMissing();
   }, [shouldSchedule]);
   const isRecurring = fields.schedule?.scheduleType === 'recurring';
+  const isBlank = !job && fields.title === '' && fields.items.length === 0;
   const canUnschedule = fields.schedule !== null && (!job || job.status === 'draft');
 
   return (
@@ -102,6 +105,16 @@ export function JobEditor({ jobId, job, initialFields, onSaved }: JobEditorProps
           error={errors.title}
           onChangeText={(title) => editFields({ title })}
         />
+        {isBlank && (
+          <RecentJobChips
+            onChoose={(source, formChoices) =>
+              editFields({
+                ...copyJobFields(source, { schedule: fields.schedule, timezone, createId }),
+                formChoices: { ...formChoices, ...fields.formChoices },
+              })
+            }
+          />
+        )}
         <ProjectField
           clientId={fields.clientId}
           projectId={fields.projectId}

@@ -1,23 +1,30 @@
-import { isJobOpen, type Job } from '@trade-service/domain';
+import { isJobOpen } from '@trade-service/domain';
 import { router } from 'expo-router';
 import Ban from 'lucide-react-native/icons/ban';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
+import CheckCheck from 'lucide-react-native/icons/check-check';
 import FilePlus from 'lucide-react-native/icons/file-plus';
 import Percent from 'lucide-react-native/icons/percent';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { ReactElement } from 'react';
 import { useServices } from '../../services/services-context.ts';
-import { useAccount } from '../../sync/account-context.ts';
+import { useAccount, useBusiness, useToday } from '../../sync/account-context.ts';
 import { MoreMenu } from '../../ui/overlays/action-sheet.tsx';
 import { useAction } from '../../ui/use-action.ts';
 import { useCreateRecord } from '../shell/use-create-record.ts';
+import type { JobDetail } from './job-queries.ts';
+import { splitUnfinishedVisits } from './select-visits.ts';
 import { useOpenJobInvoice } from './use-open-job-invoice.ts';
+import { useVisitActions } from './visit-actions-context.ts';
 
-export function JobMenu({ job }: { job: Job }): ReactElement {
+export function JobMenu({ job, client, location, visits }: JobDetail): ReactElement {
   const { feedback } = useServices();
   const { mutate } = useAccount();
   const openJobInvoice = useOpenJobInvoice();
   const { openNewInvoice } = useCreateRecord();
+  const { completeJob } = useVisitActions();
+  const { dueVisits } = splitUnfinishedVisits(visits, { today: useToday(), timezone: useBusiness().timezone });
+  const lastWorkedVisit = dueVisits.at(-1) ?? visits.findLast(({ state }) => state === 'done');
   const createInvoice = useAction(() => openJobInvoice(job.id));
 
   const endSeries = useAction(async () => {
@@ -46,6 +53,14 @@ export function JobMenu({ job }: { job: Job }): ReactElement {
     <MoreMenu
       title={job.title}
       actions={[
+        isJobOpen(job) &&
+          job.scheduleType === 'multiday' &&
+          lastWorkedVisit !== undefined && {
+            label: 'Complete job',
+            subtitle: 'Every day at once',
+            icon: CheckCheck,
+            onPress: () => completeJob({ visit: lastWorkedVisit, job, client, location }),
+          },
         {
           label: 'Create invoice',
           subtitle:

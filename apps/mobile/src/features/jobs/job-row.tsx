@@ -2,8 +2,8 @@ import {
   describeRecurrence,
   getJobSchedule,
   getRecurrence,
+  formatDate,
   formatDayAndTime,
-  joinDetails,
   type Job,
 } from '@trade-service/domain';
 import { router } from 'expo-router';
@@ -27,8 +27,10 @@ export function describeSchedule(job: Job, timezone: string): string | null {
   if (!schedule) return null;
   const recurrence = getRecurrence(schedule, timezone);
   if (recurrence) return describeRecurrence(recurrence);
-  const start = formatDayAndTime(schedule.startAt, timezone);
-  return schedule.scheduleType === 'multiday' ? `${formatCount(schedule.dates.length, 'day')} from ${start}` : start;
+  const [firstDate, ...laterDates] = [...schedule.dates].sort();
+  const lastDate = laterDates.at(-1);
+  if (!firstDate || !lastDate) return formatDayAndTime(schedule.startAt, timezone);
+  return `${formatCount(schedule.dates.length, 'day')}, ${formatDate(firstDate, 'short')} – ${formatDate(lastDate, 'short')}`;
 }
 
 export function JobRow({ job, clientName }: { job: Job; clientName?: string }): ReactElement {
@@ -36,8 +38,8 @@ export function JobRow({ job, clientName }: { job: Job; clientName?: string }): 
   return (
     <Row
       title={job.title}
-      subtitle={joinDetails(describeSchedule(job, timezone), clientName)}
-      lineCount={2}
+      subtitle={[clientName, describeSchedule(job, timezone)].filter(Boolean).join('\n')}
+      lineCount={3}
       trailing={<Badge {...jobBadges[job.status]} />}
       onPress={() => router.push(`/jobs/${job.id}`)}
     />

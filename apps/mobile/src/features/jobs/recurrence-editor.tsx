@@ -1,5 +1,4 @@
 import {
-  addDays,
   addMonths,
   describeDays,
   describeInterval,
@@ -28,6 +27,7 @@ import { SelectRow } from '../../ui/inputs/select-row.tsx';
 import { Card } from '../../ui/lists/card.tsx';
 import { Row } from '../../ui/lists/row.tsx';
 import { DayToggle } from './day-toggle.tsx';
+import { getMonthlyDay, listOrdinals } from './monthly-day.ts';
 
 const intervals = (
   [
@@ -122,17 +122,6 @@ export function RecurrenceEditor({ recurrence, onChange }: RecurrenceEditorProps
   );
 }
 
-/** Returns `rrule` with its "2nd Tuesday" taken from a new start date. */
-export function alignRuleWithStart(rrule: string, startDate: string): string {
-  const rule = parseRecurrenceRule(rrule);
-  if (rule.ordinal === null) return rrule;
-  const ordinals = listOrdinals(startDate);
-  return formatRecurrenceRule({
-    ...rule,
-    ...getMonthlyDay(startDate, ordinals.includes(rule.ordinal) ? rule.ordinal : (ordinals[1] ?? null)),
-  });
-}
-
 function WeekdayToggles({
   rule,
   startDate,
@@ -156,17 +145,6 @@ function WeekdayToggles({
       ))}
     </View>
   );
-}
-
-/** Returns the ways to name `date` within its month: by its number (null), as the nth weekday, and as the last. */
-function listOrdinals(date: string): (number | null)[] {
-  const weekNumber = Math.ceil(Number(date.slice(8)) / 7);
-  const isInLastWeek = addDays(date, 7).slice(0, 7) !== date.slice(0, 7);
-  return [null, ...(weekNumber <= 4 ? [weekNumber] : []), ...(isInLastWeek ? [-1] : [])];
-}
-
-function getMonthlyDay(startDate: string, ordinal: number | null): Pick<RecurrenceRule, 'ordinal' | 'weekdays'> {
-  return { ordinal, weekdays: ordinal === null ? [] : [getWeekday(startDate)] };
 }
 
 function getEndKind({ until, count }: RecurrenceRule): EndKind {

@@ -1,8 +1,10 @@
 import {
   addDays,
   buildOneOffSchedule,
+  countMinutesBetween,
   getLocalDate,
   moveToDate,
+  toInstant,
   type Schedule,
   type TimeRange,
 } from '@trade-service/domain';
@@ -12,8 +14,13 @@ import type { Option } from '../../ui/inputs/choice.ts';
 import { SegmentedControl } from '../../ui/inputs/segmented-control.tsx';
 import { Card } from '../../ui/lists/card.tsx';
 import { DaysPicker } from './days-picker.tsx';
-import { alignRuleWithStart, RecurrenceEditor } from './recurrence-editor.tsx';
+import { alignRuleWithStart } from './monthly-day.ts';
+import { RecurrenceEditor } from './recurrence-editor.tsx';
+import { SUGGESTED_DURATION_MINUTES } from './suggest-times.ts';
 import { FinishTimeRow, StartTimeRow, VisitDateRow } from './time-rows.tsx';
+
+/** Replaces the suggested duration when a job becomes multi-day. */
+const WORKDAY = { start: '07:00', end: '15:00' };
 
 const typeOptions: Option<Schedule['scheduleType']>[] = [
   { value: 'oneoff', label: 'One-off' },
@@ -37,8 +44,13 @@ export function ScheduleEditor({ schedule, canBeOneOff, onChange }: ScheduleEdit
     if (newType === scheduleType) return;
     // A series that began long ago does not make those days the multi-day job's.
     const firstDate = newType === 'multiday' && startDate < today ? today : startDate;
+    const isShort = countMinutesBetween(schedule.startAt, schedule.endAt) <= SUGGESTED_DURATION_MINUTES;
+    const times =
+      newType === 'multiday' && isShort
+        ? { startAt: toInstant(firstDate, WORKDAY.start, timezone), endAt: toInstant(firstDate, WORKDAY.end, timezone) }
+        : moveToDate(schedule, firstDate, timezone);
     onChange({
-      ...buildOneOffSchedule(moveToDate(schedule, firstDate, timezone)),
+      ...buildOneOffSchedule(times),
       scheduleType: newType,
       rrule: newType === 'recurring' ? 'FREQ=WEEKLY' : null,
       dates: newType === 'multiday' ? [firstDate, addDays(firstDate, 1)] : [],

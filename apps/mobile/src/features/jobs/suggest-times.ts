@@ -1,5 +1,6 @@
 import { addDays, addMinutes, getLocalDate, getLocalTime, toInstant, type TimeRange } from '@trade-service/domain';
 
+export const SUGGESTED_DURATION_MINUTES = 60;
 const FIRST_HOUR = 8;
 const LAST_HOUR = 17;
 
@@ -21,5 +22,5 @@ export function suggestTimes({
   const startHour = startDate === today ? Math.min(Math.max(nextHour, FIRST_HOUR), 23) : FIRST_HOUR;
 
   const startAt = toInstant(startDate, time ?? `${String(startHour).padStart(2, '0')}:00`, timezone);
-  return { startAt, endAt: addMinutes(startAt, 60) };
+  return { startAt, endAt: addMinutes(startAt, SUGGESTED_DURATION_MINUTES) };
 }

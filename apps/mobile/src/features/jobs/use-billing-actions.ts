@@ -8,8 +8,8 @@ import {
 import { router } from 'expo-router';
 import { useServices } from '../../services/services-context.ts';
 import { useAccount, useBusiness } from '../../sync/account-context.ts';
-import { describeFailure, useAction, useConcurrentAction } from '../../ui/use-action.ts';
-import { describeSend } from '../documents/delivery-wording.ts';
+import { useAction, useConcurrentAction } from '../../ui/use-action.ts';
+import { describeSend, describeSendFailure } from '../documents/delivery-wording.ts';
 import { sendDocument } from '../documents/document-commands.ts';
 import type { InvoicePrefill } from '../invoices/invoice-queries.ts';
 
@@ -47,7 +47,7 @@ export function useBillingActions(): BillingActions {
       if (response.failureCode === null) feedback.showToast(describeSend(response), 'success');
       else feedback.showToast(`Not sent. ${errorWording[response.failureCode]}`, 'error');
     } catch (error) {
-      feedback.showToast(`Not sent. ${describeFailure(error)}`, 'error');
+      feedback.showToast(describeSendFailure(error), 'error');
     }
     account.sync.requestSync();
   });

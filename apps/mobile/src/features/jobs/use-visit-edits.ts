@@ -1,19 +1,22 @@
 import {
-  addMinutes,
-  countMinutesBetween,
+  buildTimeChanges,
   formatDate,
   formatDayAndTime,
   getLocalDate,
   isVisitUpcoming,
+  moveStart,
   toVisitReference,
   type MutationInput,
   type Visit,
 } from '@trade-service/domain';
+import { listRows } from '../../database/synced-rows.ts';
 import { useServices } from '../../services/services-context.ts';
 import { useAccount, useBusiness } from '../../sync/account-context.ts';
+import { formatCount } from '../../ui/format-count.ts';
 import { useOfferUndo } from '../../ui/overlays/snackbar.tsx';
 import { useAction } from '../../ui/use-action.ts';
 import { isReadyToBill } from './billing-queries.ts';
+import { splitUnfinishedVisits } from './select-visits.ts';
 import type { VisitEdits, VisitMove } from './visit-actions-context.ts';
 import type { VisitSummary } from './visit-queries.ts';
 
@@ -26,17 +29,21 @@ interface VisitEditCallbacks {
 
 export function useVisitEdits({ onBillable, onTellClients }: VisitEditCallbacks): VisitEdits {
   const { feedback } = useServices();
-  const { mutate, database } = useAccount();
+  const { mutate, database, clock } = useAccount();
   const { timezone } = useBusiness();
   const offerUndo = useOfferUndo();
-  const reopen = ({ visit }: VisitSummary): Promise<void> => mutate('reopenVisit', { visit: toVisitReference(visit) });
+  const saveReopening = ({ visit }: VisitSummary): Promise<void> =>
+    mutate('reopenVisit', { visit: toVisitReference(visit) });
 
   function offerMoveUndo(moves: VisitMove[]): void {
     const [firstMove] = moves;
     if (!firstMove) return;
     const movedSummaries = moves
       .filter(({ summary }) => isVisitUpcoming(summary.visit))
-      .map(({ summary, startAt, endAt }) => ({ ...summary, visit: { ...summary.visit, startAt, endAt } }));
+      .map(({ summary, startAt, endAt }) => ({
+        ...summary,
+        visit: { ...summary.visit, ...buildTimeChanges(summary.visit, { startAt, endAt }) },
+      }));
     const followUp = {
       label: moves.length === 1 ? 'Tell client' : 'Tell clients',
       onPress: () => onTellClients(movedSummaries),
@@ -53,18 +60,55 @@ export function useVisitEdits({ onBillable, onTellClients }: VisitEditCallbacks)
   }
 
   const startVisit = useAction(({ visit }: VisitSummary) => mutate('startVisit', { visit: toVisitReference(visit) }));
-  const reopenVisit = useAction(reopen);
+  const reopenVisit = useAction(saveReopening);
+
+  async function findUnfinishedVisits({ job }: VisitSummary): Promise<{ dueVisits: Visit[]; laterVisits: Visit[] }> {
+    const visits = await listRows(database.reader, 'visits', 'jobId', job.id);
+    return splitUnfinishedVisits(visits, { today: getLocalDate(clock.now(), timezone), timezone });
+  }
+
+  /** Resolves with false if the user declines. */
+  async function completeRemainingVisits(summary: VisitSummary): Promise<boolean> {
+    const { dueVisits, laterVisits } = await findUnfinishedVisits(summary);
+    const isConfirmed = await feedback.confirm({
+      title: 'Complete the whole job?',
+      message: [
+        dueVisits.length > 0 && `${formatCount(dueVisits.length, 'visit')} so far will be marked as done.`,
+        laterVisits.length > 0 && `${formatCount(laterVisits.length, 'later visit')} will be skipped.`,
+      ]
+        .filter(Boolean)
+        .join(' '),
+      confirmLabel: 'Complete job',
+      cancelLabel: 'Not yet',
+      isDestructive: false,
+    });
+    if (!isConfirmed) return false;
+    for (const visit of dueVisits) await mutate('completeVisit', { visit: toVisitReference(visit) });
+    for (const visit of laterVisits) await mutate('skipVisit', { visit: toVisitReference(visit) });
+    return true;
+  }
 
   const completeVisit = useAction(async (summary: VisitSummary) => {
     await mutate('completeVisit', { visit: toVisitReference(summary.visit) });
     feedback.playSuccessHaptic();
+    if (summary.job.scheduleType === 'multiday') {
+      const { dueVisits, laterVisits } = await findUnfinishedVisits(summary);
+      const isLastVisit = laterVisits.length === 0 && dueVisits.every(({ startAt }) => startAt < summary.visit.startAt);
+      if (isLastVisit && dueVisits.length > 0) await completeRemainingVisits(summary);
+    }
     if (await isReadyToBill(database.reader, summary.visit.id)) onBillable(summary);
-    else offerUndo({ message: 'Visit completed', undo: () => reopen(summary) });
+    else offerUndo({ message: 'Visit completed', undo: () => saveReopening(summary) });
+  });
+
+  const completeJob = useAction(async (summary: VisitSummary) => {
+    if (!(await completeRemainingVisits(summary))) return;
+    feedback.playSuccessHaptic();
+    if (await isReadyToBill(database.reader, summary.visit.id)) onBillable(summary);
   });
 
   const skipVisit = useAction(async (summary: VisitSummary) => {
     await mutate('skipVisit', { visit: toVisitReference(summary.visit) });
-    offerUndo({ message: 'Visit skipped', undo: () => reopen(summary) });
+    offerUndo({ message: 'Visit skipped', undo: () => saveReopening(summary) });
   });
 
   const moveVisits = useAction(async (requestedMoves: VisitMove[]) => {
@@ -79,20 +123,33 @@ export function useVisitEdits({ onBillable, onTellClients }: VisitEditCallbacks)
   });
 
   const acceptRequestedTime = useAction(async (summary: VisitSummary) => {
-    const { id: visitId, requestedTime, startAt, endAt } = summary.visit;
+    const { id: visitId, requestedTime } = summary.visit;
     if (requestedTime === null) return;
     await mutate('acceptRequestedTime', { visitId, requestedTime });
-    offerMoveUndo([
-      { summary, startAt: requestedTime, endAt: addMinutes(requestedTime, countMinutesBetween(startAt, endAt)) },
-    ]);
+    offerMoveUndo([{ summary, ...moveStart(summary.visit, requestedTime) }]);
+  });
+
+  const confirmVisits = useAction(async (summaries: VisitSummary[]) => {
+    const priorBookings = summaries.flatMap(({ visit: { id, startAt, bookingStatus } }) =>
+      bookingStatus === 'reschedule_requested' ? [] : [{ visitId: id, startAt, bookingStatus }],
+    );
+    await mutate('setBookingStatuses', {
+      bookings: priorBookings.map((booking) => ({ ...booking, bookingStatus: 'accepted' })),
+    });
+    offerUndo({
+      message: 'Marked as confirmed',
+      undo: () => mutate('setBookingStatuses', { bookings: priorBookings }),
+    });
   });
 
   return {
     startVisit: startVisit.run,
     completeVisit: completeVisit.run,
+    completeJob: completeJob.run,
     skipVisit: skipVisit.run,
     reopenVisit: reopenVisit.run,
     moveVisits: moveVisits.run,
+    confirmVisits: confirmVisits.run,
     acceptRequestedTime: acceptRequestedTime.run,
   };
 }

@@ -13,9 +13,13 @@ export interface VisitEdits {
   startVisit: VisitAction;
   /** Completes the visit, then offers to bill it. */
   completeVisit: VisitAction;
+  /** After asking, completes the due visits of the visit's job and skips its later ones, then offers to bill it. */
+  completeJob: VisitAction;
   skipVisit: VisitAction;
   reopenVisit: VisitAction;
   acceptRequestedTime: VisitAction;
+  /** Marks the visits' times as agreed with their clients, and offers Undo. */
+  confirmVisits: (summaries: VisitSummary[]) => void;
   /** Saves the moves as one edit, and offers Undo and to tell the clients. */
   moveVisits: (moves: VisitMove[]) => void;
 }
@@ -25,6 +29,8 @@ export interface VisitActions extends VisitEdits {
   openMoveSheet: VisitAction;
   openBookingSheet: VisitAction;
   openOnMyWaySheet: VisitAction;
+  /** Offers to send the clients of moved visits their new times. */
+  openTellClientsSheet: (summaries: VisitSummary[]) => void;
 }
 
 export const VisitActionsContext = createContext<VisitActions | null>(null);

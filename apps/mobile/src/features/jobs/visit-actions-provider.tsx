@@ -1,8 +1,6 @@
 import { useState, type PropsWithChildren, type ReactElement } from 'react';
-import { useServices } from '../../services/services-context.ts';
-import { formatCount } from '../../ui/format-count.ts';
-import { useAction } from '../../ui/use-action.ts';
 import { BookingSheet, OnMyWaySheet } from '../visits/message-sheets.tsx';
+import { TellClientsSheet } from '../visits/tell-clients-sheet.tsx';
 import { useVisitMessages } from '../visits/use-visit-messages.ts';
 import { CompleteSheet } from './complete-sheet.tsx';
 import { useBillingActions } from './use-billing-actions.ts';
@@ -13,36 +11,29 @@ import { VisitSheet } from './visit-sheet.tsx';
 import { VisitTimeSheet } from './visit-time-sheet.tsx';
 
 type SheetKind = 'actions' | 'move' | 'booking' | 'onMyWay' | 'complete';
+type OpenSheet = { kind: SheetKind; summary: VisitSummary } | { kind: 'tellClients'; summaries: VisitSummary[] };
 
 /** Hosts the sheets of every visit above the navigator, since acting on a visit often removes the row that was tapped. */
 export function VisitActionsProvider({ children }: PropsWithChildren): ReactElement {
-  const { feedback } = useServices();
-  const [sheet, setSheet] = useState<{ kind: SheetKind; summary: VisitSummary } | null>(null);
+  const [sheet, setSheet] = useState<OpenSheet | null>(null);
   const createOpener = (kind: SheetKind) => (summary: VisitSummary) => setSheet({ kind, summary });
   const closeSheet = (): void => setSheet(null);
   const messages = useVisitMessages();
   const billingActions = useBillingActions();
 
-  const tellClients = useAction(async (summaries: VisitSummary[]) => {
+  function openTellClientsSheet(summaries: VisitSummary[]): void {
     const [summary] = summaries;
-    if (summary && summaries.length === 1) return setSheet({ kind: 'booking', summary });
-    const isConfirmed = await feedback.confirm({
-      title: `Tell ${formatCount(summaries.length, 'client')}?`,
-      message: 'Each gets their new time by text, or by email if they have no mobile.',
-      confirmLabel: 'Send',
-      cancelLabel: 'Cancel',
-      isDestructive: false,
-    });
-    if (isConfirmed) messages.sendBookings(summaries);
-  });
+    setSheet(summary && summaries.length === 1 ? { kind: 'booking', summary } : { kind: 'tellClients', summaries });
+  }
 
-  const edits = useVisitEdits({ onBillable: createOpener('complete'), onTellClients: tellClients.run });
+  const edits = useVisitEdits({ onBillable: createOpener('complete'), onTellClients: openTellClientsSheet });
   const actions: VisitActions = {
     ...edits,
     openVisitSheet: createOpener('actions'),
     openMoveSheet: createOpener('move'),
     openBookingSheet: createOpener('booking'),
     openOnMyWaySheet: createOpener('onMyWay'),
+    openTellClientsSheet,
   };
 
   return (
@@ -51,6 +42,9 @@ export function VisitActionsProvider({ children }: PropsWithChildren): ReactElem
       {sheet?.kind === 'actions' && <VisitSheet summary={sheet.summary} onClose={closeSheet} />}
       {sheet?.kind === 'booking' && (
         <BookingSheet summary={sheet.summary} onSend={messages.sendBooking} onClose={closeSheet} />
+      )}
+      {sheet?.kind === 'tellClients' && (
+        <TellClientsSheet summaries={sheet.summaries} onSend={messages.sendBookings} onClose={closeSheet} />
       )}
       {sheet?.kind === 'onMyWay' && (
         <OnMyWaySheet summary={sheet.summary} onSend={messages.sendOnMyWay} onClose={closeSheet} />

@@ -22,6 +22,8 @@ interface VisitListOptions {
   states?: Visit['state'][];
   clientId?: string;
   bookingStatus?: Visit['bookingStatus'];
+  /** Keeps the visits that were moved by themselves. */
+  isMoved?: boolean;
   /** Keeps the visits that are on no invoice, of recurring jobs with one of these kinds of billing. */
   unbilled?: Job['billing'][];
   isNewestFirst?: boolean;
@@ -29,10 +31,9 @@ interface VisitListOptions {
 }
 
 /** Returns the visits that start in a range of dates, in time order. Skipped visits are left out by default. */
-export async function listVisits(
-  reader: LocalReader,
-  { firstDate, lastDate, timezone, states, clientId, bookingStatus, unbilled, isNewestFirst, limit }: VisitListOptions,
-): Promise<VisitSummary[]> {
+export async function listVisits(reader: LocalReader, options: VisitListOptions): Promise<VisitSummary[]> {
+  const { firstDate, lastDate, timezone, states, clientId, bookingStatus, isMoved, unbilled, isNewestFirst, limit } =
+    options;
   let query = reader
     .selectFrom('visits')
     .innerJoin('jobs', 'jobs.id', 'visits.jobId')
@@ -46,6 +47,7 @@ export async function listVisits(
   if (lastDate) query = query.where('visits.startAt', '<', toInstant(addDays(lastDate, 1), '00:00', timezone));
   if (clientId) query = query.where('jobs.clientId', '=', clientId);
   if (bookingStatus) query = query.where('bookingStatus', '=', bookingStatus);
+  if (isMoved) query = query.where(sql<boolean>`visits.data ->> 'isException'`);
   if (unbilled) {
     const seriesIds = reader
       .selectFrom('jobs')

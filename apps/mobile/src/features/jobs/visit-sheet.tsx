@@ -6,7 +6,7 @@ import {
   isVisitUpcoming,
   joinDetails,
 } from '@trade-service/domain';
-import { router, usePathname } from 'expo-router';
+import { usePathname } from 'expo-router';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Check from 'lucide-react-native/icons/check';
@@ -20,6 +20,7 @@ import { useBusiness, useNow, useToday } from '../../sync/account-context.ts';
 import type { Action } from '../../ui/buttons/quick-actions.tsx';
 import { ActionSheet } from '../../ui/overlays/action-sheet.tsx';
 import { useVisitFormActions } from '../forms/use-visit-form-actions.ts';
+import { openVisitJob } from './open-visit-job.ts';
 import { useVisitActions } from './visit-actions-context.ts';
 import type { VisitSummary } from './visit-queries.ts';
 
@@ -43,9 +44,10 @@ export function VisitSheet({ summary, onClose }: { summary: VisitSummary; onClos
   const { openMoveSheet, openBookingSheet, skipVisit, reopenVisit } = useVisitActions();
   const progressActions = useProgressActions(summary);
   const formActions = useVisitFormActions(visit.id);
-  const jobPath = `/jobs/${job.id}`;
-  const isOnJobScreen = usePathname() === jobPath;
+  const isOnJobScreen = usePathname() === `/jobs/${job.id}`;
   const isMovable = isVisitMovable(visit);
+  const today = useToday();
+  const isDue = visit.state === 'started' || getLocalDate(visit.startAt, timezone) <= today;
 
   return (
     <ActionSheet
@@ -53,7 +55,7 @@ export function VisitSheet({ summary, onClose }: { summary: VisitSummary; onClos
       subtitle={joinDetails(client.name, formatDayAndTime(visit.startAt, timezone))}
       onClose={onClose}
       actions={[
-        ...progressActions,
+        ...(isDue ? progressActions : []),
         ...formActions,
         isBookingOpen(visit, now) && {
           label: 'Send confirmation',
@@ -62,13 +64,14 @@ export function VisitSheet({ summary, onClose }: { summary: VisitSummary; onClos
         },
         isMovable && { label: 'Move', icon: CalendarClock, onPress: () => openMoveSheet(summary) },
         isMovable && { label: 'Skip this visit', icon: CalendarX, onPress: () => skipVisit(summary) },
+        ...(isDue ? [] : progressActions),
         !isMovable &&
           job.status !== 'cancelled' && {
             label: visit.state === 'done' ? 'Mark as not done' : 'Put back on the calendar',
             icon: RotateCcw,
             onPress: () => reopenVisit(summary),
           },
-        !isOnJobScreen && { label: 'Open job', icon: Wrench, onPress: () => router.push(jobPath) },
+        !isOnJobScreen && { label: 'Open job', icon: Wrench, onPress: () => openVisitJob(visit) },
       ]}
     />
   );

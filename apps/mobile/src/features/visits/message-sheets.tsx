@@ -6,6 +6,7 @@ import {
   type MessageDestination,
 } from '@trade-service/domain';
 import { router } from 'expo-router';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Mail from 'lucide-react-native/icons/mail';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import MessageSquare from 'lucide-react-native/icons/message-square';
@@ -19,6 +20,7 @@ import type { Action } from '../../ui/buttons/quick-actions.tsx';
 import { ActionSheet } from '../../ui/overlays/action-sheet.tsx';
 import { useAction } from '../../ui/use-action.ts';
 import { usePermission } from '../../ui/use-permission.ts';
+import { useVisitActions } from '../jobs/visit-actions-context.ts';
 import type { VisitSummary } from '../jobs/visit-queries.ts';
 import { SheetGate } from '../subscription/subscription-gates.tsx';
 
@@ -30,13 +32,23 @@ interface MessageSheetProps {
 
 export function BookingSheet({ summary, onSend, onClose }: MessageSheetProps): ReactElement {
   const { visit, client } = summary;
+  const { confirmVisits } = useVisitActions();
+  const isUnanswered = visit.bookingStatus === 'unconfirmed' || visit.bookingStatus === 'sent';
   const actions = useDestinationActions(client, (destination) => onSend(summary, destination));
   return (
     <SheetGate onClose={onClose}>
       <ActionSheet
         title={`Send booking to ${client.name}`}
         subtitle={`${formatDayAndTime(visit.startAt, useBusiness().timezone)}. They can confirm it or ask for another time.`}
-        actions={actions}
+        actions={[
+          ...actions,
+          isUnanswered && {
+            label: 'Mark as confirmed',
+            subtitle: 'They already know, so nothing is sent',
+            icon: CalendarCheck,
+            onPress: () => confirmVisits([summary]),
+          },
+        ]}
         onClose={onClose}
       />
     </SheetGate>
@@ -75,7 +87,7 @@ export function OnMyWaySheet({ summary, onSend, onClose }: MessageSheetProps): R
   );
 }
 
-function useDestinationActions(client: Client, send: (destination: MessageDestination) => void): Action[] {
+function useDestinationActions(client: Client, onChoose: (destination: MessageDestination) => void): Action[] {
   const features = useServerFeatures();
   const destinations = listDestinations(client, features);
   if (destinations.length === 0) {
@@ -92,6 +104,6 @@ function useDestinationActions(client: Client, send: (destination: MessageDestin
     ...(destination.channel === 'sms'
       ? { label: 'Text message', subtitle: formatPhone(destination.recipient), icon: MessageSquare }
       : { label: 'Email', subtitle: destination.recipient, icon: Mail }),
-    onPress: () => send(destination),
+    onPress: () => onChoose(destination),
   }));
 }

@@ -7,11 +7,12 @@ import { EMAIL_DESTINATION, type TestOwner } from '../../../../../dev/testing/te
 import { loseRequest } from '../../../../../dev/testing/test-phone.ts';
 import type { Fetch, LocationService } from '../../services/services.ts';
 import { storeSession } from '../auth/stored-session.ts';
-import { reportPosition, startTracking } from './tracking.ts';
+import { cancelPendingTracking, prepareTracking, reportPosition, startTrackingSession } from './tracking.ts';
 
 const position = { lat: -33.87, lng: 151.2 };
 
-async function setUpTracking(owner: TestOwner) {
+/** A phone whose location updates have started, and whose On My Way message the server has sent. */
+async function setUpPendingTracking(owner: TestOwner) {
   const visit = await owner.write(insertVisit);
   const deliveryId = randomUUID();
   await owner.request('POST', `/api/visits/${visit.id}/on-my-way`, {
@@ -34,9 +35,50 @@ async function setUpTracking(owner: TestOwner) {
     },
   };
   await storeSession(services.secureStorage, owner.session);
-  await startTracking(services, deliveryId);
-  return { visit, services, stopUpdates };
+  await prepareTracking(services);
+  return { visit, deliveryId, services, stopUpdates };
 }
+
+async function setUpTracking(owner: TestOwner) {
+  const setup = await setUpPendingTracking(owner);
+  await startTrackingSession(setup.services, setup.deliveryId);
+  return setup;
+}
+
+test('a position that arrives before the response is sent once the session starts', async ({ server, owner }) => {
+  const { deliveryId, services } = await setUpPendingTracking(owner);
+  await reportPosition(services, position);
+
+  await startTrackingSession(services, deliveryId);
+
+  const query = server.dependencies.database.selectFrom('trackingSessions').select('position');
+  expect(await query.where('id', '=', deliveryId).execute()).toMatchObject([{ position }]);
+});
+
+test('updates go on while the message is being sent', async ({ owner }) => {
+  const { services, stopUpdates } = await setUpPendingTracking(owner);
+
+  await reportPosition(services, position);
+
+  expect(stopUpdates).not.toHaveBeenCalled();
+});
+
+test('updates stop when the message is not sent', async ({ owner }) => {
+  const { services, stopUpdates } = await setUpPendingTracking(owner);
+
+  await cancelPendingTracking(services);
+
+  expect(stopUpdates).toHaveBeenCalledOnce();
+});
+
+test('an earlier session goes on when a second message is not sent', async ({ owner }) => {
+  const { services, stopUpdates } = await setUpTracking(owner);
+  await prepareTracking(services);
+
+  await cancelPendingTracking(services);
+
+  expect(stopUpdates).not.toHaveBeenCalled();
+});
 
 test('updates go on after a position is lost to poor reception', async ({ owner }) => {
   const { services, stopUpdates } = await setUpTracking(owner);

@@ -1,35 +1,32 @@
-import {
-  deliveryOutcomeSchema,
-  errorWording,
-  listDestinations,
-  type DeliveryOutcome,
-  type Location,
-  type MessageDestination,
-} from '@trade-service/domain';
+import { deliveryOutcomeSchema, errorWording, type Location, type MessageDestination } from '@trade-service/domain';
 import { noop } from 'es-toolkit/function';
 import { withTimeout } from 'es-toolkit/promise';
 import { useEffect } from 'react';
 import { useServices } from '../../services/services-context.ts';
 import { useAccount } from '../../sync/account-context.ts';
-import { useServerFeatures } from '../../sync/server-features.ts';
 import { useLiveQuery } from '../../sync/use-live-query.ts';
-import { formatCount } from '../../ui/format-count.ts';
-import { describeFailure, useConcurrentAction } from '../../ui/use-action.ts';
-import { describeMissingDestination } from '../documents/describe-missing-destination.ts';
+import { useConcurrentAction } from '../../ui/use-action.ts';
+import { describeSendFailure } from '../documents/delivery-wording.ts';
+import { postDelivery } from '../documents/document-commands.ts';
 import { useDeliveryRequest } from '../documents/use-delivery-request.ts';
 import { hasVisitOnWay, type VisitSummary } from '../jobs/visit-queries.ts';
 import { offerPush } from '../notifications/push.ts';
-import { startTracking, stopTracking } from './tracking.ts';
+import { describeBookingResults, type BookingResult } from './booking-wording.ts';
+import { cancelPendingTracking, prepareTracking, startTrackingSession, stopTracking } from './tracking.ts';
 
 const GEOCODE_TIMEOUT_MS = 4000;
 
-/** `failure` is why the message was not sent, in the user's words. */
+/** `failure` says that the message was not sent, and why, in the user's words. */
 type MessageResult = { deliveryId: string; failure: null } | { failure: string };
+
+export interface BookingMessage {
+  summary: VisitSummary;
+  destination: MessageDestination;
+}
 
 export interface VisitMessages {
   sendBooking: (summary: VisitSummary, destination: MessageDestination) => void;
-  /** Sends each client their visit's new time, by SMS where they have a mobile and otherwise by email. */
-  sendBookings: (summaries: VisitSummary[]) => void;
+  sendBookings: (messages: BookingMessage[]) => void;
   sendOnMyWay: (summary: VisitSummary, destination: MessageDestination) => void;
 }
 
@@ -38,33 +35,43 @@ export function useVisitMessages(): VisitMessages {
   const { feedback, location: locationService } = services;
   const account = useAccount();
   const requestDelivery = useDeliveryRequest();
-  const features = useServerFeatures();
   useStopTrackingOnArrival();
 
   async function postMessage(path: string, body: object): Promise<MessageResult> {
     try {
       await account.sync.flush();
-      const { deliveryId, outcome } = await requestDelivery([path, body], (id): Promise<DeliveryOutcome> =>
-        account.api.post(path, { ...body, deliveryId: id }, deliveryOutcomeSchema),
+      const { deliveryId, outcome } = await requestDelivery([path, body], (id) =>
+        postDelivery(account.api, path, { ...body, deliveryId: id }, deliveryOutcomeSchema),
       );
       return outcome.failureCode === null
         ? { deliveryId, failure: null }
-        : { failure: errorWording[outcome.failureCode] };
+        : { failure: `Not sent. ${errorWording[outcome.failureCode]}` };
     } catch (error) {
-      return { failure: describeFailure(error) };
+      return { failure: describeSendFailure(error) };
     }
   }
 
-  async function postBooking(
-    { visit: { id, startAt, endAt } }: VisitSummary,
-    destination: MessageDestination,
-  ): Promise<string | null> {
-    return (await postMessage(`/api/visits/${id}/booking`, { destination, startAt, endAt })).failure;
+  async function postBooking({ summary: { visit, client }, destination }: BookingMessage): Promise<BookingResult> {
+    const { id, startAt, endAt } = visit;
+    const { failure } = await postMessage(`/api/visits/${id}/booking`, { destination, startAt, endAt });
+    return { clientName: client.name, failure };
   }
 
   function showOutcome(failure: string | null, successMessage: string): void {
-    if (failure === null) feedback.showToast(successMessage, 'success');
-    else feedback.showToast(`Not sent. ${failure}`, 'error');
+    feedback.showToast(failure ?? successMessage, failure === null ? 'success' : 'error');
+  }
+
+  /** Returns false if permission is denied or the phone's location services are off. */
+  async function tryPrepareTracking(): Promise<boolean> {
+    if ((await locationService.requestPermission()) !== 'granted') return false;
+    try {
+      await prepareTracking(services);
+      return true;
+    } catch (error) {
+      console.error('Location updates did not start', error);
+      await cancelPendingTracking(services);
+      return false;
+    }
   }
 
   // Without coordinates the page has no arrival time, but the notice must still go.
@@ -78,32 +85,29 @@ export function useVisitMessages(): VisitMessages {
 
   const sendBooking = useConcurrentAction(async (summary: VisitSummary, destination: MessageDestination) => {
     feedback.showToast('Sending…', 'progress');
-    const failure = await postBooking(summary, destination);
+    const { failure } = await postBooking({ summary, destination });
     showOutcome(failure, 'Booking sent');
     if (failure === null) await offerPush(account, services);
   });
 
-  const sendBookings = useConcurrentAction(async (summaries: VisitSummary[]) => {
+  const sendBookings = useConcurrentAction(async (messages: BookingMessage[]) => {
     feedback.showToast('Sending…', 'progress');
-    const failures: string[] = [];
-    for (const summary of summaries) {
-      const [destination] = listDestinations(summary.client, features);
-      const failure = destination
-        ? await postBooking(summary, destination)
-        : `${describeMissingDestination(features)}.`;
-      if (failure !== null) failures.push(`${summary.client.name}: ${failure}`);
-    }
-    showOutcome(failures.length > 0 ? failures.join(' ') : null, `${formatCount(summaries.length, 'client')} told`);
+    const results: BookingResult[] = [];
+    for (const message of messages) results.push(await postBooking(message));
+    const isSuccess = results.every(({ failure }) => failure === null);
+    feedback.showToast(describeBookingResults(results), isSuccess ? 'success' : 'error');
   });
 
   const sendOnMyWay = useConcurrentAction(
     async ({ visit, location }: VisitSummary, destination: MessageDestination) => {
       feedback.showToast('Sending…', 'progress');
-      const shouldTrack = (await locationService.requestPermission()) === 'granted';
+      const shouldTrack = await tryPrepareTracking();
       if (shouldTrack) await geocodeIfNeeded(location);
       const result = await postMessage(`/api/visits/${visit.id}/on-my-way`, { destination, shouldTrack });
       showOutcome(result.failure, shouldTrack ? 'Sent, sharing your location' : 'Sent without a map link');
-      if (shouldTrack && result.failure === null) await startTracking(services, result.deliveryId);
+      if (!shouldTrack) return;
+      if (result.failure === null) await startTrackingSession(services, result.deliveryId);
+      else await cancelPendingTracking(services);
     },
   );
 

@@ -1,13 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import {
   acceptRequestedTime,
+  getOccurrenceVisitId,
   moveVisits,
   skipVisit,
   updateJob,
   type TimeRange,
   type Visit,
 } from '@trade-service/domain';
-import { insertClient, insertVisit, TEST_TIMES } from '@trade-service/domain/testing';
+import { buildSeriesSchedule, insertClient, insertJob, insertVisit, TEST_TIMES } from '@trade-service/domain/testing';
 import { expect } from 'vitest';
 import { test } from '../../../../../dev/testing/server-test.ts';
 import type { TestOwner } from '../../../../../dev/testing/test-owner.ts';
@@ -15,9 +16,9 @@ import type { TestOwner } from '../../../../../dev/testing/test-owner.ts';
 const destination = { channel: 'sms', recipient: '+61491570156' };
 const thursday: TimeRange = { startAt: '2027-01-13T22:00:00.000Z', endAt: '2027-01-13T23:00:00.000Z' };
 
-function postBooking(owner: TestOwner, visit: Visit): Promise<Response> {
+function postBooking(owner: TestOwner, visit: Visit, times = TEST_TIMES): Promise<Response> {
   return owner.request('POST', `/api/visits/${visit.id}/booking`, {
-    ...TEST_TIMES,
+    ...times,
     deliveryId: randomUUID(),
     destination,
   });
@@ -41,6 +42,16 @@ test('a booking SMS gives the time and the link', async ({ server, owner }) => {
   expect(server.inbox.messages[0]?.text).toBe(
     `Harbour Plumbing has booked you in for Tue 12 Jan, 10:00 am: Hot water replacement.\nConfirm or reschedule: ${link}\nQuestions? Call 0491 570 006`,
   );
+});
+
+test('the booking SMS of a moved visit of a series names its usual date', async ({ server, owner }) => {
+  const job = await owner.write((context) => insertJob(context, buildSeriesSchedule('FREQ=WEEKLY;COUNT=2')));
+  const visit = await owner.store.get('visits', getOccurrenceVisitId(job.id, '2027-01-12'));
+  await owner.write((context) => moveVisits(context, { moves: [{ visit, ...thursday }] }));
+
+  await postBooking(owner, visit, thursday);
+
+  expect(server.inbox.messages[0]?.text).toContain('has moved your Tue 12 Jan visit to Thu 14 Jan, 9:00 am');
 });
 
 test('a booking that fails to send stays unconfirmed', async ({ server, owner }) => {
@@ -142,4 +153,11 @@ test("the calendar file has the visit's times", async ({ owner }) => {
   expect(await (await fetch(`${link}/booking.ics`)).text()).toContain(
     'DTSTART:20270111T230000Z\r\nDTEND:20270112T000000Z',
   );
+});
+
+test('the calendar file of a skipped visit cancels the event', async ({ owner }) => {
+  const { visit, link } = await sendBooking(owner);
+  await owner.write((context) => skipVisit(context, { visit }));
+
+  expect(await (await fetch(`${link}/booking.ics`)).text()).toContain('STATUS:CANCELLED');
 });

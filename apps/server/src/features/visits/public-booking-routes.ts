@@ -7,7 +7,7 @@ import {
   toInstant,
   type MutationContext,
 } from '@trade-service/domain';
-import ical from 'ical-generator';
+import ical, { ICalEventStatus } from 'ical-generator';
 import { z } from 'zod';
 import type { Dependencies } from '../../dependencies.ts';
 import type { App } from '../../http/create-app.ts';
@@ -91,7 +91,8 @@ async function findVisitByToken({ database }: Dependencies, publicToken: string)
 // The event's id is the visit's, so adding it again after a move replaces the first.
 function renderCalendar({ visit, title, seller, buyer }: VisitView, link: string): string {
   const event = { id: visit.id, start: new Date(visit.startAt), end: new Date(visit.endAt), url: link };
+  const status = visit.state === 'skipped' ? ICalEventStatus.CANCELLED : ICalEventStatus.CONFIRMED;
   return ical({
-    events: [{ ...event, summary: `${seller.name}: ${title}`, location: buyer.address || null }],
+    events: [{ ...event, status, summary: `${seller.name}: ${title}`, location: buyer.address || null }],
   }).toString();
 }

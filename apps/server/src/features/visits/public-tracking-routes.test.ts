@@ -24,7 +24,7 @@ interface Trip {
   link: string | undefined;
 }
 
-async function setOff(owner: TestOwner, shouldTrack = true): Promise<Trip> {
+async function startTrip(owner: TestOwner, shouldTrack = true): Promise<Trip> {
   const visit = await owner.write(insertVisit);
   const { clientId } = await owner.store.get('jobs', visit.jobId);
   await owner.write((context) =>
@@ -51,7 +51,7 @@ async function getStoredPosition({ server }: TestOwner, { sessionId }: Trip): Pr
 }
 
 test('the status has the position, its age and a labelled estimate', async ({ server, owner }) => {
-  const trip = await setOff(owner);
+  const trip = await startTrip(owner);
   server.time.now = '2027-01-11T22:00:12.000Z';
 
   expect(await getStatus(trip)).toEqual({
@@ -65,7 +65,7 @@ test('the status has the position, its age and a labelled estimate', async ({ se
 });
 
 test('an old position gives no arrival time', async ({ server, owner }) => {
-  const trip = await setOff(owner);
+  const trip = await startTrip(owner);
   server.time.now = '2027-01-11T22:10:00.000Z';
 
   expect(await getStatus(trip)).toMatchObject({ heading: 'On the way', age: 'Updated 10 min ago' });
@@ -75,7 +75,7 @@ test.for([
   ['answers', () => Promise.resolve(1200), 'Arriving around 9:20 am'],
   ['fails', () => Promise.reject(new Error('down')), 'Arriving around 9:12 am, estimated from distance'],
 ] as const)('when the routing service %s', async ([, getDrivingSeconds, detail], { server, owner }) => {
-  const trip = await setOff(owner);
+  const trip = await startTrip(owner);
 
   await recordPosition(
     { ...server.dependencies, routePlanner: { getDrivingSeconds } },
@@ -90,18 +90,18 @@ test.for<[string, (owner: TestOwner, visit: Visit) => Promise<unknown>]>([
   ['Start', (owner, visit) => owner.write((context) => startVisit(context, { visit }))],
   ['a skip', (owner, visit) => owner.write((context) => skipVisit(context, { visit }))],
   ['a cancellation', (owner, { jobId }) => owner.write((context) => cancelJob(context, { jobId }))],
-  ['the next On My Way', (owner) => setOff(owner)],
-])('%s ends tracking and erases the position', async ([, act], { owner }) => {
-  const trip = await setOff(owner);
+  ['the next On My Way', (owner) => startTrip(owner)],
+])('%s ends tracking and erases the position', async ([, endTrip], { owner }) => {
+  const trip = await startTrip(owner);
 
-  await act(owner, trip.visit);
+  await endTrip(owner, trip.visit);
 
   expect(await getStatus(trip)).toMatchObject({ heading: 'Tracking ended', position: null, destination: null });
   await expect.poll(() => getStoredPosition(owner, trip)).toBeNull();
 });
 
 test('tracking ends after 2 hours', async ({ server, owner }) => {
-  const trip = await setOff(owner);
+  const trip = await startTrip(owner);
   server.time.now = '2027-01-12T00:00:00.000Z';
 
   const page = await (await fetch(String(trip.link))).text();
@@ -112,7 +112,7 @@ test('tracking ends after 2 hours', async ({ server, owner }) => {
 });
 
 test('a position that arrives after the end is not stored', async ({ server, owner }) => {
-  const trip = await setOff(owner);
+  const trip = await startTrip(owner);
   await owner.write((context) => startVisit(context, { visit: trip.visit }));
   await endTracking(server.dependencies, owner);
 
@@ -123,7 +123,7 @@ test('a position that arrives after the end is not stored', async ({ server, own
 });
 
 test('without permission, the notice has no link', async ({ server, owner }) => {
-  await setOff(owner, false);
+  await startTrip(owner, false);
 
   expect(server.inbox.messages[0]?.text).toBe(
     'Harbour Plumbing is on the way to you for: Hot water replacement.\nQuestions? Call 0491 570 006',
@@ -133,7 +133,7 @@ test('without permission, the notice has no link', async ({ server, owner }) => 
 test('a notice that fails to send leaves the visit planned', async ({ server, owner }) => {
   server.inbox.isDown = true;
 
-  const { visit } = await setOff(owner);
+  const { visit } = await startTrip(owner);
 
   expect(await owner.store.get('visits', visit.id)).toMatchObject({ state: 'planned' });
 });

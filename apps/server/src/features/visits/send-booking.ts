@@ -41,11 +41,15 @@ export function sendBooking(dependencies: Dependencies, command: BookingCommand)
 function buildBookingMessage({ visit, title, seller, buyer, timezone }: VisitView, publicUrl: string): VisitMessage {
   const isAccepted = visit.bookingStatus === 'accepted';
   const when = formatDayAndTime(visit.startAt, timezone);
+  const date = getLocalDate(visit.startAt, timezone);
+  // A regular client who read only the new date would take it for an extra visit.
+  const usualDate = visit.occurrenceDate === date ? null : visit.occurrenceDate;
+  const verbPhrase = usualDate ? `has moved your ${formatDate(usualDate, 'day')} visit to` : 'has booked you in for';
   return {
     heading: isAccepted ? `Confirmed for ${when}` : `Booking for ${when}`,
-    summary: `${seller.name} has booked you in for ${when}: ${title}.`,
+    summary: `${seller.name} ${verbPhrase} ${when}: ${title}.`,
     details: [
-      { label: 'Date', value: formatDate(getLocalDate(visit.startAt, timezone), 'longDay') },
+      { label: 'Date', value: formatDate(date, 'longDay') },
       { label: 'Time', value: formatTimeRange(visit, timezone) },
       ...(buyer.address ? [{ label: 'Address', value: buyer.address }] : []),
     ],

@@ -1,0 +1,61 @@
+import { formatDayAndTime, joinDetails } from '@trade-service/domain';
+import { router } from 'expo-router';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import Tag from 'lucide-react-native/icons/tag';
+import type { ReactElement } from 'react';
+import { useBusiness, useToday } from '../../sync/account-context.ts';
+import { useLiveQuery } from '../../sync/use-live-query.ts';
+import { formatCount } from '../../ui/format-count.ts';
+import { IconTile } from '../../ui/icon-tile.tsx';
+import { Card } from '../../ui/lists/card.tsx';
+import { Row } from '../../ui/lists/row.tsx';
+import { getBankDetailsAction } from '../business/bank-details-action.ts';
+import { useVisitActions } from '../jobs/visit-actions-context.ts';
+import { findOmittedWork } from './billing-queries.ts';
+
+/** What would leave the invoices short or unpayable, each row leading to its fix. */
+export function BillingWarnings(): ReactElement | null {
+  const business = useBusiness();
+  const { timezone } = business;
+  const { openVisitSheet } = useVisitActions();
+  const query = useLiveQuery(findOmittedWork, { today: useToday(), timezone });
+  if (query.status !== 'success') return null;
+
+  const bankAction = getBankDetailsAction(business);
+  const { unpricedJobs, unfinishedVisits } = query.data;
+  const [oldestUnfinished] = unfinishedVisits;
+  if (!bankAction && unpricedJobs.length === 0 && !oldestUnfinished) return null;
+
+  return (
+    <Card>
+      {bankAction && (
+        <Row
+          leading={<IconTile icon={bankAction.icon} tone="warning" />}
+          title={bankAction.label}
+          subtitle={bankAction.subtitle}
+          lineCount={2}
+          onPress={bankAction.onPress}
+        />
+      )}
+      {unpricedJobs.map(({ job, client, visitCount }) => (
+        <Row
+          key={job.id}
+          leading={<IconTile icon={Tag} tone="warning" />}
+          title={`Add a price for ${client.name}`}
+          subtitle={joinDetails(job.title, `${formatCount(visitCount, 'visit')} left out`)}
+          lineCount={2}
+          onPress={() => router.push(`/jobs/${job.id}/edit`)}
+        />
+      ))}
+      {oldestUnfinished && (
+        <Row
+          leading={<IconTile icon={CalendarClock} tone="warning" />}
+          title={`${formatCount(unfinishedVisits.length, 'past visit')} not completed`}
+          subtitle={`Complete or skip ${oldestUnfinished.client.name}, ${formatDayAndTime(oldestUnfinished.visit.startAt, timezone)}`}
+          lineCount={2}
+          onPress={() => openVisitSheet(oldestUnfinished)}
+        />
+      )}
+    </Card>
+  );
+}
