@@ -9,6 +9,7 @@ import {
   swipeHorizontally,
 } from './support/calendar-gestures.ts';
 import { addDemoJobs, listServerStarts } from './support/calendar-records.ts';
+import { installCommitCounter } from './support/count-commits.ts';
 import { expect, test } from './support/fixtures.ts';
 
 test.beforeEach(async ({ phone }) => {
@@ -25,9 +26,9 @@ test("acceptance check 4: dragging next week's visit of a weekly job to Thursday
   await phone.tapButtons('Next week');
   const block = getVisitBlock(page, 'Grease trap service');
   await expect(block).toHaveAccessibleName(/Wed 20 Jan, 8:00 am/);
-  const thursday = await hoverCenter(page.getByRole('radio', { name: /^Thursday 21 January/ }));
+  const thursday = await hoverCenter(page.getByRole('button', { name: /^Thursday 21 January/ }));
 
-  await dragVisit(block, { x: thursday.x - (await hoverCenter(block)).x });
+  await dragVisit(block, thursday.y - (await hoverCenter(block)).y);
 
   await expect(block).toHaveAccessibleName(/Thu 21 Jan, 8:00 am – 9:00 am/);
   await expect
@@ -37,17 +38,51 @@ test("acceptance check 4: dragging next week's visit of a weekly job to Thursday
   await expect(block).toHaveAccessibleName(/Wed 27 Jan, 8:00 am – 9:00 am/);
 });
 
+test("the week shows each visit's status in words", async ({ phone, page }) => {
+  await phone.chooseOption('Week');
+
+  await expect(getVisitBlock(page, 'Replace mixer')).toContainText('Asked to move');
+});
+
+test('the buttons of a job opened from a later visit act on that visit', async ({ phone, page }) => {
+  await phone.chooseOption('Week');
+  await phone.tapButtons('Next week');
+  await page.getByRole('button', { name: /^Grease trap service, .*Wed 20 Jan/ }).click();
+
+  await phone.tapButtons('Move');
+
+  await expect(phone.getButton('Date: In 8 days · Wed 20 Jan')).toBeVisible();
+});
+
 test('a drag in the day view snaps to the quarter hour', async ({ page }) => {
   const block = getVisitBlock(page, 'Hot water replacement');
 
-  await dragVisit(block, { y: -HOUR_HEIGHT * 0.55 });
+  await dragVisit(block, -HOUR_HEIGHT * 0.55);
 
   await expect(block).toHaveAccessibleName(/Tue 12 Jan, 9:30 am – 12:30 pm/);
 });
 
+test('a drag through several slots renders nothing', async ({ phone, page, server }) => {
+  const getCommitCount = await installCommitCounter(page);
+  // A fixed clock and no connection leave the drag as the only possible cause of a render.
+  await page.clock.setFixedTime(server.dependencies.clock.now());
+  await page.reload();
+  await phone.openTab('Calendar');
+  await phone.setOffline(true);
+  await expect(phone.getText(/You're offline/)).toBeVisible();
+  const { x, y } = await liftVisit(getVisitBlock(page, 'Hot water replacement'));
+  const priorCommitCount = await getCommitCount();
+
+  await page.mouse.move(x, y - HOUR_HEIGHT, { steps: 8 });
+
+  await expect(getDragBanner(page)).toHaveText('Tue 12 Jan, 9:00 am');
+  expect(priorCommitCount).toBeGreaterThan(0);
+  expect(await getCommitCount()).toBe(priorCommitCount);
+});
+
 test('Undo puts a dragged visit back', async ({ phone, page }) => {
   const block = getVisitBlock(page, 'Hot water replacement');
-  await dragVisit(block, { y: HOUR_HEIGHT });
+  await dragVisit(block, HOUR_HEIGHT);
   await expect(block).toHaveAccessibleName(/11:00 am – 2:00 pm/);
 
   await phone.tapButtons('Undo');
@@ -59,7 +94,7 @@ test('a visit dragged offline reaches the server after reconnecting', async ({ p
   const block = getVisitBlock(page, 'Hot water replacement');
   await phone.setOffline(true);
   await expect(phone.getText(/You're offline/)).toBeVisible();
-  await dragVisit(block, { y: -HOUR_HEIGHT });
+  await dragVisit(block, -HOUR_HEIGHT);
   await expect(block).toHaveAccessibleName(/9:00 am – 12:00 pm/);
 
   await phone.setOffline(false);
@@ -178,7 +213,7 @@ test('dragging the second day of an overnight visit moves the whole visit', asyn
   await addDemoJobs(phone, [{ title: 'Night shutdown', day: 0, time: '22:00', minutes: 240 }]);
   await phone.chooseOption('Wednesday 13 January, 4 visits');
 
-  await dragVisit(getVisitBlock(page, 'Night shutdown'), { y: HOUR_HEIGHT * 3 });
+  await dragVisit(getVisitBlock(page, 'Night shutdown'), HOUR_HEIGHT * 3);
 
   await expect.poll(() => listServerStarts(phone, 'Night shutdown')).toEqual(['Wed 13 Jan, 1:00 am']);
 });

@@ -14,6 +14,9 @@ test('calendar views', async ({ phone, page }) => {
   await captureGrid(page, 'calendar-day');
   await phone.chooseOption('Week');
   await captureGrid(page, 'calendar-week');
+  await phone.tapButtons('Next week');
+  await captureGrid(page, 'calendar-week-sparse');
+  await phone.tapButtons('Go to today');
   await phone.chooseOption('Month');
   await expect(phone.getLabelled('Wednesday 27 January, 1 visit')).toBeVisible();
   await captureScreen(page, 'calendar-month');
@@ -26,6 +29,8 @@ test('calendar views', async ({ phone, page }) => {
   await phone.tapButtons('Move to Wed 13 Jan');
   await expect(phone.getButton('Undo')).toBeVisible();
   await captureScreen(page, 'calendar-day-moved');
+  await phone.tapButtons('Next day', 'Move day', 'Move to Thu 14 Jan', 'Tell clients');
+  await captureScreen(page, 'tell-clients-sheet');
 });
 
 test('calendar overlaps', async ({ phone, page }) => {
@@ -54,8 +59,8 @@ test('calendar drag in the day view', async ({ phone, page }) => {
 test('calendar drag in the week view', async ({ phone, page }) => {
   await phone.chooseOption('Week');
   const { x, y } = await liftVisit(getVisitBlock(page, 'Grease trap service'));
-  await page.mouse.move(x + 48, y + HOUR_HEIGHT, { steps: 8 });
-  await expect(getDragBanner(page)).toHaveText('Thu 14 Jan, 9:00 am');
+  await page.mouse.move(x, y + 160, { steps: 8 });
+  await expect(getDragBanner(page)).toHaveText('Thu 14 Jan, 8:00 am');
   await captureDrag(page, 'calendar-week-drag');
 });
 

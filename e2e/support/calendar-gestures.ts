@@ -1,6 +1,6 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
-/** The height of an hour on a grid with no visit shorter than 45 minutes. */
+/** The height of an hour on a grid with no overlap, and no visit shorter than 45 minutes. */
 export const HOUR_HEIGHT = 64;
 
 interface Point {
@@ -8,7 +8,7 @@ interface Point {
   y: number;
 }
 
-/** Matches the blocks of the job `title` on the time grid. */
+/** Matches the blocks of the job `title` in the day or week view. */
 export function getVisitBlock(page: Page, title: string): Locator {
   return page.getByRole('button', { name: new RegExp(`^${title}, .* – `) }).filter({ visible: true });
 }
@@ -18,9 +18,9 @@ export function getDragBanner(page: Page): Locator {
   return page.getByTestId('drag-banner');
 }
 
-/** Waits until the time grid has loaded and made its opening scroll. */
+/** Waits until the day or week view has loaded and made its opening scroll. */
 export async function waitForGrid(page: Page): Promise<void> {
-  await expect(page.getByTestId('time-grid')).toHaveCSS('opacity', '1');
+  await expect(page.getByTestId('drag-surface')).toHaveCSS('opacity', '1');
 }
 
 /** Moves the pointer to the centre of `locator` and returns that point. */
@@ -41,10 +41,10 @@ export async function liftVisit(block: Locator): Promise<Point> {
   return center;
 }
 
-export async function dragVisit(block: Locator, { x = 0, y = 0 }: Partial<Point>): Promise<void> {
+export async function dragVisit(block: Locator, distanceY: number): Promise<void> {
   const { mouse } = block.page();
   const start = await liftVisit(block);
-  await mouse.move(start.x + x, start.y + y, { steps: 8 });
+  await mouse.move(start.x, start.y + distanceY, { steps: 8 });
   await mouse.up();
 }
 

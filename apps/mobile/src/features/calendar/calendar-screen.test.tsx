@@ -82,6 +82,14 @@ test('a date of the week view opens that day', async () => {
   expect(await screen.findByText('Wed 13 Jan')).toBeOnTheScreen();
 });
 
+test('dragging a visit down the week moves it to a later day at the same time', async () => {
+  await pressByText('Week');
+
+  await dragDown('Roof gutter leak', 1000, 'end');
+
+  expect(await screen.findByLabelText(/^Roof gutter leak, .*Sun 17 Jan, 8:00 am – 12:00 pm/)).toBeOnTheScreen();
+});
+
 test('a date of the month view lists its visits', async () => {
   await pressByText('Month');
 
@@ -136,6 +144,12 @@ test('a done visit has no Move button', () => {
   const labels = screen.getAllByLabelText(/^Move (?!day)/).map(({ props }) => String(props.accessibilityLabel));
 
   expect(labels).toEqual(['Move Hot water replacement', 'Move Backflow test', 'Move Leaking tap']);
+});
+
+test('Move day says how much the chosen day already has', async () => {
+  await pressByText('Move day');
+
+  expect(await screen.findByText('Wed 13 Jan already has 3 visits')).toBeOnTheScreen();
 });
 
 test('Move day counts only the unfinished visits', async () => {

@@ -5,13 +5,14 @@ import type { Option } from '../../ui/inputs/choice.ts';
 import { SegmentedControl } from '../../ui/inputs/segmented-control.tsx';
 import { TabScreen } from '../shell/tab-screen.tsx';
 import { getVisibleRange, listDates, type PeriodUnit } from './calendar-period.ts';
+import { DayView } from './day-view.tsx';
 import { MonthView } from './month-view.tsx';
 import { MoveDayButton } from './move-day-button.tsx';
 import { PeriodBar } from './period-bar.tsx';
-import { DayView, WeekView } from './timeline-views.tsx';
 import { TodayButton } from './today-button.tsx';
 import { getLoadedSegments, useVisitSegments } from './use-visit-segments.ts';
 import { filterByDate } from './visit-segments.ts';
+import { WeekView } from './week-view.tsx';
 
 const unitOptions: Option<PeriodUnit>[] = [
   { value: 'day', label: 'Day' },

@@ -1,4 +1,3 @@
-import type { GridMetrics } from './grid-layout.ts';
 import { MINUTES_PER_DAY } from './minute-of-day.ts';
 
 const SNAP_MINUTES = 15;
@@ -12,43 +11,65 @@ export interface DragMotion {
   /** The finger's distance from the top of the viewport when the drag started. */
   startY: number;
   startScrollY: number;
-  translationX: number;
   translationY: number;
-  /** How far edge scrolling has moved the grid since the drag started. */
+  /** How far edge scrolling has moved the content since the drag started. */
   scrollDistance: number;
 }
 
-export interface DragOrigin {
-  columnIndex: number;
-  /** The visit's start, in minutes from midnight of the dragged column. Negative if it started on an earlier date. */
+/** A block of the day view, whose drag changes its time. */
+interface TimeOrigin {
+  axis: 'time';
+  /** The visit's start, in minutes from midnight of the shown date. Negative if it started on an earlier date. */
   startMinute: number;
+  hourHeight: number;
 }
+
+/** A block of the week view, whose drag changes its date. */
+interface DateOrigin {
+  axis: 'date';
+  rowIndex: number;
+  /** One for each date, from the top. */
+  rows: { top: number; height: number }[];
+}
+
+export type DragOrigin = TimeOrigin | DateOrigin;
 
 export interface DropOffset {
   dayCount: number;
   minuteCount: number;
 }
 
-// A worklet captures the functions that it calls when it is defined, so this one comes before its callers.
+// A worklet captures the functions that it calls when it is defined, so each one comes before its callers.
 export function clampOnUi(value: number, minimum: number, maximum: number): number {
   'worklet';
   return Math.min(Math.max(value, minimum), maximum);
 }
 
-/** Returns how far a drop would move the visit: to a column of the grid, and to a quarter hour of that day. */
-export function getDropOffset(motion: DragMotion, origin: DragOrigin, metrics: GridMetrics): DropOffset {
+/** Returns the distance to the nearest quarter hour of the shown date. */
+function getMinuteCount(motion: DragMotion, { startMinute, hourHeight }: TimeOrigin): number {
   'worklet';
-  const draggedColumnIndex = origin.columnIndex + Math.round(motion.translationX / metrics.columnWidth);
-  const dayCount = clampOnUi(draggedColumnIndex, 0, metrics.columnCount - 1) - origin.columnIndex;
+  const draggedMinutes = ((motion.translationY + motion.scrollDistance) / hourHeight) * 60;
+  // A visit at 9:10 keeps that time when it is dropped where it was.
+  if (Math.abs(draggedMinutes) < SNAP_MINUTES / 2) return 0;
 
-  const draggedMinutes = ((motion.translationY + motion.scrollDistance) / metrics.hourHeight) * 60;
-  // A visit at 9:10 keeps that time when it is dragged straight across to another day.
-  if (Math.abs(draggedMinutes) < SNAP_MINUTES / 2) return { dayCount, minuteCount: 0 };
+  const snappedMinute = Math.round((startMinute + draggedMinutes) / SNAP_MINUTES) * SNAP_MINUTES;
+  const earliestMinute = startMinute < 0 ? -Infinity : 0;
+  return clampOnUi(snappedMinute, earliestMinute, MINUTES_PER_DAY - SNAP_MINUTES) - startMinute;
+}
 
-  const snappedMinute = Math.round((origin.startMinute + draggedMinutes) / SNAP_MINUTES) * SNAP_MINUTES;
-  const earliestMinute = origin.startMinute < 0 ? -Infinity : 0;
-  const startMinute = clampOnUi(snappedMinute, earliestMinute, MINUTES_PER_DAY - SNAP_MINUTES);
-  return { dayCount, minuteCount: startMinute - origin.startMinute };
+/** Returns the distance to the row under the finger. */
+function getDayCount(motion: DragMotion, { rowIndex, rows }: DateOrigin): number {
+  'worklet';
+  const fingerY = motion.startScrollY + motion.scrollDistance + motion.startY + motion.translationY;
+  return Math.max(rows.filter(({ top }) => top <= fingerY).length - 1, 0) - rowIndex;
+}
+
+/** Returns how far a drop would move the visit. */
+export function getDropOffset(motion: DragMotion, origin: DragOrigin): DropOffset {
+  'worklet';
+  return origin.axis === 'time'
+    ? { dayCount: 0, minuteCount: getMinuteCount(motion, origin) }
+    : { dayCount: getDayCount(motion, origin), minuteCount: 0 };
 }
 
 /** Returns points per second, negative upwards. It is 0 unless the finger has moved towards the edge that it is near. */
@@ -61,7 +82,7 @@ export function getEdgeScrollSpeed({ startY, translationY }: DragMotion, viewpor
   return proximity === 0 ? 0 : Math.sign(translationY) * proximity * MAX_SCROLL_POINTS_PER_SECOND;
 }
 
-export function exceedsDragSlop({ translationX, translationY }: DragMotion): boolean {
+export function exceedsDragSlop({ translationY }: DragMotion): boolean {
   'worklet';
-  return Math.hypot(translationX, translationY) >= DRAG_SLOP;
+  return Math.abs(translationY) >= DRAG_SLOP;
 }

@@ -1,62 +1,67 @@
-import { formatDayAndTime, formatTime, formatTimeRange, joinDetails } from '@trade-service/domain';
+import { formatDayAndTime, joinDetails } from '@trade-service/domain';
 import { radii, spacing } from '@trade-service/theme';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
   FadeOut,
   useAnimatedReaction,
   useAnimatedStyle,
   useDerivedValue,
+  useSharedValue,
   withTiming,
   type SharedValue,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { useServices } from '../../services/services-context.ts';
 import { useBusiness } from '../../sync/account-context.ts';
-import { Text } from '../../ui/text.tsx';
+import { MAX_FONT_SCALE, textStyles } from '../../ui/text.tsx';
 import { createStyles } from '../../ui/theme.ts';
-import { BlockText, getBlockSize } from './block-text.tsx';
+import type { BlockLayout } from './block-layout.ts';
+import { BlockText } from './block-text.tsx';
 import { getDropOffset, type DragMotion, type DropOffset } from './drag-geometry.ts';
-import { getBlockFrame, GUTTER_WIDTH, TOP_PADDING, type GridMetrics } from './grid-layout.ts';
-import { getDragOrigin, shiftTimes } from './visit-moves.ts';
-import type { VisitSegment } from './visit-segments.ts';
+import { shiftTimes } from './visit-moves.ts';
 
 const SNAP_TIMING = { duration: 70 };
 
-// The preview stays over the drop position while the move is saved and the grid updates.
+// The preview stays over the drop position while the move is saved and the view updates.
 const fadeOut = FadeOut.duration(200);
 
 interface DragPreviewProps {
-  segment: VisitSegment;
-  dates: string[];
-  metrics: GridMetrics;
+  block: BlockLayout;
   motion: SharedValue<DragMotion>;
 }
 
-/** The dragged block, drawn over the grid's viewport. It moves on the UI thread, and renders once for each new slot. */
-export function DragPreview({ segment, dates, metrics, motion }: DragPreviewProps): ReactElement {
+/** The dragged block, drawn over the viewport. Its position and its time are shared values, so it renders only once. */
+export function DragPreview({ block: { segment, frame, origin }, motion }: DragPreviewProps): ReactElement {
   const styles = useStyles();
   const { feedback } = useServices();
   const { timezone } = useBusiness();
-  const [offset, setOffset] = useState<DropOffset>({ dayCount: 0, minuteCount: 0 });
-  const origin = getDragOrigin(segment, dates, timezone);
-  const frame = getBlockFrame({ item: segment, laneIndex: 0, laneCount: 1 }, metrics);
+  const { visit, job, client } = segment.summary;
+  const dropTimeText = useSharedValue(formatDayAndTime(visit.startAt, timezone));
 
-  const dayCount = useDerivedValue(() => getDropOffset(motion.get(), origin, metrics).dayCount);
-  const minuteCount = useDerivedValue(() => getDropOffset(motion.get(), origin, metrics).minuteCount);
-  const snapStyle = useAnimatedStyle(() => ({
-    transform: [
-      { translateX: withTiming((origin.columnIndex + dayCount.get()) * metrics.columnWidth, SNAP_TIMING) },
-      { translateY: withTiming((minuteCount.get() / 60) * metrics.hourHeight, SNAP_TIMING) },
-    ],
-  }));
+  const dayCount = useDerivedValue(() => getDropOffset(motion.get(), origin).dayCount);
+  const minuteCount = useDerivedValue(() => getDropOffset(motion.get(), origin).minuteCount);
   const scrollStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: -motion.get().startScrollY - motion.get().scrollDistance }],
   }));
+  const blockStyle = useAnimatedStyle(() => ({
+    transform: [
+      {
+        translateY:
+          origin.axis === 'time'
+            ? withTiming((minuteCount.get() / 60) * origin.hourHeight, SNAP_TIMING)
+            : motion.get().translationY + motion.get().scrollDistance,
+      },
+    ],
+  }));
+  const targetRowStyle = useAnimatedStyle(() => {
+    const row = origin.axis === 'date' ? origin.rows[origin.rowIndex + dayCount.get()] : undefined;
+    return { top: row?.top ?? 0, height: row?.height ?? 0 };
+  });
 
-  function showOffset(nextOffset: DropOffset): void {
+  function showOffset(offset: DropOffset): void {
     feedback.playSelectionHaptic();
-    setOffset(nextOffset);
+    dropTimeText.set(formatDayAndTime(shiftTimes(visit, offset, timezone).startAt, timezone));
   }
   useAnimatedReaction(
     () => ({ dayCount: dayCount.get(), minuteCount: minuteCount.get() }),
@@ -67,27 +72,25 @@ export function DragPreview({ segment, dates, metrics, motion }: DragPreviewProp
     },
   );
 
-  const { visit, job } = segment.summary;
-  const times = shiftTimes(visit, offset, timezone);
-  const scopeNote = job.scheduleType === 'oneoff' ? null : 'this visit only';
   return (
     <Animated.View exiting={fadeOut} style={[StyleSheet.absoluteFill, styles.overlay]}>
-      <Animated.View style={[styles.columns, scrollStyle]}>
-        <Animated.View style={[styles.block, frame, snapStyle]}>
+      <Animated.View style={[StyleSheet.absoluteFill, scrollStyle]}>
+        {origin.axis === 'date' && <Animated.View style={[styles.targetRow, targetRowStyle]} />}
+        <Animated.View style={[styles.block, frame, blockStyle]}>
           <BlockText
             frame={frame}
+            title={job.title}
             titleColor="onBrand"
+            details={[joinDetails(client.name, job.scheduleType !== 'oneoff' && 'this visit only')]}
             detailColor="onBrand"
-            title={getBlockSize(frame) === 'compact' ? formatTime(times.startAt, timezone) : job.title}
-            details={[joinDetails(formatTimeRange(times, timezone), scopeNote)]}
           />
         </Animated.View>
       </Animated.View>
-      {/* The finger can cover the block's text, and a long block's text can be outside the viewport. */}
+      {/* The time is outside the block, which the finger can cover and which can extend beyond the viewport. */}
       <View testID="drag-banner" style={styles.banner}>
-        <Text variant="secondaryStrong" color="onAccent" isNumeric>
-          {formatDayAndTime(times.startAt, timezone)}
-        </Text>
+        <Animated.Text maxFontSizeMultiplier={MAX_FONT_SCALE} style={[textStyles.secondaryStrong, styles.bannerText]}>
+          {dropTimeText}
+        </Animated.Text>
       </View>
     </Animated.View>
   );
@@ -95,7 +98,14 @@ export function DragPreview({ segment, dates, metrics, motion }: DragPreviewProp
 
 const useStyles = createStyles((colors) => ({
   overlay: { pointerEvents: 'none', overflow: 'hidden' },
-  columns: { position: 'absolute', top: TOP_PADDING, left: GUTTER_WIDTH },
+  targetRow: {
+    position: 'absolute',
+    left: spacing.xs,
+    right: spacing.xs,
+    borderWidth: 2,
+    borderColor: colors.primary,
+    borderRadius: radii.field,
+  },
   block: {
     position: 'absolute',
     borderWidth: 1,
@@ -112,4 +122,5 @@ const useStyles = createStyles((colors) => ({
     borderRadius: radii.round,
     backgroundColor: colors.accent,
   },
+  bannerText: { color: colors.onAccent, fontVariant: ['tabular-nums'] },
 }));

@@ -7,33 +7,26 @@ import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { createStyles } from '../../ui/theme.ts';
 import { useVisitActions } from '../jobs/visit-actions-context.ts';
+import type { BlockLayout } from './block-layout.ts';
 import { exceedsDragSlop, type DragMotion } from './drag-geometry.ts';
-import { TOP_PADDING, type Frame } from './grid-layout.ts';
 import type { VisitDrag } from './use-visit-drag.ts';
 import { VisitBlock } from './visit-block.tsx';
-import type { VisitSegment } from './visit-segments.ts';
 
 const LONG_PRESS_MS = 300;
 
-interface DraggableVisitProps {
-  segment: VisitSegment;
-  frame: Frame;
-  drag: VisitDrag;
-}
-
-/** A visit in its column. A long press starts a drag, or opens the visit's actions if the finger doesn't move. */
-export function DraggableVisit({ segment, frame, drag }: DraggableVisitProps): ReactElement {
+/** A long press on the visit starts a drag, or opens the visit's actions if the finger doesn't move. */
+export function DraggableVisit({ block, drag }: { block: BlockLayout; drag: VisitDrag }): ReactElement {
+  const { segment, frame } = block;
   const styles = useStyles();
   const { openVisitSheet } = useVisitActions();
   const { motion, scrollY, cancelDrag } = drag;
   const isDragged = drag.activeKey === segment.key;
-  const contentY = TOP_PADDING + frame.top;
-  // Window coordinates, because the block's own change while the grid scrolls beneath the finger.
-  const startPoint = useSharedValue({ x: 0, y: 0 });
+  // A window coordinate, because the block's own change while the content scrolls beneath the finger.
+  const startAbsoluteY = useSharedValue(0);
   const hasMoved = useSharedValue(false);
 
-  const startDrag = (): void => drag.startDrag(segment);
-  const dropVisit = (finalMotion: DragMotion): void => drag.dropVisit(segment, finalMotion);
+  const startDrag = (): void => drag.startDrag(block);
+  const dropVisit = (finalMotion: DragMotion): void => drag.dropVisit(block, finalMotion);
   const openActions = (): void => {
     cancelDrag();
     openVisitSheet(segment.summary);
@@ -43,24 +36,17 @@ export function DraggableVisit({ segment, frame, drag }: DraggableVisitProps): R
     testID: `drag ${segment.summary.job.title}`,
     enabled: isVisitMovable(segment.summary.visit),
     activateAfterLongPress: LONG_PRESS_MS,
-    onActivate({ absoluteX, absoluteY, y }) {
+    onActivate({ absoluteY, y }) {
       'worklet';
       const startScrollY = scrollY.get();
-      startPoint.set({ x: absoluteX, y: absoluteY });
+      startAbsoluteY.set(absoluteY);
       hasMoved.set(false);
-      motion.set({
-        startY: contentY + y - startScrollY,
-        startScrollY,
-        translationX: 0,
-        translationY: 0,
-        scrollDistance: 0,
-      });
+      motion.set({ startY: frame.top + y - startScrollY, startScrollY, translationY: 0, scrollDistance: 0 });
       scheduleOnRN(startDrag);
     },
-    onUpdate({ absoluteX, absoluteY }) {
+    onUpdate({ absoluteY }) {
       'worklet';
-      const { x, y } = startPoint.get();
-      motion.set({ ...motion.get(), translationX: absoluteX - x, translationY: absoluteY - y });
+      motion.set({ ...motion.get(), translationY: absoluteY - startAbsoluteY.get() });
       if (exceedsDragSlop(motion.get())) hasMoved.set(true);
     },
     onDeactivate({ canceled }) {
@@ -75,7 +61,7 @@ export function DraggableVisit({ segment, frame, drag }: DraggableVisitProps): R
     <View style={[styles.container, frame]}>
       <GestureDetector gesture={gesture}>
         <View collapsable={false} style={[styles.content, isDragged && styles.hiddenContent]}>
-          <VisitBlock segment={segment} frame={frame} />
+          <VisitBlock {...block} />
         </View>
       </GestureDetector>
       {isDragged && <View style={[StyleSheet.absoluteFill, styles.originOutline]} />}

@@ -1,12 +1,12 @@
 import { expect, test } from 'vitest';
 import { getBlockFrame, getFreeMinute, getHourHeight, getOpeningHour } from './grid-layout.ts';
 
-const metrics = { hourHeight: 64, columnWidth: 300, columnCount: 1 };
+const metrics = { hourHeight: 64, columnWidth: 300 };
 
 test('a block is positioned by its times and its lane', () => {
   const assignment = { item: { startMinute: 540, endMinute: 630 }, laneIndex: 1, laneCount: 2 };
 
-  expect(getBlockFrame(assignment, metrics)).toEqual({ top: 578, left: 152, width: 148, height: 94 });
+  expect(getBlockFrame(assignment, metrics)).toEqual({ top: 592, left: 204, width: 148, height: 94 });
 });
 
 test('a 5-minute visit is drawn as tall as half an hour', () => {
@@ -21,7 +21,15 @@ test.each([
   [[30, 180], 96],
   [[5], 96],
 ])('visits of %j minutes give an hour height of %i', (durations, expected) => {
-  expect(getHourHeight(durations.map((endMinute) => ({ startMinute: 0, endMinute })))).toBe(expected);
+  const ranges = durations.map((duration, index) => ({ startMinute: index * 60, endMinute: index * 60 + duration }));
+
+  expect(getHourHeight(ranges)).toBe(expected);
+});
+
+test('overlapping visits of 30 minutes get the height of three lines', () => {
+  const range = { startMinute: 540, endMinute: 570 };
+
+  expect(getHourHeight([range, range])).toBe(128);
 });
 
 test.each([

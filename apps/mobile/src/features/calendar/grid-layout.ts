@@ -1,25 +1,27 @@
 import { sizes } from '@trade-service/theme';
 import { clamp } from 'es-toolkit/math';
-import { getDrawnEndMinute, type LaneAssignment, type MinuteRange } from './assign-lanes.ts';
+import { assignLanes, getDrawnEndMinute, type LaneAssignment, type MinuteRange } from './assign-lanes.ts';
 
-/** The width of the hour labels, left of the first column. */
+/** The width of the hour labels. */
 export const GUTTER_WIDTH = 52;
 /** The space above the midnight line, and left above the hour that the grid opens at. */
 export const TOP_PADDING = 14;
-/** The space below the last hour, which keeps it clear of the Today button and the snackbar. */
-export const BOTTOM_PADDING = 80;
-/** The space right of the last column. */
-export const END_PADDING = { day: 14, week: 4 };
+/** The space right of the blocks. */
+export const END_PADDING = 14;
 
 const BLOCK_GAP = 2;
 const DEFAULT_HOUR_HEIGHT = 64;
+/** A block that shares its width has its title, client and status on separate lines. */
+const MIN_OVERLAPPED_HEIGHT = 64;
 const DEFAULT_OPENING_MINUTE = 7 * 60;
 const MAX_VISIBLE_PAST_MINUTES = 2 * 60;
+/** The narrowest block with room for two details on a line, at the default text size. */
+const MIN_WIDE_BLOCK_WIDTH = 200;
 
 export interface GridMetrics {
   hourHeight: number;
+  /** The width that overlapping blocks share. */
   columnWidth: number;
-  columnCount: number;
 }
 
 export interface Frame {
@@ -29,34 +31,41 @@ export interface Frame {
   height: number;
 }
 
-/** Returns the distance from the midnight line to `minute`. */
+/** Returns the distance from the top of the grid to `minute`. */
 export function getMinuteY(minute: number, hourHeight: number): number {
-  return (minute / 60) * hourHeight;
+  return TOP_PADDING + (minute / 60) * hourHeight;
 }
 
-/** Returns a block's frame within its column. */
 export function getBlockFrame(
   { item, laneIndex, laneCount }: LaneAssignment<MinuteRange>,
   { hourHeight, columnWidth }: GridMetrics,
 ): Frame {
   const laneWidth = columnWidth / laneCount;
+  const top = getMinuteY(item.startMinute, hourHeight) + BLOCK_GAP;
   return {
-    top: getMinuteY(item.startMinute, hourHeight) + BLOCK_GAP,
-    left: laneIndex * laneWidth + BLOCK_GAP,
+    top,
+    left: GUTTER_WIDTH + laneIndex * laneWidth + BLOCK_GAP,
     width: laneWidth - BLOCK_GAP,
-    height: getMinuteY(getDrawnEndMinute(item) - item.startMinute, hourHeight) - BLOCK_GAP,
+    height: getMinuteY(getDrawnEndMinute(item), hourHeight) - top,
   };
 }
 
-/** Returns the default hour height, increased until the shortest of `ranges` is as tall as a touch target. */
+export function isWideBlock(width: number, blockScale: number): boolean {
+  return width >= MIN_WIDE_BLOCK_WIDTH * blockScale;
+}
+
+/** Returns the default hour height, increased until each of `ranges` is as tall as a touch target and shows its status. */
 export function getHourHeight(ranges: MinuteRange[]): number {
-  const shortestMinutes = Math.min(...ranges.map((range) => getDrawnEndMinute(range) - range.startMinute));
-  return Math.max(DEFAULT_HOUR_HEIGHT, (sizes.touchTarget * 60) / shortestMinutes);
+  const requiredHeights = assignLanes(ranges).map(({ item, laneCount }) => {
+    const minHeight = laneCount > 1 ? MIN_OVERLAPPED_HEIGHT : sizes.touchTarget;
+    return (minHeight * 60) / (getDrawnEndMinute(item) - item.startMinute);
+  });
+  return Math.ceil(Math.max(DEFAULT_HOUR_HEIGHT, ...requiredHeights));
 }
 
 /**
  * Returns the hour to scroll to: that of the first visit, kept within the two hours before `nowMinute`, but never
- * after the last visit. `nowMinute` is null unless the grid shows today alone.
+ * after the last visit. `nowMinute` is null unless the grid shows today.
  */
 export function getOpeningHour(startMinutes: number[], nowMinute: number | null): number {
   const firstMinute = startMinutes.length > 0 ? Math.min(...startMinutes) : DEFAULT_OPENING_MINUTE;

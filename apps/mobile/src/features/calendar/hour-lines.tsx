@@ -4,18 +4,18 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../ui/text.tsx';
 import { createStyles } from '../../ui/theme.ts';
-import { GUTTER_WIDTH, TOP_PADDING } from './grid-layout.ts';
+import { getMinuteY, GUTTER_WIDTH } from './grid-layout.ts';
 import { formatMinuteOfDay, MINUTES_PER_DAY } from './minute-of-day.ts';
 
 const ROW_HEIGHT = 2 * typography.caption.lineHeight;
 
-/** The labelled line of each hour, from midnight to midnight, behind the columns. */
+/** The labelled line of each hour, from midnight to midnight, behind the blocks. */
 export function HourLines({ hourHeight }: { hourHeight: number }): ReactElement {
   const styles = useStyles();
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>
       {range(25).map((hour) => (
-        <View key={hour} style={[styles.row, { top: TOP_PADDING + hour * hourHeight - ROW_HEIGHT / 2 }]}>
+        <View key={hour} style={[styles.row, { top: getMinuteY(hour * 60, hourHeight) - ROW_HEIGHT / 2 }]}>
           <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.2} style={styles.label}>
             {formatMinuteOfDay((hour * 60) % MINUTES_PER_DAY)}
           </Text>

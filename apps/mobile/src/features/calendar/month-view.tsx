@@ -1,7 +1,6 @@
 import { formatDate } from '@trade-service/domain';
 import { spacing } from '@trade-service/theme';
 import { chunk } from 'es-toolkit/array';
-import { router } from 'expo-router';
 import CirclePlus from 'lucide-react-native/icons/circle-plus';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -11,6 +10,7 @@ import { LinkRow, Row } from '../../ui/lists/row.tsx';
 import { Section } from '../../ui/lists/section.tsx';
 import { QueryView } from '../../ui/states/query-view.tsx';
 import { Text } from '../../ui/text.tsx';
+import { openVisitJob } from '../jobs/open-visit-job.ts';
 import { VisitRow } from '../jobs/visit-row.tsx';
 import { useCreateRecord } from '../shell/use-create-record.ts';
 import { useSyncRefreshControl } from '../sync-status/sync-refresh-control.tsx';
@@ -78,7 +78,7 @@ function DayAgenda({ date, segments }: { date: string; segments: VisitSegment[] 
     <Card>
       {segments.length === 0 && <Row title="Nothing booked" subtitle="This day is free." />}
       {segments.map(({ key, summary }) => (
-        <VisitRow key={key} summary={summary} onPress={() => router.push(`/jobs/${summary.job.id}`)} />
+        <VisitRow key={key} summary={summary} onPress={() => openVisitJob(summary.visit)} />
       ))}
       <LinkRow label="Add a job" icon={CirclePlus} onPress={() => openNewJob({ date })} />
     </Card>

@@ -1,4 +1,6 @@
 import { addDays, countDaysBetween, formatDate, formatRelativeDate, moveToDate } from '@trade-service/domain';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import Layers from 'lucide-react-native/icons/layers';
 import { useState, type ReactElement } from 'react';
 import { useServices } from '../../services/services-context.ts';
 import { useBusiness, useToday } from '../../sync/account-context.ts';
@@ -6,10 +8,12 @@ import { Button } from '../../ui/buttons/button.tsx';
 import { TextButton } from '../../ui/buttons/text-button.tsx';
 import { formatCount } from '../../ui/format-count.ts';
 import { Chips } from '../../ui/inputs/chips.tsx';
+import { Notice } from '../../ui/notice.tsx';
 import { Sheet, useCloseSheet } from '../../ui/overlays/sheet.tsx';
 import { useVisitActions } from '../jobs/visit-actions-context.ts';
 import type { VisitSummary } from '../jobs/visit-queries.ts';
 import { listDates } from './calendar-period.ts';
+import { useVisitSegments } from './use-visit-segments.ts';
 import { listMovableVisits } from './visit-moves.ts';
 import type { VisitSegment } from './visit-segments.ts';
 
@@ -55,11 +59,24 @@ function MoveDayForm({ date, summaries }: { date: string; summaries: VisitSummar
     <>
       <Chips label="Shortcuts" options={shortcuts} value={targetDate} onChange={setTargetDate} />
       <DateTimePicker mode="date" value={targetDate} onChange={setTargetDate} />
+      {targetDate !== date && <TargetDayNotice date={targetDate} />}
       {targetDate === date ? (
         <Button label={`Keep on ${formatDate(date, 'day')}`} variant="secondary" onPress={() => closeSheet()} />
       ) : (
         <Button label={`Move to ${formatDate(targetDate, 'day')}`} onPress={() => closeSheet(moveDay)} />
       )}
     </>
+  );
+}
+
+/** Says how much is booked on `date`, since the moved visits keep their times and may overlap it. */
+function TargetDayNotice({ date }: { date: string }): ReactElement {
+  const query = useVisitSegments({ firstDate: date, lastDate: date });
+  const day = formatDate(date, 'day');
+  // The notice keeps its height while the date loads, so the button below does not move.
+  if (query.status !== 'success') return <Notice tone="neutral" icon={CalendarCheck} title={day} />;
+  if (query.data.length === 0) return <Notice tone="success" icon={CalendarCheck} title={`${day} is free`} />;
+  return (
+    <Notice tone="warning" icon={Layers} title={`${day} already has ${formatCount(query.data.length, 'visit')}`} />
   );
 }

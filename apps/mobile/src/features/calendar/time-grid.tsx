@@ -1,84 +1,123 @@
-import { useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
-import Animated, { useAnimatedRef, useScrollOffset } from 'react-native-reanimated';
-import { useAccount, useBusiness, useToday } from '../../sync/account-context.ts';
-import { MAX_FONT_SCALE } from '../../ui/text.tsx';
-import { useSyncRefreshControl } from '../sync-status/sync-refresh-control.tsx';
-import { DayColumn } from './day-column.tsx';
-import { DragPreview } from './drag-preview.tsx';
+import { formatDate } from '@trade-service/domain';
+import { radii } from '@trade-service/theme';
+import { range } from 'es-toolkit/math';
+import type { ReactElement } from 'react';
+import { Pressable, useWindowDimensions, View } from 'react-native';
+import { useAccount, useBusiness, useNow, useToday } from '../../sync/account-context.ts';
+import { createStyles } from '../../ui/theme.ts';
+import { useCreateRecord } from '../shell/use-create-record.ts';
+import { assignLanes } from './assign-lanes.ts';
+import { useBlockScale, type BlockLayout } from './block-layout.ts';
+import { DragSurface } from './drag-surface.tsx';
 import {
-  BOTTOM_PADDING,
   END_PADDING,
+  getBlockFrame,
+  getFreeMinute,
   getHourHeight,
+  getMinuteY,
   getOpeningHour,
   GUTTER_WIDTH,
   TOP_PADDING,
-  type GridMetrics,
 } from './grid-layout.ts';
 import { HourLines } from './hour-lines.tsx';
-import { getMinuteOfDay } from './minute-of-day.ts';
-import { useEdgeScroll } from './use-edge-scroll.ts';
-import { useVisitDrag } from './use-visit-drag.ts';
-import { filterByDate, type VisitSegment } from './visit-segments.ts';
+import { formatMinuteOfDay, getMinuteOfDay, MINUTES_PER_DAY, toLocalTime } from './minute-of-day.ts';
+import { getRelativeStartMinute } from './visit-moves.ts';
+import type { VisitSegment } from './visit-segments.ts';
+
+/** Keeps a slot from highlighting under a finger that is starting to scroll. */
+const SLOT_PRESS_DELAY_MS = 100;
+const NOW_DOT_SIZE = 8;
 
 interface TimeGridProps {
-  /** One date for each column. */
-  dates: string[];
+  date: string;
   segments: VisitSegment[];
 }
 
-/** The scrolling 24 hours of a day or a week. It scrolls to a useful hour when it mounts. */
-export function TimeGrid({ dates, segments }: TimeGridProps): ReactElement {
+/** The scrolling 24 hours of a day. It scrolls to a useful hour when it mounts. */
+export function TimeGrid({ date, segments }: TimeGridProps): ReactElement {
   const { clock } = useAccount();
   const { timezone } = useBusiness();
-  const today = useToday();
-  const metrics = useGridMetrics(dates.length, segments);
-  const scrollRef = useAnimatedRef<Animated.ScrollView>();
-  const [viewportHeight, setViewportHeight] = useState<number | null>(null);
-  const contentHeight = TOP_PADDING + 24 * metrics.hourHeight + BOTTOM_PADDING;
-  const drag = useVisitDrag(dates, metrics, useScrollOffset(scrollRef));
-  const draggedSegment = segments.find(({ key }) => key === drag.activeKey);
-  useEdgeScroll(drag, { scrollRef, viewportHeight: viewportHeight ?? 0, contentHeight });
+  const isToday = date === useToday();
+  const hourHeight = getHourHeight(segments) * useBlockScale();
+  const columnWidth = useWindowDimensions().width - GUTTER_WIDTH - END_PADDING;
+  const blocks = assignLanes(segments).map((assignment): BlockLayout => ({
+    segment: assignment.item,
+    frame: getBlockFrame(assignment, { hourHeight, columnWidth }),
+    origin: { axis: 'time', startMinute: getRelativeStartMinute(assignment.item, timezone), hourHeight },
+  }));
 
-  function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
-    setViewportHeight(nativeEvent.layout.height);
-    if (viewportHeight !== null) return;
+  function getOpeningY(): number {
     const startMinutes = segments.filter(({ isContinuation }) => !isContinuation).map(({ startMinute }) => startMinute);
-    const nowMinute = dates.every((date) => date === today) ? getMinuteOfDay(clock.now(), timezone) : null;
-    scrollRef.current?.scrollTo({ y: getOpeningHour(startMinutes, nowMinute) * metrics.hourHeight, animated: false });
+    return getOpeningHour(startMinutes, isToday ? getMinuteOfDay(clock.now(), timezone) : null) * hourHeight;
   }
 
   return (
-    <View testID="time-grid" style={[styles.viewport, viewportHeight === null && styles.unmeasured]}>
-      <Animated.ScrollView
-        ref={scrollRef}
-        scrollEnabled={!draggedSegment}
-        refreshControl={useSyncRefreshControl()}
-        onLayout={handleLayout}
-        contentContainerStyle={[styles.content, { height: contentHeight }]}
-      >
-        <HourLines hourHeight={metrics.hourHeight} />
-        {dates.map((date) => (
-          <DayColumn key={date} date={date} segments={filterByDate(segments, date)} metrics={metrics} drag={drag} />
-        ))}
-      </Animated.ScrollView>
-      {draggedSegment && <DragPreview segment={draggedSegment} dates={dates} metrics={metrics} motion={drag.motion} />}
+    <DragSurface
+      blocks={blocks}
+      height={getMinuteY(MINUTES_PER_DAY, hourHeight)}
+      getOpeningY={getOpeningY}
+      background={
+        <>
+          <HourLines hourHeight={hourHeight} />
+          <HourSlots date={date} segments={segments} hourHeight={hourHeight} />
+        </>
+      }
+      foreground={isToday && <CurrentTimeLine hourHeight={hourHeight} />}
+    />
+  );
+}
+
+/** A slot for each hour, which adds a job at the hour's first free minute. */
+function HourSlots({ date, segments, hourHeight }: TimeGridProps & { hourHeight: number }): ReactElement {
+  const styles = useStyles();
+  const { openNewJob } = useCreateRecord();
+  const dateText = formatDate(date, 'day');
+  return (
+    <View style={styles.slots}>
+      {range(24).map((hour) => {
+        const minute = getFreeMinute(hour, segments);
+        return (
+          <Pressable
+            key={hour}
+            role="button"
+            aria-label={`Add a job, ${dateText}, ${formatMinuteOfDay(minute)}`}
+            unstable_pressDelay={SLOT_PRESS_DELAY_MS}
+            onPress={() => openNewJob({ date, time: toLocalTime(minute) })}
+            style={({ pressed }) => [{ height: hourHeight }, pressed && styles.pressedSlot]}
+          />
+        );
+      })}
     </View>
   );
 }
 
-function useGridMetrics(columnCount: number, segments: VisitSegment[]): GridMetrics {
-  const { width, fontScale } = useWindowDimensions();
-  const isDay = columnCount === 1;
-  // A week is an overview, so one short visit doesn't stretch all of its days.
-  const hourHeight = getHourHeight(isDay ? segments : []) * Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE);
-  const columnsWidth = width - GUTTER_WIDTH - END_PADDING[isDay ? 'day' : 'week'];
-  return { hourHeight, columnCount, columnWidth: columnsWidth / columnCount };
+function CurrentTimeLine({ hourHeight }: { hourHeight: number }): ReactElement {
+  const styles = useStyles();
+  const minute = getMinuteOfDay(useNow(), useBusiness().timezone);
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`Now, ${formatMinuteOfDay(minute)}`}
+      style={[styles.now, { top: getMinuteY(minute, hourHeight) - NOW_DOT_SIZE / 2 }]}
+    >
+      <View style={styles.nowDot} />
+      <View style={styles.nowLine} />
+    </View>
+  );
 }
 
-const styles = StyleSheet.create({
-  viewport: { flex: 1 },
-  // Hides the frame before the opening scroll, which would show midnight.
-  unmeasured: { opacity: 0 },
-  content: { flexDirection: 'row', alignItems: 'flex-start', paddingTop: TOP_PADDING, paddingLeft: GUTTER_WIDTH },
-});
+const useStyles = createStyles((colors) => ({
+  slots: { marginTop: TOP_PADDING, marginLeft: GUTTER_WIDTH, marginRight: END_PADDING },
+  pressedSlot: { borderRadius: radii.badge, backgroundColor: colors.surfaceMuted },
+  now: {
+    position: 'absolute',
+    left: GUTTER_WIDTH - NOW_DOT_SIZE / 2,
+    right: 0,
+    flexDirection: 'row',
+    alignItems: 'center',
+    pointerEvents: 'none',
+  },
+  nowDot: { width: NOW_DOT_SIZE, height: NOW_DOT_SIZE, borderRadius: radii.round, backgroundColor: colors.danger },
+  nowLine: { flex: 1, height: 2, backgroundColor: colors.danger },
+}));

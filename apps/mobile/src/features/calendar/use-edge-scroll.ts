@@ -10,7 +10,7 @@ interface EdgeScrollOptions {
   contentHeight: number;
 }
 
-/** Scrolls the grid on the UI thread while a drag is near its top or bottom edge. */
+/** Scrolls the content on the UI thread while a drag is near its top or bottom edge. */
 export function useEdgeScroll(
   { activeKey, motion }: VisitDrag,
   { scrollRef, viewportHeight, contentHeight }: EdgeScrollOptions,
@@ -20,7 +20,7 @@ export function useEdgeScroll(
     const stepDistance = (getEdgeScrollSpeed(current, viewportHeight) * (timeSincePreviousFrame ?? 0)) / 1000;
     if (stepDistance === 0) return;
     const requestedY = current.startScrollY + current.scrollDistance + stepDistance;
-    const scrollY = clampOnUi(requestedY, 0, contentHeight - viewportHeight);
+    const scrollY = clampOnUi(requestedY, 0, Math.max(contentHeight - viewportHeight, 0));
     motion.set({ ...current, scrollDistance: scrollY - current.startScrollY });
     scrollTo(scrollRef, 0, scrollY, false);
   }, false);

@@ -1,6 +1,5 @@
 import { formatDate, formatStreet, formatTimeRange, isVisitMovable, joinDetails } from '@trade-service/domain';
 import { radii, sizes, spacing, tones } from '@trade-service/theme';
-import { router } from 'expo-router';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -9,29 +8,35 @@ import { useBusiness } from '../../sync/account-context.ts';
 import { Icon } from '../../ui/icon.tsx';
 import { useColors } from '../../ui/theme.ts';
 import { Touchable } from '../../ui/touchable.tsx';
+import { openVisitJob } from '../jobs/open-visit-job.ts';
 import { useVisitActions } from '../jobs/visit-actions-context.ts';
 import { getVisitBadge } from '../jobs/visit-row.tsx';
-import { BlockText, getBlockSize } from './block-text.tsx';
-import type { Frame } from './grid-layout.ts';
-import type { VisitSegment } from './visit-segments.ts';
+import { useBlockScale, type BlockLayout } from './block-layout.ts';
+import { BlockText } from './block-text.tsx';
+import { isWideBlock } from './grid-layout.ts';
 
 const BORDER_ALPHA_HEX = '38';
 
-/** A visit on the time grid, in the tone of its status. It opens the job. */
-export function VisitBlock({ segment, frame }: { segment: VisitSegment; frame: Frame }): ReactElement {
+/** A visit in the day or week view, with its status in words and as its tone. It opens the job. */
+export function VisitBlock({ segment, frame, origin }: BlockLayout): ReactElement {
   const colors = useColors();
   const { timezone } = useBusiness();
   const { openMoveSheet } = useVisitActions();
   const { visit, job, client, location } = segment.summary;
-  const badge = getVisitBadge(visit);
-  const { foreground, background } = tones[badge.tone];
+  const { label: status, tone } = getVisitBadge(visit);
+  const { foreground, background } = tones[tone];
   const timeRange = formatTimeRange(visit, timezone);
   const isMovable = isVisitMovable(visit);
-  const isWide = getBlockSize(frame) === 'wide';
-  const details = isWide
-    ? [joinDetails(client.name, badge.label), joinDetails(timeRange, location && formatStreet(location.address))]
-    : [client.name, badge.label, timeRange];
-  const move = (): void => openMoveSheet(segment.summary);
+  const isWide = isWideBlock(frame.width, useBlockScale());
+  const isOnTimeGrid = origin.axis === 'time';
+  const startMove = (): void => openMoveSheet(segment.summary);
+
+  function getLines(): { status?: string; details: string[] } {
+    if (!isWide) return { details: [client.name, status, timeRange] };
+    if (!isOnTimeGrid) return { status, details: [joinDetails(timeRange, client.name)] };
+    const street = location && formatStreet(location.address);
+    return { details: [joinDetails(status, client.name), joinDetails(timeRange, street)] };
+  }
 
   return (
     <View
@@ -43,22 +48,22 @@ export function VisitBlock({ segment, frame }: { segment: VisitSegment; frame: F
       {/* Unlike React Native's, this Pressable is a gesture, so it is cancelled when a drag starts. */}
       <Pressable
         role="button"
-        aria-label={[job.title, client.name, formatDate(segment.date, 'day'), timeRange, badge.label].join(', ')}
+        aria-label={[job.title, client.name, formatDate(segment.date, 'day'), timeRange, status].join(', ')}
         accessibilityActions={isMovable ? [{ name: 'move', label: 'Move' }] : []}
-        onAccessibilityAction={move}
-        onPress={() => router.push(`/jobs/${job.id}`)}
+        onAccessibilityAction={startMove}
+        onPress={() => openVisitJob(visit)}
         style={({ pressed }) => [styles.body, pressed && styles.pressedBody]}
       >
         <BlockText
+          {...getLines()}
           frame={frame}
           title={job.title}
-          titleColor={badge.tone === 'neutral' ? 'text' : foreground}
-          details={details}
+          titleColor={tone === 'neutral' ? 'text' : foreground}
           detailColor={foreground}
         />
       </Pressable>
-      {isMovable && isWide && (
-        <Touchable aria-label={`Move ${job.title}`} onPress={move} style={styles.moveButton}>
+      {isMovable && isWide && isOnTimeGrid && (
+        <Touchable aria-label={`Move ${job.title}`} onPress={startMove} style={styles.moveButton}>
           <Icon glyph={CalendarClock} color={foreground} size={18} />
         </Touchable>
       )}

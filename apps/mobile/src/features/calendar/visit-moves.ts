@@ -8,9 +8,10 @@ import {
   type TimeRange,
 } from '@trade-service/domain';
 import type { VisitSummary } from '../jobs/visit-queries.ts';
-import type { DragOrigin, DropOffset } from './drag-geometry.ts';
+import type { DropOffset } from './drag-geometry.ts';
 import { getMinuteOfDay, MINUTES_PER_DAY, toLocalTime } from './minute-of-day.ts';
 import type { VisitSegment } from './visit-segments.ts';
+import { getWallClock } from './wall-clock.ts';
 
 /** Returns `times` shifted by `offset` on the wall clock, with the same duration. */
 export function shiftTimes(times: TimeRange, { dayCount, minuteCount }: DropOffset, timezone: string): TimeRange {
@@ -21,13 +22,10 @@ export function shiftTimes(times: TimeRange, { dayCount, minuteCount }: DropOffs
   return moveStart(times, startAt);
 }
 
-export function getDragOrigin({ summary, date }: VisitSegment, dates: string[], timezone: string): DragOrigin {
-  const { startAt } = summary.visit;
-  const elapsedDayCount = countDaysBetween(getLocalDate(startAt, timezone), date);
-  return {
-    columnIndex: dates.indexOf(date),
-    startMinute: getMinuteOfDay(startAt, timezone) - elapsedDayCount * MINUTES_PER_DAY,
-  };
+/** Returns the visit's start in minutes from midnight of the segment's date, which is negative for a continuation. */
+export function getRelativeStartMinute({ summary, date }: VisitSegment, timezone: string): number {
+  const start = getWallClock(summary.visit.startAt, timezone);
+  return start.minuteOfDay - countDaysBetween(start.date, date) * MINUTES_PER_DAY;
 }
 
 /** Returns the visits that are moved with a day: the unfinished ones that start on it. */

@@ -81,17 +81,16 @@ test('editing one of 100 lines renders that line and the totals', async () => {
   expect(listRendered()).toEqual(['Line 50']);
 });
 
-test('dragging a visit renders nothing of the grid', async () => {
+test('dragging a visit renders neither the grid nor the preview', async () => {
   await pressByText('Calendar');
   await screen.findByLabelText(/^Backflow test, /);
-  const gridTexts = within(screen.getByTestId('time-grid')).getAllByText(/./);
   const gesture = createGestureController('drag Backflow test');
   await act(() => {
     gesture.begin();
     gesture.activate({ absoluteX: 200, absoluteY: 400, y: 10 });
   });
   await screen.findByTestId('drag-banner');
-  const listRendered = trackRenders(gridTexts);
+  const listRendered = trackRenders(within(screen.getByTestId('drag-surface')).getAllByText(/./));
 
   for (const distance of range(10, 200, 10)) {
     await act(() => gesture.update({ absoluteX: 200, absoluteY: 400 + distance }));
