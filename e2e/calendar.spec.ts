@@ -149,6 +149,19 @@ test('tap budget: moving a day other than today takes 4 taps', async ({ phone })
   await expect(phone.getLabelled('Saturday 16 January, 3 visits')).toBeVisible();
 });
 
+test('the clients of a day moved offline are told later from Today', async ({ phone, server }) => {
+  await phone.setOffline(true);
+  await phone.tapButtons('Move day', 'Move to Wed 13 Jan');
+  await phone.openTab('Today');
+  await phone.setOffline(false);
+
+  await phone.tapButtons('Tell 3 clients their new time');
+  await phone.pickSheetRow('Send 3 messages');
+
+  await expect.poll(() => server.inbox.messages).toHaveLength(3);
+  await expect(phone.getText(/their new time$/)).toBeHidden();
+});
+
 test('one Undo puts a whole day back', async ({ phone }) => {
   await phone.tapButtons('Move day', 'Move to Wed 13 Jan');
   await expect(phone.getLabelled('Tuesday 12 January, 1 visit')).toBeVisible();
