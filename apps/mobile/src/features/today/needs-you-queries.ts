@@ -18,6 +18,7 @@ import { listVisits, type VisitSummary } from '../jobs/visit-queries.ts';
 import { countOpenLeads, listLeads } from '../leads/lead-queries.ts';
 import { getAmountsOwed, type AmountsOwed } from '../money/money-queries.ts';
 import { listQuotes, type QuoteSummary } from '../quotes/quote-queries.ts';
+import { listUnannouncedMoves } from '../visits/moved-visit-queries.ts';
 import { findXeroAttention, type XeroAttention } from '../xero/xero-attention.ts';
 import {
   listFailedBookings,
@@ -59,6 +60,7 @@ export interface NeedsYou {
   failedBookings: FailedBooking[];
   bouncedClients: Client[];
   rescheduleRequests: VisitSummary[];
+  unannouncedMoves: VisitSummary[];
   unscheduledJobs: JobSummary[];
   unfinishedJobs: UnfinishedJob[];
   uninvoicedJobs: JobSummary[];
@@ -96,6 +98,7 @@ export async function getNeedsYou(reader: LocalReader, { today, timezone }: Need
       bookingStatus: 'reschedule_requested',
       limit,
     }),
+    unannouncedMoves: await listUnannouncedMoves(reader, { today, timezone }),
     unscheduledJobs: await listJobs(reader, { statuses: ['draft'], limit }),
     unfinishedJobs: await listUnfinishedJobs(reader, { today, timezone }),
     uninvoicedJobs: await listUninvoicedJobs(reader, getDayStart(firstUninvoicedDate)),

@@ -32,6 +32,7 @@ import { openEntry } from '../forms/entry-row.tsx';
 import { useVisitActions } from '../jobs/visit-actions-context.ts';
 import { summarizeLead } from '../leads/lead-wording.ts';
 import { useCreateRecord } from '../shell/use-create-record.ts';
+import { MovedVisitsRow } from '../visits/moved-visits-row.tsx';
 import { RescheduleRequestRow } from '../visits/reschedule-request-row.tsx';
 import { XeroAttentionRow } from '../xero/xero-attention-row.tsx';
 import { getNeedsYou, type NeedsYou, type UnfinishedJob } from './needs-you-queries.ts';
@@ -150,11 +151,12 @@ function useFailedMessageRows({ bouncedClients, failedDocuments, failedBookings,
   ];
 }
 
-function renderScheduleRows({ rescheduleRequests, unscheduledJobs, unfinishedJobs }: NeedsYou): Rows {
+function renderScheduleRows({ rescheduleRequests, unannouncedMoves, unscheduledJobs, unfinishedJobs }: NeedsYou): Rows {
   return [
     ...rescheduleRequests.map((summary) => (
       <RescheduleRequestRow key={`request ${summary.visit.id}`} summary={summary} />
     )),
+    unannouncedMoves.length > 0 && <MovedVisitsRow key="moves" summaries={unannouncedMoves} />,
     ...unscheduledJobs.map(({ job, clientName }) => (
       <TileRow
         key={job.id}
