@@ -1,8 +1,7 @@
-import NetInfo from '@react-native-community/netinfo';
 import { fetch } from 'expo/fetch';
 import { randomUUID } from 'expo-crypto';
 import { getCalendars } from 'expo-localization';
-import type { Network, Services } from '../services/services.ts';
+import type { Services } from '../services/services.ts';
 import { nativeBrowser } from './native-browser.ts';
 import { nativeClipboard } from './native-clipboard.ts';
 import { nativeContacts } from './native-contacts.ts';
@@ -14,6 +13,7 @@ import { nativeFileSharer } from './native-file-sharer.ts';
 import { nativeFileStorage } from './native-file-storage.ts';
 import { nativeImagePicker } from './native-image-picker.ts';
 import { nativeLocation } from './native-location.ts';
+import { createNativeNetwork } from './native-network.ts';
 import { nativePdfViewer } from './native-pdf-viewer.ts';
 import { createNativePush } from './native-push.ts';
 import { nativeSecureStorage } from './native-secure-storage.ts';
@@ -30,7 +30,7 @@ export function createDeviceServices(): Omit<Services, 'serverUrl' | 'authProvid
     openDatabase: openSqliteDatabase,
     secureStorage: nativeSecureStorage,
     fileStorage: nativeFileStorage,
-    network: createNetwork(),
+    network: createNativeNetwork(),
     imagePicker: nativeImagePicker,
     textRecognizer: nativeTextRecognizer,
     contacts: nativeContacts,
@@ -45,10 +45,4 @@ export function createDeviceServices(): Omit<Services, 'serverUrl' | 'authProvid
     push: createNativePush(),
     DateTimePicker: NativeDateTimePicker,
   };
-}
-
-function createNetwork(): Network {
-  // NetInfo would probe a third party's server. A failed sync already shows whether ours can be reached.
-  NetInfo.configure({ reachabilityShouldRun: () => false });
-  return { subscribe: (listener) => NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false)) };
 }

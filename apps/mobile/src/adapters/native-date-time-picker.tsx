@@ -1,7 +1,8 @@
 import { DateTimePicker } from '@expo/ui/community/datetime-picker';
+import { spacing } from '@trade-service/theme';
 import { DateTime } from 'luxon';
 import { useState, type ReactElement } from 'react';
-import { Platform } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import type { DateTimePickerProps } from '../services/services.ts';
 import { useColors } from '../ui/theme.ts';
 
@@ -24,6 +25,7 @@ export function NativeDateTimePicker({ mode, value, onChange }: DateTimePickerPr
       display={displays[mode]}
       presentation="inline"
       accentColor={colors.primary}
+      style={Platform.OS === 'android' && styles.fullWidth}
       value={DateTime.fromISO(localText).toJSDate()}
       onValueChange={(_event, date) =>
         onChange(
@@ -35,3 +37,8 @@ export function NativeDateTimePicker({ mode, value, onChange }: DateTimePickerPr
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // Material's calendar is 360 dp wide, as are many phones, so it extends over the sheet's padding.
+  fullWidth: { marginHorizontal: -spacing.lg },
+});

@@ -1,21 +1,25 @@
-import { toast } from 'burnt';
+import { alert as showMultilineToast, toast as showOneLineToast } from 'burnt';
 import { notificationAsync, NotificationFeedbackType, selectionAsync } from 'expo-haptics';
 import { Alert } from 'react-native';
 import type { Feedback } from '../services/services.ts';
 
-// An iOS toast is one line of about this many characters, and an Android one lasts 2 seconds. A longer error needs a dialog.
+// An iOS toast is one line of about this many characters.
 const MAX_TOAST_LENGTH = 30;
+const TOAST_DURATION_SECONDS = 3;
 
 const toastPresets = { progress: 'none', success: 'done', error: 'error' } as const;
 
 export const nativeFeedback: Feedback = {
   showToast(message, kind) {
-    if (kind === 'error' && message.length > MAX_TOAST_LENGTH) {
+    const isLong = message.length > MAX_TOAST_LENGTH;
+    // An Android toast always lasts 2 seconds, which is too short to read an instruction.
+    if (kind === 'error' && isLong) {
       const [title = message, ...otherSentences] = message.split(/(?<=\.) /);
       return Alert.alert(title, otherSentences.join(' '));
     }
     // Android shows the title only.
-    void toast({ title: message, preset: toastPresets[kind] });
+    const options = { title: message, preset: toastPresets[kind], duration: TOAST_DURATION_SECONDS };
+    void (isLong ? showMultilineToast(options) : showOneLineToast(options));
   },
 
   confirm: ({ title, message, confirmLabel, cancelLabel, isDestructive }) =>

@@ -7,6 +7,7 @@ import {
   type ImagePickerAsset,
 } from 'expo-image-picker';
 import { Image } from 'react-native-compressor';
+import { decodeBase64 } from '../services/decode-base64.ts';
 import type { Bytes, ImagePicker } from '../services/services.ts';
 import { toPermissionStatus } from './permission-status.ts';
 
@@ -33,16 +34,22 @@ export const nativeImagePicker: ImagePicker = {
 };
 
 /** Compressing also converts HEIC, which the server cannot read. */
-async function compressImage(asset: ImagePickerAsset): Promise<Bytes> {
-  const uri = await Image.compress(asset.uri, {
-    compressionMethod: 'manual',
-    maxWidth: limits.imageEdgePixels,
-    maxHeight: limits.imageEdgePixels,
-    quality: 0.85,
-    output: asset.mimeType === 'image/png' ? 'png' : 'jpg',
-  });
-  const content = await new File(uri).bytes();
-  // Both are copies in the app's cache, which signing out and deleting the account do not erase.
-  for (const cachedUri of new Set([asset.uri, uri])) new File(cachedUri).delete();
-  return content;
+async function compressImage({ uri, width, height, mimeType }: ImagePickerAsset): Promise<Bytes> {
+  // The compressor also enlarges an image to the given edge. The picker reports 0 for an unknown size.
+  const edgePixels = Math.min(Math.max(width, height) || Infinity, limits.imageEdgePixels);
+  try {
+    const base64 = await Image.compress(uri, {
+      compressionMethod: 'manual',
+      maxWidth: edgePixels,
+      maxHeight: edgePixels,
+      quality: 0.85,
+      output: mimeType === 'image/png' ? 'png' : 'jpg',
+      // With `uri`, Android returns the original whenever that is the smaller file, even if it is HEIC or too large.
+      returnableOutputType: 'base64',
+    });
+    return decodeBase64(base64);
+  } finally {
+    // `uri` is a copy in the app's cache, which signing out and deleting the account do not erase.
+    new File(uri).delete();
+  }
 }
