@@ -17,7 +17,7 @@ export function Notice({ tone, icon, title, detail }: NoticeProps): ReactElement
   const colors = useColors();
   const { foreground, background } = tones[tone];
   return (
-    <View role="alert" aria-live="polite" style={[styles.notice, { backgroundColor: colors[background] }]}>
+    <View accessible role="alert" aria-live="polite" style={[styles.notice, { backgroundColor: colors[background] }]}>
       <Icon glyph={icon} color={foreground} size={18} />
       <View style={styles.texts}>
         <Text variant="secondaryStrong" color={foreground} style={styles.text}>

@@ -14,6 +14,7 @@ export function ProgressBar({ label, doneCount, totalCount }: ProgressBarProps):
   const styles = useStyles();
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

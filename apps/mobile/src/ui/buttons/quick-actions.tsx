@@ -5,6 +5,7 @@ import { Icon, type IconGlyph } from '../icon.tsx';
 import { Text } from '../text.tsx';
 import { createStyles } from '../theme.ts';
 import { Touchable } from '../touchable.tsx';
+import { useIsLargeText } from '../use-is-large-text.ts';
 
 /** With less of the window's width than this for each tile, a long label does not fit an equal share. */
 const MIN_EQUAL_TILE_WIDTH = 76;
@@ -25,11 +26,16 @@ export function QuickActions({ actions }: { actions: ActionList }): ReactElement
   const styles = useStyles();
   const availableActions = actions.filter((action) => action !== false);
   const isCrowded = useWindowDimensions().width < availableActions.length * MIN_EQUAL_TILE_WIDTH;
+  const isLargeText = useIsLargeText();
   if (availableActions.length === 0) return null;
   return (
-    <View style={[styles.row, isCrowded && styles.crowdedRow]}>
+    <View style={[styles.row, isCrowded && styles.crowdedRow, isLargeText && styles.wrappingRow]}>
       {availableActions.map(({ label, icon, onPress }) => (
-        <Touchable key={label} onPress={onPress} style={[styles.tile, isCrowded && styles.fittedTile]}>
+        <Touchable
+          key={label}
+          onPress={onPress}
+          style={[styles.tile, isCrowded && styles.fittedTile, isLargeText && styles.halfWidthTile]}
+        >
           <Icon glyph={icon} color="primary" />
           <Text variant="caption" numberOfLines={1} adjustsFontSizeToFit>
             {label}
@@ -43,6 +49,8 @@ export function QuickActions({ actions }: { actions: ActionList }): ReactElement
 const useStyles = createStyles((colors) => ({
   row: { flexDirection: 'row', gap: spacing.sm },
   crowdedRow: { gap: spacing.xs },
+  wrappingRow: { flexWrap: 'wrap' },
+  halfWidthTile: { flexBasis: '40%' },
   fittedTile: { flexBasis: 'auto', minWidth: sizes.touchTarget },
   tile: {
     flexGrow: 1,

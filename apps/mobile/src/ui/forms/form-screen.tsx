@@ -22,8 +22,8 @@ export function FormScreen<Values extends FieldValues, Output>({
   ...props
 }: FormProps<Values, Output> & { onSaved?: () => void }): ReactElement {
   const { isDirty } = useFormState({ control: props.form.control });
-  const leave = useLeaveGuard(isDirty, useConfirmDiscard());
-  return <FormLayout {...props} onCancel={goBack} onSaved={() => leave(onSaved)} />;
+  const navigateUnguarded = useLeaveGuard(isDirty, useConfirmDiscard());
+  return <FormLayout {...props} onCancel={goBack} onSaved={() => navigateUnguarded(onSaved)} />;
 }
 
 /** The same form in a modal over an editor. */

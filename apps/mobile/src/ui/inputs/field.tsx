@@ -2,6 +2,8 @@ import { spacing } from '@trade-service/theme';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../text.tsx';
+import { useAnnouncement } from '../use-announcement.ts';
+import { useIsLargeText } from '../use-is-large-text.ts';
 
 export interface FieldProps {
   label: string;
@@ -26,6 +28,7 @@ export function Field({ label, hint, error, children }: FieldProps & { children:
 }
 
 export function FieldError({ message }: { message: string }): ReactElement {
+  useAnnouncement(message);
   return (
     <Text variant="secondary" color="danger" role="alert" aria-live="polite">
       {message}
@@ -33,19 +36,21 @@ export function FieldError({ message }: { message: string }): ReactElement {
   );
 }
 
-/** Lays two short fields side by side. */
+/** Lays two short fields side by side, or stacks them for large text. */
 export function FieldPair({ first, second }: { first: ReactNode; second: ReactNode }): ReactElement {
+  const isSideBySide = !useIsLargeText();
   return (
-    <View style={styles.pair}>
-      <View style={styles.firstOfPair}>{first}</View>
-      <View style={styles.secondOfPair}>{second}</View>
+    <View style={[styles.pair, isSideBySide && styles.sideBySidePair]}>
+      <View style={isSideBySide && styles.firstOfPair}>{first}</View>
+      <View style={isSideBySide && styles.secondOfPair}>{second}</View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   field: { gap: 6, marginTop: spacing.xs },
-  pair: { flexDirection: 'row', gap: spacing.md },
+  pair: { gap: spacing.md },
+  sideBySidePair: { flexDirection: 'row' },
   firstOfPair: { flex: 2 },
   secondOfPair: { flex: 3 },
 });

@@ -4,14 +4,16 @@ import { View } from 'react-native';
 import { Text } from '../text.tsx';
 import { createStyles } from '../theme.ts';
 import { Touchable } from '../touchable.tsx';
+import { useIsLargeText } from '../use-is-large-text.ts';
 import type { ChoiceProps } from './choice.ts';
 
 const SEGMENT_INSET = 3;
 
 export function SegmentedControl<Value>({ label, options, value, onChange }: ChoiceProps<Value>): ReactElement {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
-    <View role="radiogroup" aria-label={label} style={styles.track}>
+    <View role="radiogroup" aria-label={label} style={[styles.track, isLargeText && styles.wrappingTrack]}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -20,7 +22,7 @@ export function SegmentedControl<Value>({ label, options, value, onChange }: Cho
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            style={[styles.target, isLargeText ? styles.fittedTarget : styles.equalTarget]}
           >
             <View style={[styles.segment, isSelected && styles.selectedSegment]}>
               <Text variant="secondaryStrong" color={isSelected ? 'text' : 'textSecondary'} isCentered>
@@ -36,7 +38,10 @@ export function SegmentedControl<Value>({ label, options, value, onChange }: Cho
 
 const useStyles = createStyles((colors) => ({
   track: { flexDirection: 'row', borderRadius: radii.field, backgroundColor: colors.surfaceMuted },
-  target: { flex: 1, minHeight: sizes.touchTarget, padding: SEGMENT_INSET },
+  wrappingTrack: { flexWrap: 'wrap' },
+  target: { minHeight: sizes.touchTarget, padding: SEGMENT_INSET },
+  equalTarget: { flex: 1 },
+  fittedTarget: { flexGrow: 1, flexShrink: 1 },
   segment: {
     flexGrow: 1,
     justifyContent: 'center',

@@ -24,7 +24,8 @@ export function SwitchRow({ label, hint, value, onChange }: SwitchRowProps): Rea
           value={value}
           onValueChange={onChange}
           hitSlop={12}
-          trackColor={{ false: colors.textSecondary, true: colors.primary }}
+          trackColor={{ false: colors.switchTrackOff, true: colors.primary }}
+          ios_backgroundColor={colors.switchTrackOff}
           thumbColor={colors.onBrand}
         />
       }

@@ -1,7 +1,7 @@
 import { radii, sizes, spacing } from '@trade-service/theme';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useState, type ComponentRef, type ReactElement, type ReactNode, type Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 import { fontFamilies } from '../fonts.ts';
 import { Icon } from '../icon.tsx';
@@ -64,9 +64,10 @@ export function TextField({
         {kind === 'money' && <Text color="textSecondary">$</Text>}
         <TextInput
           aria-label={label}
+          accessibilityHint={error ?? hint}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.textSecondary}
-          selectionColor={colors.primary}
+          {...getSelectionColors(colors.primary)}
           style={[styles.input, isMultiline && styles.paragraphInput, kind === 'article' && styles.articleInput]}
           onFocus={() => setIsFocused(true)}
           onBlur={() => {
@@ -82,6 +83,12 @@ export function TextField({
       </View>
     </Field>
   );
+}
+
+// iOS derives a translucent highlight from `selectionColor`. Android paints it as given, which would hide the text.
+function getSelectionColors(color: string): TextInputProps {
+  if (Platform.OS !== 'android') return { selectionColor: color };
+  return { selectionColor: `${color}4D`, cursorColor: color, selectionHandleColor: color };
 }
 
 const useStyles = createStyles((colors) => ({

@@ -8,6 +8,7 @@ import { TextButton } from '../buttons/text-button.tsx';
 import { Icon } from '../icon.tsx';
 import { Text } from '../text.tsx';
 import { Touchable } from '../touchable.tsx';
+import { useIsLargeText } from '../use-is-large-text.ts';
 
 /** Goes back, or to Today if the screen was opened by a link. */
 export function goBack(): void {
@@ -83,6 +84,22 @@ function HeaderBar({
   title?: string;
   trailing: ReactNode;
 }): ReactElement {
+  // Large buttons leave no room between them, so the title gets its own line.
+  if (useIsLargeText()) {
+    return (
+      <>
+        <View style={[styles.bar, styles.wrappingBar]}>
+          {leading}
+          <View style={styles.actions}>{trailing}</View>
+        </View>
+        {title ? (
+          <Text variant="heading" role="heading" numberOfLines={2} style={styles.stackedTitle}>
+            {title}
+          </Text>
+        ) : null}
+      </>
+    );
+  }
   return (
     <View style={styles.bar}>
       <View style={styles.side}>{leading}</View>
@@ -107,6 +124,9 @@ const styles = StyleSheet.create({
   side: { flex: 1, flexDirection: 'row', alignItems: 'center', minWidth: 80 },
   trailingSide: { justifyContent: 'flex-end' },
   title: { flexShrink: 1 },
+  wrappingBar: { flexWrap: 'wrap', justifyContent: 'space-between' },
+  actions: { flexDirection: 'row', alignItems: 'center' },
+  stackedTitle: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
   backButton: { flexDirection: 'row', alignItems: 'center', minHeight: sizes.touchTarget, paddingRight: spacing.sm },
   heading: { gap: spacing.xs },
   statusLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },

@@ -10,6 +10,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Snackbar } from '../overlays/snackbar.tsx';
 import { createStyles } from '../theme.ts';
 import { FooterHeightContext } from './footer-height-context.ts';
+import { useContentPadding } from './use-content-padding.ts';
 
 interface ScreenProps {
   header: ReactNode;
@@ -57,13 +58,15 @@ export function ScrollBody({
 }>): ReactElement {
   const styles = useStyles();
   const footerHeight = use(FooterHeightContext);
+  const contentPadding = useContentPadding();
   return (
     <KeyboardAwareScrollView
       ref={ref}
       bottomOffset={footerHeight + spacing.xxl}
+      keyboardDismissMode="interactive"
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, contentPadding]}
     >
       {children}
     </KeyboardAwareScrollView>
@@ -73,7 +76,7 @@ export function ScrollBody({
 const useStyles = createStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   body: { flex: 1 },
-  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: 48 },
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg },
   footer: {
     gap: spacing.md,
     paddingHorizontal: spacing.lg,

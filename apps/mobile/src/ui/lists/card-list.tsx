@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { radii, spacing } from '@trade-service/theme';
 import type { ReactElement } from 'react';
 import { View, type RefreshControlProps } from 'react-native';
+import { useContentPadding } from '../layout/use-content-padding.ts';
 import { ErrorState } from '../states/empty-state.tsx';
 import type { QueryState } from '../states/query-view.tsx';
 import { Skeleton } from '../states/skeleton.tsx';
@@ -30,6 +31,7 @@ export function CardList<Item>({
   refreshControl,
 }: CardListProps<Item>): ReactElement {
   const styles = useStyles();
+  const contentPadding = useContentPadding();
   const items = query.status === 'success' ? query.data : [];
 
   function renderPlaceholder(): ReactElement | undefined {
@@ -66,13 +68,13 @@ export function CardList<Item>({
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, contentPadding]}
     />
   );
 }
 
 const useStyles = createStyles((colors) => ({
-  content: { paddingHorizontal: spacing.lg, paddingBottom: 48 },
+  content: { paddingHorizontal: spacing.lg },
   header: { gap: spacing.sm, paddingBottom: spacing.sm },
   laterGroup: { paddingTop: spacing.xl },
   row: { backgroundColor: colors.surface },

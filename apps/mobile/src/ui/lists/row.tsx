@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, type IconGlyph } from '../icon.tsx';
 import { Text } from '../text.tsx';
 import { Touchable } from '../touchable.tsx';
+import { useIsLargeText } from '../use-is-large-text.ts';
 
 interface RowProps {
   title: string;
@@ -13,7 +14,7 @@ interface RowProps {
   leading?: ReactNode;
   /** Defaults to a chevron on a row that can be pressed. */
   trailing?: ReactNode;
-  /** The most lines of the title and of the subtitle; 0 shows all. */
+  /** The most lines of the title and of the subtitle, which large text triples; 0 shows all. */
   lineCount?: number;
   onPress?: () => void;
 }
@@ -27,15 +28,18 @@ export function Row({
   lineCount = 1,
   onPress,
 }: RowProps): ReactElement {
+  const isLargeText = useIsLargeText();
+  const maxLineCount = isLargeText ? lineCount * 3 : lineCount;
+  const rowStyle = [styles.row, isLargeText && styles.wrappingRow];
   const content = (
     <>
       {leading}
-      <View style={styles.texts}>
-        <Text variant="bodyStrong" color={titleColor} numberOfLines={lineCount}>
+      <View style={isLargeText ? styles.wideTexts : styles.texts}>
+        <Text variant="bodyStrong" color={titleColor} numberOfLines={maxLineCount}>
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="secondary" color="textSecondary" numberOfLines={lineCount}>
+          <Text variant="secondary" color="textSecondary" numberOfLines={maxLineCount}>
             {subtitle}
           </Text>
         ) : null}
@@ -43,9 +47,9 @@ export function Row({
       {trailing === undefined && onPress ? <Chevron /> : trailing}
     </>
   );
-  if (!onPress) return <View style={styles.row}>{content}</View>;
+  if (!onPress) return <View style={rowStyle}>{content}</View>;
   return (
-    <Touchable onPress={onPress} style={styles.row}>
+    <Touchable onPress={onPress} style={rowStyle}>
       {content}
     </Touchable>
   );
@@ -61,12 +65,15 @@ export function ValueRow({
   value: string;
   onPress: () => void;
 }): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
     <Touchable aria-label={`${label}: ${value}`} onPress={onPress} style={styles.row}>
-      <Text>{label}</Text>
-      <Text color="textSecondary" numberOfLines={2} style={styles.value}>
-        {value}
-      </Text>
+      <View style={[styles.texts, !isLargeText && styles.labelAndValue]}>
+        <Text>{label}</Text>
+        <Text color="textSecondary" numberOfLines={isLargeText ? 0 : 2} style={!isLargeText && styles.value}>
+          {value}
+        </Text>
+      </View>
       <Chevron />
     </Touchable>
   );
@@ -107,5 +114,9 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   texts: { flex: 1 },
+  // A trailing amount or badge moves below the texts when it would leave them less than this share of the row.
+  wrappingRow: { flexWrap: 'wrap', justifyContent: 'flex-end', rowGap: spacing.xs },
+  wideTexts: { flexGrow: 1, flexBasis: '60%' },
+  labelAndValue: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   value: { flex: 1, textAlign: 'right' },
 });

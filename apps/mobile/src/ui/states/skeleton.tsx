@@ -13,7 +13,7 @@ const delayedFadeIn = FadeIn.delay(150);
 export function Skeleton(): ReactElement {
   const styles = useStyles();
   return (
-    <Animated.View entering={delayedFadeIn} role="progressbar" aria-label="Loading">
+    <Animated.View entering={delayedFadeIn} accessible role="progressbar" aria-label="Loading">
       <Card>
         {TITLE_WIDTHS.map((width) => (
           <View key={width} style={styles.row}>
