@@ -4,6 +4,7 @@ import { renderGlyph } from '../../dev/scripts/render-glyph.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { addPhotos, completeForm, drawSignature, makeTemplateDefault, openJob } from '../support/form-steps.ts';
 import { captureScreen, screenshotDirectory } from './capture.ts';
+import { LATER_CHANGES_WORDING } from '@trade-service/domain';
 
 const LONG_LABEL =
   'Has the temperature and pressure relief valve drain line been checked for blockages along its whole length?';
@@ -83,7 +84,9 @@ test('filling in and sending a form', async ({ phone, page, server }) => {
   await phone.tapButtons('Complete form');
   await captureScreen(page, 'form-filler-required');
   await phone.chooseOption('Yes');
-  await phone.tapButtons('Tap to sign', 'Type a name instead');
+  await phone.tapButtons('Tap to sign', 'Save signature');
+  await captureScreen(page, 'signature-missing');
+  await phone.tapButtons('Type a name instead');
   await phone.fillFields({ 'Full name': 'Priya Raman' });
   await captureScreen(page, 'signature-typed');
   await phone.tapButtons('Draw instead');
@@ -92,6 +95,9 @@ test('filling in and sending a form', async ({ phone, page, server }) => {
   await phone.tapButtons('Save signature');
   await phone.getButton('Remove Client’s signature').scrollIntoViewIfNeeded();
   await captureScreen(page, 'form-filler-signed');
+  await phone.chooseOption('No');
+  await phone.getText(LATER_CHANGES_WORDING).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'form-changed-after-signing');
 
   await phone.setOffline(true);
   await completeForm(phone);
@@ -100,6 +106,10 @@ test('filling in and sending a form', async ({ phone, page, server }) => {
   await phone.setOffline(false);
   await phone.tapButtons('Email report');
   await captureScreen(page, 'form-email');
+  await phone.fillFields({ To: 'priya at example' });
+  await phone.tapButtons('Send');
+  await captureScreen(page, 'form-email-invalid');
+  await phone.fillFields({ To: 'priya@example.com' });
   await phone.tapButtons('Send');
   await expect(phone.getText(/^Emailed to/)).toBeVisible();
   await captureScreen(page, 'form-completed');

@@ -1,4 +1,4 @@
-import { getSignature, joinDetails, type FormField } from '@trade-service/domain';
+import { getSignature, joinDetails, type FormField, type SingleAnswer } from '@trade-service/domain';
 import Check from 'lucide-react-native/icons/check';
 import { useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -8,6 +8,7 @@ import { useBusiness } from '../../sync/account-context.ts';
 import { Button } from '../../ui/buttons/button.tsx';
 import { BackHeader } from '../../ui/layout/headers.tsx';
 import { Screen, ScrollBody } from '../../ui/layout/screen.tsx';
+import { useOfferUndo } from '../../ui/overlays/snackbar.tsx';
 import { Text } from '../../ui/text.tsx';
 import { useConcurrentAction } from '../../ui/use-action.ts';
 import { AnswerCard } from './answer-card.tsx';
@@ -26,6 +27,7 @@ export function EntryFiller(detail: EntryDetail): ReactElement {
   const { entry, job, previousEntries } = detail;
   const { timezone } = useBusiness();
   const { feedback } = useServices();
+  const offerUndo = useOfferUndo();
   const editor = useEntryEditor(entry);
   const saveAnswer = useConcurrentAction(editor.saveAnswer);
 
@@ -35,6 +37,17 @@ export function EntryFiller(detail: EntryDetail): ReactElement {
     scrollRef.current?.scrollTo({ y: (fieldOffsets.current.get(id) ?? 0) - SCROLL_MARGIN });
   const { completeEntry, errors } = useCompleteEntry(entry, editor, scrollToField);
   const invalidLabels = entry.fields.filter(({ id }) => errors.has(id)).map(({ label }) => label);
+
+  // Both withdraw Undo, which could otherwise restore a removed signature below an answer that it never covered.
+  function typeAnswer(field: FormField, text: string): void {
+    offerUndo(null);
+    editor.typeText(field, text);
+  }
+  function chooseAnswer({ id }: FormField, answer: SingleAnswer | null): void {
+    offerUndo(null);
+    feedback.playSelectionHaptic();
+    saveAnswer(id, answer);
+  }
 
   function renderFileInput(field: FormField): ReactElement {
     if (field.type === 'photo') return <PhotoAnswer entry={entry} field={field} />;
@@ -88,11 +101,8 @@ export function EntryFiller(detail: EntryDetail): ReactElement {
               previousAnswers={describePreviousAnswers(field, previousEntries, timezone)}
               error={errors.get(field.id)}
               renderFileInput={renderFileInput}
-              onType={(text) => editor.typeText(field, text)}
-              onAnswer={(answer) => {
-                feedback.playSelectionHaptic();
-                saveAnswer(field.id, answer);
-              }}
+              onType={(text) => typeAnswer(field, text)}
+              onAnswer={(answer) => chooseAnswer(field, answer)}
             />
           </View>
         ))}

@@ -2,9 +2,49 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 // Installs the gesture and animation mocks, which must precede the gesture library's first import.
 import 'expo-router/testing-library';
 import { createGestureController } from 'react-native-gesture-handler/jest-utils';
-import { fillFields, pressByText, pressByLabel, renderDemoApp } from '../../../test/render-app.tsx';
+import {
+  createSignedInDevice,
+  fillFields,
+  pressByText,
+  pressByLabel,
+  renderApp,
+  type TestDevice,
+} from '../../../test/render-app.tsx';
 
-beforeEach(() => renderDemoApp());
+let device: TestDevice;
+
+// The tests share one demo business, and none reads a value that another writes.
+beforeAll(async () => {
+  device = await createSignedInDevice();
+});
+beforeEach(() => renderApp(device));
+
+test.each([
+  [['Backflow test', 'Open job', 'Add a form'], 'Edit or build forms'],
+  [['Hot water replacement', 'Edit', 'Forms'], 'Turning one off keeps any answers it has.'],
+  [['Hot water replacement', 'Site safety check', 'Email report'], 'Site-safety-check.pdf'],
+])('pressing %j shows "%s"', async (texts, expected) => {
+  await pressByText(...texts);
+
+  expect(await screen.findByText(expected)).toBeOnTheScreen();
+});
+
+test('a template can be previewed', async () => {
+  await pressByLabel('Settings');
+
+  await pressByText('Forms', 'Inspection report', 'Preview');
+
+  expect(await screen.findByText('Nothing here is saved')).toBeOnTheScreen();
+});
+
+test("an open form's menu offers to remove it", async () => {
+  await pressByText('Hot water replacement', 'Completion sign-off');
+  await screen.findByText('Complete form');
+
+  await pressByLabel('More');
+
+  expect(await screen.findByText('Remove from job')).toBeOnTheScreen();
+});
 
 test('a new form appears in Settings with its default badge', async () => {
   await pressByLabel('Settings');

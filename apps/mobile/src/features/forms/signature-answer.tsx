@@ -1,11 +1,13 @@
 import { formatDayAndTime, LATER_CHANGES_WORDING, type Signature } from '@trade-service/domain';
 import { lightColors, radii, spacing } from '@trade-service/theme';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Bytes } from '../../services/services.ts';
 import { useAccount, useBusiness } from '../../sync/account-context.ts';
 import { saveFile } from '../../sync/files.ts';
 import { TextButton } from '../../ui/buttons/text-button.tsx';
+import { Notice } from '../../ui/notice.tsx';
 import { useOfferUndo } from '../../ui/overlays/snackbar.tsx';
 import { Text } from '../../ui/text.tsx';
 import { useAction } from '../../ui/use-action.ts';
@@ -66,10 +68,10 @@ export function SignatureView({ label, signature, trailing }: SignatureViewProps
       <View style={styles.caption}>
         <Text variant="secondary" color="textSecondary" style={styles.captionText}>
           Signed {formatDayAndTime(signature.signedAt, timezone)}
-          {signature.hasLaterChanges && `\n${LATER_CHANGES_WORDING}`}
         </Text>
         {trailing}
       </View>
+      {signature.hasLaterChanges && <Notice tone="warning" icon={TriangleAlert} title={LATER_CHANGES_WORDING} />}
     </View>
   );
 }

@@ -1,8 +1,6 @@
 import { spacing } from '@trade-service/theme';
 import { useRef, useState, type ReactElement } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { StyleSheet, View } from 'react-native';
 import type { Bytes } from '../../services/services.ts';
 import { Button } from '../../ui/buttons/button.tsx';
 import { TextButton } from '../../ui/buttons/text-button.tsx';
@@ -11,6 +9,7 @@ import { FieldError } from '../../ui/inputs/field.tsx';
 import { TextField } from '../../ui/inputs/text-field.tsx';
 import { EditorHeader } from '../../ui/layout/headers.tsx';
 import { Screen, ScrollBody } from '../../ui/layout/screen.tsx';
+import { PageModal } from '../../ui/overlays/page-modal.tsx';
 import { Text } from '../../ui/text.tsx';
 import { useAction } from '../../ui/use-action.ts';
 import { SignaturePad, type SignaturePadHandle } from './signature-pad.tsx';
@@ -48,57 +47,52 @@ export function SignatureModal({ label, subject, onSave, onClose }: SignatureMod
   const clearButton = typedName === null && strokes.length > 0 && (
     <TextButton label="Clear" onPress={() => setStrokes([])} />
   );
-  // The modal covers the screen, because a downward stroke would dismiss a page sheet.
   return (
-    <Modal animationType="slide" presentationStyle="fullScreen" onRequestClose={cancelSigning.run}>
-      <SafeAreaProvider>
-        <GestureHandlerRootView>
-          <Screen
-            header={<EditorHeader title="Sign" onClose={cancelSigning.run} trailing={clearButton} />}
-            footer={<Button label="Save signature" isBusy={saveSignature.isRunning} onPress={saveSignature.run} />}
-          >
-            <ScrollBody>
-              <View style={styles.heading}>
-                <Text variant="title" role="heading">
-                  {label}
-                </Text>
-                <Text variant="secondary" color="textSecondary">
-                  {subject}
-                </Text>
-              </View>
-              {typedName !== null && (
-                <TextField
-                  label="Full name"
-                  kind="name"
-                  autoFocus
-                  value={typedName}
-                  error={shouldShowError ? 'Type your name first.' : undefined}
-                  onChangeText={setTypedName}
-                  onSubmit={saveSignature.run}
-                />
-              )}
-              <SignaturePad
-                ref={padRef}
-                strokes={strokes}
-                typedName={typedName}
-                onStartStroke={startStroke}
-                onExtendStroke={extendStroke}
-              />
-              {typedName === null && shouldShowError && <FieldError message="Sign in the box first." />}
-              {typedName === null && !shouldShowError && (
-                <Text variant="secondary" color="textSecondary">
-                  Sign above the line with your finger.
-                </Text>
-              )}
-              <TextButton
-                label={typedName === null ? 'Type a name instead' : 'Draw instead'}
-                onPress={() => setTypedName(typedName === null ? '' : null)}
-              />
-            </ScrollBody>
-          </Screen>
-        </GestureHandlerRootView>
-      </SafeAreaProvider>
-    </Modal>
+    <PageModal isFullScreen onRequestClose={cancelSigning.run}>
+      <Screen
+        header={<EditorHeader title="Sign" onClose={cancelSigning.run} trailing={clearButton} />}
+        footer={<Button label="Save signature" isBusy={saveSignature.isRunning} onPress={saveSignature.run} />}
+      >
+        <ScrollBody>
+          <View style={styles.heading}>
+            <Text variant="title" role="heading">
+              {label}
+            </Text>
+            <Text variant="secondary" color="textSecondary">
+              {subject}
+            </Text>
+          </View>
+          {typedName !== null && (
+            <TextField
+              label="Full name"
+              kind="name"
+              autoFocus
+              value={typedName}
+              error={shouldShowError ? 'Type your name first.' : undefined}
+              onChangeText={setTypedName}
+              onSubmit={saveSignature.run}
+            />
+          )}
+          <SignaturePad
+            ref={padRef}
+            strokes={strokes}
+            typedName={typedName}
+            onStartStroke={startStroke}
+            onExtendStroke={extendStroke}
+          />
+          {typedName === null && shouldShowError && <FieldError message="Sign in the box first." />}
+          {typedName === null && !shouldShowError && (
+            <Text variant="secondary" color="textSecondary">
+              Sign above the line with your finger.
+            </Text>
+          )}
+          <TextButton
+            label={typedName === null ? 'Type a name instead' : 'Draw instead'}
+            onPress={() => setTypedName(typedName === null ? '' : null)}
+          />
+        </ScrollBody>
+      </Screen>
+    </PageModal>
   );
 }
 

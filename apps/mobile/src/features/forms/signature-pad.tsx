@@ -3,6 +3,7 @@ import { memo, useImperativeHandle, useRef, useState, type ReactElement, type Re
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Svg, { Path, Rect, Text as SvgText } from 'react-native-svg';
+import { decodeBase64 } from '../../services/decode-base64.ts';
 import type { Bytes } from '../../services/services.ts';
 import { buildStrokePath, type Point, type Stroke } from './signature-strokes.ts';
 
@@ -96,7 +97,7 @@ async function exportPng(svg: Svg | null): Promise<Bytes> {
   // iOS calls back with no argument if the view could not be drawn.
   const base64 = svg && (await new Promise<string | undefined>((resolve) => svg.toDataURL(resolve)));
   if (!base64) throw new Error('Svg.toDataURL returned no image');
-  return Uint8Array.from(atob(base64), (character) => character.charCodeAt(0));
+  return decodeBase64(base64);
 }
 
 const styles = StyleSheet.create({

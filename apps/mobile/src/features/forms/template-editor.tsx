@@ -33,16 +33,16 @@ export function TemplateEditor({ title, initialContent, onSave, onDelete }: Temp
   const isDefault = useController({ control, name: 'isDefault' }).field;
   const isEveryVisit = useController({ control, name: 'isEveryVisit' }).field;
   const [isPreviewing, setIsPreviewing] = useState(false);
-  const leave = useLeaveGuard(formState.isDirty, useConfirmDiscard());
+  const navigateUnguarded = useLeaveGuard(formState.isDirty, useConfirmDiscard());
 
   const saveTemplate = useAction(
     handleSubmit(async (content) => {
       await onSave(content);
-      leave(goBack);
+      navigateUnguarded(goBack);
     }),
   );
   const deleteTemplate = useAction(async () => {
-    if (await onDelete?.()) leave(goBack);
+    if (await onDelete?.()) navigateUnguarded(goBack);
   });
 
   const footer = (

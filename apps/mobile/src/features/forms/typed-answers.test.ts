@@ -7,7 +7,7 @@ const textField = buildFormField('text');
 
 async function listSavedAnswers(typed: TypedAnswers): Promise<unknown[]> {
   const savedAnswers: unknown[] = [];
-  await typed.save((_fieldId, answer) => Promise.resolve(void savedAnswers.push(answer)));
+  await typed.saveValidAnswers((_fieldId, answer) => Promise.resolve(void savedAnswers.push(answer)));
   return savedAnswers;
 }
 
@@ -30,7 +30,7 @@ test('text typed during a save is saved by the next', async () => {
   const typed = createTypedAnswers();
   typed.typeText(textField, 'A');
 
-  await typed.save(() => Promise.resolve(typed.typeText(textField, 'AB')));
+  await typed.saveValidAnswers(() => Promise.resolve(typed.typeText(textField, 'AB')));
 
   expect(await listSavedAnswers(typed)).toEqual(['AB']);
 });
@@ -39,7 +39,7 @@ test('an answer whose save failed is saved by the next', async () => {
   const typed = createTypedAnswers();
   typed.typeText(textField, 'A');
 
-  await expect(typed.save(() => Promise.reject(new Error('Disk full')))).rejects.toThrow('Disk full');
+  await expect(typed.saveValidAnswers(() => Promise.reject(new Error('Disk full')))).rejects.toThrow('Disk full');
 
   expect(await listSavedAnswers(typed)).toEqual(['A']);
 });
@@ -49,7 +49,7 @@ test('a trailing point stays on screen after its number is stored', async () => 
   typed.typeText(numberField, '7.');
   await listSavedAnswers(typed);
 
-  typed.receiveStored({ [numberField.id]: 7 });
+  typed.receiveStoredAnswers({ [numberField.id]: 7 });
 
   expect(typed.state.getState()[numberField.id]?.text).toBe('7.');
 });
@@ -59,7 +59,7 @@ test("another phone's answer replaces saved text", async () => {
   typed.typeText(textField, 'Mine');
   await listSavedAnswers(typed);
 
-  typed.receiveStored({ [textField.id]: 'Theirs' });
+  typed.receiveStoredAnswers({ [textField.id]: 'Theirs' });
 
   expect(typed.state.getState()).toEqual({});
 });
@@ -68,7 +68,7 @@ test("another phone's answer leaves unsaved text", () => {
   const typed = createTypedAnswers();
   typed.typeText(textField, 'Mine');
 
-  typed.receiveStored({ [textField.id]: 'Theirs' });
+  typed.receiveStoredAnswers({ [textField.id]: 'Theirs' });
 
   expect(typed.state.getState()[textField.id]?.text).toBe('Mine');
 });

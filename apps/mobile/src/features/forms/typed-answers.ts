@@ -19,9 +19,9 @@ export interface TypedAnswers {
   state: StoreApi<Record<string, TypedAnswer>>;
   typeText: (field: FormField, text: string) => void;
   /** Saves each valid unsaved text, so an invalid one holds back no other. Rejects if a write is refused. */
-  save: (saveAnswer: SaveTypedAnswer) => Promise<void>;
+  saveValidAnswers: (saveAnswer: SaveTypedAnswer) => Promise<void>;
   /** Shows the stored answer of each field that another device has changed, unless it has unsaved text. */
-  receiveStored: (answers: FormAnswers) => void;
+  receiveStoredAnswers: (answers: FormAnswers) => void;
 }
 
 export function createTypedAnswers(): TypedAnswers {
@@ -34,7 +34,7 @@ export function createTypedAnswers(): TypedAnswers {
     typeText: (field, text) =>
       state.setState({ [field.id]: { fieldId: field.id, text, ...parseTypedAnswer(field, text), isSaved: false } }),
 
-    async save(saveAnswer) {
+    async saveValidAnswers(saveAnswer) {
       for (const fieldId of Object.keys(state.getState())) {
         const typed = state.getState()[fieldId];
         if (!typed || typed.isSaved || typed.error !== undefined) continue;
@@ -43,7 +43,7 @@ export function createTypedAnswers(): TypedAnswers {
       }
     },
 
-    receiveStored(answers) {
+    receiveStoredAnswers(answers) {
       const isSuperseded = ({ fieldId, answer, isSaved }: TypedAnswer): boolean =>
         isSaved && !isEqual(answers[fieldId], storedAnswers[fieldId]) && (answers[fieldId] ?? null) !== answer;
       const keptAnswers = Object.entries(state.getState()).filter(([, typed]) => !isSuperseded(typed));

@@ -5,6 +5,7 @@ import { findRow } from '../../database/synced-rows.ts';
 import { useAccount } from '../../sync/account-context.ts';
 import { useConfirmDiscard, useLeaveGuard } from '../../ui/forms/use-leave-guard.ts';
 import { useConcurrentAction } from '../../ui/use-action.ts';
+import { useOnBackground } from '../../ui/use-on-background.ts';
 import { createTypedAnswers, type TypedAnswer } from './typed-answers.ts';
 
 const AUTOSAVE_DELAY_MS = 600;
@@ -20,21 +21,23 @@ export interface EntryEditor {
   discardTypedAnswers: () => void;
 }
 
-/** Saves a tapped answer at once, and typed text shortly after each keystroke and on leaving. */
+/** Saves a tapped answer at once, and typed text shortly after each keystroke and on leaving the screen or the app. */
 export function useEntryEditor(entry: FormEntry): EntryEditor {
   const { mutate, database } = useAccount();
   const confirmDiscard = useConfirmDiscard();
   const [typed] = useState(createTypedAnswers);
   const typedAnswers = useStore(typed.state);
-  useEffect(() => typed.receiveStored(entry.answers), [typed, entry.answers]);
+  useEffect(() => typed.receiveStoredAnswers(entry.answers), [typed, entry.answers]);
 
   const saveAnswer: EntryEditor['saveAnswer'] = (fieldId, answer) =>
     mutate('answerFormField', { entry: toFormEntryReference(entry), fieldId, answer });
-  const saveTypedAnswers = (): Promise<void> => typed.save(saveAnswer);
+  const saveTypedAnswers = (): Promise<void> => typed.saveValidAnswers(saveAnswer);
 
   const unsavedAnswers = Object.values(typedAnswers).filter(({ isSaved }) => !isSaved);
   const isAutosaveDue = unsavedAnswers.some(({ error }) => error === undefined);
-  const autosave = useEffectEvent(useConcurrentAction(saveTypedAnswers));
+  const startSave = useConcurrentAction(saveTypedAnswers);
+  useOnBackground(startSave);
+  const autosave = useEffectEvent(startSave);
   useEffect(() => {
     if (!isAutosaveDue) return;
     const timer = setTimeout(autosave, AUTOSAVE_DELAY_MS);
