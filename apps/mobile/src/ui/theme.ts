@@ -1,8 +1,11 @@
 import { darkColors, lightColors, type Colors } from '@trade-service/theme';
-import { StyleSheet, useColorScheme, type ImageStyle, type TextStyle, type ViewStyle } from 'react-native';
+import { createContext, use } from 'react';
+import { StyleSheet, type ImageStyle, type TextStyle, type ViewStyle } from 'react-native';
+
+export const IsDarkContext = createContext(false);
 
 export function useIsDark(): boolean {
-  return useColorScheme() === 'dark';
+  return use(IsDarkContext);
 }
 
 export function useColors(): Colors {

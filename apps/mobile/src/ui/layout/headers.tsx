@@ -108,7 +108,7 @@ function HeaderBar({
           {title}
         </Text>
       )}
-      <View style={[styles.side, styles.trailingSide]}>{trailing}</View>
+      <View style={[styles.side, styles.trailingSide, !trailing && styles.emptySide]}>{trailing}</View>
     </View>
   );
 }
@@ -123,6 +123,7 @@ const styles = StyleSheet.create({
   },
   side: { flex: 1, flexDirection: 'row', alignItems: 'center', minWidth: 80 },
   trailingSide: { justifyContent: 'flex-end' },
+  emptySide: { minWidth: spacing.sm },
   title: { flexShrink: 1 },
   wrappingBar: { flexWrap: 'wrap', justifyContent: 'space-between' },
   actions: { flexDirection: 'row', alignItems: 'center' },
