@@ -123,6 +123,8 @@ export async function renderDemoApp(device = createTestDevice()): Promise<TestDe
 
 /** Returns a phone that has synced the demo business and closed the app. `renderApp` launches it without the cost of a sign-in. */
 export async function createSignedInDevice(device = createTestDevice()): Promise<TestDevice> {
+  // Otherwise each launch registers a push token, and logs a warning if its test ends first.
+  device.services.push.getPermission = () => Promise.resolve('denied');
   await renderDemoApp(device);
   await cleanup();
   return device;

@@ -1,0 +1,124 @@
+import { globSync } from 'node:fs';
+import { join } from 'node:path';
+import { screen } from '@testing-library/react-native';
+import type { TableName } from '@trade-service/domain';
+import { createSignedInDevice, createTestDevice, renderApp, type TestDevice } from '../test/render-app.tsx';
+import type { SqlConnection } from './database/sql-connection.ts';
+
+/** The demo record that each route parameter stands for, by its table and the value of one of its fields. */
+const demoRecords: Record<string, [table: TableName, value: string]> = {
+  clientId: ['clients', 'Bay Strata'],
+  expenseId: ['expenses', 'Tradies Tool Shed'],
+  invoiceId: ['invoices', 'INV-0140'],
+  jobFormId: ['jobForms', 'Completion sign-off'],
+  jobId: ['jobs', 'Hot water replacement'],
+  leadId: ['leads', 'Jack Wu'],
+  projectId: ['projects', 'Kitchen and ensuite renovation'],
+  quoteId: ['quotes', 'Two toilets and a laundry tub'],
+  templateId: ['formTemplates', 'Pump log'],
+};
+
+/** For each route, a text that shows once its content has loaded. */
+const expectedTexts: Record<string, string> = {
+  '/': 'Needs you',
+  '/+not-found': "This link doesn't work",
+  '/billing': 'Send 2 invoices',
+  '/calendar': 'Move day',
+  '/clients': 'Corner Café',
+  '/clients/[clientId]': '12 Evans St, Rozelle',
+  '/clients/[clientId]/edit': 'Edit client',
+  '/clients/import/contacts': 'Add clients from your contacts',
+  '/clients/import/csv': 'Bring your client list',
+  '/clients/new': 'Save client',
+  '/expenses/[expenseId]': 'Tradies Tool Shed',
+  '/expenses/[expenseId]/edit': 'Edit expense',
+  '/expenses/new': 'New expense',
+  '/forms/[jobFormId]': 'Is the client happy with the work?',
+  '/forms/[jobFormId]/visits': '2 required fields to go',
+  '/invoices/[invoiceId]': 'Tax Invoice INV-0140',
+  '/invoices/[invoiceId]/adjustment': 'Issue adjustment note',
+  '/invoices/[invoiceId]/payment': 'INV-0140 · $2,640.00 owing',
+  '/jobs/[jobId]': 'Includes taking the old unit away.',
+  '/jobs/[jobId]/deposit': 'Percentage of the job',
+  '/jobs/[jobId]/edit': 'Edit job',
+  '/jobs/[jobId]/margin': '1 × $820.00',
+  '/jobs/new': 'Who is it for?',
+  '/leads/[leadId]': 'No hot water since last night. Can you come out today or tomorrow?',
+  '/leads/[leadId]/edit': 'Edit lead',
+  '/leads/new': 'New lead',
+  '/money': '$4,334.00',
+  '/notifications': 'Lena Kovač accepted your quote',
+  '/projects/[projectId]': 'Kitchen plumbed',
+  '/projects/[projectId]/margin': 'PEX pipe and fittings',
+  '/projects/new': 'Who is it for?',
+  '/quotes/[quoteId]': 'Two toilets and a laundry tub',
+  '/quotes/[quoteId]/edit': 'Edit Q-0033',
+  '/reports/export': 'For your accountant',
+  '/reports/figure': '$18,211.91',
+  '/reports/jobs': 'Stormwater line',
+  '/reports/owed': 'INV-0139 · 9 days late',
+  '/search': 'Find anything',
+  '/settings': 'Getting paid',
+  '/settings/bank': 'PayID',
+  '/settings/delete-account': 'Delete my account',
+  '/settings/export': 'Your whole business, in one ZIP',
+  '/settings/forms': 'Condition report',
+  '/settings/forms/[templateId]': 'Outlet pressure (kPa)',
+  '/settings/forms/new': 'New form',
+  '/settings/integrations': 'Stripe',
+  '/settings/invoicing': 'Next quote number',
+  '/settings/price-book': 'Jet blast a drain',
+  '/settings/profile': 'Licence',
+  '/settings/subscription': 'Next payment on 1 Feb 2027.',
+  '/settings/sync': 'Sync issues',
+  '/settings/website': 'Inner West plumbing, on time and tidy.',
+  '/settings/website/domain': 'Use your own address',
+  '/settings/xero': 'Connect Xero',
+  '/settings/xero-setup': 'Xero setup',
+  '/sign-in': 'Continue with Google',
+  '/work': 'Q-0033 · Two toilets and a laundry tub',
+};
+
+let signedInDevice: TestDevice;
+let connection: SqlConnection;
+
+beforeAll(async () => {
+  const device = createTestDevice();
+  const { openDatabase } = device.services;
+  device.services.openDatabase = async (name) => (connection = await openDatabase(name));
+  signedInDevice = await createSignedInDevice(device);
+});
+
+test('every route file has an expected text', () => {
+  expect(Object.keys(expectedTexts).sort()).toEqual(listRoutes());
+});
+
+test.each(Object.entries(expectedTexts))('a launch at %s shows "%s"', async (route, expectedText) => {
+  const device = route === '/sign-in' ? createTestDevice() : signedInDevice;
+
+  await renderApp(device, await buildPath(route));
+
+  expect((await screen.findAllByText(expectedText))[0]).toBeOnTheScreen();
+});
+
+/** Returns the pattern of each route file, such as `/jobs/[jobId]/edit`. */
+function listRoutes(): string[] {
+  return globSync('**/*.tsx', { cwd: join(__dirname, 'app') })
+    .filter((fileName) => !fileName.endsWith('_layout.tsx'))
+    .map((fileName) => `/${fileName}`.replace(/\/\(\w+\)|(\/index)?\.tsx$/g, '') || '/')
+    .sort();
+}
+
+async function buildPath(route: string): Promise<string> {
+  const parameter = /\[(\w+)\]/.exec(route)?.[1];
+  return parameter === undefined ? route : route.replace(`[${parameter}]`, await getDemoRecordId(parameter));
+}
+
+async function getDemoRecordId(parameter: string): Promise<string> {
+  const demoRecord = demoRecords[parameter];
+  if (!demoRecord) throw new Error(`demoRecords has no entry for the route parameter ${parameter}`);
+  const [table, value] = demoRecord;
+  const [row] = await connection.query<{ id: string }>(`select id from ${table} where instr(data, ?)`, [`"${value}"`]);
+  if (!row) throw new Error(`The demo business has no row in ${table} with the value "${value}"`);
+  return row.id;
+}
