@@ -103,6 +103,15 @@ export async function findEntryDetail(reader: LocalReader, key: FormEntryKey): P
   };
 }
 
+/** Returns the name of a job's form, or null if it was removed and has no answers. */
+export async function findJobFormName(
+  reader: LocalReader,
+  { jobFormId }: { jobFormId: string },
+): Promise<string | null> {
+  const form = (await findRow(reader, 'jobForms', jobFormId)) ?? (await findLatestEntry(reader, jobFormId));
+  return form?.name ?? null;
+}
+
 /** Returns, latest first, every answered entry of an every-visit form, and a blank one for each other visit so far. */
 export async function listVisitEntries(
   reader: LocalReader,

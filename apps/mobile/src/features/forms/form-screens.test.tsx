@@ -1,6 +1,8 @@
+import { randomUUID } from 'node:crypto';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 // Installs the gesture and animation mocks, which must precede the gesture library's first import.
 import 'expo-router/testing-library';
+import { router } from 'expo-router';
 import { createGestureController } from 'react-native-gesture-handler/jest-utils';
 import {
   createSignedInDevice,
@@ -17,7 +19,10 @@ let device: TestDevice;
 beforeAll(async () => {
   device = await createSignedInDevice();
 });
-beforeEach(() => renderApp(device));
+beforeEach(async () => {
+  await renderApp(device);
+  await screen.findByText('Needs you');
+});
 
 test.each([
   [['Backflow test', 'Open job', 'Add a form'], 'Edit or build forms'],
@@ -27,6 +32,12 @@ test.each([
   await pressByText(...texts);
 
   expect(await screen.findByText(expected)).toBeOnTheScreen();
+});
+
+test('the visits of an unknown form say that it was deleted', async () => {
+  await act(() => router.push(`/forms/${randomUUID()}/visits`));
+
+  expect(await screen.findByText('This form was deleted')).toBeOnTheScreen();
 });
 
 test('a template can be previewed', async () => {

@@ -2,23 +2,32 @@ import { useLocalSearchParams } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type { ReactElement } from 'react';
 import { useBusiness, useToday } from '../../sync/account-context.ts';
-import { usePagedQuery } from '../../sync/use-live-query.ts';
+import { useLiveQuery, usePagedQuery } from '../../sync/use-live-query.ts';
 import { BackHeader } from '../../ui/layout/headers.tsx';
 import { Screen } from '../../ui/layout/screen.tsx';
 import { CardList } from '../../ui/lists/card-list.tsx';
 import { EmptyState } from '../../ui/states/empty-state.tsx';
-import { listVisitEntries } from './entry-queries.ts';
+import { RecordView } from '../../ui/states/query-view.tsx';
+import { findJobFormName, listVisitEntries } from './entry-queries.ts';
 import { EntryRow } from './entry-row.tsx';
 
 /** The entries of an every-visit form. */
 export function VisitEntriesScreen(): ReactElement {
   const { jobFormId } = useLocalSearchParams<{ jobFormId: string }>();
+  const query = useLiveQuery(findJobFormName, { jobFormId });
+  return (
+    <RecordView query={query} noun="form">
+      {(formName) => <VisitEntryList jobFormId={jobFormId} formName={formName} />}
+    </RecordView>
+  );
+}
+
+function VisitEntryList({ jobFormId, formName }: { jobFormId: string; formName: string }): ReactElement {
   const { timezone } = useBusiness();
   const query = usePagedQuery(listVisitEntries, { jobFormId, today: useToday(), timezone });
-  const formName = query.status === 'success' ? query.data[0]?.name : undefined;
 
   return (
-    <Screen header={<BackHeader title={formName ?? 'All visits'} />}>
+    <Screen header={<BackHeader title={formName} />}>
       <CardList
         query={query}
         getKey={({ id }) => id}
