@@ -80,6 +80,25 @@ export default defineConfig(
     },
   },
   {
+    // What the types declare, and Node and the preview have, but Hermes lacks. tsconfig.hermes.json covers the rest.
+    files: ['apps/mobile/src/**/*.{ts,tsx}', 'packages/**/*.ts'],
+    ignores: [...TEST_FILES, 'packages/domain/src/testing/**'],
+    rules: {
+      'no-restricted-globals': ['error', 'Buffer', 'crypto', 'document', 'FinalizationRegistry', 'localStorage'],
+      'no-restricted-properties': [
+        'error',
+        { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat', 'getCanonicalLocales'] },
+      ],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: "ImportDeclaration[source.value='uuid'] > ImportSpecifier[imported.name=/^v[1467]$/]",
+          message: 'Hermes has no `crypto`, which a random UUID needs. Use the injected `createId`.',
+        },
+      ],
+    },
+  },
+  {
     files: ['packages/**/*.ts'],
     rules: { 'no-restricted-imports': ['error', { patterns: ['node:*', 'react*', 'expo', 'expo-*', 'kysely'] }] },
   },

@@ -1,4 +1,4 @@
-// Writes the app icon, the Android adaptive icon and the splash image. Run it with Node after changing the brand colours.
+// Writes the app icon, Android's adaptive and notification icons, and the splash image. Run it with Node after changing the brand colours.
 import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { renderGlyph } from './render-glyph.ts';
@@ -11,6 +11,7 @@ const { accent, brandSurface } = lightColors;
 const images = {
   'icon.png': { glyphSize: 600, color: brandSurface, background: accent },
   'adaptive-icon.png': { glyphSize: 400, color: brandSurface, background: 'transparent' },
+  'notification-icon.png': { glyphSize: 900, color: 'white', background: 'transparent' },
   'splash-icon.png': { glyphSize: 600, color: accent, background: 'transparent' },
 };
 

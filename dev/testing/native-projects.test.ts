@@ -64,6 +64,16 @@ test('Android declares only the permissions that docs/phone.md gives a reason fo
   ]);
 });
 
+test('Android downloads the text recognition model with the app', () => {
+  const application = Manifest.getMainApplicationOrThrow(androidManifest);
+
+  expect(application['meta-data']?.map(({ $ }) => $)).toContainEqual({
+    'android:name': 'com.google.mlkit.vision.DEPENDENCIES',
+    'android:value': 'ocr',
+    'tools:replace': 'android:value',
+  });
+});
+
 test('iOS opens tradeservice:// links', () => {
   expect(infoPlist.CFBundleURLTypes).toContainEqual({ CFBundleURLSchemes: ['tradeservice', 'au.tradeservice.app'] });
 });

@@ -156,6 +156,7 @@ export function getDetailQueries(subjects: Subjects): QueriesByScreen {
     ],
     'A form': [
       bind(entries.findEntryDetail, { jobFormId, visitId: null }),
+      bind(entries.findJobFormName, { jobFormId }),
       bind(entries.listVisitEntries, { jobFormId, today, timezone, limit }),
     ],
   };

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { reportPosition } from './features/visits/tracking.ts';
 import { ServicesContext } from './services/services-context.ts';
 import type { Services } from './services/services.ts';
+import { ColorSchemeProvider } from './ui/color-scheme-provider.tsx';
 
 const routes = require.context('./app', true, /\.tsx$/);
 
@@ -15,7 +16,9 @@ export function registerApp(services: Services): void {
   registerRootComponent(function App(): ReactElement {
     return (
       <ServicesContext value={services}>
-        <ExpoRoot context={routes} />
+        <ColorSchemeProvider>
+          <ExpoRoot context={routes} />
+        </ColorSchemeProvider>
       </ServicesContext>
     );
   });
