@@ -127,6 +127,7 @@ test('an every-visit form', async ({ phone, page }) => {
   await captureScreen(page, 'form-visits');
   await phone.tapButtons('Fri 15 Jan');
   await phone.fillFields({ 'Outlet pressure (kPa)': '452', 'Hours run': '12,80' });
+  await expect(phone.getText('1 of 4 answered')).toBeVisible();
   await captureScreen(page, 'form-previous-readings');
   await phone.tapButtons('More');
   await captureScreen(page, 'form-menu');

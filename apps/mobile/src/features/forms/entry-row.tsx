@@ -25,7 +25,7 @@ export function EntryRow({ entry, titleKind }: { entry: FormEntry; titleKind: 'f
       leading={<EntryTile entry={entry} />}
       title={titleKind === 'form' ? entry.name : (visitDay ?? entry.name)}
       subtitle={titleKind === 'form' ? joinDetails(visitDay, progress) : visitSummary}
-      lineCount={2}
+      lineCount={titleKind === 'form' ? 2 : 4}
       onPress={() => openEntry(entry)}
     />
   );
