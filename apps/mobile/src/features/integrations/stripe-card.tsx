@@ -1,4 +1,4 @@
-import type { Business } from '@trade-service/domain';
+import { getErrorCode, type Business } from '@trade-service/domain';
 import { spacing } from '@trade-service/theme';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CreditCard from 'lucide-react-native/icons/credit-card';
@@ -101,7 +101,10 @@ function useStatusRefresh(): string | null {
   const account = useAccount();
   const [failure, setFailure] = useState<string | null>(null);
   useEffect(() => {
-    refreshStripeStatus(account).catch((error: unknown) => setFailure(describeFailure(error)));
+    refreshStripeStatus(account).catch((error: unknown) => {
+      // The screen's banner already reports that the phone is offline.
+      if (getErrorCode(error) !== 'offline') setFailure(describeFailure(error));
+    });
   }, [account]);
   return failure;
 }

@@ -7,6 +7,7 @@ import {
   getInvoiceHeading,
   getInvoicePricing,
   getOverpaidCents,
+  getPaymentOrigin,
 } from '@trade-service/domain';
 import { router } from 'expo-router';
 import Ban from 'lucide-react-native/icons/ban';
@@ -70,7 +71,11 @@ export function InvoiceDetailView(detail: InvoiceDetail): ReactElement {
                 ? `${formatMoney(overpaidCents)} was paid after this was voided`
                 : `Overpaid by ${formatMoney(overpaidCents)}`
             }
-            detail="Refund it, or reverse a payment entered by mistake."
+            detail={
+              payments.every((payment) => getPaymentOrigin(payment) === 'stripe')
+                ? 'Refund it in Stripe, and it shows here by itself.'
+                : 'Refund it, or reverse a payment entered by mistake.'
+            }
           />
         )}
         {status === 'void' ? (
