@@ -91,7 +91,7 @@ function StageInvoiceForm({ job, client, unbilledCents }: JobBilling): ReactElem
       onSaved={() => router.replace(`/invoices/${invoiceId}`)}
     >
       <Card>
-        <Row title={job.title} subtitle={joinDetails(client.name, formatMoney(totalCents))} lineCount={2} />
+        <Row title={job.title} subtitle={joinDetails(formatMoney(totalCents), client.name)} lineCount={2} />
       </Card>
       <FormSegmentedField control={control} name="stage" label="This is a" options={stageOptions} />
       <FormSegmentedField control={control} name="unit" label="Bill" options={unitOptions} />

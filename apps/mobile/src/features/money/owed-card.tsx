@@ -28,12 +28,16 @@ export function OwedCard(): ReactElement {
           {owed ? formatMoney(owed.owedCents) : '—'}
         </Text>
         <Text variant="secondaryStrong" color={owed?.overdueCents ? 'accent' : 'onBrandSecondary'}>
-          {owed && (owed.overdueCents > 0 ? `${formatMoney(owed.overdueCents)} overdue` : 'Nothing overdue')}
+          {owed ? describeOverdue(owed.overdueCents) : ' '}
         </Text>
       </View>
       {monthsQuery.status === 'success' && <PaidChart months={monthsQuery.data} />}
     </View>
   );
+}
+
+function describeOverdue(overdueCents: number): string {
+  return overdueCents > 0 ? `${formatMoney(overdueCents)} overdue` : 'Nothing overdue';
 }
 
 function PaidChart({ months }: { months: MonthlyTotal[] }): ReactElement {

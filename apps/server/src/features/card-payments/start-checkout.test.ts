@@ -77,6 +77,12 @@ test('an invoice sent without a payment link cannot be paid by card', async ({ o
   expect(await submitPayForm(owner, invoice)).toBe(`/i/${invoice.publicToken}?result=unavailable`);
 });
 
+test('the page offers no other way to pay while a payment is being confirmed', async ({ server, owner }) => {
+  const invoice = await sendCardInvoice(owner);
+
+  expect(await readPageText(server.url, invoice, '?result=paid')).not.toContain('Other ways to pay');
+});
+
 test('the page hides Pay by card while a payment is being confirmed', async ({ server, owner }) => {
   const invoice = await sendCardInvoice(owner);
 

@@ -30,7 +30,7 @@ export interface InvoicePageOptions {
 export function renderInvoicePage(options: InvoicePageOptions): string {
   const { view, path } = options;
   const asideHtml = [
-    view.requestedAction === 'pay' ? renderTransferCard(options) : '',
+    view.requestedAction === 'pay' && options.checkoutResult !== 'paid' ? renderTransferCard(options) : '',
     view.isVoid ? '' : renderUnpaidDeductionsCard(options),
     renderAdjustmentCard(options),
   ].join('');
