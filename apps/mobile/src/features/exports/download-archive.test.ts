@@ -10,7 +10,7 @@ import { saveFile } from '../../sync/files.ts';
 import { downloadArchive, type ArchiveDownload } from './download-archive.ts';
 
 /** Returns the archive's path in the phone's storage. */
-async function download(
+async function downloadJanuary(
   { account }: TestPhone,
   overrides: Partial<ArchiveDownload> = {},
   fileDownloader = createFetchFileDownloader(account.fileStorage),
@@ -30,7 +30,7 @@ test('an expense and a receipt that were waiting to sync are in the archive', as
   const receiptFileId = await saveFile(phone.account, new Uint8Array(await buildImage().jpeg().toBuffer()));
   await phone.mutate('createExpense', buildExpenseInput({ supplier: 'Reece', receiptFileId }));
 
-  const content = await phone.account.fileStorage.read(await download(phone));
+  const content = await phone.account.fileStorage.read(await downloadJanuary(phone));
 
   expect(readArchive(content ?? new Uint8Array()).paths.at(-1)).toMatch(/^Receipts\/2027-01-12-Reece-\w+\.jpg$/);
 });
@@ -38,15 +38,15 @@ test('an expense and a receipt that were waiting to sync are in the archive', as
 test('progress ends at the size of the archive', async ({ phone }) => {
   const byteCounts: number[] = [];
 
-  const path = await download(phone, { onProgress: ({ byteCount }) => byteCounts.push(byteCount) });
+  const path = await downloadJanuary(phone, { onProgress: ({ byteCount }) => byteCounts.push(byteCount) });
 
   expect(byteCounts.at(-1)).toBe((await phone.account.fileStorage.read(path))?.length);
 });
 
 test('a new archive replaces the previous one', async ({ phone }) => {
-  const previousPath = await download(phone);
+  const previousPath = await downloadJanuary(phone);
 
-  await download(phone);
+  await downloadJanuary(phone);
 
   expect(await phone.account.fileStorage.read(previousPath)).toBeNull();
 });
@@ -62,15 +62,17 @@ test('a failed download leaves no partial file', async ({ phone }) => {
     },
   };
 
-  await expect(download(phone, {}, failingDownloader)).rejects.toMatchObject({ code: 'download_failed' });
+  await expect(downloadJanuary(phone, {}, failingDownloader)).rejects.toMatchObject({ code: 'download_failed' });
 
   expect([partialPath.endsWith('.zip'), await fileStorage.read(partialPath)]).toEqual([true, null]);
 });
 
 test('an export that is cancelled before it downloads keeps the previous archive', async ({ phone }) => {
-  const previousPath = await download(phone);
+  const previousPath = await downloadJanuary(phone);
 
-  await expect(download(phone, { signal: AbortSignal.abort() })).rejects.toMatchObject({ code: 'download_failed' });
+  await expect(downloadJanuary(phone, { signal: AbortSignal.abort() })).rejects.toMatchObject({
+    code: 'download_failed',
+  });
 
   expect(await phone.account.fileStorage.read(previousPath)).not.toBeNull();
 });

@@ -29,24 +29,24 @@ function insertOldInvoice(context: MutationContext) {
   return insertIssuedInvoice({ ...context, createdAt: '2026-05-01T00:00:00.000Z' });
 }
 
-function payAt(context: MutationContext, invoiceId: string, receivedAt: string, amountCents: number) {
+function recordPaymentAt(context: MutationContext, invoiceId: string, receivedAt: string, amountCents: number) {
   const input = { paymentId: randomUUID(), invoiceId, amountCents, receivedAt, contentHash: null };
   return recordPayment(context, { ...input, method: 'cash' });
 }
 
-async function syncAndSelect(owner: TestOwner, phone: TestPhone, basis: GstBasis) {
+async function loadSelection(owner: TestOwner, phone: TestPhone, basis: GstBasis) {
   await phone.sync();
   return { business: await phone.store.get('businesses', owner.businessId), period, basis };
 }
 
 async function loadFigures(owner: TestOwner, phone: TestPhone, basis: GstBasis) {
-  return (await getReport(phone.account.database.reader, await syncAndSelect(owner, phone, basis))).figures;
+  return (await getReport(phone.account.database.reader, await loadSelection(owner, phone, basis))).figures;
 }
 
 test("a payment counts only up to what the invoice's earlier payments left", async ({ owner, phone }) => {
   await owner.write(async (context) => {
     const invoice = await insertOldInvoice(context);
-    await payAt(context, invoice.id, '2026-05-02T00:00:00.000Z', 5500);
+    await recordPaymentAt(context, invoice.id, '2026-05-02T00:00:00.000Z', 5500);
     await insertPaymentFor(context, invoice, 11_000);
   });
 
@@ -55,9 +55,9 @@ test("a payment counts only up to what the invoice's earlier payments left", asy
 
 test('a payment at 8:00 am on 1 July in Sydney is in the year that starts that day', async ({ owner, phone }) => {
   await owner.write(async (context) =>
-    payAt(context, (await insertOldInvoice(context)).id, '2026-06-30T22:00:00.000Z', 11_000),
+    recordPaymentAt(context, (await insertOldInvoice(context)).id, '2026-06-30T22:00:00.000Z', 11_000),
   );
-  const selection = await syncAndSelect(owner, phone, 'cash');
+  const selection = await loadSelection(owner, phone, 'cash');
   const loadIncome = async (date: string) =>
     (await getReport(phone.account.database.reader, { ...selection, period: getReportPeriod('year', date) })).figures
       .income;
@@ -81,7 +81,7 @@ test.for(['cash', 'accrual'] as const)(
   'an invoice paid offline counts on the %s basis before it has a number',
   async (basis, { owner, phone }) => {
     const draft = await owner.write(insertDraftInvoice);
-    const selection = await syncAndSelect(owner, phone, basis);
+    const selection = await loadSelection(owner, phone, basis);
     await phone.mutate('recordPayment', {
       paymentId: randomUUID(),
       invoiceId: draft.id,
@@ -100,7 +100,7 @@ test.for(['cash', 'accrual'] as const)(
 test("a quarter's chart starts three months before it, and its figures do not", async ({ owner, phone }) => {
   await owner.write((context) => insertExpense(context, { date: '2026-10-01' }));
 
-  const { months, figures } = await getReport(phone.account.database.reader, await syncAndSelect(owner, phone, 'cash'));
+  const { months, figures } = await getReport(phone.account.database.reader, await loadSelection(owner, phone, 'cash'));
 
   expect(months[0]).toEqual({ month: '2026-10', income: 0, expenses: 10_000 });
   expect(figures.expenses).toBe(0);
@@ -112,7 +112,7 @@ test("a category's list has only its expenses, the latest first", async ({ owner
     await insertExpense(context, { supplier: 'Reece', category: 'materials' });
     await insertExpense(context, { supplier: 'BP', category: 'fuel', date: '2027-01-05' });
   });
-  const selection = await syncAndSelect(owner, phone, 'cash');
+  const selection = await loadSelection(owner, phone, 'cash');
 
   const entries = await listFigureEntries(phone.account.database.reader, {
     ...selection,
@@ -134,7 +134,7 @@ test.for(['cash', 'accrual'] as const)(
       await insertExpense(context, { amountCents: 7041 });
       await insertExpense(context, { date: '2026-12-31' });
     });
-    const selection = await syncAndSelect(owner, phone, basis);
+    const selection = await loadSelection(owner, phone, basis);
     const { reader } = phone.account.database;
 
     const listTotals: Record<string, number> = {};
