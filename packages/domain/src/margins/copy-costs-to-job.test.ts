@@ -1,5 +1,6 @@
 import { v4 as createId } from 'uuid';
 import { expect, test } from 'vitest';
+import { hashItems } from '../documents/content-hash.ts';
 import type { Job } from '../jobs/job.ts';
 import type { LineItem } from '../money/line-item.ts';
 import { runMutation } from '../mutations/phone-mutations.ts';
@@ -20,6 +21,28 @@ async function editInvoiceLine(context: TestContext, job: Job, editedLine: LineI
   await runMutation(context, 'updateInvoice', { invoiceId, changes: { items: [editedLine] }, baseItemsHash: null });
   return (await context.store.get('jobs', job.id)).items;
 }
+
+/** Creates an invoice that was prefilled with `pump` and now has `line`, and returns the job's items. */
+async function createEditedInvoice(context: TestContext, job: Job, line: LineItem): Promise<LineItem[]> {
+  const invoice = { ...job, items: [line], invoiceId: createId(), jobId: job.id, dueDate: null };
+  await runMutation(context, 'createInvoice', { ...invoice, prefilledItemsHash: hashItems([pump]) });
+  return (await context.store.get('jobs', job.id)).items;
+}
+
+test("a cost changed before a new invoice's first save becomes the cost of the job's material", async () => {
+  const context = await createTestContext();
+  const job = await insertJobWithItems(context, [pump]);
+  const editedLine = { ...pump, unitCostCents: 45_000 };
+
+  expect(await createEditedInvoice(context, job, editedLine)).toEqual([editedLine]);
+});
+
+test('a new invoice leaves a cost that was corrected on the job after its prefill', async () => {
+  const context = await createTestContext();
+  const job = await insertJobWithItems(context, [{ ...pump, unitCostCents: 42_000 }]);
+
+  expect(await createEditedInvoice(context, job, pump)).toEqual(job.items);
+});
 
 test("a cost changed on a job's invoice becomes the cost of the job's material", async () => {
   const context = await createTestContext();

@@ -49,7 +49,7 @@ test("a receipt on the project is linked to a job's material from the breakdown"
   await pressByText('Save expense');
   await screen.findByText('Expenses $818.18');
 
-  await pressByText('Profit', 'Sink and tapware');
+  await pressByText('Profit so far', 'Sink and tapware');
   await screen.findByText('Which receipt paid for it?');
   await pressByText('Reece');
 
