@@ -3,6 +3,7 @@ import { assertValidContent } from '../documents/document-content.ts';
 import { idSchema } from '../fields/id.ts';
 import { linkVisits } from '../jobs/visit-billing.ts';
 import { limits } from '../limits.ts';
+import { copyNewInvoiceCostsToJob } from '../margins/copy-costs-to-job.ts';
 import type { MutationContext } from '../mutations/mutation-context.ts';
 import { listPendingDeductions } from './deductions.ts';
 import { invoiceFieldsSchema, type Invoice } from './invoice.ts';
@@ -14,6 +15,8 @@ export const createInvoiceInputSchema = invoiceFieldsSchema.extend({
   /** The visits that the invoice bills. */
   visitIds: z.array(idSchema).max(limits.lineCount).default([]),
   shouldAddPaymentLink: invoiceFieldsSchema.shape.shouldAddPaymentLink.default(true),
+  /** The `hashItems` of the lines that the editor started with. */
+  prefilledItemsHash: z.string().optional(),
 });
 
 interface CreateInvoiceInput extends z.infer<typeof createInvoiceInputSchema> {
@@ -23,12 +26,13 @@ interface CreateInvoiceInput extends z.infer<typeof createInvoiceInputSchema> {
 
 export async function createInvoice(
   context: MutationContext,
-  { invoiceId, stage = null, ...fields }: CreateInvoiceInput,
+  { invoiceId, stage = null, prefilledItemsHash, ...fields }: CreateInvoiceInput,
 ): Promise<void> {
   await assertValidContent(context, fields);
   for (const jobId of [fields.jobId, fields.extraJobId]) {
     if (jobId !== null) await context.store.get('jobs', jobId);
   }
+  if (prefilledItemsHash !== undefined) await copyNewInvoiceCostsToJob(context.store, fields, prefilledItemsHash);
   await context.store.insert('invoices', {
     ...fields,
     id: invoiceId,

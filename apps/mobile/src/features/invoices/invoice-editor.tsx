@@ -2,6 +2,7 @@ import {
   assertHasItems,
   getInvoiceHeading,
   hashContent,
+  hashItems,
   invoiceFieldsSchema,
   resolveDueDate,
   type Invoice,
@@ -56,7 +57,10 @@ export function InvoiceEditor({
     initialFields,
     isStored: invoice !== null,
     shouldAutosave: true,
-    create: (fields) => mutate('createInvoice', { ...fields, invoiceId, jobId, extraJobId, visitIds }),
+    create: (fields) => {
+      const prefilledItemsHash = hashItems(initialFields.items);
+      return mutate('createInvoice', { ...fields, invoiceId, jobId, extraJobId, visitIds, prefilledItemsHash });
+    },
     update: (changes, base) =>
       guardUpdate(base.items, (baseItemsHash) => mutate('updateInvoice', { invoiceId, changes, baseItemsHash })),
   });
