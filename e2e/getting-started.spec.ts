@@ -7,7 +7,10 @@ test('Getting started leads through its four steps, and then disappears', async 
   await phone.fillFields({ Name: 'Sam Lee', Email: 'sam@example.com' });
   await phone.tapButtons('Save client');
   await expect(phone.getButton('Edit')).toBeVisible();
-  await phone.tapButtons('Back', 'Send your first quote');
+  await phone.tapButtons('Back');
+  await expect(phone.getText('First client added')).toBeVisible();
+
+  await phone.tapButtons('Send your first quote');
   await phone.addItem({ description: 'Install fan', price: '180' });
   await phone.sendDocument('Email');
   await phone.tapButtons('Back', 'Add your bank details');

@@ -23,7 +23,7 @@ import { useSignOut } from '../auth/use-sign-out.ts';
 import { ExportRow } from '../exports/export-row.tsx';
 import { FormsRow } from '../forms/forms-row.tsx';
 import { NotificationsRow } from '../notifications/notifications-row.tsx';
-import { SubscriptionCard } from '../subscription/subscription-rows.tsx';
+import { SubscriptionRow } from '../subscription/subscription-rows.tsx';
 import { WebsiteRow } from '../website/website-row.tsx';
 import { BusinessLogo } from './business-logo.tsx';
 
@@ -46,7 +46,10 @@ export function SettingsScreen(): ReactElement {
           />
           <WebsiteRow />
         </Card>
-        <SubscriptionCard />
+        <Card>
+          <NotificationsRow />
+          <SubscriptionRow />
+        </Card>
         <Section title="Getting paid">
           <Card>
             <Row
@@ -64,7 +67,7 @@ export function SettingsScreen(): ReactElement {
             <Row
               leading={<IconTile icon={BookOpen} tone="warning" />}
               title="Price book"
-              subtitle="The items you charge for most"
+              subtitle="Your saved items"
               onPress={() => router.push('/settings/price-book')}
             />
             <Row
@@ -82,7 +85,6 @@ export function SettingsScreen(): ReactElement {
         </Section>
         <Section title="Account">
           <Card>
-            <NotificationsRow />
             <ExportRow />
             <Row
               leading={<IconTile icon={RefreshCw} />}

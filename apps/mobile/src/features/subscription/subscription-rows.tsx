@@ -9,21 +9,19 @@ import { useSubscriptionSummary } from './use-subscription-summary.ts';
 
 const TRIAL_WARNING_DAY_COUNT = 2;
 
-/** The way into the Subscription screen, from Settings. */
-export function SubscriptionCard(): ReactElement {
+/** The row in Settings. */
+export function SubscriptionRow(): ReactElement {
   const summary = useSubscriptionSummary();
   const { icon, tone } = phaseStyles[summary?.phase ?? 'trial'];
   return (
-    <Card>
-      <Row
-        leading={<IconTile icon={icon} tone={tone} />}
-        title="Subscription"
-        subtitle={summary?.headline}
-        lineCount={2}
-        trailing={summary ? <Badge label={summary.label} tone={tone} /> : undefined}
-        onPress={openSubscription}
-      />
-    </Card>
+    <Row
+      leading={<IconTile icon={icon} tone={tone} />}
+      title="Subscription"
+      subtitle={summary?.headline}
+      lineCount={2}
+      trailing={summary ? <Badge label={summary.label} tone={tone} /> : undefined}
+      onPress={openSubscription}
+    />
   );
 }
 

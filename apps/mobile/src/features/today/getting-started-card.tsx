@@ -1,4 +1,5 @@
 import { radii, sizes, spacing } from '@trade-service/theme';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
@@ -29,6 +30,7 @@ export function GettingStartedCard({ progress, isProminent }: GettingStartedCard
   const styles = useStyles();
   const steps = useGettingStartedSteps(progress);
   const doneCount = steps.filter(({ isDone }) => isDone).length;
+  const nextStep = steps.find(({ isDone }) => !isDone);
   const hideCard = useHideCard();
 
   return (
@@ -73,19 +75,32 @@ export function GettingStartedCard({ progress, isProminent }: GettingStartedCard
       </View>
       <Card>
         {steps.map((step) => (
-          <StepRow key={step.title} step={step} />
+          <StepRow key={step.title} step={step} isHighlighted={isProminent && step === nextStep} />
         ))}
       </Card>
     </View>
   );
 }
 
-function StepRow({ step }: { step: GettingStartedStep }): ReactElement {
+function StepRow({ step, isHighlighted }: { step: GettingStartedStep; isHighlighted: boolean }): ReactElement {
   const styles = useStyles();
   const { isDone, title, subtitle, doneTitle, icon, tone, onPress } = step;
   if (!isDone) {
-    const tile = <IconTile icon={icon} tone={tone} />;
-    return <Row leading={tile} title={title} subtitle={subtitle} lineCount={0} onPress={onPress} />;
+    const arrow = (
+      <View style={styles.arrow}>
+        <Icon glyph={ArrowRight} color="onAccent" size={18} />
+      </View>
+    );
+    return (
+      <Row
+        leading={<IconTile icon={icon} tone={tone} />}
+        title={title}
+        subtitle={subtitle}
+        trailing={isHighlighted ? arrow : undefined}
+        lineCount={0}
+        onPress={onPress}
+      />
+    );
   }
   const checkMark = (
     <View style={styles.checkMark}>
@@ -120,6 +135,7 @@ const useStyles = createStyles((colors) => ({
   doneSegment: { backgroundColor: colors.primary },
   prominentSegment: { backgroundColor: colors.brandSurfaceRaised },
   prominentDoneSegment: { backgroundColor: colors.accent },
+  arrow: { padding: spacing.sm, borderRadius: radii.round, backgroundColor: colors.accent },
   checkMark: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -225,7 +225,7 @@ function useBillingRows({ uninvoicedVisits, uninvoicedJobs, monthlyClientCount, 
         tone="success"
         title="Send monthly invoices"
         subtitle={`${formatCount(monthlyClientCount, 'client')} to bill for last month`}
-        onPress={() => router.push('/billing')}
+        onPress={() => router.push('/billing?period=lastMonth')}
       />
     ),
     owed.overdueCount > 0 && (

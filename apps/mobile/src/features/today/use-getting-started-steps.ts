@@ -32,7 +32,7 @@ export function useGettingStartedSteps(progress: GettingStartedProgress): Gettin
     {
       isDone: progress.hasClient,
       title: 'Add your first client',
-      subtitle: 'A name is enough to start',
+      subtitle: 'A name is enough',
       doneTitle: 'First client added',
       icon: UserPlus,
       tone: 'info',
@@ -41,7 +41,7 @@ export function useGettingStartedSteps(progress: GettingStartedProgress): Gettin
     {
       isDone: progress.hasSentQuote,
       title: 'Send your first quote',
-      subtitle: draftQuoteId === null ? 'They accept it with one tap' : 'Finish your draft',
+      subtitle: draftQuoteId === null ? 'They accept it online' : 'Finish your draft',
       doneTitle: 'First quote sent',
       icon: FileText,
       tone: 'warning',
@@ -50,7 +50,7 @@ export function useGettingStartedSteps(progress: GettingStartedProgress): Gettin
     {
       isDone: progress.hasBankDetails,
       title: 'Add your bank details',
-      subtitle: 'So clients know how to pay',
+      subtitle: 'So clients can pay you',
       doneTitle: 'Bank details added',
       icon: Landmark,
       tone: 'success',
