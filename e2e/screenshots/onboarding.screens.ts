@@ -95,4 +95,6 @@ test('settings', async ({ phone, page }) => {
   }
   await phone.tapButtons('Sync');
   await captureScreen(page, 'sync');
+  await phone.tapButtons('Back', 'Notifications', 'Tom Nguyen declined your quote', 'Back');
+  await captureScreen(page, 'notifications-partly-read');
 });

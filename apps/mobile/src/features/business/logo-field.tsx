@@ -22,7 +22,7 @@ export function LogoField({ businessName, fileId, onChange }: LogoFieldProps): R
       <Row
         leading={<BusinessLogo name={businessName} fileId={fileId} size={56} />}
         title="Logo"
-        subtitle="Optional"
+        subtitle={fileId === null ? 'Optional' : undefined}
         trailing={
           <>
             <TextButton label={label} accessibleName={`${label} logo`} onPress={picker.pickFromGallery} />

@@ -12,6 +12,14 @@ test("setup preselects the phone's time zone", async () => {
   expect(await screen.findByLabelText('Time zone: Perth')).toBeOnTheScreen();
 });
 
+test('another time zone can be picked', async () => {
+  await pressByLabel('Time zone: Perth');
+
+  await pressByText('Adelaide');
+
+  expect(await screen.findByLabelText('Time zone: Adelaide')).toBeOnTheScreen();
+});
+
 test('an invalid phone number is explained beside its field, and stays typed', async () => {
   await fillFields({ Phone: '9555 1234' });
 

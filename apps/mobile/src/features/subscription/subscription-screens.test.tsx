@@ -30,6 +30,15 @@ test('a link to a creation screen shows the prompt while lapsed, and the screen 
   expect(await screen.findByText('Save client')).toBeOnTheScreen();
 });
 
+test('On My Way shows the prompt as a sheet while lapsed', async () => {
+  await renderWithSubscription({ subscriptionState: 'expired' });
+  await screen.findByText('Your free trial has ended');
+
+  await pressByText('On My Way');
+
+  expect(await screen.findByText('$29.00 a month')).toBeOnTheScreen();
+});
+
 test('a server without billing says so, and blocks nothing', async () => {
   await renderWithSubscription({ subscriptionState: 'expired', isBillingEnabled: false });
   await pressByLabel('Settings');

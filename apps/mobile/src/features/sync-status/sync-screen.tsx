@@ -24,9 +24,7 @@ import { UpdatePrompt, useIsUpdateRequired } from './update-prompt.tsx';
 import { useSyncNow } from './use-sync-now.ts';
 
 export function SyncScreen(): ReactElement {
-  const { timezone } = useBusiness();
   const summaryQuery = useLiveQuery(getSyncSummary, null);
-  const issuesQuery = useLiveQuery(listSyncIssues, { timezone });
   const syncNow = useSyncNow();
   const isUpdateRequired = useIsUpdateRequired();
 
@@ -49,25 +47,39 @@ export function SyncScreen(): ReactElement {
         {isUpdateRequired && (
           <UpdatePrompt message="This version is too old to sync or send. Your changes are safe on this phone, and will sync once you update." />
         )}
-        <QueryView query={summaryQuery}>{(summary) => <StatusCard summary={summary} />}</QueryView>
-        <QueryView query={issuesQuery}>
-          {(issues) => (
-            <Section title="Sync issues">
-              {issues.length === 0 && (
-                <Card>
-                  <CardBody>
-                    <Text color="textSecondary">None. If a change can't be saved, what you typed is kept here.</Text>
-                  </CardBody>
-                </Card>
-              )}
-              {issues.map((issue) => (
-                <SyncIssueCard key={issue.id} issue={issue} />
-              ))}
-            </Section>
+        <QueryView query={summaryQuery}>
+          {(summary) => (
+            <>
+              <StatusCard summary={summary} />
+              <IssuesSection />
+            </>
           )}
         </QueryView>
       </ScrollBody>
     </Screen>
+  );
+}
+
+function IssuesSection(): ReactElement {
+  const query = useLiveQuery(listSyncIssues, { timezone: useBusiness().timezone });
+  return (
+    <Section title="Sync issues">
+      <QueryView query={query}>
+        {(issues) =>
+          issues.length === 0 ? <NoIssuesCard /> : issues.map((issue) => <SyncIssueCard key={issue.id} issue={issue} />)
+        }
+      </QueryView>
+    </Section>
+  );
+}
+
+function NoIssuesCard(): ReactElement {
+  return (
+    <Card>
+      <CardBody>
+        <Text color="textSecondary">None. If a change can't be saved, what you typed is kept here.</Text>
+      </CardBody>
+    </Card>
   );
 }
 

@@ -51,7 +51,7 @@ export function NextVisitCard({ summary }: { summary: VisitSummary }): ReactElem
       </Touchable>
       <View style={styles.line}>
         <View style={styles.growing}>
-          <Text variant="bodyStrong" color="onBrand" numberOfLines={1}>
+          <Text variant="bodyStrong" color="onBrand" numberOfLines={2}>
             {client.name}
           </Text>
           {location && (
