@@ -74,7 +74,12 @@ test('Xero problems', async ({ phone, page, server }) => {
   await captureScreen(page, 'xero-outage');
 
   server.xero.grants.forEach((grant) => (grant.isRevoked = true));
-  await phone.tapButtons('Sync log and settings', 'Sync now', 'Back');
+  await phone.tapButtons('Sync log and settings', 'Sync now');
+  await expect(phone.getButton('Reconnect')).toBeVisible();
+  await phone.tapButtons('Accounts and start date');
+  await expect(phone.getText("Xero isn't connected")).toBeVisible();
+  await captureScreen(page, 'xero-setup-disconnected');
+  await phone.tapButtons('Go to Integrations');
   await expect(phone.getText('Expired')).toBeVisible();
   await captureScreen(page, 'xero-expired');
   await phone.tapButtons('Back', 'Back');

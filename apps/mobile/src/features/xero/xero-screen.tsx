@@ -35,6 +35,7 @@ export function XeroScreen(): ReactElement {
     return (
       <Screen header={header}>
         <ScrollBody>
+          <OfflineBanner />
           <QueryView query={query}>{() => <XeroCard />}</QueryView>
         </ScrollBody>
       </Screen>

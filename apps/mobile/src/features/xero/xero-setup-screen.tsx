@@ -1,7 +1,10 @@
-import type { XeroAccountsResponse, XeroOrganisation } from '@trade-service/domain';
+import { getErrorCode, type XeroAccountsResponse, type XeroOrganisation } from '@trade-service/domain';
+import { router } from 'expo-router';
 import Building2 from 'lucide-react-native/icons/building-2';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Plug from 'lucide-react-native/icons/plug';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import Unplug from 'lucide-react-native/icons/unplug';
 import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { useAccount } from '../../sync/account-context.ts';
 import type { Account } from '../../sync/account.ts';
@@ -20,6 +23,7 @@ import { SETUP_TITLE, XeroSetupForm } from './xero-setup-form.tsx';
 
 type SetupStep =
   | { name: 'loading' }
+  | { name: 'disconnected' }
   | { name: 'failed'; message: string }
   | { name: 'organisation'; organisations: XeroOrganisation[] }
   | { name: 'accounts'; organisation: XeroOrganisation; accounts: XeroAccountsResponse; isFirstSetup: boolean };
@@ -38,6 +42,18 @@ export function XeroSetupScreen(): ReactElement {
   return (
     <StepScreen>
       {step.name === 'loading' && <Skeleton />}
+      {step.name === 'disconnected' && (
+        <EmptyState
+          icon={Unplug}
+          title="Xero isn't connected"
+          message="Connect it first, then choose your accounts."
+          action={{
+            label: 'Go to Integrations',
+            icon: Plug,
+            onPress: () => router.dismissTo('/settings/integrations'),
+          }}
+        />
+      )}
       {step.name === 'failed' && (
         <EmptyState
           icon={CircleAlert}
@@ -84,6 +100,7 @@ async function loadStep(account: Account, chosenOrganisation: XeroOrganisation |
     const accounts = await fetchXeroAccounts(account, organisation.id);
     return { name: 'accounts', organisation, accounts, isFirstSetup: organisation.id !== currentId };
   } catch (error) {
+    if (getErrorCode(error) === 'xero_not_connected') return { name: 'disconnected' };
     return { name: 'failed', message: describeFailure(error) };
   }
 }

@@ -1,9 +1,9 @@
-import { formatMoney, NO_GST_NOTICE, type AmountRow, type GstCode } from '@trade-service/domain';
+import { formatMoney, type AmountRow, type GstCode } from '@trade-service/domain';
 import { lightColors as colors } from '@trade-service/theme';
 import type { Content, CustomTableLayout, TableCell } from 'pdfmake/interfaces.js';
 import { fitsOnOneLine, splitByFont } from '../../../pdf/fonts.ts';
 import { BODY_FONT_SIZE, CONTENT_WIDTH } from '../../../pdf/render-pdf.ts';
-import type { DocumentView, LineView } from '../document-view.ts';
+import { getNoGstNotice, type DocumentView, type LineView } from '../document-view.ts';
 
 const TOTALS_WIDTH = 220;
 const RULE_WIDTH = 0.5;
@@ -56,7 +56,8 @@ export function buildItemTable(view: DocumentView): Content {
   };
 }
 
-export function buildTotals({ subtotalRows, totalCents, balanceRows, seller }: DocumentView): Content {
+export function buildTotals(view: DocumentView): Content {
+  const { subtotalRows, totalCents, balanceRows, seller } = view;
   return {
     unbreakable: true,
     marginTop: 12,
@@ -68,7 +69,7 @@ export function buildTotals({ subtotalRows, totalCents, balanceRows, seller }: D
         : [],
       { stack: [buildAmountRow({ label: 'Total (AUD)', amountCents: totalCents })], bold: true, fontSize: 11.5 },
       ...balanceRows.map(buildAmountRow),
-      seller.gstRegistered ? [] : { text: NO_GST_NOTICE, color: colors.textSecondary },
+      seller.gstRegistered ? [] : { text: getNoGstNotice(view), color: colors.textSecondary },
     ],
   };
 }
