@@ -70,7 +70,7 @@ export function XeroSetupScreen(): ReactElement {
                 key={organisation.id}
                 leading={<IconTile icon={Building2} />}
                 title={organisation.name}
-                lineCount={2}
+                lineCount={0}
                 onPress={() => showStep(organisation)}
               />
             ))}

@@ -26,7 +26,7 @@ export function XeroStatusRow({ summary, onPress }: { summary: XeroSummary; onPr
     lastSyncedAt ? `Last synced ${formatInstant(lastSyncedAt)}` : 'Not synced yet',
     waitingRecords && `Waiting: ${waitingRecords}`,
     delay && `Trying again ${formatInstant(delay.retryAt)}`,
-    hasAutomaticReminders && (status === 'expired' || delay) && 'Overdue reminders wait until it syncs',
+    hasAutomaticReminders && (status === 'expired' || delay) && 'Reminders are paused',
   ];
   return (
     <Row
