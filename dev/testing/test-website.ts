@@ -8,6 +8,7 @@ import {
   getStarterContent,
   getWebsiteId,
   hashDraftContent,
+  previewResponseSchema,
   updateWebsite,
   WEBSITE_PATH,
   type Website,
@@ -36,6 +37,10 @@ export async function publishSite(owner: TestOwner, changes: Partial<WebsiteCont
   const response = await requestPublish(owner);
   if (!response.ok) throw new Error(`Publishing failed: ${await response.text()}`);
   return `${owner.server.url}${WEBSITE_PATH}/${(await getWebsite(owner)).slug}`;
+}
+
+export async function requestPreviewUrl(owner: TestOwner): Promise<string> {
+  return previewResponseSchema.parse(await (await owner.request('POST', '/api/website/preview')).json()).url;
 }
 
 /** Uploads `image`, by default a plain one of 1600 × 1200, and returns its file id. */

@@ -1,22 +1,18 @@
 import { randomUUID } from 'node:crypto';
-import { addMinutes, hasUnpublishedChanges, previewResponseSchema } from '@trade-service/domain';
+import { addMinutes, hasUnpublishedChanges } from '@trade-service/domain';
 import sharp from 'sharp';
 import { expect } from 'vitest';
 import { test } from '../../../../../dev/testing/server-test.ts';
-import type { TestOwner } from '../../../../../dev/testing/test-owner.ts';
 import {
   getWebsite,
   publishSite,
+  requestPreviewUrl,
   requestPublish,
   uploadPhoto,
   writeDraft,
 } from '../../../../../dev/testing/test-website.ts';
 
 const fetchText = async (url: string) => (await fetch(url)).text();
-
-async function requestPreviewUrl(owner: TestOwner) {
-  return previewResponseSchema.parse(await (await owner.request('POST', '/api/website/preview')).json()).url;
-}
 
 test('visitors see the published text, not a later draft', async ({ owner }) => {
   const url = await publishSite(owner, { headline: 'Published words' });
