@@ -38,11 +38,16 @@ header {
   gap: 12px;
   margin-bottom: 16px;
 }
+header strong {
+  display: block;
+  line-height: 1.25;
+}
 footer {
   padding: 24px 0;
   color: var(--textSecondary);
   font-size: 0.875rem;
   text-align: center;
+  text-wrap: balance;
 }
 .logo {
   flex: none;
@@ -113,12 +118,14 @@ footer {
   color: var(--textSecondary);
   font-size: 0.9375rem;
   font-weight: 400;
+  text-wrap: balance;
 }
 .amount {
   font-size: clamp(1.875rem, 10vw, 2.625rem);
   font-weight: 700;
   letter-spacing: -0.03em;
   line-height: 1.1;
+  white-space: nowrap;
 }
 .day {
   font-size: clamp(1.5rem, 7.5vw, 2rem);
@@ -253,10 +260,16 @@ details .field-error {
 }
 .lines li {
   display: flex;
+  flex-wrap: wrap;
   align-items: center;
-  gap: 16px;
+  justify-content: flex-end;
+  gap: 4px 16px;
   padding: 12px 0;
   border-bottom: 1px solid var(--border);
+}
+/* A wide amount wraps below its description. */
+.lines .grow {
+  flex-basis: 9rem;
 }
 dl div {
   display: flex;
@@ -276,25 +289,30 @@ dl .total {
 .copyable {
   margin-top: 8px;
 }
-.copyable div,
-.copyable dd {
-  display: flex;
-  align-items: center;
+.copyable div {
+  display: block;
+  position: relative;
+  padding: 6px 60px 6px 0;
+}
+.copyable div + div {
+  border-top: 1px solid var(--border);
+}
+.copyable dt {
+  font-size: 0.875rem;
 }
 .copyable dd {
   color: var(--text);
   font-weight: 600;
-  text-align: right;
 }
 .copyable span {
   -webkit-user-select: all;
   user-select: all;
 }
 .copyable button {
-  flex: none;
+  position: absolute;
+  inset: 0 -8px 0 auto;
   width: 64px;
-  min-height: 44px;
-  margin: -3px -8px -3px 4px;
+  height: 100%;
   border: 0;
   background: none;
   color: var(--primary);
@@ -350,6 +368,11 @@ dl .total {
   margin-bottom: 8px;
   border-radius: 50%;
   background: var(--surfaceMuted);
+}
+
+.emblem svg {
+  width: 28px;
+  height: 28px;
 }
 
 @media (min-width: 800px) {

@@ -46,7 +46,7 @@ export function renderContactSection(site: Site, refusal: EnquiryRefusal | null)
 }
 
 function renderDetail(iconHtml: string, label: string, value: string): string {
-  return html`<span class="tick">!${iconHtml}</span><span><small>${label}</small> <strong>${value}</strong></span>`;
+  return html`<span class="icon-circle">!${iconHtml}</span><span><small>${label}</small> <strong>${value}</strong></span>`;
 }
 
 function renderEnquiryForm(site: Site, refusal: EnquiryRefusal | null): string {

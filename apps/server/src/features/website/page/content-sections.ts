@@ -31,7 +31,7 @@ export function listContentSections(site: Site): ContentSection[] {
 function renderServices({ content }: Site): string {
   return renderList(
     'services',
-    content.services.map((service) => html`<span class="tick">!${icons.check}</span>${service}`),
+    content.services.map((service) => html`<span class="icon-circle">!${icons.check}</span>${service}`),
   );
 }
 

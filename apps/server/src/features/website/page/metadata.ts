@@ -37,7 +37,6 @@ export function renderMetadata(site: Site): string {
     !${imageUrl && html`<meta property="og:image" content="${imageUrl}" />`}
     <meta name="twitter:card" content="${coverFileId ? 'summary_large_image' : 'summary'}" />
     !${renderStructuredData({ ...describeBusiness(site), url: canonicalUrl, description, image: imageUrl ?? undefined, logo: getLogoUrl(url, site) ?? undefined })}
-    
   `;
 }
 

@@ -8,7 +8,7 @@ export function renderThanksPage(site: Site): string {
     title: `Enquiry sent · ${site.seller.name}`,
     mainHtml: html`
       <div class="thanks">
-        <span class="tick">!${icons.check}</span>
+        <span class="icon-circle">!${icons.check}</span>
         <h1>Thanks, we have your enquiry</h1>
         <p>It has gone to ${site.seller.name}. If it can't wait, give us a call.</p>
         !${renderCallButton(site, 'solid')}

@@ -31,13 +31,13 @@ function renderHero(site: Site): string {
   const picture = coverFileId
     ? html`<div class="cover">!${renderPhoto(site, { fileId: coverFileId, alt: `Work by ${seller.name}`, sizes: '(min-width: 900px) 520px, 100vw', loading: 'eager' })}</div>`
     : renderEmblem(site);
-  const eyebrow = getEyebrow(site);
+  const overline = getOverline(site);
 
   return html`
     <div class="hero dark">
       <div class="container">
         <div class="hero-text">
-          !${eyebrow && html`<p class="eyebrow">${eyebrow}</p>`}
+          !${overline && html`<p class="overline">${overline}</p>`}
           <h1 class="${content.headline.length > 50 ? 'long' : ''}">${content.headline}</h1>
           !${content.tagline && html`<p class="tagline">${content.tagline}</p>`}
           <div class="actions">
@@ -52,13 +52,13 @@ function renderHero(site: Site): string {
   `;
 }
 
-function getEyebrow({ content: { trade, areas } }: Site): string {
+function getOverline({ content: { trade, areas } }: Site): string {
   const areaText = areas.length > 1 ? `${areas[0]} and beyond` : areas[0];
   if (trade === 'other') return areaText ?? '';
   return areaText ? `${tradeLabels[trade]} in ${areaText}` : tradeLabels[trade];
 }
 
-/** Takes the place of the cover photo. It repeats the first services, so a screen reader skips it. */
+/** Replaces a missing cover photo. It repeats the first services, so a screen reader skips it. */
 function renderEmblem({ content }: Site): string {
   const labels = content.services.slice(0, 3).map((service) => html`<p>!${icons.check}<span>${service}</span></p>`);
   return html`<div class="emblem" aria-hidden="true"><div class="disc">!${tradeIcons[content.trade]}</div>!${labels}</div>`;

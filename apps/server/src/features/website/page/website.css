@@ -139,11 +139,11 @@ main {
   color: var(--onBrand);
 }
 .soft,
-.tick {
+.icon-circle {
   background: var(--primarySurface);
   color: var(--primary);
 }
-.tick {
+.icon-circle {
   display: grid;
   flex: none;
   place-items: center;
@@ -223,7 +223,7 @@ nav,
   position: relative;
   z-index: 1;
 }
-.eyebrow {
+.overline {
   margin-bottom: 12px;
   color: var(--highlight);
   font-size: 0.9375rem;
@@ -407,7 +407,7 @@ details p {
   gap: 14px;
   line-height: 1.3;
 }
-.contact-details .tick {
+.contact-details .icon-circle {
   width: 48px;
   height: 48px;
   background: var(--surface);
@@ -484,7 +484,7 @@ textarea {
   padding: 12vh 20px 48px;
   text-align: center;
 }
-.thanks .tick {
+.thanks .icon-circle {
   justify-self: center;
   width: 80px;
   height: 80px;
@@ -492,7 +492,7 @@ textarea {
   background: var(--highlight);
   color: var(--text);
 }
-.thanks .tick svg {
+.thanks .icon-circle svg {
   width: 36px;
   height: 36px;
 }
@@ -515,6 +515,18 @@ footer .container {
 footer span {
   color: var(--onBrandSecondary);
   font-size: 0.875rem;
+}
+
+/* Two columns would split a long word such as "Waterproofing". */
+@media (max-width: 359px) {
+  .services {
+    grid-template-columns: 1fr;
+  }
+  .services li {
+    flex-direction: row;
+    align-items: center;
+    padding-block: 12px;
+  }
 }
 
 @media (max-width: 599px) {
@@ -572,7 +584,7 @@ footer span {
     align-items: center;
     gap: 56px;
   }
-  .eyebrow {
+  .overline {
     margin-bottom: 18px;
     font-size: 1.0625rem;
   }
@@ -669,7 +681,7 @@ footer span {
     padding: 24px;
     font-size: 1.125rem;
   }
-  .services .tick {
+  .services .icon-circle {
     width: 44px;
     height: 44px;
   }
