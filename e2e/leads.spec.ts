@@ -26,6 +26,19 @@ test("a lead with a client's phone is offered that client, and is quoted at its 
   await expect(phone.getText(/5\/60 Marion St/)).toBeVisible();
 });
 
+test('a call-out is booked from a lead with its address and message, which wins the lead', async ({ phone }) => {
+  await phone.tapButtons('New lead: Jack Wu', 'Book a job');
+  await phone.fillFields({ Title: 'No hot water' });
+
+  await phone.tapButtons('Save job');
+
+  await expect(phone.getButton('Save job')).toBeHidden();
+  await expect(phone.getText(/27 Station St/)).toBeVisible();
+  await expect(phone.getText(/^No hot water since last night/)).toBeVisible();
+  await phone.tapButtons('Back');
+  await expect(phone.getButton('Status: Won')).toBeVisible();
+});
+
 test('a lead is added and converted offline', async ({ phone }) => {
   await phone.setOffline(true);
   await phone.tapButtons('Create');

@@ -12,6 +12,12 @@ test('leads', async ({ phone, page }) => {
   await captureScreen(page, 'leads');
   await phone.tapButtons('Thomas Nguyen');
   await captureScreen(page, 'lead');
+  await phone.tapButtons('Status: New');
+  await captureScreen(page, 'lead-status');
+  await phone.pickSheetRow('New');
+  await phone.tapButtons('More');
+  await captureScreen(page, 'lead-menu');
+  await page.keyboard.press('Escape');
   await phone.tapButtons('Create quote');
   await captureScreen(page, 'lead-match');
   await phone.pickSheetRow('Tom Nguyen');
@@ -22,6 +28,13 @@ test('leads', async ({ phone, page }) => {
   await phone.tapButtons('Back');
   await phone.chooseOption('Won');
   await captureScreen(page, 'leads-empty');
+});
+
+test('booking a job from a lead', async ({ phone, page }) => {
+  await phone.signInToDemo();
+  await phone.tapButtons('New lead: Jack Wu', 'Book a job');
+  await expect(phone.getButton('Save job')).toBeVisible();
+  await captureScreen(page, 'lead-job');
 });
 
 test('a lead entered offline', async ({ phone, page }) => {
@@ -56,6 +69,8 @@ test('importing contacts', async ({ phone, page }) => {
   await phone.getText('Grace Okafor').click();
   await phone.getText('Ben Carter').click();
   await captureScreen(page, 'contacts');
+  await phone.fillFields({ 'Name, phone or email': 'Quentin' });
+  await captureScreen(page, 'contacts-no-results');
 });
 
 for (const access of ['denied', 'limited']) {

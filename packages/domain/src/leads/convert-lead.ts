@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { isSameAddress } from '../client-import/match-clients.ts';
+import { isSameAddress, normalizeText } from '../client-import/match-clients.ts';
 import type { Location } from '../clients/client.ts';
 import { createClient } from '../clients/create-client.ts';
 import { createLocation } from '../clients/create-location.ts';
@@ -39,9 +39,12 @@ export function getLeadClientId(leadId: string): string {
   return deriveId(leadId, 'client');
 }
 
-/** Returns the active location that has the lead's address. */
-export function findLeadLocation({ address }: Lead, locations: Location[]): Location | undefined {
-  return locations.find((location) => !location.isArchived && isSameAddress(location.address, address));
+/** Returns the active location that has the lead's address, or that was created from it and edited since. */
+export function findLeadLocation(lead: Lead, locations: Location[]): Location | undefined {
+  return locations.find(
+    ({ id, clientId, address, isArchived }) =>
+      !isArchived && (isSameAddress(address, lead.address) || id === getLeadLocationId(lead, clientId)),
+  );
 }
 
 /** Clears `clientId` on the leads of a client that is being deleted, so that they can be converted again. */
@@ -49,6 +52,11 @@ export async function unlinkClientLeads({ store }: Pick<MutationContext, 'store'
   for (const lead of await store.list('leads', 'clientId', clientId)) {
     await store.update('leads', lead.id, { clientId: null });
   }
+}
+
+/** The id depends on the address, so that a corrected address of the lead gives a new location. */
+function getLeadLocationId({ id, address }: Lead, clientId: string): string {
+  return deriveId(id, `location of ${clientId} at ${normalizeText(address)}`);
 }
 
 async function ensureLeadClient(context: MutationContext, { id, name, phone, email }: Lead): Promise<string> {
@@ -60,7 +68,7 @@ async function ensureLeadClient(context: MutationContext, { id, name, phone, ema
 }
 
 async function ensureLeadLocation(context: MutationContext, lead: Lead, clientId: string): Promise<void> {
-  const locationId = deriveId(lead.id, `location of ${clientId}`);
+  const locationId = getLeadLocationId(lead, clientId);
   const locations = await context.store.list('locations', 'clientId', clientId);
   if (lead.address === '' || findLeadLocation(lead, locations) || locations.some(({ id }) => id === locationId)) return;
   await createLocation(context, { locationId, clientId, label: '', address: lead.address, accessNotes: '' });

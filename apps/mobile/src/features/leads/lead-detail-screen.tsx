@@ -25,6 +25,7 @@ import { useContactActions } from '../clients/use-contact-actions.ts';
 import { NotesSection } from '../documents/notes-section.tsx';
 import { QuoteRow } from '../quotes/quote-row.tsx';
 import { UnsyncedNotice } from '../sync-status/unsynced-notice.tsx';
+import { BookJobCard } from './book-job-card.tsx';
 import { LeadButtons } from './lead-buttons.tsx';
 import { findLeadDetail, type LeadDetail } from './lead-queries.ts';
 import { leadBadges, sourceLabels } from './lead-wording.ts';
@@ -65,6 +66,7 @@ function LeadDetailView({ lead, linkedClient, quotes }: LeadDetail): ReactElemen
         <UnsyncedNotice recordId={lead.id} />
         <QuickActions actions={[call, text, email, directions]} />
         <NotesSection title="What they need" notes={lead.message} />
+        {quotes.length === 0 && lead.status !== 'won' && <BookJobCard lead={lead} />}
         {quotes.length > 0 && (
           <Section title="Quotes">
             <Card>

@@ -15,6 +15,17 @@ import { leadBadges } from './lead-wording.ts';
 
 type LeadFilter = LeadStatus | 'open';
 
+const ENQUIRY_MESSAGE = 'Enquiries from your website arrive here. Add the ones that come by phone.';
+
+const emptyMessages: Record<LeadFilter, string> = {
+  open: ENQUIRY_MESSAGE,
+  new: ENQUIRY_MESSAGE,
+  contacted: 'A new lead moves here when you call, text or email them.',
+  quoted: 'A lead moves here when you create a quote for them.',
+  won: 'A lead moves here when their quote is accepted, or you book them a job.',
+  lost: 'A lead moves here when their quote is declined, or you mark them lost.',
+};
+
 export function LeadList(): ReactElement {
   const { openNewLead } = useCreateRecord();
   const [filter, setFilter] = useState<LeadFilter>('open');
@@ -31,7 +42,7 @@ export function LeadList(): ReactElement {
         <EmptyState
           icon={Inbox}
           title={`No ${filter} leads`}
-          message="Enquiries from your website arrive here. Add the ones that come by phone."
+          message={emptyMessages[filter]}
           action={{ label: 'New lead', icon: Plus, onPress: openNewLead }}
         />
       }

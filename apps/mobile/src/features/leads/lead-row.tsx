@@ -18,7 +18,7 @@ export function LeadRow({ lead }: { lead: Lead }): ReactElement {
       <Avatar name={lead.name} />
       <View style={styles.content}>
         <View style={styles.titleLine}>
-          <Text variant="bodyStrong" numberOfLines={1} style={styles.name}>
+          <Text variant="bodyStrong" numberOfLines={2} style={styles.name}>
             {lead.name}
           </Text>
           <Text variant="caption" color="textSecondary" isNumeric>
@@ -42,7 +42,7 @@ export function LeadRow({ lead }: { lead: Lead }): ReactElement {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md, padding: spacing.lg },
   content: { flex: 1 },
-  titleLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  titleLine: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
   name: { flex: 1 },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.sm },
 });

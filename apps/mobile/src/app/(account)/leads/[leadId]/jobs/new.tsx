@@ -1,0 +1,1 @@
+export { LeadJobScreen as default } from '../../../../../features/leads/lead-job-screen.tsx';
