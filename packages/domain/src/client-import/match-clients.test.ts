@@ -26,12 +26,15 @@ test('names in another script stay distinct', () => {
   expect(createClientIndex([{ ...blank, name: '王伟' }]).findSamePerson({ ...blank, name: '李娜' })).toBeUndefined();
 });
 
-test('a namesake with a detail that the client lacks is similar, and not a duplicate', () => {
+test('a person with the same name and a detail that the client lacks is similar, and not a duplicate', () => {
   const client = { ...blank, phone: renee.phone };
   const index = createClientIndex([client]);
-  const namesake = { ...blank, email: 'other@example.com' };
+  const sameNamePerson = { ...blank, email: 'other@example.com' };
 
-  expect([index.findDuplicate(namesake), index.findSimilar(namesake)]).toEqual([undefined, { client, reason: 'name' }]);
+  expect([index.findDuplicate(sameNamePerson), index.findSimilar(sameNamePerson)]).toEqual([
+    undefined,
+    { client, reason: 'name' },
+  ]);
 });
 
 test('findSimilar names the shared detail', () => {

@@ -17,7 +17,7 @@ export interface ClientMatch<Client> {
 /** Looks clients up by phone, email and name, in constant time for each detail. */
 export interface ClientIndex<Client> {
   /** Call it again after a client gains a detail. */
-  add(client: Client): void;
+  addClient(client: Client): void;
   /** Returns a client with the same name and no evidence of being someone else. */
   findSamePerson(identity: ClientIdentity): Client | undefined;
   /** Like `findSamePerson`, but a name alone is not enough if `identity` has a phone, an email or an address. */
@@ -27,30 +27,35 @@ export interface ClientIndex<Client> {
 }
 
 /** Bounds the comparisons for a name that thousands of clients share, such as "Tenant". */
-const MAX_NAMESAKE_COUNT = 20;
+const MAX_SAME_NAME_COUNT = 20;
 
 export function createClientIndex<Client extends ClientIdentity>(clients: Client[]): ClientIndex<Client> {
   const clientsByContact = new Map<string, Client>();
   const clientsByNameAndDetail = new Map<string, Client>();
-  const namesakesByName = new Map<string, Client[]>();
+  const clientsByName = new Map<string, Client[]>();
 
   const index: ClientIndex<Client> = {
-    add(client) {
+    addClient(client) {
       const name = normalizeName(client.name);
       for (const contact of listContacts(client)) clientsByContact.set(contact, client);
       for (const detail of listDetails(client)) {
         clientsByNameAndDetail.set(`${name}\n${detail}`, client);
       }
-      const namesakes = namesakesByName.get(name) ?? [];
-      if (namesakes.length < MAX_NAMESAKE_COUNT) namesakesByName.set(name, [...namesakes, client]);
+      const sameNameClients = clientsByName.get(name) ?? [];
+      if (sameNameClients.length < MAX_SAME_NAME_COUNT) clientsByName.set(name, [...sameNameClients, client]);
     },
 
     findSamePerson(identity) {
       const name = normalizeName(identity.name);
       const findByDetails = (details: string[]): Client[] =>
         details.flatMap((detail) => clientsByNameAndDetail.get(`${name}\n${detail}`) ?? []);
-      const namesakes = [...findByDetails(identity.addresses.map(normalizeText)), ...(namesakesByName.get(name) ?? [])];
-      return findByDetails(listContacts(identity))[0] ?? namesakes.find((client) => !hasConflict(identity, client));
+      const sameNameClients = [
+        ...findByDetails(identity.addresses.map(normalizeText)),
+        ...(clientsByName.get(name) ?? []),
+      ];
+      return (
+        findByDetails(listContacts(identity))[0] ?? sameNameClients.find((client) => !hasConflict(identity, client))
+      );
     },
 
     findDuplicate(identity) {
@@ -69,7 +74,7 @@ export function createClientIndex<Client extends ClientIdentity>(clients: Client
       return client && reason && { client, reason };
     },
   };
-  for (const client of clients) index.add(client);
+  for (const client of clients) index.addClient(client);
   return index;
 }
 

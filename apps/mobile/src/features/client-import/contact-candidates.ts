@@ -53,7 +53,7 @@ export async function listContactCandidates(
         similarClient: existingIndex.findSimilar(client) ?? (samePerson && contactIndex.findSimilar(client)) ?? null,
         searchText: normalizeText([name, email, phone, phone?.replace('+61', '0')].join(' ')),
       });
-      contactIndex.add(client);
+      contactIndex.addClient(client);
     }
     await delay(0);
   }

@@ -12,21 +12,21 @@ import { EmptyState } from '../../ui/states/empty-state.tsx';
 import { QueryView } from '../../ui/states/query-view.tsx';
 import { useAction } from '../../ui/use-action.ts';
 import { ContactPicker } from './contact-picker.tsx';
-import { useContactCandidates } from './use-contact-candidates.ts';
+import { canReadContacts, useContactCandidates } from './use-contact-candidates.ts';
 
 export function ContactImportScreen(): ReactElement {
   const { contacts } = useServices();
-  const { query, reload } = useContactCandidates();
+  const { query, reloadContacts } = useContactCandidates();
   const requestAccess = useAction(async () => {
     await contacts.requestAccess();
-    reload();
+    reloadContacts();
   });
   const extendAccess = useAction(async () => {
     await contacts.extendAccess();
-    reload();
+    reloadContacts();
   });
 
-  if (query.status === 'success' && (query.data.access === 'granted' || query.data.access === 'limited')) {
+  if (query.status === 'success' && canReadContacts(query.data.access)) {
     const onExtendAccess = query.data.access === 'limited' ? extendAccess.run : null;
     return <ContactPicker candidates={query.data.candidates} onExtendAccess={onExtendAccess} />;
   }

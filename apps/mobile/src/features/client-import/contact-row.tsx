@@ -35,15 +35,16 @@ export function ContactRow({ candidate, isSelected, onToggle }: ContactRowProps)
         }
         title={client.name}
         subtitle={getSubtitle(candidate)}
-        lineCount={similarClient ? 2 : 1}
+        lineCount={2}
         trailing={similarClient && <Badge label="Duplicate?" tone="warning" />}
       />
     </Touchable>
   );
 }
 
-function getSubtitle({ client: { phone, email, notes }, similarClient }: ContactCandidate): string {
+function getSubtitle({ client: { name, phone, email, notes }, similarClient }: ContactCandidate): string {
   if (similarClient) return `Same ${similarClient.reason} as ${similarClient.client.name}`;
-  if (phone) return formatPhone(phone);
-  return email ?? (notes ? 'Incomplete phone or email' : 'No phone or email');
+  const contactText = phone ? formatPhone(phone) : email;
+  if (contactText === name) return 'No name saved';
+  return contactText ?? (notes ? 'Incomplete phone or email' : 'No phone or email');
 }

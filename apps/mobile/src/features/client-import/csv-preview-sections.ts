@@ -11,7 +11,7 @@ interface RowDescription {
 export interface PreviewSection {
   label: string;
   /** A row is described only when it is shown, because formatting 20,000 phone numbers takes seconds on a phone. */
-  rows: { key: string; describe: () => RowDescription }[];
+  rows: { key: string; getDescription: () => RowDescription }[];
 }
 
 /** Returns the sections that have rows. */
@@ -21,7 +21,7 @@ export function listPreviewSections({
   duplicates,
   problems,
 }: CsvPreview): PreviewSection[] {
-  const describersByName = {
+  const gettersByName = {
     New: newClients.map((client) => () => describeClient(client)),
     Duplicates: [
       ...similarClients.map((similarClient) => () => describeSimilarClient(similarClient)),
@@ -29,11 +29,11 @@ export function listPreviewSections({
     ],
     Problems: problems.map((problem) => () => describeProblem(problem)),
   };
-  return Object.entries(describersByName)
-    .filter(([, describers]) => describers.length > 0)
-    .map(([name, describers]) => ({
-      label: `${name} ${describers.length.toLocaleString('en-AU')}`,
-      rows: describers.map((describe, index) => ({ key: `${name} ${index}`, describe })),
+  return Object.entries(gettersByName)
+    .filter(([, getters]) => getters.length > 0)
+    .map(([name, getters]) => ({
+      label: `${name} ${getters.length.toLocaleString('en-AU')}`,
+      rows: getters.map((getDescription, index) => ({ key: `${name} ${index}`, getDescription })),
     }));
 }
 

@@ -54,7 +54,7 @@ export function CsvPreviewView({ fileName, preview, onChangeFile }: CsvPreviewVi
         {similarClients.length > 0 && (
           <SwitchRow
             label={`Add ${formatCount(similarClients.length, 'possible duplicate')}`}
-            hint="A different name, but a client's phone or email"
+            hint="Same phone, email or name as a client"
             value={shouldImportSimilar}
             onChange={setShouldImportSimilar}
           />
@@ -84,8 +84,8 @@ export function CsvPreviewView({ fileName, preview, onChangeFile }: CsvPreviewVi
       <CardList
         query={{ status: 'success', data: section?.rows ?? [] }}
         getKey={({ key }) => key}
-        renderRow={({ describe }) => {
-          const { title, subtitle, badge } = describe();
+        renderRow={({ getDescription }) => {
+          const { title, subtitle, badge } = getDescription();
           return <Row title={title} subtitle={subtitle} lineCount={0} trailing={badge && <Badge {...badge} />} />;
         }}
         header={header}

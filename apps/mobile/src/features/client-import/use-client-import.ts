@@ -25,7 +25,7 @@ export function useClientImport({ batchSize, saveBatch }: ClientImportOptions): 
   const [savedIds] = useState(() => new Set<string>());
   const isStoppedRef = useRef(false);
 
-  const leave = useLeaveGuard(progress !== null, async () => {
+  const navigateUnguarded = useLeaveGuard(progress !== null, async () => {
     isStoppedRef.current = await feedback.confirm({
       title: 'Stop importing?',
       message: 'The clients imported so far will stay. Import again later to add the rest.',
@@ -48,7 +48,7 @@ export function useClientImport({ batchSize, saveBatch }: ClientImportOptions): 
     }
     feedback.playSuccessHaptic();
     feedback.showToast(`${formatCount(totalCount, 'client')} imported`, 'success');
-    leave(goBack);
+    navigateUnguarded(goBack);
   });
 
   return { run, isRunning, progress };

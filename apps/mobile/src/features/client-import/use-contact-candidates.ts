@@ -12,8 +12,8 @@ export interface AddressBook {
   candidates: ContactCandidate[];
 }
 
-/** Reads the address book, and reads it again on `reload` and on returning from Settings. */
-export function useContactCandidates(): { query: QueryState<AddressBook>; reload: () => void } {
+/** Reads the address book, and reads it again on `reloadContacts` and on returning from Settings. */
+export function useContactCandidates(): { query: QueryState<AddressBook>; reloadContacts: () => void } {
   const { contacts } = useServices();
   const { database } = useAccount();
   const businessId = useBusiness().id;
@@ -22,31 +22,36 @@ export function useContactCandidates(): { query: QueryState<AddressBook>; reload
 
   useEffect(() => {
     let isCurrent = true;
-    const loadAgain = (): void => setLoadCount(loadCount + 1);
+    const requestReload = (): void => setLoadCount(loadCount + 1);
 
     async function readAddressBook(): Promise<QueryState<AddressBook>> {
       try {
         const access = await contacts.getAccess();
-        const phoneContacts = access === 'granted' || access === 'limited' ? await contacts.listContacts() : [];
+        const phoneContacts = canReadContacts(access) ? await contacts.listContacts() : [];
         const candidates = await listContactCandidates(database.reader, businessId, phoneContacts);
         return { status: 'success', data: { access, candidates } };
       } catch (error) {
         console.error('Reading the address book failed', error);
-        return { status: 'error', retry: loadAgain };
+        return { status: 'error', retry: requestReload };
       }
     }
 
     void readAddressBook().then((result) => isCurrent && setQuery(result));
-    const subscription = AppState.addEventListener('change', (state) => state === 'active' && loadAgain());
+    const subscription = AppState.addEventListener('change', (state) => state === 'active' && requestReload());
     return () => {
       isCurrent = false;
       subscription.remove();
     };
   }, [contacts, database, businessId, loadCount]);
 
-  function reload(): void {
-    setQuery({ status: 'loading' });
+  function reloadContacts(): void {
+    // A list that is showing stays mounted, which keeps its selection.
+    if (query.status !== 'success' || !canReadContacts(query.data.access)) setQuery({ status: 'loading' });
     setLoadCount((count) => count + 1);
   }
-  return { query, reload };
+  return { query, reloadContacts };
+}
+
+export function canReadContacts(access: ContactsAccess): boolean {
+  return access === 'granted' || access === 'limited';
 }

@@ -40,6 +40,7 @@ export function ClientMenu({ client }: { client: Client }): ReactElement {
       await assertClientDeletable(createSqliteReader(database.reader), client.id);
     } catch (error) {
       if (!(error instanceof DomainError)) throw error;
+      if (client.isArchived) return feedback.showToast("A client with past work can't be deleted.", 'error');
       return offerArchiveInstead(error);
     }
     const isConfirmed = await feedback.confirm({

@@ -16,6 +16,7 @@ import { SheetGate } from '../subscription/subscription-gates.tsx';
 import { listClients } from './client-queries.ts';
 import { ClientRow } from './client-row.tsx';
 import { NewClientFields, useNewClient, type ClientSelection } from './new-client-form.tsx';
+import { getSearchPrefill } from './search-prefill.ts';
 
 interface ClientPickerProps {
   onSelect: (selection: ClientSelection) => void;
@@ -56,7 +57,7 @@ export function ClientPicker({ onSelect, onCancel }: ClientPickerProps): ReactEl
       />
       {isAdding && (
         <SheetGate onClose={() => setIsAdding(false)}>
-          <NewClientModal initialName={search} onSelect={onSelect} onClose={() => setIsAdding(false)} />
+          <NewClientModal search={search} onSelect={onSelect} onClose={() => setIsAdding(false)} />
         </SheetGate>
       )}
     </Screen>
@@ -64,12 +65,12 @@ export function ClientPicker({ onSelect, onCancel }: ClientPickerProps): ReactEl
 }
 
 interface NewClientModalProps extends Pick<ClientPickerProps, 'onSelect'> {
-  initialName: string;
+  search: string;
   onClose: () => void;
 }
 
-function NewClientModal({ initialName, onSelect, onClose }: NewClientModalProps): ReactElement {
-  const { form, saveClient } = useNewClient(initialName);
+function NewClientModal({ search, onSelect, onClose }: NewClientModalProps): ReactElement {
+  const { form, saveClient } = useNewClient(getSearchPrefill(search));
   return (
     <FormModal
       title="New client"

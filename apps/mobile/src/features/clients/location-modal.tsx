@@ -28,8 +28,9 @@ export function LocationModal({ clientId, location, onCreated, onClose }: Locati
   const { control } = form;
 
   async function saveLocation(fields: z.infer<typeof locationFieldsSchema>): Promise<void> {
-    if (location)
+    if (location) {
       return mutate('updateLocation', { locationId: location.id, changes: getChangedFields(location, fields) });
+    }
     const locationId = createId();
     await mutate('createLocation', { ...fields, clientId, locationId });
     onCreated?.(locationId);

@@ -5,6 +5,7 @@ import { useForm, type UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
 import { useAccount } from '../../sync/account-context.ts';
 import { FormTextField } from '../../ui/forms/form-fields.tsx';
+import type { ClientPrefill } from './search-prefill.ts';
 
 const newClientSchema = clientFieldsSchema
   .extend({ address: shortTextSchema, accessNotes: textSchema })
@@ -27,12 +28,12 @@ interface NewClient {
   saveClient: (values: NewClientValues) => Promise<ClientSelection>;
 }
 
-export function useNewClient(initialName: string): NewClient {
+export function useNewClient(prefill: ClientPrefill = {}): NewClient {
   const { mutate, createId } = useAccount();
   const [clientId] = useState(createId);
   const form = useForm({
     resolver: zodResolver(newClientSchema),
-    defaultValues: { name: initialName, phone: '', email: '', address: '', accessNotes: '', notes: '' },
+    defaultValues: { name: '', phone: '', email: '', address: '', accessNotes: '', notes: '', ...prefill },
   });
 
   async function saveClient({ address, accessNotes, ...fields }: NewClientValues): Promise<ClientSelection> {

@@ -4,7 +4,7 @@ import { FormScreen } from '../../ui/forms/form-screen.tsx';
 import { NewClientFields, useNewClient } from './new-client-form.tsx';
 
 export function NewClientScreen(): ReactElement {
-  const { clientId, form, saveClient } = useNewClient('');
+  const { clientId, form, saveClient } = useNewClient();
   return (
     <FormScreen
       title="New client"

@@ -14,7 +14,7 @@ import { sql } from 'kysely';
 import type { Database } from '../../database/database-schema.ts';
 import type { ParsedClientCsv } from './parse-client-csv.ts';
 
-/** Other requests get a turn after this many rows. */
+/** The loop yields to the event loop after this many rows. */
 const ROWS_PER_TASK = 500;
 
 type RowClient = ImportedClient & { rowNumber: number };
@@ -44,13 +44,13 @@ export async function previewClientImport(
     const earlierClient = fileIndex.findSamePerson(client);
     if (earlierClient) {
       const isMerged = tryMergeClient(earlierClient, client);
-      fileIndex.add(earlierClient);
+      fileIndex.addClient(earlierClient);
       if (isMerged) preview.duplicates.push({ rowNumber, name, mergedRowNumber: earlierClient.rowNumber });
       else preview.problems.push(describeOverflow(rowNumber, earlierClient.rowNumber));
       continue;
     }
 
-    fileIndex.add(client);
+    fileIndex.addClient(client);
     const match = existingIndex.findSimilar(client);
     if (match) preview.similarClients.push({ client, existingName: match.client.name, reason: match.reason });
     else preview.newClients.push(client);
