@@ -1,12 +1,12 @@
 import type { Page } from '@playwright/test';
 import { range } from 'es-toolkit';
 import { TestOwner } from '../../dev/testing/test-owner.ts';
-import { addDnsRecords, publishSite, uploadPhoto } from '../../dev/testing/test-website.ts';
+import { addDnsRecords, publishSite, requestPreviewUrl, uploadPhoto } from '../../dev/testing/test-website.ts';
 import { drawPhoto } from '../support/draw-photo.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { getWebsiteByDomain, visitWebsite } from '../support/website-steps.ts';
 import { capturePage, captureScreen } from './capture.ts';
-import { getStarterContent, previewResponseSchema, tradeSchema } from '@trade-service/domain';
+import { getStarterContent, tradeSchema } from '@trade-service/domain';
 
 const AREAS = ['Newtown', 'Balmain', 'Glebe', 'Marrickville', 'Leichhardt', 'Annandale'];
 
@@ -80,6 +80,21 @@ test('a live website with photos', async ({ phone, page }) => {
   await captureSite(visitorPage, 'website-photos');
 });
 
+test('changing the web address', async ({ phone, page, server }) => {
+  const takenUrl = await publishSite(await TestOwner.create(server));
+  await phone.signInToDemo();
+  await phone.tapButtons('Settings', 'Website', 'More');
+  await captureScreen(page, 'website-menu');
+  await page.keyboard.press('Escape');
+  await phone.tapButtons('Web address');
+  await phone.fillFields({ 'End of the address': 'Inner West Hot Water' });
+  await captureScreen(page, 'website-address');
+  await phone.fillFields({ 'End of the address': String(takenUrl.split('/').at(-1)) });
+  await phone.tapButtons('Save address');
+  await expect(phone.getText(/^Another business has this address/)).toBeVisible();
+  await captureScreen(page, 'website-address-taken');
+});
+
 test('connecting a custom domain', async ({ phone, page, server }) => {
   const domain = 'www.example.com.au';
   await phone.signInToDemo();
@@ -146,6 +161,6 @@ test("a website's other pages and states", async ({ page, server }) => {
     isAddressShown: true,
     photoFileIds: [await uploadPhoto(owner, await drawPhoto(0)), await uploadPhoto(owner, await drawPhoto(1))],
   });
-  await page.goto(previewResponseSchema.parse(await (await owner.request('POST', '/api/website/preview')).json()).url);
+  await page.goto(await requestPreviewUrl(owner));
   await captureSite(page, 'website-preview-long');
 });

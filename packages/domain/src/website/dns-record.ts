@@ -7,7 +7,7 @@ export const dnsRecordSchema = z.object({
   /** Relative to the registered domain, as registrars ask for it. `@` is the registered domain itself. */
   name: z.string(),
   value: z.string(),
-  /** `conflict` means that the name also holds the proof of another business, which has verified it. */
+  /** `conflict` means that the name also holds the ownership token of another business, which has verified it. */
   status: z.enum(['unchecked', 'found', 'missing', 'mismatch', 'conflict']),
   /** Where the name points instead, if a routing record's status is `mismatch`. */
   foundValue: z.string().nullable(),

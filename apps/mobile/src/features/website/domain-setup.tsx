@@ -27,7 +27,7 @@ export function DomainSetup({ website, domain }: { website: Website; domain: str
     if (checkedWebsite && isDomainConnected(checkedWebsite)) feedback.showToast('Your domain is connected', 'success');
     else feedback.showToast('Not connected yet', 'error');
   });
-  const disconnectDomain = useAction(async () => {
+  const confirmRemoveDomain = useAction(async () => {
     const isConfirmed =
       !website.domainVerified ||
       (await feedback.confirm({
@@ -69,7 +69,7 @@ export function DomainSetup({ website, domain }: { website: Website; domain: str
         {website.dnsRecords.map((record) => (
           <DnsRecordSection key={record.type} record={record} />
         ))}
-        <TextButton label="Remove domain" color="danger" onPress={disconnectDomain.run} />
+        <TextButton label="Remove domain" color="danger" onPress={confirmRemoveDomain.run} />
       </ScrollBody>
     </Screen>
   );

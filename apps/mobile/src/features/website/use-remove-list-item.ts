@@ -9,7 +9,7 @@ type RemoveListItem = <Field extends 'faqs' | 'photoFileIds'>(
   message: string,
 ) => Promise<void>;
 
-/** Returns a function that removes an item from a list of the draft, and offers to put it back at its index. */
+/** Returns a function that removes an item from a list of the draft, and offers to restore it at its index. */
 export function useRemoveListItem(): RemoveListItem {
   const editWebsite = useEditWebsite();
   const offerUndo = useOfferUndo();
@@ -20,10 +20,10 @@ export function useRemoveListItem(): RemoveListItem {
       removedIndex = website[field].findIndex((candidate) => isEqual(candidate, item));
       return { [field]: website[field].filter((_item, index) => index !== removedIndex) };
     });
-    const undo = (): Promise<void> =>
+    const restoreItem = (): Promise<void> =>
       editWebsite(({ [field]: items }) => ({
         [field]: [...items.slice(0, removedIndex), item, ...items.slice(removedIndex)],
       }));
-    offerUndo({ message, undo });
+    offerUndo({ message, undo: restoreItem });
   };
 }

@@ -85,7 +85,7 @@ function LiveMenu({ url }: { url: string }): ReactElement {
   const account = useAccount();
   const copyText = useCopyText();
   const openWebsite = useAction(() => browser.open(url));
-  const unpublish = useAction(async () => {
+  const confirmUnpublish = useAction(async () => {
     const isConfirmed = await feedback.confirm({
       title: 'Unpublish your website?',
       message: 'Visitors will see “Page not found”. Your draft and your address are kept for when you publish again.',
@@ -103,7 +103,7 @@ function LiveMenu({ url }: { url: string }): ReactElement {
       actions={[
         { label: 'View live website', icon: ExternalLink, onPress: openWebsite.run },
         { label: 'Copy link', icon: Copy, onPress: () => copyText(url) },
-        { label: 'Unpublish', icon: EyeOff, isDestructive: true, onPress: unpublish.run },
+        { label: 'Unpublish', icon: EyeOff, isDestructive: true, onPress: confirmUnpublish.run },
       ]}
     />
   );

@@ -63,3 +63,38 @@ test("a DNS record's name can be copied", async () => {
 
   expect(device.services.clipboard.copy).toHaveBeenCalledWith('_trade-service.www');
 });
+
+test('the service areas are edited as one text', async () => {
+  await pressByText('Service areas');
+  await fillFields({ 'Suburbs, towns or regions': 'Tempe\nMascot' });
+
+  await pressByText('Save');
+
+  expect(await screen.findByText('Tempe, Mascot')).toBeOnTheScreen();
+});
+
+test('the web address is changed', async () => {
+  await pressByText('Web address');
+  await fillFields({ 'End of the address': `Taps ${device.accountName}` });
+
+  await pressByText('Save address');
+
+  expect(await screen.findByText(`taps-${device.accountName}`)).toBeOnTheScreen();
+});
+
+test('the website is unpublished from its menu', async () => {
+  await pressByLabel('More');
+
+  await pressByText('Unpublish');
+
+  expect(await screen.findByText('Only you can see it')).toBeOnTheScreen();
+});
+
+test('Change cover offers each photo', async () => {
+  device.services.imagePicker.pickFromLibrary = () => Promise.resolve([new Uint8Array(1), new Uint8Array(2)]);
+  await pressByLabel('Add photo');
+
+  await pressByText('Choose from gallery', 'Change cover');
+
+  expect(await screen.findAllByText(/^Photo \d$/)).toHaveLength(2);
+});

@@ -51,28 +51,29 @@ export async function submitEnquiry(
   { ip, log }: Pick<FastifyRequest, 'ip' | 'log'>,
 ): Promise<EnquiryRefusal | null> {
   if (values.subject !== '') return null;
-  const refuse = (statusCode: number, message: string, fieldErrors = {}): EnquiryRefusal => ({
+  const buildRefusal = (statusCode: number, message: string, fieldErrors = {}): EnquiryRefusal => ({
     statusCode,
     message,
     values,
     fieldErrors,
   });
   const callText = `call us on ${formatPhone(seller.phone)}`;
-  if (!content.hasContactForm)
-    return refuse(409, `We've stopped taking enquiries through this form. Please ${callText}.`);
+  if (!content.hasContactForm) {
+    return buildRefusal(409, `We've stopped taking enquiries through this form. Please ${callText}.`);
+  }
 
   const { fields, fieldErrors } = validateEnquiry(values);
-  if (!fields) return refuse(422, 'Please check the details below.', fieldErrors);
+  if (!fields) return buildRefusal(422, 'Please check the details below.', fieldErrors);
 
   try {
     if (await isOverLimit(dependencies, { ...ENQUIRIES_PER_ADDRESS, key: `enquiry address ${ip}` })) {
-      return refuse(
+      return buildRefusal(
         429,
         `That's more than ${ENQUIRIES_PER_ADDRESS.maxRequestCount} enquiries in a minute. Wait a minute and send it again.`,
       );
     }
     if (await isOverLimit(dependencies, { ...ENQUIRIES_PER_WEBSITE, key: `enquiry website ${businessId}` })) {
-      return refuse(
+      return buildRefusal(
         429,
         `This form has reached its limit of ${ENQUIRIES_PER_WEBSITE.maxRequestCount} enquiries for today. Please ${callText}.`,
       );
@@ -81,7 +82,7 @@ export async function submitEnquiry(
     return null;
   } catch (error) {
     log.error({ err: error }, 'Saving an enquiry failed');
-    return refuse(500, `Something went wrong at our end. Send it again, or ${callText}.`);
+    return buildRefusal(500, `Something went wrong at our end. Send it again, or ${callText}.`);
   }
 }
 

@@ -56,7 +56,7 @@ test("one business's records do not verify another's claim", async ({ server, ow
   expect(await checkDomain(otherOwner)).toEqual({ domainVerified: false, routing: 'found', ownership: 'mismatch' });
 });
 
-test('an unproved claim does not block the real owner', async ({ owner, otherOwner }) => {
+test('an unverified claim does not block the real owner', async ({ owner, otherOwner }) => {
   const domain = createDomainName();
   await claimDomain(otherOwner, domain);
   await writeDraft(owner);
@@ -66,7 +66,7 @@ test('an unproved claim does not block the real owner', async ({ owner, otherOwn
   expect(await getWebsite(owner)).toMatchObject({ domainVerified: true });
 });
 
-test("a second business cannot claim a verified domain while the first's proof is in DNS", async ({
+test("a second business cannot claim a verified domain while the first's token is in DNS", async ({
   server,
   owner,
   otherOwner,
@@ -77,7 +77,7 @@ test("a second business cannot claim a verified domain while the first's proof i
   expect(await getWebsite(owner)).toMatchObject({ domainVerified: true });
 });
 
-test('a second business without proof cannot claim a domain whose first proof was deleted', async ({
+test('a second business without a token cannot claim a domain whose first token was deleted', async ({
   server,
   owner,
   otherOwner,
@@ -90,7 +90,7 @@ test('a second business without proof cannot claim a domain whose first proof wa
   expect(await getWebsite(owner)).toMatchObject({ domainVerified: true });
 });
 
-test('a new owner takes a domain over by replacing its proof', async ({ server, owner, otherOwner }) => {
+test('a new owner takes a domain over by replacing its token', async ({ server, owner, otherOwner }) => {
   const domain = await verifyDomain(owner);
   deleteRecords(server, domain);
   addDnsRecords(server.dns, await claimDomain(otherOwner, domain));
@@ -99,7 +99,7 @@ test('a new owner takes a domain over by replacing its proof', async ({ server, 
   expect(await getWebsite(owner)).toMatchObject({ domainVerified: false });
 });
 
-test('a proof that is older than the last verification takes nothing over', async ({ server, owner, otherOwner }) => {
+test('a token that is older than the last verification takes nothing over', async ({ server, owner, otherOwner }) => {
   const domain = createDomainName();
   const staleClaim = await claimDomain(otherOwner, domain);
   await writeDraft(owner);
@@ -136,7 +136,7 @@ test('a failed lookup is reported and changes nothing', async ({ server, owner }
   expect(await getWebsite(owner)).toEqual(website);
 });
 
-test('claiming the same domain again keeps its proof', async ({ owner }) => {
+test('claiming the same domain again keeps its token', async ({ owner }) => {
   const website = await claimDomain(owner);
 
   expect(await claimDomain(owner, `https://${website.customDomain}/`)).toEqual(website);

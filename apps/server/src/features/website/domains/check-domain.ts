@@ -4,7 +4,7 @@ import { createPostgresReader } from '../../../database/postgres-store.ts';
 import type { Dependencies } from '../../../dependencies.ts';
 import { writeBusiness } from '../../../sync/write-business.ts';
 import type { QueuedTask } from '../../../tasks/task-queue.ts';
-import { checkRouting, getProof, replaceProof, resolveProofs } from './dns-records.ts';
+import { checkRouting, getOwnershipToken, replaceOwnershipToken, resolveOwnershipTokens } from './dns-records.ts';
 
 export const CHECK_DOMAINS_CRON = '41 * * * *';
 
@@ -19,14 +19,14 @@ export async function checkDomain(dependencies: Dependencies, businessId: string
   );
   if (!website?.customDomain) return;
 
-  const [proofs, routing, otherClaims] = await Promise.all([
-    resolveProofs(dependencies, website.customDomain),
+  const [tokens, routing, otherClaims] = await Promise.all([
+    resolveOwnershipTokens(dependencies, website.customDomain),
     checkRouting(dependencies, website.customDomain),
     listOtherClaims(dependencies, businessId, website.customDomain),
   ]);
   const dnsRecords = website.dnsRecords.map((record) =>
     record.type === 'TXT'
-      ? { ...record, status: getOwnershipStatus(record.value, proofs, otherClaims) }
+      ? { ...record, status: getOwnershipStatus(record.value, tokens, otherClaims) }
       : { ...record, ...routing },
   );
   // Verifying takes both records. Either keeps it, so that one edit at the registrar does not take a website down.
@@ -34,9 +34,12 @@ export async function checkDomain(dependencies: Dependencies, businessId: string
   const domainVerified = website.domainVerified ? dnsRecords.some(isFound) : dnsRecords.every(isFound);
 
   if (domainVerified && !website.domainVerified) {
-    // Every other business now needs a proof that is newer than this verification.
+    // Every other business now needs a token that is newer than this verification.
     for (const claim of otherClaims) {
-      await updateClaim(dependencies, claim, { domainVerified: false, dnsRecords: replaceProof(claim.dnsRecords) });
+      await updateClaim(dependencies, claim, {
+        domainVerified: false,
+        dnsRecords: replaceOwnershipToken(claim.dnsRecords),
+      });
     }
   }
   if (domainVerified !== website.domainVerified || !isEqual(dnsRecords, website.dnsRecords)) {
@@ -67,11 +70,11 @@ export async function runDomainCheck(
   }
 }
 
-function getOwnershipStatus(proof: string, proofs: string[], otherClaims: Claim[]): DnsRecord['status'] {
-  const holder = otherClaims.find(({ domainVerified }) => domainVerified);
-  if (holder && proofs.some((value) => value === getProof(holder.dnsRecords))) return 'conflict';
-  if (proofs.includes(proof)) return 'found';
-  return proofs.length === 0 ? 'missing' : 'mismatch';
+function getOwnershipStatus(token: string, tokens: string[], otherClaims: Claim[]): DnsRecord['status'] {
+  const verifiedClaim = otherClaims.find(({ domainVerified }) => domainVerified);
+  if (verifiedClaim && tokens.some((value) => value === getOwnershipToken(verifiedClaim.dnsRecords))) return 'conflict';
+  if (tokens.includes(token)) return 'found';
+  return tokens.length === 0 ? 'missing' : 'mismatch';
 }
 
 function listOtherClaims({ database }: Dependencies, businessId: string, hostname: string): Promise<Claim[]> {
@@ -83,10 +86,11 @@ function listOtherClaims({ database }: Dependencies, businessId: string, hostnam
     .execute();
 }
 
-/** Does nothing if the claim was removed or replaced after it was read, which its proof shows. */
+/** Does nothing if the claim was removed or replaced after it was read, which its token shows. */
 function updateClaim(dependencies: Dependencies, claim: Claim, state: DomainState): Promise<void> {
   return writeBusiness(dependencies, claim.businessId, async ({ store }) => {
     const website = await store.get('websites', getWebsiteId(claim.businessId));
-    if (getProof(website.dnsRecords) === getProof(claim.dnsRecords)) await store.update('websites', website.id, state);
+    if (getOwnershipToken(website.dnsRecords) === getOwnershipToken(claim.dnsRecords))
+      await store.update('websites', website.id, state);
   });
 }

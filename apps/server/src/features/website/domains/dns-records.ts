@@ -9,26 +9,30 @@ type DnsDependencies = Pick<Dependencies, 'dnsResolver' | 'publicUrl'>;
 const OWNERSHIP_LABEL = '_trade-service';
 const UNCHECKED = { status: 'unchecked', foundValue: null } as const;
 
-/** Returns the records to add: one that routes visitors to the server, and one with a new proof of ownership. */
+/** Returns the records to add: one that routes visitors to the server, and one with a new ownership token. */
 export async function buildDnsRecords(dependencies: DnsDependencies, { subdomain }: DomainName): Promise<DnsRecord[]> {
   const ownershipName = subdomain === '' ? OWNERSHIP_LABEL : `${OWNERSHIP_LABEL}.${subdomain}`;
   return [
     { ...(await buildRoutingTarget(dependencies, subdomain)), name: subdomain || '@', ...UNCHECKED },
-    { type: 'TXT', name: ownershipName, value: createProof(), ...UNCHECKED },
+    { type: 'TXT', name: ownershipName, value: createOwnershipToken(), ...UNCHECKED },
   ];
 }
 
-/** Returns `records` with a new proof, so that the TXT record which is in DNS now proves nothing. */
-export function replaceProof(records: DnsRecord[]): DnsRecord[] {
-  return records.map((record) => ({ ...record, ...UNCHECKED, ...(record.type === 'TXT' && { value: createProof() }) }));
+/** Returns `records` with a new token, so that the TXT record which is in DNS now proves nothing. */
+export function replaceOwnershipToken(records: DnsRecord[]): DnsRecord[] {
+  return records.map((record) => ({
+    ...record,
+    ...UNCHECKED,
+    ...(record.type === 'TXT' && { value: createOwnershipToken() }),
+  }));
 }
 
-export function getProof(records: DnsRecord[]): string | undefined {
+export function getOwnershipToken(records: DnsRecord[]): string | undefined {
   return records.find(({ type }) => type === 'TXT')?.value;
 }
 
-/** Returns the values of the TXT records that hold proofs for `hostname`. */
-export async function resolveProofs({ dnsResolver }: DnsDependencies, hostname: string): Promise<string[]> {
+/** Returns the values of the TXT records that hold tokens for `hostname`. */
+export async function resolveOwnershipTokens({ dnsResolver }: DnsDependencies, hostname: string): Promise<string[]> {
   const values = await dnsResolver.resolveTxt(`${OWNERSHIP_LABEL}.${hostname}`);
   // Some registrars store the quotes that people type around a value.
   return values.map((value) => value.trim().replace(/^"|"$/g, ''));
@@ -71,6 +75,6 @@ async function resolveServerAddresses({ dnsResolver, publicUrl }: DnsDependencie
 }
 
 // Lower-case hexadecimal survives a registrar that lower-cases values.
-function createProof(): string {
+function createOwnershipToken(): string {
   return randomBytes(16).toString('hex');
 }
