@@ -68,7 +68,7 @@ function renderSender(senderName: string, logo: Buffer | null): string {
 
 function renderDetailRow({ label, value }: Detail): string {
   const cellStyle = `padding:10px 0;border-top:1px solid ${colors.border}`;
-  return html`<tr><td style="${cellStyle};padding-right:16px;color:${colors.textSecondary};word-break:normal">${label}</td><td align="right" style="${cellStyle};font-weight:600">${value}</td></tr>`;
+  return html`<tr><td style="${cellStyle};padding-right:16px;vertical-align:top;color:${colors.textSecondary};word-break:normal">${label}</td><td align="right" style="${cellStyle};font-weight:600">${value}</td></tr>`;
 }
 
 function renderButton({ label, link }: { label: string; link: string }): string {

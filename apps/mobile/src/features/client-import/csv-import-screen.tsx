@@ -1,24 +1,22 @@
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import FileX from 'lucide-react-native/icons/file-x';
 import { useState, type ReactElement } from 'react';
 import { useServices } from '../../services/services-context.ts';
-import { useAccount, useSyncStatus } from '../../sync/account-context.ts';
+import { useAccount } from '../../sync/account-context.ts';
 import { Button } from '../../ui/buttons/button.tsx';
 import { EditorHeader } from '../../ui/layout/headers.tsx';
 import { Screen, ScrollBody } from '../../ui/layout/screen.tsx';
 import { Card } from '../../ui/lists/card.tsx';
 import { Row } from '../../ui/lists/row.tsx';
-import { Notice } from '../../ui/notice.tsx';
 import { EmptyState } from '../../ui/states/empty-state.tsx';
 import { useAction } from '../../ui/use-action.ts';
+import { ConnectionNotice } from '../sync-status/connection-notice.tsx';
 import { checkCsvFile, type CsvCheck } from './csv-commands.ts';
 import { CsvPreviewView } from './csv-preview-view.tsx';
 
 export function CsvImportScreen(): ReactElement {
   const { filePicker } = useServices();
   const account = useAccount();
-  const isOffline = useSyncStatus(({ isOnline }) => isOnline === false);
   const [check, setCheck] = useState<CsvCheck | null>(null);
   const chooseFile = useAction(async () => {
     const file = await filePicker.pickFile();
@@ -40,7 +38,7 @@ export function CsvImportScreen(): ReactElement {
       }
     >
       <ScrollBody>
-        {isOffline && <Notice tone="warning" icon={CloudOff} title="You're offline" detail="This needs reception" />}
+        <ConnectionNotice />
         {check ? (
           <EmptyState icon={FileX} title={`We can't import ${check.fileName}`} message={check.refusalWording} />
         ) : (

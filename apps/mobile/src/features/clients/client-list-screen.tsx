@@ -45,7 +45,7 @@ export function ClientListScreen(): ReactElement {
   const toolbar = (
     <View style={styles.toolbar}>
       <View style={styles.search}>
-        <SearchField label="Name, phone or address" value={search} onChangeText={setSearch} />
+        <SearchField label="Search clients" value={search} onChangeText={setSearch} />
       </View>
       <ImportButton />
     </View>

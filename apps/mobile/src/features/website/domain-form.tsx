@@ -15,7 +15,7 @@ import { Row } from '../../ui/lists/row.tsx';
 import { Section } from '../../ui/lists/section.tsx';
 import { Text } from '../../ui/text.tsx';
 import { useAction } from '../../ui/use-action.ts';
-import { OfflineBanner } from '../sync-status/offline-banner.tsx';
+import { ConnectionNotice } from '../sync-status/connection-notice.tsx';
 import { claimDomain } from './website-commands.ts';
 
 export function DomainForm(): ReactElement {
@@ -38,7 +38,7 @@ export function DomainForm(): ReactElement {
       footer={<Button label="Continue" isBusy={submitForm.isRunning} onPress={submitForm.run} />}
     >
       <ScrollBody>
-        <OfflineBanner />
+        <ConnectionNotice />
         <Text variant="title" role="heading">
           Use your own address
         </Text>

@@ -9,7 +9,7 @@ import { BackHeader, RecordHeading } from '../../ui/layout/headers.tsx';
 import { Screen, ScrollBody } from '../../ui/layout/screen.tsx';
 import { Notice } from '../../ui/notice.tsx';
 import { useAction } from '../../ui/use-action.ts';
-import { OfflineBanner } from '../sync-status/offline-banner.tsx';
+import { ConnectionNotice } from '../sync-status/connection-notice.tsx';
 import { DnsRecordSection } from './dns-record-section.tsx';
 import { findWebsite } from './use-website.ts';
 import { checkDomain, removeDomain } from './website-commands.ts';
@@ -53,7 +53,7 @@ export function DomainSetup({ website, domain }: { website: Website; domain: str
       }
     >
       <ScrollBody>
-        <OfflineBanner />
+        <ConnectionNotice />
         <RecordHeading
           badge={getDomainBadge(website)}
           title={domain}

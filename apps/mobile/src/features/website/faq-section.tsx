@@ -1,5 +1,5 @@
 import { websiteLimits, type Faq } from '@trade-service/domain';
-import Plus from 'lucide-react-native/icons/plus';
+import CirclePlus from 'lucide-react-native/icons/circle-plus';
 import { useState, type ReactElement } from 'react';
 import { Card } from '../../ui/lists/card.tsx';
 import { LinkRow, Row } from '../../ui/lists/row.tsx';
@@ -22,7 +22,7 @@ export function FaqSection({ faqs }: { faqs: Faq[] }): ReactElement {
             onPress={() => setEditing({ faq })}
           />
         ))}
-        {!isFull && <LinkRow label="Add question" icon={Plus} onPress={() => setEditing({ faq: null })} />}
+        {!isFull && <LinkRow label="Add question" icon={CirclePlus} onPress={() => setEditing({ faq: null })} />}
       </Card>
       {editing && <FaqModal faq={editing.faq} onClose={() => setEditing(null)} />}
     </Section>

@@ -18,7 +18,7 @@ import { FormModal } from '../../ui/forms/form-screen.tsx';
 import { IconTile } from '../../ui/icon-tile.tsx';
 import { Card } from '../../ui/lists/card.tsx';
 import { Row } from '../../ui/lists/row.tsx';
-import { OfflineBanner } from '../sync-status/offline-banner.tsx';
+import { ConnectionNotice } from '../sync-status/connection-notice.tsx';
 import { changeSlug } from './website-commands.ts';
 import { formatUrl } from './website-wording.ts';
 
@@ -40,7 +40,7 @@ export function SlugModal({ slug, onClose }: { slug: string; onClose: () => void
 
   return (
     <FormModal title="Web address" submitLabel="Save address" form={form} onSubmit={saveSlug} onClose={onClose}>
-      <OfflineBanner />
+      <ConnectionNotice />
       <FormTextField
         control={form.control}
         name="requestedSlug"
