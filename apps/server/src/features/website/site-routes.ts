@@ -26,9 +26,9 @@ export function registerSitePageRoutes(app: App, { fileStorage }: Dependencies, 
   app.get(route || '/', async (request, reply) => {
     const site = await loadSite(request);
     const [path, query] = request.url.split('?');
-    // The paths differ for an earlier slug, or one with capitals.
-    if (path !== getHomePath(site)) return reply.redirect(getHomePath(site) + (query ? `?${query}` : ''), 301);
-    return sendPage(reply, renderWebsitePage(site, null));
+    if (path === getHomePath(site)) return sendPage(reply, renderWebsitePage(site, null));
+    // The path has capitals or an earlier slug. A stored redirect would loop if the owner returned to that slug.
+    return reply.header('cache-control', 'no-store').redirect(getHomePath(site) + (query ? `?${query}` : ''), 301);
   });
 
   app.get(`${route}/logo`, async (request, reply) => {

@@ -55,13 +55,13 @@ test('an earlier slug redirects to the current one, with its query', async ({ ow
   expect([status, headers.get('location')]).toEqual([301, '/s/redirect-target?utm_source=van']);
 });
 
-test('a redirect is revalidated, since the owner can return to the earlier slug', async ({ owner }) => {
+test('a redirect is not stored, since the owner can return to the earlier slug', async ({ owner }) => {
   const earlierUrl = await publishSite(owner);
   await requestSlug(owner, 'temporary-name');
 
   const { headers } = await fetch(earlierUrl, { redirect: 'manual' });
 
-  expect(headers.get('cache-control')).toBe('no-cache');
+  expect(headers.get('cache-control')).toBe('no-store');
 });
 
 test('an enquiry that is posted to an earlier slug creates a lead', async ({ owner }) => {
