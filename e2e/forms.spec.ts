@@ -78,6 +78,19 @@ test('a form filled in offline is emailed with its photo and signature', async (
   expect(darkSampleCount).toBeLessThan(30_000);
 });
 
+test('changing an answer withdraws the Undo of a removed signature', async ({ phone }) => {
+  await phone.signInToDemo();
+  await phone.tapButtons('Hot water replacement', 'Completion sign-off', 'Tap to sign');
+  await drawSignature(phone);
+  await phone.tapButtons('Save signature', 'Remove Client’s signature');
+  await expect(phone.getButton('Undo')).toBeVisible();
+
+  await phone.chooseOption('No');
+
+  // Not retried, because the offer would also time out by itself.
+  expect(await phone.getButton('Undo').isVisible()).toBe(false);
+});
+
 test('text typed just before leaving is saved', async ({ phone, page }) => {
   await phone.signInToDemo();
   await phone.tapButtons('Hot water replacement', 'Completion sign-off');

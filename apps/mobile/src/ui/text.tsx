@@ -6,6 +6,8 @@ import { fontFamilies } from './fonts.ts';
 import { useColors } from './theme.ts';
 
 export const MAX_FONT_SCALE = 2;
+/** Titles scale less, as the platforms' own do, so that a word still fits on a line. */
+const MAX_TITLE_FONT_SCALE = 1.5;
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -24,9 +26,10 @@ export function Text({
   ...props
 }: TextProps): ReactElement {
   const colors = useColors();
+  const isTitle = typography[variant].fontSize >= typography.title.fontSize;
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={isTitle ? MAX_TITLE_FONT_SCALE : MAX_FONT_SCALE}
       style={[
         textStyles[variant],
         { color: colors[color] },

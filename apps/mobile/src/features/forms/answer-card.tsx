@@ -61,7 +61,11 @@ function AnswerInput({
       return <NumberAnswer {...fieldProps} text={text} onChangeText={onType} />;
     case 'photo':
     case 'signature':
-      return <Field {...fieldProps}>{renderFileInput(field)}</Field>;
+      return (
+        <Field {...fieldProps} hint={answer === undefined ? fieldProps.hint : undefined}>
+          {renderFileInput(field)}
+        </Field>
+      );
   }
 }
 

@@ -59,7 +59,7 @@ export function RecordHeading({ badge, note, title, subtitle }: RecordHeadingPro
     <View style={styles.heading}>
       <View style={styles.statusLine}>
         <Badge {...badge} />
-        <Text variant="secondary" color="textSecondary">
+        <Text variant="secondary" color="textSecondary" style={styles.note}>
           {note}
         </Text>
       </View>
@@ -131,5 +131,6 @@ const styles = StyleSheet.create({
   backButton: { flexDirection: 'row', alignItems: 'center', minHeight: sizes.touchTarget, paddingRight: spacing.sm },
   heading: { gap: spacing.xs },
   statusLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  note: { flexShrink: 1 },
   recordTitle: { marginTop: spacing.xs, fontSize: 26, lineHeight: 32 },
 });
