@@ -8,6 +8,9 @@ import {
   type Dialect,
 } from 'kysely';
 
+/** A page of a first sync changes index pages at random. With the default 2 MB, SQLite reads and writes each several times. */
+const PAGE_CACHE_KILOBYTES = 16_000;
+
 export type SqlParameter = string | number | null;
 
 /** One open SQLite database: expo-sqlite on the phone, `node:sqlite` in tests. */
@@ -33,7 +36,10 @@ export function createSqliteDialect(connection: SqlConnection): Dialect {
     createQueryCompiler: () => new SqliteQueryCompiler(),
     createIntrospector: (database) => new SqliteIntrospector(database),
     createDriver: () => ({
-      init: () => runStatement('pragma journal_mode = wal'),
+      async init() {
+        await runStatement('pragma journal_mode = wal');
+        await runStatement(`pragma cache_size = -${PAGE_CACHE_KILOBYTES}`);
+      },
       acquireConnection: () => Promise.resolve(kyselyConnection),
       releaseConnection: () => Promise.resolve(),
       beginTransaction: () => runStatement('begin immediate'),
