@@ -1,4 +1,4 @@
-import { spacing } from '@trade-service/theme';
+import { radii, spacing } from '@trade-service/theme';
 import { Image } from 'expo-image';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement } from 'react';
@@ -46,7 +46,8 @@ export function StoredImage({
       {file.status === 'ready' && (
         <Image
           source={{ uri: file.uri }}
-          alt={label ?? ''}
+          accessible={label !== undefined}
+          accessibilityLabel={label ?? ''}
           contentFit={contentFit}
           allowDownscaling={!isFullResolution}
           recyclingKey={fileId}
@@ -54,6 +55,13 @@ export function StoredImage({
           cachePolicy="memory"
           style={StyleSheet.absoluteFill}
         />
+      )}
+      {thumbnail.status === 'ready' && (
+        <View style={styles.notice}>
+          <Text variant="secondaryStrong" color="onInverse" isCentered>
+            Connect to see the full detail
+          </Text>
+        </View>
       )}
     </View>
   );
@@ -85,4 +93,14 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.surfaceMuted,
   },
   compact: { padding: 0 },
+  // Clear of the viewer's bottom controls.
+  notice: {
+    position: 'absolute',
+    bottom: '18%',
+    maxWidth: '90%',
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.card,
+    backgroundColor: colors.inverseSurface,
+  },
 }));
