@@ -6,7 +6,7 @@ import { eraseLocalDatabase } from './erase-local-database.ts';
 import { openLocalDatabase, type LocalDatabase } from './local-database.ts';
 import type { LocalReader } from './local-schema.ts';
 import { restorePriorRows, savePriorRow } from './prior-rows.ts';
-import { buildSearchCondition, COMMON_WORD_ROW_COUNT, MAX_SORTED_ROW_COUNT } from './search-condition.ts';
+import { buildSearchCondition, COMBINED_COMMON_ROW_COUNT, MAX_SORTED_ROW_COUNT } from './search-condition.ts';
 import { deleteRow, upsertTables } from './synced-rows.ts';
 
 const client = { id: 'client', name: 'Priya Raman' };
@@ -48,7 +48,7 @@ async function listTerms({ reader }: LocalDatabase, tableName: 'clients' | 'jobs
   return rows.map(({ term }) => term).toSorted();
 }
 
-test.for([1, MAX_SORTED_ROW_COUNT + 1, COMMON_WORD_ROW_COUNT + 1])(
+test.for([1, MAX_SORTED_ROW_COUNT + 1, COMBINED_COMMON_ROW_COUNT + 1])(
   'a search returns exactly its %i matching rows',
   async (jobCount) => {
     const { reader } = await openDatabaseWithJobs(jobCount);
@@ -58,7 +58,7 @@ test.for([1, MAX_SORTED_ROW_COUNT + 1, COMMON_WORD_ROW_COUNT + 1])(
 );
 
 test('a rare word and a common word must both match', async () => {
-  const { reader } = await openDatabaseWithJobs(COMMON_WORD_ROW_COUNT);
+  const { reader } = await openDatabaseWithJobs(COMBINED_COMMON_ROW_COUNT);
 
   expect([await searchIds(reader, 'jobs', 'evans drain'), await searchIds(reader, 'jobs', 'noah priya')]).toEqual([
     ['otherLocation'],

@@ -1,4 +1,4 @@
-import { intersection, uniq } from 'es-toolkit/array';
+import { intersection } from 'es-toolkit/array';
 import { sql, type RawBuilder } from 'kysely';
 import { parseJsonText, toJsonText, type JsonText } from './json-text.ts';
 import type { LocalReader } from './local-schema.ts';
@@ -29,7 +29,10 @@ const sourcesByTable: Record<SearchedTable, Source[]> = {
 };
 
 /** A word that selects this many rows is common, and is cheaper to test on each row than to look up. */
-export const COMMON_WORD_ROW_COUNT = 1000;
+const COMMON_ROW_COUNT = 1000;
+/** The same for a longer word among several, since such words seldom occur together and many rows would be tested. */
+export const COMBINED_COMMON_ROW_COUNT = 5000;
+const MAX_SHORT_WORD_LENGTH = 2;
 /** Up to this many matching rows are read and then sorted. */
 export const MAX_SORTED_ROW_COUNT = 30;
 
@@ -45,12 +48,15 @@ export async function buildSearchCondition(
   table: SearchedTable,
   search: string,
 ): Promise<RawBuilder<boolean>> {
+  const words = splitSearch(search);
   const commonWords: string[] = [];
   let matches: number[] | null = null;
-  for (const word of splitSearch(search)) {
-    const rowNumbers = await listRowNumbers(reader, table, word);
-    if (rowNumbers.length === COMMON_WORD_ROW_COUNT) commonWords.push(word);
-    else matches = intersection(uniq(rowNumbers), matches ?? rowNumbers);
+  for (const word of words) {
+    const limit =
+      words.length > 1 && word.length > MAX_SHORT_WORD_LENGTH ? COMBINED_COMMON_ROW_COUNT : COMMON_ROW_COUNT;
+    const rowNumbers = await listRowNumbers(reader, { table, word, limit });
+    if (rowNumbers.length === limit) commonWords.push(word);
+    else matches = matches ? intersection<number>(matches, rowNumbers) : rowNumbers;
     if (matches?.length === 0) break;
   }
   const conditions = commonWords.map((word) => matchRow(table, word));
@@ -58,8 +64,11 @@ export async function buildSearchCondition(
   return sql`(${sql.join(conditions, sql` and `)})`;
 }
 
-/** Returns the rows of `table` that `word` matches, once for each term, up to `COMMON_WORD_ROW_COUNT`. */
-async function listRowNumbers(reader: LocalReader, table: SearchedTable, word: string): Promise<number[]> {
+/** Returns the rows of `table` that `word` matches, up to `limit`. */
+async function listRowNumbers(
+  reader: LocalReader,
+  { table, word, limit }: { table: SearchedTable; word: string; limit: number },
+): Promise<number[]> {
   // A cross join keeps SQLite to this order of the tables.
   const selects = sourcesByTable[table].map(({ table: source, join }) =>
     join
@@ -69,15 +78,19 @@ async function listRowNumbers(reader: LocalReader, table: SearchedTable, word: s
   );
   const matches = sql`(
     with terms as not materialized (
-      select * from ${sql.table('searchTerms')} where term between ${word} and ${word + LAST_CHARACTER}
+      select * from ${sql.table('searchTerms')} where ${matchTerm(word)}
     )
-    ${sql.raw(selects.join(' union all '))} limit ${COMMON_WORD_ROW_COUNT}
+    select distinct rowNumber from (${sql.raw(selects.join(' union all '))}) limit ${limit}
   )`;
   const { rowNumbers } = await reader
     .selectFrom(matches.as('matches'))
     .select(sql<JsonText<number[]>>`json_group_array(rowNumber)`.as('rowNumbers'))
     .executeTakeFirstOrThrow();
   return parseJsonText(rowNumbers);
+}
+
+function matchTerm(word: string): RawBuilder<unknown> {
+  return sql`term between ${word} and ${word + LAST_CHARACTER}`;
 }
 
 function matchRowNumbers(table: SearchedTable, rowNumbers: number[]): RawBuilder<unknown> {
@@ -89,7 +102,12 @@ function matchRowNumbers(table: SearchedTable, rowNumbers: number[]): RawBuilder
 function matchRow(table: SearchedTable, word: string): RawBuilder<unknown> {
   const conditions = sourcesByTable[table].map(({ table: source, join }) => {
     const isMatch = matchWord(sql.raw(`${source}.searchText`), word);
-    return join ? sql`exists (select 1 from ${sql.raw(`${source} where ${join}`)} and ${isMatch})` : isMatch;
+    if (!join) return isMatch;
+    // SQLite runs the first subquery once. It spares each row the join if no row of the source has the word.
+    return sql`(
+      exists (select 1 from searchTerms where tableName = ${source} and ${matchTerm(word)})
+      and exists (select 1 from ${sql.raw(`${source} where ${join}`)} and ${isMatch})
+    )`;
   });
   return sql`(${sql.join(conditions, sql` or `)})`;
 }
