@@ -11,6 +11,13 @@ const linkStates: PageStates = {
   },
 };
 
+const deletionStates: PageStates = {
+  instructions: {
+    expectedText: 'Delete your Trade Service account',
+    openPage: (page, { server }) => page.goto(`${server.url}/delete-account`),
+  },
+};
+
 /** Every public page. A test fails if a route that serves HTML is missing. */
 export const publicPages: { name: string; route: string; states: PageStates }[] = [
   { name: 'quote', route: '/q/:token', states: quoteStates },
@@ -23,5 +30,6 @@ export const publicPages: { name: string; route: string; states: PageStates }[] 
   { name: 'preview', route: '/site-preview/:token', states: previewStates },
   { name: 'stripe', route: '/stripe-setup/:token', states: stripeReturnStates },
   { name: 'xero', route: '/xero/callback', states: xeroReturnStates },
+  { name: 'deletion', route: '/delete-account', states: deletionStates },
   { name: 'subscription', route: '/subscription/return', states: subscriptionReturnStates },
 ];

@@ -260,14 +260,16 @@ details .field-error {
 }
 .lines li {
   display: flex;
-  flex-wrap: wrap;
   align-items: center;
-  justify-content: flex-end;
   gap: 4px 16px;
   padding: 12px 0;
   border-bottom: 1px solid var(--border);
 }
 /* A wide amount wraps below its description. */
+.lines li:has(.figure) {
+  flex-wrap: wrap;
+  justify-content: flex-end;
+}
 .lines .grow {
   flex-basis: 9rem;
 }
