@@ -1,11 +1,11 @@
 import { addDays, DEFAULT_QUOTE_VALIDITY_DAYS, type DocumentContent, type Quote } from '@trade-service/domain';
 import { useLocalSearchParams } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useToday } from '../../sync/account-context.ts';
 import { useLiveQuery } from '../../sync/use-live-query.ts';
 import { RecordView } from '../../ui/states/query-view.tsx';
 import { NewContent } from '../documents/new-content.tsx';
-import { findLeadDetail, type LeadDetail } from '../leads/lead-queries.ts';
+import { LeadContent } from '../leads/lead-content.tsx';
 import { QuoteDetailView } from './quote-detail-view.tsx';
 import { QuoteEditor } from './quote-editor.tsx';
 import { findQuoteContent, findQuoteDetail } from './quote-queries.ts';
@@ -51,29 +51,6 @@ function NewQuote({ quoteId, quote }: { quoteId: string; quote: Quote | null }):
   return (
     <RecordView query={sourceQuery} noun="quote">
       {renderEditor}
-    </RecordView>
-  );
-}
-
-interface LeadContentProps {
-  leadId: string;
-  children: (content: DocumentContent) => ReactElement;
-}
-
-/** Gives `children` blank content for the lead's client and address. */
-function LeadContent({ leadId, children }: LeadContentProps): ReactElement {
-  const query = useLiveQuery(findLeadDetail, { leadId });
-  // The first result is kept, so that the editor stays open if another device deletes the lead.
-  const [firstDetail, setFirstDetail] = useState<LeadDetail | null>(null);
-  if (!firstDetail && query.status === 'success' && query.data) setFirstDetail(query.data);
-
-  return (
-    <RecordView query={firstDetail ? { status: 'success', data: firstDetail } : query} noun="lead">
-      {({ linkedClient }) => (
-        <NewContent clientId={linkedClient?.client.id}>
-          {(content) => children({ ...content, locationId: linkedClient?.location?.id ?? content.locationId })}
-        </NewContent>
-      )}
     </RecordView>
   );
 }
