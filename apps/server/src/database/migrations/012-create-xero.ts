@@ -76,6 +76,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       snapshot jsonb,
       primary key (business_id, organisation_id, kind, record_id)
     );
-    create index on xero_links (business_id, organisation_id, xero_id);
+    -- With the primary key's prefix, a first sync's lookups by record_id would scan this index until the table is analysed.
+    create index on xero_links (xero_id);
   `.execute(database);
 }
