@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { mkdir, rm } from 'node:fs/promises';
 import { setTimeout } from 'node:timers/promises';
 import { range } from 'es-toolkit';
-import getPort from 'get-port';
+import { findFreePort } from '../dev/server/find-free-port.ts';
 import { afterAll, expect, test } from 'vitest';
 import { systemClock } from '../apps/server/src/adapters/system-clock.ts';
 import { FAKE_XERO_CREDENTIALS } from '../dev/fakes/xero/fake-xero.ts';
@@ -27,7 +27,7 @@ const IMPORT_BATCH_COUNT = 20;
 const MIN_EDIT_COUNT = 5;
 
 const deployment = await createDeployment();
-const port = await getPort({ host: '127.0.0.1' });
+const port = await findFreePort();
 const publicUrl = `http://127.0.0.1:${port}`;
 const { xero, close: closeXero } = await startFakeXero(publicUrl, systemClock);
 const server = await deployment.startProcess({

@@ -1,7 +1,7 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import getPort from 'get-port';
+import { findFreePort } from './find-free-port.ts';
 import { pino, type Logger } from 'pino';
 import type { App } from '../../apps/server/src/http/create-app.ts';
 import type { Clock } from '../../apps/server/src/services/services.ts';
@@ -35,7 +35,7 @@ export async function startTemporaryServer({
   await prepareDatabase?.(databaseUrl);
   const storageDirectory = await mkdtemp(join(tmpdir(), 'trade-service-'));
   const host = '127.0.0.1';
-  const port = await getPort({ host });
+  const port = await findFreePort();
   const url = `http://${host}:${port}`;
 
   const server = await createDevServer({ databaseUrl, storageDirectory, publicUrl: url, clock, logger });

@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 import { execa } from 'execa';
-import getPort from 'get-port';
+import { findFreePort } from '../../server/find-free-port.ts';
 import { z } from 'zod';
 import { startFakeSmtpServer } from '../../fakes/server/fake-smtp-server.ts';
 import type { Inbox } from '../../fakes/server/inbox.ts';
@@ -59,7 +59,7 @@ export async function createDeployment(projectDirectory = rootDirectory): Promis
     issuer,
     inbox,
     async startProcess(options = {}) {
-      const port = options.port ?? (await getPort({ host: '127.0.0.1' }));
+      const port = options.port ?? (await findFreePort());
       const serverProcess = await runNpmStart(projectDirectory, port, { ...environment, ...options.environment });
       processes.push(serverProcess);
       return serverProcess;

@@ -19,7 +19,6 @@ export const bankAccountSchema = z.object({
     .overwrite(removeSeparators)
     .regex(/^\d{5,10}$/, 'An account number has 5 to 10 digits.'),
 });
-export type BankAccount = z.infer<typeof bankAccountSchema>;
 
 export function formatBsb(bsb: string): string {
   return `${bsb.slice(0, 3)}-${bsb.slice(3)}`;
