@@ -1,6 +1,10 @@
 import type { LocalReader } from '../../apps/mobile/src/database/local-schema.ts';
 import { hasUnsyncedChanges } from '../../apps/mobile/src/database/prior-rows.ts';
-import { listPlannedInvoices } from '../../apps/mobile/src/features/billing/billing-queries.ts';
+import {
+  findOmittedWork,
+  listPlannedInvoices,
+  listUnpricedJobs,
+} from '../../apps/mobile/src/features/billing/billing-queries.ts';
 import { getVisibleRange } from '../../apps/mobile/src/features/calendar/calendar-period.ts';
 import { loadVisitSegments } from '../../apps/mobile/src/features/calendar/calendar-queries.ts';
 import * as clients from '../../apps/mobile/src/features/clients/client-queries.ts';
@@ -87,7 +91,9 @@ export function getListQueries({ clientId }: Subjects): QueriesByScreen {
       bind(getAmountsOwed, { today }),
       bind(listMonthlyPayments, { today, timezone }),
       bind(listPlannedInvoices, { lastDate: null, timezone, gstRegistered: true }),
+      bind(listUnpricedJobs, { timezone }),
     ],
+    'Billing warnings': [bind(findOmittedWork, { today, timezone })],
     ...Object.fromEntries(
       (['overdue', 'paid'] as const).map((status) => [
         `Invoices, ${status}`,
@@ -178,6 +184,9 @@ export function getSearchQueries({ clientName, invoiceNumber, lead }: Subjects):
     'One letter': [bind(searchRecords, { search: 'e' })],
     "A client's name": [bind(searchRecords, { search: clientName })],
     'An invoice number': [bind(searchRecords, { search: invoiceNumber })],
+    'A first name': [bind(searchRecords, { search: 'olivia' })],
+    'An address': [bind(searchRecords, { search: '14 kent st' })],
+    'Two common words that never occur together': [bind(searchRecords, { search: 'gas toilet' })],
     'No match': [bind(searchRecords, { search: 'zebra' })],
     'Clients only': [bind(clients.listClients, { search: clientName, isArchived: null, limit })],
     "A lead's matching clients": [bind(leads.listMatchingClients, lead)],
