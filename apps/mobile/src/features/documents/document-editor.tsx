@@ -1,7 +1,7 @@
 import type { Deduction, DocumentContent } from '@trade-service/domain';
 import { spacing } from '@trade-service/theme';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useBusiness } from '../../sync/account-context.ts';
 import type { ActionList } from '../../ui/buttons/quick-actions.tsx';
@@ -11,6 +11,7 @@ import { Screen, ScrollBody } from '../../ui/layout/screen.tsx';
 import { Card, CardBody } from '../../ui/lists/card.tsx';
 import { MoreMenu } from '../../ui/overlays/action-sheet.tsx';
 import { Text } from '../../ui/text.tsx';
+import { useIsLargeText } from '../../ui/use-is-large-text.ts';
 import { OfflineBanner } from '../sync-status/offline-banner.tsx';
 import { ClientCard } from './client-card.tsx';
 import { ItemsEditor } from './items-editor.tsx';
@@ -18,9 +19,6 @@ import { Totals } from './totals.tsx';
 import type { DraftEditor } from './use-draft.ts';
 
 const saveStateLabels = { new: '', unsaved: 'Saving…', saved: 'Saved', failed: 'Not saved' };
-
-/** From this text size, the totals would make the footer cover half of the screen. */
-const LARGE_FONT_SCALE = 1.5;
 
 interface DocumentEditorProps {
   title: string;
@@ -53,7 +51,8 @@ export function DocumentEditor({
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const { fields, errors, saveState, editFields } = draft;
 
-  const hasLargeText = useWindowDimensions().fontScale >= LARGE_FONT_SCALE;
+  // With large text, the totals would make the footer cover half of the screen.
+  const isLargeText = useIsLargeText();
   const totals = <Totals pricing={{ ...fields, deductions, gstRegistered }} />;
 
   const headerTrailing = isDraft && (
@@ -72,7 +71,7 @@ export function DocumentEditor({
   // On a small phone, the totals and the keyboard together would leave no room for the field.
   const footer = (
     <>
-      {!isKeyboardVisible && !hasLargeText && totals}
+      {!isKeyboardVisible && !isLargeText && totals}
       {buttons}
     </>
   );
@@ -97,7 +96,7 @@ export function DocumentEditor({
           onChangeText={(text) => editFields({ title: text })}
         />
         <ItemsEditor items={fields.items} taxMode={fields.taxMode} deductions={deductions} onChange={editFields} />
-        {hasLargeText && (
+        {isLargeText && (
           <Card>
             <CardBody>{totals}</CardBody>
           </Card>

@@ -1,10 +1,10 @@
 import { getChangedFields } from '@trade-service/domain';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 import { useServices } from '../../services/services-context.ts';
 import { useConfirmDiscard, useLeaveGuard } from '../../ui/forms/use-leave-guard.ts';
 import { describeFailure } from '../../ui/use-action.ts';
+import { useOnBackground } from '../../ui/use-on-background.ts';
 import { createDraft, type DraftOptions } from './draft.ts';
 
 const AUTOSAVE_DELAY_MS = 600;
@@ -66,13 +66,11 @@ export function useDraft<Fields extends object>({
   useEffect(() => {
     if (!isAutosaveDue) return;
     const timer = setTimeout(autosaveFields, AUTOSAVE_DELAY_MS);
-    // Android pauses timers in the background, where it may then end the process.
-    const subscription = AppState.addEventListener('change', () => autosaveFields());
-    return () => {
-      clearTimeout(timer);
-      subscription.remove();
-    };
+    return () => clearTimeout(timer);
   }, [isAutosaveDue, fields]);
+  useOnBackground(() => {
+    if (isAutosaveDue) void trySave();
+  });
 
   const navigateUnguarded = useLeaveGuard(
     hasUnsavedEdits,
