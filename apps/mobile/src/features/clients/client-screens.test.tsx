@@ -5,6 +5,8 @@ import { createFakeContacts } from '../../../../../dev/fakes/device/fake-contact
 import { createTestDevice, fillFields, pressByLabel, pressByText, renderDemoApp } from '../../../test/render-app.tsx';
 import type { PickedFile } from '../../services/file-picker.ts';
 
+jest.mock('@expo/ui/community/bottom-sheet', () => jest.requireActual<object>('../../../test/mock-bottom-sheet.tsx'));
+
 function buildFile(text: string, byteCount = text.length): PickedFile {
   return { name: 'clients.csv', byteCount, readBytes: jest.fn(() => Promise.resolve(new TextEncoder().encode(text))) };
 }

@@ -2,6 +2,8 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { pressByLabel, pressByText, renderDemoApp } from '../../../test/render-app.tsx';
 
+jest.mock('@expo/ui/community/bottom-sheet', () => jest.requireActual<object>('../../../test/mock-bottom-sheet.tsx'));
+
 test('calling a new lead opens the dialler and marks it contacted', async () => {
   const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue();
   await renderDemoApp();
