@@ -2,6 +2,7 @@ import { formatMarginPercent, formatMoney, type Margin, type Profit, type Receip
 import { radii, spacing, type ColorName } from '@trade-service/theme';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useBusiness } from '../../sync/account-context.ts';
 import { Card } from '../../ui/lists/card.tsx';
 import { Text } from '../../ui/text.tsx';
 import { useColors } from '../../ui/theme.ts';
@@ -76,6 +77,7 @@ function getMarginColor({ marginPercent, profitCents, forecast }: Margin): Color
 }
 
 function ForecastLine({ forecast, unbilledCents }: { forecast: Profit; unbilledCents: number }): ReactElement {
+  const { gstRegistered } = useBusiness();
   const colors = useColors();
   return (
     <View style={[styles.line, styles.forecast, { borderColor: colors.border }]}>
@@ -89,10 +91,10 @@ function ForecastLine({ forecast, unbilledCents }: { forecast: Profit; unbilledC
       </View>
       <View style={styles.trailingFigure}>
         <Text variant="caption" color="textSecondary">
-          Left to invoice
+          {gstRegistered ? 'To invoice, ex GST' : 'Left to invoice'}
         </Text>
         <Text variant="bodyStrong" isNumeric>
-          {formatShortMoney(unbilledCents)}
+          {formatMoney(unbilledCents)}
         </Text>
       </View>
     </View>
