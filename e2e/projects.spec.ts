@@ -35,11 +35,19 @@ test("a receipt chosen in a material's form counts in place of its cost", async 
   await expect(phone.getText('Materials $820')).toBeVisible();
 });
 
-test('a material whose description and cost change on the invoice counts once, at the new cost', async ({ phone }) => {
+test('a material whose description and cost change on the invoice counts once, at the new cost', async ({
+  phone,
+  page,
+}) => {
   await phone.signInToDemo();
   await phone.tapButtons('Hot water replacement', 'More');
   await phone.pickSheetRow('Create invoice');
-  await phone.tapButtons('Tempering valve');
+  await phone.getButton('Preview PDF').waitFor();
+  // The price book's row of the same name comes after the invoice's.
+  await page
+    .getByRole('button', { name: /^Tempering valve/ })
+    .first()
+    .click();
   await phone.fillFields({ Description: 'Mixing valve, 20 mm', 'Your cost each ex GST': '70' });
   await phone.tapButtons('Save item');
 
