@@ -51,7 +51,7 @@ test("a receipt on the project is linked to a job's material from the breakdown"
 
   await pressByText('Profit so far', 'Sink and tapware');
   await screen.findByText('Which receipt paid for it?');
-  await pressByText('Reece');
+  await pressByText('$900.00 · Tue 12 Jan');
 
   expect(await screen.findByText('Counted in the Reece receipt')).toBeOnTheScreen();
 });
