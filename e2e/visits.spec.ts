@@ -20,7 +20,7 @@ test('acceptance check 5: a reschedule request shows on the visit and notifies t
   await expect(phone.getText('Asked to move')).toBeVisible();
   await expect.poll(() => server.inbox.pushes.map(({ title }) => title)).toContain('Bay Strata asked to reschedule');
   await phone.tapButtons('Settings', 'Notifications', 'Bay Strata asked to reschedule');
-  await expect(phone.getText(/Prefers Fri 15 Jan, 2:30 pm/)).toBeVisible();
+  await expect(phone.getText(/Prefers Fri 15 Jan, 2:30\spm/)).toBeVisible();
 });
 
 test('the owner takes a requested time in one tap', async ({ phone }) => {

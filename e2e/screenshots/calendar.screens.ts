@@ -25,6 +25,7 @@ test('calendar views', async ({ phone, page }) => {
   await phone.chooseOption('Day');
   await captureGrid(page, 'calendar-free-day');
   await phone.tapButtons('Go to today', 'Move day');
+  await expect(phone.getText('Wed 13 Jan already has 3 visits')).toBeVisible();
   await captureScreen(page, 'calendar-move-day');
   await phone.tapButtons('Move to Wed 13 Jan');
   await expect(phone.getButton('Undo')).toBeVisible();

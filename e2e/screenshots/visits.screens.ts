@@ -29,9 +29,11 @@ test('On My Way', async ({ phone, page, context }) => {
   await capturePage(clientPage, 'tracking-no-tiles');
   await phone.tapButtons('Start');
   await expect(clientPage.getByText('The location is no longer being shared.')).toBeVisible();
+  await clientPage.waitForLoadState();
   await capturePage(clientPage, 'tracking-ended');
 
   await phone.tapButtons('Complete');
+  await expect(phone.getText('Paid in cash')).toBeVisible();
   await captureScreen(page, 'complete-sheet');
 });
 
@@ -48,6 +50,7 @@ test('a booking', async ({ phone, page }) => {
   await clientPage.getByLabel('Preferred day').fill('2027-01-12');
   await clientPage.getByLabel('Preferred time').fill('07:00');
   await clientPage.getByRole('button', { name: 'Send request' }).click();
+  await clientPage.waitForLoadState();
   await capturePage(clientPage, 'booking-invalid');
   await clientPage.getByLabel('Preferred day').fill('2027-01-15');
   await clientPage.getByRole('button', { name: 'Send request' }).click();
@@ -60,6 +63,7 @@ test('a booking', async ({ phone, page }) => {
   await phone.tapButtons('Start: 2:00 pm');
   await phone.chooseOption('10:00 am');
   await phone.tapButtons('Move visit');
+  await expect(phone.getText('Tell 1 client their new time')).toBeVisible();
   await captureScreen(page, 'visit-moved');
   await phone.tapButtons('Settings', 'Notifications');
   await captureScreen(page, 'notifications');
@@ -172,7 +176,7 @@ test('monthly billing with work left out, and a failure', async ({ phone, page, 
   await demo.addWeeklyJob({ clientId, title: 'Filter change', items: [] }, { day: -8, time: '15:00' });
   await phone.openTab('Money');
   await phone.tapButtons('Monthly billing');
-  await expect(phone.getText('Add a price for Ana Silva')).toBeVisible();
+  await expect(phone.getText('Filter change · 2 visits left out')).toBeVisible();
   await captureScreen(page, 'billing-unpriced');
   server.inbox.isDown = true;
   await phone.tapButtons('Send 2 invoices');

@@ -3,6 +3,8 @@ import { xor } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
 import { useLocalSearchParams } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Plus from 'lucide-react-native/icons/plus';
 import Send from 'lucide-react-native/icons/send';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -15,9 +17,11 @@ import { Chips } from '../../ui/inputs/chips.tsx';
 import { BackHeader } from '../../ui/layout/headers.tsx';
 import { Screen } from '../../ui/layout/screen.tsx';
 import { CardList } from '../../ui/lists/card-list.tsx';
+import { Notice } from '../../ui/notice.tsx';
 import { EmptyState } from '../../ui/states/empty-state.tsx';
 import { Text } from '../../ui/text.tsx';
-import { OfflineBanner } from '../sync-status/offline-banner.tsx';
+import { useCreateRecord } from '../shell/use-create-record.ts';
+import { useConnectionProblem } from '../sync-status/offline-banner.tsx';
 import { listPlannedInvoices, type PlannedInvoice } from './billing-queries.ts';
 import { BillingRunView } from './billing-run-view.tsx';
 import { BillingWarnings } from './billing-warnings.tsx';
@@ -31,6 +35,8 @@ export function BillingScreen(): ReactElement {
   const [lastDate, setLastDate] = useState(period === 'lastMonth' ? lastMonthEnd : null);
   const [excludedKeys, setExcludedKeys] = useState<string[]>([]);
   const { run, startRun, retryFailures } = useBillingRun();
+  const connectionProblem = useConnectionProblem();
+  const { openNewJob } = useCreateRecord();
   const options = { lastDate, timezone, gstRegistered, features: useServerFeatures() };
   // Each invoice of a run changes the visits, so planning again would take time quadratic in the client count.
   const query = useLiveQuery(listPlannedInvoices, options, { isSuspended: Boolean(run) });
@@ -57,7 +63,9 @@ export function BillingScreen(): ReactElement {
         getKey={({ key }) => key}
         header={
           <>
-            <OfflineBanner />
+            {connectionProblem !== null && (
+              <Notice tone="warning" icon={CloudOff} title={connectionProblem} detail="Sending needs a connection" />
+            )}
             <BillingWarnings />
             <Chips label="Visits to bill" options={periodOptions} value={lastDate} onChange={setLastDate} />
           </>
@@ -74,6 +82,7 @@ export function BillingScreen(): ReactElement {
             icon={CircleCheck}
             title="Nothing to bill"
             message="Completed visits of recurring jobs wait here until you invoice them."
+            action={{ label: 'Add a job', icon: Plus, onPress: () => openNewJob() }}
           />
         }
       />

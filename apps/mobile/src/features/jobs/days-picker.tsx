@@ -10,12 +10,12 @@ import { StyleSheet, View } from 'react-native';
 import { useToday } from '../../sync/account-context.ts';
 import { IconButton } from '../../ui/buttons/icon-button.tsx';
 import { formatCount } from '../../ui/format-count.ts';
-import { Chips } from '../../ui/inputs/chips.tsx';
+import { SegmentedControl } from '../../ui/inputs/segmented-control.tsx';
 import { Text } from '../../ui/text.tsx';
 import { DayToggle } from './day-toggle.tsx';
 
 const WEEK_COUNT = 3;
-const SHORTCUT_WEEK_COUNTS = [1, 2, 3, 4];
+const SHORTCUT_WEEK_COUNTS = [1, 2, 3];
 
 interface DaysPickerProps {
   initialDate: string;
@@ -78,7 +78,7 @@ export function DaysPicker({ initialDate, dates, onChange }: DaysPickerProps): R
         <Text variant="secondary" color="textSecondary">
           Or every weekday for
         </Text>
-        <Chips
+        <SegmentedControl
           label="Every weekday for"
           options={SHORTCUT_WEEK_COUNTS.map((weekCount) => ({
             value: weekCount,
@@ -105,5 +105,5 @@ const styles = StyleSheet.create({
   title: { flex: 1, marginLeft: spacing.sm },
   weekdays: { marginTop: spacing.sm },
   weekday: { flex: 1 },
-  shortcuts: { marginTop: spacing.sm, paddingHorizontal: spacing.sm },
+  shortcuts: { gap: spacing.xs, padding: spacing.sm },
 });

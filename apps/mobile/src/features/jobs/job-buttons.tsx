@@ -79,7 +79,7 @@ function VisitButtons({ summary }: { summary: VisitSummary }): ReactElement {
   return (
     <ButtonRow>
       {canConfirm && visit.bookingStatus === 'unconfirmed' ? (
-        <Button label="Send confirmation" variant="secondary" onPress={() => openBookingSheet(summary)} />
+        <Button label="Send confirmation" variant="secondary" shouldGrow onPress={() => openBookingSheet(summary)} />
       ) : (
         <Button label="Complete" variant="secondary" onPress={() => completeVisit(summary)} />
       )}
