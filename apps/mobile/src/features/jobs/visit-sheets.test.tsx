@@ -1,6 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { fillFields, pressByLabel, pressByText, renderDemoApp, type TestDevice } from '../../../test/render-app.tsx';
 
+jest.mock('@expo/ui/community/bottom-sheet', () => jest.requireActual<object>('../../../test/mock-bottom-sheet.tsx'));
+
 let device: TestDevice;
 
 beforeEach(async () => {
