@@ -37,6 +37,16 @@ test('a logo chosen in settings appears on the public page', async ({ phone, pag
   await expect(clientPage.locator('img.logo')).toHaveJSProperty('naturalHeight', 120);
 });
 
+test('a time zone picked in the profile is saved', async ({ phone }) => {
+  await phone.signInToDemo();
+  await phone.tapButtons('Settings', 'Harbour Plumbing', 'Time zone: Sydney, Canberra');
+
+  await phone.pickSheetRow('Adelaide');
+  await phone.tapButtons('Save', 'Harbour Plumbing');
+
+  await expect(phone.getButton('Time zone: Adelaide')).toBeVisible();
+});
+
 test('a used invoice number is refused beside its field', async ({ phone }) => {
   await phone.signInToDemo();
   await phone.tapButtons('Settings', 'GST and invoicing');
