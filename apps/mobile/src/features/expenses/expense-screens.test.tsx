@@ -9,6 +9,8 @@ import {
   type TestDevice,
 } from '../../../test/render-app.tsx';
 
+jest.mock('@expo/ui/community/bottom-sheet', () => jest.requireActual<object>('../../../test/mock-bottom-sheet.tsx'));
+
 const RECEIPT_LINES = ['HARBOUR FUEL', '10/01/27', 'TOTAL $70.40', 'GST $6.40'];
 
 function renderWithCamera(recognizeText: () => Promise<string[]>): Promise<TestDevice> {

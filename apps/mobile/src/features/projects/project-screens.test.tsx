@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { fillFields, pressByText, pressByLabel, renderDemoApp } from '../../../test/render-app.tsx';
 
+jest.mock('@expo/ui/community/bottom-sheet', () => jest.requireActual<object>('../../../test/mock-bottom-sheet.tsx'));
+
 beforeEach(async () => {
   await renderDemoApp();
   await pressByText('Work', 'Projects', 'Kitchen and ensuite renovation');

@@ -3,6 +3,8 @@ import { router } from 'expo-router';
 import { createTestDevice, pressByText, pressByLabel, renderDemoApp } from '../../../test/render-app.tsx';
 import type { FileDownload } from '../../services/file-transfer.ts';
 
+jest.mock('@expo/ui/community/bottom-sheet', () => jest.requireActual<object>('../../../test/mock-bottom-sheet.tsx'));
+
 /** Opens Export on a phone whose download is halfway, and finishes when `finishDownload` is called. */
 async function startExport() {
   const device = createTestDevice();
