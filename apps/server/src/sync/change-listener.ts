@@ -42,6 +42,8 @@ export async function startChangeListener(databaseUrl: string, logger: Logger): 
 
   return {
     subscribe(businessId, listener) {
+      // A poll that was still authenticating at `stop` would otherwise outlast the shutdown's grace period.
+      if (isStopped) listener();
       emitter.on(businessId, listener);
       return () => emitter.off(businessId, listener);
     },
