@@ -16,6 +16,9 @@ import { describeError } from './describe-error.ts';
 
 const SHUTDOWN_GRACE_MS = 20_000;
 
+/** Covers a full page of a pull. A compression stream keeps its input reachable until a major garbage collection. */
+const SYNC_COMPRESSION_BYTES = 2_000_000;
+
 export type App = FastifyInstance<
   RawServerDefault,
   RawRequestDefaultExpression,
@@ -35,7 +38,12 @@ export function createApp(logger: FastifyBaseLogger, trustedProxies: string[]): 
 
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
-  app.register(compress, { encodings: ['gzip'], zlibOptions: { level: 3 }, globalDecompression: false });
+  app.register(compress, {
+    encodings: ['gzip'],
+    zlibOptions: { level: 3 },
+    globalDecompression: false,
+    syncThreshold: SYNC_COMPRESSION_BYTES,
+  });
 
   app.addHook('onRequest', (request, reply, done) => {
     reply.header('x-request-id', request.id);
