@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import type { PermissionStatus } from '../../services/services.ts';
 import { createTestDevice, fillFields, pressByLabel, pressByText, renderDemoApp } from '../../../test/render-app.tsx';
+import type { PermissionStatus } from '../../services/services.ts';
+
+jest.mock('@expo/ui/community/bottom-sheet', () => jest.requireActual<object>('../../../test/mock-bottom-sheet.tsx'));
 
 async function takeJobPhoto(permission: PermissionStatus): Promise<void> {
   const device = createTestDevice();
