@@ -45,6 +45,7 @@ const expectedTexts: Record<string, string> = {
   '/jobs/new': 'Who is it for?',
   '/leads/[leadId]': 'No hot water since last night. Can you come out today or tomorrow?',
   '/leads/[leadId]/edit': 'Edit lead',
+  '/leads/[leadId]/jobs/new': 'Who is it for?',
   '/leads/new': 'New lead',
   '/money': '$4,334.00',
   '/notifications': 'Lena Kovač accepted your quote',
