@@ -18,10 +18,13 @@ import {
 import { buildClientInput, buildContent, buildItem } from '@trade-service/domain/testing';
 
 test('an image takes 50 megapixels and no more', async ({ owner }) => {
-  const upload = async (width: number): Promise<string> =>
+  const uploadImage = async (width: number): Promise<string> =>
     owner.upload(await buildImage(width, 5000).jpeg().toBuffer());
 
-  expect([await upload(10_000), await upload(10_001)]).toEqual(['accepted', expect.stringContaining('50000000')]);
+  expect([await uploadImage(10_000), await uploadImage(10_001)]).toEqual([
+    'accepted',
+    expect.stringContaining('50000000'),
+  ]);
 });
 
 test.for([

@@ -53,67 +53,79 @@ const limit = 40;
 const year: ReportPeriod = { unit: 'year', firstDate: '2026-02-01', lastDate: '2027-01-31' };
 
 export const todayQueries = [
-  bind(listVisits, { firstDate: today, lastDate: today, timezone }),
-  bind(getNeedsYou, { today, timezone }),
-  bind(findGettingStarted, null),
-  bind(listUnreadIds, null),
-  bind(hasVisitOnWay, null),
-  bind(findFirstSyncPercent, null),
+  bindQuery(listVisits, { firstDate: today, lastDate: today, timezone }),
+  bindQuery(getNeedsYou, { today, timezone }),
+  bindQuery(findGettingStarted, null),
+  bindQuery(listUnreadIds, null),
+  bindQuery(hasVisitOnWay, null),
+  bindQuery(findFirstSyncPercent, null),
 ];
 
 export function getListQueries({ clientId }: Subjects): QueriesByScreen {
   return {
     Today: todayQueries,
     'Today, with no visits': [
-      bind(listVisits, { firstDate: addDays(today, 1), lastDate: null, timezone, states: ['planned'], limit: 1 }),
+      bindQuery(listVisits, { firstDate: addDays(today, 1), lastDate: null, timezone, states: ['planned'], limit: 1 }),
     ],
     ...Object.fromEntries(
       (['day', 'week', 'month'] as const).map((unit) => [
         `Calendar, ${unit}`,
-        [bind(loadVisitSegments, { ...getVisibleRange(unit, '2026-12-15'), timezone })],
+        [bindQuery(loadVisitSegments, { ...getVisibleRange(unit, '2026-12-15'), timezone })],
       ]),
     ),
-    Leads: [bind(leads.listLeads, { statuses: leads.OPEN_STATUSES, limit }), bind(leads.countOpenLeads, null)],
-    'Leads, won': [bind(leads.listLeads, { statuses: ['won'], limit })],
-    Quotes: [bind(quotes.listQuotes, { limit })],
+    Leads: [
+      bindQuery(leads.listLeads, { statuses: leads.OPEN_STATUSES, limit }),
+      bindQuery(leads.countOpenLeads, null),
+    ],
+    'Leads, won': [bindQuery(leads.listLeads, { statuses: ['won'], limit })],
+    Quotes: [bindQuery(quotes.listQuotes, { limit })],
     ...Object.fromEntries(
       (['sent', 'accepted', 'expired'] as const).map((status) => [
         `Quotes, ${status}`,
-        [bind(quotes.listQuotes, { filter: { status, today }, limit })],
+        [bindQuery(quotes.listQuotes, { filter: { status, today }, limit })],
       ]),
     ),
-    'Jobs, open': [bind(listJobs, { statuses: ['draft', 'scheduled', 'in_progress'], limit })],
-    'Jobs, recurring': [bind(listJobs, { statuses: ['scheduled', 'in_progress'], scheduleType: 'recurring', limit })],
-    'Jobs, done': [bind(listJobs, { statuses: ['completed'], limit })],
-    Projects: [bind(projects.listProjects, { limit: 10 })],
-    Money: [
-      bind(invoices.listInvoices, { limit }),
-      bind(getAmountsOwed, { today }),
-      bind(listMonthlyPayments, { today, timezone }),
-      bind(listPlannedInvoices, { lastDate: null, timezone, gstRegistered: true }),
-      bind(listUnpricedJobs, { timezone }),
+    'Jobs, open': [bindQuery(listJobs, { statuses: ['draft', 'scheduled', 'in_progress'], limit })],
+    'Jobs, recurring': [
+      bindQuery(listJobs, { statuses: ['scheduled', 'in_progress'], scheduleType: 'recurring', limit }),
     ],
-    'Billing warnings': [bind(findOmittedWork, { today, timezone })],
+    'Jobs, done': [bindQuery(listJobs, { statuses: ['completed'], limit })],
+    Projects: [bindQuery(projects.listProjects, { limit: 10 })],
+    Money: [
+      bindQuery(invoices.listInvoices, { limit }),
+      bindQuery(getAmountsOwed, { today }),
+      bindQuery(listMonthlyPayments, { today, timezone }),
+      bindQuery(listPlannedInvoices, { lastDate: null, timezone, gstRegistered: true }),
+      bindQuery(listUnpricedJobs, { timezone }),
+    ],
+    'Billing warnings': [bindQuery(findOmittedWork, { today, timezone })],
     ...Object.fromEntries(
       (['overdue', 'paid'] as const).map((status) => [
         `Invoices, ${status}`,
-        [bind(invoices.listInvoices, { filter: { status, today }, limit })],
+        [bindQuery(invoices.listInvoices, { filter: { status, today }, limit })],
       ]),
     ),
     Expenses: [
-      bind(expenses.listExpensesWithTotals, { limit }),
-      bind(expenses.sumExpenses, { firstDate: '2026-08-01', lastDate: today }),
+      bindQuery(expenses.listExpensesWithTotals, { limit }),
+      bindQuery(expenses.sumExpenses, { firstDate: '2026-08-01', lastDate: today }),
     ],
-    'Expenses of a category': [bind(expenses.listExpensesWithTotals, { category: 'materials', limit })],
-    'Expenses with no receipt': [bind(expenses.listExpensesWithTotals, { isMissingReceipt: true, limit })],
+    'Expenses of a category': [bindQuery(expenses.listExpensesWithTotals, { category: 'materials', limit })],
+    'Expenses with no receipt': [bindQuery(expenses.listExpensesWithTotals, { isMissingReceipt: true, limit })],
     Clients: [
-      bind(clients.listClients, { search: '', isArchived: false, limit }),
-      bind(clients.hasArchivedClients, null),
+      bindQuery(clients.listClients, { search: '', isArchived: false, limit }),
+      bindQuery(clients.hasArchivedClients, null),
     ],
-    Notifications: [bind(listNotifications, { limit })],
-    'Price book': [bind(listSavedItems, { search: '', limit })],
-    'Form templates': [bind(templates.listTemplates, null), bind(templates.findTemplate, { templateId: clientId })],
-    'Sync and Xero': [bind(getSyncSummary, null), bind(findXeroSummary, null), bind(listXeroProblems, { limit })],
+    Notifications: [bindQuery(listNotifications, { limit })],
+    'Price book': [bindQuery(listSavedItems, { search: '', limit })],
+    'Form templates': [
+      bindQuery(templates.listTemplates, null),
+      bindQuery(templates.findTemplate, { templateId: clientId }),
+    ],
+    'Sync and Xero': [
+      bindQuery(getSyncSummary, null),
+      bindQuery(findXeroSummary, null),
+      bindQuery(listXeroProblems, { limit }),
+    ],
   };
 }
 
@@ -121,91 +133,91 @@ export function getDetailQueries(subjects: Subjects): QueriesByScreen {
   const { clientId, jobId, seriesId, visitId, projectId, jobFormId, lead } = subjects;
   return {
     'A client': [
-      bind(clients.findClientDetail, subjects),
-      bind(listJobs, { clientId, limit }),
-      bind(projects.listProjects, { clientId, limit }),
-      bind(quotes.listQuotes, { clientId, limit }),
-      bind(invoices.listInvoices, { clientId, limit }),
-      bind(listVisits, { clientId, timezone, firstDate: addDays(today, 1), lastDate: null, limit: 2 }),
-      bind(listVisits, { clientId, timezone, firstDate: null, lastDate: today, isNewestFirst: true, limit }),
+      bindQuery(clients.findClientDetail, subjects),
+      bindQuery(listJobs, { clientId, limit }),
+      bindQuery(projects.listProjects, { clientId, limit }),
+      bindQuery(quotes.listQuotes, { clientId, limit }),
+      bindQuery(invoices.listInvoices, { clientId, limit }),
+      bindQuery(listVisits, { clientId, timezone, firstDate: addDays(today, 1), lastDate: null, limit: 2 }),
+      bindQuery(listVisits, { clientId, timezone, firstDate: null, lastDate: today, isNewestFirst: true, limit }),
     ],
     'A job': listJobQueries(jobId),
-    'A series': [...listJobQueries(seriesId), bind(entries.listOpenEntries, { visitId })],
+    'A series': [...listJobQueries(seriesId), bindQuery(entries.listOpenEntries, { visitId })],
     'Job editor': [
-      bind(findJobDetail, subjects),
-      bind(projects.listClientProjects, subjects),
-      bind(templates.listTemplateOptions, subjects),
+      bindQuery(findJobDetail, subjects),
+      bindQuery(projects.listClientProjects, subjects),
+      bindQuery(templates.listTemplateOptions, subjects),
     ],
-    'A lead': [bind(leads.findLeadDetail, { leadId: lead.id })],
-    'A quote': [bind(quotes.findQuoteDetail, subjects), bind(quotes.findQuoteContent, subjects)],
+    'A lead': [bindQuery(leads.findLeadDetail, { leadId: lead.id })],
+    'A quote': [bindQuery(quotes.findQuoteDetail, subjects), bindQuery(quotes.findQuoteContent, subjects)],
     'An invoice': [
-      bind(invoices.findInvoiceDetail, subjects),
-      bind(listXeroProblems, { recordId: subjects.invoiceId, limit: 2 }),
-      bind(hasUnsyncedChanges, { id: subjects.invoiceId }),
+      bindQuery(invoices.findInvoiceDetail, subjects),
+      bindQuery(listXeroProblems, { recordId: subjects.invoiceId, limit: 2 }),
+      bindQuery(hasUnsyncedChanges, { id: subjects.invoiceId }),
     ],
     'New invoice': [
-      bind(invoices.findInvoicePrefill, { jobId: seriesId, timezone }),
-      bind(invoices.listJobDeductions, subjects),
-      bind(invoices.findJobBilling, subjects),
+      bindQuery(invoices.findInvoicePrefill, { jobId: seriesId, timezone }),
+      bindQuery(invoices.listJobDeductions, subjects),
+      bindQuery(invoices.findJobBilling, subjects),
     ],
-    'An expense': [bind(expenses.findExpense, subjects), bind(expenses.findLinkedRecords, subjects)],
+    'An expense': [bindQuery(expenses.findExpense, subjects), bindQuery(expenses.findLinkedRecords, subjects)],
     'New expense': [
-      bind(expenses.findLastExpense, { supplier: 'Harbour Fuel' }),
-      bind(expenses.findDuplicateExpense, { date: today, amountCents: 1 }),
-      bind(listLinkOptions, { search: '', limit }),
+      bindQuery(expenses.findLastExpense, { supplier: 'Harbour Fuel' }),
+      bindQuery(expenses.findDuplicateExpense, { date: today, amountCents: 1 }),
+      bindQuery(listLinkOptions, { search: '', limit }),
     ],
     'A project': [
-      bind(projects.findProjectDetail, subjects),
-      bind(projects.findProject, subjects),
-      bind(projects.listLinkableJobs, { clientId, limit }),
-      bind(listJobNotes, { scope: { projectId }, limit }),
+      bindQuery(projects.findProjectDetail, subjects),
+      bindQuery(projects.findProject, subjects),
+      bindQuery(projects.listLinkableJobs, { clientId, limit }),
+      bindQuery(listJobNotes, { scope: { projectId }, limit }),
     ],
     'A form': [
-      bind(entries.findEntryDetail, { jobFormId, visitId: null }),
-      bind(entries.findJobFormName, { jobFormId }),
-      bind(entries.listVisitEntries, { jobFormId, today, timezone, limit }),
+      bindQuery(entries.findEntryDetail, { jobFormId, visitId: null }),
+      bindQuery(entries.findJobFormName, { jobFormId }),
+      bindQuery(entries.listVisitEntries, { jobFormId, today, timezone, limit }),
     ],
   };
 }
 
 export function getReportQueries({ business }: Subjects): QueriesByScreen {
   return {
-    'A year, cash': [bind(getReport, { business, period: year, basis: 'cash' })],
-    'A year, accrual': [bind(getReport, { business, period: year, basis: 'accrual' })],
-    "A year's records": [bind(listFigureEntries, { business, period: year, basis: 'cash', figure: 'profit' })],
-    "A year's jobs by margin": [bind(listRankedJobs, { business, range: year })],
-    Debts: [bind(listAgeTotals, { today }), bind(listDebtors, { today })],
-    "A year's export": [bind(countPeriodRecords, { range: year, timezone })],
+    'A year, cash': [bindQuery(getReport, { business, period: year, basis: 'cash' })],
+    'A year, accrual': [bindQuery(getReport, { business, period: year, basis: 'accrual' })],
+    "A year's records": [bindQuery(listFigureEntries, { business, period: year, basis: 'cash', figure: 'profit' })],
+    "A year's jobs by margin": [bindQuery(listRankedJobs, { business, range: year })],
+    Debts: [bindQuery(listAgeTotals, { today }), bindQuery(listDebtors, { today })],
+    "A year's export": [bindQuery(countPeriodRecords, { range: year, timezone })],
   };
 }
 
 export function getSearchQueries({ clientName, invoiceNumber, lead }: Subjects): QueriesByScreen {
   return {
-    'One letter': [bind(searchRecords, { search: 'e' })],
-    "A client's name": [bind(searchRecords, { search: clientName })],
-    'An invoice number': [bind(searchRecords, { search: invoiceNumber })],
-    'A first name': [bind(searchRecords, { search: 'olivia' })],
-    'An address': [bind(searchRecords, { search: '14 kent st' })],
-    'Two common words that never occur together': [bind(searchRecords, { search: 'gas toilet' })],
-    'No match': [bind(searchRecords, { search: 'zebra' })],
-    'Clients only': [bind(clients.listClients, { search: clientName, isArchived: null, limit })],
-    "A lead's matching clients": [bind(leads.listMatchingClients, lead)],
+    'One letter': [bindQuery(searchRecords, { search: 'e' })],
+    "A client's name": [bindQuery(searchRecords, { search: clientName })],
+    'An invoice number': [bindQuery(searchRecords, { search: invoiceNumber })],
+    'A first name': [bindQuery(searchRecords, { search: 'olivia' })],
+    'An address': [bindQuery(searchRecords, { search: '14 kent st' })],
+    'Two common words that never occur together': [bindQuery(searchRecords, { search: 'gas toilet' })],
+    'No match': [bindQuery(searchRecords, { search: 'zebra' })],
+    'Clients only': [bindQuery(clients.listClients, { search: clientName, isArchived: null, limit })],
+    "A lead's matching clients": [bindQuery(leads.listMatchingClients, lead)],
   };
 }
 
 function listJobQueries(jobId: string): BoundQuery[] {
   return [
-    bind(findJobDetail, { jobId }),
-    bind(findJobMargin, { jobId }),
-    bind(listJobExpenses, { jobId }),
-    bind(expenses.listExpenses, { jobId }),
-    bind(listJobNotes, { scope: { jobId }, limit }),
-    bind(listJobPhotos, { jobId }),
-    bind(entries.listJobForms, { jobId, today, timezone }),
+    bindQuery(findJobDetail, { jobId }),
+    bindQuery(findJobMargin, { jobId }),
+    bindQuery(listJobExpenses, { jobId }),
+    bindQuery(expenses.listExpenses, { jobId }),
+    bindQuery(listJobNotes, { scope: { jobId }, limit }),
+    bindQuery(listJobPhotos, { jobId }),
+    bindQuery(entries.listJobForms, { jobId, today, timezone }),
   ];
 }
 
-export function bind<Parameters>(
+export function bindQuery<Parameters>(
   query: (reader: LocalReader, parameters: Parameters) => Promise<unknown>,
   parameters: NoInfer<Parameters>,
 ): BoundQuery {

@@ -1,8 +1,7 @@
+import { MINUTES_PER_DAY } from '@trade-service/domain';
 import { expect, test } from '../support/fixtures.ts';
 import { expireTrial, setTrialEnd, stayOffline, submitBillingPage } from '../support/subscription.ts';
 import { capturePage, captureScreen } from './capture.ts';
-
-const DAY_MINUTES = 24 * 60;
 
 test('the states of a subscription', async ({ phone, page }) => {
   const captureState = async (text: string | RegExp, name: string) => {
@@ -10,9 +9,9 @@ test('the states of a subscription', async ({ phone, page }) => {
     await captureScreen(page, name);
   };
   await phone.signInToDemo();
-  await setTrialEnd(phone, 2 * DAY_MINUTES);
+  await setTrialEnd(phone, 2 * MINUTES_PER_DAY);
   await captureState('Free trial: 2 days left', 'today-trial-ending');
-  await setTrialEnd(phone, 5 * DAY_MINUTES);
+  await setTrialEnd(phone, 5 * MINUTES_PER_DAY);
   await phone.tapButtons('Settings');
   await captureState('5 days left', 'settings-trial');
   await phone.tapButtons('Subscription');

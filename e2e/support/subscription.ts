@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import type { PhoneDriver } from './phone-driver.ts';
 import { writeRecords } from './write-records.ts';
-import { addMinutes } from '@trade-service/domain';
+import { addMinutes, MINUTES_PER_DAY } from '@trade-service/domain';
 
 /** Puts the owner on a trial that ends in `minuteCount` minutes. The server's clock is shared, so it cannot move. */
 export async function setTrialEnd(phone: PhoneDriver, minuteCount: number): Promise<void> {
@@ -30,6 +30,6 @@ export async function submitBillingPage(phone: PhoneDriver, button: string, choi
 /** Goes offline, and resumes the app `dayCount` days later. */
 export async function stayOffline(phone: PhoneDriver, dayCount: number): Promise<void> {
   await phone.setOffline(true);
-  await phone.page.clock.setSystemTime(addMinutes(phone.server.dependencies.clock.now(), dayCount * 24 * 60));
+  await phone.page.clock.setSystemTime(addMinutes(phone.server.dependencies.clock.now(), dayCount * MINUTES_PER_DAY));
   await phone.page.dispatchEvent('body', 'visibilitychange', { bubbles: true });
 }

@@ -12,18 +12,18 @@ export interface FakeDns {
 
 /** Answers from `dns.records`, which tests and the dev DNS page edit. */
 export function createFakeDnsResolver(dns: FakeDns): DnsResolver {
-  function resolve(type: FakeDnsRecord['type'], hostname: string): Promise<string[]> {
+  function resolveRecords(type: FakeDnsRecord['type'], hostname: string): Promise<string[]> {
     if (dns.isDown) return Promise.reject(new DomainError('dns_unavailable', 'The fake DNS has isDown set'));
     const records = dns.records.filter((record) => record.type === type && record.hostname === hostname);
     return Promise.resolve(records.map(({ value }) => value));
   }
 
   return {
-    resolveTxt: (hostname) => resolve('TXT', hostname),
-    resolveCname: (hostname) => resolve('CNAME', hostname),
+    resolveTxt: (hostname) => resolveRecords('TXT', hostname),
+    resolveCname: (hostname) => resolveRecords('CNAME', hostname),
     async resolveAddresses(hostname) {
-      const [target = hostname] = await resolve('CNAME', hostname);
-      return resolve('A', target);
+      const [target = hostname] = await resolveRecords('CNAME', hostname);
+      return resolveRecords('A', target);
     },
   };
 }

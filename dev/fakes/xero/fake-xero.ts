@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import type { Clock } from '../../../apps/server/src/services/services.ts';
 import { FakeOrganisation } from './fake-organisation.ts';
-import { addMinutes } from '@trade-service/domain';
+import { addMinutes, MINUTES_PER_DAY } from '@trade-service/domain';
 
 export const FAKE_XERO_CREDENTIALS = { clientId: 'fake-xero-client', clientSecret: 'fake-xero-secret' };
 
 const ACCESS_TOKEN_MINUTES = 30;
-const REFRESH_TOKEN_MINUTES = 60 * 24 * 60;
+const REFRESH_TOKEN_MINUTES = 60 * MINUTES_PER_DAY;
 /** How long a refresh token still works after it has been replaced. */
 const ROTATION_GRACE_MINUTES = 30;
 const CODE_MINUTES = 5;

@@ -1,9 +1,9 @@
+import { MINUTES_PER_DAY } from '@trade-service/domain';
 import * as fc from 'fast-check';
 import { editArbitrary, type RandomEdit } from '../random-edits.ts';
 import { serverActionArbitrary, type ServerAction } from './server-actions.ts';
 
-const DAY_MINUTES = 24 * 60;
-const YEAR_MINUTES = 365 * DAY_MINUTES;
+const YEAR_MINUTES = 365 * MINUTES_PER_DAY;
 const STEP_COUNT = 70;
 const OFFLINE_STEP_COUNT = 28;
 
@@ -28,8 +28,8 @@ const faultArbitrary = fc.constantFrom<NetworkFault>('none', 'none', 'none', 'lo
 // The two largest offsets put the phone outside the years that the server accepts, 2000 to 2099.
 const clockOffsetArbitrary = fc.constantFrom(
   0,
-  -3 * DAY_MINUTES,
-  3 * DAY_MINUTES,
+  -3 * MINUTES_PER_DAY,
+  3 * MINUTES_PER_DAY,
   -2 * YEAR_MINUTES,
   2 * YEAR_MINUTES,
   -57 * YEAR_MINUTES,
@@ -66,7 +66,7 @@ function addOfflineWeek(steps: Step[], startIndex: number): Step[] {
     return {
       ...step,
       action: isBlocked ? { type: 'sync', faults: ['loseRequest'] } : step.action,
-      elapsedMinutes: (7 * DAY_MINUTES) / OFFLINE_STEP_COUNT,
+      elapsedMinutes: (7 * MINUTES_PER_DAY) / OFFLINE_STEP_COUNT,
     };
   });
 }

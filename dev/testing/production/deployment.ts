@@ -82,12 +82,12 @@ function runNpmStart(cwd: string, port: number, environment: Record<string, stri
   });
   const logLines: string[] = [];
 
-  async function stop(): Promise<number | undefined> {
+  async function stopProcess(): Promise<number | undefined> {
     subprocess.kill('SIGTERM');
     return (await subprocess).exitCode;
   }
 
-  async function kill(pid: number): Promise<void> {
+  async function killProcess(pid: number): Promise<void> {
     process.kill(pid, 'SIGKILL');
     await subprocess;
   }
@@ -97,7 +97,7 @@ function runNpmStart(cwd: string, port: number, environment: Record<string, stri
       logLines.push(line);
       if (!line.includes('Server listening')) return;
       const { pid } = z.object({ pid: z.int().positive() }).parse(JSON.parse(line));
-      resolve({ url: `http://127.0.0.1:${port}`, pid, logLines, stop, kill: () => kill(pid) });
+      resolve({ url: `http://127.0.0.1:${port}`, pid, logLines, stop: stopProcess, kill: () => killProcess(pid) });
     });
     void subprocess.then(({ stderr }) => reject(new Error(`npm start exited: ${stderr}`)));
   });

@@ -9,6 +9,7 @@ import {
   addMinutes,
   getSavedItemFields,
   insertStarterForms,
+  MINUTES_PER_DAY,
   runMutation,
   type Business,
   type MutationContext,
@@ -27,7 +28,6 @@ const JOBS_PER_CLIENT = 5;
 const JOBS_PER_DAY = 5.5;
 const FUTURE_DAY_COUNT = 14;
 const OPEN_SERIES_COUNT = 8;
-const MINUTES_PER_DAY = 1440;
 /** Exceeds the number of jobs, so that two seeds share no job. */
 const JOB_SEED_STRIDE = 1_000_003;
 

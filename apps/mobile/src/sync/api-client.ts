@@ -46,10 +46,10 @@ export function createApiClient({ serverUrl, fetch, token, signal, onUnauthentic
 
   async function sendRequest<Body>({ method, path, content, timeoutMs, readBody }: Request<Body>): Promise<Body> {
     const controller = new AbortController();
-    const abort = (): void => controller.abort();
-    const timer = setTimeout(abort, timeoutMs);
-    signal?.addEventListener('abort', abort);
-    if (signal?.aborted) abort();
+    const abortRequest = (): void => controller.abort();
+    const timer = setTimeout(abortRequest, timeoutMs);
+    signal?.addEventListener('abort', abortRequest);
+    if (signal?.aborted) abortRequest();
 
     const headers = { ...commonHeaders, ...(content && { 'content-type': content.type }) };
     try {
@@ -71,7 +71,7 @@ export function createApiClient({ serverUrl, fetch, token, signal, onUnauthentic
       throw new DomainError('server_unavailable', `${method} ${path} got no valid response`, { cause: error });
     } finally {
       clearTimeout(timer);
-      signal?.removeEventListener('abort', abort);
+      signal?.removeEventListener('abort', abortRequest);
     }
   }
 

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { addMinutes } from '@trade-service/domain';
+import { addMinutes, MINUTES_PER_DAY } from '@trade-service/domain';
 import { buildExpenseInput } from '@trade-service/domain/testing';
 import sharp from 'sharp';
 import { expect } from 'vitest';
@@ -7,8 +7,6 @@ import { buildImage } from '../../../../dev/testing/build-image.ts';
 import { test } from '../../../../dev/testing/server-test.ts';
 import { loseRequest, type TestPhone } from '../../../../dev/testing/test-phone.ts';
 import { getFileUri, getThumbnailUri, isUploadQueued, saveFile, uploadFiles } from './files.ts';
-
-const DAY_MINUTES = 24 * 60;
 
 async function savePhoto({ account }: TestPhone): Promise<string> {
   return saveFile(account, new Uint8Array(await buildImage(1600, 1200).jpeg().toBuffer()));
@@ -64,7 +62,7 @@ test('an edit that waited for months restores the file that the server deleted',
   const receiptFileId = await uploadPhoto(phone);
   await phone.mutate('createExpense', buildExpenseInput({ receiptFileId }));
   await server.dependencies.fileStorage.delete(owner.businessId, `images/${receiptFileId}`);
-  server.time.now = addMinutes(server.time.now, 60 * DAY_MINUTES);
+  server.time.now = addMinutes(server.time.now, 60 * MINUTES_PER_DAY);
 
   phone.account.sync.setConditions({ isOnline: true });
 
@@ -83,7 +81,7 @@ test('a recent edit does not upload its file again', async ({ phone }) => {
 test('an old edit does not upload a file that the phone lacks', async ({ server, phone }) => {
   const fileId = randomUUID();
   await phone.mutate('createExpense', buildExpenseInput({ receiptFileId: fileId }));
-  server.time.now = addMinutes(server.time.now, 60 * DAY_MINUTES);
+  server.time.now = addMinutes(server.time.now, 60 * MINUTES_PER_DAY);
 
   await phone.sync();
 

@@ -3,6 +3,7 @@ import {
   DomainError,
   getErrorCode,
   limits,
+  MINUTES_PER_DAY,
   type ErrorCode,
   type PushedMutation,
 } from '@trade-service/domain';
@@ -17,7 +18,7 @@ export const UPLOAD_ISSUE_NAME = 'uploadFile';
 const PERMANENT_ERROR_CODES: ErrorCode[] = ['invalid_image', 'invalid_input', 'too_large', 'not_found'];
 
 /** A third of the time that the server keeps an unused file, which leaves room for a wrong clock. */
-const RESTORE_AGE_MINUTES = (limits.unusedFileDays / 3) * 24 * 60;
+const RESTORE_AGE_MINUTES = (limits.unusedFileDays / 3) * MINUTES_PER_DAY;
 const UUID_PATTERN = /[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}/g;
 
 /** Writes a file to permanent storage and queues its upload. Returns the id to store in a row. */

@@ -23,17 +23,17 @@ export function createRetryingTask(work: () => Promise<void>, signal: AbortSigna
       await work();
       failureCount = 0;
     } catch (error) {
-      if (!signal.aborted) retryTimer = setTimeout(request, getRetryDelayMs(failureCount++));
+      if (!signal.aborted) retryTimer = setTimeout(requestRun, getRetryDelayMs(failureCount++));
       throw error;
     }
   });
 
   // A background failure needs no handler here: the retry is already scheduled.
-  function request(): void {
+  function requestRun(): void {
     if (!signal.aborted) run().catch(noop);
   }
 
-  return { run, request };
+  return { run, request: requestRun };
 }
 
 // The jitter keeps phones from returning together after a server outage.

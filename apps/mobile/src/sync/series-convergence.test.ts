@@ -1,4 +1,11 @@
-import { addMinutes, DomainError, extendSeries, toVisitReference, type Visit } from '@trade-service/domain';
+import {
+  addMinutes,
+  DomainError,
+  extendSeries,
+  MINUTES_PER_DAY,
+  toVisitReference,
+  type Visit,
+} from '@trade-service/domain';
 import { buildSeriesSchedule, insertJob, listJobVisits, TEST_NOW, TEST_TIMES } from '@trade-service/domain/testing';
 import * as fc from 'fast-check';
 import { expect } from 'vitest';
@@ -35,7 +42,7 @@ test(
 
       for (const { phoneIndex, action, choice } of steps) {
         const phone = phoneIndex === 0 ? phones[0] : phones[1];
-        const shift = (minutes: number) => ({
+        const shiftTime = (minutes: number) => ({
           startAt: addMinutes(TEST_TIMES.startAt, minutes),
           endAt: addMinutes(TEST_TIMES.endAt, minutes),
         });
@@ -43,17 +50,17 @@ test(
         else if (action === 'editRule')
           await phone.mutate('scheduleJob', {
             jobId,
-            schedule: buildSeriesSchedule(String(RRULES[choice % 5]), shift((choice % 3) * 60)),
+            schedule: buildSeriesSchedule(String(RRULES[choice % 5]), shiftTime((choice % 3) * 60)),
           });
         else if (action === 'extend') {
-          server.time.now = addMinutes(server.time.now, 4 * 24 * 60);
+          server.time.now = addMinutes(server.time.now, 4 * MINUTES_PER_DAY);
           await owner.write((context) => extendSeries(context, { jobId }));
         } else {
           const visits = await listJobVisits(phone.store, jobId);
           const visit = toVisitReference(visits[choice % Math.min(visits.length, 5)] as Visit);
           const edit =
             action === 'move'
-              ? phone.mutate('moveVisits', { moves: [{ visit, ...shift(choice * 1440 + 15) }] })
+              ? phone.mutate('moveVisits', { moves: [{ visit, ...shiftTime(choice * 1440 + 15) }] })
               : phone.mutate(`${action}Visit`, { visit });
           await edit.then(
             () => touchedVisits.set(visit.id, new Set([...(touchedVisits.get(visit.id) ?? []), action])),

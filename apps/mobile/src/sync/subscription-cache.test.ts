@@ -1,4 +1,4 @@
-import { addMinutes } from '@trade-service/domain';
+import { addMinutes, MINUTES_PER_DAY } from '@trade-service/domain';
 import { buildClientInput, TEST_NOW } from '@trade-service/domain/testing';
 import { expect } from 'vitest';
 import { requestSubscription, subscribeOwner, test, TRIAL_END } from '../../../../dev/testing/subscription-test.ts';
@@ -22,7 +22,7 @@ test('a lapsed phone refuses a creation and queues nothing', async ({ server, ow
 
 test('a cache older than 3 days refuses a creation, also after a restart', async ({ server, owner, phone }) => {
   await refreshCache(owner, phone);
-  server.time.now = addMinutes(TEST_NOW, 3 * 24 * 60);
+  server.time.now = addMinutes(TEST_NOW, 3 * MINUTES_PER_DAY);
   await phone.restart();
 
   const result = phone.mutate('createClient', buildClientInput());

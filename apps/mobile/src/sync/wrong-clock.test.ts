@@ -1,10 +1,9 @@
-import { addMinutes, hashContent } from '@trade-service/domain';
+import { addMinutes, hashContent, MINUTES_PER_DAY } from '@trade-service/domain';
 import { buildSeriesSchedule, insertDraftInvoice, insertJob, TEST_NOW } from '@trade-service/domain/testing';
 import { expect } from 'vitest';
 import { test } from '../../../../dev/testing/server-test.ts';
 
-const DAY_MINUTES = 24 * 60;
-const YEAR_MINUTES = 365 * DAY_MINUTES;
+const YEAR_MINUTES = 365 * MINUTES_PER_DAY;
 
 test.for([-57, -2, 2, 80])(
   "an invoice issued by a phone whose clock is out by %i years has today's date",
@@ -40,11 +39,11 @@ test('a phone whose clock was reset to 1970 ends a series today', async ({ owner
 test('an edit that waits a week offline keeps the time at which it was made', async ({ server, owner, phone }) => {
   const job = await owner.write((context) => insertJob(context, null));
   await phone.sync();
-  const editTime = addMinutes(TEST_NOW, DAY_MINUTES);
+  const editTime = addMinutes(TEST_NOW, MINUTES_PER_DAY);
   const jobNoteId = phone.account.createId();
   server.time.now = editTime;
   await phone.mutate('createJobNote', { jobNoteId, jobId: job.id, text: 'Valve replaced' });
-  server.time.now = addMinutes(editTime, 7 * DAY_MINUTES);
+  server.time.now = addMinutes(editTime, 7 * MINUTES_PER_DAY);
 
   await phone.sync();
 

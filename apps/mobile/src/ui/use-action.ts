@@ -27,13 +27,13 @@ export function useAction<Arguments extends unknown[] = []>(
     }
   });
 
-  function run(...actionArguments: Arguments): void {
+  function runAction(...actionArguments: Arguments): void {
     if (isRunningRef.current) return;
     isRunningRef.current = true;
     setIsRunning(true);
     runReported(...actionArguments);
   }
-  return { run, isRunning };
+  return { run: runAction, isRunning };
 }
 
 /** Like `useAction`, for work that goes on after its sheet has closed, when a second call is for another record. */

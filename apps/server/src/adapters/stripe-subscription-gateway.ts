@@ -1,4 +1,4 @@
-import { countMinutesBetween, planSchema, type Plan } from '@trade-service/domain';
+import { countMinutesBetween, MINUTES_PER_DAY, planSchema, type Plan } from '@trade-service/domain';
 import Stripe from 'stripe';
 import { z } from 'zod';
 import type { GatewaySubscription, SubscriptionGateway } from '../services/subscription-gateway.ts';
@@ -16,7 +16,6 @@ export interface StripeSubscriptionOptions extends StripeClientOptions {
   priceId: string;
 }
 
-const DAY_MINUTES = 24 * 60;
 // Stripe refuses a `trial_end` that is less than 48 hours ahead. The extra hour allows for clock skew.
 const MIN_TRIAL_END_MINUTES = 49 * 60;
 const PAGE_SIZE = 100;
@@ -109,7 +108,7 @@ function getTrialParameters(trialEndsAt: string, now: string): { trial_end?: num
   const remainingMinutes = countMinutesBetween(now, trialEndsAt);
   if (remainingMinutes <= 0) return {};
   if (remainingMinutes >= MIN_TRIAL_END_MINUTES) return { trial_end: Math.ceil(Date.parse(trialEndsAt) / 1000) };
-  return { trial_period_days: Math.ceil(remainingMinutes / DAY_MINUTES) };
+  return { trial_period_days: Math.ceil(remainingMinutes / MINUTES_PER_DAY) };
 }
 
 function toGatewaySubscription(subscription: Stripe.Subscription): GatewaySubscription {

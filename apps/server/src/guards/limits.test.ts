@@ -65,10 +65,10 @@ test.for([
 });
 
 test('a push takes 100 mutations and no more', async ({ owner }) => {
-  const push = (count: number): Promise<string> =>
+  const pushMutations = (count: number): Promise<string> =>
     owner.post('/api/sync/push', { mutations: range(count).map(() => buildPushedMutation('updateBusiness', {})) });
 
-  expect([await push(100), await push(101)]).toEqual(['accepted', expect.stringContaining('100')]);
+  expect([await pushMutations(100), await pushMutations(101)]).toEqual(['accepted', expect.stringContaining('100')]);
 });
 
 test('a JSON request takes 2 MB and no more', async ({ owner }) => {

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { addMinutes, completeVisit, updateBusiness } from '@trade-service/domain';
+import { addMinutes, completeVisit, MINUTES_PER_DAY, updateBusiness } from '@trade-service/domain';
 import {
   buildClientInput,
   buildContent,
@@ -17,8 +17,6 @@ import { publishSite } from '../../../../dev/testing/test-website.ts';
 import { sendDueReminders } from '../features/invoices/automatic-reminders.ts';
 import { routesBlockedByLapse } from './enforce-subscription.ts';
 import { pushMutations } from './push-mutations.ts';
-
-const DAY_MINUTES = 24 * 60;
 
 const ROUTES_ALLOWED_DURING_LAPSE = [
   'POST /api/auth/nonce',
@@ -83,7 +81,7 @@ test('a creation after the trial is rejected', async ({ server, owner }) => {
 });
 
 test('a creation that was queued during the trial is accepted after it', async ({ server, owner }) => {
-  server.time.now = addMinutes(TRIAL_END, 30 * DAY_MINUTES);
+  server.time.now = addMinutes(TRIAL_END, 30 * MINUTES_PER_DAY);
 
   expect(await pushClient(owner, addMinutes(TRIAL_END, -1))).toBeUndefined();
 });
@@ -93,14 +91,14 @@ test('creations are accepted for 3 days after a subscription ends', async ({ ser
   const endsAt = '2027-02-01T00:00:00.000Z';
   server.time.now = endsAt;
   await changeSubscription(owner, subscription, { status: 'canceled' });
-  server.time.now = addMinutes(endsAt, 10 * DAY_MINUTES);
+  server.time.now = addMinutes(endsAt, 10 * MINUTES_PER_DAY);
 
-  expect(await pushClient(owner, addMinutes(endsAt, 3 * DAY_MINUTES - 1))).toBeUndefined();
-  expect(await pushClient(owner, addMinutes(endsAt, 3 * DAY_MINUTES))).toBe('subscription_lapsed');
+  expect(await pushClient(owner, addMinutes(endsAt, 3 * MINUTES_PER_DAY - 1))).toBeUndefined();
+  expect(await pushClient(owner, addMinutes(endsAt, 3 * MINUTES_PER_DAY))).toBe('subscription_lapsed');
 });
 
 test('a rejected creation can be retried after subscribing', async ({ server, owner }) => {
-  server.time.now = addMinutes(TRIAL_END, DAY_MINUTES);
+  server.time.now = addMinutes(TRIAL_END, MINUTES_PER_DAY);
   await subscribeOwner(owner);
 
   expect(await pushClient(owner, TRIAL_END)).toBeUndefined();

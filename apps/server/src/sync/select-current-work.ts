@@ -1,10 +1,9 @@
-import { addMinutes, type PullPage, type TableName } from '@trade-service/domain';
+import { addMinutes, MINUTES_PER_DAY, type PullPage, type TableName } from '@trade-service/domain';
 import { sql, type RawBuilder } from 'kysely';
 import { getRowColumns } from '../database/postgres-store.ts';
 import type { Dependencies } from '../dependencies.ts';
 import { getLatestCursor } from './pull-changes.ts';
 
-const MINUTES_PER_DAY = 1440;
 /** Reaches the start of today in every time zone. */
 const PAST_DAY_COUNT = 2;
 const FUTURE_DAY_COUNT = 8;

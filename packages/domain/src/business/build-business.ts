@@ -1,8 +1,8 @@
-import { addMinutes } from '../time/local-time.ts';
+import { addMinutes, MINUTES_PER_DAY } from '../time/local-time.ts';
 import type { Business, BusinessSetup } from './business.ts';
 
 export const TRIAL_DAY_COUNT = 7;
-const TRIAL_MINUTES = TRIAL_DAY_COUNT * 24 * 60;
+const TRIAL_MINUTES = TRIAL_DAY_COUNT * MINUTES_PER_DAY;
 
 /** Returns a new business with default settings, whose trial starts at `createdAt`. */
 export function buildBusiness(id: string, setup: BusinessSetup, createdAt: string): Business {

@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { parseReceiptText, type ReceiptDetails } from './parse-receipt-text.ts';
 
 /** `text` holds a receipt's lines, separated by "|". */
-function parse(text: string): ReceiptDetails {
+function parseText(text: string): ReceiptDetails {
   return parseReceiptText(text.split('|'));
 }
 
@@ -43,14 +43,14 @@ test.for([
     expected: { supplier: 'Émile Glazing Pty Ltd', date: '2027-01-04', amountCents: 55_000, gstCents: 5000 },
   },
 ])('parseReceiptText reads $name', ({ text, expected }) => {
-  expect(parse(text)).toStrictEqual(expected);
+  expect(parseText(text)).toStrictEqual(expected);
 });
 
 test.for([
   { name: 'no text', text: '' },
   { name: 'noise', text: '~~ ## 8|#%l 1|0O0' },
 ])('parseReceiptText returns nothing for $name', ({ text }) => {
-  expect(parse(text)).toStrictEqual({});
+  expect(parseText(text)).toStrictEqual({});
 });
 
 test.for([
@@ -73,7 +73,7 @@ test.for([
   { name: 'GST labelled like a total', text: 'TOTAL 70.40|TOTAL INCL GST 6.40', amountCents: 7040, gstCents: 640 },
   { name: 'total savings', text: 'TOTAL 33.00|TOTAL SAVINGS 9.00', amountCents: 3300, gstCents: undefined },
 ])('the amounts are read with $name', ({ text, amountCents, gstCents }) => {
-  const details = parse(text);
+  const details = parseText(text);
 
   expect([details.amountCents, details.gstCents]).toEqual([amountCents, gstCents]);
 });
@@ -95,7 +95,7 @@ test.for([
   { name: 'a label whose amount was not recognised', text: 'TOTAL|CASH|100.00' },
   { name: 'Total as a column heading', text: 'Description|Qty|Total|44.00|26.40|70.40' },
 ])('no amount is suggested for $name', ({ text }) => {
-  const { amountCents, gstCents } = parse(text);
+  const { amountCents, gstCents } = parseText(text);
 
   expect([amountCents, gstCents]).toEqual([undefined, undefined]);
 });
@@ -115,7 +115,7 @@ test.for([
   { text: 'Part 10-11-12-13', date: undefined },
   { text: '9 Jan 10:14', date: undefined },
 ])('the date of "$text" is $date', ({ text, date }) => {
-  expect(parse(text).date).toBe(date);
+  expect(parseText(text).date).toBe(date);
 });
 
 test.for([
@@ -127,5 +127,5 @@ test.for([
   { text: 'TAX INVOICE|Bill to|Harbour Plumbing', supplier: undefined },
   { text: 'ABN 51 824 753 556|Copper pipe', supplier: undefined },
 ])('the supplier of "$text" is $supplier', ({ text, supplier }) => {
-  expect(parse(text).supplier).toBe(supplier);
+  expect(parseText(text).supplier).toBe(supplier);
 });

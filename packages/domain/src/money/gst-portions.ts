@@ -36,14 +36,14 @@ export function subtractPortions(portions: readonly GstPortion[], subtrahends: r
  */
 export function allocateAmount(amountCents: number, portions: readonly GstPortion[]): GstPortion[] {
   const { totalCents } = sumPortions(portions);
-  const scale = (cents: number): number => divideAndRound(BigInt(cents) * BigInt(amountCents), BigInt(totalCents));
-  const scaleRunningTotal = (count: number): number => scale(sumPortions(portions.slice(0, count)).totalCents);
+  const scaleCents = (cents: number): number => divideAndRound(BigInt(cents) * BigInt(amountCents), BigInt(totalCents));
+  const scaleRunningTotal = (count: number): number => scaleCents(sumPortions(portions.slice(0, count)).totalCents);
 
   return portions
     .map(({ gstCode, gstCents }, index) => ({
       gstCode,
-      subtotalCents: scaleRunningTotal(index + 1) - scaleRunningTotal(index) - scale(gstCents),
-      gstCents: scale(gstCents),
+      subtotalCents: scaleRunningTotal(index + 1) - scaleRunningTotal(index) - scaleCents(gstCents),
+      gstCents: scaleCents(gstCents),
     }))
     .filter(isNonZero);
 }

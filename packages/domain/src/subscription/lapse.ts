@@ -1,8 +1,8 @@
-import { addMinutes } from '../time/local-time.ts';
+import { addMinutes, MINUTES_PER_DAY } from '../time/local-time.ts';
 import type { Subscription, SubscriptionFields } from './subscription.ts';
 
 /** How long a phone trusts the subscription that it last read from the server. */
-const CACHE_LIFETIME_MINUTES = 3 * 24 * 60;
+const CACHE_LIFETIME_MINUTES = 3 * MINUTES_PER_DAY;
 
 export type SubscriptionPhase = 'trial' | 'active' | 'pastDue' | 'cancelling' | 'expired';
 

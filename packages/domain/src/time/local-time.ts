@@ -1,5 +1,7 @@
 import { DateTime } from 'luxon';
 
+export const MINUTES_PER_DAY = 24 * 60;
+
 const DAY_MS = 86_400_000;
 
 /** Returns the calendar date of `instant` in `timezone`. */

@@ -1,4 +1,4 @@
-import { MINUTES_PER_DAY } from './minute-of-day.ts';
+import { MINUTES_PER_DAY } from '@trade-service/domain';
 
 const SNAP_MINUTES = 15;
 /** Finger movement below this distance is not a drag. */

@@ -1,3 +1,4 @@
+import { MINUTES_PER_DAY } from '@trade-service/domain';
 import { spacing, typography } from '@trade-service/theme';
 import { range } from 'es-toolkit/math';
 import type { ReactElement } from 'react';
@@ -5,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '../../ui/text.tsx';
 import { createStyles } from '../../ui/theme.ts';
 import { getMinuteY, GUTTER_WIDTH } from './grid-layout.ts';
-import { formatMinuteOfDay, MINUTES_PER_DAY } from './minute-of-day.ts';
+import { formatMinuteOfDay } from './minute-of-day.ts';
 
 const ROW_HEIGHT = 2 * typography.caption.lineHeight;
 

@@ -1,7 +1,5 @@
 import { getWallClock } from './wall-clock.ts';
 
-export const MINUTES_PER_DAY = 24 * 60;
-
 /** Returns the wall-clock time of `instant` in minutes, so 9:00 am is 540 even on a day of 23 or 25 hours. */
 export function getMinuteOfDay(instant: string, timezone: string): number {
   return getWallClock(instant, timezone).minuteOfDay;

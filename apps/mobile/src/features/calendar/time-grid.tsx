@@ -1,4 +1,4 @@
-import { formatDate } from '@trade-service/domain';
+import { formatDate, MINUTES_PER_DAY } from '@trade-service/domain';
 import { radii } from '@trade-service/theme';
 import { range } from 'es-toolkit/math';
 import type { ReactElement } from 'react';
@@ -20,7 +20,7 @@ import {
   TOP_PADDING,
 } from './grid-layout.ts';
 import { HourLines } from './hour-lines.tsx';
-import { formatMinuteOfDay, getMinuteOfDay, MINUTES_PER_DAY, toLocalTime } from './minute-of-day.ts';
+import { formatMinuteOfDay, getMinuteOfDay, toLocalTime } from './minute-of-day.ts';
 import { getRelativeStartMinute } from './visit-moves.ts';
 import type { VisitSegment } from './visit-segments.ts';
 

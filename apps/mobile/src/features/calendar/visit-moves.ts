@@ -3,13 +3,14 @@ import {
   countDaysBetween,
   getLocalDate,
   isVisitMovable,
+  MINUTES_PER_DAY,
   moveStart,
   toInstant,
   type TimeRange,
 } from '@trade-service/domain';
 import type { VisitSummary } from '../jobs/visit-queries.ts';
 import type { DropOffset } from './drag-geometry.ts';
-import { getMinuteOfDay, MINUTES_PER_DAY, toLocalTime } from './minute-of-day.ts';
+import { getMinuteOfDay, toLocalTime } from './minute-of-day.ts';
 import type { VisitSegment } from './visit-segments.ts';
 import { getWallClock } from './wall-clock.ts';
 

@@ -1,7 +1,7 @@
+import { MINUTES_PER_DAY } from '@trade-service/domain';
 import type { TimeRange } from '@trade-service/domain';
 import type { VisitSummary } from '../jobs/visit-queries.ts';
 import { listDates } from './calendar-period.ts';
-import { MINUTES_PER_DAY } from './minute-of-day.ts';
 import { getWallClock } from './wall-clock.ts';
 
 /** The part of a time range that falls on one local date. Its minutes are wall-clock minutes of that date. */

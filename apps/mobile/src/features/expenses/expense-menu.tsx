@@ -29,9 +29,9 @@ export function ExpenseMenu({ expense }: { expense: Expense }): ReactElement {
     if (!canUndo && !(await feedback.confirm(deleteConfirmation))) return;
     await mutate('deleteExpense', { expenseId: expense.id });
     // The same id, so that the materials that were linked to it are linked again.
-    const undo = (): Promise<void> =>
+    const restoreExpense = (): Promise<void> =>
       mutate('createExpense', { ...expenseFieldsSchema.parse(expense), expenseId: expense.id, isRestored: true });
-    if (canUndo) offerUndo({ message: 'Expense deleted', isForNextScreen: true, undo });
+    if (canUndo) offerUndo({ message: 'Expense deleted', isForNextScreen: true, undo: restoreExpense });
     goBack();
   });
 

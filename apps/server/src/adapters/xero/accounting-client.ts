@@ -59,7 +59,7 @@ export function createAccountingClient(
     );
   }
 
-  function send(request: AccountingRequest): Promise<XeroResponse> {
+  function sendRequest(request: AccountingRequest): Promise<XeroResponse> {
     if (request.method !== 'PUT') return sendAuthorized(request);
     return authorizer.withIdempotencySeed((seed) => {
       const key = hash('sha256', JSON.stringify([seed, request.path, request.body]));
@@ -76,7 +76,7 @@ export function createAccountingClient(
     if (elements.length === 0) return [];
     const { name, schema } = collection;
     const body = { [name]: elements };
-    const response = await send({ method, path: `/${name}`, query: { summarizeErrors: 'false' }, body });
+    const response = await sendRequest({ method, path: `/${name}`, query: { summarizeErrors: 'false' }, body });
 
     assertOrganisationExists(response);
     const rejection = findRequestRejection(response);
@@ -105,15 +105,15 @@ export function createAccountingClient(
   };
 
   return {
-    send,
+    send: sendRequest,
     writeBatch,
-    write: async (request) => findRequestRejection(await send(request)),
+    write: async (request) => findRequestRejection(await sendRequest(request)),
 
     async list<Element>(collection: Collection<Element>, { query, headers }: Partial<AccountingRequest>) {
       const elements: Element[] = [];
       for (let page = 1; ; page += 1) {
         const pageQuery = { ...query, page: String(page), pageSize: String(PAGE_SIZE) };
-        const response = await send({ method: 'GET', path: `/${collection.name}`, query: pageQuery, headers });
+        const response = await sendRequest({ method: 'GET', path: `/${collection.name}`, query: pageQuery, headers });
         if (response.status === 304) return elements;
         assertOrganisationExists(response);
 

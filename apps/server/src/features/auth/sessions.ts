@@ -1,11 +1,10 @@
 import { hash, randomBytes } from 'node:crypto';
-import { addMinutes, countMinutesBetween, DomainError } from '@trade-service/domain';
+import { addMinutes, countMinutesBetween, DomainError, MINUTES_PER_DAY } from '@trade-service/domain';
 import type { FastifyRequest } from 'fastify';
 import type { Database } from '../../database/database-schema.ts';
 import type { Dependencies } from '../../dependencies.ts';
 
-const DAY_MINUTES = 24 * 60;
-const SESSION_LIFETIME_MINUTES = 90 * DAY_MINUTES;
+const SESSION_LIFETIME_MINUTES = 90 * MINUTES_PER_DAY;
 
 /** Returns a new bearer token. Only its hash is stored. */
 export async function createSession({ database, clock }: Dependencies, userId: string): Promise<string> {
@@ -32,7 +31,7 @@ export async function authenticateRequest({ database, clock }: Dependencies, req
   if (!session) throw await createAuthenticationError(database, tokenHash);
 
   const expiresAt = addMinutes(now, SESSION_LIFETIME_MINUTES);
-  if (countMinutesBetween(session.expiresAt, expiresAt) > DAY_MINUTES) {
+  if (countMinutesBetween(session.expiresAt, expiresAt) > MINUTES_PER_DAY) {
     await database.updateTable('sessions').set({ expiresAt }).where('tokenHash', '=', tokenHash).execute();
   }
   request.session = { tokenHash, userId: session.userId, businessId: session.businessId };

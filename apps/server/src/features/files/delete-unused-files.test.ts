@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { addMinutes, rowSchemas, runMutation, tableNames } from '@trade-service/domain';
+import { addMinutes, MINUTES_PER_DAY, rowSchemas, runMutation, tableNames } from '@trade-service/domain';
 import {
   buildExpenseInput,
   buildFormField,
@@ -17,8 +17,6 @@ import { publishSite, uploadPhoto, writeDraft } from '../../../../../dev/testing
 import { deleteUnusedFiles, enqueueFileDeletions } from './delete-unused-files.ts';
 import { readLogo } from './images.ts';
 
-const DAY_MINUTES = 24 * 60;
-
 const uploadImage = async (owner: TestOwner): Promise<string> =>
   uploadPhoto(owner, await buildImage().png().toBuffer());
 
@@ -28,7 +26,7 @@ const listPaths = ({ server, businessId }: TestOwner): Promise<string[]> =>
 /** Runs the task once after each of the intervals. */
 async function runTaskAfterDays(server: TestServer, { businessId }: TestOwner, ...dayCounts: number[]): Promise<void> {
   for (const dayCount of dayCounts) {
-    server.time.now = addMinutes(server.time.now, dayCount * DAY_MINUTES);
+    server.time.now = addMinutes(server.time.now, dayCount * MINUTES_PER_DAY);
     await deleteUnusedFiles(server.dependencies, { businessId });
   }
 }
@@ -140,7 +138,7 @@ test("a PDF is kept, even under an unused image's id", async ({ server, owner })
 test("the weekly schedule deletes a business's expired file", async ({ server, owner }) => {
   await uploadImage(owner);
   await runTaskAfterDays(server, owner, 0);
-  server.time.now = addMinutes(server.time.now, 90 * DAY_MINUTES);
+  server.time.now = addMinutes(server.time.now, 90 * MINUTES_PER_DAY);
 
   await enqueueFileDeletions(server.dependencies);
 

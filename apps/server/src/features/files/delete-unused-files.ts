@@ -1,4 +1,4 @@
-import { addMinutes, limits } from '@trade-service/domain';
+import { addMinutes, limits, MINUTES_PER_DAY } from '@trade-service/domain';
 import { difference, groupBy } from 'es-toolkit';
 import { sql } from 'kysely';
 import type { Dependencies } from '../../dependencies.ts';
@@ -10,8 +10,6 @@ export const UNUSED_FILES_CRON = '0 15 * * 6';
 
 /** An uploaded image, or a copy resized from it. PDFs are in other directories, and are never deleted. */
 const IMAGE_PATH_PATTERN = /^(?:images|logos|website)\/([\da-f-]{36})/;
-
-const MINUTES_PER_DAY = 1440;
 
 /** Enqueues a task for each business, so that one business's failure delays no other. */
 export async function enqueueFileDeletions({ database, taskQueue }: Dependencies): Promise<void> {

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { addMinutes } from '@trade-service/domain';
+import { addMinutes, MINUTES_PER_DAY } from '@trade-service/domain';
 import sharp from 'sharp';
 import { expect } from 'vitest';
 import { buildImage } from '../../../../../dev/testing/build-image.ts';
@@ -82,7 +82,7 @@ test("an upload past the day's bytes is refused, and stored a day later", async 
   await consumeUploadBytes(server.dependencies, owner.businessId, 1_000_000_000);
 
   const refusal = await owner.request('PUT', path, image);
-  server.time.now = addMinutes(server.time.now, 24 * 60);
+  server.time.now = addMinutes(server.time.now, MINUTES_PER_DAY);
   const retry = await owner.request('PUT', path, image);
 
   expect([refusal.status, retry.status]).toEqual([429, 200]);

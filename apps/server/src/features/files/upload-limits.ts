@@ -1,8 +1,6 @@
-import { DomainError, getErrorCode, limits } from '@trade-service/domain';
+import { DomainError, getErrorCode, limits, MINUTES_PER_DAY } from '@trade-service/domain';
 import type { Dependencies } from '../../dependencies.ts';
 import { consumeRateLimit, type RateLimit } from '../../http/rate-limit.ts';
-
-const DAY_MINUTES = 24 * 60;
 
 /** Counts an upload before it is decoded, which bounds a business's use of the processor. */
 export function consumeUploadCount(dependencies: Dependencies, businessId: string): Promise<void> {
@@ -21,7 +19,7 @@ export function consumeUploadBytes(dependencies: Dependencies, businessId: strin
 
 async function consumeDailyLimit(dependencies: Dependencies, limit: Omit<RateLimit, 'windowMinutes'>): Promise<void> {
   try {
-    await consumeRateLimit(dependencies, { ...limit, windowMinutes: DAY_MINUTES });
+    await consumeRateLimit(dependencies, { ...limit, windowMinutes: MINUTES_PER_DAY });
   } catch (error) {
     if (getErrorCode(error) !== 'rate_limited') throw error;
     const { dailyUploadCount, dailyUploadBytes } = limits;

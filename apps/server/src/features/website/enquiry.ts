@@ -4,6 +4,7 @@ import {
   getErrorCode,
   getMutationDate,
   leadFieldsSchema,
+  MINUTES_PER_DAY,
   receiveEnquiry,
   type LeadFields,
 } from '@trade-service/domain';
@@ -16,7 +17,7 @@ import { writeBusiness } from '../../sync/write-business.ts';
 import type { Site } from './site.ts';
 
 const ENQUIRIES_PER_ADDRESS = { maxRequestCount: 5, windowMinutes: 1 };
-const ENQUIRIES_PER_WEBSITE = { maxRequestCount: 200, windowMinutes: 24 * 60 };
+const ENQUIRIES_PER_WEBSITE = { maxRequestCount: 200, windowMinutes: MINUTES_PER_DAY };
 
 // A browser submits each line break as CRLF, but counts it as one character against `maxlength`.
 const formTextSchema = z

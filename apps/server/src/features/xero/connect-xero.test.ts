@@ -1,4 +1,4 @@
-import { addMinutes } from '@trade-service/domain';
+import { addMinutes, MINUTES_PER_DAY } from '@trade-service/domain';
 import { insertIssuedInvoice, insertPaymentFor } from '@trade-service/domain/testing';
 import { expect } from 'vitest';
 import { XeroDriver } from '../../../../../dev/testing/xero-driver.ts';
@@ -6,8 +6,6 @@ import { test } from '../../../../../dev/testing/xero-test.ts';
 import { connectDatabase } from '../../database/connect-database.ts';
 import { syncXeroIfDue } from './schedule-syncs.ts';
 import { withAccessToken } from './xero-tokens.ts';
-
-const DAY_MINUTES = 24 * 60;
 
 test('a consent waits for setup before anything is sent', async ({ owner }) => {
   const xero = new XeroDriver(owner);
@@ -86,7 +84,7 @@ test.for(['setup', 'active'])(
     await (status === 'active' ? xero.connect() : xero.authorize());
 
     for (const dayCount of [1, 40, 40]) {
-      server.time.now = addMinutes(server.time.now, dayCount * DAY_MINUTES);
+      server.time.now = addMinutes(server.time.now, dayCount * MINUTES_PER_DAY);
       await syncXeroIfDue(server.dependencies, owner);
     }
 
@@ -96,7 +94,7 @@ test.for(['setup', 'active'])(
 
 test('a refresh token that has expired asks the owner to reconnect', async ({ xero, owner, server }) => {
   await owner.write(insertIssuedInvoice);
-  server.time.now = addMinutes(server.time.now, 61 * DAY_MINUTES);
+  server.time.now = addMinutes(server.time.now, 61 * MINUTES_PER_DAY);
 
   await xero.sync();
 
@@ -164,7 +162,7 @@ test('setup suggests the usual accounts', async ({ xero }) => {
 
 test('setup offers the earlier start date again after a disconnect', async ({ xero, server }) => {
   await xero.post('disconnect');
-  server.time.now = addMinutes(server.time.now, 10 * DAY_MINUTES);
+  server.time.now = addMinutes(server.time.now, 10 * MINUTES_PER_DAY);
 
   await xero.connect();
 

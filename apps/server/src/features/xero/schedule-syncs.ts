@@ -1,4 +1,4 @@
-import { addMinutes } from '@trade-service/domain';
+import { addMinutes, MINUTES_PER_DAY } from '@trade-service/domain';
 import { sql } from 'kysely';
 import { createPostgresReader } from '../../database/postgres-store.ts';
 import type { Dependencies } from '../../dependencies.ts';
@@ -11,7 +11,7 @@ export const XERO_SYNC_CRON = '* * * * *';
 const MIN_INTERVAL_MINUTES = 0.5;
 
 /** Xero expires a refresh token that is unused for 60 days. An active connection uses its own at every poll. */
-const KEEP_ALIVE_MINUTES = 7 * 24 * 60;
+const KEEP_ALIVE_MINUTES = 7 * MINUTES_PER_DAY;
 
 export async function enqueueXeroSyncs(dependencies: Dependencies): Promise<void> {
   const { database, taskQueue, xeroGateway } = dependencies;

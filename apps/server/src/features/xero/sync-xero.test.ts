@@ -1,4 +1,4 @@
-import { addMinutes } from '@trade-service/domain';
+import { addMinutes, MINUTES_PER_DAY } from '@trade-service/domain';
 import {
   insertAdjustmentNote,
   insertDraftInvoice,
@@ -116,7 +116,7 @@ test('a 429 stops every request until its Retry-After', async ({ xero, owner, se
   organisation.maxRequestsPerDay = organisation.requests.length;
   await xero.sync();
   organisation.maxRequestsPerDay = 1000;
-  const retryAt = addMinutes(server.time.now, 24 * 60);
+  const retryAt = addMinutes(server.time.now, MINUTES_PER_DAY);
 
   server.time.now = addMinutes(retryAt, -1);
   await xero.sync();

@@ -1,4 +1,10 @@
-import { addMinutes, xeroRecordKindSchema, type XeroConnection, type XeroRecordKind } from '@trade-service/domain';
+import {
+  addMinutes,
+  MINUTES_PER_DAY,
+  xeroRecordKindSchema,
+  type XeroConnection,
+  type XeroRecordKind,
+} from '@trade-service/domain';
 import { once } from 'es-toolkit';
 import { createPostgresReader } from '../../database/postgres-store.ts';
 import type { OrganisationKey } from '../../database/xero-tables.ts';
@@ -171,7 +177,7 @@ async function finishRun(run: SyncRun, { failureCount, ...changes }: SyncOutcome
     await store.update('xeroConnections', key.businessId, { ...changes, waitingCounts });
 
     if (changes.delay) return changes.delay.retryAt;
-    if (connection.status !== 'active') return addMinutes(createdAt, 24 * 60);
+    if (connection.status !== 'active') return addMinutes(createdAt, MINUTES_PER_DAY);
     // A receipt may never be uploaded, so it waits for the next sync without hastening it.
     const hasBacklog = Object.keys(waitingCounts).some((recordKind) => recordKind !== 'receipt');
     return hasBacklog ? addMinutes(createdAt, 0.5) : getNextPollAt(run);

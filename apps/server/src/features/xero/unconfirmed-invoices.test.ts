@@ -1,4 +1,4 @@
-import { addMinutes, updateBusiness, type Invoice } from '@trade-service/domain';
+import { addMinutes, MINUTES_PER_DAY, updateBusiness, type Invoice } from '@trade-service/domain';
 import { insertDraftInvoice } from '@trade-service/domain/testing';
 import { expect } from 'vitest';
 import type { TestOwner } from '../../../../../dev/testing/test-owner.ts';
@@ -7,7 +7,7 @@ import { test } from '../../../../../dev/testing/xero-test.ts';
 import { sendDueReminders } from '../invoices/automatic-reminders.ts';
 import { queueRecords } from './pending-records.ts';
 
-const WEEK_MINUTES = 7 * 24 * 60;
+const WEEK_MINUTES = 7 * MINUTES_PER_DAY;
 
 async function sendInvoiceDueToday(owner: TestOwner): Promise<Invoice> {
   await owner.write((context) => updateBusiness(context, { changes: { hasAutomaticReminders: true } }));

@@ -1,3 +1,0 @@
-export * from './job-notes.ts';
-export * from './job-photos.ts';
-export * from './job-record.ts';

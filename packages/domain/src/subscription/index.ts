@@ -1,3 +1,0 @@
-export * from './creations.ts';
-export * from './lapse.ts';
-export * from './subscription.ts';
