@@ -1,9 +1,9 @@
-import { getOneOffVisitId } from '@trade-service/domain';
 import { DemoWriter } from '../../dev/demo/demo-writer.ts';
 import { INBOX_PATH } from '../../dev/server/inbox-page.ts';
 import { findDemoJob } from '../support/calendar-records.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { capturePage, captureScreen } from './capture.ts';
+import { getOneOffVisitId } from '@trade-service/domain';
 
 test('On My Way', async ({ phone, page, context }) => {
   await phone.signInToDemo();
