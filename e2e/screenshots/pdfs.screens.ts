@@ -1,8 +1,8 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { test } from '@playwright/test';
-import { renderDocumentPdf } from '../../apps/server/src/features/documents/pdf/render-document-pdf.ts';
 import type { DocumentView } from '../../apps/server/src/features/documents/document-view.ts';
+import { renderDocumentPdf } from '../../apps/server/src/features/documents/pdf/render-document-pdf.ts';
 import { invoiceKind } from '../../apps/server/src/features/invoices/invoice-kind.ts';
 import { quoteKind } from '../../apps/server/src/features/quotes/quote-kind.ts';
 import { renderGlyph } from '../../dev/scripts/render-glyph.ts';
