@@ -1,4 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { writeBusiness } from '../../apps/server/src/sync/write-business.ts';
+import { findDemoJob } from '../support/calendar-records.ts';
+import { expect, test } from '../support/fixtures.ts';
+import { captureScreen } from './capture.ts';
 import { buildBlankEntry, type Delivery, type MutationContext } from '@trade-service/domain';
 import {
   buildFormField,
@@ -7,10 +11,6 @@ import {
   insertJobWithForm,
   insertVisit,
 } from '@trade-service/domain/testing';
-import { writeBusiness } from '../../apps/server/src/sync/write-business.ts';
-import { findDemoJob } from '../support/calendar-records.ts';
-import { expect, test } from '../support/fixtures.ts';
-import { captureScreen } from './capture.ts';
 
 function insertFailedDelivery(
   { store, createdAt }: MutationContext,

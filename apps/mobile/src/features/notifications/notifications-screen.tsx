@@ -16,8 +16,8 @@ import { Row } from '../../ui/lists/row.tsx';
 import { EmptyState } from '../../ui/states/empty-state.tsx';
 import { useAction } from '../../ui/use-action.ts';
 import { usePermission } from '../../ui/use-permission.ts';
-import { listNotifications } from './notification-queries.ts';
 import { NotificationListRow } from './notification-list-row.tsx';
+import { listNotifications } from './notification-queries.ts';
 import { useUnreadIds } from './notifications-row.tsx';
 import { openNotification, registerPushToken } from './push.ts';
 
