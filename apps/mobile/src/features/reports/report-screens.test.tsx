@@ -11,7 +11,10 @@ async function startExport() {
   device.services.fileSharer.share = jest.fn(() => Promise.resolve());
   const started = new Promise<{ download: FileDownload; finishDownload: (uri: string) => void }>((resolveStarted) => {
     device.services.fileDownloader.download = (download) =>
-      new Promise((finishDownload) => resolveStarted({ download, finishDownload }));
+      new Promise((finishDownload, failDownload) => {
+        download.signal.addEventListener('abort', () => failDownload(new Error('signal was aborted')));
+        resolveStarted({ download, finishDownload });
+      });
   });
   await renderDemoApp(device);
   await pressByLabel('Settings');
