@@ -1,12 +1,12 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { findFreePort } from './find-free-port.ts';
 import { pino, type Logger } from 'pino';
 import type { App } from '../../apps/server/src/http/create-app.ts';
 import type { Clock } from '../../apps/server/src/services/services.ts';
 import { createDevServer, type DevServer } from './create-dev-server.ts';
 import { createTemporaryDatabase, dropDatabase } from './databases.ts';
+import { findFreePort } from './find-free-port.ts';
 
 export interface TemporaryServer extends DevServer {
   url: string;

@@ -1,7 +1,7 @@
-import { MINUTES_PER_DAY } from '@trade-service/domain';
 import { expect, test } from '../support/fixtures.ts';
 import { expireTrial, setTrialEnd, stayOffline, submitBillingPage } from '../support/subscription.ts';
 import { capturePage, captureScreen } from './capture.ts';
+import { MINUTES_PER_DAY } from '@trade-service/domain';
 
 test('the states of a subscription', async ({ phone, page }) => {
   const captureState = async (text: string | RegExp, name: string) => {

@@ -1,7 +1,7 @@
-import { MINUTES_PER_DAY } from '@trade-service/domain';
 import * as fc from 'fast-check';
 import { editArbitrary, type RandomEdit } from '../random-edits.ts';
 import { serverActionArbitrary, type ServerAction } from './server-actions.ts';
+import { MINUTES_PER_DAY } from '@trade-service/domain';
 
 const YEAR_MINUTES = 365 * MINUTES_PER_DAY;
 const STEP_COUNT = 70;

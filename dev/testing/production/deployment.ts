@@ -4,13 +4,13 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 import { execa } from 'execa';
-import { findFreePort } from '../../server/find-free-port.ts';
 import { z } from 'zod';
 import { startFakeSmtpServer } from '../../fakes/server/fake-smtp-server.ts';
 import type { Inbox } from '../../fakes/server/inbox.ts';
 import { LOCAL_CLIENT_ID, startLocalOidcIssuer, type LocalOidcIssuer } from '../../fakes/server/local-oidc-issuer.ts';
 import { rootDirectory } from '../../scripts/expo-cli.ts';
 import { createTemporaryDatabase, dropDatabase } from '../../server/databases.ts';
+import { findFreePort } from '../../server/find-free-port.ts';
 
 export const PUBLIC_URL = 'https://app.example.com';
 
