@@ -1,7 +1,6 @@
 import { spacing } from '@trade-service/theme';
 import { router } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import Download from 'lucide-react-native/icons/download';
 import FileText from 'lucide-react-native/icons/file-text';
@@ -9,7 +8,7 @@ import Link from 'lucide-react-native/icons/link';
 import Plug from 'lucide-react-native/icons/plug';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useBusiness, useSyncStatus } from '../../sync/account-context.ts';
+import { useBusiness } from '../../sync/account-context.ts';
 import { Button } from '../../ui/buttons/button.tsx';
 import { IconTile } from '../../ui/icon-tile.tsx';
 import { BackHeader } from '../../ui/layout/headers.tsx';
@@ -17,7 +16,7 @@ import { Screen, ScrollBody } from '../../ui/layout/screen.tsx';
 import { Card } from '../../ui/lists/card.tsx';
 import { Row } from '../../ui/lists/row.tsx';
 import { Section } from '../../ui/lists/section.tsx';
-import { Notice } from '../../ui/notice.tsx';
+import { ConnectionNotice } from '../sync-status/connection-notice.tsx';
 import { useDeleteAccount } from './use-delete-account.ts';
 
 const CONSEQUENCES = [
@@ -37,7 +36,6 @@ const CONSEQUENCES = [
 
 export function DeleteAccountScreen(): ReactElement {
   const { name } = useBusiness();
-  const isOffline = useSyncStatus(({ isOnline }) => isOnline === false);
   const deleteAccount = useDeleteAccount(`This deletes ${name} and all its records. We can't get them back for you.`);
 
   return (
@@ -53,9 +51,7 @@ export function DeleteAccountScreen(): ReactElement {
       }
     >
       <ScrollBody>
-        {isOffline && (
-          <Notice tone="warning" icon={CloudOff} title="You're offline" detail="Deleting needs reception" />
-        )}
+        <ConnectionNotice />
         <Card>
           <View>
             <Row
