@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { BackHeader } from '../../ui/layout/headers.tsx';
 import { Screen, ScrollBody } from '../../ui/layout/screen.tsx';
-import { OfflineBanner } from '../sync-status/offline-banner.tsx';
+import { ConnectionNotice } from '../sync-status/connection-notice.tsx';
 import { XeroCard } from '../xero/xero-card.tsx';
 import { StripeCard } from './stripe-card.tsx';
 
@@ -9,7 +9,7 @@ export function IntegrationsScreen(): ReactElement {
   return (
     <Screen header={<BackHeader title="Integrations" />}>
       <ScrollBody>
-        <OfflineBanner />
+        <ConnectionNotice />
         <XeroCard />
         <StripeCard />
       </ScrollBody>

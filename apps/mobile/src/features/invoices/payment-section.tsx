@@ -70,6 +70,7 @@ export function PaymentSection({ payments }: { payments: Payment[] }): ReactElem
                 describePaymentKind(payment),
                 formatDate(getLocalDate(payment.receivedAt, timezone), 'day'),
               )}
+              lineCount={2}
               trailing={canReverse && <TextButton label="Reverse" onPress={() => reversePayment.run(payment)} />}
             />
           );

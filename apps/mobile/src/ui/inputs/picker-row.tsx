@@ -58,7 +58,10 @@ export function DateRow({ today, dayOffsets, error, ...props }: DateRowProps): R
     <>
       <PickerRow
         mode="date"
-        displayValue={joinDetails(formatRelativeDate(props.value, today), formatDate(props.value, 'day'))}
+        displayValue={joinDetails(
+          formatRelativeDate(props.value, today),
+          formatDate(props.value, 'day').replaceAll(' ', '\u00a0'),
+        )}
         shortcuts={getDateShortcuts(today, dayOffsets)}
         {...props}
       />
