@@ -1,11 +1,14 @@
-import type { Delivery, FormEntry } from '@trade-service/domain';
-import type { Expression, ExpressionBuilder, SqlBool } from 'kysely';
+import { addMinutes, MINUTES_PER_DAY, type Delivery, type FormEntry } from '@trade-service/domain';
+import { sql, type Expression, type ExpressionBuilder, type SqlBool } from 'kysely';
 import { parseJsonText } from '../../database/json-text.ts';
 import type { LocalReader, LocalSchema } from '../../database/local-schema.ts';
 import { UNPAID_STATUSES } from '../invoices/invoice-queries.ts';
 import type { VisitSummary } from '../jobs/visit-queries.ts';
 
 // Each query keeps only a failed delivery that is the latest of its record, so sending again removes it.
+
+/** Bounds the failed deliveries that are read. A series has visits this far ahead. */
+const BOOKING_REMINDER_MINUTES = 366 * MINUTES_PER_DAY;
 
 export interface FailedDocument {
   delivery: Delivery;
@@ -32,9 +35,12 @@ export async function listFailedDocuments(reader: LocalReader, today: string): P
       reader.selectFrom('quotes').select(['id', 'number']).where('status', '=', 'sent').where('expiresOn', '>=', today),
     );
   const rows = await reader
-    .selectFrom('deliveries')
-    .where(isLatestAndFailed)
-    .innerJoin(openDocuments.as('documents'), 'documents.id', 'deliveries.documentId')
+    .selectFrom(openDocuments.as('documents'))
+    // The cross join and the unary plus make SQLite start from the open documents, not from every failed delivery.
+    .crossJoin('deliveries')
+    .whereRef('deliveries.documentId', '=', 'documents.id')
+    .where(sql`+deliveries.status`, '=', 'failed')
+    .where(isLatestDelivery)
     .select(['deliveries.data', 'documents.number'])
     .orderBy('deliveries.createdAt')
     .execute();
@@ -45,8 +51,9 @@ export async function listFailedDocuments(reader: LocalReader, today: string): P
 export async function listFailedReports(reader: LocalReader, earliestAt: string): Promise<FailedReport[]> {
   const rows = await reader
     .selectFrom('deliveries')
-    .where(isLatestAndFailed)
+    .where('deliveries.status', '=', 'failed')
     .where('deliveries.createdAt', '>=', earliestAt)
+    .where(isLatestDelivery)
     .innerJoin('formEntries', 'formEntries.id', 'deliveries.documentId')
     .select(['deliveries.data as delivery', 'formEntries.data as entry'])
     .orderBy('deliveries.createdAt')
@@ -58,7 +65,9 @@ export async function listFailedReports(reader: LocalReader, earliestAt: string)
 export async function listFailedBookings(reader: LocalReader, earliestStartAt: string): Promise<FailedBooking[]> {
   const rows = await reader
     .selectFrom('deliveries')
-    .where(isLatestAndFailed)
+    .where('deliveries.status', '=', 'failed')
+    .where('deliveries.createdAt', '>=', addMinutes(earliestStartAt, -BOOKING_REMINDER_MINUTES))
+    .where(isLatestDelivery)
     // SQLite keeps the order of a cross join, so it starts from the few failed deliveries and not from every visit.
     .crossJoin('visits')
     .whereRef('visits.id', '=', 'deliveries.documentId')
@@ -85,11 +94,11 @@ export async function listFailedBookings(reader: LocalReader, earliestStartAt: s
     .filter(({ delivery }) => delivery.purpose === 'booking');
 }
 
-function isLatestAndFailed(expression: ExpressionBuilder<LocalSchema, 'deliveries'>): Expression<SqlBool> {
+function isLatestDelivery(expression: ExpressionBuilder<LocalSchema, 'deliveries'>): Expression<SqlBool> {
   const laterDeliveries = expression
     .selectFrom('deliveries as later')
     .select('later.id')
     .whereRef('later.documentId', '=', 'deliveries.documentId')
     .whereRef('later.createdAt', '>', 'deliveries.createdAt');
-  return expression('deliveries.status', '=', 'failed').and(expression.not(expression.exists(laterDeliveries)));
+  return expression.not(expression.exists(laterDeliveries));
 }
