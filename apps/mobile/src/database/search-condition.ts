@@ -103,7 +103,7 @@ function matchRow(table: SearchedTable, word: string): RawBuilder<unknown> {
   const conditions = sourcesByTable[table].map(({ table: source, join }) => {
     const isMatch = matchWord(sql.raw(`${source}.searchText`), word);
     if (!join) return isMatch;
-    // SQLite runs the first subquery once. It spares each row the join if no row of the source has the word.
+    // SQLite runs the first subquery once. It skips the join for every row if no row of the source has the word.
     return sql`(
       exists (select 1 from searchTerms where tableName = ${source} and ${matchTerm(word)})
       and exists (select 1 from ${sql.raw(`${source} where ${join}`)} and ${isMatch})
