@@ -39,6 +39,17 @@ test('a call-out is booked from a lead with its address and message, which wins 
   await expect(phone.getButton('Status: Won')).toBeVisible();
 });
 
+test('a booked lead opens its job', async ({ phone }) => {
+  await phone.tapButtons('New lead: Jack Wu', 'Book a job');
+  await phone.fillFields({ Title: 'No hot water' });
+  await phone.tapButtons('Save job');
+  await expect(phone.getButton('Save job')).toBeHidden();
+
+  await phone.tapButtons('Back', 'Open job');
+
+  await expect(phone.page.getByRole('heading', { name: 'No hot water' })).toBeVisible();
+});
+
 test('a lead is added and converted offline', async ({ phone }) => {
   await phone.setOffline(true);
   await phone.tapButtons('Create');

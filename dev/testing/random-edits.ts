@@ -103,7 +103,7 @@ export function buildInputs(
     updateQuote: quote && { quoteId: quote.id, changes, baseItemsHash: hashItems(quote.items) },
     deleteQuote: quote && { quoteId: quote.id },
     acceptQuote: quote && { quoteId: quote.id },
-    createJob: content && { ...content, jobId: randomUUID(), schedule },
+    createJob: content && { ...content, jobId: randomUUID(), leadId: pickRow('leads')?.id, schedule },
     updateJob: job && { jobId: job.id, changes, baseItemsHash: hashItems(job.items) },
     scheduleJob: job && { jobId: job.id, schedule },
     cancelJob: job && { jobId: job.id },

@@ -35,6 +35,12 @@ test('booking a job from a lead', async ({ phone, page }) => {
   await phone.tapButtons('New lead: Jack Wu', 'Book a job');
   await expect(phone.getButton('Save job')).toBeVisible();
   await captureScreen(page, 'lead-job');
+  await phone.fillFields({ Title: 'No hot water' });
+  await phone.tapButtons('Save job');
+  await expect(phone.getButton('Save job')).toBeHidden();
+  await phone.tapButtons('Back');
+  await expect(phone.getButton('Open job')).toBeVisible();
+  await captureScreen(page, 'lead-booked');
 });
 
 test('a lead entered offline', async ({ phone, page }) => {

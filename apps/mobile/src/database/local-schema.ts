@@ -21,7 +21,7 @@ export interface LocalSchema {
   quotes: SyncedTable<'quotes', 'clientId' | 'leadId' | 'number' | 'status' | 'expiresOn' | 'createdAt'>;
   jobs: SyncedTable<
     'jobs',
-    'clientId' | 'locationId' | 'projectId' | 'status' | 'scheduleType' | 'billing' | 'startAt' | 'createdAt'
+    'clientId' | 'locationId' | 'leadId' | 'projectId' | 'status' | 'scheduleType' | 'billing' | 'startAt' | 'createdAt'
   >;
   visits: SyncedTable<'visits', 'jobId' | 'startAt' | 'state' | 'bookingStatus' | 'invoiceId'>;
   invoices: SyncedTable<

@@ -29,9 +29,10 @@ const migrations: string[][] = [
     ),
     ...defineSyncedTable(
       'jobs',
-      ['clientId', 'locationId', 'projectId', 'status', 'scheduleType', 'billing', 'startAt', 'createdAt'],
+      ['clientId', 'locationId', 'leadId', 'projectId', 'status', 'scheduleType', 'billing', 'startAt', 'createdAt'],
       [
         'clientId, createdAt',
+        'leadId',
         'projectId',
         'status, startAt, scheduleType, id',
         'scheduleType, status, billing, id',

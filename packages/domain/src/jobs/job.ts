@@ -18,6 +18,8 @@ export const jobFieldsSchema = documentContentSchema.extend({
 export const jobSchema = jobFieldsSchema.extend({
   id: idSchema,
   quoteId: idSchema.nullable(),
+  /** The lead that the job was booked from, directly or through its quote. */
+  leadId: idSchema.nullable(),
   status: z.enum(['draft', 'scheduled', 'in_progress', 'completed', 'cancelled']),
   scheduleType: scheduleTypeSchema,
   rrule: z.string().nullable(),
@@ -37,6 +39,7 @@ export function buildDraftJob(
     ...jobFieldsSchema.parse({ billing: 'per_visit', projectId: null, ...content }),
     id,
     quoteId: null,
+    leadId: null,
     status: 'draft',
     scheduleType: 'oneoff',
     rrule: null,

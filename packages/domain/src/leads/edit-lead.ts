@@ -32,10 +32,11 @@ export async function markLeadContacted({ store }: MutationContext, { leadId }: 
   if (lead.status === 'new') await store.update('leads', leadId, { status: 'contacted' });
 }
 
-/** Deletes a lead, and keeps its client and quotes. */
+/** Deletes a lead, and keeps its client, quotes and jobs. */
 export async function deleteLead({ store }: MutationContext, { leadId }: LeadIdInput): Promise<void> {
   for (const quote of await store.list('quotes', 'leadId', leadId)) {
     await store.update('quotes', quote.id, { leadId: null });
   }
+  for (const job of await store.list('jobs', 'leadId', leadId)) await store.update('jobs', job.id, { leadId: null });
   await store.delete('leads', leadId);
 }

@@ -28,6 +28,13 @@ async function insertLeadQuote(context: TestContext, leadId: string): Promise<st
   return quoteId;
 }
 
+async function insertLeadJob(context: TestContext, leadId: string): Promise<string> {
+  const jobId = createId();
+  const content = buildContent(await insertClient(context));
+  await runMutation(context, 'createJob', { ...content, jobId, leadId, schedule: null });
+  return jobId;
+}
+
 async function sendQuote(context: TestContext, quoteId: string): Promise<void> {
   await issueQuote(context, { quoteId, contentHash: hashContent(await context.store.get('quotes', quoteId), true) });
 }
@@ -35,6 +42,51 @@ async function sendQuote(context: TestContext, quoteId: string): Promise<void> {
 async function getLeadStatus(context: TestContext, leadId: string): Promise<LeadStatus> {
   return (await context.store.get('leads', leadId)).status;
 }
+
+test('booking a job wins its lead', async () => {
+  const context = await createTestContext();
+  const leadId = await insertLead(context);
+
+  await insertLeadJob(context, leadId);
+
+  expect(await getLeadStatus(context, leadId)).toBe('won');
+});
+
+test('a later quote leaves a booked lead won', async () => {
+  const context = await createTestContext();
+  const leadId = await insertLead(context);
+  await insertLeadJob(context, leadId);
+
+  await insertLeadQuote(context, leadId);
+
+  expect(await getLeadStatus(context, leadId)).toBe('won');
+});
+
+test("an accepted quote's job has the quote's leadId", async () => {
+  const { context, leadId, quoteId } = await createQuotedLead();
+
+  await runMutation(context, 'acceptQuote', { quoteId });
+
+  expect(await context.store.list('jobs', 'leadId', leadId)).toMatchObject([{ quoteId }]);
+});
+
+test('deleting a lead keeps its job, without the link', async () => {
+  const context = await createTestContext();
+  const leadId = await insertLead(context);
+  const jobId = await insertLeadJob(context, leadId);
+
+  await runMutation(context, 'deleteLead', { leadId });
+
+  expect(await context.store.get('jobs', jobId)).toMatchObject({ leadId: null });
+});
+
+test('a job booked from a deleted lead is saved without the link', async () => {
+  const context = await createTestContext();
+
+  const jobId = await insertLeadJob(context, createId());
+
+  expect(await context.store.get('jobs', jobId)).toMatchObject({ leadId: null });
+});
 
 test('creating a quote moves its lead to quoted', async () => {
   const { context, leadId } = await createQuotedLead();

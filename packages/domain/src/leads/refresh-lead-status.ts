@@ -2,11 +2,12 @@ import type { Quote } from '../quotes/quote.ts';
 import type { Store } from '../store/store.ts';
 import type { LeadStatus } from './lead.ts';
 
-/** Sets a lead's status from its quotes. Call it after one of them changes status. Does nothing if `leadId` is null. */
+/** Sets a lead's status from its jobs and quotes. Does nothing if `leadId` is null. */
 export async function refreshLeadStatus(store: Store, leadId: string | null): Promise<void> {
   if (leadId === null) return;
   const quotes = await store.list('quotes', 'leadId', leadId);
-  await store.update('leads', leadId, { status: getStatusFromQuotes(quotes) });
+  const hasJob = (await store.list('jobs', 'leadId', leadId)).some(({ status }) => status !== 'cancelled');
+  await store.update('leads', leadId, { status: hasJob ? 'won' : getStatusFromQuotes(quotes) });
 }
 
 function getStatusFromQuotes(quotes: Quote[]): LeadStatus {

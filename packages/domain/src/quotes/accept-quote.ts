@@ -22,7 +22,7 @@ export async function acceptQuote(
 
   const jobId = getQuoteJobId(quoteId);
   const content = { ...quote, title: getDisplayTitle(quote) };
-  await store.insert('jobs', { ...buildDraftJob(jobId, content, createdAt), quoteId });
+  await store.insert('jobs', { ...buildDraftJob(jobId, content, createdAt), quoteId, leadId: quote.leadId });
   await attachDefaultForms(context, jobId);
   await store.update('quotes', quoteId, {
     status: 'accepted',

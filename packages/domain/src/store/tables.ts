@@ -63,7 +63,7 @@ export interface IndexedFields {
   locations: 'clientId';
   leads: 'clientId';
   quotes: 'clientId' | 'leadId' | 'number';
-  jobs: 'clientId' | 'projectId';
+  jobs: 'clientId' | 'leadId' | 'projectId';
   visits: 'jobId' | 'invoiceId';
   invoices: 'clientId' | 'jobId' | 'number';
   payments: 'invoiceId';

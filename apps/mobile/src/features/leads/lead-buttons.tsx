@@ -7,13 +7,14 @@ import { useCreateRecord } from '../shell/use-create-record.ts';
 import type { LeadDetail } from './lead-queries.ts';
 import { useLeadConversion } from './use-lead-conversion.tsx';
 
-export function LeadButtons({ lead, quotes }: Pick<LeadDetail, 'lead' | 'quotes'>): ReactElement {
+export function LeadButtons({ lead, quotes, jobs }: LeadDetail): ReactElement {
   const { feedback } = useServices();
   const { openNewQuote } = useCreateRecord();
   const { startConversion, sheet } = useLeadConversion(lead);
   const convertToClient = (): void => startConversion(() => feedback.showToast('Saved to your clients', 'success'));
   const createQuote = (): void => startConversion(() => openNewQuote({ leadId: lead.id }));
   const [latestQuote] = quotes;
+  const job = jobs.find(({ status }) => status !== 'cancelled');
 
   return (
     <>
@@ -23,11 +24,12 @@ export function LeadButtons({ lead, quotes }: Pick<LeadDetail, 'lead' | 'quotes'
         )}
         <Button
           label={latestQuote ? 'Another quote' : 'Create quote'}
-          variant={latestQuote ? 'secondary' : 'primary'}
+          variant={job || latestQuote ? 'secondary' : 'primary'}
           shouldGrow
           onPress={createQuote}
         />
-        {latestQuote && (
+        {job && <Button label="Open job" shouldGrow onPress={() => router.push(`/jobs/${job.id}`)} />}
+        {!job && latestQuote && (
           <Button label="Open quote" shouldGrow onPress={() => router.push(`/quotes/${latestQuote.id}`)} />
         )}
       </ButtonRow>

@@ -23,6 +23,7 @@ import { useAction } from '../../ui/use-action.ts';
 import { ClientRow } from '../clients/client-row.tsx';
 import { useContactActions } from '../clients/use-contact-actions.ts';
 import { NotesSection } from '../documents/notes-section.tsx';
+import { JobRow } from '../jobs/job-row.tsx';
 import { QuoteRow } from '../quotes/quote-row.tsx';
 import { UnsyncedNotice } from '../sync-status/unsynced-notice.tsx';
 import { BookJobCard } from './book-job-card.tsx';
@@ -42,7 +43,8 @@ export function LeadDetailScreen(): ReactElement {
   );
 }
 
-function LeadDetailView({ lead, linkedClient, quotes }: LeadDetail): ReactElement {
+function LeadDetailView(detail: LeadDetail): ReactElement {
+  const { lead, linkedClient, quotes, jobs } = detail;
   const { mutate } = useAccount();
   const { timezone } = useBusiness();
   const { call, text, email, directions } = useContactActions(lead, lead.address ? lead : null, async () => {
@@ -56,7 +58,7 @@ function LeadDetailView({ lead, linkedClient, quotes }: LeadDetail): ReactElemen
   );
 
   return (
-    <Screen header={<BackHeader trailing={headerActions} />} footer={<LeadButtons lead={lead} quotes={quotes} />}>
+    <Screen header={<BackHeader trailing={headerActions} />} footer={<LeadButtons {...detail} />}>
       <ScrollBody>
         <RecordHeading
           badge={leadBadges[lead.status]}
@@ -67,6 +69,15 @@ function LeadDetailView({ lead, linkedClient, quotes }: LeadDetail): ReactElemen
         <QuickActions actions={[call, text, email, directions]} />
         <NotesSection title="What they need" notes={lead.message} />
         {quotes.length === 0 && lead.status !== 'won' && <BookJobCard lead={lead} />}
+        {jobs.length > 0 && (
+          <Section title={jobs.length === 1 ? 'Job' : 'Jobs'}>
+            <Card>
+              {jobs.map((job) => (
+                <JobRow key={job.id} job={job} />
+              ))}
+            </Card>
+          </Section>
+        )}
         {quotes.length > 0 && (
           <Section title="Quotes">
             <Card>
@@ -116,7 +127,9 @@ function LeadMenu({ lead }: { lead: Lead }): ReactElement {
   const deleteLead = useAction(async () => {
     const isConfirmed = await feedback.confirm({
       title: 'Delete this lead?',
-      message: lead.clientId ? 'The client and any quotes will stay.' : 'Their message and details will be deleted.',
+      message: lead.clientId
+        ? 'The client and any quotes and jobs will stay.'
+        : 'Their message and details will be deleted.',
       confirmLabel: 'Delete',
       cancelLabel: 'Cancel',
       isDestructive: true,

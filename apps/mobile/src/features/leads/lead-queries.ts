@@ -3,11 +3,12 @@ import {
   getMatchReason,
   normalizeText,
   type ClientMatch,
+  type Job,
   type Lead,
   type LeadStatus,
   type Quote,
 } from '@trade-service/domain';
-import { uniqBy } from 'es-toolkit/array';
+import { orderBy, uniqBy } from 'es-toolkit/array';
 import { parseJsonText } from '../../database/json-text.ts';
 import type { LocalReader } from '../../database/local-schema.ts';
 import { findRow, listRows } from '../../database/synced-rows.ts';
@@ -50,6 +51,8 @@ export interface LeadDetail {
   linkedClient: ClientSummary | null;
   /** Newest first. */
   quotes: Quote[];
+  /** Newest first. */
+  jobs: Job[];
 }
 
 export async function findLeadDetail(
@@ -61,11 +64,11 @@ export async function findLeadDetail(
   const clientDetail = await findClientDetail(reader, { clientId: lead.clientId });
   const locations = clientDetail?.locations.filter(({ isArchived }) => !isArchived) ?? [];
   const location = findLeadLocation(lead, locations) ?? locations[0] ?? null;
-  const quotes = await listRows(reader, 'quotes', 'leadId', lead.id);
   return {
     lead,
     linkedClient: clientDetail && { client: clientDetail.client, location },
-    quotes: quotes.sort((left, right) => right.createdAt.localeCompare(left.createdAt)),
+    quotes: orderBy(await listRows(reader, 'quotes', 'leadId', lead.id), ['createdAt'], ['desc']),
+    jobs: orderBy(await listRows(reader, 'jobs', 'leadId', lead.id), ['createdAt'], ['desc']),
   };
 }
 

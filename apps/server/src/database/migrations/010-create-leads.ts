@@ -21,5 +21,8 @@ export async function up(database: Kysely<unknown>): Promise<void> {
 
     alter table quotes add lead_id uuid, add foreign key (business_id, lead_id) references leads;
     create index on quotes (business_id, lead_id) where lead_id is not null;
+
+    alter table jobs add lead_id uuid, add foreign key (business_id, lead_id) references leads;
+    create index on jobs (business_id, lead_id) where lead_id is not null;
   `.execute(database);
 }
