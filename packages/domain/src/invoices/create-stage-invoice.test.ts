@@ -115,7 +115,14 @@ test('a final draft deducts a deposit that is issued after it was created', asyn
   const deposit = await issueDraft(context, await createDeposit(context, job, 2200));
 
   expect((await issueDraft(context, finalId)).deductions).toEqual([
-    { invoiceId: deposit.id, description: 'Less deposit INV-0001', gstCode: 'GST', subtotalCents: 2000, gstCents: 200 },
+    {
+      invoiceId: deposit.id,
+      description: 'Less deposit INV-0001',
+      gstCode: 'GST',
+      subtotalCents: 2000,
+      gstCents: 200,
+      balanceAtIssueCents: 2200,
+    },
   ]);
 });
 

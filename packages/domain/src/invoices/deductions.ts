@@ -49,6 +49,15 @@ export async function listUnpaidDeductedInvoices(store: StoreReader, invoice: In
   return unpaidInvoices;
 }
 
+/** Returns the deductions that `invoice` is issued with: those of an unpaid invoice gain its current balance. */
+export async function buildIssuedDeductions(store: StoreReader, invoice: Invoice): Promise<Deduction[]> {
+  const unpaidInvoices = await listUnpaidDeductedInvoices(store, invoice);
+  return invoice.deductions.map((deduction) => {
+    const unpaidInvoice = unpaidInvoices.find(({ id }) => id === deduction.invoiceId);
+    return unpaidInvoice ? { ...deduction, balanceAtIssueCents: getBalanceCents(unpaidInvoice) } : deduction;
+  });
+}
+
 export function isDeducted({ id }: Invoice, jobInvoices: Invoice[]): boolean {
   return jobInvoices.filter(isInForce).some(({ deductions }) => deductions.some(({ invoiceId }) => invoiceId === id));
 }

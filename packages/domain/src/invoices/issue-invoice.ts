@@ -4,7 +4,7 @@ import { allocateNumberAndToken } from '../documents/document-number.ts';
 import { getBuyer, getSeller } from '../documents/parties.ts';
 import { assertValidTotals, calculateTotals } from '../money/calculate-totals.ts';
 import { getMutationDate, type MutationContext } from '../mutations/mutation-context.ts';
-import { refreshDraftDeductions } from './deductions.ts';
+import { buildIssuedDeductions, refreshDraftDeductions } from './deductions.ts';
 import { assertInvoiceNotVoid, getInvoicePricing, getIssuedStatus, resolveDueDate } from './invoice.ts';
 import { assertStageFitsJob } from './stage-limits.ts';
 
@@ -38,6 +38,7 @@ export async function issueInvoice(
     issueDate,
     dueDate: resolveDueDate(invoice.dueDate, issueDate, business),
     totalCents,
+    deductions: await buildIssuedDeductions(store, invoice),
     seller: getSeller(business),
     buyer: await getBuyer(store, invoice),
   });

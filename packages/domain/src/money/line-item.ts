@@ -51,5 +51,10 @@ export const gstPortionSchema = z.object({ gstCode: gstCodeSchema, subtotalCents
 export type GstPortion = z.infer<typeof gstPortionSchema>;
 
 /** A portion that an earlier invoice of the same job billed. It keeps that invoice's GST, so the two cancel exactly. */
-export const deductionSchema = gstPortionSchema.extend({ invoiceId: idSchema, description: z.string() });
+export const deductionSchema = gstPortionSchema.extend({
+  invoiceId: idSchema,
+  description: z.string(),
+  /** The balance of that whole invoice when the deducting one was issued. Absent on a draft, and if nothing was owing. */
+  balanceAtIssueCents: z.int().optional(),
+});
 export type Deduction = z.infer<typeof deductionSchema>;

@@ -1,7 +1,8 @@
 import { formatDate, formatMoney, formatPhone, joinDetails } from '@trade-service/domain';
+import { compact } from 'es-toolkit';
 import { renderEmail, type Detail } from '../../pages/render-email.ts';
 import type { Email, EmailAttachment } from '../../services/email-sender.ts';
-import { getDocumentName, type DocumentView } from './document-view.ts';
+import { formatEarlierBalances, getDocumentName, type DocumentView } from './document-view.ts';
 import { formatRegistration } from './seller-details.ts';
 
 export type DocumentPurpose = 'document' | 'reminder' | 'receipt';
@@ -18,11 +19,16 @@ export function buildDocumentEmail(
 ): Omit<Email, 'to'> {
   const { seller, buyer, link } = view;
   const { heading, introduction } = getWording(view, purpose);
+  const earlierBalances = describeEarlierBalances(view);
   const { attachments, ...body } = renderEmail({
     senderName: seller.name,
     logo,
     heading,
-    paragraphs: [`Hi ${buyer.name},`, introduction],
+    paragraphs: compact([
+      `Hi ${buyer.name},`,
+      introduction,
+      earlierBalances && `${earlierBalances} That was invoiced earlier, and is not part of this invoice.`,
+    ]),
     details: getDetails(view, purpose),
     action: link === null ? null : { label: getActionLabel(view), link },
     footer: `Questions? Reply to this email or call ${formatPhone(seller.phone)}.\n${joinDetails(seller.name, formatRegistration(seller))}`,
@@ -39,9 +45,16 @@ export function buildDocumentEmail(
 
 // The sending number is shared by every business, so the body names the sender and gives a number to call.
 export function buildDocumentSms(view: DocumentView, purpose: DocumentPurpose): string {
-  return [getWording(view, purpose).smsSummary, view.link, `Questions? Call ${formatPhone(view.seller.phone)}`].join(
-    '\n',
-  );
+  return compact([
+    getWording(view, purpose).smsSummary,
+    describeEarlierBalances(view),
+    view.link,
+    `Questions? Call ${formatPhone(view.seller.phone)}`,
+  ]).join('\n');
+}
+
+function describeEarlierBalances({ earlierBalances }: DocumentView): string | null {
+  return earlierBalances.length === 0 ? null : `Also owing for this job: ${formatEarlierBalances(earlierBalances)}.`;
 }
 
 function getWording(view: DocumentView, purpose: DocumentPurpose): Wording {

@@ -2,6 +2,7 @@ import {
   calculateLineAmount,
   calculateTotals,
   describeLine,
+  formatMoney,
   getDeductionLines,
   getSubtotalRows,
   NO_GST_NOTICE,
@@ -31,6 +32,10 @@ export interface DocumentView extends PricingView {
   headline: AmountRow;
   /** The rows below the total: what was paid and what is left. */
   balanceRows: AmountRow[];
+  /** The current balance, by number, of each unpaid invoice that this one deducts. */
+  earlierBalances: AmountRow[];
+  /** What the PDF prints below the totals. It is dated, and does not change once the document is issued. */
+  totalsNotice: string | null;
   /** What the client is asked to do, if anything. */
   requestedAction: 'accept' | 'pay' | null;
   /** True if `link` offers Pay by card. */
@@ -77,6 +82,12 @@ export function buildPricingView(pricing: Pricing): PricingView {
 /** Returns the sentence below the total of a seller who is not registered for GST. */
 export function getNoGstNotice({ noun }: DocumentView): string {
   return noun === 'quote' ? 'No GST applies.' : NO_GST_NOTICE;
+}
+
+/** Returns "$400.00 on INV-0001 and $250.00 on INV-0002". */
+export function formatEarlierBalances(balances: AmountRow[]): string {
+  const parts = balances.map(({ label, amountCents }) => `${formatMoney(amountCents)} on ${label}`);
+  return new Intl.ListFormat('en-AU').format(parts);
 }
 
 /** Returns "Tax Invoice INV-0042", or "Draft Tax Invoice". */

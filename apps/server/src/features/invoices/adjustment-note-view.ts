@@ -36,6 +36,8 @@ export async function buildAdjustmentNoteView(
     deadline: { label: 'Invoice date', date: invoice.issueDate ?? note.issueDate },
     headline: { label: 'Credit', amountCents: sumPortions(note.portions).totalCents },
     balanceRows: [],
+    earlierBalances: [],
+    totalsNotice: null,
     requestedAction: null,
     acceptsCard: false,
     isVoid: false,

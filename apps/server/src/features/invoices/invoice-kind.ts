@@ -15,6 +15,7 @@ import { sortBy } from 'es-toolkit';
 import type { DocumentKind, ViewContext } from '../documents/document-kind.ts';
 import { buildPricingView, type DocumentView } from '../documents/document-view.ts';
 import { buildAdjustmentNoteView } from './adjustment-note-view.ts';
+import { buildEarlierBalancesView } from './earlier-balances.ts';
 import { getInvoiceLink, INVOICE_PATH } from './invoice-link.ts';
 
 export const invoiceKind: DocumentKind = {
@@ -42,6 +43,7 @@ export async function buildInvoiceView(
 
   return {
     ...pricingView,
+    ...(await buildEarlierBalancesView(store, invoice, issueDate)),
     noun: 'invoice',
     heading: getInvoiceHeading(pricing.gstRegistered),
     number: invoice.number,

@@ -1,10 +1,8 @@
 import {
   formatDate,
   formatMoney,
-  getBalanceCents,
   sumPortions,
   type AdjustmentNote,
-  type Invoice,
   type InvoiceDisplayStatus,
 } from '@trade-service/domain';
 import { html } from 'ghtml';
@@ -22,7 +20,6 @@ export interface InvoicePageOptions {
   overpaidCents: number;
   transferDetails: Detail[];
   adjustmentNotes: AdjustmentNote[];
-  unpaidDeductedInvoices: Invoice[];
   /** After Pay by card: "paid", "cancelled" or "unavailable". */
   checkoutResult: string | undefined;
 }
@@ -30,8 +27,8 @@ export interface InvoicePageOptions {
 export function renderInvoicePage(options: InvoicePageOptions): string {
   const { view, path } = options;
   const asideHtml = [
+    renderEarlierBalancesCard(view),
     view.requestedAction === 'pay' && options.checkoutResult !== 'paid' ? renderTransferCard(options) : '',
-    view.isVoid ? '' : renderUnpaidDeductionsCard(options),
     renderAdjustmentCard(options),
   ].join('');
   return renderDocumentPage({ view, path, asideHtml, ...renderStatus(options) });
@@ -99,13 +96,12 @@ function renderTransferCard({ view: { seller, acceptsCard }, transferDetails }: 
 }
 
 // It has no link to those invoices, because a token opens one invoice only.
-function renderUnpaidDeductionsCard({ unpaidDeductedInvoices }: InvoicePageOptions): string {
-  if (unpaidDeductedInvoices.length === 0) return '';
-  const rows = unpaidDeductedInvoices.map(
-    (invoice) =>
-      html`<div><dt>${invoice.number}</dt><dd class="figure">${formatMoney(getBalanceCents(invoice))}</dd></div>`,
+function renderEarlierBalancesCard({ earlierBalances }: DocumentView): string {
+  if (earlierBalances.length === 0) return '';
+  const rows = earlierBalances.map(
+    ({ label, amountCents }) => html`<div><dt>${label}</dt><dd class="figure">${formatMoney(amountCents)}</dd></div>`,
   );
-  return html`<section class="card"><h2>Still owing for this job</h2><p class="secondary-text">Invoiced earlier, and not part of the amount above.</p><dl>!${rows}</dl></section>`;
+  return html`<section class="card"><h2>Also owing for this job</h2><p class="secondary-text">Invoiced earlier, and not part of the amount above.</p><dl>!${rows}</dl></section>`;
 }
 
 function renderAdjustmentCard({ path, adjustmentNotes }: InvoicePageOptions): string {

@@ -1,9 +1,4 @@
-import {
-  getErrorCode,
-  getInvoiceDisplayStatus,
-  getOverpaidCents,
-  listUnpaidDeductedInvoices,
-} from '@trade-service/domain';
+import { getErrorCode, getInvoiceDisplayStatus, getOverpaidCents } from '@trade-service/domain';
 import { compact, sortBy } from 'es-toolkit';
 import { z } from 'zod';
 import type { Dependencies } from '../../dependencies.ts';
@@ -44,7 +39,6 @@ export function registerPublicInvoiceRoutes(app: App, dependencies: Dependencies
       // The current account, not the frozen one, which may have been closed since.
       transferDetails: getTransferDetails(context.business, invoice.number),
       adjustmentNotes: sortBy(await context.store.list('adjustmentNotes', 'invoiceId', documentId), ['createdAt']),
-      unpaidDeductedInvoices: await listUnpaidDeductedInvoices(context.store, invoice),
       checkoutResult: request.query.result,
     });
     return sendPage(reply, page);

@@ -36,6 +36,8 @@ export async function buildQuoteView(
     deadline: { label: 'Valid until', date: quote.expiresOn },
     headline: { label: 'Total', amountCents: pricingView.totalCents },
     balanceRows: [],
+    earlierBalances: [],
+    totalsNotice: null,
     requestedAction: getQuoteDisplayStatus(quote, today) === 'sent' ? 'accept' : null,
     acceptsCard: false,
     isVoid: false,

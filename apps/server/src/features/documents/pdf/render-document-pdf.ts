@@ -35,6 +35,7 @@ export function renderDocumentPdf(view: DocumentView, logo: Buffer | null): Prom
       view.title ? { text: splitByFont(view.title), bold: true, fontSize: 11.5, marginBottom: 4 } : [],
       buildItemTable(view),
       buildTotals(view),
+      view.totalsNotice ? { text: splitByFont(view.totalsNotice), bold: true, marginTop: 24 } : [],
       view.notes ? { stack: [buildLabel('Notes'), { text: splitByFont(view.notes) }], marginTop: 24 } : [],
       buildActionPanel(view),
     ],
