@@ -28,12 +28,11 @@ export function useBillingActions(): BillingActions {
 
   async function createInvoice({
     fields,
-    jobId,
-    visitIds,
     deductions,
+    ...links
   }: InvoicePrefill): Promise<{ invoiceId: string; contentHash: string }> {
     const invoiceId = createId();
-    await mutate('createInvoice', { ...fields, jobId, visitIds, invoiceId });
+    await mutate('createInvoice', { ...fields, ...links, invoiceId });
     return { invoiceId, contentHash: hashContent({ ...fields, deductions }, gstRegistered) };
   }
 
