@@ -60,6 +60,12 @@ export class PhoneDriver {
     for (const [label, value] of Object.entries(valuesByLabel)) await this.getLabelled(label).fill(value);
   }
 
+  /** Types without a tap, so it fails unless the field labelled `label` has the focus. */
+  async typeInFocusedField(label: string, text: string): Promise<void> {
+    await expect(this.getLabelled(label)).toBeFocused();
+    await this.page.keyboard.type(text);
+  }
+
   async confirmDialog(label: string): Promise<void> {
     await this.page.getByRole('alertdialog').getByRole('button', { name: label, exact: true }).click();
   }
@@ -106,6 +112,16 @@ export class PhoneDriver {
     await this.fillFields({ Phone: '0491 570 006' });
     await this.tapButtons('Start 7-day free trial');
     await expect(this.getText('No visits today')).toBeVisible();
+  }
+
+  /** Books "Blocked drain" for today, for the new client Sam Lee, and returns to Today. */
+  async bookUnpricedJob(): Promise<void> {
+    await this.startRecord('Job');
+    await this.tapButtons('New client');
+    await this.fillFields({ Name: 'Sam Lee', Email: 'sam.lee@example.com' });
+    await this.tapButtons('Save client');
+    await this.fillFields({ Title: 'Blocked drain' });
+    await this.tapButtons('Save job', 'Back');
   }
 
   async addItem({ description, qty = '1', price, options = [] }: ItemInput): Promise<void> {

@@ -18,7 +18,8 @@ const MAX_SEARCH_LENGTH = 100;
 interface PickerProps {
   /** The document so far. Items that it already has are not suggested again unless searched for. */
   pricing: Pricing;
-  onPick: (item: LineItem) => void;
+  /** `item` is a line for one of `savedItem`, priced for the document. */
+  onPick: (item: LineItem, savedItem: SavedItem) => void;
 }
 
 /** The saved items that match what is being typed as a description. */
@@ -34,8 +35,8 @@ export function PriceBookSection({ pricing, onPick }: PickerProps): ReactElement
   const firstItemQuery = useLiveQuery(listSavedItems, { search: '', limit: 1 });
   if (firstItemQuery.status !== 'success' || firstItemQuery.data.length === 0) return null;
 
-  function pickItem(item: LineItem): void {
-    onPick(item);
+  function pickItem(item: LineItem, savedItem: SavedItem): void {
+    onPick(item, savedItem);
     setSearch('');
   }
 
@@ -45,7 +46,11 @@ export function PriceBookSection({ pricing, onPick }: PickerProps): ReactElement
       {savedItems.length > 0 && <SuggestionCard savedItems={savedItems} pricing={pricing} onPick={pickItem} />}
       {savedItems.length === 0 && search.trim() !== '' && (
         <Card>
-          <Row title="No saved item matches" subtitle="Use Add item to type a new one." titleColor="textSecondary" />
+          <Row
+            title="No saved item matches"
+            subtitle="Try another word, or enter it above."
+            titleColor="textSecondary"
+          />
         </Card>
       )}
     </Section>
@@ -72,7 +77,7 @@ function SuggestionCard({ savedItems, pricing, onPick }: PickerProps & { savedIt
           item={getSavedLine(savedItem, pricing)}
           pricing={pricing}
           onPick={async (item) => {
-            onPick(item);
+            onPick(item, savedItem);
             await mutate('recordSavedItemUse', { savedItemId: savedItem.id });
           }}
         />

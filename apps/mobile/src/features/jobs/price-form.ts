@@ -1,0 +1,73 @@
+import {
+  errorWording,
+  findTotalsError,
+  getSavedLine,
+  parseMoney,
+  positiveAmountCentsSchema,
+  type Business,
+  type Job,
+  type LineItem,
+  type Pricing,
+  type SavedItem,
+  type TaxMode,
+} from '@trade-service/domain';
+import { z } from 'zod';
+import { moneyTextSchema } from '../../ui/forms/text-schemas.ts';
+
+export interface PickedItem {
+  savedItem: SavedItem;
+  qty: number;
+}
+
+export interface PriceFormValues {
+  /** The text of the price field, which may be blank. */
+  amount: string;
+  /** Whether `amount` includes GST. Picked items are converted to it. */
+  taxMode: TaxMode;
+  pickedItems: PickedItem[];
+}
+
+export interface PriceFormContext {
+  job: Pick<Job, 'title' | 'items'>;
+  business: Pick<Business, 'gstRegistered' | 'defaultGstCode'>;
+}
+
+const amountSchema = moneyTextSchema.pipe(positiveAmountCentsSchema);
+
+/** False for a series, whose items would price every visit. */
+export function isUnpriced({ scheduleType, items }: Pick<Job, 'scheduleType' | 'items'>): boolean {
+  return scheduleType !== 'recurring' && items.every(({ unitPriceCents }) => unitPriceCents === 0);
+}
+
+/** Returns the job's pricing with the form's lines: the amount under the job's title, then the picked items. */
+export function buildJobPricing(
+  { amount, taxMode, pickedItems }: PriceFormValues,
+  { job, business: { gstRegistered, defaultGstCode } }: PriceFormContext,
+): Pricing {
+  const unitPriceCents = parseMoney(amount) ?? 0;
+  const amountLines: LineItem[] =
+    unitPriceCents > 0
+      ? [{ description: job.title, kind: 'service', qty: 1, unitPriceCents, gstCode: defaultGstCode }]
+      : [];
+  const pickedLines = pickedItems.map((pickedItem) => getPickedLine(pickedItem, { taxMode, gstRegistered }));
+  return { items: [...job.items, ...amountLines, ...pickedLines], taxMode, gstRegistered };
+}
+
+export function getPickedLine({ savedItem, qty }: PickedItem, pricing: Omit<Pricing, 'items'>): LineItem {
+  return { ...getSavedLine(savedItem, pricing), qty };
+}
+
+/** A blank form is valid, since the job can be priced later. */
+export function createPriceFormSchema(context: PriceFormContext): z.ZodType<PriceFormValues, PriceFormValues> {
+  return z.custom<PriceFormValues>().superRefine((values, refinement) => {
+    const message = findErrorMessage(values, context);
+    if (message) refinement.addIssue({ code: 'custom', path: ['amount'], message });
+  });
+}
+
+function findErrorMessage(values: PriceFormValues, context: PriceFormContext): string | undefined {
+  const amountError = values.amount.trim() === '' ? undefined : amountSchema.safeParse(values.amount).error;
+  if (amountError) return amountError.issues[0]?.message;
+  const totalsError = findTotalsError(buildJobPricing(values, context));
+  return totalsError ? errorWording[totalsError.code] : undefined;
+}

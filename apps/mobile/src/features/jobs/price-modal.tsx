@@ -1,0 +1,136 @@
+import { calculateTotals, getSubtotalRows, type Pricing } from '@trade-service/domain';
+import { noop } from 'es-toolkit/function';
+import FilePen from 'lucide-react-native/icons/file-pen';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useAccount, useBusiness } from '../../sync/account-context.ts';
+import { ButtonRow } from '../../ui/buttons/button-row.tsx';
+import { Button } from '../../ui/buttons/button.tsx';
+import type { ActionList } from '../../ui/buttons/quick-actions.tsx';
+import { IconTile } from '../../ui/icon-tile.tsx';
+import { EditorHeader } from '../../ui/layout/headers.tsx';
+import { Screen, ScrollBody } from '../../ui/layout/screen.tsx';
+import { Card } from '../../ui/lists/card.tsx';
+import { Row } from '../../ui/lists/row.tsx';
+import { Section } from '../../ui/lists/section.tsx';
+import { PageModal } from '../../ui/overlays/page-modal.tsx';
+import { Text } from '../../ui/text.tsx';
+import { useAction } from '../../ui/use-action.ts';
+import { AmountLines } from '../documents/totals.tsx';
+import { findInvoicePrefill } from '../invoices/invoice-queries.ts';
+import { useCreateRecord } from '../shell/use-create-record.ts';
+import { useCreationBlock } from '../subscription/subscription-context.ts';
+import { PriceFields } from './price-fields.tsx';
+import type { BillingActions } from './use-billing-actions.ts';
+import { useBillingOptions, type BillingOption } from './use-billing-options.ts';
+import { usePriceForm } from './use-price-form.ts';
+import { useVisitActions } from './visit-actions-context.ts';
+import type { VisitSummary } from './visit-queries.ts';
+
+interface PriceModalProps {
+  summary: VisitSummary;
+  billingActions: BillingActions;
+  onClose: () => void;
+}
+
+/** Prices and bills a completed job that was booked without a price. Every way out saves what was entered to the job. */
+export function PriceModal({ summary, billingActions, onClose }: PriceModalProps): ReactElement {
+  const { job, client } = summary;
+  const { database } = useAccount();
+  const { timezone } = useBusiness();
+  const { openNewInvoice } = useCreateRecord();
+  const { reopenVisit } = useVisitActions();
+  const isLapsed = useCreationBlock() === 'subscription_lapsed';
+  const { prerequisite, send, cash, otherPayment } = useBillingOptions(client, billingActions);
+  const { form, pricing, savePrice } = usePriceForm(job);
+
+  const closeModal = useAction(async (afterClose: () => void) => {
+    if (!(await savePrice({ isRequired: false }))) return;
+    onClose();
+    afterClose();
+  });
+  const billJob = useAction(async (option: BillingOption) => {
+    if (!(await savePrice({ isRequired: true }))) return;
+    const prefill = await findInvoicePrefill(database.reader, { jobId: job.id, timezone });
+    onClose();
+    if (prefill) option.onPress(prefill);
+  });
+
+  return (
+    <PageModal onRequestClose={() => closeModal.run(noop)}>
+      <Screen
+        header={<EditorHeader title="Job done" closeLabel="Later" onClose={() => closeModal.run(noop)} />}
+        footer={
+          <>
+            <TotalLines pricing={pricing} />
+            <ButtonRow>
+              <Button
+                label={cash.label}
+                variant={send ? 'secondary' : 'primary'}
+                shouldGrow
+                onPress={() => billJob.run(cash)}
+              />
+              {send && <Button label={send.label} shouldGrow onPress={() => billJob.run(send)} />}
+            </ButtonRow>
+          </>
+        }
+      >
+        <ScrollBody>
+          <View>
+            <Text variant="heading" role="heading" numberOfLines={2}>
+              {job.title} for {client.name}
+            </Text>
+            {send && (
+              <Text variant="secondary" color="textSecondary" numberOfLines={1}>
+                {send.subtitle}
+              </Text>
+            )}
+          </View>
+          <PriceFields form={form} pricing={pricing} />
+          <OtherActions
+            actions={[
+              prerequisite && { ...prerequisite, onPress: () => closeModal.run(prerequisite.onPress) },
+              { ...otherPayment, onPress: () => billJob.run(otherPayment) },
+              !isLapsed && {
+                label: 'Edit invoice first',
+                icon: FilePen,
+                onPress: () => closeModal.run(() => openNewInvoice({ jobId: job.id })),
+              },
+              { label: 'Undo, not done yet', icon: Undo2, onPress: () => closeModal.run(() => reopenVisit(summary)) },
+            ]}
+          />
+        </ScrollBody>
+      </Screen>
+    </PageModal>
+  );
+}
+
+/** Omits the subtotal, to leave room for the fields above the keyboard. */
+function TotalLines({ pricing }: { pricing: Pricing }): ReactElement {
+  const totals = calculateTotals(pricing);
+  const gstRows = getSubtotalRows(totals, pricing).slice(1);
+  return <AmountLines rows={gstRows} total={{ label: 'Total', amountCents: totals.totalCents }} />;
+}
+
+function OtherActions({ actions }: { actions: ActionList }): ReactElement {
+  return (
+    <Section title="More options">
+      <Card>
+        {actions
+          .filter((action) => action !== false)
+          .map(({ label, subtitle, icon, onPress }) => (
+            <Row
+              key={label}
+              title={label}
+              subtitle={subtitle}
+              lineCount={2}
+              leading={<IconTile icon={icon} />}
+              trailing={null}
+              onPress={onPress}
+            />
+          ))}
+      </Card>
+    </Section>
+  );
+}
