@@ -8,6 +8,7 @@ import {
 import { getVisibleRange } from '../../apps/mobile/src/features/calendar/calendar-period.ts';
 import { loadVisitSegments } from '../../apps/mobile/src/features/calendar/calendar-queries.ts';
 import * as clients from '../../apps/mobile/src/features/clients/client-queries.ts';
+import { listMatchingClients } from '../../apps/mobile/src/features/clients/matching-clients.ts';
 import * as expenses from '../../apps/mobile/src/features/expenses/expense-queries.ts';
 import { listLinkOptions } from '../../apps/mobile/src/features/expenses/list-link-options.ts';
 import { countPeriodRecords } from '../../apps/mobile/src/features/exports/export-queries.ts';
@@ -201,7 +202,7 @@ export function getSearchQueries({ clientName, invoiceNumber, lead }: Subjects):
     'Two common words that never occur together': [bindQuery(searchRecords, { search: 'gas toilet' })],
     'No match': [bindQuery(searchRecords, { search: 'zebra' })],
     'Clients only': [bindQuery(clients.listClients, { search: clientName, isArchived: null, limit })],
-    "A lead's matching clients": [bindQuery(leads.listMatchingClients, lead)],
+    "A lead's matching clients": [bindQuery(listMatchingClients, lead)],
   };
 }
 

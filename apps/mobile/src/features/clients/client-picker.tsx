@@ -70,7 +70,7 @@ interface NewClientModalProps extends Pick<ClientPickerProps, 'onSelect'> {
 }
 
 function NewClientModal({ search, onSelect, onClose }: NewClientModalProps): ReactElement {
-  const { form, saveClient } = useNewClient(getSearchPrefill(search));
+  const { clientId, form, saveClient } = useNewClient(getSearchPrefill(search));
   return (
     <FormModal
       title="New client"
@@ -79,7 +79,14 @@ function NewClientModal({ search, onSelect, onClose }: NewClientModalProps): Rea
       onSubmit={async (values) => onSelect(await saveClient(values))}
       onClose={onClose}
     >
-      <NewClientFields form={form} />
+      <NewClientFields
+        clientId={clientId}
+        form={form}
+        onSelectExisting={(selection) => {
+          onSelect(selection);
+          onClose();
+        }}
+      />
     </FormModal>
   );
 }

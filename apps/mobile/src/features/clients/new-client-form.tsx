@@ -1,20 +1,19 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { clientFieldsSchema, getFirstLocationId, shortTextSchema, textSchema } from '@trade-service/domain';
+import { clientFieldsSchema, getFirstLocationId, type ClientMatch, type MatchReason } from '@trade-service/domain';
 import { useState, type ReactElement } from 'react';
-import { useForm, type UseFormReturn } from 'react-hook-form';
+import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
 import { useAccount } from '../../sync/account-context.ts';
+import { useLiveQuery } from '../../sync/use-live-query.ts';
 import { FormTextField } from '../../ui/forms/form-fields.tsx';
+import { useAction } from '../../ui/use-action.ts';
+import type { ClientSummary } from './client-queries.ts';
+import { DuplicateCard } from './duplicate-card.tsx';
+import { listMatchingClients } from './matching-clients.ts';
+import { mergeIntoClient } from './merge-into-client.ts';
+import { newClientSchema, type NewClientValues } from './new-client-schema.ts';
 import type { ClientPrefill } from './search-prefill.ts';
 
-const newClientSchema = clientFieldsSchema
-  .extend({ address: shortTextSchema, accessNotes: textSchema })
-  .refine(({ address, accessNotes }) => address !== '' || accessNotes === '', {
-    path: ['address'],
-    message: 'Enter the address that the access notes are for.',
-  });
-
-type NewClientValues = z.output<typeof newClientSchema>;
 type NewClientForm = UseFormReturn<z.input<typeof newClientSchema>, unknown, NewClientValues>;
 
 export interface ClientSelection {
@@ -47,8 +46,33 @@ export function useNewClient(prefill: ClientPrefill = {}): NewClient {
   return { clientId, form, saveClient };
 }
 
+interface NewClientFieldsProps extends Pick<NewClient, 'clientId' | 'form'> {
+  /** Called when the user takes an existing client instead, once that client has gained what was typed. */
+  onSelectExisting: (selection: ClientSelection) => void;
+}
+
 // Autofill is off, because it would offer the owner's own details.
-export function NewClientFields({ form: { control } }: { form: NewClientForm }): ReactElement {
+export function NewClientFields({ clientId, form, onSelectExisting }: NewClientFieldsProps): ReactElement {
+  const { control } = form;
+  const account = useAccount();
+  // Between the save and the close of the form, the new client matches itself.
+  const matches = useMatchingClients(form).filter((match) => match.client.client.id !== clientId);
+
+  const selectExisting = useAction(async (summary: ClientSummary) => {
+    // A match by phone or email can come before any name is typed.
+    form.setValue('name', summary.client.name);
+    const mergeValidValues = form.handleSubmit(async (values) => {
+      const locationId = await mergeIntoClient(account, summary, values);
+      onSelectExisting({ clientId: summary.client.id, locationId });
+    });
+    await mergeValidValues();
+  });
+
+  function renderMatches(reason: MatchReason): ReactElement | false {
+    const fieldMatches = matches.filter((match) => match.reason === reason);
+    return fieldMatches.length > 0 && <DuplicateCard matches={fieldMatches} onSelect={selectExisting.run} />;
+  }
+
   return (
     <>
       <FormTextField
@@ -59,8 +83,11 @@ export function NewClientFields({ form: { control } }: { form: NewClientForm }):
         placeholder="Person or business"
         autoFocus
       />
+      {renderMatches('name')}
       <FormTextField control={control} name="phone" label="Phone" kind="phone" autoComplete="off" />
+      {renderMatches('phone')}
       <FormTextField control={control} name="email" label="Email" kind="email" autoComplete="off" />
+      {renderMatches('email')}
       <FormTextField control={control} name="address" label="Address" kind="address" autoComplete="off" />
       <FormTextField
         control={control}
@@ -72,4 +99,14 @@ export function NewClientFields({ form: { control } }: { form: NewClientForm }):
       <FormTextField control={control} name="notes" label="Notes" kind="paragraph" placeholder="Only you see these" />
     </>
   );
+}
+
+function useMatchingClients({ control }: NewClientForm): ClientMatch<ClientSummary>[] {
+  const [name, phoneText, emailText] = useWatch({ control, name: ['name', 'phone', 'email'] });
+  const query = useLiveQuery(listMatchingClients, {
+    name,
+    phone: clientFieldsSchema.shape.phone.safeParse(phoneText).data ?? null,
+    email: clientFieldsSchema.shape.email.safeParse(emailText).data ?? null,
+  });
+  return query.status === 'success' ? query.data : [];
 }

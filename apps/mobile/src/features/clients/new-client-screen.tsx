@@ -1,10 +1,14 @@
-import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { Redirect, router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
 import { FormScreen } from '../../ui/forms/form-screen.tsx';
-import { NewClientFields, useNewClient } from './new-client-form.tsx';
+import { NewClientFields, useNewClient, type ClientSelection } from './new-client-form.tsx';
 
 export function NewClientScreen(): ReactElement {
   const { clientId, form, saveClient } = useNewClient();
+  const [existingClient, setExistingClient] = useState<ClientSelection | null>(null);
+  // Unmounting the form removes its leave guard, which would ask to discard edits that are already saved.
+  if (existingClient) return <Redirect href={`/clients/${existingClient.clientId}`} />;
+
   return (
     <FormScreen
       title="New client"
@@ -13,7 +17,7 @@ export function NewClientScreen(): ReactElement {
       onSubmit={saveClient}
       onSaved={() => router.replace(`/clients/${clientId}`)}
     >
-      <NewClientFields form={form} />
+      <NewClientFields clientId={clientId} form={form} onSelectExisting={setExistingClient} />
     </FormScreen>
   );
 }

@@ -1,10 +1,10 @@
-import { formatPhone, formatShortAddress, joinDetails, type ClientMatch } from '@trade-service/domain';
+import type { ClientMatch } from '@trade-service/domain';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactElement } from 'react';
-import { Avatar } from '../../ui/avatar.tsx';
 import { Card } from '../../ui/lists/card.tsx';
-import { LinkRow, Row } from '../../ui/lists/row.tsx';
+import { LinkRow } from '../../ui/lists/row.tsx';
 import { Sheet, useCloseSheet } from '../../ui/overlays/sheet.tsx';
+import { ClientMatchRow } from '../clients/client-match-row.tsx';
 import type { ClientSummary } from '../clients/client-queries.ts';
 
 interface MatchSheetProps {
@@ -28,19 +28,10 @@ function MatchList({ matches, onSelect }: Pick<MatchSheetProps, 'matches' | 'onS
   return (
     <>
       <Card>
-        {matches.map(({ client: { client, location }, reason }) => (
-          <Row
-            key={client.id}
-            leading={<Avatar name={client.name} />}
-            title={client.name}
-            subtitle={joinDetails(
-              `Same ${reason}`,
-              location ? formatShortAddress(location.address) : client.phone && formatPhone(client.phone),
-            )}
-            lineCount={2}
-            onPress={() => closeSheet(() => onSelect(client.id))}
-          />
-        ))}
+        {matches.map((match) => {
+          const clientId = match.client.client.id;
+          return <ClientMatchRow key={clientId} match={match} onPress={() => closeSheet(() => onSelect(clientId))} />;
+        })}
       </Card>
       <Card>
         <LinkRow label="No, add a new client" icon={UserPlus} onPress={() => closeSheet(() => onSelect(null))} />

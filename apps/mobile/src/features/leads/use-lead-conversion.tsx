@@ -3,9 +3,9 @@ import { useState, type ReactElement } from 'react';
 import { useAccount } from '../../sync/account-context.ts';
 import { useAction } from '../../ui/use-action.ts';
 import type { ClientSummary } from '../clients/client-queries.ts';
+import { listMatchingClients } from '../clients/matching-clients.ts';
 import { SubscribePromptSheet } from '../subscription/subscribe-prompt.tsx';
 import { useCreationBlock } from '../subscription/subscription-context.ts';
-import { listMatchingClients } from './lead-queries.ts';
 import { MatchSheet } from './match-sheet.tsx';
 
 interface LeadConversion {

@@ -1,0 +1,28 @@
+import { expect, test } from '../support/fixtures.ts';
+import { captureScreen } from './capture.ts';
+
+test('pricing a call-out by amount', async ({ phone, page }) => {
+  await phone.setUpBusiness();
+  await phone.bookUnpricedJob();
+  await phone.tapButtons('Start', 'Complete');
+  await captureScreen(page, 'call-out-price-empty');
+  await phone.fillFields({ Price: '18.000' });
+  await phone.tapButtons('Paid in cash');
+  await captureScreen(page, 'call-out-price-invalid');
+  await phone.fillFields({ Price: '180' });
+  await phone.chooseOption('Included');
+  await captureScreen(page, 'call-out-price');
+});
+
+test('pricing a call-out from the price book', async ({ phone, page }) => {
+  await phone.signInToDemo();
+  await phone.startRecord('Job');
+  await phone.tapButtons('New client');
+  await phone.fillFields({ Name: 'Priya', Phone: '0491 570 156' });
+  await expect(phone.getText('Already a client?')).toBeVisible();
+  await captureScreen(page, 'client-duplicate');
+  await phone.tapButtons('Use Priya Raman');
+  await phone.fillFields({ Title: 'Burst pipe' });
+  await phone.tapButtons('Save job', 'Start visit', 'Complete visit', 'Labour, per hour', 'One more Labour, per hour');
+  await captureScreen(page, 'call-out-saved-items');
+});
