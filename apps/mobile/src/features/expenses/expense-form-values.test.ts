@@ -7,6 +7,7 @@ import {
   createExpenseFormSchema,
   getExpenseChanges,
   getExpenseValues,
+  removeSeparators,
 } from './expense-form-values.ts';
 
 const TODAY = '2027-01-12';
@@ -19,6 +20,18 @@ test('GST follows the amount as it is typed', () => {
   const values = ['1', '1x', '110'].reduce((current, text) => applyEdit(current, 'amount', text), blankValues);
 
   expect(values.gst).toBe('$10.00');
+});
+
+test("a receipt's amount has thousands separators", () => {
+  expect(applyReceiptDetails(blankValues, { amountCents: 125_000 }, TODAY).amount).toBe('$1,250.00');
+});
+
+test('an edit of a formatted amount removes its thousands separators', () => {
+  expect(removeSeparators('$1,250.0', '$1,250.00')).toBe('$1250.0');
+});
+
+test('a typed decimal comma is kept', () => {
+  expect(removeSeparators('12,5', '12,')).toBe('12,5');
 });
 
 test('typed GST stays when the amount changes', () => {

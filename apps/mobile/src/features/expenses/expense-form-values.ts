@@ -1,7 +1,7 @@
 import {
   calculateIncludedGst,
   expenseFieldsSchema,
-  formatPlainAmount,
+  formatMoney,
   getChangedFields,
   isGstWithinAmount,
   parseMoney,
@@ -78,8 +78,8 @@ export function getExpenseValues(expense: Expense): ExpenseFormValues {
   const { amountCents, gstCents, ...fields } = expenseFieldsSchema.parse(expense);
   return {
     ...fields,
-    amount: formatAmountText(Math.abs(amountCents)),
-    gst: formatAmountText(Math.abs(gstCents)),
+    amount: formatMoney(Math.abs(amountCents)),
+    gst: formatMoney(Math.abs(gstCents)),
     isRefund: amountCents < 0,
     sources: {},
   };
@@ -109,7 +109,7 @@ export function applyReceiptDetails(
     if (suggestion === undefined) delete result.sources[field];
     else result.sources[field] = 'receipt';
   };
-  const toText = (cents?: number): string | undefined => (cents === undefined ? undefined : formatAmountText(cents));
+  const toText = (cents?: number): string | undefined => (cents === undefined ? undefined : formatMoney(cents));
 
   setField('supplier', details.supplier, '');
   setField('date', details.date, today);
@@ -131,12 +131,16 @@ export function getExpenseChanges(expense: Expense, fields: ExpenseFields): Part
   };
 }
 
-/** Has no thousands separator, which would read as a decimal comma once the digits after it were partly deleted. */
-export function formatAmountText(amountCents: number): string {
-  return `$${formatPlainAmount(amountCents)}`;
+/**
+ * Returns `editedText` without the thousands separators that formatting added to `previousText`.
+ * One would read as a decimal comma once the digits after it were partly deleted.
+ */
+export function removeSeparators(editedText: string, previousText: string): string {
+  const hadSeparators = /,\d{3}\.\d\d$/.test(previousText);
+  return hadSeparators ? editedText.replaceAll(',', '') : editedText;
 }
 
 function getDefaultGstText(amountText: string): string {
   const amountCents = parseMoney(amountText);
-  return amountCents === null || amountCents < 0 ? '' : formatAmountText(calculateIncludedGst(amountCents));
+  return amountCents === null || amountCents < 0 ? '' : formatMoney(calculateIncludedGst(amountCents));
 }

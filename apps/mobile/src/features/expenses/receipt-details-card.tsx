@@ -1,4 +1,4 @@
-import { formatDate, parseMoney } from '@trade-service/domain';
+import { formatDate, formatMoney, parseMoney } from '@trade-service/domain';
 import { sizes } from '@trade-service/theme';
 import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
@@ -8,7 +8,7 @@ import { getDateShortcuts, PickerSheet } from '../../ui/inputs/picker-row.tsx';
 import { Card } from '../../ui/lists/card.tsx';
 import { Text } from '../../ui/text.tsx';
 import { Touchable } from '../../ui/touchable.tsx';
-import { applyEdit, formatAmountText, type ReceiptField } from './expense-form-values.ts';
+import { applyEdit, removeSeparators, type ReceiptField } from './expense-form-values.ts';
 import { ReceiptFieldRow, ReceiptTextRow } from './receipt-field-row.tsx';
 import type { ExpenseForm } from './use-expense-form.ts';
 
@@ -53,7 +53,7 @@ function AmountRow({ expenseForm, name, label }: AmountRowProps): ReactElement {
   const field = useReceiptField(expenseForm, name);
   const formatAmount = (): void => {
     const amountCents = parseMoney(expenseForm.form.getValues(name));
-    if (amountCents !== null && amountCents >= 0) expenseForm.updateValues({ [name]: formatAmountText(amountCents) });
+    if (amountCents !== null && amountCents >= 0) expenseForm.updateValues({ [name]: formatMoney(amountCents) });
   };
   return (
     <ReceiptTextRow
@@ -62,6 +62,7 @@ function AmountRow({ expenseForm, name, label }: AmountRowProps): ReactElement {
       placeholder="$0.00"
       inputMode="decimal"
       selectTextOnFocus
+      onChangeText={(text) => field.onChangeText(removeSeparators(text, field.value))}
       onBlur={formatAmount}
     />
   );
