@@ -4,7 +4,7 @@ import type { Dependencies } from '../../dependencies.ts';
 import type { App } from '../../http/create-app.ts';
 import { consumeRateLimit } from '../../http/rate-limit.ts';
 import { getBusinessId } from '../../http/request-session.ts';
-import { createWorkerParser } from './parse-in-worker.ts';
+import { parseCsvInThread } from './parse-csv-in-thread.ts';
 import { previewClientImport } from './preview-client-import.ts';
 import { saveImportedClients } from './save-imported-clients.ts';
 
@@ -13,8 +13,6 @@ const PARSE_TIMEOUT_MS = 30_000;
 
 /** The server keeps nothing between the two routes: the app posts the preview's clients back in batches. */
 export async function registerClientImportRoutes(app: App, dependencies: Dependencies): Promise<void> {
-  const parseUpload = createWorkerParser();
-
   await app.register((importScope: App, _options, done) => {
     importScope.addContentTypeParser('application/octet-stream', { parseAs: 'buffer' }, (_request, body, onParsed) =>
       onParsed(null, body),
@@ -27,11 +25,9 @@ export async function registerClientImportRoutes(app: App, dependencies: Depende
         const businessId = getBusinessId(request);
         const key = `import-preview ${businessId}`;
         await consumeRateLimit(dependencies, { key, maxRequestCount: PREVIEWS_PER_MINUTE, windowMinutes: 1 });
-        return previewClientImport(
-          dependencies.database,
-          businessId,
-          await parseUpload(request.body, PARSE_TIMEOUT_MS),
-        );
+        const upload = { bytes: request.body, timeoutMs: PARSE_TIMEOUT_MS };
+        const parsedCsv = await parseCsvInThread(dependencies.workerThread, businessId, upload);
+        return previewClientImport(dependencies.database, businessId, parsedCsv);
       },
     );
 

@@ -1,6 +1,7 @@
 import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';
-import { parseClientCsv, type ParsedClientCsv } from './parse-client-csv.ts';
+import { parseClientCsv } from './parse-client-csv.ts';
+import type { ParsedClientCsv } from './parsed-client-csv.ts';
 
 const CLEAN_LINES = [
   'name,email,phone',

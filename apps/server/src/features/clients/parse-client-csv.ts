@@ -1,15 +1,9 @@
-import type { CsvColumns, CsvProblem } from '@trade-service/domain';
+import type { CsvColumns } from '@trade-service/domain';
 import { CsvFileError } from './csv-file-error.ts';
 import { NAME_FIELDS, type ColumnRole } from './csv-headers.ts';
-import { readClientRow, type ParsedClient } from './read-client-row.ts';
+import { buildEmptyColumns, buildRefusal, type ParsedClientCsv } from './parsed-client-csv.ts';
+import { readClientRow } from './read-client-row.ts';
 import { readCsvTable, type CsvTable } from './read-csv-table.ts';
-
-export interface ParsedClientCsv {
-  clients: ParsedClient[];
-  /** If the whole file is refused, this has one entry, whose `rowNumber` is null. */
-  errors: CsvProblem[];
-  columns: CsvColumns;
-}
 
 /** Reads the clients in a file from a spreadsheet, an address book or an accounting product. */
 export function parseClientCsv(bytes: Uint8Array): ParsedClientCsv {
@@ -28,12 +22,6 @@ export function parseClientCsv(bytes: Uint8Array): ParsedClientCsv {
   }
 }
 
-/** Returns the result for a file of which nothing can be imported. */
-export function buildRefusal(message: string): ParsedClientCsv {
-  const columns = describeColumns({ headers: [], roles: [], rows: [] });
-  return { clients: [], errors: [{ rowNumber: null, message, isSkipped: true }], columns };
-}
-
 /** Throws if two columns each claim to be the client's name, and a row has different values in them. */
 function assertOneNameColumn({ headers, roles, rows }: CsvTable): void {
   const [first, second] = roles.flatMap((role, index) => (role?.field === 'displayName' ? index : []));
@@ -46,7 +34,7 @@ function assertOneNameColumn({ headers, roles, rows }: CsvTable): void {
 }
 
 function describeColumns({ headers, roles, rows }: CsvTable): CsvColumns {
-  const columns: CsvColumns = { name: [], phone: [], email: [], address: [], notes: [], ignored: [] };
+  const columns = buildEmptyColumns();
   const usedIndexes = new Set<number>();
   for (const { cells } of rows) {
     for (const [index, cell] of cells.entries()) if (cell !== '') usedIndexes.add(index);

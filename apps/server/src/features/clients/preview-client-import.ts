@@ -12,7 +12,7 @@ import {
 } from '@trade-service/domain';
 import { sql } from 'kysely';
 import type { Database } from '../../database/database-schema.ts';
-import type { ParsedClientCsv } from './parse-client-csv.ts';
+import type { ParsedClientCsv } from './parsed-client-csv.ts';
 
 /** The loop yields to the event loop after this many rows. */
 const ROWS_PER_TASK = 500;

@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
-import { parseClientCsv, type ParsedClientCsv } from './parse-client-csv.ts';
+import { parseClientCsv } from './parse-client-csv.ts';
+import type { ParsedClientCsv } from './parsed-client-csv.ts';
 
 const parseLines = (...lines: string[]): ParsedClientCsv => parseClientCsv(Buffer.from(lines.join('\n')));
 
