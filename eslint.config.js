@@ -23,7 +23,11 @@ const importZones = [
   forbidImports(MOBILE, ['sync'], ['adapters', 'features']),
   forbidImports(MOBILE, ['database', 'ui', 'services'], ['adapters', 'features', 'sync']),
   forbidImports(SERVER, ['features'], ['adapters']),
-  forbidImports(SERVER, ['database', 'http', 'pages', 'pdf', 'services', 'sync', 'tasks'], ['adapters', 'features']),
+  forbidImports(
+    SERVER,
+    ['database', 'http', 'pages', 'pdf', 'services', 'sync', 'tasks', 'worker'],
+    ['adapters', 'features'],
+  ),
 ];
 
 export default defineConfig(

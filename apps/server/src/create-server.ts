@@ -21,11 +21,11 @@ import { enqueueXeroSyncs, syncXeroIfDue, XERO_SYNC_CRON } from './features/xero
 import { createApp, type App } from './http/create-app.ts';
 import { deleteExpiredRateLimits, RATE_LIMIT_CLEANUP_CRON } from './http/rate-limit.ts';
 import { registerOpenApi } from './http/status-routes.ts';
-import { createPdfThread } from './pdf/pdf-thread.ts';
 import { registerRoutes } from './routes.ts';
 import type { Services } from './services/services.ts';
 import { startChangeListener } from './sync/change-listener.ts';
 import { startTaskQueue } from './tasks/task-queue.ts';
+import { createWorkerThread } from './worker/worker-thread.ts';
 
 export interface ServerOptions {
   databaseUrl: string;
@@ -61,7 +61,7 @@ export async function createServer({
     taskQueue,
     changeListener,
     rowLockMutex: createKeyedMutex(),
-    pdfThread: createPdfThread(),
+    workerThread: createWorkerThread(),
     tokenCipher,
     logger,
   };
@@ -97,7 +97,7 @@ export async function createServer({
   app.addHook('preClose', () => changeListener.stop());
   app.addHook('onClose', async () => {
     await taskQueue.stop();
-    await dependencies.pdfThread.stop();
+    await dependencies.workerThread.stop();
     await database.destroy();
   });
   return { app, dependencies };

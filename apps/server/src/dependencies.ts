@@ -2,10 +2,10 @@ import type { Logger } from 'pino';
 import type { Database } from './database/database-schema.ts';
 import type { KeyedMutex } from './database/keyed-mutex.ts';
 import type { TokenCipher } from './database/token-cipher.ts';
-import type { PdfThread } from './pdf/pdf-thread.ts';
 import type { Services } from './services/services.ts';
 import type { ChangeListener } from './sync/change-listener.ts';
 import type { TaskQueue } from './tasks/task-queue.ts';
+import type { WorkerThread } from './worker/worker-thread.ts';
 
 /** Everything that routes and task handlers use. `createServer` constructs it once. */
 export interface Dependencies extends Services {
@@ -13,7 +13,7 @@ export interface Dependencies extends Services {
   taskQueue: TaskQueue;
   changeListener: ChangeListener;
   rowLockMutex: KeyedMutex;
-  pdfThread: PdfThread;
+  workerThread: WorkerThread;
   tokenCipher: TokenCipher;
   logger: Logger;
   /** The origin of the links that clients receive. */

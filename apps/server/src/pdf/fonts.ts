@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
-import { once, range, sumBy } from 'es-toolkit';
+import { once, range } from 'es-toolkit';
 import { create as createFont, type Font } from 'fontkit';
 import subsetFont from 'subset-font';
 
@@ -15,13 +15,16 @@ interface FontFamily<Source extends FontSource> {
 /** Latin-1, dashes, quotation marks and the minus sign, which cover the documents' own wording. */
 const LATIN_CHARACTERS = String.fromCodePoint(...range(0x20, 0x100), ...range(0x2010, 0x2030), 0x2212);
 
-const MISSING_GLYPH_ID = 0;
+export const LATIN_FAMILY = 'InterLatin';
 
 const inter = resolveFamily('inter/400Regular/Inter_400Regular.ttf', 'inter/600SemiBold/Inter_600SemiBold.ttf');
 
-/** The font families, in fallback order. pdfmake parses a font again for every document, so the first is small. */
-export const fontFamilies = {
-  InterLatin: await subsetFamily(inter, LATIN_CHARACTERS),
+/** pdfkit parses a font again for every document, so most texts use this small subset. */
+const latinFamily = await subsetFamily(inter, LATIN_CHARACTERS);
+const latinCharacters = new Set(LATIN_CHARACTERS);
+
+/** The families of all other texts, in fallback order. */
+const fallbackFamilies = {
   Inter: await subsetFamily(inter),
   NotoSansSC: resolveFamily(
     'noto-sans-sc/400Regular/NotoSansSC_400Regular.ttf',
@@ -33,43 +36,44 @@ export const fontFamilies = {
   ),
 };
 
-export const DEFAULT_FONT = 'InterLatin';
-
-export interface TextRun {
+interface TextRun {
   text: string;
-  font: string;
+  family: string;
 }
 
 // Each font is parsed only once a text needs it; the Chinese one is 10 MB.
-const glyphSources = Object.entries(fontFamilies).map(([name, { normal }]) => ({
-  name,
+const glyphSources = Object.entries(fallbackFamilies).map(([family, { normal }]) => ({
+  family,
   getFont: once(() => parseFont(normal)),
 }));
 
-const defaultFont = parseFont(fontFamilies[DEFAULT_FONT].normal);
+export function registerFonts(pdf: PDFKit.PDFDocument): void {
+  for (const [family, { normal, bold }] of Object.entries({ [LATIN_FAMILY]: latinFamily, ...fallbackFamilies })) {
+    pdf.registerFont(getFontName(family, false), normal);
+    pdf.registerFont(getFontName(family, true), bold);
+  }
+}
 
-/** Splits users' text into runs that one font can draw, because pdfmake has no font fallback. */
+export function getFontName(family: string, isBold: boolean): string {
+  return isBold ? `${family} bold` : family;
+}
+
+/** Splits text into runs that one font can draw, because pdfkit has no font fallback. */
 export function splitByFont(text: string): TextRun[] {
+  const characters = [...text];
+  const isLatin = characters.every((character) => latinCharacters.has(character));
   const runs: TextRun[] = [];
-  for (const character of text.replace(/\p{Default_Ignorable_Code_Point}/gu, '')) {
-    const font = findFont(character.codePointAt(0) ?? 0);
+  for (const character of characters) {
+    const family = isLatin ? LATIN_FAMILY : findFallbackFamily(character.codePointAt(0) ?? 0);
     const lastRun = runs.at(-1);
-    if (lastRun?.font === font) lastRun.text += character;
-    else runs.push({ text: character, font });
+    if (lastRun?.family === family) lastRun.text += character;
+    else runs.push({ text: character, family });
   }
   return runs;
 }
 
-/** Returns true if the default font's regular weight has every glyph of `text`, and draws them within `maxWidth`. */
-export function fitsOnOneLine(text: string, fontSize: number, maxWidth: number): boolean {
-  const glyphs = defaultFont.glyphsForString(text);
-  const width = (sumBy(glyphs, (glyph) => glyph.advanceWidth) / defaultFont.unitsPerEm) * fontSize;
-  return width <= maxWidth && glyphs.every((glyph) => glyph.id !== MISSING_GLYPH_ID);
-}
-
-function findFont(codePoint: number): string {
-  if (codePoint < 128) return DEFAULT_FONT;
-  return glyphSources.find(({ getFont }) => getFont().hasGlyphForCodePoint(codePoint))?.name ?? DEFAULT_FONT;
+function findFallbackFamily(codePoint: number): string {
+  return glyphSources.find(({ getFont }) => getFont().hasGlyphForCodePoint(codePoint))?.family ?? 'Inter';
 }
 
 function parseFont(source: FontSource): Font {

@@ -1,8 +1,11 @@
 import { formatPhone, joinDetails, type Seller } from '@trade-service/domain';
-import { lightColors as colors } from '@trade-service/theme';
-import type { Column, Content } from 'pdfmake/interfaces.js';
-import { splitByFont } from './fonts.ts';
-import { PAGE_MARGIN } from './render-pdf.ts';
+import { sumBy } from 'es-toolkit';
+import { buildLabel, drawColumns, type Column } from './columns.ts';
+import { CONTENT_WIDTH, PAGE_MARGIN } from './page.ts';
+import { drawText } from './text.ts';
+
+const COLUMN_GAP = 12;
+const LOGO_SIZE = 48;
 
 interface Letterhead {
   seller: Seller;
@@ -13,45 +16,27 @@ interface Letterhead {
   subheading: string;
 }
 
-export function buildLetterhead({ seller, registration, logo, heading, subheading }: Letterhead): Content {
-  const logoColumns: Column[] = logo
-    ? [{ image: `data:image/png;base64,${logo.toString('base64')}`, fit: [48, 48], width: 48 }]
-    : [];
-  return {
-    columnGap: 12,
-    columns: [
-      ...logoColumns,
-      {
-        width: 300,
-        stack: [
-          { text: splitByFont(seller.name), bold: true, fontSize: 14 },
-          { text: splitByFont(registration), color: colors.textSecondary },
-          { text: splitByFont(seller.address), color: colors.textSecondary },
-        ],
-      },
-      {
-        alignment: 'right',
-        stack: [
-          { text: heading, bold: true, fontSize: 20, lineHeight: 1.05 },
-          { text: subheading, color: colors.textSecondary },
-        ],
-      },
-    ],
-  };
+export function drawLetterhead(pdf: PDFKit.PDFDocument, letterhead: Letterhead): void {
+  const { seller, registration, logo, heading, subheading } = letterhead;
+  const columns: Column[] = logo ? [{ width: LOGO_SIZE, blocks: [{ image: logo, fit: [LOGO_SIZE, LOGO_SIZE] }] }] : [];
+  columns.push({
+    width: logo ? 255 : 300,
+    blocks: [{ text: seller.name, isBold: true, size: 14 }, buildLabel(registration), buildLabel(seller.address)],
+  });
+  columns.push({
+    width: CONTENT_WIDTH - sumBy(columns, ({ width }) => width + COLUMN_GAP),
+    align: 'right',
+    blocks: [{ text: heading, isBold: true, size: 20 }, buildLabel(subheading)],
+  });
+  drawColumns(pdf, columns, { gap: COLUMN_GAP });
+  pdf.y += 32;
 }
 
-export function buildFooter({ phone, email }: Seller, pageLabel: string): Content {
-  return {
-    margin: [PAGE_MARGIN, 20, PAGE_MARGIN, 0],
-    fontSize: 8,
-    color: colors.textSecondary,
-    columns: [
-      { width: 340, text: joinDetails(formatPhone(phone), email) },
-      { alignment: 'right', text: pageLabel },
-    ],
-  };
-}
-
-export function buildLabel(text: string): Content {
-  return { text, color: colors.textSecondary, marginBottom: 2 };
+export function drawFooter(pdf: PDFKit.PDFDocument, { phone, email }: Seller, pageLabel: string): void {
+  const top = pdf.page.maxY() + 20;
+  const frame = { x: PAGE_MARGIN, height: pdf.page.height - top };
+  pdf.y = top;
+  drawText(pdf, { ...buildLabel(joinDetails(formatPhone(phone), email)), size: 8 }, { ...frame, width: 340 });
+  pdf.y = top;
+  drawText(pdf, { ...buildLabel(pageLabel), size: 8 }, { ...frame, width: CONTENT_WIDTH, align: 'right' });
 }

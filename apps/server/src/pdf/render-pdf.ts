@@ -1,39 +1,38 @@
-import { lightColors as colors } from '@trade-service/theme';
-import pdfmake from 'pdfmake';
-import type { TDocumentDefinitions } from 'pdfmake/interfaces.js';
-import { DEFAULT_FONT, fontFamilies } from './fonts.ts';
+import { buffer } from 'node:stream/consumers';
+import { range } from 'es-toolkit';
+import PDFDocument from 'pdfkit';
+import { registerFonts } from './fonts.ts';
+import { PAGE_MARGIN } from './page.ts';
 
-const A4_WIDTH = 595.28;
-export const PAGE_MARGIN = 48;
-export const CONTENT_WIDTH = A4_WIDTH - 2 * PAGE_MARGIN;
-export const BODY_FONT_SIZE = 9.5;
+const FOOTER_HEIGHT = 60;
 
-const fontSources = Object.values(fontFamilies).flatMap(({ normal, bold }) => [normal, bold]);
+interface PdfDefinition {
+  title: string;
+  author: string;
+  drawContent(pdf: PDFKit.PDFDocument): void;
+  /** Called for each page once the content is complete. */
+  decoratePage(pdf: PDFKit.PDFDocument, pageLabel: string): void;
+}
 
-pdfmake.setFonts(fontFamilies);
-pdfmake.setUrlAccessPolicy(() => false);
-pdfmake.setLocalAccessPolicy((path) => fontSources.includes(path));
-pdfmake.setTableLayouts({
-  panel: {
-    fillColor: () => colors.background,
-    hLineWidth: () => 0,
-    vLineWidth: () => 0,
-    paddingLeft: () => 16,
-    paddingRight: () => 16,
-    paddingTop: () => 14,
-    paddingBottom: () => 12,
-  },
-});
+/** Renders an A4 PDF with the shared margins and fonts. */
+export function renderPdf(definition: PdfDefinition): Promise<Buffer> {
+  const pdf = new PDFDocument({
+    size: 'A4',
+    margins: { top: PAGE_MARGIN, left: PAGE_MARGIN, right: PAGE_MARGIN, bottom: FOOTER_HEIGHT },
+    lang: 'en-AU',
+    info: { Title: definition.title, Author: definition.author },
+    bufferPages: true,
+    // Without this, pdfkit loads Helvetica.
+    font: '',
+  });
+  registerFonts(pdf);
+  definition.drawContent(pdf);
 
-/** Renders an A4 PDF with the shared margins, fonts and table layouts. */
-export function renderPdf(definition: TDocumentDefinitions): Promise<Buffer> {
-  return pdfmake
-    .createPdf({
-      pageSize: 'A4',
-      pageMargins: [PAGE_MARGIN, PAGE_MARGIN, PAGE_MARGIN, 60],
-      language: 'en-AU',
-      defaultStyle: { font: DEFAULT_FONT, fontSize: BODY_FONT_SIZE, lineHeight: 1.2, color: colors.text },
-      ...definition,
-    })
-    .getBuffer();
+  const pageCount = pdf.bufferedPageRange().count;
+  for (const pageIndex of range(pageCount)) {
+    pdf.switchToPage(pageIndex);
+    definition.decoratePage(pdf, `Page ${pageIndex + 1} of ${pageCount}`);
+  }
+  pdf.end();
+  return buffer(pdf);
 }

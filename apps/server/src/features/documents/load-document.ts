@@ -44,7 +44,7 @@ export async function loadDocumentView(
 
 /** Returns the stored PDF of a frozen document, rendering and storing it if it is missing. Others are rendered. */
 export async function loadDocumentPdf(
-  { fileStorage, pdfThread }: Dependencies,
+  { fileStorage, workerThread }: Dependencies,
   businessId: string,
   view: DocumentView,
 ): Promise<Buffer> {
@@ -52,7 +52,7 @@ export async function loadDocumentPdf(
   if (storedPdf) return storedPdf;
 
   const logo = await readLogo(fileStorage, businessId, view.seller.logoFileId);
-  const pdf = await renderDocumentInThread(pdfThread, businessId, view, logo);
+  const pdf = await renderDocumentInThread(workerThread, businessId, view, logo);
   if (view.frozenPdfPath !== null) await fileStorage.write(businessId, view.frozenPdfPath, pdf);
   return pdf;
 }

@@ -1,11 +1,11 @@
-import type { PdfThread } from '../../pdf/pdf-thread.ts';
+import type { WorkerThread } from '../../worker/worker-thread.ts';
 import type { renderDocumentPdf } from './pdf/render-document-pdf.ts';
 
 export function renderDocumentInThread(
-  pdfThread: PdfThread,
+  workerThread: WorkerThread,
   businessId: string,
   ...parameters: Parameters<typeof renderDocumentPdf>
 ): Promise<Buffer> {
   const moduleUrl = import.meta.resolve('./pdf/render-document-pdf.ts');
-  return pdfThread.render(businessId, { moduleUrl, exportName: 'renderDocumentPdf', parameters });
+  return workerThread.run(businessId, { moduleUrl, exportName: 'renderDocumentPdf', parameters });
 }

@@ -31,7 +31,7 @@ export async function emailFormReport(
     prepare: () => Promise.resolve(),
     deliver: async () =>
       dependencies.emailSender.send({
-        ...buildReportEmail(report, await renderReportInThread(dependencies.pdfThread, businessId, report)),
+        ...buildReportEmail(report, await renderReportInThread(dependencies.workerThread, businessId, report)),
         to: recipient,
         deliveryKey: { businessId, deliveryId },
       }),

@@ -23,7 +23,7 @@ export function registerFormReportRoutes(app: App, dependencies: Dependencies): 
       .type('application/pdf')
       .header('cache-control', 'no-store')
       .header('content-disposition', `inline; filename="${getFormReportFileName(report.name)}"`)
-      .send(await renderReportInThread(dependencies.pdfThread, businessId, report));
+      .send(await renderReportInThread(dependencies.workerThread, businessId, report));
   });
 
   app.post(

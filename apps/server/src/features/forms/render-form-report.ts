@@ -8,18 +8,28 @@ import {
   type FormField,
   type Signature,
 } from '@trade-service/domain';
-import { lightColors as colors } from '@trade-service/theme';
-import { chunk } from 'es-toolkit';
-import type { Column, Content } from 'pdfmake/interfaces.js';
-import { splitByFont } from '../../pdf/fonts.ts';
-import { buildFooter, buildLabel, buildLetterhead } from '../../pdf/letterhead.ts';
-import { CONTENT_WIDTH, renderPdf } from '../../pdf/render-pdf.ts';
+import { chunk, sumBy } from 'es-toolkit';
+import {
+  buildLabel,
+  drawColumns,
+  drawFullWidth,
+  drawPanel,
+  measureColumns,
+  PANEL_PADDING,
+  type Block,
+  type Column,
+} from '../../pdf/columns.ts';
+import { drawFooter, drawLetterhead } from '../../pdf/letterhead.ts';
+import { CONTENT_WIDTH, drawRule, reserveHeight } from '../../pdf/page.ts';
+import { renderPdf } from '../../pdf/render-pdf.ts';
 import { formatRegistration } from '../documents/seller-details.ts';
 import { formatReportTime } from './format-report-time.ts';
 import type { FormReport } from './load-form-report.ts';
 
+const ROW_GAP = 8;
 const COLUMN_GAP = 12;
 const COLUMN_WIDTH = (CONTENT_WIDTH - COLUMN_GAP) / 2;
+const SUMMARY_COLUMN_WIDTH = 145;
 const PHOTOS_PER_ROW = 3;
 const PHOTO_WIDTH = (CONTENT_WIDTH + COLUMN_GAP) / PHOTOS_PER_ROW - COLUMN_GAP;
 /** A portrait phone photo fills this frame. */
@@ -30,95 +40,86 @@ type Frame = [width: number, height: number];
 
 export function renderFormReport(report: FormReport): Promise<Buffer> {
   const { name, fields, seller, logo, completedAt, timezone } = report;
+  const subheading = formatDate(getLocalDate(completedAt, timezone), 'full');
   return renderPdf({
-    info: { title: name, author: seller.name },
-    footer: (pageNumber, pageCount) => buildFooter(seller, `Page ${pageNumber} of ${pageCount}`),
-    content: [
-      buildLetterhead({
-        seller,
-        registration: formatRegistration(seller),
-        logo,
-        heading: 'Report',
-        subheading: formatDate(getLocalDate(completedAt, timezone), 'full'),
-      }),
-      {
-        marginTop: 32,
-        columns: [{ width: CONTENT_WIDTH, text: splitByFont(name), bold: true, fontSize: 17 }],
-      },
-      buildSummary(report),
-      ...fields.map((field) => buildField(report, field)),
-    ],
+    title: name,
+    author: seller.name,
+    drawContent(pdf) {
+      drawLetterhead(pdf, { seller, registration: formatRegistration(seller), logo, heading: 'Report', subheading });
+      drawFullWidth(pdf, [{ text: name, isBold: true, size: 17 }]);
+      drawSummary(pdf, report);
+      for (const field of fields) {
+        drawField(pdf, report, field);
+        pdf.y += 6;
+        drawRule(pdf);
+      }
+    },
+    decoratePage: (pdf, pageLabel) => drawFooter(pdf, seller, pageLabel),
   });
 }
 
-function buildSummary({ subject: { client, jobTitle }, visitStartAt, completedAt, timezone }: FormReport): Content {
-  const visitLines = visitStartAt === null ? [] : [`Visit on ${formatReportTime(visitStartAt, timezone)}`];
-  return {
-    marginTop: 10,
-    marginBottom: 16,
-    layout: 'panel',
-    table: {
-      widths: [145, 145, CONTENT_WIDTH - 2 * 145 - 3 * 32],
-      body: [
-        [
-          [buildLabel('Client'), { text: splitByFont(client.name), bold: true }, { text: splitByFont(client.address) }],
-          [buildLabel('Job'), { text: splitByFont(jobTitle), bold: true }, ...visitLines],
-          [buildLabel('Completed'), { text: formatReportTime(completedAt, timezone), bold: true }],
-        ],
-      ],
+function drawSummary(pdf: PDFKit.PDFDocument, { subject, visitStartAt, completedAt, timezone }: FormReport): void {
+  const { client, jobTitle } = subject;
+  const visitText = visitStartAt === null ? '' : `Visit on ${formatReportTime(visitStartAt, timezone)}`;
+  pdf.y += 10;
+  drawPanel(pdf, [
+    {
+      width: SUMMARY_COLUMN_WIDTH,
+      blocks: [buildLabel('Client'), { text: client.name, isBold: true }, { text: client.address }],
     },
-  };
+    { width: SUMMARY_COLUMN_WIDTH, blocks: [buildLabel('Job'), { text: jobTitle, isBold: true }, { text: visitText }] },
+    {
+      width: CONTENT_WIDTH - 2 * SUMMARY_COLUMN_WIDTH - 6 * PANEL_PADDING,
+      blocks: [buildLabel('Completed'), { text: formatReportTime(completedAt, timezone), isBold: true }],
+    },
+  ]);
+  pdf.y += 16;
 }
 
-function buildField(report: FormReport, field: FormField): Content {
+function drawField(pdf: PDFKit.PDFDocument, report: FormReport, field: FormField): void {
   const answer = report.answers[field.id];
-  const label: Column = { width: COLUMN_WIDTH, text: splitByFont(field.label), color: colors.textSecondary };
+  const label: Column = { width: COLUMN_WIDTH, blocks: [buildLabel(field.label)] };
   const signature = getSignature(answer);
   const [firstPhotoRow, ...otherPhotoRows] = chunk(getPhotoIds(answer), PHOTOS_PER_ROW).map((fileIds) =>
-    buildRow(fileIds.map((fileId) => buildImage(report, fileId, PHOTO_FRAME))),
+    fileIds.map((fileId): Column => ({ width: PHOTO_WIDTH, blocks: [buildImage(report, fileId, PHOTO_FRAME)] })),
   );
 
   if (firstPhotoRow) {
-    return [{ unbreakable: true, stack: [buildRow([label]), firstPhotoRow] }, ...otherPhotoRows, buildRule()];
+    drawRowsOnOnePage(pdf, [[label], firstPhotoRow]);
+    for (const photoRow of otherPhotoRows) drawRowsOnOnePage(pdf, [photoRow]);
+  } else if (signature) {
+    drawRowsOnOnePage(pdf, [[label, buildSignature(report, signature)]]);
+  } else {
+    const text = formatAnswer(field, answer);
+    const value = answer === undefined ? buildLabel(text) : { text, isBold: field.type !== 'text' };
+    reserveHeight(pdf, ROW_GAP + measureColumns(pdf, [label]));
+    drawRow(pdf, [label, { width: COLUMN_WIDTH, blocks: [value] }]);
   }
-  if (signature) {
-    return { unbreakable: true, stack: [buildRow([label, buildSignature(report, signature)]), buildRule()] };
-  }
-  const value: Column = {
-    width: COLUMN_WIDTH,
-    text: splitByFont(formatAnswer(field, answer)),
-    bold: answer !== undefined && field.type !== 'text',
-    color: answer === undefined ? colors.textSecondary : colors.text,
-  };
-  return [buildRow([label, value]), buildRule()];
+}
+
+function drawRowsOnOnePage(pdf: PDFKit.PDFDocument, rows: Column[][]): void {
+  const height = sumBy(rows, (columns) => ROW_GAP + measureColumns(pdf, columns));
+  reserveHeight(pdf, height);
+  for (const columns of rows) drawRow(pdf, columns);
+}
+
+function drawRow(pdf: PDFKit.PDFDocument, columns: Column[]): void {
+  pdf.y += ROW_GAP;
+  drawColumns(pdf, columns, { gap: COLUMN_GAP });
 }
 
 function buildSignature(report: FormReport, { fileId, signedAt, hasLaterChanges }: Signature): Column {
   return {
     width: COLUMN_WIDTH,
-    stack: [
+    blocks: [
       buildImage(report, fileId, SIGNATURE_FRAME),
-      `Signed ${formatReportTime(signedAt, report.timezone)}`,
-      hasLaterChanges ? LATER_CHANGES_WORDING : [],
+      { text: `Signed ${formatReportTime(signedAt, report.timezone)}` },
+      { text: hasLaterChanges ? LATER_CHANGES_WORDING : '' },
     ],
   };
 }
 
-function buildImage({ images }: FormReport, fileId: string, frame: Frame): Column {
-  const jpeg = images.get(fileId);
-  const content: Content = jpeg
-    ? { image: `data:image/jpeg;base64,${jpeg.toString('base64')}`, fit: frame }
-    : { text: 'Picture not available', color: colors.textSecondary };
-  return { width: frame[0], stack: [content] };
-}
-
-function buildRow(columns: Column[]): Content {
-  return { columns, columnGap: COLUMN_GAP, marginTop: 8 };
-}
-
-function buildRule(): Content {
-  return {
-    marginTop: 6,
-    canvas: [{ type: 'line', x1: 0, y1: 0, x2: CONTENT_WIDTH, y2: 0, lineWidth: 0.5, lineColor: colors.border }],
-  };
+function buildImage({ images }: FormReport, fileId: string, fit: Frame): Block {
+  const image = images.get(fileId);
+  return image ? { image, fit } : buildLabel('Picture not available');
 }

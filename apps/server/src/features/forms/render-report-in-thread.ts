@@ -1,11 +1,11 @@
-import type { PdfThread } from '../../pdf/pdf-thread.ts';
+import type { WorkerThread } from '../../worker/worker-thread.ts';
 import type { renderFormReport } from './render-form-report.ts';
 
 export function renderReportInThread(
-  pdfThread: PdfThread,
+  workerThread: WorkerThread,
   businessId: string,
   ...parameters: Parameters<typeof renderFormReport>
 ): Promise<Buffer> {
   const moduleUrl = import.meta.resolve('./render-form-report.ts');
-  return pdfThread.render(businessId, { moduleUrl, exportName: 'renderFormReport', parameters });
+  return workerThread.run(businessId, { moduleUrl, exportName: 'renderFormReport', parameters });
 }

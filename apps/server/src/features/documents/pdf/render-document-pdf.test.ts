@@ -67,6 +67,24 @@ test('a 5,000-character description is printed whole', async () => {
   expect((await renderIssuedText({ items })).match(/pipe/g)).toHaveLength(1000);
 });
 
+test('a description in several fonts is printed whole across pages', async () => {
+  const items = [buildItem({ description: 'Thị 王\n更 Thị '.repeat(200) })];
+
+  expect((await renderIssuedText({ items })).match(/Thị|王|更/g)).toHaveLength(800);
+});
+
+test('a 10,000-character word is printed whole', async () => {
+  const items = [buildItem({ description: 'Z'.repeat(10_000) })];
+
+  expect((await renderIssuedText({ items })).match(/Z/g)).toHaveLength(10_000);
+});
+
+test('the column headings repeat on a second page', async () => {
+  const items = Array.from({ length: 30 }, () => buildItem());
+
+  expect(await renderIssuedText({ items })).toContain('Page 1 of 2 Description Qty Price ex GST GST Amount Labour');
+});
+
 test("a line's cost is not printed", async () => {
   expect(await renderIssuedText({ items: [buildItem({ kind: 'material', unitCostCents: 6789 })] })).not.toContain(
     '67.89',

@@ -1,14 +1,24 @@
 import { formatDate, formatMoney, joinDetails } from '@trade-service/domain';
 import { lightColors as colors } from '@trade-service/theme';
-import type { Content } from 'pdfmake/interfaces.js';
-import { splitByFont } from '../../../pdf/fonts.ts';
-import { buildFooter, buildLabel, buildLetterhead } from '../../../pdf/letterhead.ts';
-import { CONTENT_WIDTH, renderPdf } from '../../../pdf/render-pdf.ts';
+import {
+  buildLabel,
+  drawColumns,
+  drawFullWidth,
+  drawPanel,
+  PANEL_PADDING,
+  type Block,
+  type Column,
+} from '../../../pdf/columns.ts';
+import { drawFooter, drawLetterhead } from '../../../pdf/letterhead.ts';
+import { CONTENT_WIDTH } from '../../../pdf/page.ts';
+import { renderPdf } from '../../../pdf/render-pdf.ts';
+import { drawWatermark } from '../../../pdf/watermark.ts';
 import { getDocumentName, type DocumentView } from '../document-view.ts';
 import { formatRegistration, getTransferDetails } from '../seller-details.ts';
-import { buildItemTable, buildTotals } from './item-table.ts';
+import { drawItemTable } from './item-table.ts';
+import { drawTotals } from './totals.ts';
 
-// Columns that hold users' text have fixed widths: in a flexible one, a long word pushes its neighbours off the page.
+const SECTION_GAP = 24;
 
 const buyerLabels: Record<DocumentView['noun'], string> = {
   quote: 'Prepared for',
@@ -17,88 +27,76 @@ const buyerLabels: Record<DocumentView['noun'], string> = {
 };
 
 export function renderDocumentPdf(view: DocumentView, logo: Buffer | null): Promise<Buffer> {
-  const { seller, heading, number } = view;
-  const watermarkText = getWatermarkText(view);
+  const { seller, heading, number, totalsNotice, notes } = view;
   return renderPdf({
-    info: { title: getDocumentName(view), author: seller.name },
-    ...(watermarkText && { watermark: { text: watermarkText, opacity: 0.06, bold: true, fontSize: 130, angle: -30 } }),
-    footer: (pageNumber, pageCount) => buildFooter(seller, joinDetails(number, `Page ${pageNumber} of ${pageCount}`)),
-    content: [
-      buildLetterhead({
-        seller,
-        registration: formatRegistration(seller),
-        logo,
-        heading,
-        subheading: number ?? 'Draft',
-      }),
-      buildSummary(view),
-      view.title ? { text: splitByFont(view.title), bold: true, fontSize: 11.5, marginBottom: 4 } : [],
-      buildItemTable(view),
-      buildTotals(view),
-      view.totalsNotice ? { text: splitByFont(view.totalsNotice), bold: true, marginTop: 24 } : [],
-      view.notes ? { stack: [buildLabel('Notes'), { text: splitByFont(view.notes) }], marginTop: 24 } : [],
-      buildActionPanel(view),
-    ],
+    title: getDocumentName(view),
+    author: seller.name,
+    drawContent(pdf) {
+      const registration = formatRegistration(seller);
+      drawLetterhead(pdf, { seller, registration, logo, heading, subheading: number ?? 'Draft' });
+      drawColumns(pdf, buildSummary(view), { gap: 12 });
+      drawSection(pdf, [{ text: view.title, isBold: true, size: 11.5 }]);
+      drawItemTable(pdf, view);
+      drawTotals(pdf, view);
+      if (totalsNotice) drawSection(pdf, [{ text: totalsNotice, isBold: true }]);
+      if (notes) drawSection(pdf, [buildLabel('Notes'), { text: notes }]);
+      drawActionPanel(pdf, view);
+    },
+    decoratePage(pdf, pageLabel) {
+      drawFooter(pdf, seller, joinDetails(number, pageLabel));
+      if (view.isVoid) drawWatermark(pdf, 'VOID');
+      else if (number === null) drawWatermark(pdf, 'DRAFT');
+    },
   });
 }
 
-function getWatermarkText({ isVoid, number }: DocumentView): string | null {
-  if (isVoid) return 'VOID';
-  return number === null ? 'DRAFT' : null;
+function drawSection(pdf: PDFKit.PDFDocument, blocks: Block[]): void {
+  pdf.y += SECTION_GAP;
+  drawFullWidth(pdf, blocks);
 }
 
-function buildSummary({ buyer, noun, issueDate, deadline, headline }: DocumentView): Content {
-  return {
-    marginTop: 32,
-    marginBottom: 28,
-    columnGap: 12,
-    columns: [
-      {
-        width: 185,
-        stack: [
-          buildLabel(buyerLabels[noun]),
-          { text: splitByFont(buyer.name), bold: true },
-          { text: splitByFont(buyer.address) },
-        ],
-      },
-      { width: 70, stack: [buildLabel('Issued'), formatDate(issueDate, 'full')] },
-      { width: 70, stack: [buildLabel(deadline.label), formatDate(deadline.date, 'full')] },
-      {
-        alignment: 'right',
-        stack: [buildLabel(headline.label), { text: formatMoney(headline.amountCents), bold: true, fontSize: 17 }],
-      },
-    ],
-  };
+function buildSummary({ buyer, noun, issueDate, deadline, headline }: DocumentView): Column[] {
+  return [
+    {
+      width: 180,
+      blocks: [buildLabel(buyerLabels[noun]), { text: buyer.name, isBold: true }, { text: buyer.address }],
+    },
+    { width: 70, blocks: [buildLabel('Issued'), { text: formatDate(issueDate, 'full') }] },
+    { width: 70, blocks: [buildLabel(deadline.label), { text: formatDate(deadline.date, 'full') }] },
+    {
+      width: 143,
+      align: 'right',
+      blocks: [buildLabel(headline.label), { text: formatMoney(headline.amountCents), isBold: true, size: 17 }],
+    },
+  ];
 }
 
-function buildActionPanel({ requestedAction, acceptsCard, seller, number, link }: DocumentView): Content {
-  const sections: Content[] = [];
-  const transferDetails = requestedAction === 'pay' ? getTransferDetails(seller, number) : [];
-  if (transferDetails.length > 0) {
-    sections.push([
-      { text: 'Pay by bank transfer', bold: true },
-      ...transferDetails.map(({ label, value }) => ({
-        text: [{ text: `${label}  `, color: colors.textSecondary }, ...splitByFont(value)],
-      })),
-    ]);
-  }
-  if (requestedAction !== null && link !== null) {
-    const payWording: [string, string] = acceptsCard
-      ? ['Pay by card', 'Pay this invoice online']
-      : ['Online copy', 'View this invoice and its balance'];
-    const [heading, linkText] =
-      requestedAction === 'accept' ? ['Ready to go ahead?', 'Accept this quote online'] : payWording;
-    sections.push([
-      { text: heading, bold: true },
-      { text: linkText, link, color: colors.primary, bold: true },
-    ]);
-  }
-  if (sections.length === 0) return [];
+function drawActionPanel(pdf: PDFKit.PDFDocument, view: DocumentView): void {
+  const sections = [buildTransferSection(view), buildLinkSection(view)].filter((blocks) => blocks !== null);
+  if (sections.length === 0) return;
+  const columns = sections.map((blocks) => ({ width: CONTENT_WIDTH / sections.length - 2 * PANEL_PADDING, blocks }));
+  pdf.y += SECTION_GAP;
+  drawPanel(pdf, columns);
+}
 
-  return {
-    marginTop: 28,
-    unbreakable: true,
-    layout: 'panel',
-    table: { widths: sections.map(() => CONTENT_WIDTH / sections.length - 32), body: [sections] },
-  };
+function buildTransferSection({ requestedAction, seller, number }: DocumentView): Block[] | null {
+  const details = requestedAction === 'pay' ? getTransferDetails(seller, number) : [];
+  if (details.length === 0) return null;
+  return [
+    { text: 'Pay by bank transfer', isBold: true },
+    ...details.map(({ label, value }) => ({ label, text: value })),
+  ];
+}
+
+function buildLinkSection({ requestedAction, acceptsCard, link }: DocumentView): Block[] | null {
+  if (requestedAction === null || link === null) return null;
+  const payWording: [string, string] = acceptsCard
+    ? ['Pay by card', 'Pay this invoice online']
+    : ['Online copy', 'View this invoice and its balance'];
+  const [heading, linkText] =
+    requestedAction === 'accept' ? ['Ready to go ahead?', 'Accept this quote online'] : payWording;
+  return [
+    { text: heading, isBold: true },
+    { text: linkText, link, color: colors.primary, isBold: true },
+  ];
 }
