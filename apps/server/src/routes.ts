@@ -38,6 +38,7 @@ import { registerXeroRoutes } from './features/xero/xero-routes.ts';
 import type { App } from './http/create-app.ts';
 import { consumeRateLimit } from './http/rate-limit.ts';
 import { registerStatusRoutes } from './http/status-routes.ts';
+import { configureStripeWebhooks } from './http/stripe-webhooks.ts';
 import { configurePublicPages } from './pages/configure-public-pages.ts';
 import { assertProtocolSupported } from './sync/assert-protocol-supported.ts';
 import { assertRouteAllowed } from './sync/enforce-subscription.ts';
@@ -84,6 +85,7 @@ export function registerRoutes(app: App, dependencies: Dependencies): void {
   });
 
   app.register((stripeScope: App, _options, done) => {
+    configureStripeWebhooks(stripeScope);
     registerStripeWebhookRoute(stripeScope, dependencies);
     registerSubscriptionWebhookRoute(stripeScope, dependencies);
     done();

@@ -4,7 +4,8 @@ import { buildClientInput, insertClient } from '@trade-service/domain/testing';
 import { range } from 'es-toolkit';
 import { expect, onTestFinished, vi } from 'vitest';
 import { test } from '../../../../dev/testing/xero-test.ts';
-import { getXeroGateway, withAccessToken } from '../features/xero/xero-tokens.ts';
+import { withAccessToken } from '../features/xero/xero-tokens.ts';
+import { getXeroGateway } from '../services/optional-services.ts';
 
 /** Three times the pool's size. */
 const WAITING_CALL_COUNT = 30;

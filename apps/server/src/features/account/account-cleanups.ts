@@ -2,8 +2,8 @@ import type { Selectable } from 'kysely';
 import type { AccountTables, CleanupKind } from '../../database/account-tables.ts';
 import type { Database } from '../../database/database-schema.ts';
 import type { Dependencies } from '../../dependencies.ts';
+import { getSubscriptionGateway, getXeroGateway } from '../../services/optional-services.ts';
 import { XeroError } from '../../services/xero-gateway.ts';
-import { getSubscriptionGateway } from '../subscription/billing-customers.ts';
 
 export const ACCOUNT_CLEANUP_CRON = '*/5 * * * *';
 
@@ -19,10 +19,9 @@ const cleanupHandlers: Record<CleanupKind, (dependencies: Dependencies, referenc
     await gateway.deleteCustomer(customerId);
   },
 
-  async xeroToken({ xeroGateway, tokenCipher }, ciphertext) {
-    if (!xeroGateway) throw new Error('xeroGateway is not configured');
+  async xeroToken(dependencies, ciphertext) {
     try {
-      await xeroGateway.revokeToken(await tokenCipher.decrypt(ciphertext));
+      await getXeroGateway(dependencies).revokeToken(await dependencies.tokenCipher.decrypt(ciphertext));
     } catch (error) {
       // A token that Xero refuses gives no access.
       if (!(error instanceof XeroError && error.reason === 'unauthorized')) throw error;

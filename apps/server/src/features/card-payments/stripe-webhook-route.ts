@@ -1,6 +1,6 @@
-import { z } from 'zod';
 import type { Dependencies } from '../../dependencies.ts';
 import type { App } from '../../http/create-app.ts';
+import { stripeWebhookSchema } from '../../http/stripe-webhooks.ts';
 import { getPaymentGateway } from '../../services/optional-services.ts';
 import type { GatewayEvent } from '../../services/payment-gateway.ts';
 import { reconcileSession } from './reconcile-checkouts.ts';
@@ -8,13 +8,8 @@ import { refreshAccountStatus } from './stripe-connection.ts';
 
 export const STRIPE_WEBHOOK_PATH = '/webhooks/stripe';
 
-const schema = { body: z.instanceof(Buffer), headers: z.looseObject({ 'stripe-signature': z.string() }) };
-
-/** Needs a scope of its own, because the signature covers the body's exact bytes. */
 export function registerStripeWebhookRoute(app: App, dependencies: Dependencies): void {
-  app.addContentTypeParser('application/json', { parseAs: 'buffer' }, (_request, body, done) => done(null, body));
-
-  app.post(STRIPE_WEBHOOK_PATH, { schema }, async (request, reply) => {
+  app.post(STRIPE_WEBHOOK_PATH, { schema: stripeWebhookSchema }, async (request, reply) => {
     const event = getPaymentGateway(dependencies).readEvent(request.body, request.headers['stripe-signature']);
     try {
       if (event) await handleEvent(dependencies, event);

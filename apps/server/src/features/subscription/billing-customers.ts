@@ -1,12 +1,7 @@
-import { DomainError, type Business } from '@trade-service/domain';
+import type { Business } from '@trade-service/domain';
 import type { Database } from '../../database/database-schema.ts';
 import type { Dependencies } from '../../dependencies.ts';
-import type { SubscriptionGateway } from '../../services/subscription-gateway.ts';
-
-export function getSubscriptionGateway({ subscriptionGateway }: Dependencies): SubscriptionGateway {
-  if (!subscriptionGateway) throw new DomainError('billing_unavailable', 'subscriptionGateway is not configured');
-  return subscriptionGateway;
-}
+import { getSubscriptionGateway } from '../../services/optional-services.ts';
 
 export async function findCustomerId(database: Database, businessId: string): Promise<string | null> {
   const customer = await database

@@ -2,9 +2,9 @@ import { subscriptionFieldsSchema, type Business, type SubscriptionFields } from
 import { isEqual } from 'es-toolkit';
 import { sql } from 'kysely';
 import type { Dependencies } from '../../dependencies.ts';
+import { getSubscriptionGateway } from '../../services/optional-services.ts';
 import type { GatewaySubscription } from '../../services/subscription-gateway.ts';
 import { writeBusiness } from '../../sync/write-business.ts';
-import { getSubscriptionGateway } from './billing-customers.ts';
 
 /**
  * Copies the customer's current state from Stripe to their business, and returns their subscriptions. Nothing else

@@ -1,7 +1,8 @@
 import { DomainError } from '@trade-service/domain';
 import { createPostgresReader } from '../../database/postgres-store.ts';
 import type { Dependencies } from '../../dependencies.ts';
-import { ensureCustomer, getSubscriptionGateway } from './billing-customers.ts';
+import { getSubscriptionGateway } from '../../services/optional-services.ts';
+import { ensureCustomer } from './billing-customers.ts';
 import { givesAccess, reconcileSubscription } from './reconcile-subscription.ts';
 
 /**

@@ -5,7 +5,8 @@ import { getBusinessId } from '../../http/request-session.ts';
 import { sendPage } from '../../pages/configure-public-pages.ts';
 import { icons } from '../../pages/icons.ts';
 import { renderMessagePage } from '../../pages/render-page.ts';
-import { findCustomerId, getSubscriptionGateway } from './billing-customers.ts';
+import { getSubscriptionGateway } from '../../services/optional-services.ts';
+import { findCustomerId } from './billing-customers.ts';
 import { readSubscription } from './read-subscription.ts';
 import { startSubscription } from './start-subscription.ts';
 

@@ -1,9 +1,10 @@
 import { hash } from 'node:crypto';
 import { addMinutes, DomainError } from '@trade-service/domain';
 import type { Dependencies } from '../../dependencies.ts';
+import { getXeroGateway } from '../../services/optional-services.ts';
 import { createPublicToken, writeBusiness } from '../../sync/write-business.ts';
 import { deleteProblems } from './save-report.ts';
-import { getXeroGateway, saveTokens } from './xero-tokens.ts';
+import { saveTokens } from './xero-tokens.ts';
 
 export const XERO_CALLBACK_PATH = '/xero/callback';
 

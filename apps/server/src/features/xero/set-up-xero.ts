@@ -9,12 +9,13 @@ import {
 } from '@trade-service/domain';
 import type { OrganisationKey } from '../../database/xero-tables.ts';
 import type { Dependencies } from '../../dependencies.ts';
+import { getXeroGateway } from '../../services/optional-services.ts';
 import { writeBusiness } from '../../sync/write-business.ts';
 import { loadViewContext } from '../documents/load-document.ts';
 import { queueRecords, restartScan } from './pending-records.ts';
 import { deleteProblems, listProblems } from './save-report.ts';
 import { assertAccountsExist, listAccountChoices, suggestSettings } from './suggest-settings.ts';
-import { getXeroGateway, withAccessToken } from './xero-tokens.ts';
+import { withAccessToken } from './xero-tokens.ts';
 
 export function listOrganisations(dependencies: Dependencies, businessId: string): Promise<XeroOrganisation[]> {
   return withAccessToken(dependencies, businessId, getXeroGateway(dependencies).listOrganisations);

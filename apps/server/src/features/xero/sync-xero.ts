@@ -9,6 +9,7 @@ import { once } from 'es-toolkit';
 import { createPostgresReader } from '../../database/postgres-store.ts';
 import type { OrganisationKey } from '../../database/xero-tables.ts';
 import type { Dependencies } from '../../dependencies.ts';
+import { getXeroGateway } from '../../services/optional-services.ts';
 import { XeroError, type XeroLedger } from '../../services/xero-gateway.ts';
 import { writeBusiness } from '../../sync/write-business.ts';
 import { syncClients } from './contacts/sync-clients.ts';
@@ -26,7 +27,7 @@ import { saveReport } from './save-report.ts';
 import { SyncReport, type SyncBatch } from './sync-batch.ts';
 import { acquireLease, type SyncLease } from './sync-lease.ts';
 import { createXeroLinks } from './xero-links.ts';
-import { getXeroGateway, isUnauthorized } from './xero-tokens.ts';
+import { isUnauthorized } from './xero-tokens.ts';
 
 /** Two requests a poll make 192 a day, of the 1,000 that Xero's smallest plan allows. */
 const POLL_INTERVAL_MINUTES = 15;

@@ -1,18 +1,14 @@
-import { addMinutes, DomainError } from '@trade-service/domain';
+import { addMinutes } from '@trade-service/domain';
 import type { Database, DatabaseSchema } from '../../database/database-schema.ts';
 import type { Dependencies } from '../../dependencies.ts';
-import { XeroError, type XeroGateway, type XeroTokens } from '../../services/xero-gateway.ts';
+import { getXeroGateway } from '../../services/optional-services.ts';
+import { XeroError, type XeroTokens } from '../../services/xero-gateway.ts';
 import { writeBusiness } from '../../sync/write-business.ts';
 
 type TokenRow = DatabaseSchema['xeroTokens'];
 
 /** An access token is replaced this long before it expires. */
 const EXPIRY_MARGIN_MINUTES = 2;
-
-export function getXeroGateway({ xeroGateway }: Dependencies): XeroGateway {
-  if (!xeroGateway) throw new DomainError('xero_unavailable', 'xeroGateway is not configured');
-  return xeroGateway;
-}
 
 /**
  * Runs `request` with the business's access token, and once more with a new one if Xero refuses that.

@@ -4,7 +4,7 @@ import type { XeroContact } from '../../../services/xero-gateway.ts';
 const MAX_NAME_LENGTH = 245;
 
 /** Xero refuses angle brackets and repeated spaces in a name. */
-export function toContactName(name: string): string {
+function toContactName(name: string): string {
   return (
     name
       .replace(/[<>\s]+/g, ' ')
