@@ -1,8 +1,9 @@
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { z } from 'zod';
+import { ApiError, idParamsSchema } from './fake-request-rules.ts';
 import { FAKE_BILLING_SETTINGS, serializeSubscription, type FakeSubscriptionCheckout } from './fake-stripe-billing.ts';
 import type { FakeStripe } from './fake-stripe.ts';
-import { ApiError, createStripeId, toList } from './stripe-objects.ts';
+import { createStripeId, toList } from './stripe-objects.ts';
 
 export const PLATFORM_PREFIX = '/platform';
 
@@ -23,7 +24,6 @@ const checkoutSchema = z.object({
 
 const portalSchema = z.strictObject({ customer: z.string(), return_url: z.url() });
 const listQuerySchema = z.object({ customer: z.string(), status: z.string().optional() });
-const idParamsSchema = z.object({ id: z.string() });
 
 /** The platform account's API: customers, the price, subscriptions and the portal. */
 export function registerFakeBillingApi(app: FastifyInstance, stripe: FakeStripe): void {

@@ -1,6 +1,6 @@
 import type { FastifyInstance } from 'fastify';
+import { sendChoicePage, type PageRoute } from './choice-page.ts';
 import type { FakeStripeBilling, FakeSubscription } from './fake-stripe-billing.ts';
-import { sendChoicePage, type PageRoute } from './fake-stripe-pages.ts';
 import { formatMoney } from '@trade-service/domain';
 
 /** The portal's buttons. The last three stand in for what happens to a subscription over time. */

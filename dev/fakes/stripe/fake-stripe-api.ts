@@ -1,7 +1,8 @@
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { z } from 'zod';
-import { FAKE_STRIPE_SECRETS, type FakeAccount, type FakeSession, type FakeStripe } from './fake-stripe.ts';
-import { ApiError, createStripeId, toList } from './stripe-objects.ts';
+import { ApiError, idParamsSchema, makeIdempotent } from './fake-request-rules.ts';
+import type { FakeAccount, FakeSession, FakeStripe } from './fake-stripe.ts';
+import { createStripeId, toList } from './stripe-objects.ts';
 
 const accountSchema = z.strictObject({
   contact_email: z.email(),
@@ -31,67 +32,24 @@ const sessionSchema = z.object({
   cancel_url: z.url(),
 });
 
-const idParamsSchema = z.object({ id: z.string() });
 const querySchema = z.record(z.string(), z.string());
 
-/** The part of Stripe's API that the server calls, with its rules on keys, accounts, amounts and idempotency. */
+/** The connected accounts' API: accounts, onboarding links, Checkout Sessions and refunds. */
 export function registerFakeStripeApi(app: FastifyInstance, stripe: FakeStripe): void {
-  const resultsByKey = new Map<string, { bodyText: string; result: object }>();
+  registerAccountApi(app, stripe);
+  registerCheckoutApi(app, stripe);
+}
 
-  app.setErrorHandler((error: Error, _request, reply) => {
-    const { statusCode, code } = error instanceof ApiError ? error : { statusCode: 400, code: undefined };
-    const type = statusCode < 500 ? 'invalid_request_error' : 'api_error';
-    return reply.status(statusCode).send({ error: { type, code, message: error.message } });
-  });
-
-  app.addHook('onRequest', ({ headers }, _reply, done) => {
-    if (stripe.isDown) throw new ApiError(500, 'The fake Stripe is down');
-    if (headers.authorization !== `Bearer ${FAKE_STRIPE_SECRETS.secretKey}`) throw new ApiError(401, 'Invalid API key');
-    done();
-  });
-
-  function postIdempotently(path: string, handle: (request: FastifyRequest) => object): void {
-    app.post(path, (request) => {
-      const key = String(request.headers['idempotency-key'] ?? createStripeId('key'));
-      const bodyText = JSON.stringify(request.body);
-      const entry = resultsByKey.get(key) ?? { bodyText, result: handle(request) };
-      if (entry.bodyText !== bodyText) throw new ApiError(400, 'This idempotency key was used with other parameters');
-      resultsByKey.set(key, entry);
-      return entry.result;
-    });
-  }
-
-  function getAccount(id: unknown): FakeAccount {
-    const account = stripe.accounts.get(String(id));
-    if (!account) throw new ApiError(403, `No access to account ${String(id)}`);
-    return account;
-  }
-
-  function listSessions({ headers }: FastifyRequest): FakeSession[] {
-    const { id } = getAccount(headers['stripe-context']);
-    return [...stripe.sessions.values()].filter(({ accountId }) => accountId === id);
-  }
-
-  function getSession(request: FastifyRequest): FakeSession {
-    const session = listSessions(request).find(({ id }) => id === idParamsSchema.parse(request.params).id);
-    if (!session) throw new ApiError(404, 'No such checkout.session');
-    return session;
-  }
-
-  function filterByPaymentIntent(request: FastifyRequest): FakeSession[] {
-    return listSessions(request).filter(
-      ({ paymentIntent }) => paymentIntent?.id === querySchema.parse(request.query).payment_intent,
-    );
-  }
-
-  postIdempotently('/v2/core/accounts', ({ body }) => {
+function registerAccountApi(app: FastifyInstance, stripe: FakeStripe): void {
+  const createAccount = makeIdempotent(({ body }) => {
     const id = createStripeId('acct');
     stripe.accounts.set(id, { id, name: accountSchema.parse(body).display_name, status: 'restricted' });
     return { id };
   });
+  app.post('/v2/core/accounts', createAccount);
 
   app.get('/v2/core/accounts/:id', ({ params, query }) => {
-    const { id, status } = getAccount(idParamsSchema.parse(params).id);
+    const { id, status } = getAccount(stripe, idParamsSchema.parse(params).id);
     const includedFields = Object.values(querySchema.parse(query));
     const entries = status === 'restricted' ? [{ awaiting_action_from: 'user' }] : [];
     return {
@@ -103,16 +61,19 @@ export function registerFakeStripeApi(app: FastifyInstance, stripe: FakeStripe):
     };
   });
 
-  postIdempotently('/v2/core/account_links', ({ body }) => {
+  const createAccountLink = makeIdempotent(({ body }) => {
     const { account, use_case } = accountLinkSchema.parse(body);
     const { return_url: returnUrl, refresh_url: refreshUrl } = use_case.account_onboarding;
     const id = createStripeId('link');
-    stripe.accountLinks.set(id, { accountId: getAccount(account).id, returnUrl, refreshUrl, isUsed: false });
+    stripe.accountLinks.set(id, { accountId: getAccount(stripe, account).id, returnUrl, refreshUrl, isUsed: false });
     return { url: `${stripe.url}/setup/${id}` };
   });
+  app.post('/v2/core/account_links', createAccountLink);
+}
 
-  postIdempotently('/v1/checkout/sessions', ({ headers, body }) => {
-    const account = getAccount(headers['stripe-context']);
+function registerCheckoutApi(app: FastifyInstance, stripe: FakeStripe): void {
+  const createSession = makeIdempotent(({ headers, body }) => {
+    const account = getAccount(stripe, headers['stripe-context']);
     if (account.status !== 'active') throw new ApiError(400, 'This account cannot currently make charges');
     const form = sessionSchema.parse(body);
     const session: FakeSession = {
@@ -129,27 +90,52 @@ export function registerFakeStripeApi(app: FastifyInstance, stripe: FakeStripe):
     stripe.sessions.set(session.id, session);
     return stripe.serializeSession(session);
   });
+  app.post('/v1/checkout/sessions', createSession);
 
   app.get('/v1/checkout/sessions/:id', (request) =>
     stripe.serializeSession(
-      getSession(request),
+      getSession(stripe, request),
       querySchema.parse(request.query)['expand[0]'] === 'payment_intent.latest_charge',
     ),
   );
 
-  postIdempotently('/v1/checkout/sessions/:id/expire', (request) => {
-    const session = getSession(request);
+  const expireSession = makeIdempotent((request) => {
+    const session = getSession(stripe, request);
     if (session.status !== 'open') throw new ApiError(400, 'Only an open Checkout Session can be expired');
     session.status = 'expired';
     return stripe.serializeSession(session);
   });
+  app.post('/v1/checkout/sessions/:id/expire', expireSession);
 
   app.get('/v1/checkout/sessions', (request) =>
-    toList(filterByPaymentIntent(request).map((session) => stripe.serializeSession(session))),
+    toList(filterByPaymentIntent(stripe, request).map((session) => stripe.serializeSession(session))),
   );
 
   app.get('/v1/refunds', (request) => {
-    const intentId = filterByPaymentIntent(request)[0]?.paymentIntent?.id;
+    const intentId = filterByPaymentIntent(stripe, request)[0]?.paymentIntent?.id;
     return toList(stripe.refunds.filter((refund) => refund.payment_intent === intentId).reverse());
   });
+}
+
+function getAccount(stripe: FakeStripe, id: unknown): FakeAccount {
+  const account = stripe.accounts.get(String(id));
+  if (!account) throw new ApiError(403, `No access to account ${String(id)}`);
+  return account;
+}
+
+function listSessions(stripe: FakeStripe, { headers }: FastifyRequest): FakeSession[] {
+  const { id } = getAccount(stripe, headers['stripe-context']);
+  return [...stripe.sessions.values()].filter(({ accountId }) => accountId === id);
+}
+
+function getSession(stripe: FakeStripe, request: FastifyRequest): FakeSession {
+  const session = listSessions(stripe, request).find(({ id }) => id === idParamsSchema.parse(request.params).id);
+  if (!session) throw new ApiError(404, 'No such checkout.session');
+  return session;
+}
+
+function filterByPaymentIntent(stripe: FakeStripe, request: FastifyRequest): FakeSession[] {
+  return listSessions(stripe, request).filter(
+    ({ paymentIntent }) => paymentIntent?.id === querySchema.parse(request.query).payment_intent,
+  );
 }

@@ -1,5 +1,6 @@
 import type { Clock } from '../../../apps/server/src/services/services.ts';
-import { buildEvent, createStripeId, postEvent, toEpochSeconds, type FakeEvent } from './stripe-objects.ts';
+import { buildEvent, postEvent, type FakeEvent } from './fake-events.ts';
+import { createStripeId, parseStripeId, toEpochSeconds } from './stripe-objects.ts';
 
 export const FAKE_BILLING_SETTINGS = { priceId: 'price_fake', webhookSecret: 'whsec_fake_billing' };
 
@@ -43,7 +44,7 @@ export class FakeStripeBilling {
 
   /** Finds a checkout by its id or by the address of its page. */
   getCheckout(idOrUrl: string): FakeSubscriptionCheckout {
-    const checkout = this.checkouts.get(idOrUrl.slice(idOrUrl.lastIndexOf('/') + 1));
+    const checkout = this.checkouts.get(parseStripeId(idOrUrl));
     if (!checkout) throw new Error(`The fake Stripe has no subscription checkout ${idOrUrl}`);
     return checkout;
   }

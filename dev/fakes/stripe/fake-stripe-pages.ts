@@ -1,15 +1,8 @@
 import type { FastifyInstance, FastifyReply } from 'fastify';
-import { html } from 'ghtml';
-import { sendPage } from '../../../apps/server/src/pages/configure-public-pages.ts';
-import { renderPage } from '../../../apps/server/src/pages/render-page.ts';
+import { sendChoicePage, type PageRoute } from './choice-page.ts';
+import { buildEvent } from './fake-events.ts';
 import type { FakeSession, FakeStripe } from './fake-stripe.ts';
-import { buildEvent } from './stripe-objects.ts';
 import { formatMoney } from '@trade-service/domain';
-
-export interface PageRoute {
-  Params: { id: string };
-  Body: { choice?: string };
-}
 
 /** The pages that stand in for Stripe's onboarding form, its checkout and the refund button of its dashboard. */
 export function registerFakeStripePages(app: FastifyInstance, stripe: FakeStripe): void {
@@ -64,17 +57,4 @@ function sendCheckoutPage(
   if (status !== 'open') return sendChoicePage(reply, `This checkout is ${status}`, { cancel: 'Back' });
   const choices = { pay: `Pay ${formatMoney(amountCents)}`, decline: 'Use a declined card', cancel: 'Cancel' };
   return sendChoicePage(reply, errorText + description, choices);
-}
-
-export function sendChoicePage(
-  reply: FastifyReply,
-  heading: string,
-  labelsByChoice: Record<string, string>,
-): FastifyReply {
-  const buttons = Object.entries(labelsByChoice).map(
-    ([choice, label], index) =>
-      html`<button class="button ${index === 0 ? 'primary' : 'secondary'}" name="choice" value="${choice}">${label}</button>`,
-  );
-  const body = html`<form method="post" class="card message"><p class="caption">Fake Stripe. No money moves.</p><h1>${heading}</h1>!${buttons}</form>`;
-  return sendPage(reply, renderPage('Fake Stripe', body));
 }

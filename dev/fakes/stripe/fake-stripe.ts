@@ -1,6 +1,7 @@
 import type { Clock } from '../../../apps/server/src/services/services.ts';
+import { buildEvent, postEvent, type FakeEvent } from './fake-events.ts';
 import type { FakeStripeBilling } from './fake-stripe-billing.ts';
-import { buildEvent, createStripeId, postEvent, toEpochSeconds, type FakeEvent } from './stripe-objects.ts';
+import { createStripeId, parseStripeId, toEpochSeconds } from './stripe-objects.ts';
 
 export const FAKE_STRIPE_SECRETS = { secretKey: 'sk_test_fake', webhookSecret: 'whsec_fake' };
 
@@ -55,7 +56,7 @@ export class FakeStripe {
 
   /** Finds a session by its id or by the address of its page. */
   getSession(idOrUrl: string): FakeSession {
-    const session = this.sessions.get(idOrUrl.slice(idOrUrl.lastIndexOf('/') + 1));
+    const session = this.sessions.get(parseStripeId(idOrUrl));
     if (!session) throw new Error(`The fake Stripe has no session ${idOrUrl}`);
     return session;
   }

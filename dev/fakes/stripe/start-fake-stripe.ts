@@ -6,6 +6,7 @@ import { SUBSCRIPTION_WEBHOOK_PATH } from '../../../apps/server/src/features/sub
 import type { Clock } from '../../../apps/server/src/services/services.ts';
 import { PLATFORM_PREFIX, registerFakeBillingApi } from './fake-billing-api.ts';
 import { registerFakeBillingPages } from './fake-billing-pages.ts';
+import { registerRequestRules } from './fake-request-rules.ts';
 import { registerFakeStripeApi } from './fake-stripe-api.ts';
 import { FakeStripeBilling } from './fake-stripe-billing.ts';
 import { registerFakeStripePages } from './fake-stripe-pages.ts';
@@ -23,6 +24,7 @@ export async function startFakeStripe(
   registerFakeStripePages(app, stripe);
   registerFakeBillingPages(app, billing);
   await app.register((apiScope, _options, done) => {
+    registerRequestRules(apiScope, stripe);
     registerFakeStripeApi(apiScope, stripe);
     registerFakeBillingApi(apiScope, stripe);
     done();

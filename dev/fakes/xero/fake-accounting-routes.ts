@@ -1,22 +1,25 @@
-import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { FastifyInstance } from 'fastify';
 import type { FakeOrganisation } from './fake-organisation.ts';
-import { FakeValidationError, type FakeCreditNote, type FakeInvoice } from './fake-records.ts';
-import { createRequestRules, type FakeResponse } from './fake-request-rules.ts';
+import type { FakeCreditNote, FakeInvoice } from './fake-records.ts';
+import { createRequestRules } from './fake-request-rules.ts';
+import {
+  buildPage,
+  buildResponse,
+  NOT_FOUND,
+  saveElements,
+  summarizeResults,
+  trySave,
+  type AccountingRequest,
+  type FakeResponse,
+} from './fake-responses.ts';
 import type { FakeXero } from './fake-xero.ts';
-
-/** The fake trusts a body to have the shape that its route expects. */
-type Request = FastifyRequest<{
-  Params: { id: string; fileName: string };
-  Querystring: Record<string, string | undefined>;
-  Body: Record<string, never[] | undefined>;
-}>;
 
 /** The part of Xero's accounting API that the adapter uses. */
 export function registerFakeAccountingRoutes(app: FastifyInstance, xero: FakeXero): void {
   const applyRules = createRequestRules(xero);
   const addRoute = (
     route: string,
-    handle: (organisation: FakeOrganisation, request: Request) => FakeResponse,
+    handle: (organisation: FakeOrganisation, request: AccountingRequest) => FakeResponse,
   ): void => {
     const [method = '', url = ''] = route.split(' ');
     app.route({ method, url, handler: applyRules(handle) });
@@ -106,13 +109,11 @@ export function registerFakeAccountingRoutes(app: FastifyInstance, xero: FakeXer
   });
 }
 
-const NOT_FOUND = { status: 404, body: 'The resource could not be found' };
-
 function isListed(list: string | undefined, value: string): boolean {
   return list === undefined || list.split(',').includes(value);
 }
 
-function isModified({ headers }: Request, { updatedAt }: { updatedAt: string }): boolean {
+function isModified({ headers }: AccountingRequest, { updatedAt }: { updatedAt: string }): boolean {
   return updatedAt >= (headers['if-modified-since'] ?? '');
 }
 
@@ -125,50 +126,4 @@ function addPayments(organisation: FakeOrganisation, document: FakeInvoice | Fak
     ...document,
     Payments: payments.map(({ PaymentID, Date, Amount, Reference }) => ({ PaymentID, Date, Amount, Reference })),
   };
-}
-
-function buildPage(
-  { maxPageSize }: FakeOrganisation,
-  { query }: Request,
-  name: string,
-  elements: object[],
-): FakeResponse {
-  const page = Number(query.page ?? 1);
-  const pageSize = Math.min(Number(query.pageSize ?? 100), maxPageSize);
-  return buildResponse({
-    pagination: { page, pageSize, pageCount: Math.ceil(elements.length / pageSize), itemCount: elements.length },
-    [name]: elements.slice((page - 1) * pageSize, page * pageSize),
-  });
-}
-
-function saveElements({ body, query }: Request, name: string, save: (input: never) => object): FakeResponse {
-  const results = (body[name] ?? []).map((input) => trySave(() => save(input)));
-  return query.summarizeErrors === 'false' ? buildResponse({ [name]: results }) : summarizeResults(name, results);
-}
-
-function trySave(save: () => object): object {
-  try {
-    return { ...save(), StatusAttributeString: 'OK' };
-  } catch (error) {
-    if (!(error instanceof FakeValidationError)) throw error;
-    return { StatusAttributeString: 'ERROR', ValidationErrors: [{ Message: error.message }] };
-  }
-}
-
-function summarizeResults(name: string, results: object[]): FakeResponse {
-  const Elements = results.filter((result) => 'ValidationErrors' in result);
-  if (Elements.length === 0) return buildResponse({ [name]: results });
-  return {
-    status: 400,
-    body: { ErrorNumber: 10, Type: 'ValidationException', Message: 'A validation exception occurred', Elements },
-  };
-}
-
-/** Copies `body` with Xero's format for dates, and without the fake's own fields. */
-function buildResponse(body: object): FakeResponse {
-  const text = JSON.stringify(body, (key, value: unknown) => {
-    if (['attachments', 'isCreatedByApp', 'updatedAt'].includes(key)) return undefined;
-    return ['Date', 'DueDate'].includes(key) ? `/Date(${Date.parse(String(value))}+0000)/` : value;
-  });
-  return { status: 200, body: JSON.parse(text) };
 }

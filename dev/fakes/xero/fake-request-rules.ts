@@ -1,6 +1,7 @@
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { findRequestGrant } from './fake-identity-routes.ts';
 import type { FakeOrganisation } from './fake-organisation.ts';
+import type { FakeResponse } from './fake-responses.ts';
 import type { FakeXero } from './fake-xero.ts';
 import { addMinutes } from '@trade-service/domain';
 
@@ -19,12 +20,7 @@ const scopesByPathSegment: Record<string, string> = {
   BankTransactions: 'accounting.banktransactions',
 };
 
-export interface FakeResponse {
-  status: number;
-  body: unknown;
-}
-
-export type AccountingHandler<Request> = (organisation: FakeOrganisation, request: Request) => FakeResponse;
+type AccountingHandler<Request> = (organisation: FakeOrganisation, request: Request) => FakeResponse;
 
 /** Returns a wrapper that applies what every accounting request is subject to: access, limits, idempotency and faults. */
 export function createRequestRules(xero: FakeXero) {

@@ -1,5 +1,6 @@
 import { expect, vi } from 'vitest';
-import { buildEvent, toEpochSeconds } from '../../../../../dev/fakes/stripe/stripe-objects.ts';
+import { buildEvent } from '../../../../../dev/fakes/stripe/fake-events.ts';
+import { toEpochSeconds } from '../../../../../dev/fakes/stripe/stripe-objects.ts';
 import {
   changeSubscription,
   requestCheckout,
