@@ -8,7 +8,7 @@ const message = {
   body: 'Body',
   data: { id: randomUUID(), targetTable: 'jobs', targetId: randomUUID() },
 } as const;
-const deviceGone = { status: 'error', message: 'Not registered', details: { error: 'DeviceNotRegistered' } };
+const unregisteredOutcome = { status: 'error', message: 'Not registered', details: { error: 'DeviceNotRegistered' } };
 
 test('send posts one message per token', async () => {
   const { baseUrl, requests } = await startJsonServer({ data: [{ status: 'ok', id: 'ticket' }] });
@@ -21,7 +21,7 @@ test('send posts one message per token', async () => {
 });
 
 test('send pairs each ticket with its token', async () => {
-  const { baseUrl } = await startJsonServer({ data: [deviceGone, { status: 'ok', id: 'ticket' }] });
+  const { baseUrl } = await startJsonServer({ data: [unregisteredOutcome, { status: 'ok', id: 'ticket' }] });
 
   expect(await createExpoPushSender({ baseUrl }).send(['a', 'b'], message)).toEqual({
     deadTokens: ['a'],
@@ -35,10 +35,14 @@ test('send throws on a 429, so that the task is retried', async () => {
   await expect(createExpoPushSender({ baseUrl }).send(['a'], message)).rejects.toThrow(/HTTP 429/);
 });
 
-test('listDeadTickets ignores receipts that are fine or not ready', async () => {
-  const { baseUrl } = await startJsonServer({ data: { fine: { status: 'ok' }, gone: deviceGone } });
+test('listDeadTickets ignores receipts that are successful or pending', async () => {
+  const { baseUrl } = await startJsonServer({
+    data: { delivered: { status: 'ok' }, unregistered: unregisteredOutcome },
+  });
 
-  expect(await createExpoPushSender({ baseUrl }).listDeadTickets(['fine', 'gone', 'pending'])).toEqual(['gone']);
+  expect(await createExpoPushSender({ baseUrl }).listDeadTickets(['delivered', 'unregistered', 'pending'])).toEqual([
+    'unregistered',
+  ]);
 });
 
 test.for([

@@ -14,6 +14,7 @@ export function createOsrmRoutePlanner(baseUrl: string): RoutePlanner {
     async getDrivingSeconds(origin, destination) {
       const url = `${baseUrl}/route/v1/driving/${origin.lng},${origin.lat};${destination.lng},${destination.lat}?overview=false`;
       const response = await fetch(url, { signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS) });
+      if (!response.ok) throw new Error(`OSRM returned status ${response.status}; expected 200`);
       return responseSchema.parse(await response.json()).routes[0].duration;
     },
   };

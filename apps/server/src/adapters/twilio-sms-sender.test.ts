@@ -1,6 +1,5 @@
-import formBody from '@fastify/formbody';
-import { fastify } from 'fastify';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, test } from 'vitest';
+import { startJsonServer } from '../../../../dev/testing/start-json-server.ts';
 import type { SmsSender } from '../services/sms-sender.ts';
 import { createTwilioSmsSender } from './twilio-sms-sender.ts';
 
@@ -10,14 +9,7 @@ async function startTwilio(
   statusCode: number,
   responseBody: object | string,
 ): Promise<{ sender: SmsSender; requests: object[] }> {
-  const requests: object[] = [];
-  const app = fastify().register(formBody);
-  app.post('/2010-04-01/Accounts/AC1/Messages.json', ({ headers, body }, reply) => {
-    requests.push({ authorization: headers.authorization, body });
-    return reply.status(statusCode).send(responseBody);
-  });
-  const baseUrl = await app.listen({ host: '127.0.0.1', port: 0 });
-  onTestFinished(() => app.close());
+  const { baseUrl, requests } = await startJsonServer(responseBody, statusCode);
   return {
     sender: createTwilioSmsSender({
       baseUrl,
@@ -37,6 +29,7 @@ test('send posts the message as a form with basic credentials', async () => {
 
   expect(requests).toEqual([
     {
+      url: '/2010-04-01/Accounts/AC1/Messages.json',
       authorization: 'Basic QUMxOnNlY3JldA==',
       body: { To: sms.to, From: '+61491570006', Body: sms.body, SmartEncoded: 'true' },
     },

@@ -63,7 +63,7 @@ export function createAccountingClient(
     if (request.method !== 'PUT') return sendAuthorized(request);
     return authorizer.withIdempotencySeed((seed) => {
       const key = hash('sha256', JSON.stringify([seed, request.path, request.body]));
-      return sendAuthorized({ ...request, headers: { 'idempotency-key': key } });
+      return sendAuthorized({ ...request, headers: { ...request.headers, 'idempotency-key': key } });
     });
   }
 
