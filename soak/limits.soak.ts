@@ -3,8 +3,8 @@ import { chunk, countBy, range } from 'es-toolkit';
 import { expect } from 'vitest';
 import { findBusiness } from '../apps/mobile/src/database/find-business.ts';
 import { buildImage } from '../dev/testing/build-image.ts';
-import type { CappedOwner } from '../dev/testing/limits/capped-owner.ts';
 import { test } from '../dev/testing/limits/capped-server-test.ts';
+import type { RawRequestOwner } from '../dev/testing/limits/raw-request-owner.ts';
 import {
   buildOneOffSchedule,
   csvPreviewSchema,
@@ -63,7 +63,11 @@ test('a CSV takes 10 MB and no more', async ({ owner }) => {
   const csv = buildCsv(20_000, 'n'.repeat(470)).padEnd(10_000_000, '\n');
 
   const preview = await previewCsv(owner, csv);
-  const refusal = await owner.announceBody('POST /api/clients/import-preview', 'application/octet-stream', 10_000_001);
+  const refusal = await owner.sendHeadersOnly(
+    'POST /api/clients/import-preview',
+    'application/octet-stream',
+    10_000_001,
+  );
 
   expect([csv.length, preview.newClients.length]).toEqual([10_000_000, 20_000]);
   expect(refusal).toBe('too_large: The body has more than 10000000 bytes');
@@ -80,7 +84,7 @@ test.for([
   expect(newClients.length + problems.length).toBeGreaterThan(0);
 });
 
-test('an invoice of 500 lines and almost 1 MB is sent', async ({ capped, owner }) => {
+test('an invoice of 500 lines and almost 1 MB is sent', async ({ cappedServer, owner }) => {
   const client = buildClientInput();
   const items = range(500).map(() => buildItem({ description: 'Lorem ipsum dolor. '.repeat(99).trim() }));
   const content = buildContent(client.clientId, { items });
@@ -95,7 +99,7 @@ test('an invoice of 500 lines and almost 1 MB is sent', async ({ capped, owner }
     contentHash: hashContent(content, true),
   });
 
-  expect(capped.deployment.inbox.messages.at(-1)).toMatchObject({ to: destination.recipient, attachments: [{}] });
+  expect(cappedServer.deployment.inbox.messages.at(-1)).toMatchObject({ to: destination.recipient, attachments: [{}] });
 });
 
 test.for([
@@ -115,16 +119,16 @@ test.for([
   expect(outcomes).toEqual({ accepted: limit, [`${destination.channel}_limit_reached`]: 1 });
 });
 
-test('an address sends 5 enquiries a minute and no more', async ({ capped, owner }) => {
-  const siteUrl = capped.url + (await publishWebsite(owner));
+test('an address sends 5 enquiries a minute and no more', async ({ cappedServer, owner }) => {
+  const siteUrl = cappedServer.url + (await publishWebsite(owner));
 
   const outcomes = await repeatRequest(6, () => postEnquiry(siteUrl, '198.51.100.1'));
 
   expect(outcomes).toEqual({ 303: 5, 429: 1 });
 });
 
-test('a website takes 200 enquiries a day and no more', async ({ capped, owner }) => {
-  const siteUrl = capped.url + (await publishWebsite(owner));
+test('a website takes 200 enquiries a day and no more', async ({ cappedServer, owner }) => {
+  const siteUrl = cappedServer.url + (await publishWebsite(owner));
 
   const outcomes = await repeatRequest(201, (index) => postEnquiry(siteUrl, `203.0.113.${index}`));
 
@@ -145,14 +149,14 @@ function buildCsv(rowCount: number, notes = ''): string {
   return ['Name,Notes', ...range(rowCount).map((index) => `Client ${index},${notes}`)].join('\n');
 }
 
-async function previewCsv(owner: CappedOwner, text: string): Promise<CsvPreview> {
+async function previewCsv(owner: RawRequestOwner, text: string): Promise<CsvPreview> {
   return csvPreviewSchema.parse(
     await (await owner.remote.post('/api/clients/import-preview', Buffer.from(text))).json(),
   );
 }
 
 /** Returns the path of the published website. */
-async function publishWebsite({ remote }: CappedOwner): Promise<string> {
+async function publishWebsite({ remote }: RawRequestOwner): Promise<string> {
   const { phone } = remote;
   await phone.mutate('createWebsite', { content: getStarterContent('plumbing') });
   await phone.sync();

@@ -90,7 +90,7 @@ async function restartApp(phone: TestPhone): Promise<void> {
   phone.account.sync.setConditions({ isOnline: true });
 }
 
-async function usePhone(phone: TestPhone, phoneIndex: number): Promise<void> {
+async function repeatPhoneActivity(phone: TestPhone, phoneIndex: number): Promise<void> {
   const runActivity = phoneActivities[phoneIndex % phoneActivities.length];
   const firstRunMs = performance.now() + (phoneIndex / phones.length) * MINUTE_MS;
   for (const minute of range(MINUTE_COUNT)) {
@@ -109,7 +109,7 @@ beforeAll(
       phones.push(...(await Promise.all(phoneActivities.map(() => connectPhone(owner)))));
     }
     const setupSampleCount = listMemorySamples(server).length;
-    await Promise.all(phones.map(usePhone));
+    await Promise.all(phones.map(repeatPhoneActivity));
     memorySamples = listMemorySamples(server).slice(setupSampleCount);
   },
   3 * MINUTE_COUNT * MINUTE_MS,

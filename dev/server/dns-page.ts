@@ -7,7 +7,7 @@ import { renderPage } from '../../apps/server/src/pages/render-page.ts';
 import type { FakeDns, FakeDnsRecord } from '../fakes/server/fake-dns.ts';
 import { dnsRecordSchema } from '@trade-service/domain';
 
-export const DNS_PATH = '/dev/dns';
+const DNS_PATH = '/dev/dns';
 
 const recordFormSchema = z.object({
   type: dnsRecordSchema.shape.type,

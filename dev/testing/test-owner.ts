@@ -24,6 +24,7 @@ import {
 import { businessSetup } from '@trade-service/domain/testing';
 
 export const EMAIL_DESTINATION: Destination = { channel: 'email', recipient: 'priya@example.com' };
+export const SMS_DESTINATION: Destination = { channel: 'sms', recipient: '+61491570156' };
 
 /** Sends `body` as JSON, or as bytes if it is a buffer. */
 export function sendRequest(
@@ -36,10 +37,17 @@ export function sendRequest(
   return fetch(url, { method, headers, body: body instanceof Buffer ? new Uint8Array(body) : JSON.stringify(body) });
 }
 
-export async function signIn(serverUrl: string, accountName: string): Promise<Session> {
-  const { nonce } = nonceResponseSchema.parse(await (await sendRequest(`${serverUrl}/api/auth/nonce`, {})).json());
-  const body = { provider: 'google', idToken: buildFakeIdToken(accountName, nonce), nonce };
+export async function requestNonce(serverUrl: string): Promise<string> {
+  return nonceResponseSchema.parse(await (await sendRequest(`${serverUrl}/api/auth/nonce`, {})).json()).nonce;
+}
+
+export async function requestSession(serverUrl: string, body: object): Promise<Session> {
   return sessionSchema.parse(await (await sendRequest(`${serverUrl}/api/auth/sign-in`, { body })).json());
+}
+
+export async function signIn(serverUrl: string, accountName: string): Promise<Session> {
+  const nonce = await requestNonce(serverUrl);
+  return requestSession(serverUrl, { provider: 'google', idToken: buildFakeIdToken(accountName, nonce), nonce });
 }
 
 /** A signed-in owner who calls the server over HTTP, with direct access to their rows for setup and assertions. */

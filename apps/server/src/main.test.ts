@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { addMinutes, buildOneOffSchedule, getOneOffVisitId, nonceResponseSchema } from '@trade-service/domain';
+import { addMinutes, buildOneOffSchedule, getOneOffVisitId } from '@trade-service/domain';
 import { buildContent } from '@trade-service/domain/testing';
 import pg from 'pg';
 import { afterAll, describe, expect, onTestFinished, test } from 'vitest';
 import { buildFakeIdToken } from '../../../dev/fakes/fake-id-token.ts';
 import { createDeployment, PUBLIC_URL } from '../../../dev/testing/production/deployment.ts';
 import { RemoteOwner } from '../../../dev/testing/production/remote-owner.ts';
-import { EMAIL_DESTINATION, sendRequest } from '../../../dev/testing/test-owner.ts';
+import { EMAIL_DESTINATION, requestNonce, sendRequest, SMS_DESTINATION } from '../../../dev/testing/test-owner.ts';
 import { getSyncState } from '../../mobile/src/sync/pull-changes.ts';
 
 const deployment = await createDeployment();
@@ -45,7 +45,7 @@ describe('npm start', () => {
   });
 
   test('rejects the fake identity', async () => {
-    const { nonce } = nonceResponseSchema.parse(await (await sendRequest(`${first.url}/api/auth/nonce`, {})).json());
+    const nonce = await requestNonce(first.url);
 
     const body = { provider: 'google', idToken: buildFakeIdToken('demo', nonce), nonce };
     const response = await sendRequest(`${first.url}/api/auth/sign-in`, { body });
@@ -65,7 +65,7 @@ describe('npm start', () => {
     const owner = await createOwner();
     const invoice = await owner.createDraftInvoice();
 
-    const response = await owner.sendInvoice(invoice, { channel: 'sms', recipient: '+61491570156' });
+    const response = await owner.sendInvoice(invoice, SMS_DESTINATION);
 
     expect(await response.json()).toMatchObject({ code: 'sms_unavailable' });
     expect(await owner.getInvoiceNumber(invoice)).toBeNull();
@@ -132,15 +132,15 @@ describe('two processes on one database', () => {
   });
 
   test('share the rate limit of the address that the proxy forwards', async () => {
-    const requestNonce = (url: string, address: string) =>
+    const requestNonceFrom = (url: string, address: string) =>
       fetch(`${url}/api/auth/nonce`, { method: 'POST', headers: { 'x-forwarded-for': address } });
 
     const responses = await Promise.all(
-      Array.from({ length: 62 }, (_, index) => requestNonce(index % 2 ? first.url : second.url, '203.0.113.7')),
+      Array.from({ length: 62 }, (_, index) => requestNonceFrom(index % 2 ? first.url : second.url, '203.0.113.7')),
     );
 
     expect(responses.filter(({ status }) => status === 429)).toHaveLength(2);
-    expect((await requestNonce(first.url, '203.0.113.8')).status).toBe(200);
+    expect((await requestNonceFrom(first.url, '203.0.113.8')).status).toBe(200);
   });
 
   test('show on one the position that the other received', async () => {

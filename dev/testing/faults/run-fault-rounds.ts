@@ -9,14 +9,14 @@ interface FaultTiming {
   requestCount: number;
   delayMs: number;
   statementCount: number;
-  cutPercentages: number[];
+  truncationPercentages: number[];
 }
 
 const timingArbitrary = fc.record<FaultTiming>({
   requestCount: fc.integer({ min: 1, max: 12 }),
   delayMs: fc.integer({ min: 0, max: 60 }),
   statementCount: fc.integer({ min: 1, max: 150 }),
-  cutPercentages: fc.array(fc.integer({ min: 0, max: 99 }), { minLength: 2, maxLength: 6 }),
+  truncationPercentages: fc.array(fc.integer({ min: 0, max: 99 }), { minLength: 2, maxLength: 6 }),
 });
 
 interface Round {
@@ -63,7 +63,7 @@ async function dropConnections(system: FaultySystem, round: Round): Promise<void
 
 async function truncateResponses(system: FaultySystem, round: Round): Promise<void> {
   await waitForFaultTime(system, round);
-  system.proxy.truncateResponses(round.timing.cutPercentages.map((percentage) => percentage / 100));
+  system.proxy.truncateResponses(round.timing.truncationPercentages.map((percentage) => percentage / 100));
 }
 
 async function restartPhone(system: FaultySystem, round: Round): Promise<void> {

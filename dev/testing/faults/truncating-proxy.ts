@@ -6,7 +6,7 @@ import { noop } from 'es-toolkit';
 export class TruncatingProxy extends EventEmitter<{ request: [] }> {
   url = '';
   targetPort = 0;
-  private pendingCuts: number[] = [];
+  private pendingFractions: number[] = [];
   private readonly sockets = new Set<Socket>();
   private readonly server = createServer((socket) => this.forwardConnection(socket));
 
@@ -19,7 +19,7 @@ export class TruncatingProxy extends EventEmitter<{ request: [] }> {
 
   /** Closes the connections of the next responses, each after that fraction of its first packet. */
   truncateResponses(fractions: number[]): void {
-    this.pendingCuts = [...fractions];
+    this.pendingFractions = [...fractions];
   }
 
   close(): void {
@@ -42,7 +42,7 @@ export class TruncatingProxy extends EventEmitter<{ request: [] }> {
       this.emit('request');
     });
     upstream.on('data', (chunk: Buffer) => {
-      const fraction = this.pendingCuts.shift();
+      const fraction = this.pendingFractions.shift();
       client.write(chunk.subarray(0, Math.floor(chunk.length * (fraction ?? 1))));
       if (fraction !== undefined) upstream.destroy();
     });

@@ -33,7 +33,13 @@ export class Workload {
 
   /** Runs every activity once, concurrently. */
   async runRound(): Promise<void> {
-    await Promise.all([this.editClient(), this.uploadPhoto(), this.sendInvoice(), this.takeCash(), this.payByCard()]);
+    await Promise.all([
+      this.editClient(),
+      this.uploadPhoto(),
+      this.sendInvoice(),
+      this.recordCashPayment(),
+      this.payByCard(),
+    ]);
   }
 
   private async editClient(): Promise<void> {
@@ -70,7 +76,7 @@ export class Workload {
   }
 
   /** A payment on a draft issues it, so this takes its number from the same sequence as a send. */
-  private async takeCash(): Promise<void> {
+  private async recordCashPayment(): Promise<void> {
     const invoiceId = await this.runStep('cashPayment', async () => {
       const draft = await this.createDraftInvoice('cashPayment');
       await this.system.phone.account.mutate('recordPayment', {
@@ -94,7 +100,7 @@ export class Workload {
     if (!invoice) return;
 
     const session = await this.runStep('cardPayment', async () => {
-      // A send that was cut short can leave the invoice without its link.
+      // An interrupted send can leave the invoice without its link.
       if (invoice.paymentLinkUrl === null) await (await owner.post(`/api/invoices/${invoice.id}/payment-link`)).text();
       const response = await fetch(`${proxy.url}/i/${invoice.publicToken}/pay`, { method: 'POST', redirect: 'manual' });
       return stripe.getSession(response.headers.get('location') ?? '');

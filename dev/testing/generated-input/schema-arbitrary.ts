@@ -10,7 +10,7 @@ export interface Hints {
   field?: string;
 }
 
-const AWKWARD_TEXTS = [
+const EDGE_CASE_TEXTS = [
   '',
   ' ',
   '\0',
@@ -23,8 +23,8 @@ const AWKWARD_TEXTS = [
   '😀'.repeat(100),
   'NaN',
 ];
-const AWKWARD_NUMBERS = [0, -1, 0.001, 0.5, 2 ** 31, 1e9, -1e9, Number.MAX_SAFE_INTEGER, 1e308];
-const AWKWARD_DATES = [
+const EDGE_CASE_NUMBERS = [0, -1, 0.001, 0.5, 2 ** 31, 1e9, -1e9, Number.MAX_SAFE_INTEGER, 1e308];
+const EDGE_CASE_DATES = [
   '2000-01-01',
   '2099-12-31',
   '2028-02-29',
@@ -35,10 +35,10 @@ const AWKWARD_DATES = [
 ];
 const MAX_GENERATED_LENGTH = 4;
 
-export const textArbitrary = fc.oneof(fc.constantFrom(...AWKWARD_TEXTS), fc.string(), fc.string({ unit: 'binary' }));
+export const textArbitrary = fc.oneof(fc.constantFrom(...EDGE_CASE_TEXTS), fc.string(), fc.string({ unit: 'binary' }));
 export const anyJsonArbitrary = fc.oneof(
   textArbitrary,
-  fc.constantFrom(...AWKWARD_NUMBERS),
+  fc.constantFrom(...EDGE_CASE_NUMBERS),
   fc.jsonValue({ maxDepth: 2 }),
 );
 
@@ -93,23 +93,23 @@ function buildStringArbitrary({ format, maxLength = 300 }: JsonSchema): fc.Arbit
   const instants = fc
     .date({ min: new Date('2026-01-01'), max: new Date('2029-01-01'), noInvalidDate: true })
     .map((date) => date.toISOString());
-  const awkwardDates = fc.constantFrom(...AWKWARD_DATES);
+  const edgeCaseDates = fc.constantFrom(...EDGE_CASE_DATES);
   if (format === 'uuid') return fc.uuid({ version: 4 });
   if (format === 'date')
     return fc.oneof(
-      awkwardDates,
+      edgeCaseDates,
       instants.map((instant) => instant.slice(0, 10)),
     );
   if (format === 'date-time')
     return fc.oneof(
-      awkwardDates.map((date) => `${date}T16:30:00.000Z`),
+      edgeCaseDates.map((date) => `${date}T16:30:00.000Z`),
       instants,
     );
   return fc.oneof({ arbitrary: textArbitrary, weight: 5 }, fc.constant('W'.repeat(maxLength)));
 }
 
 function buildNumberArbitrary({ minimum = 0, maximum = Number.MAX_SAFE_INTEGER }: JsonSchema): fc.Arbitrary<number> {
-  return fc.oneof(fc.constantFrom(minimum, maximum, ...AWKWARD_NUMBERS), fc.integer({ min: -100, max: 20_000 }));
+  return fc.oneof(fc.constantFrom(minimum, maximum, ...EDGE_CASE_NUMBERS), fc.integer({ min: -100, max: 20_000 }));
 }
 
 function addHints(arbitrary: fc.Arbitrary<unknown>, type: string, hints: Hints): fc.Arbitrary<unknown> {

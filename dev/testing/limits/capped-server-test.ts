@@ -2,17 +2,17 @@ import formBody from '@fastify/formbody';
 import { fastify } from 'fastify';
 import { test as baseTest } from 'vitest';
 import { createDeployment, type Deployment } from '../production/deployment.ts';
-import { CappedOwner } from './capped-owner.ts';
+import { RawRequestOwner } from './raw-request-owner.ts';
 
 interface Fixtures {
   /** One `npm start` for the file, with its heap capped at 512 MB. */
-  capped: { deployment: Deployment; url: string };
+  cappedServer: { deployment: Deployment; url: string };
   /** A new owner with a business. */
-  owner: CappedOwner;
+  owner: RawRequestOwner;
 }
 
 export const test = baseTest.extend<Fixtures>({
-  capped: [
+  cappedServer: [
     // eslint-disable-next-line no-empty-pattern -- Vitest reads a fixture's dependencies from this pattern.
     async ({}, provide) => {
       const twilio = fastify().register(formBody);
@@ -35,8 +35,8 @@ export const test = baseTest.extend<Fixtures>({
     },
     { scope: 'file' },
   ],
-  owner: async ({ capped }, provide) => {
-    const owner = await CappedOwner.create(capped.deployment.issuer, capped.url);
+  owner: async ({ cappedServer }, provide) => {
+    const owner = await RawRequestOwner.create(cappedServer.deployment.issuer, cappedServer.url);
     await provide(owner);
     owner.remote.phone.stop();
   },

@@ -8,7 +8,7 @@ import { sendRequest } from '../test-owner.ts';
 import { errorResponseSchema, pushResponseSchema, type MutationName } from '@trade-service/domain';
 
 /** Sends input straight to a server process, past the checks of the phone, and returns `accepted` or the refusal. */
-export class CappedOwner {
+export class RawRequestOwner {
   readonly remote: RemoteOwner;
   private readonly serverUrl: string;
 
@@ -17,8 +17,8 @@ export class CappedOwner {
     this.serverUrl = serverUrl;
   }
 
-  static async create(issuer: LocalOidcIssuer, serverUrl: string): Promise<CappedOwner> {
-    return new CappedOwner(await RemoteOwner.create(issuer, [serverUrl]), serverUrl);
+  static async create(issuer: LocalOidcIssuer, serverUrl: string): Promise<RawRequestOwner> {
+    return new RawRequestOwner(await RemoteOwner.create(issuer, [serverUrl]), serverUrl);
   }
 
   async push(name: MutationName, input: unknown): Promise<string> {
@@ -44,7 +44,7 @@ export class CappedOwner {
   }
 
   /** Sends only the headers of a request of `byteCount` bytes, so an answer shows that no body had to be read. */
-  async announceBody(route: string, contentType: string, byteCount: number): Promise<string> {
+  async sendHeadersOnly(route: string, contentType: string, byteCount: number): Promise<string> {
     const [method, path = ''] = route.split(' ');
     const headers = { ...this.getHeaders(), 'content-type': contentType, 'content-length': byteCount };
     const clientRequest = request(this.serverUrl + path, { method, headers });

@@ -1,19 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { systemClock } from '../../../apps/server/src/adapters/system-clock.ts';
 import type { LocalOidcIssuer } from '../../fakes/server/local-oidc-issuer.ts';
-import { EMAIL_DESTINATION, sendRequest } from '../test-owner.ts';
+import { EMAIL_DESTINATION, requestNonce, requestSession, sendRequest } from '../test-owner.ts';
 import { TestPhone } from '../test-phone.ts';
-import {
-  hashContent,
-  nonceResponseSchema,
-  sessionSchema,
-  type Destination,
-  type Invoice,
-  type Session,
-} from '@trade-service/domain';
+import { hashContent, type Destination, type Invoice, type Session } from '@trade-service/domain';
 import { buildClientInput, buildContent, businessSetup } from '@trade-service/domain/testing';
 
-/** An owner with a phone, who reaches production processes over HTTP only. Requests take turns between `serverUrls`. */
+/** An owner with a phone, who reaches production processes over HTTP only. Requests go round-robin to `serverUrls`. */
 export class RemoteOwner {
   session!: Session;
   phone!: TestPhone;
@@ -26,10 +19,9 @@ export class RemoteOwner {
 
   static async create(issuer: LocalOidcIssuer, serverUrls: string[]): Promise<RemoteOwner> {
     const owner = new RemoteOwner(serverUrls);
-    const { nonce } = nonceResponseSchema.parse(await (await owner.post('/api/auth/nonce')).json());
+    const nonce = await requestNonce(owner.getNextServerUrl());
     const idToken = await issuer.createIdToken(randomUUID(), nonce);
-    const response = await owner.post('/api/auth/sign-in', { provider: 'google', idToken, nonce });
-    owner.session = sessionSchema.parse(await response.json());
+    owner.session = await requestSession(owner.getNextServerUrl(), { provider: 'google', idToken, nonce });
     await owner.post('/api/business', businessSetup);
     owner.phone = await owner.createPhone();
     return owner;
@@ -44,7 +36,7 @@ export class RemoteOwner {
   }
 
   post(path: string, body?: unknown): Promise<Response> {
-    return sendRequest(this.getNextServerUrl() + path, { token: this.session?.token, body });
+    return sendRequest(this.getNextServerUrl() + path, { token: this.session.token, body });
   }
 
   /** Returns the id of a new client, which is not yet synced. */

@@ -8,7 +8,7 @@ import { rootDirectory } from '../../../../dev/scripts/expo-cli.ts';
 import { createDatabaseIfMissing, dropDatabase } from '../../../../dev/server/databases.ts';
 import { createDeployment } from '../../../../dev/testing/production/deployment.ts';
 import { RemoteOwner } from '../../../../dev/testing/production/remote-owner.ts';
-import { readPdfText } from '../../../../dev/testing/read-pdf-text.ts';
+import { getAttachedPdf, readPdfText } from '../../../../dev/testing/read-pdf-text.ts';
 
 // Follows the backup and restore steps of docs/deployment.md once. Each test then checks one result.
 const deployment = await createDeployment();
@@ -78,7 +78,7 @@ test('no number from after the backup is issued again', async () => {
 });
 
 test('a PDF that was stored after the database backup is not sent under the new number', async () => {
-  const attachment = deployment.inbox.messages.at(-1)?.attachments[0];
+  const pdf = getAttachedPdf(deployment.inbox.messages.at(-1));
 
-  expect(await readPdfText(attachment?.content ?? Buffer.alloc(0))).toContain('INV-2002');
+  expect(await readPdfText(pdf)).toContain('INV-2002');
 });

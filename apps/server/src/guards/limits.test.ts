@@ -4,14 +4,14 @@ import { buildClientInput, buildContent, buildItem } from '@trade-service/domain
 import { range } from 'es-toolkit';
 import { expect } from 'vitest';
 import { buildImage } from '../../../../dev/testing/build-image.ts';
-import { buildPushedMutation, type CappedOwner } from '../../../../dev/testing/limits/capped-owner.ts';
 import { test } from '../../../../dev/testing/limits/capped-server-test.ts';
+import { buildPushedMutation, type RawRequestOwner } from '../../../../dev/testing/limits/raw-request-owner.ts';
 
 // The limits that take thousands of requests or a large file to reach are in soak/limits.soak.ts.
 
 const PULL_REQUEST = JSON.stringify({ cursor: null, pendingMutationIds: [] });
 
-async function pushInvoice(owner: CappedOwner, content: Partial<DocumentContent>): Promise<string> {
+async function pushInvoice(owner: RawRequestOwner, content: Partial<DocumentContent>): Promise<string> {
   const client = buildClientInput();
   await owner.push('createClient', client);
   return owner.push('createInvoice', buildInvoiceInput(client.clientId, content));
@@ -74,7 +74,7 @@ test('a push takes 100 mutations and no more', async ({ owner }) => {
 test('a JSON request takes 2 MB and no more', async ({ owner }) => {
   const outcomes = [
     await owner.postJsonText('/api/sync/pull', PULL_REQUEST.padEnd(2_000_000)),
-    await owner.announceBody('POST /api/sync/pull', 'application/json', 2_000_001),
+    await owner.sendHeadersOnly('POST /api/sync/pull', 'application/json', 2_000_001),
   ];
 
   expect(outcomes).toEqual(['accepted', 'too_large: The body has more than 2000000 bytes']);
@@ -83,7 +83,7 @@ test('a JSON request takes 2 MB and no more', async ({ owner }) => {
 test('an upload takes 10 MB and no more', async ({ owner }) => {
   const outcomes = [
     await owner.upload(Buffer.concat([await buildImage().jpeg().toBuffer()], 10_000_000)),
-    await owner.announceBody(`PUT /api/files/${randomUUID()}`, 'application/octet-stream', 10_000_001),
+    await owner.sendHeadersOnly(`PUT /api/files/${randomUUID()}`, 'application/octet-stream', 10_000_001),
   ];
 
   expect(outcomes).toEqual(['accepted', 'too_large: The body has more than 10000000 bytes']);

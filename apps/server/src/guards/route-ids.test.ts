@@ -128,7 +128,7 @@ test.for(['paymentAccountIds', 'expenses'] as const)(
 
     const request = otherXero.setUp({ [field]: xeroAccountsResponseSchema.parse(accounts).suggestedSettings[field] });
 
-    await expect(request).rejects.toThrow(/setup returned 4\d\d/);
+    await expect(request).rejects.toThrow('xero_account_unknown');
   },
 );
 

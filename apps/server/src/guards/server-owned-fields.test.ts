@@ -50,13 +50,17 @@ test('no mutation or route declares a field that the server owns', ({ server }) 
 
 test('every mutation drops the fields that it does not declare, at any depth', async ({ owner }) => {
   const inputs = await buildMutationInputs(owner);
+  const parseInput = (name: MutationName) =>
+    phoneMutations[name].inputSchema.safeParse(addServerOwnedFields(inputs[name]));
 
-  const namesThatKeepFields = MUTATION_NAMES.filter((name) => {
-    const { data } = phoneMutations[name].inputSchema.safeParse(addServerOwnedFields(inputs[name]));
-    return JSON.stringify(data ?? null).includes(SERVER_OWNED_FIELDS.publicToken);
-  });
+  const refusedNames = MUTATION_NAMES.filter((name) => !parseInput(name).success);
+  const namesThatKeepFields = MUTATION_NAMES.filter((name) =>
+    JSON.stringify(parseInput(name).data ?? null).includes(SERVER_OWNED_FIELDS.publicToken),
+  );
 
   expect(namesThatKeepFields).toEqual([]);
+  // Its `formChoices` is keyed by template id, so the added fields make it invalid.
+  expect(refusedNames).toEqual(['chooseJobForms']);
 });
 
 test('a pushed invoice gets no number, token, status or paid amount', async ({ owner }) => {

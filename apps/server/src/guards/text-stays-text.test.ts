@@ -2,7 +2,7 @@ import { subscribe, unsubscribe } from 'node:diagnostics_channel';
 import { getFirstLocationId, runMutation } from '@trade-service/domain';
 import { insertAdjustmentNote, insertExpense, insertIssuedInvoice } from '@trade-service/domain/testing';
 import { expect, onTestFinished } from 'vitest';
-import { readArchive } from '../../../../dev/testing/read-archive.ts';
+import { downloadArchive, EVERYTHING_QUERY, JANUARY_QUERY } from '../../../../dev/testing/download-archive.ts';
 import { readClientOutput, type ClientOutput } from '../../../../dev/testing/read-client-output.ts';
 import { createSampleBusiness } from '../../../../dev/testing/sample-business.ts';
 import { test, type TestServer } from '../../../../dev/testing/server-test.ts';
@@ -70,12 +70,12 @@ test('a calendar file escapes separators, and gains no property', async ({ serve
   ]);
 });
 
-test.for(['scope=everything', 'scope=accountant&firstDate=2027-01-01&lastDate=2027-01-31'])(
+test.for([EVERYTHING_QUERY, JANUARY_QUERY])(
   'no cell in the CSVs of the archive with %s is a formula',
   async (query, { owner }) => {
     await createSampleBusiness(owner, { publicText: '=1+1,"a"', privateText: '@SUM(A1)' });
 
-    const archive = readArchive(await (await owner.request('GET', `/api/exports/archive?${query}`)).bytes());
+    const archive = await downloadArchive(owner, query);
 
     const csvPaths = archive.paths.filter((path) => path.endsWith('.csv'));
     const cells = csvPaths.flatMap((path) => archive.readCsv(path).flatMap((row) => Object.values(row)));
@@ -90,7 +90,7 @@ test('a name gives no attachment or archived file a directory or a special chara
   const { logoFileId } = await owner.store.get('businesses', owner.businessId);
   await owner.write((context) => insertExpense(context, { supplier: text, receiptFileId: logoFileId }));
 
-  const archive = readArchive(await (await owner.request('GET', '/api/exports/archive?scope=everything')).bytes());
+  const archive = await downloadArchive(owner, EVERYTHING_QUERY);
 
   const attachmentNames = server.inbox.messages.flatMap(({ attachments }) => attachments.map((file) => file.filename));
   expect(attachmentNames.length).toBeGreaterThan(3);

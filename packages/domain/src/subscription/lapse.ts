@@ -30,7 +30,7 @@ export function getSubscriptionPhase(fields: SubscriptionFields, now: string): S
 }
 
 /** Returns the end of the trial or of the subscription, whichever is later. */
-export function getLapseTime({ trialEndsAt, subscriptionEndsAt }: SubscriptionFields): string {
+function getLapseTime({ trialEndsAt, subscriptionEndsAt }: SubscriptionFields): string {
   return subscriptionEndsAt !== null && subscriptionEndsAt > trialEndsAt ? subscriptionEndsAt : trialEndsAt;
 }
 

@@ -34,7 +34,7 @@ export const xeroRecordSchema = z.object({
 });
 export type XeroRecord = z.infer<typeof xeroRecordSchema>;
 
-export const xeroLogEntrySchema = xeroRecordSchema.extend({
+const xeroLogEntrySchema = xeroRecordSchema.extend({
   event: z.enum([
     'created',
     'updated',

@@ -4,13 +4,13 @@ import { dateSchema, instantSchema } from '../time/time-schemas.ts';
 import { xeroRecordSchema } from './xero-connection.ts';
 
 /** Why Xero refused a write. `message` is Xero's own text. */
-export const xeroRejectionSchema = z.object({
+const xeroRejectionSchema = z.object({
   code: z.enum(['number_taken', 'period_locked', 'reconciled', 'account_invalid', 'rejected']),
   message: z.string(),
 });
 export type XeroRejection = z.infer<typeof xeroRejectionSchema>;
 
-export const xeroProblemCauseSchema = z.discriminatedUnion('code', [
+const xeroProblemCauseSchema = z.discriminatedUnion('code', [
   xeroRejectionSchema,
   z.object({ code: z.literal('contact_archived'), contactName: z.string() }),
   z.object({ code: z.literal('voided_in_xero') }),

@@ -8,7 +8,7 @@ const organisationIdSchema = z.string().min(1).max(50);
 const accountOptionsSchema = z.array(z.object({ key: z.string(), label: z.string() }));
 export type XeroAccountOptions = z.infer<typeof accountOptionsSchema>;
 
-export const xeroAccountChoicesSchema = z.object({
+const xeroAccountChoicesSchema = z.object({
   sales: accountOptionsSchema,
   payment: accountOptionsSchema,
   bank: accountOptionsSchema,

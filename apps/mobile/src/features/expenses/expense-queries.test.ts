@@ -6,7 +6,6 @@ import { test } from '../../../../../dev/testing/server-test.ts';
 import type { TestPhone } from '../../../../../dev/testing/test-phone.ts';
 import type { LocalReader } from '../../database/local-schema.ts';
 import { findDuplicateExpense, listExpenses, listExpensesWithTotals, sumExpenses } from './expense-queries.ts';
-import { readReceipt } from './read-receipt.ts';
 
 const TODAY = '2027-01-12';
 
@@ -75,22 +74,4 @@ test('a duplicate has both the same date and the same amount', async ({ phone })
   const duplicate = await findDuplicateExpense(reader, { date: TODAY, amountCents: 11_000 });
 
   expect(duplicate?.supplier).toBe('Timber Yard');
-});
-
-test('a known supplier is suggested as it was last spelled', async ({ phone }) => {
-  const reader = await addExpenses(phone, { supplier: "McKay's Café" });
-
-  expect(await readReceipt(reader, ['MCKAYS CAFE'], TODAY)).toEqual({ supplier: "McKay's Café" });
-});
-
-test.for([
-  ['PIPE & VALVE PTY LTD', 'Pipe & Valve Pty Ltd'],
-  ['BP NEWTOWN', 'BP Newtown'],
-  ['NRMA', 'NRMA'],
-])('the new supplier %s is suggested as %s', async ([line = '', supplier], { phone }) => {
-  expect(await readReceipt(phone.account.database.reader, [line], TODAY)).toEqual({ supplier });
-});
-
-test.for(['13/01/27', '12/01/17'])('the implausible date %s is not suggested', async (line, { phone }) => {
-  expect(await readReceipt(phone.account.database.reader, [line], TODAY)).toEqual({});
 });

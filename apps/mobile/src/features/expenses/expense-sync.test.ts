@@ -2,7 +2,7 @@ import { buildExpenseInput } from '@trade-service/domain/testing';
 import { expect } from 'vitest';
 import { buildImage } from '../../../../../dev/testing/build-image.ts';
 import { test } from '../../../../../dev/testing/server-test.ts';
-import { loseRequest, TestPhone } from '../../../../../dev/testing/test-phone.ts';
+import { loseRequest } from '../../../../../dev/testing/test-phone.ts';
 import { saveFile, uploadFiles } from '../../sync/files.ts';
 
 test('a receipt whose upload failed is uploaded after a restart', async ({ owner, phone }) => {
@@ -17,11 +17,14 @@ test('a receipt whose upload failed is uploaded after a restart', async ({ owner
   await expect.poll(async () => (await owner.request('GET', `/api/files/${receiptFileId}`)).status).toBe(200);
 });
 
-test('an expense that is deleted and restored stays on a phone that saw neither change', async ({ owner, phone }) => {
+test('an expense that is deleted and restored stays on a phone that saw neither change', async ({
+  phone,
+  otherPhone,
+}) => {
   const input = buildExpenseInput();
   await phone.mutate('createExpense', input);
   await phone.sync();
-  const otherPhone = await TestPhone.create(owner);
+  await otherPhone.sync();
   await phone.mutate('deleteExpense', input);
   await phone.sync();
   await phone.mutate('createExpense', input);

@@ -10,7 +10,7 @@ import {
 } from '@trade-service/domain/testing';
 import { expect } from 'vitest';
 import { buildImage } from '../../../../../dev/testing/build-image.ts';
-import { readPdfText } from '../../../../../dev/testing/read-pdf-text.ts';
+import { getAttachedPdf, readPdfText } from '../../../../../dev/testing/read-pdf-text.ts';
 import { test } from '../../../../../dev/testing/server-test.ts';
 import type { TestPhone } from '../../../../../dev/testing/test-phone.ts';
 import { saveFile } from '../../sync/files.ts';
@@ -21,17 +21,17 @@ const textField = buildFormField('text', { label: 'Comments' });
 const numberField = buildFormField('number');
 const photoField = buildFormField('photo');
 
-async function syncInTurn(...phones: TestPhone[]): Promise<void> {
+async function syncPhones(...phones: TestPhone[]): Promise<void> {
   for (const phone of phones) await phone.sync();
 }
 
 test('two offline phones that answer different fields fill in one entry', async ({ owner, phone, otherPhone }) => {
   const entry = await owner.write((context) => insertJobWithForm(context, [textField, numberField]));
-  await syncInTurn(phone, otherPhone);
+  await syncPhones(phone, otherPhone);
   await phone.mutate('answerFormField', { entry, fieldId: textField.id, answer: 'Fine' });
   await otherPhone.mutate('answerFormField', { entry, fieldId: numberField.id, answer: 0 });
 
-  await syncInTurn(phone, otherPhone, phone);
+  await syncPhones(phone, otherPhone, phone);
 
   expect((await phone.getAllRows()).formEntries).toMatchObject([
     { answers: { [textField.id]: 'Fine', [numberField.id]: 0 } },
@@ -40,12 +40,12 @@ test('two offline phones that answer different fields fill in one entry', async 
 
 test('two offline phones that add photos to one field keep both', async ({ owner, phone, otherPhone }) => {
   const entry = await owner.write((context) => insertJobWithForm(context, [photoField]));
-  await syncInTurn(phone, otherPhone);
+  await syncPhones(phone, otherPhone);
   const fileIds = [randomUUID(), randomUUID()] as const;
   await phone.mutate('addFormPhoto', { entry, fieldId: photoField.id, fileId: fileIds[0] });
   await otherPhone.mutate('addFormPhoto', { entry, fieldId: photoField.id, fileId: fileIds[1] });
 
-  await syncInTurn(phone, otherPhone);
+  await syncPhones(phone, otherPhone);
 
   expect((await owner.store.get('formEntries', getFormEntryId(entry))).answers).toEqual({ [photoField.id]: fileIds });
 });
@@ -110,9 +110,7 @@ test('emailing a report first uploads its answers and photos', async ({ server, 
   const outcome = await postReportEmail(phone.account, completedEntry, request);
 
   expect(outcome.status).toBe('sent');
-  expect(await readPdfText(server.inbox.messages[0]?.attachments[0]?.content ?? Buffer.alloc(0))).toContain(
-    'Checklist',
-  );
+  expect(await readPdfText(getAttachedPdf(server.inbox.messages[0]))).toContain('Checklist');
 });
 
 test('a downloaded report opens offline', async ({ owner, phone }) => {

@@ -22,7 +22,7 @@ import { UnavailableCard } from './unavailable-card.tsx';
 
 const DASHBOARD_URL = 'https://dashboard.stripe.com';
 
-export const cardPaymentStates: Record<Business['cardPaymentStatus'], { badge: BadgeProps; message: string }> = {
+const cardPaymentStates: Record<Business['cardPaymentStatus'], { badge: BadgeProps; message: string }> = {
   disconnected: {
     badge: { label: 'Not connected', tone: 'neutral' },
     message: 'Let clients pay an invoice by card, straight from its link.',

@@ -3,7 +3,7 @@ import { buildClientInput, insertClient, insertDraftQuote, insertSentQuote } fro
 import { expect } from 'vitest';
 import { test } from '../../../../../dev/testing/server-test.ts';
 import type { TestOwner } from '../../../../../dev/testing/test-owner.ts';
-import { TestPhone } from '../../../../../dev/testing/test-phone.ts';
+import type { TestPhone } from '../../../../../dev/testing/test-phone.ts';
 import { findGettingStarted, type GettingStartedProgress } from './getting-started-queries.ts';
 
 async function syncAndFindProgress(phone: TestPhone): Promise<GettingStartedProgress | null> {
@@ -81,13 +81,11 @@ test('the result is null once every step is done', async ({ owner, phone }) => {
   expect(await syncAndFindProgress(phone)).toBeNull();
 });
 
-test("hiding the card hides it on the owner's other phone", async ({ owner, phone }) => {
+test("hiding the card hides it on the owner's other phone", async ({ phone, otherPhone }) => {
   await phone.mutate('updateBusiness', { changes: { isGettingStartedHidden: true } });
   await phone.sync();
 
-  const otherPhone = await TestPhone.create(owner);
-
-  expect(await findGettingStarted(otherPhone.account.database.reader)).toBeNull();
+  expect(await syncAndFindProgress(otherPhone)).toBeNull();
 });
 
 test('the result is null until the first sync has ended', async ({ phone }) => {

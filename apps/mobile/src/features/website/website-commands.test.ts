@@ -3,28 +3,22 @@ import { expect } from 'vitest';
 import { buildImage } from '../../../../../dev/testing/build-image.ts';
 import { test } from '../../../../../dev/testing/server-test.ts';
 import { getWebsite, writeDraft } from '../../../../../dev/testing/test-website.ts';
-import { createSqliteReader } from '../../database/sqlite-store.ts';
-import type { Account } from '../../sync/account.ts';
 import { saveFile } from '../../sync/files.ts';
 import { publishWebsite } from './website-commands.ts';
-
-function readDraft({ database }: Account, businessId: string) {
-  return createSqliteReader(database.reader).get('websites', getWebsiteId(businessId));
-}
 
 test('publishWebsite first sends the edits and photos that were made offline', async ({ owner, phone }) => {
   const fileId = await saveFile(phone.account, new Uint8Array(await buildImage().jpeg().toBuffer()));
   await phone.mutate('createWebsite', { content: { ...getStarterContent('cleaning'), photoFileIds: [fileId] } });
   phone.account.sync.setConditions({ isOnline: true });
 
-  await publishWebsite(phone.account, await readDraft(phone.account, owner.businessId));
+  await publishWebsite(phone.account, await phone.store.get('websites', getWebsiteId(owner.businessId)));
 
   expect((await getWebsite(owner)).publishedContent).toMatchObject({ trade: 'cleaning', photoFileIds: [fileId] });
 });
 
 test('publishWebsite refuses a draft that another device has changed', async ({ owner, phone }) => {
   await phone.mutate('createWebsite', { content: getStarterContent('plumbing') });
-  const seenDraft = await readDraft(phone.account, owner.businessId);
+  const seenDraft = await phone.store.get('websites', getWebsiteId(owner.businessId));
   await writeDraft(owner, { headline: 'From the other phone' });
   phone.account.sync.setConditions({ isOnline: true });
 

@@ -201,18 +201,27 @@ test('a lapsed owner can delete their account', async ({ server, owner }) => {
   expect((await owner.request('POST', DELETE_PATH)).status).toBe(200);
 });
 
-test("deletion during the providers' outage removes the data at once, and the rest on a retry", async ({ server }) => {
-  const subject = randomUUID();
-  const owner = await TestOwner.setUpBusiness(server, await signInWithApple(server, subject));
+test("deletion during the providers' outage removes the data at once", async ({ server }) => {
+  const owner = await TestOwner.setUpBusiness(server, await signInWithApple(server, randomUUID()));
   const subscription = await subscribeOwner(owner);
   server.stripe.isDown = server.apple.isDown = true;
 
   await owner.request('POST', DELETE_PATH);
+
   expect(await findOwnerRows(owner)).toEqual({});
   expect(subscription.status).toBe('trialing');
+});
 
+test("the cleanups that the providers' outage prevents are completed by the retry", async ({ server }) => {
+  const subject = randomUUID();
+  const owner = await TestOwner.setUpBusiness(server, await signInWithApple(server, subject));
+  const subscription = await subscribeOwner(owner);
+  server.stripe.isDown = server.apple.isDown = true;
+  await owner.request('POST', DELETE_PATH);
   server.stripe.isDown = server.apple.isDown = false;
+
   await retryCleanups(server.dependencies);
+
   expect(subscription.status).toBe('canceled');
   expect([...server.apple.subjectsByRefreshToken.values()]).not.toContain(subject);
   expect(await server.dependencies.database.selectFrom('accountCleanups').selectAll().execute()).toEqual([]);

@@ -40,6 +40,7 @@ test('a nonce expires', async ({ server }) => {
 test('the token is stored only as a hash', async ({ server, owner }) => {
   const sessions = await server.dependencies.database.selectFrom('sessions').selectAll().execute();
 
+  expect(sessions).toContainEqual(expect.objectContaining({ userId: owner.session.userId }));
   expect(JSON.stringify(sessions)).not.toContain(owner.session.token);
 });
 

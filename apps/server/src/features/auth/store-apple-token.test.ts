@@ -27,6 +27,7 @@ test("signing in during Apple's outage works, and keeps the earlier token", asyn
 
   const session = await signInWithApple(server, subject);
 
+  expect(ciphertext).not.toBeNull();
   expect(await findCiphertext(server, session.userId)).toBe(ciphertext);
 });
 

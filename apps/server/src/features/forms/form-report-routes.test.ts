@@ -12,9 +12,10 @@ import { range } from 'es-toolkit';
 import { expect } from 'vitest';
 import { buildImage } from '../../../../../dev/testing/build-image.ts';
 import { buildPhotos } from '../../../../../dev/testing/build-photos.ts';
-import { readPdfText } from '../../../../../dev/testing/read-pdf-text.ts';
+import { getAttachedPdf, readPdfText } from '../../../../../dev/testing/read-pdf-text.ts';
 import { test } from '../../../../../dev/testing/server-test.ts';
 import type { TestOwner } from '../../../../../dev/testing/test-owner.ts';
+import { uploadPhoto } from '../../../../../dev/testing/test-website.ts';
 
 type AnsweredField = [FormField, SingleAnswer | string[] | null];
 
@@ -30,12 +31,6 @@ function insertReport(owner: TestOwner, answeredFields: AnsweredField[], name = 
     await completeFormEntry(context, { entry });
     return `/api/formEntries/${getFormEntryId(entry)}`;
   });
-}
-
-async function uploadImage(owner: TestOwner, content: Buffer): Promise<string> {
-  const fileId = randomUUID();
-  await owner.request('PUT', `/api/files/${fileId}`, content);
-  return fileId;
 }
 
 async function downloadPdf(owner: TestOwner, path: string): Promise<Buffer> {
@@ -69,7 +64,7 @@ test('a report lists each field with its answer, in order', async ({ owner }) =>
 });
 
 test('a report shows a signature and its time', async ({ owner }) => {
-  const fileId = await uploadImage(owner, await buildImage(600, 300).png().toBuffer());
+  const fileId = await uploadPhoto(owner, await buildImage(600, 300).png().toBuffer());
   const path = await insertReport(owner, [[buildFormField('signature'), { fileId, signedAt: TEST_NOW }]]);
 
   const pdf = await downloadPdf(owner, `${path}/pdf`);
@@ -79,7 +74,7 @@ test('a report shows a signature and its time', async ({ owner }) => {
 });
 
 test('a report says that an answer was changed after the signature', async ({ owner }) => {
-  const fileId = await uploadImage(owner, await buildImage(600, 300).png().toBuffer());
+  const fileId = await uploadPhoto(owner, await buildImage(600, 300).png().toBuffer());
   const [answerField, signatureField] = [buildFormField('yes_no'), buildFormField('signature')];
   const entryId = await owner.write(async (context) => {
     const entry = await insertJobWithForm(context, [answerField, signatureField]);
@@ -96,7 +91,7 @@ test('a report says that an answer was changed after the signature', async ({ ow
 });
 
 test('a report embeds a WebP photo', async ({ owner }) => {
-  const fileId = await uploadImage(owner, await buildImage().webp().toBuffer());
+  const fileId = await uploadPhoto(owner, await buildImage().webp().toBuffer());
   const path = await insertReport(owner, [[buildFormField('photo'), [fileId]]]);
 
   expect(countImages(await downloadPdf(owner, `${path}/pdf`))).toBe(1);
@@ -104,7 +99,7 @@ test('a report embeds a WebP photo', async ({ owner }) => {
 
 test('a report holds 30 full-size photos in under 5 MB', { timeout: 120_000 }, async ({ owner }) => {
   const photos = await buildPhotos(30);
-  const fileIds = await Promise.all(photos.map((photo) => uploadImage(owner, photo)));
+  const fileIds = await Promise.all(photos.map((photo) => uploadPhoto(owner, photo)));
   const path = await insertReport(owner, [[buildFormField('photo'), fileIds]]);
 
   const pdf = await downloadPdf(owner, `${path}/pdf`);
@@ -142,7 +137,7 @@ test('an email is refused, with no delivery recorded, while a photo is not uploa
 });
 
 test("another business's file counts as missing", async ({ owner, otherOwner }) => {
-  const fileId = await uploadImage(otherOwner, await buildImage().png().toBuffer());
+  const fileId = await uploadPhoto(otherOwner, await buildImage().png().toBuffer());
   const path = await insertReport(owner, [[buildFormField('photo'), [fileId]]]);
 
   const pdf = await downloadPdf(owner, `${path}/pdf?shouldAllowMissingFiles=true`);
@@ -158,7 +153,7 @@ test('an email carries the report', async ({ server, owner }) => {
 
   const [message] = server.inbox.messages;
   expect(message).toMatchObject({ to: 'agent@example.com', attachments: [{ filename: 'Backflow-test.pdf' }] });
-  expect(await readPdfText(message?.attachments[0]?.content ?? Buffer.alloc(0))).toContain('Passed? Yes');
+  expect(await readPdfText(getAttachedPdf(message))).toContain('Passed? Yes');
 });
 
 test("a form's name stays text in the email", async ({ server, owner }) => {
