@@ -19,7 +19,7 @@ test('a new user goes from sign-in to a paid tax invoice', async ({ phone, page,
 
   await phone.tapButtons('Schedule job');
   await expect(page.getByRole('button', { name: 'Date: Today · Tue 12 Jan' })).toBeVisible();
-  await phone.tapButtons('Save job', 'Back', 'Start', 'Complete');
+  await phone.tapButtons('Save job', 'Start visit', 'Complete visit');
   await phone.pickSheetRow('Edit invoice first');
   await phone.sendDocument('Email');
   await phone.tapButtons('Record payment', 'Save payment');

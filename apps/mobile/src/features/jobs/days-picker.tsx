@@ -30,6 +30,8 @@ export function DaysPicker({ initialDate, dates, onChange }: DaysPickerProps): R
   const [firstDate, setFirstDate] = useState(getWeekStart(initialDate));
   const weeks = range(WEEK_COUNT).map((week) => range(7).map((day) => addDays(firstDate, week * 7 + day)));
   const span = `${formatDate(firstDate, 'short')} – ${formatDate(addDays(firstDate, WEEK_COUNT * 7 - 1), 'short')}`;
+  const lastDate = dates.at(-1);
+  const isLastDateHidden = lastDate !== undefined && lastDate >= addDays(firstDate, WEEK_COUNT * 7);
   const listShortcutDates = (weekCount: number): string[] => listWorkdays(initialDate, weekCount);
   const selectedWeekCount = SHORTCUT_WEEK_COUNTS.find((weekCount) => isEqual(listShortcutDates(weekCount), dates));
 
@@ -39,7 +41,8 @@ export function DaysPicker({ initialDate, dates, onChange }: DaysPickerProps): R
         <View style={styles.title}>
           <Text variant="bodyStrong">{span}</Text>
           <Text variant="secondary" color="textSecondary">
-            {formatCount(dates.length, 'day')} chosen
+            {formatCount(dates.length, 'day')}
+            {isLastDateHidden ? `, until ${formatDate(lastDate, 'short')}` : ' chosen'}
           </Text>
         </View>
         <IconButton

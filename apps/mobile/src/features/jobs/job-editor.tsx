@@ -81,12 +81,13 @@ export function JobEditor({ jobId, job, initialFields, onSaved }: JobEditorProps
     if (shouldSchedule) addScheduleIfMissing();
   }, [shouldSchedule]);
   const isRecurring = fields.schedule?.scheduleType === 'recurring';
+  const editTitle = shouldSchedule ? 'Schedule job' : 'Edit job';
   const isBlank = !job && fields.title === '' && fields.items.length === 0;
   const canUnschedule = fields.schedule !== null && (!job || job.status === 'draft');
 
   return (
     <Screen
-      header={<EditorHeader title={job ? 'Edit job' : 'New job'} />}
+      header={<EditorHeader title={job ? editTitle : 'New job'} />}
       footer={<Button label="Save job" isBusy={saveJob.isRunning} onPress={saveJob.run} />}
     >
       <ScrollBody>

@@ -126,17 +126,17 @@ function NextStepButton({ quote, job }: Pick<QuoteDetail, 'quote' | 'job'>): Rea
   });
 
   if (job?.status === 'draft')
-    return (
-      <Button
-        label="Schedule job"
-        icon={CalendarPlus}
-        onPress={() => router.push(`/jobs/${job.id}/edit?shouldSchedule=true`)}
-      />
-    );
+    return <Button label="Schedule job" icon={CalendarPlus} onPress={() => openJobScheduling(job.id)} />;
   if (job) return <Button label="View job" variant="secondary" onPress={() => router.push(`/jobs/${job.id}`)} />;
   if (quote.expiresOn < today)
     return <Button label="Extend quote" icon={CalendarPlus} onPress={() => router.push(`/quotes/${quote.id}/edit`)} />;
   return <Button label="Mark accepted" icon={Check} onPress={markAccepted.run} />;
+}
+
+/** The job replaces the quote under the editor, because the next steps after scheduling are on the job. */
+function openJobScheduling(jobId: string): void {
+  router.replace(`/jobs/${jobId}`);
+  router.push(`/jobs/${jobId}/edit?shouldSchedule=true`);
 }
 
 function describeTiming({ acceptedAt, expiresOn }: Quote, hasExpired: boolean, timezone: string): string {
