@@ -22,6 +22,14 @@ const filterOptions: Option<InvoiceFilter | undefined>[] = [
   ...FILTERS.map((value) => ({ value, label: invoiceBadges[value].label })),
 ];
 
+const emptyMessages: Record<InvoiceFilter, string> = {
+  draft: 'An invoice that you start waits here until you send it.',
+  sent: 'Nobody owes you anything.',
+  overdue: "There's nobody to chase.",
+  paid: 'An invoice shows here once it is paid in full.',
+  void: 'An invoice that you void keeps its number, and shows here.',
+};
+
 export function InvoiceList(): ReactElement {
   const today = useToday();
   const { openNewInvoice } = useCreateRecord();
@@ -48,12 +56,20 @@ export function InvoiceList(): ReactElement {
         </>
       }
       emptyState={
-        <EmptyState
-          icon={ReceiptText}
-          title={status ? `No ${invoiceBadges[status].label.toLowerCase()} invoices` : 'No invoices yet'}
-          message="Invoice a finished job, or start one from scratch."
-          action={{ label: 'New invoice', icon: Plus, onPress: openNewInvoice }}
-        />
+        status ? (
+          <EmptyState
+            icon={ReceiptText}
+            title={`No ${invoiceBadges[status].label.toLowerCase()} invoices`}
+            message={emptyMessages[status]}
+          />
+        ) : (
+          <EmptyState
+            icon={ReceiptText}
+            title="No invoices yet"
+            message="Invoice a finished job, or start one from scratch."
+            action={{ label: 'New invoice', icon: Plus, onPress: openNewInvoice }}
+          />
+        )
       }
       refreshControl={useSyncRefreshControl()}
     />

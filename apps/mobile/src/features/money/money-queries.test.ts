@@ -34,6 +34,20 @@ test('draft and void invoices are not owed', async ({ owner, phone }) => {
   expect(await loadAmountsOwed(phone)).toMatchObject({ owedCents: 0 });
 });
 
+test('the only overdue invoice is identified', async ({ owner, phone }) => {
+  const { id } = await owner.write((context) => insertIssuedInvoice(context, { dueDate: '2027-01-19' }));
+  await owner.write((context) => insertIssuedInvoice(context, { dueDate: '2027-01-20' }));
+
+  expect(await loadAmountsOwed(phone, '2027-01-20')).toMatchObject({ onlyOverdueInvoiceId: id });
+});
+
+test('neither of two overdue invoices is identified', async ({ owner, phone }) => {
+  await owner.write((context) => insertIssuedInvoice(context, { dueDate: '2027-01-19' }));
+  await owner.write((context) => insertIssuedInvoice(context, { dueDate: '2027-01-20' }));
+
+  expect(await loadAmountsOwed(phone, '2027-01-21')).toMatchObject({ onlyOverdueInvoiceId: null });
+});
+
 test.for([
   ['2027-01-19', 0],
   ['2027-01-20', 11_000],

@@ -9,17 +9,19 @@ export interface AmountsOwed {
   owedCents: number;
   overdueCents: number;
   overdueCount: number;
+  /** Null unless `overdueCount` is 1. */
+  onlyOverdueInvoiceId: string | null;
 }
 
 export function getAmountsOwed(reader: LocalReader, { today }: { today: string }): Promise<AmountsOwed> {
+  const whereOverdue = sql`filter (where dueDate < ${today})`;
   return reader
     .selectFrom('invoices')
     .select([
       sql<number>`coalesce(sum(totalCents - paidCents - adjustedCents), 0)`.as('owedCents'),
-      sql<number>`coalesce(sum(totalCents - paidCents - adjustedCents) filter (where dueDate < ${today}), 0)`.as(
-        'overdueCents',
-      ),
-      sql<number>`count(*) filter (where dueDate < ${today})`.as('overdueCount'),
+      sql<number>`coalesce(sum(totalCents - paidCents - adjustedCents) ${whereOverdue}, 0)`.as('overdueCents'),
+      sql<number>`count(*) ${whereOverdue}`.as('overdueCount'),
+      sql<string | null>`iif(count(*) ${whereOverdue} = 1, min(id) ${whereOverdue}, null)`.as('onlyOverdueInvoiceId'),
     ])
     .where('status', 'in', UNPAID_STATUSES)
     .executeTakeFirstOrThrow();
