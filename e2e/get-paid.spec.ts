@@ -117,6 +117,14 @@ test('the final invoice deducts the deposit', async ({ phone }) => {
   await expect(phone.getLabelled('Total $1,618.65')).toBeVisible();
 });
 
+test('completing a job says that its deposit is unpaid', async ({ phone }) => {
+  await sendDeposit(phone);
+
+  await phone.tapButtons('Back', 'Complete');
+
+  await expect(phone.getText(/\$179\.85 invoiced earlier is also owing\.$/)).toBeVisible();
+});
+
 test('an adjustment note lowers what is overdue', async ({ phone }) => {
   await phone.tapButtons('2 invoices overdue', 'Mia Chen', 'More');
   await phone.pickSheetRow('Adjustment note');

@@ -127,13 +127,19 @@ test('a final invoice whose deposit is unpaid', async ({ phone, page, server }) 
   await phone.tapButtons('Create invoice');
   await phone.sendDocument('Email');
   await expect(phone.getButton('Record payment')).toBeVisible();
-  await phone.tapButtons('Back', 'More');
-  await phone.pickSheetRow('Create invoice');
+  await phone.tapButtons('Back', 'Complete');
+  await expect(phone.getText('Edit invoice first')).toBeVisible();
+  await captureScreen(page, 'complete-unpaid-deposit');
+  await phone.pickSheetRow('Edit invoice first');
   await phone.sendDocument('Email');
   await expect(phone.getText('Also owing for this job')).toBeVisible();
   await captureScreen(page, 'final-invoice-unpaid-deposit');
   await expect.poll(() => server.inbox.messages.length).toBe(2);
-  await capturePage(await phone.openLatestLink(), 'final-invoice-unpaid-deposit');
+  await saveLatestPdf(phone, 'final-invoice-unpaid-deposit');
+  const clientPage = await phone.openLatestLink();
+  await capturePage(clientPage, 'final-invoice-unpaid-deposit');
+  await clientPage.goto(`${server.url}${INBOX_PATH}/1`);
+  await capturePage(clientPage, 'final-invoice-unpaid-deposit-email');
 });
 
 test('a reminder that bounces', async ({ phone, page, server }) => {

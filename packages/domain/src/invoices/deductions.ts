@@ -39,7 +39,10 @@ export async function refreshDraftDeductions(context: MutationContext, jobId: st
 }
 
 /** Returns the invoices that `invoice` deducts and that have a balance, which its own total does not include. */
-export async function listUnpaidDeductedInvoices(store: StoreReader, invoice: Invoice): Promise<Invoice[]> {
+export async function listUnpaidDeductedInvoices(
+  store: StoreReader,
+  invoice: Pick<Invoice, 'deductions'>,
+): Promise<Invoice[]> {
   const invoiceIds = new Set(invoice.deductions.map(({ invoiceId }) => invoiceId));
   const unpaidInvoices: Invoice[] = [];
   for (const invoiceId of invoiceIds) {

@@ -1,7 +1,9 @@
-import type { Invoice } from '@trade-service/domain';
+import { getBalanceCents, listUnpaidDeductedInvoices, type Invoice } from '@trade-service/domain';
+import { sumBy } from 'es-toolkit/math';
 import { parseJsonText } from '../../database/json-text.ts';
 import type { LocalReader } from '../../database/local-schema.ts';
 import { createSqliteReader } from '../../database/sqlite-store.ts';
+import { listJobDeductions } from '../invoices/invoice-queries.ts';
 
 /** True for a just-completed visit that is billed by itself, or that finishes a job which has no invoice. */
 export async function isReadyToBill(reader: LocalReader, visitId: string): Promise<boolean> {
@@ -10,6 +12,12 @@ export async function isReadyToBill(reader: LocalReader, visitId: string): Promi
   const job = await store.get('jobs', visit.jobId);
   if (job.scheduleType === 'recurring') return job.billing === 'per_visit' && visit.invoiceId === null;
   return job.status === 'completed' && (await findJobInvoice(reader, job.id)) === null;
+}
+
+/** Returns what is unpaid of the deposit and progress invoices that the job's next invoice will deduct. */
+export async function getEarlierBalanceCents(reader: LocalReader, { jobId }: { jobId: string }): Promise<number> {
+  const deductions = await listJobDeductions(reader, { jobId });
+  return sumBy(await listUnpaidDeductedInvoices(createSqliteReader(reader), { deductions }), getBalanceCents);
 }
 
 /** Returns the job's latest invoice that is not void, a deposit or a progress invoice. */

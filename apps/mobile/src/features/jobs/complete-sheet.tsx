@@ -10,6 +10,7 @@ import { ActionSheet } from '../../ui/overlays/action-sheet.tsx';
 import { findInvoicePrefill } from '../invoices/invoice-queries.ts';
 import { useCreateRecord } from '../shell/use-create-record.ts';
 import { useCreationBlock } from '../subscription/subscription-context.ts';
+import { getEarlierBalanceCents } from './billing-queries.ts';
 import { isUnpriced } from './price-form.ts';
 import { PriceModal } from './price-modal.tsx';
 import type { BillingActions } from './use-billing-actions.ts';
@@ -37,17 +38,20 @@ function BillingSheet({ summary, billingActions, onClose }: CompleteSheetProps):
   const { reopenVisit } = useVisitActions();
   const source = { jobId: job.id, visitId: job.scheduleType === 'recurring' ? visit.id : undefined };
   const query = useLiveQuery(findInvoicePrefill, { ...source, timezone });
-  if (query.status !== 'success' || !query.data) return null;
+  const balanceQuery = useLiveQuery(getEarlierBalanceCents, { jobId: job.id });
+  if (query.status !== 'success' || !query.data || balanceQuery.status !== 'success') return null;
 
   const prefill = query.data;
   const { totalCents } = calculateTotals({ ...prefill.fields, deductions: prefill.deductions, gstRegistered });
   const hasPrice = totalCents > 0;
+  const balanceNote =
+    balanceQuery.data > 0 ? `\n${formatMoney(balanceQuery.data)} invoiced earlier is also owing.` : '';
   const billingOptions = hasPrice ? [prerequisite, send, cash, otherPayment] : [];
 
   return (
     <ActionSheet
       title={hasPrice ? `Done. ${formatMoney(totalCents)} to bill` : 'Visit completed'}
-      subtitle={`${job.title} for ${client.name}`}
+      subtitle={`${job.title} for ${client.name}${balanceNote}`}
       onClose={onClose}
       actions={[
         ...billingOptions.map((option) => option && { ...option, onPress: () => option.onPress(prefill) }),

@@ -42,7 +42,7 @@ export function PriceModal({ summary, billingActions, onClose }: PriceModalProps
   const { openNewInvoice } = useCreateRecord();
   const { reopenVisit } = useVisitActions();
   const isLapsed = useCreationBlock() === 'subscription_lapsed';
-  const { prerequisite, send, cash, otherPayment } = useBillingOptions(client, billingActions);
+  const { prerequisite, recipient, send, cash, otherPayment } = useBillingOptions(client, billingActions);
   const { form, pricing, savePrice } = usePriceForm(job);
 
   const closeModal = useAction(async (afterClose: () => void) => {
@@ -81,9 +81,9 @@ export function PriceModal({ summary, billingActions, onClose }: PriceModalProps
             <Text variant="heading" role="heading" numberOfLines={2}>
               {job.title} for {client.name}
             </Text>
-            {send && (
-              <Text variant="secondary" color="textSecondary" numberOfLines={1}>
-                {send.subtitle}
+            {recipient !== false && (
+              <Text variant="secondary" color="textSecondary" numberOfLines={2}>
+                Invoices go to {recipient}
               </Text>
             )}
           </View>

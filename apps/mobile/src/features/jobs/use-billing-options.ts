@@ -20,6 +20,8 @@ export interface BillingOption extends Omit<Action, 'onPress'> {
 interface BillingOptions {
   /** What to do before an invoice is sent: subscribe, or add bank details. */
   prerequisite: Action | false;
+  /** The email address or mobile number that `send` uses, as it is shown. */
+  recipient: string | false;
   send: BillingOption | false;
   cash: BillingOption;
   otherPayment: BillingOption;
@@ -31,17 +33,17 @@ export function useBillingOptions(client: Client, billingActions: BillingActions
   const isLapsed = useCreationBlock() === 'subscription_lapsed';
   const destination = findDocumentDestination(client, useServerFeatures());
   const canSend = destination !== null && !isLapsed;
+  const isEmail = destination?.channel === 'email';
+  const recipient = canSend && (isEmail ? destination.recipient : formatPhone(destination.recipient));
 
   return {
     prerequisite: isLapsed
       ? { label: 'Subscribe to send invoices', icon: Lock, onPress: openSubscription }
       : canSend && getBankDetailsAction(business),
+    recipient,
     send: canSend && {
       label: 'Send invoice',
-      subtitle:
-        destination.channel === 'email'
-          ? `Email ${destination.recipient}`
-          : `Text ${formatPhone(destination.recipient)}`,
+      subtitle: `${isEmail ? 'Email' : 'Text'} ${recipient}`,
       icon: Send,
       onPress: (prefill) => billingActions.sendInvoice(prefill, destination),
     },
