@@ -1,4 +1,5 @@
 import { uniq, uniqBy } from 'es-toolkit/array';
+import type { Client } from '../clients/client.ts';
 import { emailSchema } from '../fields/email.ts';
 import { formatPhone, isAustralianMobile, phoneSchema } from '../fields/phone.ts';
 
@@ -30,6 +31,25 @@ export function readContactDetails(phoneTexts: string[], emailTexts: string[]): 
     invalidPhones: phones.invalidTexts,
     invalidEmails: emails.invalidTexts,
   };
+}
+
+type ClientDetails = Pick<Client, 'phone' | 'email' | 'notes'>;
+
+/** Returns the details of `target` with those of `source` added. A second phone or email goes into the notes. */
+export function mergeClientDetails(target: ClientDetails, source: ClientDetails): ClientDetails {
+  const phone = target.phone ?? source.phone;
+  const email = target.email ?? source.email;
+  const notes = appendNotes(target.notes, [
+    source.notes,
+    source.phone && source.phone !== phone ? `Phone: ${formatPhone(source.phone)}` : '',
+    source.email && source.email.toLowerCase() !== email?.toLowerCase() ? `Email: ${source.email}` : '',
+  ]);
+  return { phone, email, notes };
+}
+
+/** Appends each of `lines` that `notes` does not already contain. */
+export function appendNotes(notes: string, lines: string[]): string {
+  return [notes, ...lines.filter((line) => !notes.includes(line))].join('\n').trim();
 }
 
 export interface AddressParts {

@@ -1,5 +1,4 @@
-import { formatPhone, getChangedFields, isSameAddress, type Client } from '@trade-service/domain';
-import { compact, uniq } from 'es-toolkit/array';
+import { appendNotes, getChangedFields, isSameAddress, mergeClientDetails } from '@trade-service/domain';
 import { listRows } from '../../database/synced-rows.ts';
 import type { Account } from '../../sync/account.ts';
 import type { ClientSummary } from './client-queries.ts';
@@ -14,17 +13,9 @@ export async function mergeIntoClient(
   { client, location }: ClientSummary,
   values: NewClientValues,
 ): Promise<string | null> {
-  const changes = getChangedFields(client, mergeDetails(client, values));
+  const changes = getChangedFields(client, { ...client, ...mergeClientDetails(client, values), isArchived: false });
   if (Object.keys(changes).length > 0) await account.mutate('updateClient', { clientId: client.id, changes });
   return values.address === '' ? (location?.id ?? null) : ensureLocation(account, client.id, values);
-}
-
-/** A client has one phone and one email, so a second one goes into the notes. */
-function mergeDetails(client: Client, { phone, email, notes }: NewClientValues): Client {
-  const mergedClient = { ...client, phone: client.phone ?? phone, email: client.email ?? email, isArchived: false };
-  const phoneLine = phone && phone !== mergedClient.phone && `Phone: ${formatPhone(phone)}`;
-  const emailLine = email && email.toLowerCase() !== mergedClient.email?.toLowerCase() && `Email: ${email}`;
-  return { ...mergedClient, notes: joinLines([client.notes, notes, phoneLine, emailLine]) };
 }
 
 async function ensureLocation(
@@ -40,12 +31,8 @@ async function ensureLocation(
     return locationId;
   }
   if (accessNotes !== '') {
-    const changes = { accessNotes: joinLines([location.accessNotes, accessNotes]) };
+    const changes = { accessNotes: appendNotes(location.accessNotes, [accessNotes]) };
     await mutate('updateLocation', { locationId: location.id, changes });
   }
   return location.id;
-}
-
-function joinLines(lines: (string | false | null)[]): string {
-  return uniq(compact(lines)).join('\n');
 }

@@ -1,11 +1,11 @@
 import { setImmediate } from 'node:timers/promises';
 import {
   createClientIndex,
-  formatPhone,
   getImportedClientId,
   isSameAddress,
   limits,
   MAX_IMPORTED_ADDRESS_COUNT,
+  mergeClientDetails,
   type ClientIdentity,
   type CsvPreview,
   type ImportedClient,
@@ -61,24 +61,13 @@ export async function previewClientImport(
 /** Adds the details of `source` to `target`, unless they would exceed a limit. Exports repeat a client for each property. */
 function tryMergeClient(target: RowClient, source: RowClient): boolean {
   const newAddresses = source.addresses.filter((text) => !target.addresses.some((other) => isSameAddress(text, other)));
-  const notes = mergeNotes(target, source);
+  const details = mergeClientDetails(target, source);
   const addressCount = target.addresses.length + newAddresses.length;
-  if (notes.length > limits.textLength || addressCount > MAX_IMPORTED_ADDRESS_COUNT) return false;
+  if (details.notes.length > limits.textLength || addressCount > MAX_IMPORTED_ADDRESS_COUNT) return false;
 
-  target.notes = notes;
-  target.phone ??= source.phone;
-  target.email ??= source.email;
+  Object.assign(target, details);
   target.addresses.push(...newAddresses);
   return true;
-}
-
-function mergeNotes(target: RowClient, { phone, email, notes }: RowClient): string {
-  const lines = [
-    notes,
-    phone && target.phone && phone !== target.phone ? `Phone: ${formatPhone(phone)}` : '',
-    email && target.email && email.toLowerCase() !== target.email.toLowerCase() ? `Email: ${email}` : '',
-  ];
-  return [target.notes, ...lines.filter((line) => !target.notes.includes(line))].join('\n').trim();
 }
 
 function describeOverflow(rowNumber: number, earlierRowNumber: number): CsvPreview['problems'][number] {
