@@ -1,5 +1,6 @@
 export const lightColors = {
   background: '#F5F5F1',
+  sheetBackground: '#F5F5F1',
   surface: '#FFFFFF',
   surfaceMuted: '#EBECE6',
   surfaceSelected: '#FFFFFF',
@@ -32,6 +33,7 @@ export type ColorName = keyof Colors;
 
 export const darkColors: Colors = {
   background: '#0C1312',
+  sheetBackground: '#2D3B38',
   surface: '#17211F',
   surfaceMuted: '#222E2B',
   surfaceSelected: '#3A4A46',

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Bytes } from '../../services/services.ts';
 import { Button } from '../../ui/buttons/button.tsx';
 import { TextButton } from '../../ui/buttons/text-button.tsx';
-import { useConfirmDiscard } from '../../ui/forms/use-leave-guard.ts';
+import { useGuardedClose } from '../../ui/forms/use-leave-guard.ts';
 import { FieldError } from '../../ui/inputs/field.tsx';
 import { TextField } from '../../ui/inputs/text-field.tsx';
 import { EditorHeader } from '../../ui/layout/headers.tsx';
@@ -24,7 +24,6 @@ interface SignatureModalProps {
 }
 
 export function SignatureModal({ label, subject, onSave, onClose }: SignatureModalProps): ReactElement {
-  const confirmDiscard = useConfirmDiscard();
   const padRef = useRef<SignaturePadHandle>(null);
   const [strokes, setStrokes] = useState<Stroke[]>([]);
   const [typedName, setTypedName] = useState<string | null>(null);
@@ -40,17 +39,15 @@ export function SignatureModal({ label, subject, onSave, onClose }: SignatureMod
     await onSave(await padRef.current.exportPng());
     onClose();
   });
-  const cancelSigning = useAction(async () => {
-    if (!isSigned || (await confirmDiscard())) onClose();
-  });
+  const cancelSigning = useGuardedClose(isSigned, onClose);
 
   const clearButton = typedName === null && strokes.length > 0 && (
     <TextButton label="Clear" onPress={() => setStrokes([])} />
   );
   return (
-    <PageModal isFullScreen onRequestClose={cancelSigning.run}>
+    <PageModal isFullScreen hasUnsavedEdits={isSigned} onRequestClose={onClose}>
       <Screen
-        header={<EditorHeader title="Sign" onClose={cancelSigning.run} trailing={clearButton} />}
+        header={<EditorHeader title="Sign" onClose={cancelSigning} trailing={clearButton} />}
         footer={<Button label="Save signature" isBusy={saveSignature.isRunning} onPress={saveSignature.run} />}
       >
         <ScrollBody>

@@ -3,6 +3,7 @@ import { noop } from 'es-toolkit/function';
 import { useEffect, useEffectEvent } from 'react';
 import { useServices } from '../../services/services-context.ts';
 import { useAccount, useSyncStatus } from '../../sync/account-context.ts';
+import { useCloseOverlays } from '../../ui/overlays/overlay-stack.tsx';
 import { useAction } from '../../ui/use-action.ts';
 import { usePermission } from '../../ui/use-permission.ts';
 import { waitForSync } from '../sync-status/wait-for-sync.ts';
@@ -17,6 +18,7 @@ export function PushListener(): null {
   const account = useAccount();
   const isOnline = useSyncStatus((status) => status.isOnline);
   const isGranted = usePermission(push).status === 'granted';
+  const closeOverlays = useCloseOverlays('Discard your changes and open the alert?');
 
   useEffect(() => {
     if (isOnline && isGranted) registerPushToken(account, push).catch(logRegistrationFailure);
@@ -24,7 +26,8 @@ export function PushListener(): null {
 
   const openTappedRecord = useAction(async (data: unknown) => {
     await waitForSync(account.sync, SYNC_TIMEOUT_MS).catch(noop);
-    await openNotification(account, pushDataSchema.parse(data));
+    const pushData = pushDataSchema.parse(data);
+    if (await closeOverlays()) await openNotification(account, pushData);
   });
   const handleTap = useEffectEvent(openTappedRecord.run);
   useEffect(() => push.subscribeToTaps((data) => handleTap(data)), [push]);

@@ -9,6 +9,7 @@ import { FlatList, Modal, StyleSheet, useWindowDimensions, View } from 'react-na
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { IconButton } from '../../ui/buttons/icon-button.tsx';
+import { useRegisterOverlay } from '../../ui/overlays/overlay-stack.tsx';
 import { Text } from '../../ui/text.tsx';
 import { StoredImage } from './stored-image.tsx';
 import { ZoomArea } from './zoom-area.tsx';
@@ -35,6 +36,7 @@ export function PhotoViewer({
   const listRef = useRef<FlatList<string>>(null);
   const [scrolledIndex, setScrolledIndex] = useState(initialIndex);
   const [zoomedFileId, setZoomedFileId] = useState<string | null>(null);
+  useRegisterOverlay(onClose);
   // Another device can delete a photo while the viewer is open.
   const index = Math.min(scrolledIndex, fileIds.length - 1);
   const currentFileId = fileIds[index];

@@ -7,6 +7,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { useServices } from '../../services/services-context.ts';
 import { fontAssets } from '../../ui/fonts.ts';
+import { OverlayStackProvider } from '../../ui/overlays/overlay-stack.tsx';
 import { SnackbarProvider } from '../../ui/overlays/snackbar.tsx';
 import { ErrorState } from '../../ui/states/empty-state.tsx';
 import { useColors, useIsDark } from '../../ui/theme.ts';
@@ -31,7 +32,9 @@ export function RootLayout(): ReactElement {
           <StatusBar style="auto" />
           <SessionManagerContext value={sessionManager}>
             <SnackbarProvider>
-              <RootNavigator />
+              <OverlayStackProvider>
+                <RootNavigator />
+              </OverlayStackProvider>
             </SnackbarProvider>
           </SessionManagerContext>
         </ThemeProvider>

@@ -1,10 +1,11 @@
 import { subscriptionFieldsSchema } from '@trade-service/domain';
-import { useEffect, useMemo, useReducer, type PropsWithChildren, type ReactElement } from 'react';
+import { useCallback, useEffect, useMemo, useReducer, type PropsWithChildren, type ReactElement } from 'react';
 import { useServices } from '../../services/services-context.ts';
 import { useAccount, useBusiness, useSyncStatus, useToday } from '../../sync/account-context.ts';
 import { createRetryingTask } from '../../sync/retrying-task.ts';
 import { cacheSubscription, findCachedSubscription } from '../../sync/subscription-cache.ts';
 import { useLiveQuery } from '../../sync/use-live-query.ts';
+import { useCloseOverlays } from '../../ui/overlays/overlay-stack.tsx';
 import { LapseHandlerContext } from '../../ui/use-action.ts';
 import { useSessionToken } from '../auth/session-context.ts';
 import { openSubscription } from './open-subscription.ts';
@@ -16,10 +17,15 @@ export function SubscriptionProvider({ children }: PropsWithChildren): ReactElem
   const query = useLiveQuery(findCachedSubscription, null);
   const cache = query.status === 'success' ? query.data : null;
   const state = useMemo(() => ({ cache, requestRefresh }), [cache, requestRefresh]);
+  const closeOverlays = useCloseOverlays('Discard your changes and subscribe?');
+  const handleLapse = useCallback(
+    () => void closeOverlays().then((areClosed) => areClosed && openSubscription()),
+    [closeOverlays],
+  );
   if (query.status === 'loading') return null;
   return (
     <SubscriptionContext value={state}>
-      <LapseHandlerContext value={openSubscription}>{children}</LapseHandlerContext>
+      <LapseHandlerContext value={handleLapse}>{children}</LapseHandlerContext>
     </SubscriptionContext>
   );
 }

@@ -5,13 +5,13 @@ import { EditorHeader, goBack } from '../layout/headers.tsx';
 import { Screen, ScrollBody } from '../layout/screen.tsx';
 import { PageModal } from '../overlays/page-modal.tsx';
 import { useAction } from '../use-action.ts';
-import { useConfirmDiscard, useLeaveGuard } from './use-leave-guard.ts';
+import { useConfirmDiscard, useGuardedClose, useLeaveGuard } from './use-leave-guard.ts';
 
 interface FormProps<Values extends FieldValues, Output> {
   title: string;
   submitLabel: string;
   form: UseFormReturn<Values, unknown, Output>;
-  /** Receives valid values. If it throws, the form stays open with what was typed. */
+  /** Receives valid values. If it throws, or resolves with false after setting a field's error, the form stays open. */
   onSubmit: (values: Output) => unknown;
   children: ReactNode;
 }
@@ -32,13 +32,10 @@ export function FormModal<Values extends FieldValues, Output>({
   ...props
 }: FormProps<Values, Output> & { onClose: () => void }): ReactElement {
   const { isDirty } = useFormState({ control: props.form.control });
-  const confirmDiscard = useConfirmDiscard();
-  const cancelForm = useAction(async () => {
-    if (!isDirty || (await confirmDiscard())) onClose();
-  });
+  const cancelForm = useGuardedClose(isDirty, onClose);
   return (
-    <PageModal onRequestClose={cancelForm.run}>
-      <FormLayout {...props} onCancel={cancelForm.run} onSaved={onClose} />
+    <PageModal hasUnsavedEdits={isDirty} onRequestClose={onClose}>
+      <FormLayout {...props} onCancel={cancelForm} onSaved={onClose} />
     </PageModal>
   );
 }
@@ -54,8 +51,7 @@ function FormLayout<Values extends FieldValues, Output>({
 }: FormProps<Values, Output> & { onCancel: () => void; onSaved: () => void }): ReactElement {
   const submitForm = useAction(
     form.handleSubmit(async (values) => {
-      await onSubmit(values);
-      onSaved();
+      if ((await onSubmit(values)) !== false) onSaved();
     }),
   );
   return (

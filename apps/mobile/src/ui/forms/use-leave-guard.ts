@@ -1,6 +1,7 @@
 import { usePreventRemove } from 'expo-router';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 import { useServices } from '../../services/services-context.ts';
+import { useAction } from '../use-action.ts';
 
 /**
  * While `hasUnsavedEdits`, holds back swipe, Android back and header navigation until `canLeave` resolves true.
@@ -26,14 +27,25 @@ export function useLeaveGuard(
   return (navigate) => setPendingNavigation({ navigate });
 }
 
-export function useConfirmDiscard(): () => Promise<boolean> {
+/** Returns a handler that calls `close`, and asks first while `hasUnsavedEdits`. */
+export function useGuardedClose(hasUnsavedEdits: boolean, close: () => void): () => void {
+  const confirmDiscard = useConfirmDiscard();
+  return useAction(async () => {
+    if (!hasUnsavedEdits || (await confirmDiscard())) close();
+  }).run;
+}
+
+export function useConfirmDiscard(question = 'Discard your changes?'): () => Promise<boolean> {
   const { feedback } = useServices();
-  return () =>
-    feedback.confirm({
-      title: 'Discard your changes?',
-      message: "They haven't been saved.",
-      confirmLabel: 'Discard',
-      cancelLabel: 'Keep editing',
-      isDestructive: true,
-    });
+  return useCallback(
+    () =>
+      feedback.confirm({
+        title: question,
+        message: "They haven't been saved.",
+        confirmLabel: 'Discard',
+        cancelLabel: 'Keep editing',
+        isDestructive: true,
+      }),
+    [feedback, question],
+  );
 }

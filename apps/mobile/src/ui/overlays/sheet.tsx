@@ -5,6 +5,7 @@ import { Keyboard, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useRequiredContext } from '../../services/services-context.ts';
 import { Text } from '../text.tsx';
 import { createStyles } from '../theme.ts';
+import { useRegisterOverlay } from './overlay-stack.tsx';
 
 type CloseSheet = (afterClose?: () => void) => void;
 
@@ -25,6 +26,7 @@ export function Sheet({ title, subtitle, onClose, children }: SheetProps): React
   const sheetRef = useRef<BottomSheetMethods>(null);
   const afterCloseRef = useRef<() => void>(undefined);
   useEffect(() => Keyboard.dismiss(), []);
+  useRegisterOverlay(() => sheetRef.current?.close());
 
   // iOS refuses to present another screen or dialog until the sheet has finished closing.
   const closeSheet: CloseSheet = (afterClose) => {
@@ -64,9 +66,7 @@ export function useCloseSheet(): CloseSheet {
 }
 
 const useStyles = createStyles((colors) => ({
-  background: {
-    backgroundColor: colors.background,
-  },
+  background: { backgroundColor: colors.sheetBackground },
   content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.sm },
   heading: { paddingHorizontal: spacing.xs },
 }));
