@@ -41,6 +41,7 @@ export const browserImagePicker: ImagePicker = {
     Promise.resolve(localStorage.getItem('cameraPermission') === 'denied' ? 'denied' : 'granted'),
   takePhoto: async () => (await chooseImages(1))[0] ?? null,
   pickFromLibrary: chooseImages,
+  takePendingImages: () => Promise.resolve([]),
 };
 
 export const browserTextRecognizer: TextRecognizer = {

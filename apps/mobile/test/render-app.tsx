@@ -59,6 +59,7 @@ export function createTestDevice(): TestDevice {
       requestCameraPermission: () => Promise.resolve('granted'),
       takePhoto: () => Promise.resolve(null),
       pickFromLibrary: () => Promise.resolve([]),
+      takePendingImages: () => Promise.resolve([]),
     },
     textRecognizer: { recognizeText: () => Promise.resolve([]) },
     contacts: createFakeContacts(),
@@ -97,8 +98,10 @@ export function createTestDevice(): TestDevice {
 }
 
 /** Renders the real routes. */
-export async function renderApp({ services }: TestDevice, initialUrl = '/'): Promise<void> {
-  // SQLite and the server update the screens at their own time, outside `act`, so tests wait with `findBy` instead.
+export async function renderApp({ services }: TestDevice, initialUrl = '/'): ReturnType<typeof renderRouter> {
+  // The act check needs the test to start every state update. Here live queries and the long poll start them, on real
+  // I/O that lasts as long as the app, so no `act` scope can enclose them. Tests wait with `findBy` instead, and
+  // `fireEvent` still turns the check on for its own scope.
   Reflect.set(globalThis, 'IS_REACT_ACT_ENVIRONMENT', false);
   const rendering = renderRouter('./src/app', {
     initialUrl,
@@ -107,7 +110,7 @@ export async function renderApp({ services }: TestDevice, initialUrl = '/'): Pro
   // renderRouter turns on fake timers, which would not wait for the server. They are turned off before the first
   // `await`, because the previous test's aborted requests still have real timeouts to clear.
   jest.useRealTimers();
-  await rendering;
+  return rendering;
 }
 
 /** Renders the app, signed in to a new copy of the demo business. */
@@ -137,7 +140,7 @@ export async function pressByText(...texts: string[]): Promise<void> {
   for (const text of texts) await pressLast(await screen.findAllByText(text));
 }
 
-export async function pressByLabel(label: string): Promise<void> {
+export async function pressByLabel(label: string | RegExp): Promise<void> {
   await pressLast(await screen.findAllByLabelText(label));
 }
 

@@ -87,6 +87,8 @@ export interface ImagePicker {
   takePhoto(): Promise<Bytes | null>;
   /** Returns up to `selectionLimit` JPEGs or PNGs no larger than the image limits, and none if the user cancelled. */
   pickFromLibrary(selectionLimit: number): Promise<Bytes[]>;
+  /** Returns, once, the images of a camera or gallery that was open when the system ended the app. */
+  takePendingImages(): Promise<Bytes[]>;
 }
 
 export interface TextRecognizer {

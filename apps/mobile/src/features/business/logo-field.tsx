@@ -14,7 +14,7 @@ interface LogoFieldProps {
 }
 
 export function LogoField({ businessName, fileId, onChange }: LogoFieldProps): ReactElement {
-  const picker = usePhotoPicker({ onPick: onChange });
+  const picker = usePhotoPicker({ destination: { kind: 'logo' }, onPick: onChange });
   const label = fileId === null ? 'Add' : 'Change';
 
   return (

@@ -37,7 +37,11 @@ function EditExpenseForm({ expense }: { expense: Expense }): ReactElement {
 
   return (
     <FormScreen title="Edit expense" submitLabel="Save expense" form={form} onSubmit={saveExpense}>
-      <ReceiptField fileId={values.receiptFileId} onChange={(receiptFileId) => updateValues({ receiptFileId })} />
+      <ReceiptField
+        fileId={values.receiptFileId}
+        destination={{ kind: 'expense', expenseId: original.id }}
+        onChange={(receiptFileId) => updateValues({ receiptFileId })}
+      />
       <ExpenseFields expenseForm={expenseForm} defaultCategory={original.category} />
     </FormScreen>
   );

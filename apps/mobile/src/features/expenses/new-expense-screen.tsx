@@ -1,9 +1,9 @@
-import { formatMoney, parseMoney } from '@trade-service/domain';
+import { formatMoney, idSchema, parseMoney } from '@trade-service/domain';
 import { spacing } from '@trade-service/theme';
 import { useLocalSearchParams } from 'expo-router';
 import Copy from 'lucide-react-native/icons/copy';
 import ScanText from 'lucide-react-native/icons/scan-text';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../services/services-context.ts';
 import { useAccount, useBusiness, useToday } from '../../sync/account-context.ts';
@@ -28,7 +28,7 @@ const readingMessages: Record<ReadingStatus, string | null> = {
 };
 
 export function NewExpenseScreen(): ReactElement {
-  const params = useLocalSearchParams<{ jobId?: string; projectId?: string; scan?: string }>();
+  const params = useLocalSearchParams<{ jobId?: string; projectId?: string; scan?: string; receiptFileId?: string }>();
   const { feedback } = useServices();
   const { mutate, createId } = useAccount();
   const [expenseId] = useState(createId);
@@ -37,6 +37,12 @@ export function NewExpenseScreen(): ReactElement {
   const { form, values } = expenseForm;
   const reading = useReceiptReading(expenseForm);
   const changeReceipt = useConcurrentAction(reading.changeReceipt);
+
+  const initialFileId = idSchema.safeParse(params.receiptFileId).data;
+  const attachInitialReceipt = useEffectEvent(changeReceipt);
+  useEffect(() => {
+    if (initialFileId !== undefined) attachInitialReceipt(initialFileId);
+  }, [initialFileId]);
 
   const lastExpenseQuery = useLiveQuery(findLastExpense, { supplier: values.supplier });
   const lastExpense = lastExpenseQuery.status === 'success' ? lastExpenseQuery.data : null;
@@ -49,7 +55,12 @@ export function NewExpenseScreen(): ReactElement {
 
   return (
     <FormScreen title="New expense" submitLabel="Save expense" form={form} onSubmit={saveExpense}>
-      <ReceiptField fileId={values.receiptFileId} shouldScan={params.scan === 'true'} onChange={changeReceipt} />
+      <ReceiptField
+        fileId={values.receiptFileId}
+        destination={{ kind: 'newExpense', jobId: values.jobId, projectId: values.projectId }}
+        shouldScan={params.scan === 'true'}
+        onChange={changeReceipt}
+      />
       <ReadingMessage message={readingMessages[reading.status]} />
       <DuplicateNotice expenseId={expenseId} values={values} />
       <ExpenseFields expenseForm={expenseForm} defaultCategory={defaultCategory} />

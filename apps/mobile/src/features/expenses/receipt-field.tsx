@@ -3,21 +3,24 @@ import Images from 'lucide-react-native/icons/images';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ButtonRow } from '../../ui/buttons/button-row.tsx';
 import { Button } from '../../ui/buttons/button.tsx';
 import { Text } from '../../ui/text.tsx';
 import { Touchable } from '../../ui/touchable.tsx';
+import type { PhotoDestination } from '../photos/photo-destination.ts';
 import { usePhotoPicker } from '../photos/use-photo-picker.tsx';
 import { ReceiptPreview } from './receipt-preview.tsx';
 
 interface ReceiptFieldProps {
   fileId: string | null;
+  destination: PhotoDestination;
   onChange: (fileId: string | null) => void;
   /** Opens the camera when the field first appears. */
   shouldScan?: boolean;
 }
 
-export function ReceiptField({ fileId, onChange, shouldScan = false }: ReceiptFieldProps): ReactElement {
-  const picker = usePhotoPicker({ onPick: onChange });
+export function ReceiptField({ fileId, destination, onChange, shouldScan = false }: ReceiptFieldProps): ReactElement {
+  const picker = usePhotoPicker({ destination, onPick: onChange });
   const takePhoto = useEffectEvent(picker.takePhoto);
   useEffect(() => {
     if (shouldScan) takePhoto();
@@ -26,7 +29,7 @@ export function ReceiptField({ fileId, onChange, shouldScan = false }: ReceiptFi
   return (
     <View>
       {fileId === null ? (
-        <View style={styles.buttons}>
+        <ButtonRow>
           <Button
             label="Scan receipt"
             icon={ScanLine}
@@ -36,7 +39,7 @@ export function ReceiptField({ fileId, onChange, shouldScan = false }: ReceiptFi
             onPress={picker.takePhoto}
           />
           <Button label="Gallery" icon={Images} variant="secondary" onPress={picker.pickFromGallery} />
-        </View>
+        </ButtonRow>
       ) : (
         <>
           <ReceiptPreview fileId={fileId} height={180} onDelete={() => onChange(null)} />
@@ -55,7 +58,6 @@ export function ReceiptField({ fileId, onChange, shouldScan = false }: ReceiptFi
 }
 
 const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   retakeButton: {
     position: 'absolute',
     right: 0,

@@ -47,7 +47,7 @@ export function ReceiptSection({ expense }: { expense: Expense }): ReactElement 
           lineCount={0}
         />
       </Card>
-      <ReceiptField fileId={null} onChange={attachReceipt} />
+      <ReceiptField fileId={null} destination={{ kind: 'expense', expenseId: expense.id }} onChange={attachReceipt} />
     </Section>
   );
 }

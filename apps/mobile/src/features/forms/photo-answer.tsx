@@ -19,10 +19,9 @@ export function PhotoAnswer({ entry, field }: { entry: FormEntry; field: FormFie
   const remainingCount = MAX_FORM_PHOTO_COUNT - countPhotos(entry.answers);
   const target = { entry: toFormEntryReference(entry), fieldId: field.id };
 
-  const addPhoto = (fileId: string): Promise<void> => mutate('addFormPhoto', { ...target, fileId });
   const removePhoto = useConcurrentAction(async (fileId: string) => {
     await mutate('removeFormPhoto', { ...target, fileId });
-    offerUndo({ message: 'Photo removed', undo: () => addPhoto(fileId) });
+    offerUndo({ message: 'Photo removed', undo: () => mutate('addFormPhoto', { ...target, fileId }) });
   });
 
   return (
@@ -31,7 +30,7 @@ export function PhotoAnswer({ entry, field }: { entry: FormEntry; field: FormFie
         fileIds={getPhotoIds(entry.answers[field.id])}
         addLabel={`Add to ${field.label}`}
         selectionLimit={remainingCount}
-        onAdd={remainingCount > 0 ? addPhoto : undefined}
+        destination={remainingCount > 0 ? { kind: 'formAnswer', ...target } : undefined}
         onDelete={removePhoto}
       />
       {remainingCount <= 0 && (

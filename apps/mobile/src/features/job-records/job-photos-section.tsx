@@ -9,7 +9,6 @@ import { useConcurrentAction } from '../../ui/use-action.ts';
 import { PhotoGrid } from '../photos/photo-grid.tsx';
 import { formatRecordTime } from './format-record-time.ts';
 import { listJobPhotos } from './job-record-queries.ts';
-import { useAddJobPhoto } from './use-add-job-photo.ts';
 
 const GALLERY_SELECTION_LIMIT = 20;
 /** With the add tile, these fill two rows. */
@@ -29,7 +28,6 @@ function JobPhotoGrid({ jobId, photos }: { jobId: string; photos: JobPhoto[] }):
   const { timezone } = useBusiness();
   const today = useToday();
   const offerUndo = useOfferUndo();
-  const addPhoto = useAddJobPhoto(jobId);
   const findPhoto = (fileId: string): JobPhoto | undefined => photos.find((photo) => photo.fileId === fileId);
 
   const deletePhoto = useConcurrentAction(async (fileId: string) => {
@@ -48,7 +46,7 @@ function JobPhotoGrid({ jobId, photos }: { jobId: string; photos: JobPhoto[] }):
   return (
     <PhotoGrid
       fileIds={photos.map(({ fileId }) => fileId)}
-      onAdd={addPhoto}
+      destination={{ kind: 'job', jobId }}
       onDelete={deletePhoto}
       getCaption={getCaption}
       selectionLimit={GALLERY_SELECTION_LIMIT}

@@ -2,10 +2,11 @@ import Camera from 'lucide-react-native/icons/camera';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import type { ReactElement } from 'react';
 import { useServices } from '../../services/services-context.ts';
+import { useAccount } from '../../sync/account-context.ts';
 import { QuickActions, type ActionList } from '../../ui/buttons/quick-actions.tsx';
+import { attachPhoto, type RecordDestination } from '../photos/photo-destination.ts';
 import { usePhotoPicker } from '../photos/use-photo-picker.tsx';
 import { useCreateRecord } from '../shell/use-create-record.ts';
-import { useAddJobPhoto } from './use-add-job-photo.ts';
 
 /** The job screen's tiles: `contactActions`, then Photo and Receipt, which both open the camera at once. */
 export function JobQuickActions({
@@ -17,10 +18,12 @@ export function JobQuickActions({
 }): ReactElement {
   const { feedback } = useServices();
   const { openNewExpense } = useCreateRecord();
-  const addPhoto = useAddJobPhoto(jobId);
+  const account = useAccount();
+  const destination: RecordDestination = { kind: 'job', jobId };
   const picker = usePhotoPicker({
+    destination,
     async onPick(fileId) {
-      await addPhoto(fileId);
+      await attachPhoto(account, destination, fileId);
       // The Photos section is usually below the fold.
       feedback.showToast('Photo added', 'success');
     },

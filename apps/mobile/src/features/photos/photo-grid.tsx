@@ -2,18 +2,20 @@ import { radii, spacing } from '@trade-service/theme';
 import Camera from 'lucide-react-native/icons/camera';
 import { useState, type ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
+import { useAccount } from '../../sync/account-context.ts';
 import { Icon } from '../../ui/icon.tsx';
 import { Text } from '../../ui/text.tsx';
 import { createStyles, useColors } from '../../ui/theme.ts';
 import { Touchable } from '../../ui/touchable.tsx';
+import { attachPhoto, type RecordDestination } from './photo-destination.ts';
 import { PhotoViewer } from './photo-viewer.tsx';
 import { StoredImage } from './stored-image.tsx';
 import { usePhotoPicker } from './use-photo-picker.tsx';
 
 interface PhotoGridProps {
   fileIds: string[];
-  /** Adds the add tile. Called and awaited once for each photo. */
-  onAdd?: (fileId: string) => unknown;
+  /** Adds the add tile, whose photos are attached there. */
+  destination?: RecordDestination;
   /** Adds Delete to the viewer. */
   onDelete?: (fileId: string) => void;
   getCaption?: (fileId: string) => string | undefined;
@@ -28,7 +30,7 @@ interface PhotoGridProps {
 /** Thumbnails in four columns. A tap opens the viewer. */
 export function PhotoGrid({
   fileIds,
-  onAdd,
+  destination,
   onDelete,
   getCaption,
   addLabel = 'Add photo',
@@ -36,9 +38,7 @@ export function PhotoGrid({
   maxThumbnailCount = Infinity,
 }: PhotoGridProps): ReactElement {
   const styles = useStyles();
-  const colors = useColors();
   const [viewedIndex, setViewedIndex] = useState<number | null>(null);
-  const picker = usePhotoPicker({ onPick: (fileId) => onAdd?.(fileId), selectionLimit });
   const hiddenCount = fileIds.length - maxThumbnailCount;
 
   return (
@@ -61,22 +61,7 @@ export function PhotoGrid({
           </Touchable>
         </View>
       ))}
-      {onAdd && (
-        <View style={styles.cell}>
-          <Touchable
-            aria-label={addLabel}
-            disabled={picker.isBusy}
-            onPress={picker.chooseSource}
-            style={[styles.tile, styles.addTile]}
-          >
-            {picker.isBusy ? <ActivityIndicator color={colors.primary} /> : <Icon glyph={Camera} color="primary" />}
-            <Text variant="captionStrong" color="primary" numberOfLines={1}>
-              Add
-            </Text>
-          </Touchable>
-        </View>
-      )}
-      {picker.sheet}
+      {destination && <AddTile label={addLabel} destination={destination} selectionLimit={selectionLimit} />}
       {viewedIndex !== null && fileIds.length > 0 && (
         <PhotoViewer
           fileIds={fileIds}
@@ -86,6 +71,40 @@ export function PhotoGrid({
           onClose={() => setViewedIndex(null)}
         />
       )}
+    </View>
+  );
+}
+
+interface AddTileProps {
+  label: string;
+  destination: RecordDestination;
+  selectionLimit?: number;
+}
+
+function AddTile({ label, destination, selectionLimit }: AddTileProps): ReactElement {
+  const styles = useStyles();
+  const colors = useColors();
+  const account = useAccount();
+  const picker = usePhotoPicker({
+    destination,
+    onPick: (fileId) => attachPhoto(account, destination, fileId),
+    selectionLimit,
+  });
+
+  return (
+    <View style={styles.cell}>
+      <Touchable
+        aria-label={label}
+        disabled={picker.isBusy}
+        onPress={picker.chooseSource}
+        style={[styles.tile, styles.addTile]}
+      >
+        {picker.isBusy ? <ActivityIndicator color={colors.primary} /> : <Icon glyph={Camera} color="primary" />}
+        <Text variant="captionStrong" color="primary" numberOfLines={1}>
+          Add
+        </Text>
+      </Touchable>
+      {picker.sheet}
     </View>
   );
 }

@@ -8,8 +8,12 @@ import { useAccount } from '../../sync/account-context.ts';
 import { saveFile } from '../../sync/files.ts';
 import { ActionSheet } from '../../ui/overlays/action-sheet.tsx';
 import { useAction } from '../../ui/use-action.ts';
+import type { PhotoDestination } from './photo-destination.ts';
+import { requestPhotos } from './photo-request.ts';
 
 interface PhotoPickerOptions {
+  /** Where the next launch puts the photos if the system ends the app before `onPick`. */
+  destination: PhotoDestination;
   /** Called and awaited once for each photo, after it is stored on the phone and queued for upload. */
   onPick: (fileId: string) => unknown;
   /** How many photos the gallery lets the user select at once. */
@@ -27,18 +31,19 @@ export interface PhotoPicker {
   sheet: ReactElement | null;
 }
 
-export function usePhotoPicker({ onPick, selectionLimit = 1 }: PhotoPickerOptions): PhotoPicker {
+export function usePhotoPicker({ destination, onPick, selectionLimit = 1 }: PhotoPickerOptions): PhotoPicker {
   const { imagePicker } = useServices();
   const account = useAccount();
   const [sheetName, setSheetName] = useState<'source' | 'cameraDenied' | null>(null);
 
   const takePhoto = useAction(async () => {
     if ((await imagePicker.requestCameraPermission()) !== 'granted') return setSheetName('cameraDenied');
-    const image = await imagePicker.takePhoto();
+    const image = await requestPhotos(account, destination, () => imagePicker.takePhoto());
     if (image) await onPick(await saveFile(account, image));
   });
   const pickFromGallery = useAction(async () => {
-    for (const image of await imagePicker.pickFromLibrary(selectionLimit)) await onPick(await saveFile(account, image));
+    const images = await requestPhotos(account, destination, () => imagePicker.pickFromLibrary(selectionLimit));
+    for (const image of images) await onPick(await saveFile(account, image));
   });
   const openSettings = useAction(() => Linking.openSettings());
 

@@ -10,6 +10,7 @@ import { useSessionState } from '../auth/session-context.ts';
 import { SetupScreen } from '../business/setup-screen.tsx';
 import { VisitActionsProvider } from '../jobs/visit-actions-provider.tsx';
 import { PushListener } from '../notifications/push-listener.tsx';
+import { PhotoRecovery } from '../photos/photo-recovery.tsx';
 import { renderGatedScreen } from '../subscription/subscription-gates.tsx';
 import { SubscriptionProvider } from '../subscription/subscription-provider.tsx';
 import { FirstSyncScreen } from '../sync-status/first-sync-screen.tsx';
@@ -49,6 +50,7 @@ function BusinessStack(): ReactElement | null {
           </Stack>
         </VisitActionsProvider>
         <PushListener />
+        <PhotoRecovery />
       </SubscriptionProvider>
     </BusinessProvider>
   );

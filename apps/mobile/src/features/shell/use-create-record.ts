@@ -6,8 +6,8 @@ interface RecordCreators {
   openClientImport: (source: 'contacts' | 'csv') => void;
   openNewLead: () => void;
   openNewFormTemplate: () => void;
-  /** With `scan`, the camera opens at once. */
-  openNewExpense: (prefill?: { jobId?: string; projectId?: string; scan?: 'true' }) => void;
+  /** With `scan`, the camera opens at once. With `receiptFileId`, that saved file is attached and read. */
+  openNewExpense: (prefill?: { jobId?: string; projectId?: string; scan?: 'true'; receiptFileId?: string }) => void;
   openNewQuote: (prefill?: { clientId: string } | { sourceQuoteId: string } | { leadId: string }) => void;
   /** With `jobId`, that job joins the project. */
   openNewProject: (prefill?: { clientId: string; jobId?: string; name?: string }) => void;

@@ -3,6 +3,7 @@ import { radii } from '@trade-service/theme';
 import Check from 'lucide-react-native/icons/check';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { useBusiness } from '../../sync/account-context.ts';
 import { TextButton } from '../../ui/buttons/text-button.tsx';
 import { Icon } from '../../ui/icon.tsx';
 import { Card } from '../../ui/lists/card.tsx';
@@ -17,13 +18,12 @@ import { useRemoveListItem } from './use-remove-list-item.ts';
 import { useEditWebsite } from './use-website.ts';
 
 export function PhotoSection({ fileIds }: { fileIds: string[] }): ReactElement {
+  const businessId = useBusiness().id;
   const editWebsite = useEditWebsite();
   const removeListItem = useRemoveListItem();
   const [isChoosingCover, setIsChoosingCover] = useState(false);
   const freeCount = websiteLimits.photoCount - fileIds.length;
 
-  const addPhoto = (fileId: string): Promise<void> =>
-    editWebsite(({ photoFileIds }) => ({ photoFileIds: [...photoFileIds, fileId] }));
   const removePhoto = useAction((fileId: string) => removeListItem('photoFileIds', fileId, 'Photo removed'));
   const setCover = useAction((fileId: string) =>
     editWebsite(({ photoFileIds }) => ({ photoFileIds: [fileId, ...photoFileIds.filter((id) => id !== fileId)] })),
@@ -38,7 +38,7 @@ export function PhotoSection({ fileIds }: { fileIds: string[] }): ReactElement {
         fileIds={fileIds}
         selectionLimit={freeCount}
         getCaption={(fileId) => (fileId === fileIds[0] ? 'Cover photo' : undefined)}
-        onAdd={freeCount > 0 ? addPhoto : undefined}
+        destination={freeCount > 0 ? { kind: 'website', businessId } : undefined}
         onDelete={removePhoto.run}
       />
       <Text variant="secondary" color="textSecondary">
