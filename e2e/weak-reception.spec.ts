@@ -14,6 +14,9 @@ import {
 
 const LATENCY_MS = 5000;
 const REQUEST_TIMEOUT_MS = 40_000;
+/** The stall timeout, with the allowance for a small push. */
+const STALL_TIMEOUT_MS = 11_000;
+const UNREACHABLE_MESSAGE = "We can't reach the server right now. Try again in a moment. Your draft is saved.";
 
 test('every screen opens, and stops loading, while the connection hangs', async ({ phone, page }) => {
   await phone.signInToDemo();
@@ -55,17 +58,45 @@ test('a first sync that hangs offers to try again', async ({ phone, page }) => {
   await expect(phone.getButton('Try again')).toBeVisible();
 });
 
-test('a send that hangs ends with the draft kept', async ({ phone, page }) => {
+test('a send that hangs ends at the stall timeout, with the draft kept', async ({ phone, page }) => {
   await phone.signInToDemo();
   await hangRequests(page);
   await phone.tapButtons('Invoice Tom Nguyen');
   await phone.sendDocument('Email');
   await expect(getSpinners(page)).toBeVisible();
 
-  await waitForTimeouts(page);
+  await page.clock.fastForward(STALL_TIMEOUT_MS);
 
+  await expect(phone.getText(`Not sent. ${UNREACHABLE_MESSAGE}`)).toBeVisible();
   await phone.tapButtons('Close');
   await expect(phone.getText('Send invoice to Tom Nguyen')).toBeVisible();
+});
+
+test('a send does not wait for a stalled request once the connection has recovered', async ({ phone, page }) => {
+  await phone.signInToDemo();
+  await phone.tapButtons('Invoice Tom Nguyen');
+  let isHanging = true;
+  await page.route('**/api/**', (route) => (isHanging ? undefined : route.continue()));
+  await phone.sendDocument('Email');
+  await expect(phone.getText(`Not sent. ${UNREACHABLE_MESSAGE}`)).toBeVisible();
+  isHanging = false;
+
+  await phone.sendDocument('Email');
+
+  await expect(phone.getText(/^INV-\d+ sent$/)).toBeVisible();
+});
+
+test('a publish that hangs ends at the stall timeout, with the draft kept', async ({ phone, page }) => {
+  await phone.setUpBusiness();
+  await phone.tapButtons('Settings', 'Website', 'Electrical');
+  await hangRequests(page);
+  await phone.tapButtons('Publish');
+  await expect(getSpinners(page)).toBeVisible();
+
+  await page.clock.fastForward(STALL_TIMEOUT_MS);
+
+  await expect(phone.getText(UNREACHABLE_MESSAGE)).toBeVisible();
+  await expect(phone.getButton('Publish')).toBeEnabled();
 });
 
 async function hangRequests(page: Page, pattern = '**/api/**'): Promise<void> {

@@ -4,6 +4,7 @@ import type { Services } from '../services/services.ts';
 import { createApiClient, type ApiClientOptions } from './api-client.ts';
 import { enqueueMutation } from './outbox.ts';
 import { getSyncState } from './pull-changes.ts';
+import { createStallDetector } from './stall-detector.ts';
 import { assertMutationAllowed } from './subscription-cache.ts';
 import type { SyncDependencies } from './sync-dependencies.ts';
 import { createSyncEngine, type SyncEngine } from './sync-engine.ts';
@@ -35,9 +36,10 @@ export function createAccount({ services, session, database, signal, onUnauthent
   const { serverUrl, fetch, clock, createId, fileStorage } = services;
   const { token, userId } = session;
 
-  const api = createApiClient({ serverUrl, fetch, token, signal, onUnauthenticated });
+  const stallDetector = createStallDetector(fetch);
+  const api = createApiClient({ serverUrl, fetch: stallDetector.fetch, token, signal, onUnauthenticated });
   const dependencies = { userId, database, api, clock, createId, fileStorage };
-  const sync = createSyncEngine(dependencies, signal);
+  const sync = createSyncEngine(dependencies, stallDetector, signal);
 
   return {
     ...dependencies,

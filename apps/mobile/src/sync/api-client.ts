@@ -1,6 +1,7 @@
 import {
   DomainError,
   errorResponseSchema,
+  getErrorCode,
   isErrorCode,
   PROTOCOL_VERSION,
   PROTOCOL_VERSION_HEADER,
@@ -113,6 +114,10 @@ export function createApiClient({ serverUrl, fetch, token, signal, onUnauthentic
 
     buildRequest: (path) => ({ url: serverUrl + path, headers: commonHeaders }),
   };
+}
+
+export function isUnreachableError(error: unknown): boolean {
+  return ['offline', 'server_unavailable'].includes(getErrorCode(error));
 }
 
 /** A response whose only fault is an unknown enum value comes from a newer server. */

@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { uploadFiles } from './files.ts';
 import { getSyncState } from './pull-changes.ts';
 import { createRetryingTask } from './retrying-task.ts';
+import type { StallDetector } from './stall-detector.ts';
 import type { SyncDependencies } from './sync-dependencies.ts';
 import { syncOnce } from './sync-once.ts';
 
@@ -20,12 +21,19 @@ export interface SyncEngine {
   setConditions(conditions: Partial<Pick<SyncStatus, 'isOnline' | 'isInForeground'>>): void;
   /** Starts a sync and any uploads in the background. */
   requestSync(): void;
-  /** Resolves once the edits made so far are on the server, and the server's changes are on the phone. */
+  /**
+   * Resolves once the edits made so far are on the server, and the server's changes are on the phone.
+   * Rejects with `server_unavailable` as soon as a request stalls; the sync then continues in the background.
+   */
   flush(): Promise<void>;
 }
 
 /** Decides when to sync: after an edit, on reconnecting or resuming, when the long poll reports a change, and on retry. */
-export function createSyncEngine(dependencies: SyncDependencies, signal: AbortSignal): SyncEngine {
+export function createSyncEngine(
+  dependencies: SyncDependencies,
+  stallDetector: StallDetector,
+  signal: AbortSignal,
+): SyncEngine {
   const status = createStore<SyncStatus>(() => ({ isOnline: null, isInForeground: true, errorCode: null }));
 
   function assertOnline(): void {
@@ -78,6 +86,9 @@ export function createSyncEngine(dependencies: SyncDependencies, signal: AbortSi
       status.setState(conditions);
       requestSync();
     },
-    flush: () => syncTask.run(),
+    flush() {
+      stallDetector.abortStalledRequest();
+      return stallDetector.rejectOnStall(syncTask.run());
+    },
   };
 }

@@ -12,7 +12,7 @@ import type { z } from 'zod';
 import { findBusiness } from '../../database/find-business.ts';
 import { createSqliteReader } from '../../database/sqlite-store.ts';
 import type { Account } from '../../sync/account.ts';
-import type { ApiClient } from '../../sync/api-client.ts';
+import { isUnreachableError, type ApiClient } from '../../sync/api-client.ts';
 import { uploadFileIfQueued } from '../../sync/files.ts';
 
 export interface DocumentReference {
@@ -67,8 +67,9 @@ export async function getPdfUri(account: Account, reference: PdfReference): Prom
     await fileStorage.deleteDirectory(getPdfDirectory(account, reference));
     return await fileStorage.write(await getPdfPath(account, reference), pdf);
   } catch (error) {
-    const isUnreachable = ['offline', 'server_unavailable'].includes(getErrorCode(error));
-    const downloadedUri = isUnreachable ? await fileStorage.getUri(await getPdfPath(account, reference)) : null;
+    const downloadedUri = isUnreachableError(error)
+      ? await fileStorage.getUri(await getPdfPath(account, reference))
+      : null;
     if (downloadedUri === null) throw error;
     return downloadedUri;
   }

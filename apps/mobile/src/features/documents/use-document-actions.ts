@@ -1,6 +1,8 @@
 import { errorWording, type Destination } from '@trade-service/domain';
+import { findRow } from '../../database/synced-rows.ts';
 import { useServices } from '../../services/services-context.ts';
 import { useAccount } from '../../sync/account-context.ts';
+import { isUnreachableError } from '../../sync/api-client.ts';
 import { useAction, type AsyncAction } from '../../ui/use-action.ts';
 import { offerPush } from '../notifications/push.ts';
 import { describeSend, describeSendFailure } from './delivery-wording.ts';
@@ -36,7 +38,9 @@ export function useDocumentActions(reference: DocumentReference, prepare: () => 
       feedback.playSuccessHaptic();
       feedback.showToast(describeSend(outcome), 'success');
     } catch (error) {
-      return feedback.showToast(describeSendFailure(error), 'error');
+      const row = await findRow(account.database.reader, reference.table, reference.documentId);
+      const draftNote = isUnreachableError(error) && row?.status === 'draft' ? ' Your draft is saved.' : '';
+      return feedback.showToast(describeSendFailure(error) + draftNote, 'error');
     }
     if (reference.table === 'quotes') await offerPush(account, services);
   });

@@ -1,6 +1,5 @@
 import {
   deliveryOutcomeSchema,
-  getErrorCode,
   getFormReportFileName,
   listAnswerFileIds,
   type DeliveryOutcome,
@@ -8,6 +7,7 @@ import {
   type FormEntry,
 } from '@trade-service/domain';
 import type { Account } from '../../sync/account.ts';
+import { isUnreachableError } from '../../sync/api-client.ts';
 import { uploadFileIfQueued } from '../../sync/files.ts';
 import { flushForRendering } from '../documents/document-commands.ts';
 
@@ -37,8 +37,7 @@ export async function getReportUri(
     );
     return await fileStorage.write(path, pdf);
   } catch (error) {
-    const isUnreachable = ['offline', 'server_unavailable'].includes(getErrorCode(error));
-    const downloadedUri = isUnreachable ? await fileStorage.getUri(path) : null;
+    const downloadedUri = isUnreachableError(error) ? await fileStorage.getUri(path) : null;
     if (downloadedUri === null) throw error;
     return downloadedUri;
   }

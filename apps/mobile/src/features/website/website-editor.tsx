@@ -6,12 +6,13 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import type { ReactElement } from 'react';
 import { useServices } from '../../services/services-context.ts';
 import { useAccount } from '../../sync/account-context.ts';
+import { isUnreachableError } from '../../sync/api-client.ts';
 import { ButtonRow } from '../../ui/buttons/button-row.tsx';
 import { Button } from '../../ui/buttons/button.tsx';
 import { BackHeader } from '../../ui/layout/headers.tsx';
 import { Screen, ScrollBody } from '../../ui/layout/screen.tsx';
 import { MoreMenu } from '../../ui/overlays/action-sheet.tsx';
-import { useAction } from '../../ui/use-action.ts';
+import { describeFailure, useAction } from '../../ui/use-action.ts';
 import { OfflineBanner } from '../sync-status/offline-banner.tsx';
 import { AccentPicker } from './accent-picker.tsx';
 import { ContentCard } from './content-card.tsx';
@@ -50,7 +51,12 @@ function DraftButtons({ website }: { website: Website }): ReactElement {
   const account = useAccount();
   const previewDraft = useAction(async () => browser.open(await createPreviewUrl(account, website)));
   const publishDraft = useAction(async () => {
-    await publishWebsite(account, website);
+    try {
+      await publishWebsite(account, website);
+    } catch (error) {
+      if (!isUnreachableError(error)) throw error;
+      return feedback.showToast(`${describeFailure(error)} Your draft is saved.`, 'error');
+    }
     feedback.playSuccessHaptic();
     feedback.showToast('Your website is live', 'success');
   });
