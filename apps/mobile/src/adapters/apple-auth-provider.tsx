@@ -41,4 +41,4 @@ function AppleButton({ onPress }: SignInButtonProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ button: { height: sizes.button } });
+const styles = StyleSheet.create({ button: { width: '100%', height: sizes.button } });
