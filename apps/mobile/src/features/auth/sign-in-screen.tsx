@@ -13,6 +13,7 @@ import { Notice } from '../../ui/notice.tsx';
 import { Text } from '../../ui/text.tsx';
 import { createStyles, useColors } from '../../ui/theme.ts';
 import { useAction } from '../../ui/use-action.ts';
+import { useIsLargeText } from '../../ui/use-is-large-text.ts';
 import { useSessionManager, useSessionState } from './session-context.ts';
 import type { SignOutReason } from './session-manager.ts';
 import { SignInIllustration } from './sign-in-illustration.tsx';
@@ -27,6 +28,7 @@ const signOutMessages: Record<SignOutReason, string> = {
 export function SignInScreen(): ReactElement {
   const styles = useStyles();
   const colors = useColors();
+  const isLargeText = useIsLargeText();
   const { authProviders } = useServices();
   const sessionManager = useSessionManager();
   const sessionState = useSessionState();
@@ -64,7 +66,7 @@ export function SignInScreen(): ReactElement {
           </Text>
         </Text>
         <Text color="onBrandSecondary">Run your whole business from the ute, with or without reception.</Text>
-        <SignInIllustration />
+        {!isLargeText && <SignInIllustration />}
       </ScrollView>
       <View style={styles.actions}>
         {notice !== null && <Notice tone="warning" icon={CircleAlert} title={notice} />}
@@ -73,7 +75,7 @@ export function SignInScreen(): ReactElement {
         ))}
         <View style={styles.footnote}>
           {signIn.isRunning && <ActivityIndicator color={colors.onBrand} />}
-          <Text variant="secondary" color="onBrandSecondary" isCentered>
+          <Text variant="secondary" color="onBrandSecondary" isCentered style={styles.footnoteText}>
             {signIn.isRunning ? 'Signing in…' : 'Free for 7 days. Cancel anytime.'}
           </Text>
         </View>
@@ -96,4 +98,5 @@ const useStyles = createStyles((colors) => ({
   },
   actions: { gap: spacing.md, padding: spacing.xl, paddingTop: spacing.sm },
   footnote: { flexDirection: 'row', justifyContent: 'center', gap: spacing.sm, marginTop: spacing.xs },
+  footnoteText: { flexShrink: 1 },
 }));

@@ -8,6 +8,7 @@ import { Icon } from '../../ui/icon.tsx';
 import { FieldError } from '../../ui/inputs/field.tsx';
 import { MAX_FONT_SCALE, Text } from '../../ui/text.tsx';
 import { createStyles, useColors } from '../../ui/theme.ts';
+import { useIsLargeText } from '../../ui/use-is-large-text.ts';
 
 export interface ReceiptFieldRowProps {
   label: string;
@@ -24,9 +25,10 @@ export function ReceiptFieldRow({
   children,
 }: ReceiptFieldRowProps & { children: ReactNode }): ReactElement {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
     <View>
-      <View style={styles.row}>
+      <View style={[styles.row, isLargeText && styles.wrappingRow]}>
         <Text color={error === undefined ? 'textSecondary' : 'danger'}>{label}</Text>
         {isSuggested && (
           <View accessible role="img" aria-label={`${label} was read from the receipt`}>
@@ -52,6 +54,7 @@ export function ReceiptTextRow({
 }: ReceiptFieldRowProps & TextInputProps & { ref: Ref<ComponentRef<typeof TextInput>> }): ReactElement {
   const styles = useStyles();
   const colors = useColors();
+  const isLargeText = useIsLargeText();
   return (
     <ReceiptFieldRow label={label} isSuggested={isSuggested} error={error}>
       <TextInput
@@ -62,7 +65,7 @@ export function ReceiptTextRow({
         enterKeyHint="next"
         submitBehavior="submit"
         onSubmitEditing={() => KeyboardController.setFocusTo('next')}
-        style={[styles.input, inputProps.value !== '' && styles.filledInput]}
+        style={[styles.input, isLargeText && styles.fullWidthInput, inputProps.value !== '' && styles.filledInput]}
         {...inputProps}
       />
     </ReceiptFieldRow>
@@ -71,6 +74,7 @@ export function ReceiptTextRow({
 
 const useStyles = createStyles((colors) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.lg },
+  wrappingRow: { flexWrap: 'wrap', rowGap: 0, paddingVertical: spacing.xs },
   error: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
   input: {
     flex: 1,
@@ -82,5 +86,6 @@ const useStyles = createStyles((colors) => ({
     fontSize: 16,
     textAlign: 'right',
   },
+  fullWidthInput: { minWidth: '100%' },
   filledInput: { fontFamily: fontFamilies[600] },
 }));

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useBusiness, useToday } from '../../sync/account-context.ts';
 import { useLiveQuery } from '../../sync/use-live-query.ts';
+import { ButtonRow } from '../../ui/buttons/button-row.tsx';
 import { Button } from '../../ui/buttons/button.tsx';
 import { Text } from '../../ui/text.tsx';
 import { createStyles } from '../../ui/theme.ts';
@@ -37,7 +38,7 @@ export function SpentCard({ exportedCategory }: { exportedCategory: ExpenseCateg
           )}
         </View>
       </View>
-      <View style={styles.buttons}>
+      <ButtonRow>
         <Button
           label="Scan receipt"
           icon={ScanLine}
@@ -46,7 +47,7 @@ export function SpentCard({ exportedCategory }: { exportedCategory: ExpenseCateg
           onPress={() => openNewExpense({ scan: 'true' })}
         />
         <ExportExpensesButton category={exportedCategory} />
-      </View>
+      </ButtonRow>
     </View>
   );
 }
@@ -54,5 +55,4 @@ export function SpentCard({ exportedCategory }: { exportedCategory: ExpenseCateg
 const useStyles = createStyles((colors) => ({
   card: { gap: spacing.md, padding: spacing.lg, borderRadius: radii.card, backgroundColor: colors.brandSurface },
   amounts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 }));

@@ -8,6 +8,7 @@ import { Badge } from '../../ui/badge.tsx';
 import { ProgressBar } from '../../ui/progress-bar.tsx';
 import { Text } from '../../ui/text.tsx';
 import { Touchable } from '../../ui/touchable.tsx';
+import { useIsLargeText } from '../../ui/use-is-large-text.ts';
 import type { ProjectSummary } from './project-queries.ts';
 import { describeProgress, projectBadges } from './project-wording.ts';
 
@@ -15,10 +16,11 @@ type ProjectRowProps = Omit<ProjectSummary, 'clientName'> & { clientName?: strin
 
 export function ProjectRow({ project, clientName, jobStatuses }: ProjectRowProps): ReactElement {
   const progress = getProjectProgress(project.milestones, jobStatuses, useToday());
+  const isLargeText = useIsLargeText();
   return (
     <Touchable onPress={() => router.push(`/projects/${project.id}`)} style={styles.row}>
-      <View style={styles.line}>
-        <View style={styles.texts}>
+      <View style={isLargeText ? styles.stack : styles.line}>
+        <View style={!isLargeText && styles.texts}>
           <Text variant="bodyStrong" numberOfLines={2}>
             {project.name}
           </Text>
@@ -38,9 +40,10 @@ export function ProjectRow({ project, clientName, jobStatuses }: ProjectRowProps
 
 function NextStep({ progress }: { progress: ProjectProgress }): ReactElement {
   const { nextMilestone, status } = progress;
+  const lineCount = useIsLargeText() ? 4 : 2;
   return (
     <View style={styles.line}>
-      <Text variant="secondary" color="textSecondary" numberOfLines={2} style={styles.texts}>
+      <Text variant="secondary" color="textSecondary" numberOfLines={lineCount} style={styles.texts}>
         {nextMilestone ? `Next: ${nextMilestone.title}` : describeProgress(progress)}
       </Text>
       {nextMilestone?.dueOn ? (
@@ -55,5 +58,6 @@ function NextStep({ progress }: { progress: ProjectProgress }): ReactElement {
 const styles = StyleSheet.create({
   row: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  stack: { alignItems: 'flex-start', gap: spacing.xs },
   texts: { flex: 1 },
 });

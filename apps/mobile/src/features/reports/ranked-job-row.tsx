@@ -5,16 +5,18 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../ui/text.tsx';
 import { Touchable } from '../../ui/touchable.tsx';
+import { useIsLargeText } from '../../ui/use-is-large-text.ts';
 import type { RankedJob } from './job-margin-queries.ts';
 import { ShareBar } from './share-bar.tsx';
 
 export function RankedJobRow({ job }: { job: RankedJob }): ReactElement {
+  const isLargeText = useIsLargeText();
   const isLoss = job.profitCents < 0;
   const color = isLoss ? 'danger' : 'primary';
   return (
     <Touchable onPress={() => router.push(`/jobs/${job.jobId}/margin`)} style={styles.row}>
-      <View style={styles.line}>
-        <View style={styles.texts}>
+      <View style={!isLargeText && styles.line}>
+        <View style={!isLargeText && styles.texts}>
           <Text variant="bodyStrong" numberOfLines={2}>
             {job.title}
           </Text>
@@ -22,7 +24,7 @@ export function RankedJobRow({ job }: { job: RankedJob }): ReactElement {
             {joinDetails(job.clientName, job.isPartInvoiced && 'Part invoiced', job.costCents === 0 && 'No costs')}
           </Text>
         </View>
-        <View style={styles.figures}>
+        <View style={isLargeText ? styles.figureLine : styles.figures}>
           <Text variant="bodyStrong" color={color} isNumeric>
             {formatMarginPercent(job)}
           </Text>
@@ -41,4 +43,5 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', gap: spacing.md },
   texts: { flex: 1 },
   figures: { alignItems: 'flex-end' },
+  figureLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', justifyContent: 'space-between' },
 });

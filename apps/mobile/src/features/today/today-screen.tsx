@@ -64,7 +64,7 @@ function TodayTitle(): ReactElement {
         <UnreadDot />
       </Touchable>
       <View style={styles.titleTexts}>
-        <Text variant="caption" color="textSecondary" numberOfLines={1}>
+        <Text variant="caption" color="textSecondary" numberOfLines={1} adjustsFontSizeToFit>
           {formatDate(useToday(), 'longDay')}
         </Text>
         <Text variant="title" role="heading">

@@ -1,10 +1,11 @@
 import { radii, sizes, spacing, type ColorName } from '@trade-service/theme';
-import type { ReactElement } from 'react';
+import { use, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Icon, type IconGlyph } from '../icon.tsx';
 import { Text } from '../text.tsx';
 import { useColors } from '../theme.ts';
 import { Touchable } from '../touchable.tsx';
+import { GrowButtonsContext } from './button-row.tsx';
 
 const variants = {
   primary: { background: 'primary', foreground: 'onPrimary' },
@@ -26,6 +27,7 @@ interface ButtonProps {
 
 export function Button({ label, onPress, variant = 'primary', icon, isBusy, shouldGrow }: ButtonProps): ReactElement {
   const colors = useColors();
+  const isGrowing = use(GrowButtonsContext) || shouldGrow;
   const { background, foreground } = variants[variant];
   return (
     <Touchable
@@ -33,7 +35,7 @@ export function Button({ label, onPress, variant = 'primary', icon, isBusy, shou
       aria-busy={isBusy}
       disabled={isBusy}
       onPress={onPress}
-      style={[styles.button, { backgroundColor: colors[background] }, shouldGrow && styles.growing]}
+      style={[styles.button, { backgroundColor: colors[background] }, isGrowing && styles.growing]}
     >
       {isBusy && <ActivityIndicator color={colors[foreground]} />}
       {icon && !isBusy && <Icon glyph={icon} color={foreground} />}

@@ -7,6 +7,7 @@ import type { DateTimePickerProps } from '../../services/services.ts';
 import { Button } from '../buttons/button.tsx';
 import { ValueRow } from '../lists/row.tsx';
 import { Sheet, useCloseSheet } from '../overlays/sheet.tsx';
+import { preventWrap } from '../prevent-wrap.ts';
 import { Chips } from './chips.tsx';
 import type { Option } from './choice.ts';
 import { FieldError } from './field.tsx';
@@ -58,10 +59,7 @@ export function DateRow({ today, dayOffsets, error, ...props }: DateRowProps): R
     <>
       <PickerRow
         mode="date"
-        displayValue={joinDetails(
-          formatRelativeDate(props.value, today),
-          formatDate(props.value, 'day').replaceAll(' ', '\u00a0'),
-        )}
+        displayValue={joinDetails(formatRelativeDate(props.value, today), preventWrap(formatDate(props.value, 'day')))}
         shortcuts={getDateShortcuts(today, dayOffsets)}
         {...props}
       />

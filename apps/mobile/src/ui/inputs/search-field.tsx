@@ -8,6 +8,7 @@ import { fontFamilies } from '../fonts.ts';
 import { Icon } from '../icon.tsx';
 import { MAX_FONT_SCALE } from '../text.tsx';
 import { createStyles, useColors } from '../theme.ts';
+import { useIsLargeText } from '../use-is-large-text.ts';
 
 interface SearchFieldProps {
   label: string;
@@ -19,13 +20,14 @@ interface SearchFieldProps {
 export function SearchField({ label, ...inputProps }: SearchFieldProps): ReactElement {
   const styles = useStyles();
   const colors = useColors();
+  const placeholder = useIsLargeText() ? 'Search' : label;
   return (
     <View style={styles.box}>
       <Icon glyph={Search} color="textSecondary" />
       <TextInput
         role="searchbox"
         aria-label={label}
-        placeholder={label}
+        placeholder={placeholder}
         placeholderTextColor={colors.textSecondary}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         maxLength={100}
