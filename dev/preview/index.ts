@@ -1,7 +1,7 @@
 import { openSqliteDatabase } from '@trade-service/mobile/src/adapters/open-sqlite-database.ts';
 import { createServerBilling } from '@trade-service/mobile/src/adapters/server-billing.ts';
 import { registerApp } from '@trade-service/mobile/src/register-app.tsx';
-import type { Services } from '@trade-service/mobile/src/services/services.ts';
+import type { PermissionStatus, Services } from '@trade-service/mobile/src/services/services.ts';
 import { z } from 'zod';
 import { createFakeAuthProviders } from '../fakes/device/fake-auth-providers.tsx';
 import { createFetchFileDownloader } from '../fakes/device/fetch-file-downloader.ts';
@@ -13,6 +13,8 @@ import { browserFileSharer } from './browser-file-sharer.ts';
 import { browserFileStorage, browserImagePicker, browserPdfViewer, browserTextRecognizer } from './browser-files.ts';
 import { createBrowserLocation } from './browser-location.ts';
 import { addDatabaseFaults } from './database-faults.ts';
+import { emulateFontScale } from './font-scale.ts';
+import { addSignInFaults } from './sign-in-faults.ts';
 import './preview.css';
 
 // The exported preview that tests use has neither variable, and is served by the server itself.
@@ -24,6 +26,12 @@ const webServices: Pick<Services, 'serverUrl' | 'fetch' | 'browser'> = {
   fetch: (url, options) => fetch(url, options),
   browser: { open: (url) => Promise.resolve(void open(url, '_blank', 'noopener')) },
 };
+
+const fontScale = localStorage.getItem('fontScale');
+if (fontScale !== null) emulateFontScale(Number(fontScale));
+
+const getPushPermission = (): Promise<PermissionStatus> =>
+  Promise.resolve(localStorage.getItem('pushPermission') === 'denied' ? 'denied' : 'granted');
 
 registerApp({
   ...webServices,
@@ -46,7 +54,9 @@ registerApp({
       return () => controller.abort();
     },
   },
-  authProviders: createFakeAuthProviders(new URLSearchParams(location.search).get('account') ?? defaultAccount),
+  authProviders: createFakeAuthProviders(new URLSearchParams(location.search).get('account') ?? defaultAccount).map(
+    addSignInFaults,
+  ),
   fileStorage: browserFileStorage,
   imagePicker: browserImagePicker,
   textRecognizer: browserTextRecognizer,
@@ -61,8 +71,8 @@ registerApp({
   location: createBrowserLocation(),
   // Pushes show in the dev inbox.
   push: {
-    getPermission: () => Promise.resolve('granted'),
-    requestPermission: () => Promise.resolve('granted'),
+    getPermission: getPushPermission,
+    requestPermission: getPushPermission,
     getToken: () => Promise.resolve('ExpoPushToken[preview]'),
     subscribeToTaps: () => () => undefined,
   },

@@ -73,7 +73,13 @@ body {
   width: 100%;
   padding: 20px;
   border-radius: 16px;
+  background: light-dark(#fff, #17211f);
   font-size: 20px;
+}
+
+/* A phone's multiline field grows with its text. */
+textarea {
+  field-sizing: content;
 }
 
 /* A phone draws no focus ring around a text field, and gives its sheets no padding and rounder corners. */

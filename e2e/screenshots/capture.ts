@@ -1,10 +1,12 @@
 import { join } from 'node:path';
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import { rootDirectory } from '../../dev/scripts/expo-cli.ts';
+import { overlayPictureNames } from './overlay-pictures.ts';
 
 export const screenshotDirectory = join(rootDirectory, 'screenshots');
 
 const PHONE = { width: 390, height: 844 };
+const MAX_VIEWPORT_HEIGHT = 5000;
 
 const appVariants = [
   { directory: 'dark', colorScheme: 'dark', viewport: PHONE },
@@ -15,8 +17,11 @@ const appVariants = [
 // There is no event for the end of a modal's transition or of the re-layout after a resize.
 const SETTLE_MS = 450;
 
-/** Saves the app's screen in dark, at 320 pt wide, and in light. */
+/** Saves the app's screen in dark, at 320 pt wide, and in light. Fails if `name` is an overlay's and none is open. */
 export async function captureScreen(page: Page, name: string): Promise<void> {
+  if (Object.values(overlayPictureNames).flat().includes(name)) {
+    await expect(page.locator('dialog[open], [aria-modal]').last(), name).toBeVisible();
+  }
   for (const { directory, colorScheme, viewport } of appVariants) {
     await page.emulateMedia({ colorScheme });
     await page.setViewportSize(viewport);
@@ -28,6 +33,17 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
 /** Saves the app's screen as it is, which is in light unless the test changed that. */
 export async function captureLightScreen(page: Page, name: string): Promise<void> {
   await page.screenshot({ path: join(screenshotDirectory, 'light', `${name}.png`) });
+}
+
+/** Saves the app's screen in light, in a viewport that is tall enough to show what would scroll. */
+export async function captureFullHeight(page: Page, name: string): Promise<void> {
+  const overflowHeight = await page
+    .locator('#root div:not([inert] *)')
+    .evaluateAll((elements) => Math.max(...elements.map((element) => element.scrollHeight - element.clientHeight)));
+  await page.setViewportSize({ ...PHONE, height: Math.min(PHONE.height + overflowHeight, MAX_VIEWPORT_HEIGHT) });
+  await waitForLayout(page);
+  await captureLightScreen(page, name);
+  await page.setViewportSize(PHONE);
 }
 
 export async function waitForLayout(page: Page): Promise<void> {

@@ -16,7 +16,7 @@ import {
   type RecordIds,
 } from '../support/screen-routes.ts';
 import { expireTrial } from '../support/subscription.ts';
-import { captureLightScreen, captureScreen, waitForLayout } from './capture.ts';
+import { captureFullHeight, captureLightScreen, captureScreen, waitForLayout } from './capture.ts';
 
 /** The sections of a tab other than its first, which are screens to the user. */
 const SECTION_ROUTES = [
@@ -51,6 +51,20 @@ test('every route with typical data', async ({ phone, page }) => {
   for (const route of routes) {
     await openLoadedRoute(page, route, recordIds);
     await captureScreen(page, getPictureName('typical', route));
+  }
+});
+
+test('every route with text at 200%', async ({ phone, page }) => {
+  await page.addInitScript(() => localStorage.setItem('fontScale', '2'));
+  await phone.openApp();
+  await expect(phone.getButton('Continue with Google')).toBeVisible();
+  await captureLightScreen(page, getPictureName('large-text', '/sign-in'));
+  await phone.signInToDemo();
+  const recordIds = await getDemoRecordIds(phone);
+
+  for (const route of routes) {
+    await openLoadedRoute(page, route, recordIds);
+    await captureFullHeight(page, getPictureName('large-text', route));
   }
 });
 

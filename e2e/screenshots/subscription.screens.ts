@@ -54,6 +54,10 @@ test('a subscription that could not be checked', async ({ phone, page }) => {
   await expect(phone.getText("You're subscribed")).toBeVisible();
   await phone.tapButtons('Back');
   await stayOffline(phone, 4);
+  await phone.tapButtons('Send quote to Sam O’Brien', 'Send');
+  await captureScreen(page, 'subscription-unverified-sheet');
+  await phone.pickSheetRow('Not now');
+  await phone.tapButtons('Close');
   await phone.startRecord('Client');
   await captureScreen(page, 'subscription-unverified');
 });

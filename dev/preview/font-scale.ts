@@ -1,0 +1,53 @@
+import { Dimensions, type TextProps } from 'react-native';
+
+type ScalingProps = Pick<TextProps, 'allowFontScaling' | 'maxFontSizeMultiplier' | 'adjustsFontSizeToFit'>;
+
+interface Fiber {
+  type: unknown;
+  return: Fiber | null;
+  memoizedProps: ScalingProps | null;
+}
+
+/** What react-native-web renders for `Text` and `TextInput`. */
+const TEXT_SELECTOR = '[dir=auto], [dir=auto] span, input, textarea';
+
+/** Stands in for a phone's text size setting, which react-native-web fixes at 1. */
+export function emulateFontScale(fontScale: number): void {
+  const getDimensions = Dimensions.get.bind(Dimensions);
+  // `useWindowDimensions` compares snapshots by identity, so the object is not copied.
+  Dimensions.get = (name) => Object.assign(getDimensions(name), { fontScale });
+
+  const scaledElements = new WeakSet<HTMLElement>();
+  new MutationObserver(() => {
+    // Children come first, so that a nested text is measured before it inherits a scaled size.
+    for (const element of Array.from(document.querySelectorAll<HTMLElement>(TEXT_SELECTOR)).reverse()) {
+      if (!scaledElements.has(element)) scaleText(element, fontScale);
+      scaledElements.add(element);
+    }
+  }).observe(document.body, { childList: true, subtree: true });
+}
+
+function scaleText(element: HTMLElement, fontScale: number): void {
+  const { allowFontScaling = true, maxFontSizeMultiplier, adjustsFontSizeToFit } = readScalingProps(element);
+  if (!allowFontScaling) return;
+
+  const { fontSize, lineHeight } = getComputedStyle(element);
+  const multiplier = Math.min(fontScale, maxFontSizeMultiplier ?? Infinity);
+  const scaledFontSize = parseFloat(fontSize) * multiplier;
+  element.style.fontSize = `${scaledFontSize}px`;
+  if (lineHeight !== 'normal') element.style.lineHeight = `${parseFloat(lineHeight) * multiplier}px`;
+  if (adjustsFontSizeToFit && element.scrollWidth > element.clientWidth) {
+    element.style.fontSize = `${Math.floor((scaledFontSize * element.clientWidth) / element.scrollWidth)}px`;
+  }
+}
+
+/** react-native-web drops these props, so they are read from the components between `element` and its parent element. */
+function readScalingProps(element: HTMLElement): ScalingProps {
+  const fiberKey = Object.keys(element).find((key) => key.startsWith('__reactFiber$')) ?? '';
+  const elementFiber = Reflect.get(element, fiberKey) as Fiber | undefined;
+  const props: ScalingProps = {};
+  for (let fiber = elementFiber?.return; fiber && typeof fiber.type !== 'string'; fiber = fiber.return) {
+    Object.assign(props, fiber.memoizedProps);
+  }
+  return props;
+}
