@@ -1,6 +1,6 @@
 import { extractImages } from 'unpdf';
 import { buildImage } from '../dev/testing/build-image.ts';
-import { readPdfText } from '../dev/testing/read-pdf-text.ts';
+import { getAttachedPdf, readPdfText } from '../dev/testing/read-pdf-text.ts';
 import { expect, test } from './support/fixtures.ts';
 import { addPhotos, completeForm, drawSignature, makeTemplateDefault, openJob } from './support/form-steps.ts';
 
@@ -69,7 +69,7 @@ test('a form filled in offline is emailed with its photo and signature', async (
   await phone.tapButtons('Email report', 'Send');
 
   await expect(phone.getText(/^Emailed to priya/)).toBeVisible();
-  const pdf = server.inbox.messages[0]?.attachments[0]?.content ?? Buffer.alloc(0);
+  const pdf = getAttachedPdf(server.inbox.messages[0]);
   expect(await readPdfText(pdf)).toMatch(/Relief valve.*Test reading 0 Did it pass\? No.*Signed 12 Jan 2027/);
   const [photo, signature] = (await extractImages(new Uint8Array(pdf), 1)).slice(-2);
   expect(photo).toMatchObject({ width: 400, height: 300 });

@@ -24,10 +24,7 @@ test('acceptance check 10: an enquiry from the published website appears as a ne
   await expect(phone.getButton('Tess Wong')).toContainText('Two new power points');
 });
 
-test('an offline edit reaches visitors only once it is published, and unpublishing removes the website', async ({
-  phone,
-  page,
-}) => {
+test('an offline edit reaches visitors only once it is published', async ({ phone, page }) => {
   await phone.signInToDemo();
   await phone.tapButtons('Settings', 'Website');
   const visitorPage = await visitWebsite(phone);
@@ -50,10 +47,17 @@ test('an offline edit reaches visitors only once it is published, and unpublishi
   await expect(phone.getButton('Copy link')).toBeVisible();
   await visitorPage.reload();
   await expect(headline).toHaveText('Taps & <b>drains</b>');
+});
+
+test('unpublishing removes the website', async ({ phone }) => {
+  await phone.signInToDemo();
+  await phone.tapButtons('Settings', 'Website');
+  const visitorPage = await visitWebsite(phone);
 
   await phone.tapButtons('More');
   await phone.pickSheetRow('Unpublish');
   await phone.confirmDialog('Unpublish');
+
   await expect(phone.getText('Only you can see it')).toBeVisible();
   expect((await visitorPage.reload())?.status()).toBe(404);
 });

@@ -1,6 +1,7 @@
 import { createPostgresReader } from '../../apps/server/src/database/postgres-store.ts';
 import { DEMO_TIMEZONE, DemoWriter } from '../../dev/demo/demo-writer.ts';
 import type { PhoneDriver } from './phone-driver.ts';
+import { getBusinessId } from './write-records.ts';
 import { formatDayAndTime } from '@trade-service/domain';
 
 export interface ExtraJob {
@@ -36,13 +37,14 @@ export async function addDemoJobs(phone: PhoneDriver, jobs: ExtraJob[]): Promise
   await phone.openTab('Calendar');
 }
 
-export function findDemoJob({ server, accountName }: PhoneDriver, title: string) {
-  return server.dependencies.database
+export async function findDemoJob(
+  phone: PhoneDriver,
+  title: string,
+): Promise<{ businessId: string; jobId: string; clientId: string }> {
+  return phone.server.dependencies.database
     .selectFrom('jobs')
-    .innerJoin('businesses', 'businesses.id', 'jobs.businessId')
-    .innerJoin('users', 'users.id', 'businesses.ownerUid')
-    .select(['jobs.businessId', 'jobs.id as jobId', 'jobs.clientId'])
-    .where('users.subject', '=', accountName)
-    .where('jobs.title', '=', title)
+    .select(['businessId', 'id as jobId', 'clientId'])
+    .where('businessId', '=', await getBusinessId(phone))
+    .where('title', '=', title)
     .executeTakeFirstOrThrow();
 }

@@ -1,12 +1,14 @@
 import { expect, type Page } from '@playwright/test';
 import type { PhoneDriver } from './phone-driver.ts';
+import { submitProviderPage } from './provider-page.ts';
 
 /** From the Integrations screen, opens the fake Stripe's onboarding form and submits it with `choice`. */
-export async function submitOnboarding(phone: PhoneDriver, button: string, choice: string): Promise<Page> {
-  const [stripePage] = await Promise.all([phone.page.context().waitForEvent('page'), phone.tapButtons(button)]);
-  await stripePage.getByRole('button', { name: choice }).click();
-  await expect(stripePage.getByRole('link', { name: 'Back to the app' })).toBeVisible();
-  return stripePage;
+export function submitOnboarding(
+  phone: PhoneDriver,
+  button: string,
+  choice: 'Finish setup' | 'Save for later',
+): Promise<Page> {
+  return submitProviderPage(phone, button, choice);
 }
 
 /** Connects Stripe from Today, and returns there. */

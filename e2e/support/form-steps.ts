@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { chooseImages } from './choose-images.ts';
 import type { PhoneDriver } from './phone-driver.ts';
 
 /** Draws a looped line on the open signature pad. */
@@ -20,9 +21,7 @@ export async function drawSignature({ page }: PhoneDriver): Promise<void> {
 
 export async function addPhotos(phone: PhoneDriver, fieldLabel: string, photos: Buffer[]): Promise<void> {
   await phone.tapButtons(`Add to ${fieldLabel}`);
-  const chooser = phone.page.waitForEvent('filechooser');
-  await phone.pickSheetRow('Choose from gallery');
-  await (await chooser).setFiles(photos.map((buffer) => ({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer })));
+  await chooseImages(phone, photos, () => phone.pickSheetRow('Choose from gallery'));
   await expect(phone.getButton(`View photo ${photos.length} of ${photos.length}`)).toBeVisible();
 }
 

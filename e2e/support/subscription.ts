@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 import type { PhoneDriver } from './phone-driver.ts';
+import { submitProviderPage } from './provider-page.ts';
 import { writeRecords } from './write-records.ts';
 import { addMinutes, MINUTES_PER_DAY } from '@trade-service/domain';
 
@@ -21,10 +22,7 @@ export async function expireTrial(phone: PhoneDriver): Promise<void> {
 
 /** Taps `button`, which opens one of the fake Stripe's pages, and submits that page with `choice`. */
 export async function submitBillingPage(phone: PhoneDriver, button: string, choice: string): Promise<void> {
-  const [stripePage] = await Promise.all([phone.page.context().waitForEvent('page'), phone.tapButtons(button)]);
-  await stripePage.getByRole('button', { name: choice, exact: true }).click();
-  await expect(stripePage.getByRole('link', { name: 'Back to the app' })).toBeVisible();
-  await stripePage.close();
+  await (await submitProviderPage(phone, button, choice)).close();
 }
 
 /** Goes offline, and resumes the app `dayCount` days later. */

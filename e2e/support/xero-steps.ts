@@ -1,6 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 import type { FakeOrganisation } from '../../dev/fakes/xero/fake-organisation.ts';
 import type { PhoneDriver } from './phone-driver.ts';
+import { submitProviderPage } from './provider-page.ts';
 
 /** Replaces the fake Xero's organisations with one that is empty. */
 export function resetXero({ server }: PhoneDriver, name = 'Harbour Plumbing Pty Ltd'): FakeOrganisation {
@@ -8,12 +9,8 @@ export function resetXero({ server }: PhoneDriver, name = 'Harbour Plumbing Pty 
   return server.xero.addOrganisation(name);
 }
 
-/** Taps `button`, submits the fake Xero's consent page with `choice`, and returns the page that follows. */
-export async function submitConsent(phone: PhoneDriver, button: string, choice = 'Allow all'): Promise<Page> {
-  const [xeroPage] = await Promise.all([phone.page.context().waitForEvent('page'), phone.tapButtons(button)]);
-  await xeroPage.getByRole('button', { name: choice }).click();
-  await expect(xeroPage.getByRole('link', { name: 'Back to the app' })).toBeVisible();
-  return xeroPage;
+export function submitConsent(phone: PhoneDriver, button: string, choice = 'Allow all'): Promise<Page> {
+  return submitProviderPage(phone, button, choice);
 }
 
 /** Connects Xero from Today with the suggested settings, and returns there. */
