@@ -86,7 +86,7 @@ test.for([
 
 test('an invoice of 500 lines and almost 1 MB is sent', async ({ cappedServer, owner }) => {
   const client = buildClientInput();
-  const items = range(500).map(() => buildItem({ description: 'Lorem ipsum dolor. '.repeat(99).trim() }));
+  const items = range(500).map(() => buildItem({ description: 'Lorem ipsum dolor. '.repeat(97).trim() }));
   const content = buildContent(client.clientId, { items });
   const invoiceId = randomUUID();
   await owner.push('createClient', client);

@@ -69,6 +69,7 @@ export function buildInputs(
     pickRow('invoices', (row) => getOverpaidCents(row) > 0),
   ];
   const notification = pickRow('notifications');
+  const extraItem = pickRow('extraItems');
   const text = `Text ${choice}`;
   const savedItem = pickRow('savedItems');
   const savedItemFields = getSavedItemFields(buildItem({ description: text }), 'exclusive');
@@ -122,12 +123,19 @@ export function buildInputs(
       requestedTime: requestedVisit.requestedTime ?? times.startAt,
     },
     endSeries: job && { jobId: job.id },
+    saveExtraItem: visitInput && {
+      ...visitInput,
+      item: buildItem({ id: extraItem && choice % 2 === 0 ? extraItem.id : randomUUID(), description: text }),
+      taxMode: 'exclusive',
+    },
+    deleteExtraItem: extraItem && { extraItemId: extraItem.id },
     markNotificationsRead: notification && { notificationIds: [notification.id] },
     createInvoice: content && {
       ...content,
       invoiceId: randomUUID(),
       jobId: job?.id ?? null,
       visitIds: visit && choice % 2 === 0 ? [visit.id] : [],
+      extraItemIds: extraItem && choice % 3 === 0 ? [extraItem.id] : [],
       dueDate: null,
     },
     updateInvoice: invoice && { invoiceId: invoice.id, changes, baseItemsHash: hashItems(invoice.items) },

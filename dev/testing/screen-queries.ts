@@ -12,10 +12,12 @@ import { listMatchingClients } from '../../apps/mobile/src/features/clients/matc
 import * as expenses from '../../apps/mobile/src/features/expenses/expense-queries.ts';
 import { listLinkOptions } from '../../apps/mobile/src/features/expenses/list-link-options.ts';
 import { countPeriodRecords } from '../../apps/mobile/src/features/exports/export-queries.ts';
+import { getVisitExtras } from '../../apps/mobile/src/features/extra-items/extra-item-queries.ts';
 import * as entries from '../../apps/mobile/src/features/forms/entry-queries.ts';
 import * as templates from '../../apps/mobile/src/features/forms/template-queries.ts';
 import * as invoices from '../../apps/mobile/src/features/invoices/invoice-queries.ts';
 import { listJobNotes, listJobPhotos } from '../../apps/mobile/src/features/job-records/job-record-queries.ts';
+import { getEarlierBalanceCents } from '../../apps/mobile/src/features/jobs/billing-queries.ts';
 import { findJobDetail, listJobs } from '../../apps/mobile/src/features/jobs/job-queries.ts';
 import { hasVisitOnWay, listVisits } from '../../apps/mobile/src/features/jobs/visit-queries.ts';
 import * as leads from '../../apps/mobile/src/features/leads/lead-queries.ts';
@@ -143,7 +145,11 @@ export function getDetailQueries(subjects: Subjects): QueriesByScreen {
       bindQuery(listVisits, { clientId, timezone, firstDate: null, lastDate: today, isNewestFirst: true, limit }),
     ],
     'A job': listJobQueries(jobId),
-    'A series': [...listJobQueries(seriesId), bindQuery(entries.listOpenEntries, { visitId })],
+    'A series': [
+      ...listJobQueries(seriesId),
+      bindQuery(entries.listOpenEntries, { visitId }),
+      bindQuery(getVisitExtras, { visitId }),
+    ],
     'Job editor': [
       bindQuery(findJobDetail, subjects),
       bindQuery(projects.listClientProjects, subjects),
@@ -158,6 +164,7 @@ export function getDetailQueries(subjects: Subjects): QueriesByScreen {
     ],
     'New invoice': [
       bindQuery(invoices.findInvoicePrefill, { jobId: seriesId, timezone }),
+      bindQuery(getEarlierBalanceCents, { jobId }),
       bindQuery(invoices.listJobDeductions, subjects),
       bindQuery(invoices.findJobBilling, subjects),
     ],

@@ -12,12 +12,19 @@ import {
   insertPaymentFor,
   insertSentQuote,
   insertVisit,
+  listJobVisits,
 } from '@trade-service/domain/testing';
 
 /** Inserts rows that both phones have from the start, so that their edits conflict. */
 export async function insertStartingRows(context: MutationContext): Promise<void> {
   const { id: jobId, clientId } = await insertJob(context, buildSeriesSchedule('FREQ=WEEKLY;COUNT=3'));
   await runMutation(context, 'addJobItem', { jobId, item: buildItem({ description: 'Valve', kind: 'material' }) });
+  const [visit] = await listJobVisits(context.store, jobId);
+  await runMutation(context, 'saveExtraItem', {
+    visit,
+    item: buildItem({ description: 'Acid' }),
+    taxMode: 'exclusive',
+  });
   await runMutation(context, 'createProject', { projectId: randomUUID(), clientId, name: 'Bathroom' });
   await runMutation(context, 'createExpense', buildExpenseInput());
   await runMutation(context, 'createFormTemplate', {

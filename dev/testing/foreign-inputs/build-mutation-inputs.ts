@@ -45,6 +45,8 @@ export async function buildMutationInputs(owner: TestOwner): Promise<MutationInp
   const update = { changes: { title: 'Changed' }, baseItemsHash: null };
   const visit = { visit: await owner.store.get('visits', getOneOffVisitId(jobId)) };
   await owner.write((context) => acceptBooking(context, { ...TEST_TIMES, visitId: visit.visit.id }));
+  const extraItem = { ...visit, item: buildItem(), taxMode: 'exclusive' } as const;
+  await owner.push(owner.buildMutation('saveExtraItem', extraItem));
   const notificationIds = ((await owner.getAllRows()).notifications ?? []).map(({ id }) => id);
 
   return {
@@ -74,6 +76,8 @@ export async function buildMutationInputs(owner: TestOwner): Promise<MutationInp
     },
     acceptRequestedTime: { visitId: visit.visit.id, requestedTime: TEST_NOW },
     endSeries: { jobId },
+    saveExtraItem: extraItem,
+    deleteExtraItem: { extraItemId: extraItem.item.id },
     markNotificationsRead: { notificationIds },
     createInvoice: { ...content, invoiceId: randomUUID(), jobId, dueDate: null },
     updateInvoice: { ...update, invoiceId: draftId },

@@ -35,6 +35,6 @@ export async function buildForeignProjectInputs(owner: TestOwner): Promise<Proje
     updateMilestone: { projectId, milestoneId: milestone.id, changes: { isDone: true } },
     deleteMilestone: { projectId, milestoneId: milestone.id },
     addJobItem: { jobId, item },
-    linkMaterial: { table: 'jobs', documentId: jobId, index: 1, description: item.description, expenseId: null },
+    linkMaterial: { table: 'jobs', documentId: jobId, lineId: item.id, expenseId: null },
   };
 }

@@ -11,7 +11,8 @@ export function buildRandomProjectInputs(
   const text = `Text ${choice}`;
   const milestone = project?.milestones[choice % project.milestones.length];
   const milestoneInput = project && milestone && { projectId: project.id, milestoneId: milestone.id };
-  const item = buildItem({ description: 'Valve', kind: 'material', unitCostCents: choice });
+  const item = buildItem({ id: randomUUID(), description: 'Valve', kind: 'material', unitCostCents: choice });
+  const material = job?.items.find(({ kind }) => kind === 'material') ?? item;
 
   return {
     createProject: client && { projectId: randomUUID(), clientId: client.id, name: text },
@@ -30,8 +31,7 @@ export function buildRandomProjectInputs(
     linkMaterial: job && {
       table: 'jobs',
       documentId: job.id,
-      index: choice % 3,
-      description: item.description,
+      lineId: material.id,
       expenseId: pickRow('expenses')?.id ?? null,
     },
   };

@@ -43,6 +43,7 @@ export function addInvoice(
     paidCents,
     jobId: job.id,
     visitIds: visits.map((visit) => visit.id),
+    extraItemIds: [],
     stage: null,
     extraJobId: null,
     deductions: [],

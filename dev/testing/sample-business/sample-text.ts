@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { range } from 'es-toolkit';
 import type { Random } from './random.ts';
 import type { LineItem } from '@trade-service/domain';
@@ -61,11 +62,15 @@ export function pickJobTitle(random: Random): string {
 /** Returns 1 to 6 lines, or now and then up to 25. */
 export function pickItems(random: Random): LineItem[] {
   const lineCount = random.pickInteger(1, random.isWithin(3) ? 25 : 6);
-  return range(lineCount).map(() => ({ ...random.pickItem(catalogue), qty: random.pickItem([1, 1, 1, 2, 3, 4]) }));
+  return range(lineCount).map(() => ({
+    ...random.pickItem(catalogue),
+    id: randomUUID(),
+    qty: random.pickItem([1, 1, 1, 2, 3, 4]),
+  }));
 }
 
 function buildService(description: string, priceDollars: number): LineItem {
-  return { description, kind: 'service', qty: 1, unitPriceCents: priceDollars * 100, gstCode: 'GST' };
+  return { id: randomUUID(), description, kind: 'service', qty: 1, unitPriceCents: priceDollars * 100, gstCode: 'GST' };
 }
 
 function buildMaterial(description: string, priceDollars: number): LineItem {

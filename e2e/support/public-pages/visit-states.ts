@@ -48,6 +48,23 @@ export const bookingStates: PageStates = {
     expectedText: 'This visit was cancelled',
     openPage: (page, owner) => openBooking(page, owner, { state: 'skipped' }),
   },
+  skipped: {
+    expectedText: 'Your next visit is',
+    async openPage(page, owner) {
+      const { jobId } = await owner.store.get('visits', await openBooking(page, owner, { state: 'skipped' }));
+      const times = { startAt: '2027-10-05T23:30:00.000Z', endAt: '2027-10-06T01:30:00.000Z' };
+      await owner.write((context) => runMutation(context, 'addVisit', { ...times, jobId, visitId: randomUUID() }));
+      await page.reload();
+    },
+  },
+  'job-cancelled': {
+    expectedText: 'This booking was cancelled',
+    async openPage(page, owner) {
+      const { jobId } = await owner.store.get('visits', await openBooking(page, owner));
+      await owner.write((context) => runMutation(context, 'cancelJob', { jobId }));
+      await page.reload();
+    },
+  },
   done: {
     expectedText: 'This visit is complete',
     openPage: (page, owner) => openBooking(page, owner, { state: 'done' }),

@@ -39,6 +39,7 @@ export interface LocalSchema {
     | 'extraJobId'
     | 'createdAt'
   >;
+  extraItems: SyncedTable<'extraItems', 'jobId' | 'visitId' | 'invoiceId'>;
   adjustmentNotes: SyncedTable<'adjustmentNotes', 'invoiceId' | 'issueDate' | 'createdAt'>;
   savedItems: SyncedTable<'savedItems', 'useCount'>;
   formTemplates: SyncedTable<'formTemplates', never> & { isDefault: SqliteBoolean };

@@ -76,6 +76,7 @@ const migrations: string[][] = [
         'createdAt, searchText, clientId',
       ],
     ),
+    ...defineSyncedTable('extraItems', ['jobId', 'visitId', 'invoiceId'], ['jobId', 'visitId', 'invoiceId']),
     ...defineSyncedTable('adjustmentNotes', ['invoiceId', 'issueDate', 'createdAt'], ['invoiceId', 'issueDate']),
     ...defineSyncedTable('formTemplates', ['isDefault'], ['isDefault']),
     ...defineSyncedTable('jobForms', ['jobId'], ['jobId']),

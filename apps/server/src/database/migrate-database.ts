@@ -14,6 +14,7 @@ import * as createWebsites from './migrations/011-create-websites.ts';
 import * as createXero from './migrations/012-create-xero.ts';
 import * as createSubscriptions from './migrations/013-create-subscriptions.ts';
 import * as createUnusedFiles from './migrations/014-create-unused-files.ts';
+import * as createExtraItems from './migrations/015-create-extra-items.ts';
 
 const migrations = {
   '001-create-accounts': createAccounts,
@@ -30,6 +31,7 @@ const migrations = {
   '012-create-xero': createXero,
   '013-create-subscriptions': createSubscriptions,
   '014-create-unused-files': createUnusedFiles,
+  '015-create-extra-items': createExtraItems,
 };
 
 /** Applies the pending migrations, under a lock that makes concurrent starts safe. */

@@ -55,6 +55,11 @@ test("every route with an id in its path refuses another business's id", async (
 
   const responses = {
     'POST /api/visits/:visitId/booking': await otherOwner.request('POST', `/api/visits/${visit.id}/booking`, message),
+    'POST /api/visits/:visitId/cancellation': await otherOwner.request(
+      'POST',
+      `/api/visits/${visit.id}/cancellation`,
+      message,
+    ),
     'POST /api/visits/:visitId/on-my-way': await otherOwner.request(
       'POST',
       `/api/visits/${visit.id}/on-my-way`,
@@ -120,6 +125,7 @@ test("no mutation reads or changes another business's rows", async ({ owner, oth
     'removeJobForm',
     'deleteFormEntry',
     'deleteExpense',
+    'deleteExtraItem',
     'deleteJobNote',
     'deleteJobPhoto',
     'setBookingStatuses',

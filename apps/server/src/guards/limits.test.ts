@@ -52,7 +52,7 @@ test.for([
   {
     name: 'a record of 1 MB',
     build(excess: number) {
-      const items = range(99).map(() => buildItem({ description: 'a'.repeat(10_000) }));
+      const items = range(98).map(() => buildItem({ description: 'a'.repeat(10_000) }));
       const byteCount = countJsonBytes(buildInvoiceInput(randomUUID(), { items }));
       return { items, notes: 'a'.repeat(1_000_000 + excess - byteCount) };
     },

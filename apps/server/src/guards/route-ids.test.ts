@@ -15,6 +15,7 @@ const MESSAGE_ROUTES = [
   '/api/invoices/:documentId/follow-up',
   '/api/formEntries/:entryId/email',
   '/api/visits/:visitId/booking',
+  '/api/visits/:visitId/cancellation',
   '/api/visits/:visitId/on-my-way',
 ];
 

@@ -21,6 +21,7 @@ export const routesBlockedByLapse: ReadonlySet<string> = new Set([
   'POST /api/invoices/:documentId/send',
   'POST /api/invoices/:documentId/follow-up',
   'POST /api/visits/:visitId/booking',
+  'POST /api/visits/:visitId/cancellation',
   'POST /api/visits/:visitId/on-my-way',
   'POST /api/formEntries/:entryId/email',
   'POST /api/website/publish',

@@ -25,6 +25,7 @@ export function selectCurrentWork(
   const conditions: [TableName, RawBuilder<unknown>][] = [
     ['businesses', sql`true`],
     ['visits', isCurrentVisit],
+    ['extraItems', sql`visit_id in (select id from visits where ${isOwned} and ${isCurrentVisit})`],
     ['jobs', sql`id in ${jobIds}`],
     ['jobForms', sql`job_id in ${jobIds}`],
     ['clients', sql`id in ${clientIds}`],

@@ -36,7 +36,7 @@ export const deliverySchema = z.object({
   id: idSchema,
   documentTable: z.enum(['quotes', 'invoices', 'visits', 'formEntries']),
   documentId: idSchema,
-  purpose: z.enum(['document', 'reminder', 'receipt', 'booking', 'on_my_way']),
+  purpose: z.enum(['document', 'reminder', 'receipt', 'booking', 'cancellation', 'on_my_way']),
   channel: z.enum(['email', 'sms', 'share']),
   recipient: z.string(),
   status: z.enum(['sending', 'sent', 'failed']),

@@ -51,6 +51,8 @@ export const errorWording = {
   series_empty: 'No visits fall between the start and the end. Check the dates.',
   visit_finished: 'This visit has already been completed or skipped.',
   visit_already_billed: 'This visit is already on an invoice.',
+  extra_item_billed: 'This extra item is already on an invoice.',
+  visit_not_skipped: 'This visit is back on the calendar.',
   visit_on_draft: 'This visit is on a draft invoice. Delete that draft first.',
   booking_changed: "This visit's time has changed. Check it and try again.",
   booking_closed: 'This visit has already started or passed.',

@@ -1,5 +1,7 @@
 import { z } from 'zod';
+import { baseItemsHashSchema } from '../documents/content-hash.ts';
 import { assertValidContent } from '../documents/document-content.ts';
+import { linkExtraItems } from '../extra-items/link-extra-items.ts';
 import { idSchema } from '../fields/id.ts';
 import { linkVisits } from '../jobs/visit-billing.ts';
 import { limits } from '../limits.ts';
@@ -14,6 +16,9 @@ export const createInvoiceInputSchema = invoiceFieldsSchema.extend({
   extraJobId: idSchema.nullable().default(null),
   /** The visits that the invoice bills. */
   visitIds: z.array(idSchema).max(limits.lineCount).default([]),
+  /** With `baseItemsHash`, the `ExtraItemLinks`. */
+  extraItemIds: z.array(idSchema).max(limits.lineCount).default([]),
+  baseItemsHash: baseItemsHashSchema.default(null),
   shouldAddPaymentLink: invoiceFieldsSchema.shape.shouldAddPaymentLink.default(true),
   /** The `hashItems` of the lines that the editor started with. */
   prefilledItemsHash: z.string().optional(),
@@ -26,7 +31,7 @@ interface CreateInvoiceInput extends z.infer<typeof createInvoiceInputSchema> {
 
 export async function createInvoice(
   context: MutationContext,
-  { invoiceId, stage = null, prefilledItemsHash, ...fields }: CreateInvoiceInput,
+  { invoiceId, stage = null, prefilledItemsHash, baseItemsHash, ...fields }: CreateInvoiceInput,
 ): Promise<void> {
   await assertValidContent(context, fields);
   for (const jobId of [fields.jobId, fields.extraJobId]) {
@@ -52,4 +57,5 @@ export async function createInvoice(
     buyer: null,
   });
   await linkVisits(context.store, invoiceId, fields.visitIds);
+  await linkExtraItems(context.store, invoiceId, { extraItemIds: fields.extraItemIds, baseItemsHash });
 }

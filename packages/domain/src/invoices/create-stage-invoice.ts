@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { gstCodeLabels } from '../documents/document-wording.ts';
 import { DomainError } from '../errors/domain-error.ts';
-import { idSchema } from '../fields/id.ts';
+import { deriveId, idSchema } from '../fields/id.ts';
 import { limits } from '../limits.ts';
 import { calculateTotals } from '../money/calculate-totals.ts';
 import { formatMoney } from '../money/format-money.ts';
@@ -40,6 +40,7 @@ export async function createStageInvoice(
   const items = portions.map((portion): LineItem => {
     const suffix = portions.length > 1 ? ` (${gstCodeLabels[portion.gstCode]} items)` : '';
     return {
+      id: deriveId(invoiceId, `line ${portion.gstCode}`),
       description: `${stageLabels[stage]} towards the job total of ${jobTotal}${suffix}`,
       kind: 'service',
       qty: 1,

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { unlinkExtraItems } from '../extra-items/link-extra-items.ts';
 import { idSchema } from '../fields/id.ts';
 import { unlinkVisits } from '../jobs/visit-billing.ts';
 import type { MutationContext } from '../mutations/mutation-context.ts';
@@ -14,5 +15,6 @@ export async function deleteInvoice(
   if (!invoice) return;
   assertInvoiceIsDraft(invoice);
   await unlinkVisits(store, invoiceId);
+  await unlinkExtraItems(store, invoiceId);
   await store.delete('invoices', invoiceId);
 }

@@ -24,8 +24,9 @@ export const invoiceSchema = invoiceFieldsSchema.extend({
   jobId: idSchema.nullable(),
   /** Set, instead of `jobId`, on an invoice for work beyond that job's price. It counts only in the job's margin. */
   extraJobId: idSchema.nullable(),
-  /** The visits that it was created for. A void invoice keeps the list, for its replacement. */
+  /** The visits and extra items that it was created for. A void invoice keeps the lists, for its replacement. */
   visitIds: z.array(idSchema),
+  extraItemIds: z.array(idSchema),
   status: z.enum(['draft', 'sent', 'partially_paid', 'paid', 'void']),
   /** Set on an invoice for part of a job, which the job's next ordinary invoice deducts. */
   stage: stageSchema.nullable(),

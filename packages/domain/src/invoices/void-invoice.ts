@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { DomainError } from '../errors/domain-error.ts';
+import { unlinkExtraItems } from '../extra-items/link-extra-items.ts';
 import { idSchema } from '../fields/id.ts';
 import { unlinkVisits } from '../jobs/visit-billing.ts';
 import type { MutationContext } from '../mutations/mutation-context.ts';
@@ -31,6 +32,7 @@ export async function voidInvoice(
     throw new DomainError('invoice_deducted', `Invoice ${invoiceId} is deducted by another invoice of job ${jobId}`);
   }
   await unlinkVisits(store, invoiceId);
+  await unlinkExtraItems(store, invoiceId);
   await store.update('invoices', invoiceId, { status: 'void', voidedAt: createdAt });
   await refreshDraftDeductions(context, jobId);
   await enqueueCheckoutExpiry(context, invoice);

@@ -26,6 +26,8 @@ interface GenerationOptions {
 /** Makes a multi-day or recurring job's visits match its schedule, keeping each that the owner has acted on. */
 export async function regenerateVisits(context: MutationContext, options: GenerationOptions): Promise<void> {
   const visits = await context.store.list('visits', 'jobId', options.jobId);
+  const extraItems = await context.store.list('extraItems', 'jobId', options.jobId);
+  const visitIdsWithExtraItems = new Set(extraItems.map(({ visitId }) => visitId));
   const dates = new Set(listScheduledDates(context, options, visits));
   const getTimes = createTimeResolver(options.schedule, context.business.timezone);
 
@@ -37,7 +39,7 @@ export async function regenerateVisits(context: MutationContext, options: Genera
     if (state !== 'planned' || isException || isBilledByItself) continue;
 
     if (!dates.has(occurrenceDate)) {
-      await context.store.delete('visits', visit.id);
+      if (!visitIdsWithExtraItems.has(visit.id)) await context.store.delete('visits', visit.id);
       continue;
     }
     const changes = buildTimeChanges(visit, getTimes(occurrenceDate));

@@ -18,9 +18,11 @@ import {
   type TestContext,
 } from '../testing/index.ts';
 import { getOccurrenceVisitId } from './generate-visits.ts';
+import { buildJobInvoice } from './job-invoice.ts';
 import { scheduleJob } from './schedule-job.ts';
 import { updateJob } from './update-job.ts';
-import { buildVisitInvoiceContent, getVisitPricing, selectVisitsToBill } from './visit-billing.ts';
+import { getVisitPricing, selectVisitsToBill } from './visit-billing.ts';
+import { buildVisitInvoice } from './visit-invoice.ts';
 import { completeVisit, skipVisit } from './visit-progress.ts';
 import type { Visit } from './visit.ts';
 
@@ -67,12 +69,13 @@ test("an invoice for visits lists each visit's items under its date", async () =
   const getJobVisit = async (date: string) => ({
     job,
     visit: await context.store.get('visits', getOccurrenceVisitId(job.id, date)),
+    extraItems: [],
   });
 
-  const { items } = buildVisitInvoiceContent(
+  const { items } = buildVisitInvoice(
     [await getJobVisit('2027-01-12'), await getJobVisit('2027-01-19')],
-    'Australia/Sydney',
-  );
+    context.business,
+  ).content;
 
   expect(items.map(({ description }) => description)).toEqual(['Tue 12 Jan: Labour', 'Tue 19 Jan: Labour']);
 });
@@ -127,8 +130,9 @@ test('an invoice for a series with no done visit bills the next one', async () =
 test('an invoice for a one-off job bills its visit before that is done', async () => {
   const context = await createTestContext();
   const visit = await insertVisit(context);
+  const job = await context.store.get('jobs', visit.jobId);
 
-  expect(selectVisitsToBill(await context.store.get('jobs', visit.jobId), [visit])).toEqual([visit]);
+  expect(buildJobInvoice({ job, visits: [visit], extraItems: [] }, context.business).visitIds).toEqual([visit.id]);
 });
 
 test('the days of an invoiced multi-day job can still change', async () => {

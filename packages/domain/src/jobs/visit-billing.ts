@@ -1,9 +1,6 @@
-import { sortBy, uniq } from 'es-toolkit/array';
-import type { DocumentContent } from '../documents/document-content.ts';
+import { sortBy } from 'es-toolkit/array';
 import { DomainError } from '../errors/domain-error.ts';
 import type { Store } from '../store/store.ts';
-import { formatDate } from '../time/format-time.ts';
-import { getLocalDate } from '../time/local-time.ts';
 import type { Job } from './job.ts';
 import type { Visit } from './visit.ts';
 
@@ -27,45 +24,19 @@ export async function freezeVisitPricing(store: Store, { id, scheduleType, items
 }
 
 /**
- * Returns the visits that a new invoice for `job` bills, in time order. For a series those are its done visits in the
- * tax mode of the earliest, or else the started or next visit. For another job they are all that aren't skipped.
+ * Returns the visits that a new invoice for the series `job` bills, in time order: its done visits in the tax mode of the
+ * earliest, or else the started or next visit.
  */
 export function selectVisitsToBill(job: Job, visits: Visit[]): Visit[] {
   const unbilledVisits = sortBy(
     visits.filter(({ state, invoiceId }) => invoiceId === null && state !== 'skipped'),
     ['startAt'],
   );
-  if (job.scheduleType !== 'recurring') return unbilledVisits;
-
   const doneVisits = unbilledVisits.filter(({ state }) => state === 'done');
   const taxModes = doneVisits.map((visit) => getVisitPricing({ job, visit }).taxMode);
   if (doneVisits.length > 0) return doneVisits.filter((_visit, index) => taxModes[index] === taxModes[0]);
   const currentVisit = unbilledVisits.find(({ state }) => state !== 'planned') ?? unbilledVisits[0];
   return currentVisit ? [currentVisit] : [];
-}
-
-/**
- * Returns an invoice's content for visits of recurring jobs: each visit's items, under its date.
- * The visits are in time order, and share a client and a tax mode.
- */
-export function buildVisitInvoiceContent(jobVisits: [JobVisit, ...JobVisit[]], timezone: string): DocumentContent {
-  const { job: firstJob } = jobVisits[0];
-  const titles = uniq(jobVisits.map(({ job }) => job.title));
-  const hasOneLocation = jobVisits.every(({ job }) => job.locationId === firstJob.locationId);
-  return {
-    clientId: firstJob.clientId,
-    locationId: hasOneLocation ? firstJob.locationId : null,
-    title: titles.length === 1 ? firstJob.title : 'Regular services',
-    items: jobVisits.flatMap(({ job, visit }) => {
-      const day = formatDate(getLocalDate(visit.startAt, timezone), 'day');
-      return getVisitPricing({ job, visit }).items.map((item) => ({
-        ...item,
-        description: `${day}: ${item.description}`,
-      }));
-    }),
-    taxMode: getVisitPricing(jobVisits[0]).taxMode,
-    notes: '',
-  };
 }
 
 /** Puts visits on an invoice, and refuses one that is on another already. One that a schedule edit removed is ignored. */

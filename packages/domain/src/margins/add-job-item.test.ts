@@ -20,7 +20,7 @@ test('addJobItem refuses the line that takes a job over 1 MB', async () => {
   const item = buildItem({ description: 'a'.repeat(10_000) });
   const job = await insertJobWithItems(
     context,
-    Array.from({ length: 99 }, () => item),
+    Array.from({ length: 98 }, () => item),
   );
 
   await expect(addJobItem(context, { jobId: job.id, item })).rejects.toMatchObject({ code: 'too_large' });

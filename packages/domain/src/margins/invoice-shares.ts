@@ -1,9 +1,11 @@
 import { sortBy, uniq } from 'es-toolkit/array';
 import { sum } from 'es-toolkit/math';
 import type { Business } from '../business/business.ts';
+import type { ExtraItem } from '../extra-items/extra-item.ts';
 import { getAdjustedPortions, type AdjustmentNote } from '../invoices/adjustment-note.ts';
 import { getInvoicePricing, type Invoice } from '../invoices/invoice.ts';
-import { buildVisitInvoiceContent, type JobVisit } from '../jobs/visit-billing.ts';
+import type { JobVisit } from '../jobs/visit-billing.ts';
+import { listRegularLines } from '../jobs/visit-invoice.ts';
 import { calculateTotals, divideAndRound } from '../money/calculate-totals.ts';
 import { sumPortions } from '../money/gst-portions.ts';
 import type { LineItem } from '../money/line-item.ts';
@@ -20,8 +22,9 @@ export interface InvoiceShare {
 
 interface ShareOptions {
   notes: AdjustmentNote[];
-  /** The visits that the invoice bills. */
+  /** The visits and extra items that the invoice bills. */
   jobVisits: JobVisit[];
+  extraItems: ExtraItem[];
   business: Business;
 }
 
@@ -29,14 +32,15 @@ interface ShareOptions {
  * Divides an invoice between its jobs. Each job gets its own lines; a discount for the whole invoice and the
  * adjustment notes are divided in proportion to those. The shares add up to the invoice.
  */
-export function splitInvoiceByJob(invoice: Invoice, { notes, jobVisits, business }: ShareOptions): InvoiceShare[] {
+export function splitInvoiceByJob(invoice: Invoice, options: ShareOptions): InvoiceShare[] {
+  const { notes, jobVisits, extraItems, business } = options;
   const incomeCents = sumPortions(getAdjustedPortions(invoice, notes, business)).subtotalCents;
   const itemIndexes = [...invoice.items.keys()];
   const soleJobId = invoice.jobId ?? invoice.extraJobId;
   if (soleJobId !== null) return [{ jobId: soleJobId, invoice, incomeCents, itemIndexes }];
 
-  const jobIds = uniq(jobVisits.map(({ job }) => job.id)).sort();
-  const lineJobIds = assignLinesToJobs(invoice.items, jobVisits, business.timezone);
+  const jobIds = uniq([...jobVisits.map(({ job }) => job.id), ...extraItems.map(({ jobId }) => jobId)]).sort();
+  const lineJobIds = assignLinesToJobs(invoice.items, options);
   const pricing = getInvoicePricing(invoice, business);
   const weights = jobIds.map((jobId) => {
     const items = invoice.items.filter((_item, index) => lineJobIds[index] === jobId);
@@ -55,20 +59,20 @@ export function splitInvoiceByJob(invoice: Invoice, { notes, jobVisits, business
  * Returns the job id of each line, or null for a discount that no visit has. The owner may have edited the draft, so a
  * line that no visit has goes to the job visited on the date that it starts with, or else to the job of the line above.
  */
-function assignLinesToJobs(items: LineItem[], jobVisits: JobVisit[], timezone: string): (string | null)[] {
+function assignLinesToJobs(items: LineItem[], { jobVisits, extraItems, business }: ShareOptions): (string | null)[] {
   const visitLines = sortBy(jobVisits, [({ visit }) => visit.startAt]).flatMap((jobVisit) =>
-    buildVisitInvoiceContent([jobVisit], timezone).items.map((item) => ({ ...item, jobId: jobVisit.job.id })),
+    listRegularLines(jobVisit, business.timezone).map((item) => ({ ...item, jobId: jobVisit.job.id })),
   );
-  const unassignedLines = [...visitLines];
+  const jobIdsByLine = new Map([...visitLines, ...extraItems].map(({ id, jobId }) => [id, jobId]));
   let previousJobId = jobVisits[0]?.job.id ?? null;
 
   return items.map((item) => {
-    const candidates = unassignedLines.filter(({ description }) => description === item.description);
-    const match = candidates.find(({ unitPriceCents }) => unitPriceCents === item.unitPriceCents) ?? candidates[0];
-    if (match) unassignedLines.splice(unassignedLines.indexOf(match), 1);
-    const line = match ?? visitLines.find((visitLine) => getDatePrefix(visitLine) === getDatePrefix(item));
-    if (!line && item.unitPriceCents < 0) return null;
-    previousJobId = line?.jobId ?? previousJobId;
+    const jobId =
+      jobIdsByLine.get(item.id) ??
+      visitLines.find(({ description }) => description === item.description)?.jobId ??
+      visitLines.find((visitLine) => getDatePrefix(visitLine) === getDatePrefix(item))?.jobId;
+    if (jobId === undefined && item.unitPriceCents < 0) return null;
+    previousJobId = jobId ?? previousJobId;
     return previousJobId;
   });
 }

@@ -2,6 +2,7 @@ import { groupBy, keyBy } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
 import type { Business } from '../business/business.ts';
 import type { Expense } from '../expenses/expense.ts';
+import type { ExtraItem } from '../extra-items/extra-item.ts';
 import type { AdjustmentNote } from '../invoices/adjustment-note.ts';
 import { isInForce, type Invoice } from '../invoices/invoice.ts';
 import type { Job } from '../jobs/job.ts';
@@ -18,6 +19,8 @@ export interface MarginRecords {
   otherJobs: Job[];
   /** The done or invoiced visits of each series in `jobs`, and every visit of an invoice that has no `jobId`. */
   visits: Visit[];
+  /** Those of `jobs`, and those of each invoice that has no `jobId`. */
+  extraItems: ExtraItem[];
   invoices: Invoice[];
   adjustmentNotes: AdjustmentNote[];
   expenses: Expense[];
@@ -31,12 +34,18 @@ export interface JobMargin extends Margin {
 export function calculateJobMargins(records: MarginRecords, business: Business): JobMargin[] {
   const sharesByJob = groupBy(listInvoiceShares(records, business), ({ jobId }) => jobId);
   const visitsByJob = groupBy(records.visits, ({ jobId }) => jobId);
+  const extraItemsByJob = groupBy(records.extraItems, ({ jobId }) => jobId);
   const expensesByJob = groupBy(records.expenses, ({ jobId }) => jobId ?? '');
 
   return records.jobs.map((job) => {
     const invoiceShares = sharesByJob[job.id] ?? [];
     const expenses = expensesByJob[job.id] ?? [];
-    const uses = listMaterialUses(job, visitsByJob[job.id] ?? [], invoiceShares);
+    const uses = listMaterialUses({
+      job,
+      visits: visitsByJob[job.id] ?? [],
+      extraItems: extraItemsByJob[job.id] ?? [],
+      shares: invoiceShares,
+    });
     const materials = priceMaterialUses(uses, expenses);
     const unbilledCents = calculateUnbilledCents(job, invoiceShares, business);
     return { ...calculateMargin({ invoiceShares, materials, expenses, unbilledCents }), job };
@@ -55,6 +64,7 @@ function calculateUnbilledCents(job: Job, shares: InvoiceShare[], { gstRegistere
 function listInvoiceShares(records: MarginRecords, business: Business): InvoiceShare[] {
   const jobsById = keyBy([...records.otherJobs, ...records.jobs], ({ id }) => id);
   const visitsByInvoice = groupBy(records.visits, ({ invoiceId }) => invoiceId ?? '');
+  const extraItemsByInvoice = groupBy(records.extraItems, ({ invoiceId }) => invoiceId ?? '');
   const notesByInvoice = groupBy(records.adjustmentNotes, ({ invoiceId }) => invoiceId);
 
   return records.invoices.filter(isInForce).flatMap((invoice) => {
@@ -62,6 +72,11 @@ function listInvoiceShares(records: MarginRecords, business: Business): InvoiceS
       const job = jobsById[visit.jobId];
       return job ? [{ job, visit }] : [];
     });
-    return splitInvoiceByJob(invoice, { notes: notesByInvoice[invoice.id] ?? [], jobVisits, business });
+    return splitInvoiceByJob(invoice, {
+      notes: notesByInvoice[invoice.id] ?? [],
+      jobVisits,
+      extraItems: extraItemsByInvoice[invoice.id] ?? [],
+      business,
+    });
   });
 }

@@ -1,18 +1,13 @@
 import { z } from 'zod';
 import { DomainError } from '../errors/domain-error.ts';
 import { idSchema } from '../fields/id.ts';
-import { lineItemSchema } from '../money/line-item.ts';
 import type { MutationContext } from '../mutations/mutation-context.ts';
 import { setReceiptLink } from './keep-receipt-links.ts';
-import { findSameLine } from './match-lines.ts';
 
 export const linkMaterialInputSchema = z.object({
   table: z.enum(['jobs', 'invoices']),
   documentId: idSchema,
-  index: z.int().nonnegative(),
-  /** With `description`, finds the line if another phone has moved or reworded it. */
-  lineId: lineItemSchema.shape.id,
-  description: lineItemSchema.shape.description,
+  lineId: idSchema,
   /** Null removes the link. */
   expenseId: idSchema.nullable(),
 });
@@ -20,14 +15,14 @@ export const linkMaterialInputSchema = z.object({
 /** Records which expense paid for a material. No client sees the link, so an issued invoice's line can have one. */
 export async function linkMaterial(
   { store }: MutationContext,
-  { table, documentId, index, lineId, description, expenseId }: z.infer<typeof linkMaterialInputSchema>,
+  { table, documentId, lineId, expenseId }: z.infer<typeof linkMaterialInputSchema>,
 ): Promise<void> {
   const { items } = await store.get(table, documentId);
   if (expenseId !== null) await store.get('expenses', expenseId);
 
-  const line = findSameLine(items, { id: lineId, description }, index);
+  const line = items.find(({ id }) => id === lineId);
   if (line?.kind !== 'material') {
-    throw new DomainError('material_removed', `Row ${documentId} of ${table} has no material matching index ${index}`);
+    throw new DomainError('material_removed', `Row ${documentId} of ${table} has no material with id ${lineId}`);
   }
   await store.update(table, documentId, {
     items: items.map((item) => (item === line ? setReceiptLink(item, expenseId) : item)),

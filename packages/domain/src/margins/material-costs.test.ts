@@ -90,13 +90,7 @@ describe("materials on a job's invoice", () => {
     const { id: documentId } = await issueJobInvoice(context, job, { items: [valve] });
     const { id: expenseId } = await insertReceipt(context, { jobId: job.id, amountCents: 5500, gstCents: 500 });
 
-    await runMutation(context, 'linkMaterial', {
-      table: 'invoices',
-      documentId,
-      index: 0,
-      description: 'Valve',
-      expenseId,
-    });
+    await runMutation(context, 'linkMaterial', { table: 'invoices', documentId, lineId: valve.id, expenseId });
 
     expect((await getJobMargin(context, job)).costCents).toBe(45_000);
   });

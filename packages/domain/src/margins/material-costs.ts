@@ -1,19 +1,16 @@
-import { groupBy, partition, sortBy } from 'es-toolkit/array';
-import { sumBy } from 'es-toolkit/math';
+import { groupBy, partition } from 'es-toolkit/array';
 import { getExpenseCostCents, type Expense } from '../expenses/expense.ts';
 import type { Job } from '../jobs/job.ts';
-import { getVisitPricing } from '../jobs/visit-billing.ts';
-import type { Visit } from '../jobs/visit.ts';
 import { calculateLineAmount } from '../money/calculate-totals.ts';
 import type { LineItem } from '../money/line-item.ts';
 import type { InvoiceShare } from './invoice-shares.ts';
-import { isSameLine } from './match-lines.ts';
+import { listVisitMaterials, type MaterialSources, type VisitMaterial } from './visit-materials.ts';
 
 /** Where a line is stored. */
 export interface LineReference {
   table: 'jobs' | 'invoices';
   documentId: string;
-  index: number;
+  lineId: string;
 }
 
 /** One use of a material. */
@@ -32,14 +29,15 @@ export interface MaterialCost extends MaterialUse {
 }
 
 /** Returns the job's materials that have a cost or a receipt, then those that only its invoices have. */
-export function listMaterialUses(job: Job, visits: Visit[], shares: InvoiceShare[]): MaterialUse[] {
+export function listMaterialUses(sources: MaterialSources): MaterialUse[] {
+  const { job, shares } = sources;
   const [extraShares, jobShares] = partition(shares, ({ invoice }) => invoice.extraJobId === job.id);
-  const jobUses = listJobUses(job, visits, shares).filter(hasCost);
-  return [
-    ...jobUses,
-    ...subtractJobUses(jobShares.flatMap(listInvoiceUses), jobUses),
-    ...extraShares.flatMap(listInvoiceUses),
-  ];
+  const visitMaterials = listVisitMaterials(sources).filter(hasCost);
+  const uses =
+    job.scheduleType === 'recurring'
+      ? listSeriesUses(visitMaterials, jobShares)
+      : listWholeJobUses(job, visitMaterials, jobShares);
+  return [...uses, ...extraShares.flatMap(listInvoiceUses)];
 }
 
 /**
@@ -66,33 +64,34 @@ export function calculateMaterialCost(item: LineItem): number {
 
 function listInvoiceUses({ invoice, itemIndexes }: InvoiceShare): MaterialUse[] {
   return invoice.items
-    .map((item, index): MaterialUse => ({ item, reference: { table: 'invoices', documentId: invoice.id, index } }))
+    .map((item): MaterialUse => ({ item, reference: { table: 'invoices', documentId: invoice.id, lineId: item.id } }))
     .filter((use, index) => itemIndexes.includes(index) && hasCost(use));
 }
 
-/** A series uses its items on each visit that is done, or that was invoiced in advance. */
-function listJobUses(job: Job, visits: Visit[], shares: InvoiceShare[]): MaterialUse[] {
-  if (job.scheduleType !== 'recurring') {
-    return job.items.map((item, index) => ({ item, reference: { table: 'jobs', documentId: job.id, index } }));
-  }
-  const invoiceIds = new Set<string | null>(shares.map(({ invoice }) => invoice.id));
-  const chargedVisits = visits.filter(({ state, invoiceId }) => state === 'done' || invoiceIds.has(invoiceId));
-  return sortBy(chargedVisits, ['startAt']).flatMap((visit) =>
-    getVisitPricing({ job, visit }).items.map((item) => ({ item: addLaterCost(item, job), reference: null })),
-  );
+/** Each invoice of a series is compared only with the visits that it bills. */
+function listSeriesUses(visitMaterials: VisitMaterial[], shares: InvoiceShare[]): MaterialUse[] {
+  const materialsByInvoice = groupBy(visitMaterials, ({ invoiceId }) => invoiceId ?? '');
+  return [
+    ...visitMaterials.map(toVisitUse),
+    ...shares.flatMap((share) =>
+      subtractJobUses(listInvoiceUses(share), (materialsByInvoice[share.invoice.id] ?? []).map(toVisitUse)),
+    ),
+  ];
 }
 
-/** A done visit keeps its own copy of a line, which lacks a cost or a receipt that was entered on the job afterwards. */
-function addLaterCost(item: LineItem, job: Job): LineItem {
-  const jobItem = job.items.find((line) => isSameLine(line, item));
-  return {
-    ...item,
-    unitCostCents: item.unitCostCents ?? jobItem?.unitCostCents,
-    expenseId: item.expenseId ?? jobItem?.expenseId,
-  };
+function listWholeJobUses(job: Job, visitMaterials: VisitMaterial[], shares: InvoiceShare[]): MaterialUse[] {
+  const itemUses = job.items
+    .map((item): MaterialUse => ({ item, reference: { table: 'jobs', documentId: job.id, lineId: item.id } }))
+    .filter(hasCost);
+  const jobUses = [...itemUses, ...visitMaterials.map(toVisitUse)];
+  return [...jobUses, ...subtractJobUses(shares.flatMap(listInvoiceUses), jobUses)];
 }
 
-function hasCost({ item }: MaterialUse): boolean {
+function toVisitUse({ item }: VisitMaterial): MaterialUse {
+  return { item, reference: null };
+}
+
+function hasCost({ item }: { item: LineItem }): boolean {
   return item.kind === 'material' && (item.unitCostCents !== undefined || item.expenseId !== undefined);
 }
 
@@ -103,13 +102,9 @@ function hasCost({ item }: MaterialUse): boolean {
 function subtractJobUses(invoiceUses: MaterialUse[], jobUses: MaterialUse[]): MaterialUse[] {
   const countThousandths = ({ item }: MaterialUse): number => Math.round(item.qty * 1000);
   const invoiceLines = invoiceUses.map((use) => ({ ...use, thousandths: countThousandths(use) }));
-  // A series repeats each line on every visit, which would make the loops below quadratic in its visits.
-  const groups = groupBy(jobUses, ({ item }) => `${item.id} ${item.description}`);
-  const jobLines = Object.values(groups).flatMap((uses) =>
-    uses.slice(0, 1).map(({ item }) => ({ item, thousandths: sumBy(uses, countThousandths) })),
-  );
+  const jobLines = jobUses.map((use) => ({ ...use, thousandths: countThousandths(use) }));
 
-  for (const isCopy of [isSameLine, hasSameDescription]) {
+  for (const isCopy of [hasSameId, hasSameDescription]) {
     for (const invoiceLine of invoiceLines) {
       for (const jobLine of jobLines) {
         const thousandths = Math.min(invoiceLine.thousandths, jobLine.thousandths);
@@ -122,6 +117,10 @@ function subtractJobUses(invoiceUses: MaterialUse[], jobUses: MaterialUse[]): Ma
   return invoiceLines
     .filter(({ thousandths }) => thousandths > 0)
     .map(({ item, reference, thousandths }) => ({ item: { ...item, qty: thousandths / 1000 }, reference }));
+}
+
+function hasSameId(invoiceItem: LineItem, { id }: LineItem): boolean {
+  return invoiceItem.id === id;
 }
 
 /** A series' invoice puts the visit's date before each description. */

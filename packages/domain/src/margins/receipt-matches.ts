@@ -43,7 +43,10 @@ export function listReceiptMatches(jobMargins: JobMargin[], projectExpenses: Exp
 /** Returns the job's materials, then those that only its invoices have. */
 function listMaterialLines({ job, materials }: JobMargin): StoredLine[] {
   return [
-    ...job.items.map((item, index): StoredLine => ({ item, reference: { table: 'jobs', documentId: job.id, index } })),
+    ...job.items.map((item): StoredLine => ({
+      item,
+      reference: { table: 'jobs', documentId: job.id, lineId: item.id },
+    })),
     ...materials.flatMap(({ item, reference }) => (reference?.table === 'invoices' ? [{ item, reference }] : [])),
   ].filter(({ item }) => item.kind === 'material');
 }

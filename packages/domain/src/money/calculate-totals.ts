@@ -1,5 +1,6 @@
 import { sumBy } from 'es-toolkit/math';
 import { DomainError } from '../errors/domain-error.ts';
+import { deriveId } from '../fields/id.ts';
 import { limits } from '../limits.ts';
 import type { Deduction, LineItem, TaxMode } from './line-item.ts';
 
@@ -29,7 +30,8 @@ export function calculateTotals(pricing: Pricing): Totals {
 /** Returns the lines that show a document's deductions, priced like its items. */
 export function getDeductionLines({ deductions = [], taxMode, gstRegistered }: Pricing): LineItem[] {
   const isGstIncluded = taxMode === 'inclusive' || !gstRegistered;
-  return deductions.map(({ description, gstCode, subtotalCents, gstCents }) => ({
+  return deductions.map(({ invoiceId, description, gstCode, subtotalCents, gstCents }) => ({
+    id: deriveId(invoiceId, `deduction ${gstCode}`),
     description,
     kind: 'service',
     qty: 1,
@@ -39,7 +41,7 @@ export function getDeductionLines({ deductions = [], taxMode, gstRegistered }: P
 }
 
 /** Returns quantity × price in cents. It includes GST only if the price does. */
-export function calculateLineAmount(item: LineItem): number {
+export function calculateLineAmount(item: Pick<LineItem, 'qty' | 'unitPriceCents'>): number {
   return divideAndRound(multiplyInMillicents(item), 1000n);
 }
 
@@ -69,7 +71,7 @@ function calculateLineGst(item: LineItem, taxMode: TaxMode): number {
   return divideAndRound(multiplyInMillicents(item), 10_000n);
 }
 
-function multiplyInMillicents({ qty, unitPriceCents }: LineItem): bigint {
+function multiplyInMillicents({ qty, unitPriceCents }: Pick<LineItem, 'qty' | 'unitPriceCents'>): bigint {
   return BigInt(Math.round(qty * 1000)) * BigInt(unitPriceCents);
 }
 

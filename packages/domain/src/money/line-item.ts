@@ -26,8 +26,8 @@ const quantitySchema = z
 
 export const lineItemSchema = z
   .object({
-    /** Set when the owner adds the line. Edits keep it, and so do the line's copies on the job and its invoices. */
-    id: idSchema.optional(),
+    /** Unique in its document. Edits keep it, and so do the line's copies on a job and, unless that is a series, its invoices. */
+    id: idSchema,
     description: textSchema.min(1, 'Describe the item.'),
     kind: z.enum(['service', 'material']),
     qty: quantitySchema,

@@ -16,6 +16,12 @@ import {
   updateExpenseInputSchema,
 } from '../expenses/edit-expenses.ts';
 import {
+  deleteExtraItem,
+  deleteExtraItemInputSchema,
+  saveExtraItem,
+  saveExtraItemInputSchema,
+} from '../extra-items/edit-extra-items.ts';
+import {
   addJobForm,
   addJobFormInputSchema,
   chooseJobForms,
@@ -168,6 +174,8 @@ export const phoneMutations = {
   setBookingStatuses: defineMutation(setBookingStatusesInputSchema, setBookingStatuses),
   acceptRequestedTime: defineMutation(acceptRequestedTimeInputSchema, acceptRequestedTime),
   endSeries: defineMutation(seriesInputSchema, endSeries),
+  saveExtraItem: defineMutation(saveExtraItemInputSchema, saveExtraItem),
+  deleteExtraItem: defineMutation(deleteExtraItemInputSchema, deleteExtraItem),
   markNotificationsRead: defineMutation(markNotificationsReadInputSchema, markNotificationsRead),
   createInvoice: defineMutation(createInvoiceInputSchema, createInvoice),
   updateInvoice: defineMutation(updateInvoiceInputSchema, updateInvoice),

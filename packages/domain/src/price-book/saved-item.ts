@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { idSchema } from '../fields/id.ts';
-import { divideAndRound, type Pricing } from '../money/calculate-totals.ts';
+import type { Pricing } from '../money/calculate-totals.ts';
+import { convertTaxMode } from '../money/convert-tax-mode.ts';
 import { lineItemSchema, taxModeSchema, type LineItem, type TaxMode } from '../money/line-item.ts';
 import { instantSchema } from '../time/time-schemas.ts';
 
@@ -27,13 +28,22 @@ export function getSavedItemFields(item: LineItem, taxMode: TaxMode): z.infer<ty
   return { description, kind, unitPriceCents, gstCode, unitCostCents, taxMode };
 }
 
-/** Returns a line for one of a saved item, with its price converted to the tax mode of the document that it joins. */
+/**
+ * Returns a line for one of a saved item, with its price converted to the tax mode of the document that it joins.
+ * It has the saved item's `id`, which a document that can hold the item twice must replace.
+ */
 export function getSavedLine(
-  { description, kind, unitPriceCents, gstCode, unitCostCents, taxMode }: SavedItem,
+  { id, description, kind, unitPriceCents, gstCode, unitCostCents, taxMode }: SavedItem,
   pricing: Pick<Pricing, 'taxMode' | 'gstRegistered'>,
 ): LineItem {
-  const item = { description, kind, qty: 1, unitPriceCents, gstCode, ...(unitCostCents !== null && { unitCostCents }) };
-  if (taxMode === pricing.taxMode || gstCode !== 'GST' || !pricing.gstRegistered) return item;
-  const [numerator, denominator] = taxMode === 'exclusive' ? [11n, 10n] : [10n, 11n];
-  return { ...item, unitPriceCents: divideAndRound(BigInt(unitPriceCents) * numerator, denominator) };
+  const item = {
+    id,
+    description,
+    kind,
+    qty: 1,
+    unitPriceCents,
+    gstCode,
+    ...(unitCostCents !== null && { unitCostCents }),
+  };
+  return convertTaxMode(item, taxMode, pricing);
 }

@@ -12,6 +12,9 @@ const messageRequestSchema = z.object({ deliveryId: idSchema, destination: messa
 export const bookingRequestSchema = messageRequestSchema.extend({ startAt: instantSchema, endAt: instantSchema });
 export type BookingRequest = z.infer<typeof bookingRequestSchema>;
 
+export const cancellationRequestSchema = messageRequestSchema;
+export type CancellationRequest = z.infer<typeof cancellationRequestSchema>;
+
 /** With `shouldTrack`, the message has a link to a tracking session, whose id is the `deliveryId`. */
 export const onMyWayRequestSchema = messageRequestSchema.extend({ shouldTrack: z.boolean() });
 export type OnMyWayRequest = z.infer<typeof onMyWayRequestSchema>;

@@ -3,6 +3,7 @@ import { businessSchema } from '../business/business.ts';
 import { clientSchema, locationSchema } from '../clients/client.ts';
 import { deliverySchema } from '../documents/delivery.ts';
 import { expenseSchema } from '../expenses/expense.ts';
+import { extraItemSchema } from '../extra-items/extra-item.ts';
 import { formEntrySchema } from '../forms/form-entry.ts';
 import { formTemplateSchema } from '../forms/form-template.ts';
 import { jobFormSchema } from '../forms/job-form.ts';
@@ -30,6 +31,7 @@ export const rowSchemas = {
   jobs: jobSchema,
   visits: visitSchema,
   invoices: invoiceSchema,
+  extraItems: extraItemSchema,
   payments: paymentSchema,
   adjustmentNotes: adjustmentNoteSchema,
   savedItems: savedItemSchema,
@@ -66,6 +68,7 @@ export interface IndexedFields {
   jobs: 'clientId' | 'leadId' | 'projectId';
   visits: 'jobId' | 'invoiceId';
   invoices: 'clientId' | 'jobId' | 'number';
+  extraItems: 'jobId' | 'visitId' | 'invoiceId';
   payments: 'invoiceId';
   adjustmentNotes: 'invoiceId';
   savedItems: never;

@@ -51,6 +51,8 @@ const lapseRules: Record<MutationName, 'blocked' | 'allowed'> = {
   setBookingStatuses: 'allowed',
   acceptRequestedTime: 'allowed',
   endSeries: 'allowed',
+  saveExtraItem: 'allowed',
+  deleteExtraItem: 'allowed',
   markNotificationsRead: 'allowed',
   updateInvoice: 'allowed',
   deleteInvoice: 'allowed',

@@ -1,6 +1,7 @@
-import { v4 as createId } from 'uuid';
+import { v4 as createId, NIL as NIL_UUID } from 'uuid';
 import type { BusinessSetup } from '../business/business.ts';
 import type { DocumentContent } from '../documents/document-content.ts';
+import { deriveId } from '../fields/id.ts';
 import type { Schedule, TimeRange } from '../jobs/schedule.ts';
 import type { LineItem } from '../money/line-item.ts';
 import type { MutationInput } from '../mutations/phone-mutations.ts';
@@ -27,9 +28,10 @@ export const businessSetup: BusinessSetup = {
   timezone: 'Australia/Sydney',
 };
 
-/** By default, $100.00 plus $10.00 GST. */
-export function buildItem(overrides: Partial<LineItem> = {}): LineItem {
-  return { description: 'Labour', kind: 'service', qty: 1, unitPriceCents: 10_000, gstCode: 'GST', ...overrides };
+/** By default, $100.00 plus $10.00 GST. The default `id` is derived from `description`, so equal calls build one line. */
+export function buildItem({ description = 'Labour', ...overrides }: Partial<LineItem> = {}): LineItem {
+  const id = deriveId(NIL_UUID, JSON.stringify(description));
+  return { id, description, kind: 'service', qty: 1, unitPriceCents: 10_000, gstCode: 'GST', ...overrides };
 }
 
 export function buildContent(clientId: string, overrides: Partial<DocumentContent> = {}): DocumentContent {

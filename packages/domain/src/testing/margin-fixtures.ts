@@ -1,10 +1,12 @@
+import { sortBy } from 'es-toolkit/array';
 import { v4 as createId } from 'uuid';
 import type { Expense } from '../expenses/expense.ts';
 import type { Invoice } from '../invoices/invoice.ts';
 import { issueInvoice } from '../invoices/issue-invoice.ts';
 import type { Job } from '../jobs/job.ts';
 import type { Schedule } from '../jobs/schedule.ts';
-import { buildVisitInvoiceContent, type JobVisit } from '../jobs/visit-billing.ts';
+import type { JobVisit } from '../jobs/visit-billing.ts';
+import { buildVisitInvoice } from '../jobs/visit-invoice.ts';
 import { completeVisit } from '../jobs/visit-progress.ts';
 import type { LineItem } from '../money/line-item.ts';
 import type { MutationContext } from '../mutations/mutation-context.ts';
@@ -55,30 +57,50 @@ export async function insertDoneVisits(
 }
 
 /** Issues an invoice with the job's content, unless `overrides` replaces it. */
-export async function issueJobInvoice(
+export function issueJobInvoice(
   context: MutationContext,
   job: Job,
   overrides: Partial<MutationInput<'createInvoice'>> = {},
 ): Promise<Invoice> {
-  const invoiceId = createId();
-  await runMutation(context, 'createInvoice', { ...job, invoiceId, jobId: job.id, dueDate: null, ...overrides });
-  await issueInvoice(context, { invoiceId, contentHash: null });
-  return context.store.get('invoices', invoiceId);
+  return issueNewInvoice(context, { ...job, invoiceId: createId(), jobId: job.id, dueDate: null, ...overrides });
+}
+
+/** Returns the input with which monthly billing would invoice what is unbilled on `jobVisits`. */
+export async function buildVisitInvoiceInput(
+  { store, business }: MutationContext,
+  jobVisits: JobVisit[],
+): Promise<MutationInput<'createInvoice'>> {
+  const billableVisits = await Promise.all(
+    jobVisits.map(async ({ job, visit }) => ({
+      job,
+      visit: await store.get('visits', visit.id),
+      extraItems: (await store.list('extraItems', 'visitId', visit.id)).filter(({ invoiceId }) => invoiceId === null),
+    })),
+  );
+  const [first, ...others] = sortBy(billableVisits, [({ visit }) => visit.startAt]);
+  if (!first) throw new Error('jobVisits is empty; expected at least 1 visit');
+  const { content, ...links } = buildVisitInvoice([first, ...others], business);
+  const jobId = others.every(({ job }) => job.id === first.job.id) ? first.job.id : null;
+  return { ...content, ...links, invoiceId: createId(), jobId, dueDate: null };
 }
 
 /** Issues an invoice for `jobVisits` as monthly billing does, after `editItems` has changed its lines. */
-export function issueVisitInvoice(
+export async function issueVisitInvoice(
   context: MutationContext,
   jobVisits: JobVisit[],
   editItems = (items: LineItem[]): LineItem[] => items,
 ): Promise<Invoice> {
-  const [first, ...others] = jobVisits.toSorted((left, right) => left.visit.startAt.localeCompare(right.visit.startAt));
-  if (!first) throw new Error('jobVisits is empty; expected at least 1 visit');
-  return issueJobInvoice(context, first.job, {
-    items: editItems(buildVisitInvoiceContent([first, ...others], context.business.timezone).items),
-    jobId: others.every(({ job }) => job.id === first.job.id) ? first.job.id : null,
-    visitIds: jobVisits.map(({ visit }) => visit.id),
-  });
+  const input = await buildVisitInvoiceInput(context, jobVisits);
+  return issueNewInvoice(context, { ...input, items: editItems(input.items) });
+}
+
+export async function issueNewInvoice(
+  context: MutationContext,
+  input: MutationInput<'createInvoice'>,
+): Promise<Invoice> {
+  await runMutation(context, 'createInvoice', input);
+  await issueInvoice(context, { invoiceId: input.invoiceId, contentHash: null });
+  return context.store.get('invoices', input.invoiceId);
 }
 
 /** By default, the receipt of `buildMaterial`'s part: $400.00 plus $40.00 GST. */
@@ -97,6 +119,6 @@ export async function insertProject(context: MutationContext, clientId: string, 
 
 /** Links the job's first line, which is a material. */
 export async function linkFirstLine(context: MutationContext, job: Job, expenseId: string | null): Promise<void> {
-  const line = { index: 0, lineId: job.items[0]?.id, description: job.items[0]?.description };
-  await runMutation(context, 'linkMaterial', { ...line, table: 'jobs', documentId: job.id, expenseId });
+  const lineId = job.items[0]?.id;
+  await runMutation(context, 'linkMaterial', { table: 'jobs', documentId: job.id, lineId, expenseId });
 }

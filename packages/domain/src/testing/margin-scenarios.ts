@@ -11,11 +11,13 @@ export async function getJobMargin({ store, business }: TestContext, { id, clien
   const otherJobs = await store.list('jobs', 'clientId', clientId);
   const invoices = await store.list('invoices', 'clientId', clientId);
   const visits = await Promise.all(otherJobs.map((job) => store.list('visits', 'jobId', job.id)));
+  const extraItems = await Promise.all(otherJobs.map((job) => store.list('extraItems', 'jobId', job.id)));
   const notes = await Promise.all(invoices.map((invoice) => store.list('adjustmentNotes', 'invoiceId', invoice.id)));
   const records = {
     jobs: [await store.get('jobs', id)],
     otherJobs,
     visits: visits.flat(),
+    extraItems: extraItems.flat(),
     invoices,
     adjustmentNotes: notes.flat(),
     expenses: await store.list('expenses', 'jobId', id),

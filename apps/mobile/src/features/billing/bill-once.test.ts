@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { completeVisit, DomainError, type Invoice, type MutationName } from '@trade-service/domain';
 import { buildSeriesSchedule, insertJob, listJobVisits } from '@trade-service/domain/testing';
+import { partition } from 'es-toolkit/array';
 import * as fc from 'fast-check';
 import { expect } from 'vitest';
 import { makeRandomEdit } from '../../../../../dev/testing/random-edits.ts';
@@ -8,6 +9,7 @@ import { test } from '../../../../../dev/testing/server-test.ts';
 import { TestOwner } from '../../../../../dev/testing/test-owner.ts';
 import { TestPhone } from '../../../../../dev/testing/test-phone.ts';
 import { listPlannedInvoices } from './billing-queries.ts';
+import { createPlannedInvoice } from './create-planned-invoice.ts';
 
 type Action = MutationName | 'billVisits' | 'sync';
 
@@ -19,6 +21,7 @@ const actions: Action[] = [
   'voidInvoice',
   'reissueInvoice',
   'deleteInvoice',
+  'saveExtraItem',
 ];
 const stepArbitrary = fc.record({ isFirstPhone: fc.boolean(), action: fc.constantFrom(...actions), choice: fc.nat(3) });
 const visitDates = ['2027-01-12', '2027-01-13', '2027-01-14', '2027-01-15'];
@@ -26,9 +29,9 @@ const visitDates = ['2027-01-12', '2027-01-13', '2027-01-14', '2027-01-15'];
 /** Bills the phone's unbilled visits through `lastDate`. Reversing a payment issues the invoice offline and leaves it voidable. */
 async function billVisits(phone: TestPhone, lastDate: string | null): Promise<void> {
   const options = { lastDate, timezone: 'Australia/Sydney', gstRegistered: true };
-  for (const { content, jobId, visitIds } of await listPlannedInvoices(phone.account.database.reader, options)) {
-    const [invoiceId, paymentId] = [randomUUID(), randomUUID()];
-    await phone.mutate('createInvoice', { ...content, invoiceId, jobId, visitIds, dueDate: null });
+  for (const plannedInvoice of await listPlannedInvoices(phone.account.database.reader, options)) {
+    const invoiceId = await createPlannedInvoice(phone.account, plannedInvoice);
+    const paymentId = randomUUID();
     const receivedAt = '2027-01-15T00:00:00.000Z';
     const payment = { paymentId, invoiceId, amountCents: 100, receivedAt, contentHash: null };
     await phone.mutate('recordPayment', { ...payment, method: 'cash' });
@@ -47,7 +50,7 @@ async function runAction(phone: TestPhone, action: Action, choice: number): Prom
 }
 
 test(
-  'however two phones bill, void and reissue, each visit is charged once',
+  'however two phones bill, void and reissue, each visit and extra item is charged once',
   { timeout: 120_000 },
   async ({ server }) => {
     const property = fc.asyncProperty(fc.array(stepArbitrary, { minLength: 15, maxLength: 30 }), async (steps) => {
@@ -66,9 +69,13 @@ test(
       await phones[1].sync();
       phones.forEach((phone) => phone.stop());
 
-      const invoices = (await owner.getAllRows()).invoices as Invoice[];
-      const chargedLines = invoices.filter(({ status }) => status !== 'void').flatMap(({ items }) => items);
-      expect(chargedLines.map(({ description }) => description.slice(4, 6)).sort()).toEqual(['12', '13', '14', '15']);
+      const { invoices, extraItems = [] } = await owner.getAllRows();
+      const chargedLines = (invoices as Invoice[])
+        .filter(({ status }) => status !== 'void')
+        .flatMap(({ items }) => items);
+      const [regularLines, extraLines] = partition(chargedLines, ({ description }) => description.endsWith('Labour'));
+      expect(regularLines.map(({ description }) => description.slice(4, 6)).sort()).toEqual(['12', '13', '14', '15']);
+      expect(extraLines.map(({ id }) => id).sort()).toEqual(extraItems.map(({ id }) => id).sort());
     });
 
     await fc.assert(property, { seed: 2027, numRuns: 20, endOnFailure: true });

@@ -1,28 +1,27 @@
 import {
   addDays,
-  buildVisitInvoiceContent,
+  buildVisitInvoice,
   calculateTotals,
   findDocumentDestination,
   getVisitPricing,
   UNFINISHED_STATES,
   type Client,
-  type DocumentContent,
   type Job,
   type MessageDestination,
   type ServerFeatures,
+  type VisitInvoice,
 } from '@trade-service/domain';
 import { groupBy, sortBy } from 'es-toolkit/array';
 import type { LocalReader } from '../../database/local-schema.ts';
 import { listVisits, type VisitSummary } from '../jobs/visit-queries.ts';
+import { hasLines, listBillableVisits } from './billable-visit-queries.ts';
 
 /** One invoice that monthly billing would send. */
-export interface PlannedInvoice {
+export interface PlannedInvoice extends VisitInvoice {
   key: string;
   client: Client;
   /** Null if the visits belong to several jobs. */
   jobId: string | null;
-  visitIds: string[];
-  content: DocumentContent;
   totalCents: number;
   /** Null if there is no way to reach the client. */
   destination: MessageDestination | null;
@@ -35,35 +34,36 @@ interface BillingOptions {
   features?: Pick<ServerFeatures, 'sms'>;
 }
 
-/** Groups the completed, unbilled visits of recurring jobs into an invoice per client. Jobs with no items are left out. */
+/** Groups the billable visits of recurring jobs into an invoice per client. Visits with no lines are left out. */
 export async function listPlannedInvoices(
   reader: LocalReader,
   { lastDate, timezone, gstRegistered, features = { sms: true } }: BillingOptions,
 ): Promise<PlannedInvoice[]> {
-  const summaries = await listVisits(reader, {
+  const summaries = await listBillableVisits(reader, {
     firstDate: null,
     lastDate,
     timezone,
-    states: ['done'],
-    unbilled: ['monthly', 'per_visit'],
+    billings: ['monthly', 'per_visit'],
   });
   // An invoice has one tax mode, so a client whose jobs differ in it gets two.
   const groups = groupBy(
-    summaries.filter((summary) => getVisitPricing(summary).items.length > 0),
+    summaries.filter(hasLines),
     (summary) => `${summary.client.id} ${getVisitPricing(summary).taxMode}`,
   );
 
   const invoices = Object.entries(groups).flatMap(([key, [first, ...others]]): PlannedInvoice[] => {
     if (!first) return [];
-    const content = buildVisitInvoiceContent([first, ...others], timezone);
+    const invoice = buildVisitInvoice([first, ...others], { timezone, gstRegistered });
+    const { totalCents } = calculateTotals({ ...invoice.content, gstRegistered });
+    // A discount that was added to an invoiced visit waits for a visit to be deducted from.
+    if (invoice.visitIds.length === 0 && totalCents < 0) return [];
     return [
       {
+        ...invoice,
         key,
         client: first.client,
         jobId: others.every(({ job }) => job.id === first.job.id) ? first.job.id : null,
-        visitIds: [first, ...others].map(({ visit }) => visit.id),
-        content,
-        totalCents: calculateTotals({ ...content, gstRegistered }).totalCents,
+        totalCents,
         destination: findDocumentDestination(first.client, features),
       },
     ];
@@ -82,14 +82,13 @@ export async function listUnpricedJobs(
   reader: LocalReader,
   { timezone }: { timezone: string },
 ): Promise<UnpricedJob[]> {
-  const summaries = await listVisits(reader, {
+  const summaries = await listBillableVisits(reader, {
     firstDate: null,
     lastDate: null,
     timezone,
-    states: ['done'],
-    unbilled: ['monthly'],
+    billings: ['monthly'],
   });
-  const unpricedSummaries = summaries.filter((summary) => getVisitPricing(summary).items.length === 0);
+  const unpricedSummaries = summaries.filter((summary) => !hasLines(summary));
   return Object.values(groupBy(unpricedSummaries, ({ job }) => job.id)).flatMap(([first, ...others]) =>
     first ? [{ job: first.job, client: first.client, visitCount: 1 + others.length }] : [],
   );

@@ -101,7 +101,7 @@ function SendFooter({ invoices, isBusy, onSend }: SendFooterProps): ReactElement
   return (
     <>
       <View style={styles.total}>
-        <Text variant="bodyStrong">Total for {formatCount(visitCount, 'visit')}</Text>
+        <Text variant="bodyStrong">Total for {visitCount > 0 ? formatCount(visitCount, 'visit') : 'extras'}</Text>
         <Text variant="title" isNumeric>
           {formatMoney(sumBy(invoices, ({ totalCents }) => totalCents))}
         </Text>

@@ -20,11 +20,16 @@ interface PlannedInvoiceRowProps {
 }
 
 export function PlannedInvoiceRow({
-  invoice: { client, content, visitIds, destination, totalCents },
+  invoice: { client, content, visitIds, extraItemIds, destination, totalCents },
   isIncluded,
   onToggle,
 }: PlannedInvoiceRowProps): ReactElement {
   const features = useServerFeatures();
+  const details = joinDetails(
+    visitIds.length > 0 && formatCount(visitIds.length, 'visit'),
+    extraItemIds.length > 0 && formatCount(extraItemIds.length, 'extra'),
+    destination ? channelLabels[destination.channel] : describeMissingDestination(features),
+  );
   return (
     <Touchable role="checkbox" aria-checked={isIncluded} onPress={onToggle}>
       <Row
@@ -36,7 +41,7 @@ export function PlannedInvoiceRow({
           )
         }
         title={client.name}
-        subtitle={`${content.title}\n${joinDetails(formatCount(visitIds.length, 'visit'), destination ? channelLabels[destination.channel] : describeMissingDestination(features))}`}
+        subtitle={`${content.title}\n${details}`}
         lineCount={3}
         trailing={
           <Text variant="bodyStrong" color={isIncluded ? 'text' : 'textSecondary'} isNumeric>

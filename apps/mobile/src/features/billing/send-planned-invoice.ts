@@ -4,6 +4,7 @@ import type { Account } from '../../sync/account.ts';
 import { describeFailure } from '../../ui/use-action.ts';
 import { sendDocument } from '../documents/document-commands.ts';
 import type { PlannedInvoice } from './billing-queries.ts';
+import { createPlannedInvoice } from './create-planned-invoice.ts';
 
 export interface BillingResult {
   outcome: 'sent' | 'draft' | 'failed';
@@ -31,7 +32,7 @@ export async function sendPlannedInvoice(
   const { reader } = account.database;
   let invoiceId = attempt.invoiceId ?? null;
   try {
-    invoiceId ??= await createInvoice(account, attempt);
+    invoiceId ??= await createPlannedInvoice(account, attempt);
     if (!destination) return { outcome: 'draft', detail: 'Open it to share the PDF', invoiceId };
 
     const deliveries = await listRows(reader, 'deliveries', 'documentId', invoiceId);
@@ -48,10 +49,4 @@ export async function sendPlannedInvoice(
   } catch (error) {
     return { outcome: 'failed', detail: describeFailure(error), invoiceId };
   }
-}
-
-async function createInvoice(account: Account, { content, jobId, visitIds }: PlannedInvoice): Promise<string> {
-  const invoiceId = account.createId();
-  await account.mutate('createInvoice', { ...content, invoiceId, jobId, visitIds, dueDate: null });
-  return invoiceId;
 }

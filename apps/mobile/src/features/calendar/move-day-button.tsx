@@ -41,7 +41,7 @@ export function MoveDayButton({ date, segments }: { date: string; segments: Visi
 function MoveDayForm({ date, summaries }: { date: string; summaries: VisitSummary[] }): ReactElement {
   const { DateTimePicker } = useServices();
   const { timezone } = useBusiness();
-  const { moveVisits } = useVisitActions();
+  const { moveVisits, skipVisits } = useVisitActions();
   const closeSheet = useCloseSheet();
   const today = useToday();
   const firstDate = date < today ? today : addDays(date, 1);
@@ -64,6 +64,13 @@ function MoveDayForm({ date, summaries }: { date: string; summaries: VisitSummar
         <Button label={`Keep on ${formatDate(date, 'day')}`} variant="secondary" onPress={() => closeSheet()} />
       ) : (
         <Button label={`Move to ${formatDate(targetDate, 'day')}`} onPress={() => closeSheet(moveDay)} />
+      )}
+      {summaries.every(({ job }) => job.scheduleType === 'recurring') && (
+        <Button
+          label="Skip the day instead"
+          variant="secondary"
+          onPress={() => closeSheet(() => skipVisits(summaries))}
+        />
       )}
     </>
   );

@@ -10,7 +10,7 @@ import { useColors } from '../../ui/theme.ts';
 import { Touchable } from '../../ui/touchable.tsx';
 import { openVisitJob } from '../jobs/open-visit-job.ts';
 import { useVisitActions } from '../jobs/visit-actions-context.ts';
-import { getVisitBadge } from '../jobs/visit-row.tsx';
+import { getVisitBadge } from '../jobs/visit-badge.ts';
 import { useBlockScale, type BlockLayout } from './block-layout.ts';
 import { BlockText } from './block-text.tsx';
 import { isWideBlock } from './grid-layout.ts';
@@ -23,7 +23,7 @@ export function VisitBlock({ segment, frame, origin }: BlockLayout): ReactElemen
   const { timezone } = useBusiness();
   const { openMoveSheet } = useVisitActions();
   const { visit, job, client, location } = segment.summary;
-  const { label: status, tone } = getVisitBadge(visit);
+  const { label: status, tone } = getVisitBadge({ job, visit });
   const { foreground, background } = tones[tone];
   const timeRange = formatTimeRange(visit, timezone);
   const isMovable = isVisitMovable(visit);

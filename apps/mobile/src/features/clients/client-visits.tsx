@@ -8,8 +8,8 @@ import { Badge } from '../../ui/badge.tsx';
 import { Card } from '../../ui/lists/card.tsx';
 import { LinkRow, Row } from '../../ui/lists/row.tsx';
 import { QueryView } from '../../ui/states/query-view.tsx';
+import { getVisitBadge } from '../jobs/visit-badge.ts';
 import { listVisits } from '../jobs/visit-queries.ts';
-import { getVisitBadge } from '../jobs/visit-row.tsx';
 
 const UPCOMING_VISIT_COUNT = 2;
 
@@ -48,7 +48,7 @@ export function ClientVisits({ clientId }: { clientId: string }): ReactElement {
                   title={formatDayAndTime(visit.startAt, timezone)}
                   subtitle={isLatestOfJob && job.notes ? `${job.title}\n${job.notes}` : job.title}
                   lineCount={4}
-                  trailing={<Badge {...getVisitBadge(visit)} />}
+                  trailing={<Badge {...getVisitBadge({ job, visit })} />}
                   onPress={() => router.push(`/jobs/${job.id}`)}
                 />
               );

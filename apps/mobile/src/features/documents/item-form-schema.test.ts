@@ -6,20 +6,20 @@ import { getItemFormValues, lineItemFormSchema } from './item-form-schema.ts';
 const material = buildMaterial({ expenseId: randomUUID() });
 
 test('editing a material keeps its link to a receipt', () => {
-  expect(lineItemFormSchema.parse({ ...getItemFormValues(material, 'GST'), qty: '2' })).toEqual({
+  expect(lineItemFormSchema.parse({ ...getItemFormValues(material), qty: '2' })).toEqual({
     ...material,
     qty: 2,
   });
 });
 
 test('a material that becomes a service loses its link', () => {
-  const item = lineItemFormSchema.parse({ ...getItemFormValues(material, 'GST'), kind: 'service' });
+  const item = lineItemFormSchema.parse({ ...getItemFormValues(material), kind: 'service' });
 
   expect(item).not.toHaveProperty('expenseId');
 });
 
 test('an invalid cost is reported together with the other errors', () => {
-  const values = { ...getItemFormValues(material, 'GST'), unitPriceCents: '', unitCostCents: 'lots' };
+  const values = { ...getItemFormValues(material), unitPriceCents: '', unitCostCents: 'lots' };
 
   const { error } = lineItemFormSchema.safeParse(values);
 

@@ -15,6 +15,7 @@ import { createParsedTextSchema, moneyTextSchema } from '../../ui/forms/text-sch
 
 // The fields have the names of a line item's, so that the domain's errors appear beside them.
 const itemFormSchema = z.object({
+  id: lineItemSchema.shape.id,
   description: lineItemSchema.shape.description,
   // A phone's decimal keypad has no minus key, so a discount is chosen as a kind and typed as a positive amount.
   kind: z.enum(['service', 'material', 'discount']),
@@ -49,18 +50,22 @@ export function createItemFormSchema(otherPricing: Pricing): z.ZodType<LineItem,
   });
 }
 
-export function getItemFormValues(item: LineItem | null, defaultGstCode: GstCode): ItemFormValues {
-  if (!item)
-    return {
-      description: '',
-      kind: 'service',
-      qty: '1',
-      unitPriceCents: '',
-      gstCode: defaultGstCode,
-      unitCostCents: '',
-      expenseId: null,
-    };
+export function getBlankItemFormValues(id: string, gstCode: GstCode): ItemFormValues {
   return {
+    id,
+    description: '',
+    kind: 'service',
+    qty: '1',
+    unitPriceCents: '',
+    gstCode,
+    unitCostCents: '',
+    expenseId: null,
+  };
+}
+
+export function getItemFormValues(item: LineItem): ItemFormValues {
+  return {
+    id: item.id,
     description: item.description,
     kind: item.unitPriceCents < 0 ? 'discount' : item.kind,
     qty: String(item.qty),

@@ -13,7 +13,7 @@ import { Card } from '../../ui/lists/card.tsx';
 import { saveToPriceBook } from '../price-book/save-to-price-book.ts';
 import { DescriptionSuggestions } from '../price-book/suggestions.tsx';
 import { ItemDetailFields, PriceField } from './item-fields.tsx';
-import { createItemFormSchema, getItemFormValues } from './item-form-schema.ts';
+import { createItemFormSchema, getBlankItemFormValues, getItemFormValues } from './item-form-schema.ts';
 
 interface ItemModalProps {
   /** Null adds an item. */
@@ -42,7 +42,8 @@ export function ItemModal({
   const account = useAccount();
   const { defaultGstCode } = useBusiness();
   const [shouldSaveToPriceBook, setShouldSaveToPriceBook] = useState(false);
-  const values = getItemFormValues(item, defaultGstCode);
+  const [id] = useState(() => item?.id ?? account.createId());
+  const values = item ? getItemFormValues(item) : getBlankItemFormValues(id, defaultGstCode);
   // A link to an expense that has been deleted or moved is not among the options.
   const hasStaleLink = receiptOptions?.every(({ value }) => value !== values.expenseId);
   const form = useForm({
@@ -59,11 +60,11 @@ export function ItemModal({
 
   function fillForm(savedLine: LineItem): void {
     const { qty, expenseId } = form.getValues();
-    form.reset({ ...getItemFormValues(savedLine, defaultGstCode), qty, expenseId }, { keepDefaultValues: true });
+    form.reset({ ...getItemFormValues(savedLine), id, qty, expenseId }, { keepDefaultValues: true });
   }
 
   async function saveItem(editedItem: LineItem): Promise<void> {
-    await onSave({ ...editedItem, id: item?.id ?? account.createId() });
+    await onSave(editedItem);
     if (shouldSaveToPriceBook) await saveToPriceBook(account, editedItem, otherPricing.taxMode);
   }
 

@@ -70,17 +70,13 @@ export function ItemsEditor({ title = 'Items', items, taxMode, deductions, onCha
       >
         <Card>
           {items.map((item, index) => (
-            <EditableItemRow key={index} item={item} index={index} gstRegistered={gstRegistered} onEdit={setEditing} />
+            <EditableItemRow key={index} item={item} gstRegistered={gstRegistered} onEdit={setEditing} />
           ))}
           {getDeductionLines({ ...pricing, deductions }).map((line, index) => (
             <ItemRow key={`deduction-${index}`} item={line} gstRegistered={gstRegistered} />
           ))}
           {canAddItem ? (
-            <LinkRow
-              label="Add item"
-              icon={CirclePlus}
-              onPress={() => setEditing({ item: null, index: items.length })}
-            />
+            <LinkRow label="Add item" icon={CirclePlus} onPress={() => setEditing({ item: null })} />
           ) : (
             <Row title="That's the limit of 500 items" titleColor="textSecondary" />
           )}
@@ -112,12 +108,11 @@ export function ItemsEditor({ title = 'Items', items, taxMode, deductions, onCha
 
 interface EditableItemRowProps {
   item: LineItem;
-  index: number;
   gstRegistered: boolean;
   onEdit: (line: EditedLine) => void;
 }
 
 // Memoised, because the editor renders on each keystroke in any of its fields and can have 500 lines.
-const EditableItemRow = memo(function EditableItemRow({ item, index, gstRegistered, onEdit }: EditableItemRowProps) {
-  return <ItemRow item={item} gstRegistered={gstRegistered} onPress={() => onEdit({ item, index })} />;
+const EditableItemRow = memo(function EditableItemRow({ item, gstRegistered, onEdit }: EditableItemRowProps) {
+  return <ItemRow item={item} gstRegistered={gstRegistered} onPress={() => onEdit({ item })} />;
 });

@@ -7,6 +7,7 @@ import {
   resolveDueDate,
   type Invoice,
   type InvoiceFields,
+  type VisitInvoice,
 } from '@trade-service/domain';
 import { router } from 'expo-router';
 import Banknote from 'lucide-react-native/icons/banknote';
@@ -32,8 +33,8 @@ export interface InvoiceEditorProps {
   jobId: string | null;
   /** The job that a new invoice is extra work for. */
   extraJobId?: string;
-  /** The visits that a new invoice bills. */
-  visitIds?: string[];
+  /** The visits and extra items that a new invoice bills. */
+  links?: Omit<VisitInvoice, 'content'>;
   initialFields: InvoiceFields;
 }
 
@@ -42,7 +43,7 @@ export function InvoiceEditor({
   invoice,
   jobId,
   extraJobId,
-  visitIds,
+  links,
   initialFields,
 }: InvoiceEditorProps): ReactElement {
   const { mutate } = useAccount();
@@ -59,7 +60,7 @@ export function InvoiceEditor({
     shouldAutosave: true,
     create: (fields) => {
       const prefilledItemsHash = hashItems(initialFields.items);
-      return mutate('createInvoice', { ...fields, invoiceId, jobId, extraJobId, visitIds, prefilledItemsHash });
+      return mutate('createInvoice', { ...fields, ...links, invoiceId, jobId, extraJobId, prefilledItemsHash });
     },
     update: (changes, base) =>
       guardUpdate(base.items, (baseItemsHash) => mutate('updateInvoice', { invoiceId, changes, baseItemsHash })),

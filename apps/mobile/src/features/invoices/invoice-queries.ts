@@ -1,10 +1,9 @@
 import {
-  buildVisitInvoiceContent,
+  buildJobInvoice,
   documentContentSchema,
   getUnbilledPortions,
   listPendingDeductions,
   listUnpaidDeductedInvoices,
-  selectVisitsToBill,
   sumPortions,
   type AdjustmentNote,
   type Deduction,
@@ -14,6 +13,7 @@ import {
   type InvoiceFields,
   type Job,
   type Payment,
+  type VisitInvoice,
 } from '@trade-service/domain';
 import { sortBy } from 'es-toolkit/array';
 import { findBusiness } from '../../database/find-business.ts';
@@ -108,17 +108,13 @@ export async function findInvoiceDetail(
   };
 }
 
-export interface InvoicePrefill {
+export interface InvoicePrefill extends Omit<VisitInvoice, 'content'> {
   jobId: string | null;
-  visitIds: string[];
   fields: InvoiceFields;
   deductions: Deduction[];
 }
 
-/**
- * Returns the fields of a new invoice for a job, or of a copy of an invoice. A job's notes are private and not copied.
- * A recurring job's invoice lists the visit `visitId`, or by default those of `selectVisitsToBill`.
- */
+/** Returns the fields of a new invoice for a job, or of a copy of an invoice. `visitId` is that of `buildJobInvoice`. */
 export async function findInvoicePrefill(
   reader: LocalReader,
   {
@@ -129,22 +125,23 @@ export async function findInvoicePrefill(
   }: { jobId?: string; visitId?: string; sourceInvoiceId?: string; timezone: string },
 ): Promise<InvoicePrefill | null> {
   const sourceInvoice = await findRow(reader, 'invoices', sourceInvoiceId ?? null);
-  if (sourceInvoice) return { jobId: null, visitIds: [], deductions: [], fields: buildInvoiceFields(sourceInvoice) };
+  if (sourceInvoice) {
+    const links = { jobId: null, visitIds: [], extraItemIds: [], baseItemsHash: null };
+    return { ...links, deductions: [], fields: buildInvoiceFields(sourceInvoice) };
+  }
 
   const job = await findRow(reader, 'jobs', jobId ?? null);
-  if (!job) return null;
-  const jobVisits = await listRows(reader, 'visits', 'jobId', job.id);
-  const isSingleVisit = job.scheduleType === 'recurring' && visitId !== undefined;
-  const visits = selectVisitsToBill(job, isSingleVisit ? jobVisits.filter(({ id }) => id === visitId) : jobVisits);
-  const [firstVisit, ...otherVisits] = visits.map((visit) => ({ job, visit }));
-
-  const content =
-    job.scheduleType === 'recurring' && firstVisit
-      ? buildVisitInvoiceContent([firstVisit, ...otherVisits], timezone)
-      : { ...documentContentSchema.parse(job), notes: '' };
+  const business = await findBusiness(reader);
+  if (!job || !business) return null;
+  const visits = await listRows(reader, 'visits', 'jobId', job.id);
+  const extraItems = await listRows(reader, 'extraItems', 'jobId', job.id);
+  const { content, ...links } = buildJobInvoice(
+    { job, visits, extraItems, visitId },
+    { timezone, gstRegistered: business.gstRegistered },
+  );
   return {
+    ...links,
     jobId: job.id,
-    visitIds: visits.map(({ id }) => id),
     fields: buildInvoiceFields(content),
     deductions: await listJobDeductions(reader, { jobId: job.id }),
   };

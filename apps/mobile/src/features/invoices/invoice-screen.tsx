@@ -1,3 +1,4 @@
+import { pick } from 'es-toolkit/object';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useBusiness } from '../../sync/account-context.ts';
@@ -71,7 +72,7 @@ function NewInvoice(props: Pick<InvoiceEditorProps, 'invoiceId' | 'invoice'>): R
         <InvoiceEditor
           {...props}
           jobId={prefill.jobId}
-          visitIds={prefill.visitIds}
+          links={pick(prefill, ['visitIds', 'extraItemIds', 'baseItemsHash'])}
           initialFields={props.invoice ?? prefill.fields}
         />
       )}

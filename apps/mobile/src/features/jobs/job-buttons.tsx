@@ -1,4 +1,4 @@
-import { formatDayAndTime, getLocalDate, isBookingOpen } from '@trade-service/domain';
+import { formatDayAndTime, getLocalDate, isBookingOpen, isRoutineVisit } from '@trade-service/domain';
 import { spacing } from '@trade-service/theme';
 import { router, useLocalSearchParams } from 'expo-router';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
@@ -62,12 +62,20 @@ function VisitCaption({ summary }: { summary: VisitSummary }): ReactElement {
 
 function VisitButtons({ summary }: { summary: VisitSummary }): ReactElement {
   const { visit } = summary;
-  const { startVisit, completeVisit, openBookingSheet, openMoveSheet } = useVisitActions();
+  const { startVisit, completeVisit, openBookingSheet, openMoveSheet, skipVisits } = useVisitActions();
   const isDue = getLocalDate(visit.startAt, useBusiness().timezone) <= useToday();
   const canConfirm = isBookingOpen(visit, useNow());
 
   if (visit.state === 'started')
     return <Button label="Complete visit" icon={Check} onPress={() => completeVisit(summary)} />;
+  if (!isDue && isRoutineVisit(summary)) {
+    return (
+      <ButtonRow>
+        <Button label="Move" variant="secondary" shouldGrow onPress={() => openMoveSheet(summary)} />
+        <Button label="Skip" variant="secondary" shouldGrow onPress={() => skipVisits([summary])} />
+      </ButtonRow>
+    );
+  }
   if (!isDue) {
     return (
       <ButtonRow>
@@ -78,7 +86,7 @@ function VisitButtons({ summary }: { summary: VisitSummary }): ReactElement {
   }
   return (
     <ButtonRow>
-      {canConfirm && visit.bookingStatus === 'unconfirmed' ? (
+      {canConfirm && visit.bookingStatus === 'unconfirmed' && !isRoutineVisit(summary) ? (
         <Button label="Send confirmation" variant="secondary" shouldGrow onPress={() => openBookingSheet(summary)} />
       ) : (
         <Button label="Complete" variant="secondary" onPress={() => completeVisit(summary)} />

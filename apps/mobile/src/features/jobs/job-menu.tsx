@@ -1,4 +1,4 @@
-import { isJobOpen } from '@trade-service/domain';
+import { isJobOpen, isVisitUpcoming } from '@trade-service/domain';
 import { router } from 'expo-router';
 import Ban from 'lucide-react-native/icons/ban';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
@@ -12,8 +12,9 @@ import { useAccount, useBusiness, useToday } from '../../sync/account-context.ts
 import { MoreMenu } from '../../ui/overlays/action-sheet.tsx';
 import { useAction } from '../../ui/use-action.ts';
 import { useCreateRecord } from '../shell/use-create-record.ts';
+import { useCreationBlock } from '../subscription/subscription-context.ts';
 import type { JobDetail } from './job-queries.ts';
-import { splitUnfinishedVisits } from './select-visits.ts';
+import { isVisitExpected, splitUnfinishedVisits } from './select-visits.ts';
 import { useOpenJobInvoice } from './use-open-job-invoice.ts';
 import { useVisitActions } from './visit-actions-context.ts';
 
@@ -22,8 +23,10 @@ export function JobMenu({ job, client, location, visits }: JobDetail): ReactElem
   const { mutate } = useAccount();
   const openJobInvoice = useOpenJobInvoice();
   const { openNewInvoice } = useCreateRecord();
-  const { completeJob } = useVisitActions();
-  const { dueVisits } = splitUnfinishedVisits(visits, { today: useToday(), timezone: useBusiness().timezone });
+  const { completeJob, openCancellationSheet } = useVisitActions();
+  const canSend = !useCreationBlock();
+  const dateOptions = { today: useToday(), timezone: useBusiness().timezone };
+  const { dueVisits } = splitUnfinishedVisits(visits, dateOptions);
   const lastWorkedVisit = dueVisits.at(-1) ?? visits.findLast(({ state }) => state === 'done');
   const createInvoice = useAction(() => openJobInvoice(job.id));
 
@@ -46,7 +49,10 @@ export function JobMenu({ job, client, location, visits }: JobDetail): ReactElem
       cancelLabel: 'Keep job',
       isDestructive: true,
     });
-    if (isConfirmed) await mutate('cancelJob', { jobId: job.id });
+    if (!isConfirmed) return;
+    const visit = visits.find((candidate) => isVisitUpcoming(candidate) && isVisitExpected(candidate, dateOptions));
+    await mutate('cancelJob', { jobId: job.id });
+    if (visit && canSend) openCancellationSheet([{ visit, job: { ...job, status: 'cancelled' }, client, location }]);
   });
 
   return (

@@ -1,9 +1,16 @@
-import { UNFINISHED_STATES, type Invoice, type Job, type Quote, type Visit } from '@trade-service/domain';
+import {
+  UNFINISHED_STATES,
+  type ExtraItem,
+  type Invoice,
+  type Job,
+  type Quote,
+  type Visit,
+} from '@trade-service/domain';
 import { sql } from 'kysely';
 import { parseJsonText } from '../../database/json-text.ts';
 import type { LocalReader } from '../../database/local-schema.ts';
 import { buildSearchCondition } from '../../database/search-condition.ts';
-import { findRow } from '../../database/synced-rows.ts';
+import { findRow, listRows } from '../../database/synced-rows.ts';
 import { findParties, type DocumentListOptions, type Parties } from '../documents/document-queries.ts';
 
 export interface JobSummary {
@@ -46,6 +53,7 @@ export interface JobDetail extends Parties {
   job: Job;
   quote: Quote | null;
   visits: Visit[];
+  extraItems: ExtraItem[];
   invoices: Invoice[];
 }
 
@@ -73,6 +81,13 @@ export async function findJobDetail(reader: LocalReader, { jobId }: { jobId: str
             .select(sql<string>`invoiceId`.as('id'))
             .where('visits.jobId', '=', jobId),
         ),
+        eb(
+          'id',
+          'in',
+          selectFrom('extraItems')
+            .select(sql<string>`invoiceId`.as('id'))
+            .where('extraItems.jobId', '=', jobId),
+        ),
       ]),
     )
     .orderBy('createdAt')
@@ -82,6 +97,7 @@ export async function findJobDetail(reader: LocalReader, { jobId }: { jobId: str
     job,
     quote: await findRow(reader, 'quotes', job.quoteId),
     visits: visits.map(({ data }) => parseJsonText(data)),
+    extraItems: await listRows(reader, 'extraItems', 'jobId', jobId),
     invoices: invoices.map(({ data }) => parseJsonText(data)),
   };
 }

@@ -20,28 +20,28 @@ import { Card } from '../../ui/lists/card.tsx';
 import { LinkRow, Row } from '../../ui/lists/row.tsx';
 import { Section } from '../../ui/lists/section.tsx';
 import { useAction } from '../../ui/use-action.ts';
+import { formatExtraItems } from '../extra-items/extra-item-wording.ts';
 import { RescheduleRequestRow } from '../visits/reschedule-request-row.tsx';
 import type { JobDetail } from './job-queries.ts';
 import { suggestTimes } from './suggest-times.ts';
 import { useVisitActions } from './visit-actions-context.ts';
-import { getVisitBadge } from './visit-row.tsx';
+import { getVisitBadge } from './visit-badge.ts';
 import { VisitTimeSheet } from './visit-time-sheet.tsx';
 
 const INITIAL_ROW_COUNT = 4;
 const MORE_ROW_COUNT = 20;
 
-export function JobVisitsSection({ job, client, location, visits }: JobDetail): ReactElement | null {
+export function JobVisitsSection(detail: JobDetail): ReactElement | null {
+  const { job, client, location, visits } = detail;
   const { mutate, createId, clock } = useAccount();
   const { timezone } = useBusiness();
   const today = useToday();
-  const { openVisitSheet } = useVisitActions();
   const [newVisitTimes, setNewVisitTimes] = useState<TimeRange | null>(null);
   const addVisit = useAction((times: TimeRange) =>
     mutate('addVisit', { ...times, visitId: createId(), jobId: job.id }),
   );
   if (visits.length === 0 && job.status === 'draft') return null;
 
-  const openVisit = (visit: Visit): void => openVisitSheet({ visit, job, client, location });
   const isCurrent = (visit: Visit): boolean =>
     job.scheduleType !== 'recurring' || isVisitMovable(visit) || getLocalDate(visit.startAt, timezone) >= today;
   const [currentVisits, pastVisits] = partition(visits, isCurrent);
@@ -62,11 +62,11 @@ export function JobVisitsSection({ job, client, location, visits }: JobDetail): 
             <RescheduleRequestRow summary={{ visit, job, client, location }} />
           </Card>
         ))}
-        <VisitCard visits={currentVisits} onPress={openVisit} />
+        <VisitCard {...detail} visits={currentVisits} />
       </Section>
       {pastVisits.length > 0 && (
         <Section title="Past visits">
-          <VisitCard visits={pastVisits.reverse()} onPress={openVisit} />
+          <VisitCard {...detail} visits={pastVisits.reverse()} />
         </Section>
       )}
       {newVisitTimes && (
@@ -82,21 +82,28 @@ export function JobVisitsSection({ job, client, location, visits }: JobDetail): 
   );
 }
 
-function VisitCard({ visits, onPress }: { visits: Visit[]; onPress: (visit: Visit) => void }): ReactElement {
+function VisitCard({ job, client, location, visits, extraItems }: JobDetail): ReactElement {
   const { timezone } = useBusiness();
+  const { openVisitSheet } = useVisitActions();
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
+
+  function describeVisit(visit: Visit): string {
+    const progress = joinDetails(describeProgress(visit, timezone), visit.invoiceId && 'Invoiced');
+    const visitItems = extraItems.filter(({ visitId }) => visitId === visit.id);
+    return visitItems.length > 0 ? `${progress}\n+ ${formatExtraItems(visitItems)}` : progress;
+  }
   return (
     <Card>
       {visits.length === 0 && <Row title="No visits to come" titleColor="textSecondary" />}
       {visits.slice(0, rowCount).map((visit) => (
         <Row
           key={visit.id}
-          leading={<IconTile icon={CalendarCheck} tone={getVisitBadge(visit).tone} />}
+          leading={<IconTile icon={CalendarCheck} tone={getVisitBadge({ job, visit }).tone} />}
           title={formatDayAndTime(visit.startAt, timezone)}
-          subtitle={joinDetails(describeProgress(visit, timezone), visit.invoiceId && 'Invoiced')}
-          lineCount={2}
-          trailing={<Badge {...getVisitBadge(visit)} />}
-          onPress={() => onPress(visit)}
+          subtitle={describeVisit(visit)}
+          lineCount={4}
+          trailing={<Badge {...getVisitBadge({ job, visit })} />}
+          onPress={() => openVisitSheet({ visit, job, client, location })}
         />
       ))}
       {visits.length > rowCount && (

@@ -1,11 +1,9 @@
 import { describeLine, type LineItem } from '@trade-service/domain';
 import { spacing } from '@trade-service/theme';
-import CircleMinus from 'lucide-react-native/icons/circle-minus';
-import CirclePlus from 'lucide-react-native/icons/circle-plus';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { IconButton } from '../../ui/buttons/icon-button.tsx';
 import { Row } from '../../ui/lists/row.tsx';
+import { QuantityButtons } from '../documents/quantity-buttons.tsx';
 
 interface PickedItemRowProps {
   item: LineItem;
@@ -21,8 +19,7 @@ export function PickedItemRow({ item, gstRegistered, onChangeQuantity }: PickedI
       lineCount={2}
       trailing={
         <View style={styles.buttons}>
-          <IconButton label={`One less ${item.description}`} icon={CircleMinus} onPress={() => onChangeQuantity(-1)} />
-          <IconButton label={`One more ${item.description}`} icon={CirclePlus} onPress={() => onChangeQuantity(1)} />
+          <QuantityButtons description={item.description} onChange={onChangeQuantity} />
         </View>
       }
     />
@@ -30,5 +27,5 @@ export function PickedItemRow({ item, gstRegistered, onChangeQuantity }: PickedI
 }
 
 const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', marginVertical: -spacing.sm, marginRight: -spacing.md },
+  buttons: { marginVertical: -spacing.sm, marginRight: -spacing.md },
 });

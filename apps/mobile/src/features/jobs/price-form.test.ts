@@ -9,11 +9,12 @@ import {
 } from './price-form.ts';
 
 const context: PriceFormContext = {
-  job: { title: 'Blocked drain', items: [] },
+  job: { id: 'job', title: 'Blocked drain', items: [] },
   business: { gstRegistered: true, defaultGstCode: 'GST' },
 };
 const blankValues: PriceFormValues = { amount: '', taxMode: 'exclusive', pickedItems: [] };
 const unpricedMaterial: LineItem = {
+  id: 'washer',
   description: 'Washer',
   kind: 'material',
   qty: 1,
@@ -51,7 +52,7 @@ test.for(['exclusive', 'inclusive'] as const)('a picked item keeps its total in 
 test("the job's own lines precede the amount and the picked items", () => {
   const values = { ...blankValues, amount: '90', pickedItems: [{ savedItem: labour, qty: 1 }] };
 
-  const { items } = buildJobPricing(values, { ...context, job: { title: 'Blocked drain', items: [unpricedMaterial] } });
+  const { items } = buildJobPricing(values, { ...context, job: { ...context.job, items: [unpricedMaterial] } });
 
   expect(items.map(({ description }) => description)).toEqual(['Washer', 'Blocked drain', 'Labour']);
 });

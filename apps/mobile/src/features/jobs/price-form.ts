@@ -28,7 +28,7 @@ export interface PriceFormValues {
 }
 
 export interface PriceFormContext {
-  job: Pick<Job, 'title' | 'items'>;
+  job: Pick<Job, 'id' | 'title' | 'items'>;
   business: Pick<Business, 'gstRegistered' | 'defaultGstCode'>;
 }
 
@@ -39,7 +39,10 @@ export function isUnpriced({ scheduleType, items }: Pick<Job, 'scheduleType' | '
   return scheduleType !== 'recurring' && items.every(({ unitPriceCents }) => unitPriceCents === 0);
 }
 
-/** Returns the job's pricing with the form's lines: the amount under the job's title, then the picked items. */
+/**
+ * Returns the job's pricing with the form's lines: the amount under the job's title, then the picked items. Those have
+ * the `id` of the job or the saved item until they are saved.
+ */
 export function buildJobPricing(
   { amount, taxMode, pickedItems }: PriceFormValues,
   { job, business: { gstRegistered, defaultGstCode } }: PriceFormContext,
@@ -47,7 +50,7 @@ export function buildJobPricing(
   const unitPriceCents = parseMoney(amount) ?? 0;
   const amountLines: LineItem[] =
     unitPriceCents > 0
-      ? [{ description: job.title, kind: 'service', qty: 1, unitPriceCents, gstCode: defaultGstCode }]
+      ? [{ id: job.id, description: job.title, kind: 'service', qty: 1, unitPriceCents, gstCode: defaultGstCode }]
       : [];
   const pickedLines = pickedItems.map((pickedItem) => getPickedLine(pickedItem, { taxMode, gstRegistered }));
   return { items: [...job.items, ...amountLines, ...pickedLines], taxMode, gstRegistered };

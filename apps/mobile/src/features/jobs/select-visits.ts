@@ -6,6 +6,16 @@ interface DateOptions {
   timezone: string;
 }
 
+/** Returns true if work on the visit has started, or its date has come. */
+export function isVisitDue({ state, startAt }: Visit, { today, timezone }: DateOptions): boolean {
+  return state === 'started' || getLocalDate(startAt, timezone) <= today;
+}
+
+/** Returns true if the visit is today or later, so that its client may still be expecting it. */
+export function isVisitExpected({ startAt }: Visit, { today, timezone }: DateOptions): boolean {
+  return getLocalDate(startAt, timezone) >= today;
+}
+
 /** Splits the unfinished of `visits` into those that start by the end of today and those that start later. */
 export function splitUnfinishedVisits(
   visits: Visit[],
@@ -30,7 +40,7 @@ export function selectCurrentVisit(
   return (
     unfinishedVisits.find(({ id }) => id === visitId) ??
     unfinishedVisits.findLast(({ state }) => state === 'started') ??
-    unfinishedVisits.find(({ startAt }) => getLocalDate(startAt, timezone) >= today) ??
+    unfinishedVisits.find((visit) => isVisitExpected(visit, { today, timezone })) ??
     unfinishedVisits.at(-1)
   );
 }

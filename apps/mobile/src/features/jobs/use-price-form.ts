@@ -32,7 +32,7 @@ export function usePriceForm(job: Job): PriceForm {
     }
     if (pricing.items.length === job.items.length) return true;
 
-    const items = pricing.items.map((item) => ({ ...item, id: item.id ?? createId() }));
+    const items = pricing.items.map((item) => (job.items.includes(item) ? item : { ...item, id: createId() }));
     const changes = { items, taxMode: pricing.taxMode };
     await guardUpdate(job.items, (baseItemsHash) => mutate('updateJob', { jobId: job.id, changes, baseItemsHash }));
     return true;

@@ -17,18 +17,25 @@ import { useOfferUndo } from '../../ui/overlays/snackbar.tsx';
 import { preventTimeWrap } from '../../ui/prevent-time-wrap.ts';
 import { useAction } from '../../ui/use-action.ts';
 import { isReadyToBill } from './billing-queries.ts';
-import { splitUnfinishedVisits } from './select-visits.ts';
+import { isVisitExpected, splitUnfinishedVisits } from './select-visits.ts';
 import type { VisitEdits, VisitMove } from './visit-actions-context.ts';
 import type { VisitSummary } from './visit-queries.ts';
 
 interface VisitEditCallbacks {
   /** Called after a completion that leaves something to invoice now. */
   onBillable: (summary: VisitSummary) => void;
+  onAddExtraItems: (summary: VisitSummary) => void;
   /** Called with the visits at their new times. */
   onTellClients: (summaries: VisitSummary[]) => void;
+  onTellSkippedClients: (summaries: VisitSummary[]) => void;
 }
 
-export function useVisitEdits({ onBillable, onTellClients }: VisitEditCallbacks): VisitEdits {
+export function useVisitEdits({
+  onBillable,
+  onAddExtraItems,
+  onTellClients,
+  onTellSkippedClients,
+}: VisitEditCallbacks): VisitEdits {
   const { feedback } = useServices();
   const { mutate, database, clock } = useAccount();
   const { timezone } = useBusiness();
@@ -97,8 +104,13 @@ export function useVisitEdits({ onBillable, onTellClients }: VisitEditCallbacks)
       const isLastVisit = laterVisits.length === 0 && dueVisits.every(({ startAt }) => startAt < summary.visit.startAt);
       if (isLastVisit && dueVisits.length > 0) await completeRemainingVisits(summary);
     }
-    if (await isReadyToBill(database.reader, summary.visit.id)) onBillable(summary);
-    else offerUndo({ message: 'Visit completed', undo: () => saveReopening(summary) });
+    if (await isReadyToBill(database.reader, summary.visit.id)) return onBillable(summary);
+    const followUp = { label: 'Add extras', onPress: () => onAddExtraItems(summary) };
+    offerUndo({
+      message: 'Visit completed',
+      undo: () => saveReopening(summary),
+      followUp: summary.job.scheduleType === 'recurring' ? followUp : undefined,
+    });
   });
 
   const completeJob = useAction(async (summary: VisitSummary) => {
@@ -107,9 +119,21 @@ export function useVisitEdits({ onBillable, onTellClients }: VisitEditCallbacks)
     if (await isReadyToBill(database.reader, summary.visit.id)) onBillable(summary);
   });
 
-  const skipVisit = useAction(async (summary: VisitSummary) => {
-    await mutate('skipVisit', { visit: toVisitReference(summary.visit) });
-    offerUndo({ message: 'Visit skipped', undo: () => saveReopening(summary) });
+  const skipVisits = useAction(async (summaries: VisitSummary[]) => {
+    for (const { visit } of summaries) await mutate('skipVisit', { visit: toVisitReference(visit) });
+    const today = getLocalDate(clock.now(), timezone);
+    const expectedSummaries = summaries.filter(({ visit }) => isVisitExpected(visit, { today, timezone }));
+    const followUp = {
+      label: summaries.length === 1 ? 'Tell client' : 'Tell clients',
+      onPress: () => onTellSkippedClients(expectedSummaries),
+    };
+    offerUndo({
+      message: summaries.length === 1 ? 'Visit skipped' : `${summaries.length} visits skipped`,
+      async undo() {
+        for (const summary of summaries) await saveReopening(summary);
+      },
+      followUp: expectedSummaries.length > 0 ? followUp : undefined,
+    });
   });
 
   const moveVisits = useAction(async (requestedMoves: VisitMove[]) => {
@@ -147,7 +171,7 @@ export function useVisitEdits({ onBillable, onTellClients }: VisitEditCallbacks)
     startVisit: startVisit.run,
     completeVisit: completeVisit.run,
     completeJob: completeJob.run,
-    skipVisit: skipVisit.run,
+    skipVisits: skipVisits.run,
     reopenVisit: reopenVisit.run,
     moveVisits: moveVisits.run,
     confirmVisits: confirmVisits.run,

@@ -15,7 +15,8 @@ export interface VisitEdits {
   completeVisit: VisitAction;
   /** After asking, completes the due visits of the visit's job and skips its later ones, then offers to bill it. */
   completeJob: VisitAction;
-  skipVisit: VisitAction;
+  /** Skips the visits, and offers Undo and to tell the clients. */
+  skipVisits: (summaries: VisitSummary[]) => void;
   reopenVisit: VisitAction;
   acceptRequestedTime: VisitAction;
   /** Marks the visits' times as agreed with their clients, and offers Undo. */
@@ -29,8 +30,12 @@ export interface VisitActions extends VisitEdits {
   openMoveSheet: VisitAction;
   openBookingSheet: VisitAction;
   openOnMyWaySheet: VisitAction;
+  /** With `shouldBillAfter`, closing the extra items opens the billing sheet. */
+  openExtraItems: (summary: VisitSummary, options?: { shouldBillAfter: boolean }) => void;
   /** Offers to send the clients of moved visits their new times. */
   openTellClientsSheet: (summaries: VisitSummary[]) => void;
+  /** Offers to tell the clients of skipped visits. Does nothing if `summaries` is empty. */
+  openCancellationSheet: (summaries: VisitSummary[]) => void;
 }
 
 export const VisitActionsContext = createContext<VisitActions | null>(null);

@@ -1,4 +1,6 @@
 import { useState, type PropsWithChildren, type ReactElement } from 'react';
+import { ExtraItemsModal } from '../extra-items/extra-items-modal.tsx';
+import { CancellationSheet } from '../visits/cancellation-sheet.tsx';
 import { BookingSheet, OnMyWaySheet } from '../visits/message-sheets.tsx';
 import { TellClientsSheet } from '../visits/tell-clients-sheet.tsx';
 import { useVisitMessages } from '../visits/use-visit-messages.ts';
@@ -11,7 +13,11 @@ import { VisitSheet } from './visit-sheet.tsx';
 import { VisitTimeSheet } from './visit-time-sheet.tsx';
 
 type SheetKind = 'actions' | 'move' | 'booking' | 'onMyWay' | 'complete';
-type OpenSheet = { kind: SheetKind; summary: VisitSummary } | { kind: 'tellClients'; summaries: VisitSummary[] };
+type OpenSheet =
+  | { kind: SheetKind; summary: VisitSummary }
+  | { kind: 'extraItems'; summary: VisitSummary; shouldBillAfter?: boolean }
+  | { kind: 'tellClients'; summaries: VisitSummary[] }
+  | { kind: 'cancellation'; summaries: [VisitSummary, ...VisitSummary[]] };
 
 /** Hosts the sheets of every visit above the navigator, since acting on a visit often removes the row that was tapped. */
 export function VisitActionsProvider({ children }: PropsWithChildren): ReactElement {
@@ -26,14 +32,28 @@ export function VisitActionsProvider({ children }: PropsWithChildren): ReactElem
     setSheet(summary && summaries.length === 1 ? { kind: 'booking', summary } : { kind: 'tellClients', summaries });
   }
 
-  const edits = useVisitEdits({ onBillable: createOpener('complete'), onTellClients: openTellClientsSheet });
+  function openCancellationSheet([first, ...others]: VisitSummary[]): void {
+    if (first) setSheet({ kind: 'cancellation', summaries: [first, ...others] });
+  }
+
+  const openExtraItems: VisitActions['openExtraItems'] = (summary, options) =>
+    setSheet({ kind: 'extraItems', summary, ...options });
+
+  const edits = useVisitEdits({
+    onBillable: createOpener('complete'),
+    onAddExtraItems: openExtraItems,
+    onTellClients: openTellClientsSheet,
+    onTellSkippedClients: openCancellationSheet,
+  });
   const actions: VisitActions = {
     ...edits,
     openVisitSheet: createOpener('actions'),
     openMoveSheet: createOpener('move'),
     openBookingSheet: createOpener('booking'),
     openOnMyWaySheet: createOpener('onMyWay'),
+    openExtraItems,
     openTellClientsSheet,
+    openCancellationSheet,
   };
 
   return (
@@ -46,11 +66,20 @@ export function VisitActionsProvider({ children }: PropsWithChildren): ReactElem
       {sheet?.kind === 'tellClients' && (
         <TellClientsSheet summaries={sheet.summaries} onSend={messages.sendBookings} onClose={closeSheet} />
       )}
+      {sheet?.kind === 'cancellation' && (
+        <CancellationSheet summaries={sheet.summaries} onSend={messages.sendCancellations} onClose={closeSheet} />
+      )}
       {sheet?.kind === 'onMyWay' && (
         <OnMyWaySheet summary={sheet.summary} onSend={messages.sendOnMyWay} onClose={closeSheet} />
       )}
       {sheet?.kind === 'complete' && (
         <CompleteSheet summary={sheet.summary} billingActions={billingActions} onClose={closeSheet} />
+      )}
+      {sheet?.kind === 'extraItems' && (
+        <ExtraItemsModal
+          summary={sheet.summary}
+          onClose={() => setSheet(sheet.shouldBillAfter ? { kind: 'complete', summary: sheet.summary } : null)}
+        />
       )}
       {sheet?.kind === 'move' && (
         <VisitTimeSheet

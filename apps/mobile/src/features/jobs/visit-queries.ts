@@ -26,6 +26,8 @@ interface VisitListOptions {
   isMoved?: boolean;
   /** Keeps the visits that are on no invoice, of recurring jobs with one of these kinds of billing. */
   unbilled?: Job['billing'][];
+  /** Keeps the visits that have an extra item which is on no invoice. */
+  hasUnbilledExtraItem?: boolean;
   isNewestFirst?: boolean;
   limit?: number;
 }
@@ -55,6 +57,10 @@ export async function listVisits(reader: LocalReader, options: VisitListOptions)
       .where('scheduleType', '=', 'recurring')
       .where('billing', 'in', unbilled);
     query = query.where('invoiceId', 'is', null).where('visits.jobId', 'in', seriesIds);
+  }
+  if (options.hasUnbilledExtraItem) {
+    const visitIds = reader.selectFrom('extraItems').select('visitId').where('extraItems.invoiceId', 'is', null);
+    query = query.where('visits.id', 'in', visitIds);
   }
   if (limit) query = query.limit(limit);
 

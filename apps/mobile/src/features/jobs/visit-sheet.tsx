@@ -19,8 +19,10 @@ import type { ReactElement } from 'react';
 import { useBusiness, useNow, useToday } from '../../sync/account-context.ts';
 import type { Action } from '../../ui/buttons/quick-actions.tsx';
 import { ActionSheet } from '../../ui/overlays/action-sheet.tsx';
+import { useExtraItemsAction } from '../extra-items/use-extra-items-action.ts';
 import { useVisitFormActions } from '../forms/use-visit-form-actions.ts';
 import { openVisitJob } from './open-visit-job.ts';
+import { isVisitDue, isVisitExpected } from './select-visits.ts';
 import { useVisitActions } from './visit-actions-context.ts';
 import type { VisitSummary } from './visit-queries.ts';
 
@@ -41,13 +43,14 @@ export function VisitSheet({ summary, onClose }: { summary: VisitSummary; onClos
   const { visit, job, client } = summary;
   const { timezone } = useBusiness();
   const now = useNow();
-  const { openMoveSheet, openBookingSheet, skipVisit, reopenVisit } = useVisitActions();
+  const { openMoveSheet, openBookingSheet, openCancellationSheet, skipVisits, reopenVisit } = useVisitActions();
   const progressActions = useProgressActions(summary);
   const formActions = useVisitFormActions(visit.id);
+  const extraItemsAction = useExtraItemsAction(summary);
   const isOnJobScreen = usePathname() === `/jobs/${job.id}`;
   const isMovable = isVisitMovable(visit);
   const today = useToday();
-  const isDue = visit.state === 'started' || getLocalDate(visit.startAt, timezone) <= today;
+  const isDue = isVisitDue(visit, { today, timezone });
 
   return (
     <ActionSheet
@@ -56,6 +59,7 @@ export function VisitSheet({ summary, onClose }: { summary: VisitSummary; onClos
       onClose={onClose}
       actions={[
         ...(isDue ? progressActions : []),
+        extraItemsAction,
         ...formActions,
         isBookingOpen(visit, now) && {
           label: 'Send confirmation',
@@ -63,7 +67,18 @@ export function VisitSheet({ summary, onClose }: { summary: VisitSummary; onClos
           onPress: () => openBookingSheet(summary),
         },
         isMovable && { label: 'Move', icon: CalendarClock, onPress: () => openMoveSheet(summary) },
-        isMovable && { label: 'Skip this visit', icon: CalendarX, onPress: () => skipVisit(summary) },
+        isMovable && {
+          label: 'Skip this visit',
+          subtitle: extraItemsAction && extraItemsAction.subtitle ? "Its extras won't be billed" : undefined,
+          icon: CalendarX,
+          onPress: () => skipVisits([summary]),
+        },
+        visit.state === 'skipped' &&
+          isVisitExpected(visit, { today, timezone }) && {
+            label: "Tell client you're not coming",
+            icon: Send,
+            onPress: () => openCancellationSheet([summary]),
+          },
         ...(isDue ? [] : progressActions),
         !isMovable &&
           job.status !== 'cancelled' && {

@@ -1,23 +1,11 @@
-import {
-  findLeadLocation,
-  getMatchReason,
-  normalizeText,
-  type ClientMatch,
-  type Job,
-  type Lead,
-  type LeadStatus,
-  type Quote,
-} from '@trade-service/domain';
-import { orderBy, uniqBy } from 'es-toolkit/array';
+import { findLeadLocation, type Job, type Lead, type LeadStatus, type Quote } from '@trade-service/domain';
+import { orderBy } from 'es-toolkit/array';
 import { parseJsonText } from '../../database/json-text.ts';
 import type { LocalReader } from '../../database/local-schema.ts';
 import { findRow, listRows } from '../../database/synced-rows.ts';
-import { findClientDetail, listClients, type ClientSummary } from '../clients/client-queries.ts';
+import { findClientDetail, type ClientSummary } from '../clients/client-queries.ts';
 
 export const OPEN_STATUSES: LeadStatus[] = ['new', 'contacted', 'quoted'];
-
-const MAX_MATCH_COUNT = 5;
-const MAX_SEARCH_RESULT_COUNT = 100;
 
 /** Returns leads, newest first. */
 export async function listLeads(
@@ -70,17 +58,4 @@ export async function findLeadDetail(
     quotes: orderBy(await listRows(reader, 'quotes', 'leadId', lead.id), ['createdAt'], ['desc']),
     jobs: orderBy(await listRows(reader, 'jobs', 'leadId', lead.id), ['createdAt'], ['desc']),
   };
-}
-
-/** Returns the clients who have the lead's phone, email or name, in that order. */
-export async function listMatchingClients(reader: LocalReader, lead: Lead): Promise<ClientMatch<ClientSummary>[]> {
-  const matches: ClientMatch<ClientSummary>[] = [];
-  for (const search of [lead.phone, lead.email, normalizeText(lead.name)]) {
-    if (!search) continue;
-    for (const summary of await listClients(reader, { search, isArchived: null, limit: MAX_SEARCH_RESULT_COUNT })) {
-      const reason = getMatchReason(lead, summary.client);
-      if (reason) matches.push({ client: summary, reason });
-    }
-  }
-  return uniqBy(matches, (match) => match.client.client.id).slice(0, MAX_MATCH_COUNT);
 }

@@ -44,9 +44,7 @@ export function JobItemsSection({ job }: { job: Job }): ReactElement {
     await mutate('linkMaterial', {
       table: 'jobs',
       documentId: jobId,
-      index: editedIndex,
       lineId: item.id,
-      description: item.description,
       expenseId: expense?.id ?? null,
     });
   }
@@ -65,14 +63,14 @@ export function JobItemsSection({ job }: { job: Job }): ReactElement {
             item={item}
             gstRegistered={gstRegistered}
             note={describeCost(item, expenses)}
-            onPress={() => setEditing({ item, index })}
+            onPress={() => setEditing({ item })}
           />
         ))}
         {items.length < limits.lineCount && (
           <LinkRow
             label={isRecurring ? 'Add material to each visit' : 'Add material'}
             icon={CirclePlus}
-            onPress={() => setEditing({ item: null, index: items.length })}
+            onPress={() => setEditing({ item: null })}
           />
         )}
         {items.length > 0 && (

@@ -2,6 +2,7 @@ import {
   calculateJobMargins,
   type Business,
   type Expense,
+  type ExtraItem,
   type Invoice,
   type Job,
   type Visit,
@@ -32,7 +33,7 @@ export function listJobExpenses(reader: LocalReader, { jobId }: { jobId: string 
 
 // Queries queue behind those of every other open screen, so independent ones are sent together and empty ones skipped.
 async function loadMarginRecords(reader: LocalReader, jobIds: string[]): Promise<MarginRecords> {
-  const [jobs, jobInvoices, expenses] = await Promise.all([
+  const [jobs, jobInvoices, expenses, jobExtraItems] = await Promise.all([
     listData(reader.selectFrom('jobs').select('data').where(isAmong('id', jobIds))),
     listData(
       reader
@@ -41,22 +42,26 @@ async function loadMarginRecords(reader: LocalReader, jobIds: string[]): Promise
         .where(({ or }) => or([isAmong('jobId', jobIds), isAmong('extraJobId', jobIds)])),
     ),
     listData(reader.selectFrom('expenses').select('data').where(isAmong('jobId', jobIds))),
+    listData(reader.selectFrom('extraItems').select('data').where(isAmong('jobId', jobIds))),
   ]);
-  const { visits, sharedInvoices, otherJobs } = await loadSeriesRecords(reader, jobs, jobInvoices);
+  const { sharedInvoices, ...seriesRecords } = await loadSeriesRecords(reader, { jobs, jobInvoices, jobExtraItems });
   const invoices = [...jobInvoices, ...sharedInvoices];
   const adjustedIds = invoices.filter(({ adjustedCents }) => adjustedCents !== 0).map(({ id }) => id);
   const notesQuery = reader.selectFrom('adjustmentNotes').select('data').where(isAmong('invoiceId', adjustedIds));
   const adjustmentNotes = adjustedIds.length > 0 ? await listData(notesQuery) : [];
-  return { jobs, otherJobs, visits, invoices, adjustmentNotes, expenses };
+  return { ...seriesRecords, jobs, invoices, adjustmentNotes, expenses };
 }
 
 async function loadSeriesRecords(
   reader: LocalReader,
-  jobs: Job[],
-  jobInvoices: Invoice[],
-): Promise<{ visits: Visit[]; sharedInvoices: Invoice[]; otherJobs: Job[] }> {
-  const seriesIds = jobs.filter(({ scheduleType }) => scheduleType === 'recurring').map(({ id }) => id);
-  if (seriesIds.length === 0) return { visits: [], sharedInvoices: [], otherJobs: [] };
+  { jobs, jobInvoices, jobExtraItems }: { jobs: Job[]; jobInvoices: Invoice[]; jobExtraItems: ExtraItem[] },
+): Promise<{ visits: Visit[]; extraItems: ExtraItem[]; sharedInvoices: Invoice[]; otherJobs: Job[] }> {
+  // A job that has extra items was a series when it got them.
+  const seriesIds = uniq([
+    ...jobs.filter(({ scheduleType }) => scheduleType === 'recurring').map(({ id }) => id),
+    ...jobExtraItems.map(({ jobId }) => jobId),
+  ]);
+  if (seriesIds.length === 0) return { visits: [], extraItems: [], sharedInvoices: [], otherJobs: [] };
   const selectVisits = reader.selectFrom('visits').select('data');
   const seriesVisits = await listData(
     selectVisits
@@ -64,19 +69,21 @@ async function loadSeriesRecords(
       .where((eb) => eb.or([eb('state', '=', 'done'), eb('invoiceId', 'is not', null)])),
   );
 
-  // A monthly invoice for several jobs has no jobId, and is found through its visits.
-  const visitInvoiceIds = uniq(seriesVisits.flatMap(({ invoiceId }) => invoiceId ?? []));
+  // A monthly invoice for several jobs has no jobId, and is found through its visits and extra items.
+  const visitInvoiceIds = uniq([...seriesVisits, ...jobExtraItems].flatMap(({ invoiceId }) => invoiceId ?? []));
   const sharedInvoiceIds = difference(
     visitInvoiceIds,
     jobInvoices.map(({ id }) => id),
   );
-  const [sharedInvoices, sharedVisits] = await Promise.all([
+  const [sharedInvoices, sharedVisits, sharedExtraItems] = await Promise.all([
     listData(reader.selectFrom('invoices').select('data').where(isAmong('id', sharedInvoiceIds))),
     listData(selectVisits.where(isAmong('invoiceId', sharedInvoiceIds))),
+    listData(reader.selectFrom('extraItems').select('data').where(isAmong('invoiceId', sharedInvoiceIds))),
   ]);
   const otherJobIds = difference(uniq(sharedVisits.map(({ jobId }) => jobId)), seriesIds);
   return {
     visits: uniqBy([...seriesVisits, ...sharedVisits], ({ id }) => id),
+    extraItems: uniqBy([...jobExtraItems, ...sharedExtraItems], ({ id }) => id),
     sharedInvoices,
     otherJobs: await listData(reader.selectFrom('jobs').select('data').where(isAmong('id', otherJobIds))),
   };

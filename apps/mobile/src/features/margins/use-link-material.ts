@@ -7,13 +7,12 @@ import { useAction } from '../../ui/use-action.ts';
 export function useLinkMaterial(): (line: StoredLine, expenseId: string | null) => void {
   const { mutate } = useAccount();
   const offerUndo = useOfferUndo();
-  return useAction(async ({ item, reference }: StoredLine, expenseId: string | null) => {
-    const line = { ...reference, lineId: item.id, description: item.description };
-    await mutate('linkMaterial', { ...line, expenseId });
+  return useAction(async ({ reference }: StoredLine, expenseId: string | null) => {
+    await mutate('linkMaterial', { ...reference, expenseId });
     if (expenseId === null) return;
     offerUndo({
       message: 'Linked. It now counts once.',
-      undo: () => mutate('linkMaterial', { ...line, expenseId: null }),
+      undo: () => mutate('linkMaterial', { ...reference, expenseId: null }),
     });
   }).run;
 }

@@ -9,7 +9,7 @@ import { FormModal } from '../../ui/forms/form-screen.tsx';
 import { useOfferUndo } from '../../ui/overlays/snackbar.tsx';
 import { useAction } from '../../ui/use-action.ts';
 import { ItemDetailFields, PriceField } from '../documents/item-fields.tsx';
-import { getItemFormValues, lineItemFormSchema } from '../documents/item-form-schema.ts';
+import { getBlankItemFormValues, getItemFormValues, lineItemFormSchema } from '../documents/item-form-schema.ts';
 
 interface SavedItemModalProps {
   /** Null adds an item. */
@@ -25,7 +25,9 @@ export function SavedItemModal({ savedItem, onClose }: SavedItemModalProps): Rea
   const pricing = { taxMode: savedItem?.taxMode ?? defaultTaxMode, gstRegistered };
   const form = useForm({
     resolver: zodResolver(lineItemFormSchema),
-    defaultValues: getItemFormValues(savedItem && getSavedLine(savedItem, pricing), defaultGstCode),
+    defaultValues: savedItem
+      ? getItemFormValues(getSavedLine(savedItem, pricing))
+      : getBlankItemFormValues(savedItemId, defaultGstCode),
   });
   const { control } = form;
 

@@ -20,15 +20,12 @@ export async function listRankedJobs(
     .where('issueDate', '>=', range.firstDate)
     .where('issueDate', '<=', range.lastDate)
     .where('status', '!=', 'void');
-  // A monthly invoice for several jobs has no jobId, and is found through its visits.
+  // A monthly invoice for several jobs has no jobId, and is found through its visits and extra items.
+  const sharedInvoiceIds = invoices.select('id').where('jobId', 'is', null);
   const rows = await invoices
     .select(({ fn }) => fn.coalesce('jobId', 'extraJobId').as('jobId'))
-    .union(
-      reader
-        .selectFrom('visits')
-        .select('jobId')
-        .where('invoiceId', 'in', invoices.select('id').where('jobId', 'is', null)),
-    )
+    .union(reader.selectFrom('visits').select('jobId').where('invoiceId', 'in', sharedInvoiceIds))
+    .union(reader.selectFrom('extraItems').select('jobId').where('invoiceId', 'in', sharedInvoiceIds))
     .execute();
 
   const margins = await listJobMargins(

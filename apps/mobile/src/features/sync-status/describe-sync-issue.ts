@@ -71,6 +71,8 @@ const titles: Record<string, string> = {
   setBookingStatuses: 'Booking not marked as confirmed',
   acceptRequestedTime: 'Requested time not accepted',
   endSeries: 'Series not ended',
+  saveExtraItem: 'Extra item not saved',
+  deleteExtraItem: 'Extra item not removed',
   markNotificationsRead: 'Notifications not marked read',
   createInvoice: 'New invoice not saved',
   updateInvoice: 'Invoice changes not saved',

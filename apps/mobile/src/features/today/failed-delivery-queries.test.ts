@@ -108,6 +108,20 @@ test('a failed confirmation is not listed once the client has accepted', async (
   expect(await listFailedVisitIds(phone)).toEqual([]);
 });
 
+test('a failed cancellation is listed while its visit is skipped', async ({ owner, phone }) => {
+  const visitId = await owner.write((context) => insertVisitWithFailure(context, 'cancellation'));
+
+  await owner.write(({ store }) => store.update('visits', visitId, { state: 'skipped' }));
+
+  expect(await listFailedVisitIds(phone)).toEqual([visitId]);
+});
+
+test('a failed cancellation of a planned visit is not listed', async ({ owner, phone }) => {
+  await owner.write((context) => insertVisitWithFailure(context, 'cancellation'));
+
+  expect(await listFailedVisitIds(phone)).toEqual([]);
+});
+
 test('a failed On My Way notice is not listed', async ({ owner, phone }) => {
   await owner.write((context) => insertVisitWithFailure(context, 'on_my_way'));
 

@@ -61,7 +61,7 @@ export async function listFailedReports(reader: LocalReader, earliestAt: string)
   return rows.map(({ delivery, entry }) => ({ delivery: parseJsonText(delivery), entry: parseJsonText(entry) }));
 }
 
-/** Returns the failed booking confirmations of unanswered visits that start at or after `earliestStartAt`. */
+/** Returns the failed confirmations and cancellations that still apply to visits at or after `earliestStartAt`. */
 export async function listFailedBookings(reader: LocalReader, earliestStartAt: string): Promise<FailedBooking[]> {
   const rows = await reader
     .selectFrom('deliveries')
@@ -76,8 +76,6 @@ export async function listFailedBookings(reader: LocalReader, earliestStartAt: s
     .leftJoin('locations', 'locations.id', 'jobs.locationId')
     .select(['deliveries.data as delivery', 'visits.data as visit', 'jobs.data as job'])
     .select(['clients.data as client', 'locations.data as location'])
-    .where('visits.state', '=', 'planned')
-    .where('visits.bookingStatus', 'in', ['unconfirmed', 'sent'])
     .where('visits.startAt', '>=', earliestStartAt)
     .orderBy('deliveries.createdAt')
     .execute();
@@ -91,7 +89,13 @@ export async function listFailedBookings(reader: LocalReader, earliestStartAt: s
         location: parseJsonText(location),
       },
     }))
-    .filter(({ delivery }) => delivery.purpose === 'booking');
+    .filter(isStillNeeded);
+}
+
+function isStillNeeded({ delivery: { purpose }, summary: { visit } }: FailedBooking): boolean {
+  if (purpose === 'cancellation') return visit.state === 'skipped';
+  const isUnanswered = visit.bookingStatus === 'unconfirmed' || visit.bookingStatus === 'sent';
+  return purpose === 'booking' && visit.state === 'planned' && isUnanswered;
 }
 
 function isLatestDelivery(expression: ExpressionBuilder<LocalSchema, 'deliveries'>): Expression<SqlBool> {

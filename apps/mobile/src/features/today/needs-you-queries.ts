@@ -1,17 +1,10 @@
-import {
-  addDays,
-  getVisitPricing,
-  toInstant,
-  UNFINISHED_STATES,
-  type Client,
-  type Job,
-  type Lead,
-} from '@trade-service/domain';
+import { addDays, toInstant, UNFINISHED_STATES, type Client, type Job, type Lead } from '@trade-service/domain';
 import { uniqBy } from 'es-toolkit/array';
 import { sql } from 'kysely';
 import { parseJsonText } from '../../database/json-text.ts';
 import type { LocalReader } from '../../database/local-schema.ts';
 import { getSyncSummary } from '../../sync/sync-summary.ts';
+import { hasLines, listBillableVisits } from '../billing/billable-visit-queries.ts';
 import { listInvoices, type InvoiceSummary } from '../invoices/invoice-queries.ts';
 import { listJobs, type JobSummary } from '../jobs/job-queries.ts';
 import { listVisits, type VisitSummary } from '../jobs/visit-queries.ts';
@@ -184,13 +177,11 @@ async function listUninvoicedJobs(
 
 /** Leaves out visits with no items, as monthly billing does. */
 async function countMonthlyClients(reader: LocalReader, { today, timezone }: NeedsYouOptions): Promise<number> {
-  const summaries = await listVisits(reader, {
+  const summaries = await listBillableVisits(reader, {
     firstDate: addDays(today, -INVOICE_REMINDER_DAYS),
     lastDate: addDays(`${today.slice(0, 7)}-01`, -1),
     timezone,
-    states: ['done'],
-    unbilled: ['monthly'],
+    billings: ['monthly'],
   });
-  const pricedSummaries = summaries.filter((summary) => getVisitPricing(summary).items.length > 0);
-  return uniqBy(pricedSummaries, ({ client }) => client.id).length;
+  return uniqBy(summaries.filter(hasLines), ({ client }) => client.id).length;
 }

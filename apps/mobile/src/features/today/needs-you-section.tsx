@@ -109,7 +109,7 @@ function renderLeadRows({ newLeads, newLeadCount }: NeedsYou): Rows {
 
 function useFailedMessageRows({ bouncedClients, failedDocuments, failedBookings, failedReports }: NeedsYou): Rows {
   const { timezone } = useBusiness();
-  const { openBookingSheet } = useVisitActions();
+  const { openBookingSheet, openCancellationSheet } = useVisitActions();
   const failureProps = { icon: MailX, tone: 'danger', lineCount: 2 } as const;
   return [
     ...bouncedClients.map(({ id, name }) => (
@@ -134,9 +134,9 @@ function useFailedMessageRows({ bouncedClients, failedDocuments, failedBookings,
       <TileRow
         key={delivery.id}
         {...failureProps}
-        title={`Confirmation ${getDeliveryLabel(delivery).toLowerCase()}`}
+        title={`${delivery.purpose === 'booking' ? 'Confirmation' : 'Cancellation'} ${getDeliveryLabel(delivery).toLowerCase()}`}
         subtitle={joinDetails(summary.client.name, formatDayAndTime(summary.visit.startAt, timezone))}
-        onPress={() => openBookingSheet(summary)}
+        onPress={() => (delivery.purpose === 'booking' ? openBookingSheet(summary) : openCancellationSheet([summary]))}
       />
     )),
     ...failedReports.map(({ delivery, entry }) => (
@@ -235,7 +235,11 @@ function useBillingRows({ uninvoicedVisits, uninvoicedJobs, monthlyClientCount, 
         tone="danger"
         title={`${formatCount(owed.overdueCount, 'invoice')} overdue`}
         subtitle={`${formatMoney(owed.overdueCents)} to chase`}
-        onPress={() => router.navigate('/money?status=overdue')}
+        onPress={() =>
+          owed.onlyOverdueInvoiceId === null
+            ? router.navigate('/money?status=overdue')
+            : router.push(`/invoices/${owed.onlyOverdueInvoiceId}`)
+        }
       />
     ),
   ];

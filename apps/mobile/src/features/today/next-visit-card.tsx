@@ -1,6 +1,7 @@
 import { formatShortAddress, formatTime, formatTimeRange, joinDetails } from '@trade-service/domain';
 import { radii, sizes, spacing } from '@trade-service/theme';
 import { router } from 'expo-router';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import type { ReactElement } from 'react';
@@ -15,10 +16,12 @@ import { Icon } from '../../ui/icon.tsx';
 import { Text } from '../../ui/text.tsx';
 import { createStyles } from '../../ui/theme.ts';
 import { Touchable } from '../../ui/touchable.tsx';
+import { useIsLargeText } from '../../ui/use-is-large-text.ts';
 import { useContactActions } from '../clients/use-contact-actions.ts';
+import { useExtraItemsAction } from '../extra-items/use-extra-items-action.ts';
 import { useVisitActions } from '../jobs/visit-actions-context.ts';
+import { getVisitBadge } from '../jobs/visit-badge.ts';
 import type { VisitSummary } from '../jobs/visit-queries.ts';
-import { getVisitBadge } from '../jobs/visit-row.tsx';
 import { useProgressActions } from '../jobs/visit-sheet.tsx';
 
 // On a narrower phone the three buttons fit on one line only without their icons.
@@ -29,21 +32,23 @@ export function NextVisitCard({ summary }: { summary: VisitSummary }): ReactElem
   const styles = useStyles();
   const { timezone } = useBusiness();
   const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_ICONS;
+  const isLargeText = useIsLargeText();
   const { openVisitSheet } = useVisitActions();
   const [nextStep, laterStep] = useProgressActions(summary);
   const { call, directions } = useContactActions(client, location);
+  const extraItemsAction = useExtraItemsAction(summary);
   const openJob = (): void => router.push(`/jobs/${job.id}`);
 
   return (
     <View style={styles.card}>
       <Touchable onPress={openJob} style={styles.heading}>
-        <View style={styles.line}>
-          <Text variant="secondaryStrong" color="accent" style={styles.growing}>
+        <View style={[styles.line, styles.timeLine]}>
+          <Text variant="secondaryStrong" color="accent" style={styles.time}>
             {visit.startedAt
               ? `Now · started ${formatTime(visit.startedAt, timezone)}`
-              : joinDetails(!isNarrow && 'Next', formatTimeRange(visit, timezone))}
+              : joinDetails(!isNarrow && !isLargeText && 'Next', formatTimeRange(visit, timezone))}
           </Text>
-          <Badge label={getVisitBadge(visit).label} tone="brand" />
+          <Badge label={getVisitBadge({ job, visit }).label} tone="brand" />
         </View>
         <Text variant="title" color="onBrand" numberOfLines={2}>
           {job.title}
@@ -71,6 +76,15 @@ export function NextVisitCard({ summary }: { summary: VisitSummary }): ReactElem
           </Text>
         </View>
       ) : null}
+      {extraItemsAction && (
+        <Touchable onPress={extraItemsAction.onPress} style={[styles.line, styles.extraItemsButton]}>
+          <Icon glyph={extraItemsAction.icon} color="onBrand" />
+          <Text variant="secondaryStrong" color="onBrand" numberOfLines={1} style={styles.growing}>
+            {extraItemsAction.subtitle ?? extraItemsAction.label}
+          </Text>
+          <Icon glyph={ChevronRight} color="onBrandSecondary" size={18} />
+        </Touchable>
+      )}
       <View style={styles.buttons}>
         <DoubleTapGuard stepKey={`${visit.id} ${visit.state}`}>
           <ButtonRow>
@@ -92,8 +106,17 @@ const useStyles = createStyles((colors) => ({
   card: { gap: spacing.sm, padding: spacing.lg, borderRadius: 20, backgroundColor: colors.brandSurface },
   heading: { gap: spacing.xs },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  timeLine: { flexWrap: 'wrap' },
+  time: { flexGrow: 1, flexShrink: 1 },
   growing: { flex: 1 },
   buttons: { marginTop: spacing.sm },
+  extraItemsButton: {
+    minHeight: sizes.touchTarget,
+    marginTop: spacing.xs,
+    marginBottom: -spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.brandSurfaceRaised,
+  },
   moreButton: {
     alignItems: 'center',
     justifyContent: 'center',

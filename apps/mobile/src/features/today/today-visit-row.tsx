@@ -7,11 +7,11 @@ import type { VisitSummary } from '../jobs/visit-queries.ts';
 import { VisitRow } from '../jobs/visit-row.tsx';
 import { useProgressActions } from '../jobs/visit-sheet.tsx';
 
-/** An unfinished visit offers its actions on a tap and on a swipe. A finished one opens its job. */
+/** An unfinished visit offers its actions on a tap and on a swipe. A finished one opens its job, unless that is a series. */
 export function TodayVisitRow({ summary }: { summary: VisitSummary }): ReactElement {
   const { openVisitSheet } = useVisitActions();
   const progressActions = useProgressActions(summary);
-  if (!isVisitMovable(summary.visit))
+  if (!isVisitMovable(summary.visit) && summary.job.scheduleType !== 'recurring')
     return <VisitRow summary={summary} onPress={() => router.push(`/jobs/${summary.job.id}`)} />;
   return (
     <SwipeActions actions={progressActions}>

@@ -1,28 +1,17 @@
-import {
-  formatDayAndTime,
-  formatPhone,
-  listDestinations,
-  type Client,
-  type MessageDestination,
-} from '@trade-service/domain';
-import { router } from 'expo-router';
+import { formatDayAndTime, type MessageDestination } from '@trade-service/domain';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
-import Mail from 'lucide-react-native/icons/mail';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import MessageSquare from 'lucide-react-native/icons/message-square';
-import UserPen from 'lucide-react-native/icons/user-pen';
 import type { ReactElement } from 'react';
 import { Linking } from 'react-native';
 import { useServices } from '../../services/services-context.ts';
 import { useBusiness } from '../../sync/account-context.ts';
-import { useServerFeatures } from '../../sync/server-features.ts';
-import type { Action } from '../../ui/buttons/quick-actions.tsx';
 import { ActionSheet } from '../../ui/overlays/action-sheet.tsx';
 import { useAction } from '../../ui/use-action.ts';
 import { usePermission } from '../../ui/use-permission.ts';
 import { useVisitActions } from '../jobs/visit-actions-context.ts';
 import type { VisitSummary } from '../jobs/visit-queries.ts';
 import { SheetGate } from '../subscription/subscription-gates.tsx';
+import { useDestinationActions } from './use-send-actions.ts';
 
 interface MessageSheetProps {
   summary: VisitSummary;
@@ -85,25 +74,4 @@ export function OnMyWaySheet({ summary, onSend, onClose }: MessageSheetProps): R
       />
     </SheetGate>
   );
-}
-
-function useDestinationActions(client: Client, onChoose: (destination: MessageDestination) => void): Action[] {
-  const features = useServerFeatures();
-  const destinations = listDestinations(client, features);
-  if (destinations.length === 0) {
-    return [
-      {
-        label: features.sms ? 'Add a mobile or email' : 'Add an email address',
-        subtitle: features.sms ? 'This client has neither yet' : "Texts aren't available",
-        icon: UserPen,
-        onPress: () => router.push(`/clients/${client.id}/edit`),
-      },
-    ];
-  }
-  return destinations.map((destination) => ({
-    ...(destination.channel === 'sms'
-      ? { label: 'Text message', subtitle: formatPhone(destination.recipient), icon: MessageSquare }
-      : { label: 'Email', subtitle: destination.recipient, icon: Mail }),
-    onPress: () => onChoose(destination),
-  }));
 }

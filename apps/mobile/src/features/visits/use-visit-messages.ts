@@ -27,6 +27,7 @@ export interface BookingMessage {
 export interface VisitMessages {
   sendBooking: (summary: VisitSummary, destination: MessageDestination) => void;
   sendBookings: (messages: BookingMessage[]) => void;
+  sendCancellations: (messages: BookingMessage[]) => void;
   sendOnMyWay: (summary: VisitSummary, destination: MessageDestination) => void;
 }
 
@@ -55,6 +56,22 @@ export function useVisitMessages(): VisitMessages {
     const { id, startAt, endAt } = visit;
     const { failure } = await postMessage(`/api/visits/${id}/booking`, { destination, startAt, endAt });
     return { clientName: client.name, failure };
+  }
+
+  async function postCancellation({ summary: { visit, client }, destination }: BookingMessage): Promise<BookingResult> {
+    const { failure } = await postMessage(`/api/visits/${visit.id}/cancellation`, { destination });
+    return { clientName: client.name, failure };
+  }
+
+  async function sendBatch(
+    messages: BookingMessage[],
+    post: (message: BookingMessage) => Promise<BookingResult>,
+  ): Promise<void> {
+    feedback.showToast('Sending…', 'progress');
+    const results: BookingResult[] = [];
+    for (const message of messages) results.push(await post(message));
+    const isSuccess = results.every(({ failure }) => failure === null);
+    feedback.showToast(describeBookingResults(results), isSuccess ? 'success' : 'error');
   }
 
   function showOutcome(failure: string | null, successMessage: string): void {
@@ -90,13 +107,8 @@ export function useVisitMessages(): VisitMessages {
     if (failure === null) await offerPush(account, services);
   });
 
-  const sendBookings = useConcurrentAction(async (messages: BookingMessage[]) => {
-    feedback.showToast('Sending…', 'progress');
-    const results: BookingResult[] = [];
-    for (const message of messages) results.push(await postBooking(message));
-    const isSuccess = results.every(({ failure }) => failure === null);
-    feedback.showToast(describeBookingResults(results), isSuccess ? 'success' : 'error');
-  });
+  const sendBookings = useConcurrentAction((messages: BookingMessage[]) => sendBatch(messages, postBooking));
+  const sendCancellations = useConcurrentAction((messages: BookingMessage[]) => sendBatch(messages, postCancellation));
 
   const sendOnMyWay = useConcurrentAction(
     async ({ visit, location }: VisitSummary, destination: MessageDestination) => {
@@ -111,7 +123,7 @@ export function useVisitMessages(): VisitMessages {
     },
   );
 
-  return { sendBooking, sendBookings, sendOnMyWay };
+  return { sendBooking, sendBookings, sendCancellations, sendOnMyWay };
 }
 
 /** Stops the location updates as soon as no visit is on the way, without waiting for the server to say so. */

@@ -99,7 +99,7 @@ function buildPricingFields({ lines, taxMode, accountCode }: XeroPricing, taxTyp
 /** Xero rounds a line's amount before it calculates the tax. */
 function calculateXeroGst(line: XeroLine, taxMode: TaxMode): number {
   if (line.gstCode !== 'GST') return 0;
-  const amountCents = calculateLineAmount({ ...line, kind: 'service' });
+  const amountCents = calculateLineAmount(line);
   return divideAndRound(BigInt(amountCents), taxMode === 'inclusive' ? 11n : 10n);
 }
 

@@ -14,6 +14,7 @@ import { html } from 'ghtml';
 import { icons } from '../../pages/icons.ts';
 import { renderPage } from '../../pages/render-page.ts';
 import { renderNotice, renderSellerHeader } from '../documents/document-page.ts';
+import type { Cancellation } from './cancellation.ts';
 import type { VisitView } from './visit-view.ts';
 
 /** Why the client's answer was refused, and what they had typed. */
@@ -28,6 +29,8 @@ interface BookingPageOptions {
   path: string;
   now: string;
   refusal: BookingRefusal | null;
+  /** Null unless the visit is skipped. */
+  cancellation: Cancellation | null;
 }
 
 export function renderBookingPage(options: BookingPageOptions): string {
@@ -44,7 +47,7 @@ export function renderBookingPage(options: BookingPageOptions): string {
             <h1>Booking for ${buyer.name}</h1>
             <p class="day ${visit.state === 'skipped' ? 'void' : ''}">${formatDate(getLocalDate(visit.startAt, timezone), 'longDay')}</p>
             <p class="time">${formatTimeRange(visit, timezone)}</p>
-            !${isOpen ? renderOpenActions(options) : renderClosedNotice(view)}
+            !${isOpen ? renderOpenActions(options) : renderClosedNotice(options)}
           </section>
           <section class="card"><h2>${title}</h2><p class="secondary-text">${buyer.address}</p></section>
         </main>
@@ -54,10 +57,13 @@ export function renderBookingPage(options: BookingPageOptions): string {
   );
 }
 
-function renderClosedNotice({ visit, seller }: VisitView): string {
+function renderClosedNotice({ view: { visit, seller }, cancellation }: BookingPageOptions): string {
   const callText = `Call ${seller.name} on ${formatPhone(seller.phone)}`;
-  if (visit.state === 'skipped')
-    return renderNotice('neutral', 'This visit was cancelled', `${callText} to book another.`);
+  if (cancellation) {
+    const { noun, outlook } = cancellation;
+    const message = outlook ? `${outlook} ${callText} with any questions.` : `${callText} to book another.`;
+    return renderNotice('neutral', `This ${noun} was cancelled`, message);
+  }
   if (visit.state === 'done')
     return renderNotice('success', 'This visit is complete', `Thanks for choosing ${seller.name}.`);
   return renderNotice(

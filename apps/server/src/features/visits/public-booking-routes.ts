@@ -14,6 +14,7 @@ import type { App } from '../../http/create-app.ts';
 import { sendPage, tokenParamsSchema } from '../../pages/configure-public-pages.ts';
 import { writeBusiness } from '../../sync/write-business.ts';
 import { renderBookingPage, type BookingRefusal } from './booking-page.ts';
+import { loadCancellation } from './cancellation.ts';
 import { registerLogoRoute } from './logo-route.ts';
 import { BOOKING_PATH } from './send-booking.ts';
 import { loadVisitView, type VisitKey, type VisitView } from './visit-view.ts';
@@ -36,7 +37,9 @@ export function registerPublicBookingRoutes(app: App, dependencies: Dependencies
 
   async function renderPage(token: string, key: VisitKey, refusal: BookingRefusal | null): Promise<string> {
     const view = await loadVisitView(dependencies, key);
-    return renderBookingPage({ view, path: `${BOOKING_PATH}/${token}`, now: dependencies.clock.now(), refusal });
+    const cancellation = view.visit.state === 'skipped' ? await loadCancellation(dependencies, key, view) : null;
+    const path = `${BOOKING_PATH}/${token}`;
+    return renderBookingPage({ view, path, now: dependencies.clock.now(), refusal, cancellation });
   }
 
   app.get(route, { schema: { params } }, async ({ params: { token } }, reply) =>

@@ -1,0 +1,72 @@
+import { buildAcid, insertPoolVisit, issueVisitInvoice, saveVisitItem } from '@trade-service/domain/testing';
+import { expect } from 'vitest';
+import { test } from '../../../../../dev/testing/server-test.ts';
+import type { TestPhone } from '../../../../../dev/testing/test-phone.ts';
+import { listPlannedInvoices, type PlannedInvoice } from '../billing/billing-queries.ts';
+import { findJobMargin } from '../margins/margin-queries.ts';
+
+function planInvoices({ account }: TestPhone): Promise<PlannedInvoice[]> {
+  return listPlannedInvoices(account.database.reader, {
+    lastDate: null,
+    timezone: 'Australia/Sydney',
+    gstRegistered: true,
+  });
+}
+
+test('extra items added on two offline phones are both in the monthly bill', async ({ owner, phone, otherPhone }) => {
+  const { visit } = await owner.write(insertPoolVisit);
+  for (const device of [phone, otherPhone]) await device.sync();
+  for (const device of [phone, otherPhone]) {
+    await device.mutate('saveExtraItem', { visit, item: buildAcid(), taxMode: 'exclusive' });
+  }
+
+  for (const device of [otherPhone, phone]) await device.sync();
+
+  expect(await planInvoices(phone)).toMatchObject([{ totalCents: 6600 + 2 * 1969 }]);
+});
+
+test('an extra item that syncs after its visit was invoiced is in the next monthly bill', async ({ owner, phone }) => {
+  const jobVisit = await owner.write(insertPoolVisit);
+  await phone.sync();
+  await phone.mutate('saveExtraItem', { visit: jobVisit.visit, item: buildAcid(), taxMode: 'exclusive' });
+  await owner.write((context) => issueVisitInvoice(context, [jobVisit]));
+
+  await phone.sync();
+
+  expect(await planInvoices(phone)).toMatchObject([{ visitIds: [], totalCents: 1969 }]);
+});
+
+test('a discount added to an invoiced visit makes no invoice by itself', async ({ owner, phone }) => {
+  const jobVisit = await owner.write(insertPoolVisit);
+  await owner.write((context) => issueVisitInvoice(context, [jobVisit]));
+  await owner.write((context) => saveVisitItem(context, jobVisit, buildAcid({ unitPriceCents: -500 })));
+
+  await phone.sync();
+
+  expect(await planInvoices(phone)).toEqual([]);
+});
+
+test("the phone's margin includes an extra item on a monthly invoice for two jobs", async ({ owner, phone }) => {
+  const jobVisit = await owner.write(insertPoolVisit);
+  await owner.write(async (context) => {
+    await issueVisitInvoice(context, [jobVisit]);
+    await saveVisitItem(context, jobVisit);
+    await issueVisitInvoice(context, [jobVisit, await insertPoolVisit(context, { clientId: jobVisit.job.clientId })]);
+  });
+
+  await phone.sync();
+
+  const margin = await findJobMargin(phone.account.database.reader, { jobId: jobVisit.job.id });
+  expect(margin).toMatchObject({ incomeCents: 7790, materialCents: 840 });
+});
+
+test("the invoice's public page shows an extra item without its cost", async ({ server, owner }) => {
+  const jobVisit = await owner.write(insertPoolVisit);
+  await owner.write((context) => saveVisitItem(context, jobVisit, buildAcid({ qty: 1, unitCostCents: 4321 })));
+  const { publicToken } = await owner.write((context) => issueVisitInvoice(context, [jobVisit]));
+
+  const page = await (await fetch(`${server.url}/i/${publicToken}`)).text();
+
+  expect(page).toContain('Tue 12 Jan: Acid');
+  expect(page).not.toContain('43.21');
+});

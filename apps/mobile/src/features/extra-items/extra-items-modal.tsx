@@ -1,0 +1,117 @@
+import {
+  calculateTotals,
+  formatDate,
+  getExtraLine,
+  getLocalDate,
+  getVisitPricing,
+  isVisitMovable,
+  joinDetails,
+} from '@trade-service/domain';
+import { spacing } from '@trade-service/theme';
+import Check from 'lucide-react-native/icons/check';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useBusiness, useToday } from '../../sync/account-context.ts';
+import { useLiveQuery } from '../../sync/use-live-query.ts';
+import { ButtonRow } from '../../ui/buttons/button-row.tsx';
+import { Button } from '../../ui/buttons/button.tsx';
+import { EditorHeader } from '../../ui/layout/headers.tsx';
+import { Screen, ScrollBody } from '../../ui/layout/screen.tsx';
+import { PageModal } from '../../ui/overlays/page-modal.tsx';
+import { QueryView } from '../../ui/states/query-view.tsx';
+import { Text } from '../../ui/text.tsx';
+import { AmountLines } from '../documents/totals.tsx';
+import { isVisitDue } from '../jobs/select-visits.ts';
+import { useVisitActions } from '../jobs/visit-actions-context.ts';
+import type { VisitSummary } from '../jobs/visit-queries.ts';
+import { ExtraItemList } from './extra-item-list.tsx';
+import { getVisitExtras, type VisitExtras } from './extra-item-queries.ts';
+import { describeExtraBilling } from './extra-item-wording.ts';
+
+interface ExtraItemsModalProps {
+  summary: VisitSummary;
+  onClose: () => void;
+}
+
+export function ExtraItemsModal({ summary, onClose }: ExtraItemsModalProps): ReactElement {
+  const query = useLiveQuery(getVisitExtras, { visitId: summary.visit.id });
+  const header = <EditorHeader title="Extras" closeLabel="Close" onClose={onClose} />;
+  return (
+    <PageModal onRequestClose={onClose}>
+      {query.status === 'success' ? (
+        <ExtraItemsPage header={header} summary={summary} extras={query.data} onClose={onClose} />
+      ) : (
+        <Screen header={header}>
+          <ScrollBody>
+            <QueryView query={query}>{() => null}</QueryView>
+          </ScrollBody>
+        </Screen>
+      )}
+    </PageModal>
+  );
+}
+
+interface ExtraItemsPageProps extends ExtraItemsModalProps {
+  header: ReactElement;
+  extras: VisitExtras;
+}
+
+function ExtraItemsPage({ header, summary, extras, onClose }: ExtraItemsPageProps): ReactElement {
+  const { job, client } = summary;
+  const { extraItems, invoices } = extras;
+  const visit = extras.visit ?? summary.visit;
+  const { timezone, gstRegistered } = useBusiness();
+  const { completeVisit } = useVisitActions();
+  const canComplete = isVisitDue(visit, { today: useToday(), timezone }) && isVisitMovable(visit);
+
+  const { items, taxMode } = getVisitPricing({ job, visit });
+  const usualPricing = { items, taxMode, gstRegistered };
+  const pricing = { ...usualPricing, items: [...items, ...extraItems.map((item) => getExtraLine(item, usualPricing))] };
+  const usualCents = calculateTotals(usualPricing).totalCents;
+  const { totalCents } = calculateTotals(pricing);
+  const visitInvoice = invoices.find(({ id }) => id === visit.invoiceId);
+
+  function closeAndComplete(): void {
+    onClose();
+    completeVisit(summary);
+  }
+
+  const footer = (
+    <>
+      <AmountLines
+        rows={[
+          { label: 'Usual price', amountCents: usualCents },
+          { label: 'Extras', amountCents: totalCents - usualCents },
+        ]}
+        total={{ label: gstRegistered ? 'This visit, inc GST' : 'This visit', amountCents: totalCents }}
+      />
+      <ButtonRow>
+        <Button
+          label={canComplete ? 'Save' : 'Done'}
+          variant={canComplete ? 'secondary' : 'primary'}
+          shouldGrow={!canComplete}
+          onPress={onClose}
+        />
+        {canComplete && <Button label="Complete visit" icon={Check} shouldGrow onPress={closeAndComplete} />}
+      </ButtonRow>
+    </>
+  );
+
+  return (
+    <Screen header={header} footer={footer}>
+      <ScrollBody>
+        <View style={styles.heading}>
+          <Text variant="heading" role="heading" numberOfLines={2}>
+            {joinDetails(client.name, formatDate(getLocalDate(visit.startAt, timezone), 'day'))}
+          </Text>
+          <Text variant="secondary" color="textSecondary">
+            {describeExtraBilling(job, visitInvoice)}
+          </Text>
+        </View>
+        <ExtraItemList visit={visit} extraItems={extraItems} invoices={invoices} pricing={pricing} />
+      </ScrollBody>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ heading: { gap: spacing.xs, paddingHorizontal: spacing.xs } });

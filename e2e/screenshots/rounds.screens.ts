@@ -1,0 +1,48 @@
+import { expect, test } from '../support/fixtures.ts';
+import { addAcid, setUpPoolRound } from '../support/pool-round.ts';
+import { captureScreen } from './capture.ts';
+
+test('extras on a visit of a round', async ({ phone, page }) => {
+  await setUpPoolRound(phone);
+  await captureScreen(page, 'round-today');
+  await phone.tapButtons('Add extras');
+  await captureScreen(page, 'extras-empty');
+  await addAcid(phone);
+  await phone.addItem({ description: 'Replacement cartridge for the spa filter, with new O-rings', price: '1249.50' });
+  await captureScreen(page, 'extras');
+  await phone.tapButtons('Save');
+  await captureScreen(page, 'round-today-extras');
+  await phone.tapButtons('More actions');
+  await captureScreen(page, 'round-visit-actions');
+  await phone.pickSheetRow('Complete');
+
+  await phone.openTab('Money');
+  await phone.tapButtons('Monthly billing', 'Send 1 invoice');
+  await phone.confirmDialog('Send');
+  await expect(phone.getText('1 of 1 sent')).toBeVisible();
+  await phone.tapButtons('Done');
+  await phone.openTab('Today');
+  await phone.tapButtons('Done');
+  await phone.pickSheetRow('Extras');
+  await phone.tapButtons('Pool salt, 20 kg');
+  await captureScreen(page, 'extras-invoiced');
+});
+
+test('telling clients of a skip and a cancellation', async ({ phone, page }) => {
+  await setUpPoolRound(phone);
+  await phone.openTab('Calendar');
+  await phone.tapButtons('Move day');
+  await captureScreen(page, 'round-move-day');
+  await phone.tapButtons('Skip the day instead', 'Tell clients');
+  await captureScreen(page, 'tell-skipped-clients');
+  await phone.pickSheetRow("Don't send");
+
+  await phone.openTab('Clients');
+  await phone.tapButtons('Ana Silva', 'Pool service');
+  await captureScreen(page, 'round-job');
+  await phone.tapButtons('More');
+  await phone.pickSheetRow('Cancel job');
+  await phone.confirmDialog('Cancel job');
+  await expect(phone.getText("Don't send")).toBeVisible();
+  await captureScreen(page, 'tell-cancelled-client');
+});

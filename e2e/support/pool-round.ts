@@ -1,0 +1,53 @@
+import { randomUUID } from 'node:crypto';
+import { expect } from './fixtures.ts';
+import type { PhoneDriver } from './phone-driver.ts';
+import { writeRecords } from './write-records.ts';
+import { addMinutes, getFirstLocationId, getSavedItemFields, runMutation, type Job } from '@trade-service/domain';
+import {
+  buildClientInput,
+  buildContent,
+  buildItem,
+  buildMaterial,
+  buildSeriesSchedule,
+  TEST_TIMES,
+} from '@trade-service/domain/testing';
+
+export const ACID = 'Acid, per litre';
+
+const chemicals = [
+  buildMaterial({ description: ACID, unitPriceCents: 895, unitCostCents: 420 }),
+  buildMaterial({ description: 'Pool salt, 20 kg', unitPriceCents: 1600, unitCostCents: 900 }),
+  buildMaterial({ description: 'Stabiliser, per kg', unitPriceCents: 1450, unitCostCents: 700 }),
+];
+
+/** Signs in to a new business with three saved chemicals, and two weekly $60.00 pool services from 10 am today. */
+export async function setUpPoolRound(phone: PhoneDriver, billing: Job['billing'] = 'monthly'): Promise<void> {
+  await phone.setUpBusiness();
+  await writeRecords(phone, async (context) => {
+    for (const item of chemicals) {
+      await runMutation(context, 'createSavedItem', {
+        ...getSavedItemFields(item, 'exclusive'),
+        savedItemId: randomUUID(),
+      });
+    }
+    for (const [index, name] of ['Ana Silva', 'Ben Okafor'].entries()) {
+      const { clientId, ...client } = buildClientInput({ name });
+      await runMutation(context, 'createClient', { ...client, clientId });
+      const items = [buildItem({ description: 'Pool service', unitPriceCents: 6000 })];
+      const startAt = addMinutes(TEST_TIMES.startAt, index * 60);
+      await runMutation(context, 'createJob', {
+        ...buildContent(clientId, { title: 'Pool service', locationId: getFirstLocationId(clientId), items }),
+        jobId: randomUUID(),
+        billing,
+        schedule: buildSeriesSchedule('FREQ=WEEKLY', { startAt, endAt: addMinutes(startAt, 60) }),
+      });
+    }
+  });
+  await expect(phone.getText('Also today')).toBeVisible();
+}
+
+/** Adds 2 litres of acid on the open Extras page, in 2 taps. */
+export async function addAcid(phone: PhoneDriver): Promise<void> {
+  await phone.tapButtons(ACID, `One more ${ACID}`);
+  await expect(phone.getText(/^2 × \$8\.95/)).toBeVisible();
+}

@@ -1,0 +1,96 @@
+import { expect, test } from 'vitest';
+import { calculateTotals } from '../money/calculate-totals.ts';
+import { runMutation } from '../mutations/phone-mutations.ts';
+import {
+  buildAcid,
+  createTestContext,
+  insertPoolVisit,
+  issueVisitInvoice,
+  saveVisitItem,
+  TEST_TIMES,
+  type TestContext,
+} from '../testing/index.ts';
+import { getOccurrenceVisitId } from './generate-visits.ts';
+import { buildJobInvoice } from './job-invoice.ts';
+import type { VisitInvoice } from './visit-invoice.ts';
+
+async function buildInvoice({ store, business }: TestContext, jobId: string, visitId?: string): Promise<VisitInvoice> {
+  const job = await store.get('jobs', jobId);
+  const visits = await store.list('visits', 'jobId', jobId);
+  return buildJobInvoice(
+    { job, visits, extraItems: await store.list('extraItems', 'jobId', jobId), visitId },
+    business,
+  );
+}
+
+function listDescriptions({ content }: VisitInvoice): string[] {
+  return content.items.map(({ description }) => description);
+}
+
+/** A series whose first visit got acid after its invoice was issued. */
+async function setUpLateExtraItem() {
+  const context = await createTestContext();
+  const jobVisit = await insertPoolVisit(context);
+  await issueVisitInvoice(context, [jobVisit]);
+  await saveVisitItem(context, jobVisit);
+  return { context, jobId: jobVisit.job.id };
+}
+
+test.for([
+  ['exclusive', { subtotalCents: 8238, gstCents: 824, totalCents: 9062 }],
+  ['inclusive', { subtotalCents: 7490, gstCents: 748, totalCents: 8238 }],
+] as const)('a $60.00 visit with 2.5 × $8.95 of extras has exact totals in %s mode', async ([taxMode, expected]) => {
+  const context = await createTestContext();
+  const jobVisit = await insertPoolVisit(context, { taxMode });
+  await saveVisitItem(context, jobVisit, buildAcid({ qty: 2.5 }));
+
+  const { content } = await buildInvoice(context, jobVisit.job.id);
+
+  expect(calculateTotals({ ...content, gstRegistered: true })).toEqual(expected);
+});
+
+test("a visit's invoice leaves out the extra items of another unbilled visit", async () => {
+  const context = await createTestContext();
+  const jobVisit = await insertPoolVisit(context);
+  await saveVisitItem(context, jobVisit);
+
+  const invoice = await buildInvoice(context, jobVisit.job.id, getOccurrenceVisitId(jobVisit.job.id, '2027-01-19'));
+
+  expect(listDescriptions(invoice)).toEqual(['Tue 19 Jan: Pool service']);
+});
+
+test("an extra item added to an invoiced visit joins the next visit's invoice, under its own date", async () => {
+  const { context, jobId } = await setUpLateExtraItem();
+
+  const invoice = await buildInvoice(context, jobId, getOccurrenceVisitId(jobId, '2027-01-19'));
+
+  expect(listDescriptions(invoice)).toEqual(['Tue 12 Jan: Acid', 'Tue 19 Jan: Pool service']);
+});
+
+test('an extra item added to an invoiced visit is billed alone while no visit is due', async () => {
+  const { context, jobId } = await setUpLateExtraItem();
+
+  expect(listDescriptions(await buildInvoice(context, jobId))).toEqual(['Tue 12 Jan: Acid']);
+});
+
+test("an extra item's price is converted when the series changes its tax mode", async () => {
+  const context = await createTestContext();
+  const { job } = await insertPoolVisit(context);
+  const visit = await context.store.get('visits', getOccurrenceVisitId(job.id, '2027-01-19'));
+  await saveVisitItem(context, { job, visit }, buildAcid({ unitPriceCents: 1000 }));
+  await runMutation(context, 'updateJob', { jobId: job.id, changes: { taxMode: 'inclusive' }, baseItemsHash: null });
+
+  const { content } = await buildInvoice(context, job.id, visit.id);
+
+  expect(content).toMatchObject({ taxMode: 'inclusive', items: [{ unitPriceCents: 6000 }, { unitPriceCents: 1100 }] });
+});
+
+test('a series that becomes a multi-day job still bills its extra items', async () => {
+  const context = await createTestContext();
+  const jobVisit = await insertPoolVisit(context);
+  await saveVisitItem(context, jobVisit);
+  const schedule = { ...TEST_TIMES, scheduleType: 'multiday', rrule: null, dates: ['2027-01-12', '2027-01-13'] };
+  await runMutation(context, 'scheduleJob', { jobId: jobVisit.job.id, schedule });
+
+  expect(listDescriptions(await buildInvoice(context, jobVisit.job.id))).toEqual(['Pool service', 'Tue 12 Jan: Acid']);
+});

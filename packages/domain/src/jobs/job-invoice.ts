@@ -1,0 +1,56 @@
+import { sortBy } from 'es-toolkit/array';
+import { documentContentSchema } from '../documents/document-content.ts';
+import type { ExtraItem } from '../extra-items/extra-item.ts';
+import { buildExtraItemLinks } from '../extra-items/link-extra-items.ts';
+import type { Job } from './job.ts';
+import { selectVisitsToBill } from './visit-billing.ts';
+import {
+  buildVisitInvoice,
+  hasLateCharges,
+  listExtraLines,
+  type BillableVisit,
+  type InvoiceSettings,
+  type VisitInvoice,
+} from './visit-invoice.ts';
+import type { Visit } from './visit.ts';
+
+interface JobInvoiceSource {
+  job: Job;
+  visits: Visit[];
+  extraItems: ExtraItem[];
+  /** The one visit of a series to bill, instead of those of `selectVisitsToBill`. */
+  visitId?: string;
+}
+
+/** Returns a new invoice for a job. The job's notes are private and not copied. */
+export function buildJobInvoice(
+  { job, visits, extraItems, visitId }: JobInvoiceSource,
+  business: InvoiceSettings,
+): VisitInvoice {
+  const unbilledItems = extraItems.filter(({ invoiceId }) => invoiceId === null);
+  const candidates = sortBy(visits, ['startAt'])
+    .filter(({ state }) => state !== 'skipped')
+    .map((visit) => ({ job, visit, extraItems: unbilledItems.filter((item) => item.visitId === visit.id) }));
+
+  const [first, ...others] = job.scheduleType === 'recurring' ? selectSeriesVisits(job, candidates, visitId) : [];
+  if (first) return buildVisitInvoice([first, ...others], business);
+
+  // A multi-day job has extra items if it used to be a series.
+  const billedVisits = job.scheduleType === 'recurring' ? [] : candidates;
+  const extraLines = billedVisits.flatMap((visit) => listExtraLines(visit, job.taxMode, business));
+  return {
+    content: { ...documentContentSchema.parse(job), items: [...job.items, ...extraLines], notes: '' },
+    visitIds: billedVisits.filter(({ visit }) => visit.invoiceId === null).map(({ visit }) => visit.id),
+    ...buildExtraItemLinks(billedVisits.flatMap((visit) => visit.extraItems)),
+  };
+}
+
+/** Late charges join any invoice of the series. If they are all that is due, no visit is billed in advance. */
+function selectSeriesVisits(job: Job, candidates: BillableVisit[], visitId: string | undefined): BillableVisit[] {
+  const isLateChargeDue = candidates.some(hasLateCharges);
+  const eligibleVisits = candidates
+    .map(({ visit }) => visit)
+    .filter(({ id, state }) => (visitId === undefined ? state !== 'planned' || !isLateChargeDue : id === visitId));
+  const selectedVisits = selectVisitsToBill(job, eligibleVisits);
+  return candidates.filter((candidate) => selectedVisits.includes(candidate.visit) || hasLateCharges(candidate));
+}

@@ -1,0 +1,94 @@
+import { uniq } from 'es-toolkit/array';
+import type { DocumentContent } from '../documents/document-content.ts';
+import { getExtraLine, sortExtraItems, type ExtraItem } from '../extra-items/extra-item.ts';
+import { buildExtraItemLinks, type ExtraItemLinks } from '../extra-items/link-extra-items.ts';
+import { deriveId } from '../fields/id.ts';
+import type { LineItem, TaxMode } from '../money/line-item.ts';
+import { formatDate } from '../time/format-time.ts';
+import { getLocalDate } from '../time/local-time.ts';
+import { getVisitPricing, type JobVisit } from './visit-billing.ts';
+import type { Visit } from './visit.ts';
+
+/** A visit with something to bill. If it is on an invoice already, that is only its `extraItems`. */
+export interface BillableVisit extends JobVisit {
+  /** The visit's extra items that are on no invoice. */
+  extraItems: ExtraItem[];
+}
+
+export interface InvoiceSettings {
+  timezone: string;
+  gstRegistered: boolean;
+}
+
+export interface VisitInvoice extends ExtraItemLinks {
+  content: DocumentContent;
+  visitIds: string[];
+}
+
+/**
+ * Returns an invoice for visits of recurring jobs: each visit's items and extra items, under its date. The visits are in
+ * time order and share a client. Those that are on no invoice share a tax mode.
+ */
+export function buildVisitInvoice(
+  billableVisits: [BillableVisit, ...BillableVisit[]],
+  business: InvoiceSettings,
+): VisitInvoice {
+  const { job: firstJob } = billableVisits[0];
+  const unbilledVisits = billableVisits.filter(({ visit }) => visit.invoiceId === null);
+  const { taxMode } = getVisitPricing(unbilledVisits[0] ?? billableVisits[0]);
+  const titles = uniq(billableVisits.map(({ job }) => job.title));
+  const hasOneLocation = billableVisits.every(({ job }) => job.locationId === firstJob.locationId);
+
+  const items = billableVisits.flatMap((billableVisit) => [
+    ...(billableVisit.visit.invoiceId === null ? listRegularLines(billableVisit, business.timezone) : []),
+    ...listExtraLines(billableVisit, taxMode, business),
+  ]);
+  return {
+    content: {
+      clientId: firstJob.clientId,
+      locationId: hasOneLocation ? firstJob.locationId : null,
+      title: titles.length === 1 ? firstJob.title : 'Regular services',
+      items,
+      taxMode,
+      notes: '',
+    },
+    visitIds: unbilledVisits.map(({ visit }) => visit.id),
+    ...buildExtraItemLinks(billableVisits.flatMap(({ extraItems }) => extraItems)),
+  };
+}
+
+/** Returns the invoice lines of the items that a series has on every visit. */
+export function listRegularLines({ job, visit }: JobVisit, timezone: string): LineItem[] {
+  return getVisitPricing({ job, visit }).items.map((item) => ({
+    ...addVisitDate(item, visit, timezone),
+    id: getVisitLineId(visit, item),
+  }));
+}
+
+export function listExtraLines(
+  { visit, extraItems }: BillableVisit,
+  taxMode: TaxMode,
+  { timezone, gstRegistered }: InvoiceSettings,
+): LineItem[] {
+  return sortExtraItems(extraItems).map((extraItem) =>
+    addVisitDate(getExtraLine(extraItem, { taxMode, gstRegistered }), visit, timezone),
+  );
+}
+
+/** Returns true if the visit is on an invoice that lacks some of its extra items. */
+export function hasLateCharges({ visit, extraItems }: BillableVisit): boolean {
+  return visit.invoiceId !== null && visit.state !== 'skipped' && extraItems.length > 0;
+}
+
+/** An invoice has a copy of a series' line for each visit, and each copy needs an id of its own. */
+export function getVisitLineId(visit: Visit, item: LineItem): string {
+  return deriveId(visit.id, `line ${item.id}`);
+}
+
+export function addVisitDate(item: LineItem, visit: Visit, timezone: string): LineItem {
+  return { ...item, description: getVisitDatePrefix(visit, timezone) + item.description };
+}
+
+export function getVisitDatePrefix({ startAt }: Visit, timezone: string): string {
+  return `${formatDate(getLocalDate(startAt, timezone), 'day')}: `;
+}
