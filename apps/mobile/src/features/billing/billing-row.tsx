@@ -6,11 +6,11 @@ import { router } from 'expo-router';
 import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactElement } from 'react';
 import { useBusiness } from '../../sync/account-context.ts';
+import { useFocusedQuery } from '../../sync/use-focused-query.ts';
 import { formatCount } from '../../ui/format-count.ts';
 import { IconTile } from '../../ui/icon-tile.tsx';
 import { Card } from '../../ui/lists/card.tsx';
 import { Row } from '../../ui/lists/row.tsx';
-import { useFocusedQuery } from '../reports/use-focused-query.ts';
 import { listPlannedInvoices, listUnpricedJobs } from './billing-queries.ts';
 
 /** The way into monthly billing, shown while recurring visits are waiting to be invoiced. */

@@ -5,6 +5,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useToday } from '../../sync/account-context.ts';
+import { useFocusedQuery } from '../../sync/use-focused-query.ts';
 import { Card } from '../../ui/lists/card.tsx';
 import { Section } from '../../ui/lists/section.tsx';
 import { QueryView } from '../../ui/states/query-view.tsx';
@@ -13,7 +14,6 @@ import { listAgeTotals, type AgeTotal } from './debt-queries.ts';
 import { FigureRow } from './figure-row.tsx';
 import { Footnote, MessageCard } from './report-text.tsx';
 import { debtAgeStyles } from './report-wording.ts';
-import { useFocusedQuery } from './use-focused-query.ts';
 
 export function DebtSection(): ReactElement {
   const query = useFocusedQuery(listAgeTotals, { today: useToday() });

@@ -12,6 +12,7 @@ import { useLocalSearchParams } from 'expo-router';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import type { ReactElement } from 'react';
 import { useBusiness } from '../../sync/account-context.ts';
+import { useFocusedQuery } from '../../sync/use-focused-query.ts';
 import { formatCount } from '../../ui/format-count.ts';
 import { BackHeader } from '../../ui/layout/headers.tsx';
 import { Screen } from '../../ui/layout/screen.tsx';
@@ -22,7 +23,6 @@ import { useRoutePeriod } from './report-links.ts';
 import { listFigureEntries } from './report-queries.ts';
 import { basisLabels, basLabels, figureLabels } from './report-wording.ts';
 import { TotalCard } from './total-card.tsx';
-import { useFocusedQuery } from './use-focused-query.ts';
 
 const gstTreatments: Partial<Record<FigureName, string>> = {
   income: 'Ex GST',

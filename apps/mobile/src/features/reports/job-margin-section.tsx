@@ -1,6 +1,7 @@
 import type { ReportPeriod } from '@trade-service/domain';
 import type { ReactElement } from 'react';
 import { useBusiness } from '../../sync/account-context.ts';
+import { useFocusedQuery } from '../../sync/use-focused-query.ts';
 import { Card } from '../../ui/lists/card.tsx';
 import { Row } from '../../ui/lists/row.tsx';
 import { Section } from '../../ui/lists/section.tsx';
@@ -9,7 +10,6 @@ import { listRankedJobs } from './job-margin-queries.ts';
 import { RankedJobRow } from './ranked-job-row.tsx';
 import { openJobMargins } from './report-links.ts';
 import { MessageCard } from './report-text.tsx';
-import { useFocusedQuery } from './use-focused-query.ts';
 
 const PREVIEW_ROW_COUNT = 3;
 

@@ -4,6 +4,7 @@ import { sumBy } from 'es-toolkit/math';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import { useState, type ReactElement } from 'react';
 import { useBusiness } from '../../sync/account-context.ts';
+import { useFocusedQuery } from '../../sync/use-focused-query.ts';
 import { formatCount } from '../../ui/format-count.ts';
 import { Chips } from '../../ui/inputs/chips.tsx';
 import type { Option } from '../../ui/inputs/choice.ts';
@@ -15,7 +16,6 @@ import { listRankedJobs, type RankedJob } from './job-margin-queries.ts';
 import { RankedJobRow } from './ranked-job-row.tsx';
 import { useRoutePeriod } from './report-links.ts';
 import { TotalCard } from './total-card.tsx';
-import { useFocusedQuery } from './use-focused-query.ts';
 
 type JobOrder = 'highest' | 'lowest' | 'profit';
 

@@ -3,6 +3,7 @@ import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import FolderArchive from 'lucide-react-native/icons/folder-archive';
 import { useState, type ReactElement } from 'react';
 import { useBusiness, useToday } from '../../sync/account-context.ts';
+import { useFocusedQuery } from '../../sync/use-focused-query.ts';
 import { IconTile } from '../../ui/icon-tile.tsx';
 import type { Option } from '../../ui/inputs/choice.ts';
 import { SelectRow } from '../../ui/inputs/select-row.tsx';
@@ -21,7 +22,6 @@ import { PeriodPicker } from './period-picker.tsx';
 import { ProfitCard } from './profit-card.tsx';
 import { openAccountantExport } from './report-links.ts';
 import { getReport } from './report-queries.ts';
-import { useFocusedQuery } from './use-focused-query.ts';
 
 const basisOptions: Option<GstBasis>[] = [
   { value: 'cash', label: 'When paid (cash)' },

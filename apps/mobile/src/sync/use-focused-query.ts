@@ -1,7 +1,7 @@
 import { useIsFocused } from 'expo-router';
-import type { LocalReader } from '../../database/local-schema.ts';
-import { useLiveQuery } from '../../sync/use-live-query.ts';
-import type { QueryState } from '../../ui/states/query-view.tsx';
+import type { LocalReader } from '../database/local-schema.ts';
+import type { QueryState } from '../ui/states/query-view.tsx';
+import { useLiveQuery } from './use-live-query.ts';
 
 /** Like `useLiveQuery`, but keeps its last result while the screen is hidden, so a costly query slows no other screen. */
 export function useFocusedQuery<Parameters, Data>(
