@@ -63,7 +63,8 @@ export class PhoneDriver {
   /** Types without a tap, so it fails unless the field labelled `label` has the focus. */
   async typeInFocusedField(label: string, text: string): Promise<void> {
     await expect(this.getLabelled(label)).toBeFocused();
-    await this.page.keyboard.type(text);
+    // react-native-web selects a field's text in a timeout after the focus, which can fire between separate key presses.
+    await this.page.keyboard.insertText(text);
   }
 
   async confirmDialog(label: string): Promise<void> {
