@@ -26,3 +26,21 @@ test('pricing a call-out from the price book', async ({ phone, page }) => {
   await phone.tapButtons('Save job', 'Start visit', 'Complete visit', 'Labour, per hour', 'One more Labour, per hour');
   await captureScreen(page, 'call-out-saved-items');
 });
+
+test('adding extras to a priced call-out that is paid by transfer', async ({ phone, page }) => {
+  await phone.signInToDemo();
+  await phone.tapButtons('Leaking tap');
+  await phone.pickSheetRow('Complete');
+  await phone.pickSheetRow('Add extras');
+  await phone.fillFields({ 'Other charges ex GST': '40' });
+  await phone.tapButtons('Labour, per hour');
+  await captureScreen(page, 'call-out-extras');
+
+  await phone.tapButtons('Paid another way');
+  await phone.chooseOption('Transfer');
+  await phone.tapButtons('Save payment');
+  await phone.openTab('Money');
+  await phone.tapButtons('INV-0142 · Leaking tap');
+  await phone.getText('Payments').evaluate((heading) => heading.scrollIntoView());
+  await captureScreen(page, 'call-out-paid');
+});

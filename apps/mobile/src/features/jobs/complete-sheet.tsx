@@ -2,17 +2,17 @@ import { calculateTotals, formatMoney } from '@trade-service/domain';
 import { noop } from 'es-toolkit/function';
 import Clock from 'lucide-react-native/icons/clock';
 import FilePen from 'lucide-react-native/icons/file-pen';
+import PackagePlus from 'lucide-react-native/icons/package-plus';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import { useBusiness } from '../../sync/account-context.ts';
 import { useLiveQuery } from '../../sync/use-live-query.ts';
 import { ActionSheet } from '../../ui/overlays/action-sheet.tsx';
+import { useExtraItemsAction } from '../extra-items/use-extra-items-action.ts';
 import { findInvoicePrefill } from '../invoices/invoice-queries.ts';
 import { useCreateRecord } from '../shell/use-create-record.ts';
 import { useCreationBlock } from '../subscription/subscription-context.ts';
 import { getEarlierBalanceCents } from './billing-queries.ts';
-import { isUnpriced } from './price-form.ts';
-import { PriceModal } from './price-modal.tsx';
 import type { BillingActions } from './use-billing-actions.ts';
 import { useBillingOptions } from './use-billing-options.ts';
 import { useVisitActions } from './visit-actions-context.ts';
@@ -25,17 +25,14 @@ interface CompleteSheetProps {
 }
 
 /** Opens once a visit is complete, to get it paid before leaving. */
-export function CompleteSheet(props: CompleteSheetProps): ReactElement {
-  return isUnpriced(props.summary.job) ? <PriceModal {...props} /> : <BillingSheet {...props} />;
-}
-
-function BillingSheet({ summary, billingActions, onClose }: CompleteSheetProps): ReactElement | null {
+export function CompleteSheet({ summary, billingActions, onClose }: CompleteSheetProps): ReactElement | null {
   const { visit, job, client } = summary;
   const { timezone, gstRegistered } = useBusiness();
   const { openNewInvoice } = useCreateRecord();
   const isLapsed = useCreationBlock() === 'subscription_lapsed';
   const { prerequisite, send, cash, otherPayment } = useBillingOptions(client, billingActions);
-  const { reopenVisit } = useVisitActions();
+  const { openPriceModal, reopenVisit } = useVisitActions();
+  const extraItemsAction = useExtraItemsAction(summary, { shouldBillAfter: true });
   const source = { jobId: job.id, visitId: job.scheduleType === 'recurring' ? visit.id : undefined };
   const query = useLiveQuery(findInvoicePrefill, { ...source, timezone });
   const balanceQuery = useLiveQuery(getEarlierBalanceCents, { jobId: job.id });
@@ -46,6 +43,8 @@ function BillingSheet({ summary, billingActions, onClose }: CompleteSheetProps):
   const hasPrice = totalCents > 0;
   const balanceNote =
     balanceQuery.data > 0 ? `\n${formatMoney(balanceQuery.data)} invoiced earlier is also owing.` : '';
+  // The price modal totals the job, which is not the amount to bill once a deposit is deducted.
+  const canAddToJob = job.scheduleType !== 'recurring' && prefill.deductions.length === 0;
   const billingOptions = hasPrice ? [prerequisite, send, cash, otherPayment] : [];
 
   return (
@@ -55,6 +54,8 @@ function BillingSheet({ summary, billingActions, onClose }: CompleteSheetProps):
       onClose={onClose}
       actions={[
         ...billingOptions.map((option) => option && { ...option, onPress: () => option.onPress(prefill) }),
+        extraItemsAction,
+        canAddToJob && { label: 'Add extras', icon: PackagePlus, onPress: () => openPriceModal(summary) },
         !isLapsed && {
           label: hasPrice ? 'Edit invoice first' : 'Create invoice',
           icon: FilePen,

@@ -1,4 +1,4 @@
-import { gstCodeLabels, type Pricing, type SavedItem, type TaxMode } from '@trade-service/domain';
+import { gstCodeLabels, type Job, type Pricing, type SavedItem, type TaxMode } from '@trade-service/domain';
 import type { ReactElement } from 'react';
 import { useController, type UseFormReturn } from 'react-hook-form';
 import { useBusiness } from '../../sync/account-context.ts';
@@ -7,9 +7,11 @@ import type { Option } from '../../ui/inputs/choice.ts';
 import { FieldPair } from '../../ui/inputs/field.tsx';
 import { TextField } from '../../ui/inputs/text-field.tsx';
 import { Card } from '../../ui/lists/card.tsx';
+import { getTaxSuffix } from '../documents/item-fields.tsx';
+import { ItemRow } from '../documents/item-row.tsx';
 import { PriceBookSection } from '../price-book/suggestions.tsx';
 import { PickedItemRow } from './picked-item-row.tsx';
-import { getPickedLine, type PriceFormValues } from './price-form.ts';
+import { getPickedLine, isUnpriced, type PriceFormValues } from './price-form.ts';
 
 const gstOptions: Option<TaxMode>[] = [
   { value: 'exclusive', label: 'On top' },
@@ -17,11 +19,12 @@ const gstOptions: Option<TaxMode>[] = [
 ];
 
 interface PriceFieldsProps {
+  job: Job;
   form: UseFormReturn<PriceFormValues>;
   pricing: Pricing;
 }
 
-export function PriceFields({ form, pricing }: PriceFieldsProps): ReactElement {
+export function PriceFields({ job, form, pricing }: PriceFieldsProps): ReactElement {
   const { field } = useController({ control: form.control, name: 'pickedItems' });
   const pickedItems = field.value;
 
@@ -36,9 +39,16 @@ export function PriceFields({ form, pricing }: PriceFieldsProps): ReactElement {
 
   return (
     <>
-      <AmountFields form={form} label={pickedItems.length > 0 ? 'Other charges' : 'Price'} />
-      {pickedItems.length > 0 && (
+      <AmountFields
+        job={job}
+        form={form}
+        label={isUnpriced(job) && pickedItems.length === 0 ? 'Price' : 'Other charges'}
+      />
+      {job.items.length + pickedItems.length > 0 && (
         <Card>
+          {job.items.map((item, index) => (
+            <ItemRow key={index} item={item} gstRegistered={pricing.gstRegistered} />
+          ))}
           {pickedItems.map((pickedItem) => (
             <PickedItemRow
               key={pickedItem.savedItem.id}
@@ -54,15 +64,18 @@ export function PriceFields({ form, pricing }: PriceFieldsProps): ReactElement {
   );
 }
 
-function AmountFields({ form, label }: Pick<PriceFieldsProps, 'form'> & { label: string }): ReactElement {
+function AmountFields({ job, form, label }: Omit<PriceFieldsProps, 'pricing'> & { label: string }): ReactElement {
   const { gstRegistered, defaultGstCode } = useBusiness();
   const { field, fieldState } = useController({ control: form.control, name: 'amount' });
   const { ref, value, onChange } = field;
   const hasGst = gstRegistered && defaultGstCode === 'GST';
+  // Another tax mode would change what the job's existing prices come to.
+  const canChooseTaxMode = hasGst && isUnpriced(job);
+  const taxSuffix = hasGst && !canChooseTaxMode ? getTaxSuffix({ gstRegistered, taxMode: job.taxMode }) : '';
   const amountField = (
     <TextField
       ref={ref}
-      label={label}
+      label={label + taxSuffix}
       kind="money"
       autoFocus
       value={value}
@@ -74,7 +87,7 @@ function AmountFields({ form, label }: Pick<PriceFieldsProps, 'form'> & { label:
       }}
     />
   );
-  if (!hasGst) return amountField;
+  if (!canChooseTaxMode) return amountField;
   return (
     <FieldPair
       first={amountField}

@@ -9,7 +9,7 @@ import {
 } from './price-form.ts';
 
 const context: PriceFormContext = {
-  job: { id: 'job', title: 'Blocked drain', items: [] },
+  job: { id: 'job', title: 'Blocked drain', items: [], scheduleType: 'oneoff' },
   business: { gstRegistered: true, defaultGstCode: 'GST' },
 };
 const blankValues: PriceFormValues = { amount: '', taxMode: 'exclusive', pickedItems: [] };
@@ -66,6 +66,14 @@ test.for([
   const { error } = createPriceFormSchema(context).safeParse({ ...blankValues, amount });
 
   expect(error?.issues[0]?.message).toBe(expectedMessage);
+});
+
+test('an amount added to a priced job is described as extra work', () => {
+  const job = { ...context.job, items: [{ ...unpricedMaterial, unitPriceCents: 500 }] };
+
+  const { items } = buildJobPricing({ ...blankValues, amount: '90' }, { ...context, job });
+
+  expect(items.at(-1)).toMatchObject({ description: 'Extra work', unitPriceCents: 9000 });
 });
 
 test('a job whose only line records a cost is unpriced', () => {

@@ -28,7 +28,7 @@ export interface PriceFormValues {
 }
 
 export interface PriceFormContext {
-  job: Pick<Job, 'id' | 'title' | 'items'>;
+  job: Pick<Job, 'id' | 'title' | 'items' | 'scheduleType'>;
   business: Pick<Business, 'gstRegistered' | 'defaultGstCode'>;
 }
 
@@ -40,17 +40,18 @@ export function isUnpriced({ scheduleType, items }: Pick<Job, 'scheduleType' | '
 }
 
 /**
- * Returns the job's pricing with the form's lines: the amount under the job's title, then the picked items. Those have
- * the `id` of the job or the saved item until they are saved.
+ * Returns the job's pricing with the form's lines: the amount, then the picked items. Those have the `id` of the job or
+ * the saved item until they are saved.
  */
 export function buildJobPricing(
   { amount, taxMode, pickedItems }: PriceFormValues,
   { job, business: { gstRegistered, defaultGstCode } }: PriceFormContext,
 ): Pricing {
   const unitPriceCents = parseMoney(amount) ?? 0;
+  const description = isUnpriced(job) ? job.title : 'Extra work';
   const amountLines: LineItem[] =
     unitPriceCents > 0
-      ? [{ id: job.id, description: job.title, kind: 'service', qty: 1, unitPriceCents, gstCode: defaultGstCode }]
+      ? [{ id: job.id, description, kind: 'service', qty: 1, unitPriceCents, gstCode: defaultGstCode }]
       : [];
   const pickedLines = pickedItems.map((pickedItem) => getPickedLine(pickedItem, { taxMode, gstRegistered }));
   return { items: [...job.items, ...amountLines, ...pickedLines], taxMode, gstRegistered };

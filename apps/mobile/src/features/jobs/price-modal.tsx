@@ -34,7 +34,7 @@ interface PriceModalProps {
   onClose: () => void;
 }
 
-/** Prices and bills a completed job that was booked without a price. Every way out saves what was entered to the job. */
+/** Prices a completed job, or adds to its price, and bills it. Every way out saves what was entered to the job. */
 export function PriceModal({ summary, billingActions, onClose }: PriceModalProps): ReactElement {
   const { job, client } = summary;
   const { database } = useAccount();
@@ -87,7 +87,7 @@ export function PriceModal({ summary, billingActions, onClose }: PriceModalProps
               </Text>
             )}
           </View>
-          <PriceFields form={form} pricing={pricing} />
+          <PriceFields job={job} form={form} pricing={pricing} />
           <OtherActions
             actions={[
               prerequisite && { ...prerequisite, onPress: () => closeModal.run(prerequisite.onPress) },

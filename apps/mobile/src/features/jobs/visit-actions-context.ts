@@ -30,6 +30,8 @@ export interface VisitActions extends VisitEdits {
   openMoveSheet: VisitAction;
   openBookingSheet: VisitAction;
   openOnMyWaySheet: VisitAction;
+  /** Adds to the price of a completed job that is not a series, and bills it. */
+  openPriceModal: VisitAction;
   /** With `shouldBillAfter`, closing the extra items opens the billing sheet. */
   openExtraItems: (summary: VisitSummary, options?: { shouldBillAfter: boolean }) => void;
   /** Offers to send the clients of moved visits their new times. */

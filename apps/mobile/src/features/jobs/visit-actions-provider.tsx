@@ -5,6 +5,8 @@ import { BookingSheet, OnMyWaySheet } from '../visits/message-sheets.tsx';
 import { TellClientsSheet } from '../visits/tell-clients-sheet.tsx';
 import { useVisitMessages } from '../visits/use-visit-messages.ts';
 import { CompleteSheet } from './complete-sheet.tsx';
+import { isUnpriced } from './price-form.ts';
+import { PriceModal } from './price-modal.tsx';
 import { useBillingActions } from './use-billing-actions.ts';
 import { useVisitEdits } from './use-visit-edits.ts';
 import { VisitActionsContext, type VisitActions } from './visit-actions-context.ts';
@@ -12,7 +14,7 @@ import type { VisitSummary } from './visit-queries.ts';
 import { VisitSheet } from './visit-sheet.tsx';
 import { VisitTimeSheet } from './visit-time-sheet.tsx';
 
-type SheetKind = 'actions' | 'move' | 'booking' | 'onMyWay' | 'complete';
+type SheetKind = 'actions' | 'move' | 'booking' | 'onMyWay' | 'complete' | 'price';
 type OpenSheet =
   | { kind: SheetKind; summary: VisitSummary }
   | { kind: 'extraItems'; summary: VisitSummary; shouldBillAfter?: boolean }
@@ -40,7 +42,7 @@ export function VisitActionsProvider({ children }: PropsWithChildren): ReactElem
     setSheet({ kind: 'extraItems', summary, ...options });
 
   const edits = useVisitEdits({
-    onBillable: createOpener('complete'),
+    onBillable: (summary) => setSheet({ kind: isUnpriced(summary.job) ? 'price' : 'complete', summary }),
     onAddExtraItems: openExtraItems,
     onTellClients: openTellClientsSheet,
     onTellSkippedClients: openCancellationSheet,
@@ -51,6 +53,7 @@ export function VisitActionsProvider({ children }: PropsWithChildren): ReactElem
     openMoveSheet: createOpener('move'),
     openBookingSheet: createOpener('booking'),
     openOnMyWaySheet: createOpener('onMyWay'),
+    openPriceModal: createOpener('price'),
     openExtraItems,
     openTellClientsSheet,
     openCancellationSheet,
@@ -74,6 +77,9 @@ export function VisitActionsProvider({ children }: PropsWithChildren): ReactElem
       )}
       {sheet?.kind === 'complete' && (
         <CompleteSheet summary={sheet.summary} billingActions={billingActions} onClose={closeSheet} />
+      )}
+      {sheet?.kind === 'price' && (
+        <PriceModal summary={sheet.summary} billingActions={billingActions} onClose={closeSheet} />
       )}
       {sheet?.kind === 'extraItems' && (
         <ExtraItemsModal

@@ -21,6 +21,33 @@ test('completing a visit offers to bill it', async () => {
   expect(await screen.findByText('Done. $176.00 to bill')).toBeOnTheScreen();
 });
 
+test("an extra charge is billed with a completed job's price", async () => {
+  await pressByText('Leaking tap', 'Complete', 'Add extras');
+  await fillFields({ 'Other charges ex GST': '40' });
+
+  await pressByText('Paid in cash');
+
+  await waitFor(() =>
+    expect(device.services.feedback.showToast).toHaveBeenCalledWith('$220.00 cash recorded', 'success'),
+  );
+});
+
+test("a series' completed visit returns to its bill after Add extras", async () => {
+  await pressByLabel('Create');
+  await pressByText('Job', 'Mia Chen');
+  await fillFields({ Title: 'Pool service' });
+  await pressByText('Recurring', 'Call-out and first hour', 'Save job');
+  await pressByLabel('Visit options');
+  await pressByText('Complete');
+  await screen.findByText('Done. $176.00 to bill');
+  await pressByText('Add extras', 'Labour, per hour');
+  await screen.findByLabelText('Extras $132.00');
+
+  await pressByLabel('Done');
+
+  expect(await screen.findByText('Done. $308.00 to bill')).toBeOnTheScreen();
+});
+
 test('On My Way goes without a link when location updates cannot start', async () => {
   jest.spyOn(console, 'error').mockImplementationOnce(() => undefined);
   jest.mocked(device.services.location.startUpdates).mockRejectedValueOnce(new Error('Location services are off'));
