@@ -8,6 +8,7 @@ module.exports = class Environment extends PresetEnvironment {
       // Node's fetch accepts only its own AbortSignal.
       const controller = new AbortController();
       signal?.addEventListener('abort', () => controller.abort());
+      if (signal?.aborted) controller.abort();
       return fetch(url, { ...options, signal: controller.signal });
     };
   }
