@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import { useFormState, type FieldValues, type Path, type UseFormReturn } from 'react-hook-form';
 import { Button } from '../buttons/button.tsx';
 import { EditorHeader, goBack } from '../layout/headers.tsx';
 import { Screen, ScrollBody } from '../layout/screen.tsx';
@@ -11,7 +11,7 @@ interface FormProps<Values extends FieldValues, Output> {
   title: string;
   submitLabel: string;
   form: UseFormReturn<Values, unknown, Output>;
-  /** Receives valid values. If it throws, or resolves with false after setting a field's error, the form stays open. */
+  /** Receives valid values. If it throws or sets a field's error, the form stays open with what was typed. */
   onSubmit: (values: Output) => unknown;
   children: ReactNode;
 }
@@ -51,7 +51,9 @@ function FormLayout<Values extends FieldValues, Output>({
 }: FormProps<Values, Output> & { onCancel: () => void; onSaved: () => void }): ReactElement {
   const submitForm = useAction(
     form.handleSubmit(async (values) => {
-      if ((await onSubmit(values)) !== false) onSaved();
+      await onSubmit(values);
+      const fieldNames = Object.keys(form.getValues()) as Path<Values>[];
+      if (!fieldNames.some((name) => form.getFieldState(name).invalid)) onSaved();
     }),
   );
   return (
