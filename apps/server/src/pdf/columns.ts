@@ -6,6 +6,7 @@ import { BODY_LINE_HEIGHT, drawText, measureText, type TextBlock, type TextFrame
 export const PANEL_PADDING = 16;
 const PANEL_VERTICAL_PADDING = 13;
 const LABEL_WIDTH = 82;
+const MAX_UNSPLIT_HEIGHT = 5 * BODY_LINE_HEIGHT;
 
 interface ImageBlock {
   /** A JPEG or a PNG. */
@@ -50,6 +51,12 @@ export function measureColumns(pdf: PDFKit.PDFDocument, columns: Column[]): numb
   return Math.max(...columns.map(({ width, blocks }) => sumBy(blocks, (block) => measureBlock(pdf, block, width))));
 }
 
+/** Adds a page, unless the current one has room for `columns` or for their first `MAX_UNSPLIT_HEIGHT`, below `gap`. */
+export function reserveColumns(pdf: PDFKit.PDFDocument, columns: Column[], gap = 0): void {
+  // Measuring is slow, and is needed only near the end of a page.
+  if (pdf.y + gap + MAX_UNSPLIT_HEIGHT > pdf.page.maxY()) reserveHeight(pdf, gap + measureColumns(pdf, columns));
+}
+
 /** Draws `columns` on a shaded band, each with `PANEL_PADDING` on both sides. */
 export function drawPanel(pdf: PDFKit.PDFDocument, columns: Column[]): void {
   const height = measureColumns(pdf, columns) + 2 * PANEL_VERTICAL_PADDING;
@@ -61,7 +68,9 @@ export function drawPanel(pdf: PDFKit.PDFDocument, columns: Column[]): void {
 }
 
 export function drawFullWidth(pdf: PDFKit.PDFDocument, blocks: Block[]): void {
-  drawColumns(pdf, [{ width: CONTENT_WIDTH, blocks }]);
+  const columns = [{ width: CONTENT_WIDTH, blocks }];
+  reserveColumns(pdf, columns);
+  drawColumns(pdf, columns);
 }
 
 export function buildLabel(text: string): TextBlock {

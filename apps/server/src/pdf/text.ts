@@ -52,7 +52,7 @@ function splitParagraphs(text: string): string[] {
       .replaceAll('\t', '    ')
       // pdfkit wraps a word in time quadratic in its length, so a long one gets zero-width spaces.
       .replace(/\S{200}/gu, '$&\u200B')
-      .split(/\r\n|[\n\r\u2028\u2029]/)
+      .split(/\r\n|[\n\v\f\r\u0085\u2028\u2029]/)
   );
 }
 

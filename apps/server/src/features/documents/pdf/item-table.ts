@@ -1,13 +1,14 @@
 import { formatMoney, type GstCode } from '@trade-service/domain';
 import { sumBy } from 'es-toolkit';
-import { buildLabel, drawColumns } from '../../../pdf/columns.ts';
+import { buildLabel, drawColumns, reserveColumns } from '../../../pdf/columns.ts';
 import { CONTENT_WIDTH, drawRule, reserveHeight } from '../../../pdf/page.ts';
 import { BODY_LINE_HEIGHT, type TextBlock } from '../../../pdf/text.ts';
 import type { DocumentView, LineView } from '../document-view.ts';
 
 const ROW_PADDING_TOP = 8;
 const ROW_PADDING_BOTTOM = 6.5;
-const MIN_ROW_HEIGHT = ROW_PADDING_TOP + BODY_LINE_HEIGHT + ROW_PADDING_BOTTOM;
+const ROW_PADDING = ROW_PADDING_TOP + ROW_PADDING_BOTTOM;
+const MIN_ROW_HEIGHT = BODY_LINE_HEIGHT + ROW_PADDING;
 
 const gstColumnLabels: Record<GstCode, string> = { GST: '10%', FREE: 'Free', NONE: 'None' };
 
@@ -29,7 +30,7 @@ export function drawItemTable(pdf: PDFKit.PDFDocument, view: DocumentView): void
 
   let headingPage: PDFKit.PDFPage | null = null;
   for (const line of view.lines) {
-    reserveHeight(pdf, MIN_ROW_HEIGHT);
+    reserveColumns(pdf, [{ width: descriptionWidth, blocks: [{ text: line.description }] }], ROW_PADDING);
     if (pdf.page !== headingPage) {
       reserveHeight(pdf, 2 * MIN_ROW_HEIGHT);
       drawRow(pdf, columns, ({ heading }) => ({ ...buildLabel(heading), size: 8.5 }));

@@ -1,4 +1,4 @@
-import type { Business, MutationContext } from '@trade-service/domain';
+import type { Business, LineItem, MutationContext } from '@trade-service/domain';
 import {
   buildItem,
   createTestContext,
@@ -6,7 +6,8 @@ import {
   insertIssuedInvoice,
   insertPaymentFor,
 } from '@trade-service/domain/testing';
-import { expect, test } from 'vitest';
+import { range } from 'es-toolkit';
+import { describe, expect, test } from 'vitest';
 import { readPdfText } from '../../../../../../dev/testing/read-pdf-text.ts';
 import { invoiceKind } from '../../invoices/invoice-kind.ts';
 import { renderDocumentPdf } from './render-document-pdf.ts';
@@ -83,6 +84,40 @@ test('the column headings repeat on a second page', async () => {
   const items = Array.from({ length: 30 }, () => buildItem());
 
   expect(await renderIssuedText({ items })).toContain('Page 1 of 2 Description Qty Price ex GST GST Amount Labour');
+});
+
+describe('at any position of the page break', () => {
+  /** Each blank line moves the rest of the invoice down by one line. */
+  function renderAtEachOffset(fields: { items: LineItem[]; notes: string }): Promise<string[]> {
+    return Promise.all(
+      range(20, 42).map((lineCount) => {
+        const firstItem = buildItem({ description: `Top${'\n'.repeat(lineCount)}Bottom` });
+        return renderIssuedText({ ...fields, items: [firstItem, ...fields.items] });
+      }),
+    );
+  }
+
+  test('the Notes label is on the page of the notes', async () => {
+    const texts = await renderAtEachOffset({ items: [], notes: 'Thanks' });
+
+    expect(texts.filter((text) => !text.includes('Notes Thanks'))).toEqual([]);
+  });
+
+  test('a row of a few lines is on one page', async () => {
+    const texts = await renderAtEachOffset({ items: [buildItem({ description: 'One\nTwo\nThree' })], notes: '' });
+
+    expect(texts.filter((text) => !text.includes('One Two Three'))).toEqual([]);
+  });
+});
+
+test('a PayID of 36 characters is on one line', async () => {
+  const payId = 'accounts@harbourplumbingworks.com.au';
+
+  expect(await renderIssuedText({}, { payId })).toContain(`PayID ${payId}`);
+});
+
+test('a vertical tab, as pasted from a word processor, is a line break', async () => {
+  expect(await renderIssuedText({ notes: 'First\vSecond' })).toContain('First Second');
 });
 
 test("a line's cost is not printed", async () => {

@@ -19,6 +19,9 @@ import { drawItemTable } from './item-table.ts';
 import { drawTotals } from './totals.ts';
 
 const SECTION_GAP = 24;
+/** Fits the longest link, and leaves the rest of the panel for an account name or a PayID. */
+const LINK_WIDTH = 160;
+const TRANSFER_WIDTH = CONTENT_WIDTH - LINK_WIDTH - 4 * PANEL_PADDING;
 
 const buyerLabels: Record<DocumentView['noun'], string> = {
   quote: 'Prepared for',
@@ -72,31 +75,32 @@ function buildSummary({ buyer, noun, issueDate, deadline, headline }: DocumentVi
 }
 
 function drawActionPanel(pdf: PDFKit.PDFDocument, view: DocumentView): void {
-  const sections = [buildTransferSection(view), buildLinkSection(view)].filter((blocks) => blocks !== null);
-  if (sections.length === 0) return;
-  const columns = sections.map((blocks) => ({ width: CONTENT_WIDTH / sections.length - 2 * PANEL_PADDING, blocks }));
+  const columns = [buildTransferColumn(view), buildLinkColumn(view)].filter((column) => column !== null);
+  if (columns.length === 0) return;
   pdf.y += SECTION_GAP;
   drawPanel(pdf, columns);
 }
 
-function buildTransferSection({ requestedAction, seller, number }: DocumentView): Block[] | null {
+function buildTransferColumn({ requestedAction, seller, number }: DocumentView): Column | null {
   const details = requestedAction === 'pay' ? getTransferDetails(seller, number) : [];
   if (details.length === 0) return null;
-  return [
+  const blocks = [
     { text: 'Pay by bank transfer', isBold: true },
     ...details.map(({ label, value }) => ({ label, text: value })),
   ];
+  return { width: TRANSFER_WIDTH, blocks };
 }
 
-function buildLinkSection({ requestedAction, acceptsCard, link }: DocumentView): Block[] | null {
+function buildLinkColumn({ requestedAction, acceptsCard, link }: DocumentView): Column | null {
   if (requestedAction === null || link === null) return null;
   const payWording: [string, string] = acceptsCard
     ? ['Pay by card', 'Pay this invoice online']
     : ['Online copy', 'View this invoice and its balance'];
   const [heading, linkText] =
     requestedAction === 'accept' ? ['Ready to go ahead?', 'Accept this quote online'] : payWording;
-  return [
+  const blocks = [
     { text: heading, isBold: true },
     { text: linkText, link, color: colors.primary, isBold: true },
   ];
+  return { width: LINK_WIDTH, blocks };
 }
