@@ -1,16 +1,14 @@
-import { union } from 'es-toolkit/array';
 import { z } from 'zod';
 import { assertValidContent } from '../documents/document-content.ts';
 import { DomainError } from '../errors/domain-error.ts';
 import { idSchema } from '../fields/id.ts';
 import type { Invoice } from '../invoices/invoice.ts';
-import { addVisitDate, getVisitDatePrefix } from '../jobs/visit-invoice.ts';
 import { visitReferenceSchema, type Visit } from '../jobs/visit.ts';
 import { getOrRecreateVisit } from '../jobs/write-visit.ts';
-import { limits } from '../limits.ts';
 import type { MutationContext } from '../mutations/mutation-context.ts';
 import type { Store } from '../store/store.ts';
-import { extraItemSchema, getExtraLine, type ExtraItem } from './extra-item.ts';
+import { removeExtraLine, upsertExtraLine } from './draft-lines.ts';
+import { extraItemSchema, type ExtraItem } from './extra-item.ts';
 
 export const saveExtraItemInputSchema = extraItemSchema
   .pick({ item: true, taxMode: true })
@@ -32,7 +30,7 @@ export async function saveExtraItem(
   const extraItem = { id: item.id, jobId: visit.jobId, visitId: visit.id, createdAt, ...changes };
   if (storedItem) await store.update('extraItems', item.id, changes);
   else await store.insert('extraItems', extraItem);
-  if (draft) await writeDraftLine(context, draft, { visit, extraItem });
+  if (draft) await updateDraftLines(context, await upsertExtraLine(context, draft, extraItem));
 }
 
 export const deleteExtraItemInputSchema = z.object({ extraItemId: idSchema });
@@ -47,11 +45,7 @@ export async function deleteExtraItem(
   if (!extraItem) return;
   const draft = await findLinkedDraft(store, extraItem);
   await store.delete('extraItems', extraItemId);
-  if (!draft) return;
-  await updateDraft(context, draft, {
-    items: draft.items.filter(({ id }) => id !== extraItemId),
-    extraItemIds: draft.extraItemIds.filter((id) => id !== extraItemId),
-  });
+  if (draft) await updateDraftLines(context, removeExtraLine(draft, extraItemId));
 }
 
 /** Returns the invoice that bills `extraItem`, and refuses one that has been issued. */
@@ -69,33 +63,7 @@ async function findVisitDraft(store: Store, { invoiceId }: Visit): Promise<Invoi
   return invoice?.status === 'draft' ? invoice : null;
 }
 
-/** Replaces the extra item's line on `draft`, or inserts it after the visit's last line. */
-async function writeDraftLine(
-  context: MutationContext,
-  draft: Invoice,
-  { visit, extraItem }: { visit: Visit; extraItem: ExtraItem },
-): Promise<void> {
-  const { timezone, gstRegistered } = context.business;
-  const line = addVisitDate(getExtraLine(extraItem, { taxMode: draft.taxMode, gstRegistered }), visit, timezone);
-  const datePrefix = getVisitDatePrefix(visit, timezone);
-  const lastVisitIndex = draft.items.findLastIndex(({ description }) => description.startsWith(datePrefix));
-  const insertionIndex = lastVisitIndex === -1 ? draft.items.length : lastVisitIndex + 1;
-  const storedIndex = draft.items.findIndex(({ id }) => id === line.id);
-  await updateDraft(context, draft, {
-    items:
-      storedIndex === -1 ? draft.items.toSpliced(insertionIndex, 0, line) : draft.items.toSpliced(storedIndex, 1, line),
-    extraItemIds: union(draft.extraItemIds, [extraItem.id]),
-  });
-}
-
-async function updateDraft(
-  context: MutationContext,
-  draft: Invoice,
-  changes: Pick<Invoice, 'items' | 'extraItemIds'>,
-): Promise<void> {
-  if (changes.items.length > limits.lineCount) {
-    throw new DomainError('too_many_items', `Invoice ${draft.id} has ${draft.items.length} items; expected fewer`);
-  }
-  await assertValidContent(context, { ...draft, ...changes });
-  await context.store.update('invoices', draft.id, changes);
+async function updateDraftLines(context: MutationContext, draft: Invoice): Promise<void> {
+  await assertValidContent(context, draft);
+  await context.store.update('invoices', draft.id, { items: draft.items, extraItemIds: draft.extraItemIds });
 }

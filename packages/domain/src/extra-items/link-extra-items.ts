@@ -1,5 +1,6 @@
 import { assertItemsUnchanged, hashItems } from '../documents/content-hash.ts';
 import { DomainError } from '../errors/domain-error.ts';
+import type { Invoice } from '../invoices/invoice.ts';
 import type { Store } from '../store/store.ts';
 import type { ExtraItem } from './extra-item.ts';
 
@@ -31,6 +32,11 @@ export async function linkExtraItems(
     linkedItems.push(extraItem.item);
   }
   assertItemsUnchanged(linkedItems, baseItemsHash);
+}
+
+/** Returns true if the owner removed the line of `extraItem` from `invoice`, to which it is linked. */
+export function isExtraItemWaived(extraItem: ExtraItem, invoice: Invoice): boolean {
+  return invoice.items.every(({ id }) => id !== extraItem.id);
 }
 
 /** Makes the extra items of a void or deleted invoice billable again. */

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { baseItemsHashSchema } from '../documents/content-hash.ts';
 import { assertValidContent } from '../documents/document-content.ts';
+import { copyLinesToExtraItems } from '../extra-items/draft-lines.ts';
 import { linkExtraItems } from '../extra-items/link-extra-items.ts';
 import { idSchema } from '../fields/id.ts';
 import { linkVisits } from '../jobs/visit-billing.ts';
@@ -58,4 +59,5 @@ export async function createInvoice(
   });
   await linkVisits(context.store, invoiceId, fields.visitIds);
   await linkExtraItems(context.store, invoiceId, { extraItemIds: fields.extraItemIds, baseItemsHash });
+  await copyLinesToExtraItems(context, { ...fields, id: invoiceId });
 }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { assertItemsUnchanged, baseItemsHashSchema } from '../documents/content-hash.ts';
 import { assertValidContent } from '../documents/document-content.ts';
+import { copyLinesToExtraItems } from '../extra-items/draft-lines.ts';
 import { idSchema } from '../fields/id.ts';
 import { copyCostsToJob } from '../margins/copy-costs-to-job.ts';
 import type { MutationContext } from '../mutations/mutation-context.ts';
@@ -22,4 +23,5 @@ export async function updateInvoice(
   await assertValidContent(context, { ...invoice, ...changes });
   await context.store.update('invoices', invoiceId, changes);
   if (changes.items) await copyCostsToJob(context.store, invoice, changes.items);
+  await copyLinesToExtraItems(context, { ...invoice, ...changes });
 }

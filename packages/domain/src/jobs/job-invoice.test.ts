@@ -73,6 +73,17 @@ test('an extra item added to an invoiced visit is billed alone while no visit is
   expect(listDescriptions(await buildInvoice(context, jobId))).toEqual(['Tue 12 Jan: Acid']);
 });
 
+test('a discount added to an invoiced visit is not billed alone', async () => {
+  const context = await createTestContext();
+  const jobVisit = await insertPoolVisit(context);
+  await issueVisitInvoice(context, [jobVisit]);
+  await saveVisitItem(context, jobVisit, buildAcid({ description: 'Discount', unitPriceCents: -500 }));
+
+  const invoice = await buildInvoice(context, jobVisit.job.id);
+
+  expect(listDescriptions(invoice)).toEqual(['Tue 12 Jan: Discount', 'Tue 19 Jan: Pool service']);
+});
+
 test("an extra item's price is converted when the series changes its tax mode", async () => {
   const context = await createTestContext();
   const { job } = await insertPoolVisit(context);

@@ -7,6 +7,7 @@ import { selectVisitsToBill } from './visit-billing.ts';
 import {
   buildVisitInvoice,
   hasLateCharges,
+  isLateChargeDue,
   listExtraLines,
   type BillableVisit,
   type InvoiceSettings,
@@ -27,11 +28,7 @@ export function buildJobInvoice(
   { job, visits, extraItems, visitId }: JobInvoiceSource,
   business: InvoiceSettings,
 ): VisitInvoice {
-  const unbilledItems = extraItems.filter(({ invoiceId }) => invoiceId === null);
-  const candidates = sortBy(visits, ['startAt'])
-    .filter(({ state }) => state !== 'skipped')
-    .map((visit) => ({ job, visit, extraItems: unbilledItems.filter((item) => item.visitId === visit.id) }));
-
+  const candidates = buildBillableVisits({ job, visits, extraItems });
   const [first, ...others] = job.scheduleType === 'recurring' ? selectSeriesVisits(job, candidates, visitId) : [];
   if (first) return buildVisitInvoice([first, ...others], business);
 
@@ -45,12 +42,20 @@ export function buildJobInvoice(
   };
 }
 
+/** Returns the job's visits that are not skipped, in time order, each with its unbilled extra items. */
+export function buildBillableVisits({ job, visits, extraItems }: Omit<JobInvoiceSource, 'visitId'>): BillableVisit[] {
+  const unbilledItems = extraItems.filter(({ invoiceId }) => invoiceId === null);
+  return sortBy(visits, ['startAt'])
+    .filter(({ state }) => state !== 'skipped')
+    .map((visit) => ({ job, visit, extraItems: unbilledItems.filter((item) => item.visitId === visit.id) }));
+}
+
 /** Late charges join any invoice of the series. If they are all that is due, no visit is billed in advance. */
 function selectSeriesVisits(job: Job, candidates: BillableVisit[], visitId: string | undefined): BillableVisit[] {
-  const isLateChargeDue = candidates.some(hasLateCharges);
+  const canBillInAdvance = !isLateChargeDue(candidates);
   const eligibleVisits = candidates
     .map(({ visit }) => visit)
-    .filter(({ id, state }) => (visitId === undefined ? state !== 'planned' || !isLateChargeDue : id === visitId));
+    .filter(({ id, state }) => (visitId === undefined ? state !== 'planned' || canBillInAdvance : id === visitId));
   const selectedVisits = selectVisitsToBill(job, eligibleVisits);
   return candidates.filter((candidate) => selectedVisits.includes(candidate.visit) || hasLateCharges(candidate));
 }

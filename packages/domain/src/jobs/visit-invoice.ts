@@ -1,13 +1,18 @@
 import { uniq } from 'es-toolkit/array';
+import { sumBy } from 'es-toolkit/math';
 import type { DocumentContent } from '../documents/document-content.ts';
 import { getExtraLine, sortExtraItems, type ExtraItem } from '../extra-items/extra-item.ts';
 import { buildExtraItemLinks, type ExtraItemLinks } from '../extra-items/link-extra-items.ts';
 import { deriveId } from '../fields/id.ts';
+import { calculateLineAmount } from '../money/calculate-totals.ts';
 import type { LineItem, TaxMode } from '../money/line-item.ts';
 import { formatDate } from '../time/format-time.ts';
 import { getLocalDate } from '../time/local-time.ts';
 import { getVisitPricing, type JobVisit } from './visit-billing.ts';
 import type { Visit } from './visit.ts';
+
+/** Matches a result of `getVisitDatePrefix`, such as "Tue 12 Jan: ". */
+const VISIT_DATE_PATTERN = /^[A-Z][a-z]{2} \d{1,2} [A-Z][a-z]{2,3}: /;
 
 /** A visit with something to bill. If it is on an invoice already, that is only its `extraItems`. */
 export interface BillableVisit extends JobVisit {
@@ -75,9 +80,16 @@ export function listExtraLines(
   );
 }
 
-/** Returns true if the visit is on an invoice that lacks some of its extra items. */
+/** Returns true if the visit is started or done, and on an invoice that lacks some of its extra items. */
 export function hasLateCharges({ visit, extraItems }: BillableVisit): boolean {
-  return visit.invoiceId !== null && visit.state !== 'skipped' && extraItems.length > 0;
+  const hasStarted = visit.state === 'started' || visit.state === 'done';
+  return hasStarted && visit.invoiceId !== null && extraItems.length > 0;
+}
+
+/** Returns true if the late charges add up to more than 0. Otherwise they wait for the invoice of another visit. */
+export function isLateChargeDue(billableVisits: BillableVisit[]): boolean {
+  const lateItems = billableVisits.filter(hasLateCharges).flatMap(({ extraItems }) => extraItems);
+  return sumBy(lateItems, ({ item }) => calculateLineAmount(item)) > 0;
 }
 
 /** An invoice has a copy of a series' line for each visit, and each copy needs an id of its own. */
@@ -87,6 +99,11 @@ export function getVisitLineId(visit: Visit, item: LineItem): string {
 
 export function addVisitDate(item: LineItem, visit: Visit, timezone: string): LineItem {
   return { ...item, description: getVisitDatePrefix(visit, timezone) + item.description };
+}
+
+/** Reverses `addVisitDate`. It accepts any date, because the visit may have moved since. */
+export function removeVisitDate(item: LineItem): LineItem {
+  return { ...item, description: item.description.replace(VISIT_DATE_PATTERN, '') };
 }
 
 export function getVisitDatePrefix({ startAt }: Visit, timezone: string): string {
