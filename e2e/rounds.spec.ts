@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures.ts';
-import { addAcid, setUpPoolRound } from './support/pool-round.ts';
+import { ACID, addAcid, setUpPoolRound } from './support/pool-round.ts';
 
 test('extras added offline, in 4 taps with completing the visit, are on the monthly invoice', async ({ phone }) => {
   await setUpPoolRound(phone);
@@ -17,7 +17,7 @@ test('extras added offline, in 4 taps with completing the visit, are on the mont
 });
 
 test('extras are in the total of a visit that is billed by itself', async ({ phone }) => {
-  await setUpPoolRound(phone, 'per_visit');
+  await setUpPoolRound(phone, { billing: 'per_visit' });
   await phone.tapButtons('Add extras');
   await addAcid(phone);
 
@@ -29,7 +29,7 @@ test('extras are in the total of a visit that is billed by itself', async ({ pho
 test('extras added after the visit was paid wait in monthly billing, without those that were paid', async ({
   phone,
 }) => {
-  await setUpPoolRound(phone, 'per_visit');
+  await setUpPoolRound(phone, { billing: 'per_visit' });
   await phone.tapButtons('Add extras', 'Pool salt, 20 kg', 'Complete visit');
   await phone.pickSheetRow('Paid in cash');
 
@@ -40,6 +40,52 @@ test('extras added after the visit was paid wait in monthly billing, without tho
 
   await phone.openTab('Money');
   await expect(phone.getText('$19.69 ready for 1 client')).toBeVisible();
+});
+
+test('an extra typed at one pool is in the price book at the next', async ({ phone }) => {
+  await setUpPoolRound(phone);
+  await phone.tapButtons('Add extras');
+  await phone.addItem({ description: 'Algaecide', price: '22' });
+  await phone.tapButtons('Complete visit');
+  await expect(phone.getText('1 of 2 done')).toBeVisible();
+
+  await phone.tapButtons('Add extras');
+
+  await expect(phone.getButton('Algaecide')).toContainText('$22.00 ex GST · Material');
+});
+
+test('Save to price book turns off for an extra that would overwrite a saved item', async ({ phone }) => {
+  await setUpPoolRound(phone);
+  await phone.tapButtons('Add extras', 'Add item');
+  const saveSwitch = phone.page.getByRole('switch', { name: 'Save to price book' });
+  await expect(saveSwitch).toBeChecked();
+
+  await phone.fillFields({ Description: ACID });
+
+  await expect(saveSwitch).not.toBeChecked();
+});
+
+test('monthly billing completes the past visits of a round in 2 taps', async ({ phone }) => {
+  await setUpPoolRound(phone, { pastWeekCount: 1 });
+  await phone.page.goto(`${phone.server.url}/billing`);
+
+  await phone.tapButtons('Complete all 2');
+  await phone.confirmDialog('Complete');
+
+  await expect(phone.getButton('Send 2 invoices')).toBeVisible();
+});
+
+test("a series' first item starts with the job's title", async ({ phone }) => {
+  await setUpPoolRound(phone);
+  await phone.startRecord('Job');
+  await expect(phone.getText('Who is it for?')).toBeVisible();
+  await phone.tapButtons('Ana Silva');
+  await phone.fillFields({ Title: 'Spa service' });
+  await phone.chooseOption('Recurring');
+
+  await phone.tapButtons('Add item');
+
+  await expect(phone.getLabelled('Description')).toHaveValue('Spa service');
 });
 
 test('skipping a visit offers to tell the client their next one', async ({ phone, server }) => {
@@ -61,6 +107,34 @@ test('skipping a day and telling its clients takes 4 taps from Calendar', async 
   await phone.pickSheetRow('Send 2 messages');
 
   await expect.poll(() => server.inbox.messages.filter(({ text }) => text.includes('has cancelled'))).toHaveLength(2);
+});
+
+test('a day skipped offline stays under Needs you until its clients are told', async ({ phone }) => {
+  await setUpPoolRound(phone);
+  await phone.setOffline(true);
+  await phone.openTab('Calendar');
+  await phone.tapButtons('Move day', 'Skip the day instead');
+  await phone.setOffline(false);
+  await phone.openTab('Today');
+
+  await phone.tapButtons("Tell 2 clients you're not coming");
+  await phone.pickSheetRow('Send 2 messages');
+
+  await expect(phone.getText('Needs you')).toBeHidden();
+});
+
+test('the next client of a round takes 4 taps, and starts when the last one ends', async ({ phone }) => {
+  await setUpPoolRound(phone);
+  await phone.tapButtons('Ben Okafor');
+  await phone.pickSheetRow('Open job');
+
+  await phone.tapButtons('Add the next client', 'New client');
+  await phone.fillFields({ Name: 'Cara Nguyen' });
+  await phone.tapButtons('Save client', 'Save job');
+
+  for (const text of ['Billed monthly', 'Cara Nguyen', 'Tue 19 Jan, 12:00 pm']) {
+    await expect(phone.getText(text)).toBeVisible();
+  }
 });
 
 test('cancelling a job offers to tell the client', async ({ phone, server }) => {

@@ -63,6 +63,7 @@ export function buildInputs(
     pickRow('visits'),
   ];
   const [invoice, payment] = [pickRow('invoices'), pickRow('payments')];
+  const skippedVisit = pickRow('visits', ({ state }) => state === 'skipped');
   const requestedVisit = pickRow('visits', ({ requestedTime }) => requestedTime !== null);
   const [voidInvoice, overpaidInvoice] = [
     pickRow('invoices', ({ status }) => status === 'void'),
@@ -118,6 +119,8 @@ export function buildInputs(
     setBookingStatuses: visit && {
       bookings: [{ visitId: visit.id, startAt: visit.startAt, bookingStatus: 'accepted' }],
     },
+    skipVisits: visitInput && { visits: [visitInput.visit] },
+    setSkipReminders: skippedVisit && { visitIds: [skippedVisit.id], hasSkipReminder: !skippedVisit.hasSkipReminder },
     acceptRequestedTime: requestedVisit && {
       visitId: requestedVisit.id,
       requestedTime: requestedVisit.requestedTime ?? times.startAt,

@@ -18,13 +18,14 @@ import * as templates from '../../apps/mobile/src/features/forms/template-querie
 import * as invoices from '../../apps/mobile/src/features/invoices/invoice-queries.ts';
 import { listJobNotes, listJobPhotos } from '../../apps/mobile/src/features/job-records/job-record-queries.ts';
 import { getEarlierBalanceCents } from '../../apps/mobile/src/features/jobs/billing-queries.ts';
+import { findCopySource } from '../../apps/mobile/src/features/jobs/find-copy-source.ts';
 import { findJobDetail, listJobs } from '../../apps/mobile/src/features/jobs/job-queries.ts';
 import { hasVisitOnWay, listVisits } from '../../apps/mobile/src/features/jobs/visit-queries.ts';
 import * as leads from '../../apps/mobile/src/features/leads/lead-queries.ts';
 import { findJobMargin, listJobExpenses } from '../../apps/mobile/src/features/margins/margin-queries.ts';
 import { getAmountsOwed, listMonthlyPayments } from '../../apps/mobile/src/features/money/money-queries.ts';
 import { listNotifications, listUnreadIds } from '../../apps/mobile/src/features/notifications/notification-queries.ts';
-import { listSavedItems } from '../../apps/mobile/src/features/price-book/price-book-queries.ts';
+import { findSavedItemId, listSavedItems } from '../../apps/mobile/src/features/price-book/price-book-queries.ts';
 import * as projects from '../../apps/mobile/src/features/projects/project-queries.ts';
 import * as quotes from '../../apps/mobile/src/features/quotes/quote-queries.ts';
 import { listAgeTotals, listDebtors } from '../../apps/mobile/src/features/reports/debt-queries.ts';
@@ -119,7 +120,7 @@ export function getListQueries({ clientId }: Subjects): QueriesByScreen {
       bindQuery(clients.hasArchivedClients, null),
     ],
     Notifications: [bindQuery(listNotifications, { limit })],
-    'Price book': [bindQuery(listSavedItems, { search: '', limit })],
+    'Price book': [bindQuery(listSavedItems, { search: '', limit }), bindQuery(findSavedItemId, 'Labour')],
     'Form templates': [
       bindQuery(templates.listTemplates, null),
       bindQuery(templates.findTemplate, { templateId: clientId }),
@@ -152,6 +153,7 @@ export function getDetailQueries(subjects: Subjects): QueriesByScreen {
     ],
     'Job editor': [
       bindQuery(findJobDetail, subjects),
+      bindQuery(findCopySource, subjects),
       bindQuery(projects.listClientProjects, subjects),
       bindQuery(templates.listTemplateOptions, subjects),
     ],

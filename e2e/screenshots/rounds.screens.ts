@@ -28,12 +28,23 @@ test('extras on a visit of a round', async ({ phone, page }) => {
   await captureScreen(page, 'extras-invoiced');
 });
 
+test('monthly billing with past visits that were not completed', async ({ phone, page }) => {
+  await setUpPoolRound(phone, { pastWeekCount: 1 });
+  await page.goto(`${phone.server.url}/billing`);
+  await expect(phone.getButton('Complete all 2')).toBeVisible();
+  await captureScreen(page, 'billing-unfinished');
+});
+
 test('telling clients of a skip and a cancellation', async ({ phone, page }) => {
   await setUpPoolRound(phone);
   await phone.openTab('Calendar');
   await phone.tapButtons('Move day');
   await captureScreen(page, 'round-move-day');
-  await phone.tapButtons('Skip the day instead', 'Tell clients');
+  await phone.tapButtons('Skip the day instead');
+  await phone.openTab('Today');
+  await expect(phone.getText('Needs you')).toBeVisible();
+  await captureScreen(page, 'round-today-skipped');
+  await phone.tapButtons("Tell 2 clients you're not coming");
   await captureScreen(page, 'tell-skipped-clients');
   await phone.pickSheetRow("Don't send");
 

@@ -2,7 +2,14 @@ import { randomUUID } from 'node:crypto';
 import { expect } from './fixtures.ts';
 import type { PhoneDriver } from './phone-driver.ts';
 import { writeRecords } from './write-records.ts';
-import { addMinutes, getFirstLocationId, getSavedItemFields, runMutation, type Job } from '@trade-service/domain';
+import {
+  addMinutes,
+  getFirstLocationId,
+  getSavedItemFields,
+  MINUTES_PER_DAY,
+  runMutation,
+  type Job,
+} from '@trade-service/domain';
 import {
   buildClientInput,
   buildContent,
@@ -20,8 +27,17 @@ const chemicals = [
   buildMaterial({ description: 'Stabiliser, per kg', unitPriceCents: 1450, unitCostCents: 700 }),
 ];
 
-/** Signs in to a new business with three saved chemicals, and two weekly $60.00 pool services from 10 am today. */
-export async function setUpPoolRound(phone: PhoneDriver, billing: Job['billing'] = 'monthly'): Promise<void> {
+interface RoundOptions {
+  billing?: Job['billing'];
+  /** How many weeks ago the series began. Their past visits are not completed. */
+  pastWeekCount?: number;
+}
+
+/** Signs in to a new business with three saved chemicals, and two weekly $60.00 pool services at 10 and 11 am today. */
+export async function setUpPoolRound(
+  phone: PhoneDriver,
+  { billing = 'monthly', pastWeekCount = 0 }: RoundOptions = {},
+): Promise<void> {
   await phone.setUpBusiness();
   await writeRecords(phone, async (context) => {
     for (const item of chemicals) {
@@ -34,7 +50,7 @@ export async function setUpPoolRound(phone: PhoneDriver, billing: Job['billing']
       const { clientId, ...client } = buildClientInput({ name });
       await runMutation(context, 'createClient', { ...client, clientId });
       const items = [buildItem({ description: 'Pool service', unitPriceCents: 6000 })];
-      const startAt = addMinutes(TEST_TIMES.startAt, index * 60);
+      const startAt = addMinutes(TEST_TIMES.startAt, index * 60 - pastWeekCount * 7 * MINUTES_PER_DAY);
       await runMutation(context, 'createJob', {
         ...buildContent(clientId, { title: 'Pool service', locationId: getFirstLocationId(clientId), items }),
         jobId: randomUUID(),

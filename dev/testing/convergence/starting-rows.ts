@@ -19,7 +19,8 @@ import {
 export async function insertStartingRows(context: MutationContext): Promise<void> {
   const { id: jobId, clientId } = await insertJob(context, buildSeriesSchedule('FREQ=WEEKLY;COUNT=3'));
   await runMutation(context, 'addJobItem', { jobId, item: buildItem({ description: 'Valve', kind: 'material' }) });
-  const [visit] = await listJobVisits(context.store, jobId);
+  const [visit, secondVisit] = await listJobVisits(context.store, jobId);
+  await runMutation(context, 'skipVisit', { visit: secondVisit });
   await runMutation(context, 'saveExtraItem', {
     visit,
     item: buildItem({ description: 'Acid' }),

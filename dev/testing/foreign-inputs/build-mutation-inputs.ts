@@ -74,6 +74,8 @@ export async function buildMutationInputs(owner: TestOwner): Promise<MutationInp
     setBookingStatuses: {
       bookings: [{ visitId: visit.visit.id, startAt: visit.visit.startAt, bookingStatus: 'sent' }],
     },
+    skipVisits: { visits: [visit.visit] },
+    setSkipReminders: { visitIds: [visit.visit.id], hasSkipReminder: true },
     acceptRequestedTime: { visitId: visit.visit.id, requestedTime: TEST_NOW },
     endSeries: { jobId },
     saveExtraItem: extraItem,

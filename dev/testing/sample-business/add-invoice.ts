@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import type { SampleContext, Site } from './sample-context.ts';
+import { pickExtraLines } from './sample-text.ts';
 import {
   addDays,
   calculateTotals,
   getSeller,
   type DocumentContent,
+  type ExtraItem,
   type Invoice,
   type Job,
   type Visit,
@@ -27,7 +29,15 @@ export function addInvoice(
   { job, visits, content, site, sequence, completedAt, date, ageDays }: InvoiceOptions,
 ): void {
   const id = randomUUID();
-  const { totalCents } = calculateTotals({ ...content, gstRegistered: business.gstRegistered });
+  const extraItems = (job.scheduleType === 'recurring' ? visits : []).flatMap((visit) =>
+    pickExtraLines(random).map((item): ExtraItem => {
+      const links = { id: item.id, jobId: job.id, visitId: visit.id, invoiceId: id };
+      return { ...links, item, taxMode: content.taxMode, createdAt: visit.endAt };
+    }),
+  );
+  rows.extraItems.push(...extraItems);
+  const items = [...content.items, ...extraItems.map(({ item }) => item)];
+  const { totalCents } = calculateTotals({ ...content, items, gstRegistered: business.gstRegistered });
   const status = random.pickItem<Invoice['status']>(
     ageDays < 30 ? ['sent', 'partially_paid', 'paid', 'paid', 'paid', 'paid', 'paid'] : ['paid'],
   );
@@ -38,12 +48,13 @@ export function addInvoice(
   rows.invoices.push({
     ...content,
     id,
+    items,
     status,
     totalCents,
     paidCents,
     jobId: job.id,
     visitIds: visits.map((visit) => visit.id),
-    extraItemIds: [],
+    extraItemIds: extraItems.map((extraItem) => extraItem.id),
     stage: null,
     extraJobId: null,
     deductions: [],

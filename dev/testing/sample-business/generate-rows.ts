@@ -3,7 +3,7 @@ import { range } from 'es-toolkit';
 import { addJobHistory } from './add-job-history.ts';
 import { createRandom, type Random } from './random.ts';
 import type { RowsByTable, SampleContext, Site } from './sample-context.ts';
-import { catalogue, pickAddress, pickContact, pickItems } from './sample-text.ts';
+import { catalogue, pickAddress, pickContact, pickExtraLines, pickItems } from './sample-text.ts';
 import {
   addDays,
   addMinutes,
@@ -85,7 +85,11 @@ async function insertOpenSeries(context: MutationContext, random: Random, index:
     schedule: buildSeriesSchedule('FREQ=WEEKLY', { startAt, endAt: addMinutes(startAt, 60) }),
   });
   for (const visit of await listJobVisits(context.store, jobId)) {
-    if (visit.startAt < TEST_NOW) await runMutation(context, 'completeVisit', { visit });
+    if (visit.startAt >= TEST_NOW) continue;
+    await runMutation(context, 'completeVisit', { visit });
+    for (const item of pickExtraLines(random)) {
+      await runMutation(context, 'saveExtraItem', { visit, item, taxMode: 'exclusive' });
+    }
   }
 }
 

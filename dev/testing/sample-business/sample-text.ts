@@ -69,6 +69,11 @@ export function pickItems(random: Random): LineItem[] {
   }));
 }
 
+/** Returns one line for a fifth of the calls, and none for the rest. */
+export function pickExtraLines(random: Random): LineItem[] {
+  return random.isWithin(20) ? [{ ...random.pickItem(catalogue), id: randomUUID() }] : [];
+}
+
 function buildService(description: string, priceDollars: number): LineItem {
   return { id: randomUUID(), description, kind: 'service', qty: 1, unitPriceCents: priceDollars * 100, gstCode: 'GST' };
 }

@@ -87,6 +87,7 @@ export * from './jobs/schedule-job.ts';
 export * from './jobs/schedule.ts';
 export * from './jobs/series.ts';
 export * from './jobs/set-booking-statuses.ts';
+export * from './jobs/skip-visits.ts';
 export * from './jobs/update-job.ts';
 export * from './jobs/visit-billing.ts';
 export * from './jobs/visit-invoice.ts';

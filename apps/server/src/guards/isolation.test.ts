@@ -129,6 +129,7 @@ test("no mutation reads or changes another business's rows", async ({ owner, oth
     'deleteJobNote',
     'deleteJobPhoto',
     'setBookingStatuses',
+    'setSkipReminders',
     'createWebsite',
     'updateWebsite',
   ];

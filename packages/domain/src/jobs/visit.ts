@@ -18,6 +18,8 @@ export const visitSchema = z.object({
   bookingStatus: z.enum(['unconfirmed', 'sent', 'accepted', 'reschedule_requested']),
   /** The start that the client asked for. */
   requestedTime: instantSchema.nullable(),
+  /** On a skipped visit, true until the client is told or the owner chooses not to tell them. */
+  hasSkipReminder: z.boolean(),
   publicToken: z.string().nullable(),
   /** The invoice that bills it. Voiding or deleting that invoice clears this. */
   invoiceId: idSchema.nullable(),
@@ -51,6 +53,7 @@ export function buildPlannedVisit(reference: VisitReference): Visit {
     completedAt: null,
     bookingStatus: 'unconfirmed',
     requestedTime: null,
+    hasSkipReminder: false,
     publicToken: null,
     invoiceId: null,
     frozenPricing: null,

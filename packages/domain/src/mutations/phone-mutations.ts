@@ -80,6 +80,12 @@ import { moveVisits, moveVisitsInputSchema, undoVisitMoves, undoVisitMovesInputS
 import { scheduleJob, scheduleJobInputSchema } from '../jobs/schedule-job.ts';
 import { endSeries, seriesInputSchema } from '../jobs/series.ts';
 import { setBookingStatuses, setBookingStatusesInputSchema } from '../jobs/set-booking-statuses.ts';
+import {
+  setSkipReminders,
+  setSkipRemindersInputSchema,
+  skipVisits,
+  skipVisitsInputSchema,
+} from '../jobs/skip-visits.ts';
 import { updateJob, updateJobInputSchema } from '../jobs/update-job.ts';
 import { completeVisit, reopenVisit, skipVisit, startVisit, visitInputSchema } from '../jobs/visit-progress.ts';
 import { convertLead, convertLeadInputSchema } from '../leads/convert-lead.ts';
@@ -172,6 +178,8 @@ export const phoneMutations = {
   moveVisits: defineMutation(moveVisitsInputSchema, moveVisits),
   undoVisitMoves: defineMutation(undoVisitMovesInputSchema, undoVisitMoves),
   setBookingStatuses: defineMutation(setBookingStatusesInputSchema, setBookingStatuses),
+  skipVisits: defineMutation(skipVisitsInputSchema, skipVisits),
+  setSkipReminders: defineMutation(setSkipRemindersInputSchema, setSkipReminders),
   acceptRequestedTime: defineMutation(acceptRequestedTimeInputSchema, acceptRequestedTime),
   endSeries: defineMutation(seriesInputSchema, endSeries),
   saveExtraItem: defineMutation(saveExtraItemInputSchema, saveExtraItem),

@@ -49,6 +49,8 @@ const lapseRules: Record<MutationName, 'blocked' | 'allowed'> = {
   moveVisits: 'allowed',
   undoVisitMoves: 'allowed',
   setBookingStatuses: 'allowed',
+  skipVisits: 'allowed',
+  setSkipReminders: 'allowed',
   acceptRequestedTime: 'allowed',
   endSeries: 'allowed',
   saveExtraItem: 'allowed',

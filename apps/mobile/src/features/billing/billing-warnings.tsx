@@ -1,16 +1,21 @@
-import { formatDayAndTime, joinDetails } from '@trade-service/domain';
+import { formatDayAndTime, joinDetails, toVisitReference } from '@trade-service/domain';
 import { router } from 'expo-router';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import CheckCheck from 'lucide-react-native/icons/check-check';
 import Tag from 'lucide-react-native/icons/tag';
 import type { ReactElement } from 'react';
-import { useBusiness, useToday } from '../../sync/account-context.ts';
+import { useServices } from '../../services/services-context.ts';
+import { useAccount, useBusiness, useToday } from '../../sync/account-context.ts';
 import { useLiveQuery } from '../../sync/use-live-query.ts';
 import { formatCount } from '../../ui/format-count.ts';
 import { IconTile } from '../../ui/icon-tile.tsx';
 import { Card } from '../../ui/lists/card.tsx';
-import { Row } from '../../ui/lists/row.tsx';
+import { LinkRow, Row } from '../../ui/lists/row.tsx';
+import { useAction } from '../../ui/use-action.ts';
 import { getBankDetailsAction } from '../business/bank-details-action.ts';
 import { useVisitActions } from '../jobs/visit-actions-context.ts';
+import type { VisitSummary } from '../jobs/visit-queries.ts';
+import { formatNames } from '../visits/booking-wording.ts';
 import { findOmittedWork } from './billing-queries.ts';
 
 /** What would leave the invoices short or unpayable, each row leading to its fix. */
@@ -51,11 +56,29 @@ export function BillingWarnings(): ReactElement | null {
         <Row
           leading={<IconTile icon={CalendarClock} tone="warning" />}
           title={`${formatCount(unfinishedVisits.length, 'past visit')} not completed`}
-          subtitle={`Complete or skip ${oldestUnfinished.client.name}, ${formatDayAndTime(oldestUnfinished.visit.startAt, timezone)}`}
+          subtitle={`Complete or skip ${oldestUnfinished.client.name}\n${formatDayAndTime(oldestUnfinished.visit.startAt, timezone)}`}
           lineCount={2}
           onPress={() => openVisitSheet(oldestUnfinished)}
         />
       )}
+      {unfinishedVisits.length > 1 && <CompleteAllRow summaries={unfinishedVisits} />}
     </Card>
   );
+}
+
+function CompleteAllRow({ summaries }: { summaries: VisitSummary[] }): ReactElement {
+  const { feedback } = useServices();
+  const { mutate } = useAccount();
+  const completeVisits = useAction(async () => {
+    const isConfirmed = await feedback.confirm({
+      title: `Complete ${summaries.length} visits?`,
+      message: `They'll be added to the invoices for ${formatNames(summaries.map(({ client }) => client.name))}.`,
+      confirmLabel: 'Complete',
+      cancelLabel: 'Cancel',
+      isDestructive: false,
+    });
+    if (!isConfirmed) return;
+    for (const { visit } of summaries) await mutate('completeVisit', { visit: toVisitReference(visit) });
+  });
+  return <LinkRow label={`Complete all ${summaries.length}`} icon={CheckCheck} onPress={completeVisits.run} />;
 }

@@ -95,7 +95,7 @@ test('a date of the month view lists its visits', async () => {
 
   await pressByLabel('Wednesday 27 January, 1 visit');
 
-  expect(await screen.findByText('Grease trap service')).toBeOnTheScreen();
+  expect(await screen.findByText(/ · Grease trap service$/)).toBeOnTheScreen();
 });
 
 test('Try again loads a week that failed to load', async () => {

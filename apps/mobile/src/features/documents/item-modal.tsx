@@ -3,6 +3,7 @@ import type { LineItem, Pricing } from '@trade-service/domain';
 import { useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useAccount, useBusiness } from '../../sync/account-context.ts';
+import { useLiveQuery } from '../../sync/use-live-query.ts';
 import { TextButton } from '../../ui/buttons/text-button.tsx';
 import { FormTextField } from '../../ui/forms/form-fields.tsx';
 import { FormModal } from '../../ui/forms/form-screen.tsx';
@@ -10,10 +11,16 @@ import type { Option } from '../../ui/inputs/choice.ts';
 import { FieldPair } from '../../ui/inputs/field.tsx';
 import { SwitchRow } from '../../ui/inputs/switch-row.tsx';
 import { Card } from '../../ui/lists/card.tsx';
+import { findSavedItemId } from '../price-book/price-book-queries.ts';
 import { saveToPriceBook } from '../price-book/save-to-price-book.ts';
 import { DescriptionSuggestions } from '../price-book/suggestions.tsx';
 import { ItemDetailFields, PriceField } from './item-fields.tsx';
-import { createItemFormSchema, getBlankItemFormValues, getItemFormValues } from './item-form-schema.ts';
+import {
+  createItemFormSchema,
+  getBlankItemFormValues,
+  getItemFormValues,
+  type ItemFormValues,
+} from './item-form-schema.ts';
 
 interface ItemModalProps {
   /** Null adds an item. */
@@ -22,6 +29,10 @@ interface ItemModalProps {
   otherPricing: Pricing;
   /** Adds a material, without asking for the type. */
   isNewMaterial?: boolean;
+  /** The values that a new item starts with. */
+  newItemValues?: Partial<ItemFormValues>;
+  /** Turns Save to price book on for a new item, unless that would overwrite a saved item. */
+  shouldSaveNewItem?: boolean;
   /** The expenses that a material can be linked to. */
   receiptOptions?: Option<string | null>[];
   /** If it throws, the form stays open. */
@@ -34,6 +45,8 @@ export function ItemModal({
   item,
   otherPricing,
   isNewMaterial,
+  newItemValues,
+  shouldSaveNewItem,
   receiptOptions,
   onSave,
   onRemove,
@@ -41,9 +54,8 @@ export function ItemModal({
 }: ItemModalProps): ReactElement {
   const account = useAccount();
   const { defaultGstCode } = useBusiness();
-  const [shouldSaveToPriceBook, setShouldSaveToPriceBook] = useState(false);
   const [id] = useState(() => item?.id ?? account.createId());
-  const values = item ? getItemFormValues(item) : getBlankItemFormValues(id, defaultGstCode);
+  const values = item ? getItemFormValues(item) : { ...getBlankItemFormValues(id, defaultGstCode), ...newItemValues };
   // A link to an expense that has been deleted or moved is not among the options.
   const hasStaleLink = receiptOptions?.every(({ value }) => value !== values.expenseId);
   const form = useForm({
@@ -57,6 +69,10 @@ export function ItemModal({
   const { control } = form;
   const [description, kind] = useWatch({ control, name: ['description', 'kind'] });
   const noun = isNewMaterial ? 'material' : 'item';
+
+  const [priceBookChoice, setPriceBookChoice] = useState<boolean | null>(null);
+  const savedIdQuery = useLiveQuery(findSavedItemId, description, { isSuspended: item !== null || !shouldSaveNewItem });
+  const shouldSaveToPriceBook = priceBookChoice ?? (savedIdQuery.status === 'success' && savedIdQuery.data === null);
 
   function fillForm(savedLine: LineItem): void {
     const { qty, expenseId } = form.getValues();
@@ -76,7 +92,13 @@ export function ItemModal({
       onSubmit={saveItem}
       onClose={onClose}
     >
-      <FormTextField control={control} name="description" label="Description" kind="paragraph" autoFocus={!item} />
+      <FormTextField
+        control={control}
+        name="description"
+        label="Description"
+        kind="paragraph"
+        autoFocus={values.description === ''}
+      />
       {description !== item?.description && (
         <DescriptionSuggestions search={description} pricing={otherPricing} onPick={fillForm} />
       )}
@@ -91,7 +113,7 @@ export function ItemModal({
         receiptOptions={receiptOptions}
       />
       <Card>
-        <SwitchRow label="Save to price book" value={shouldSaveToPriceBook} onChange={setShouldSaveToPriceBook} />
+        <SwitchRow label="Save to price book" value={shouldSaveToPriceBook} onChange={setPriceBookChoice} />
       </Card>
       {item && <TextButton label="Remove item" color="danger" onPress={onRemove} />}
     </FormModal>

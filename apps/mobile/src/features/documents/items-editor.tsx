@@ -27,12 +27,21 @@ type PricedFields = Pick<DocumentContent, 'items' | 'taxMode'>;
 
 interface ItemsEditorProps extends PricedFields {
   title?: string;
+  /** The description that the first item starts with. */
+  firstDescription?: string;
   /** Shown below the items, and not editable. */
   deductions?: Deduction[];
   onChange: (changes: Partial<PricedFields>) => void;
 }
 
-export function ItemsEditor({ title = 'Items', items, taxMode, deductions, onChange }: ItemsEditorProps): ReactElement {
+export function ItemsEditor({
+  title = 'Items',
+  firstDescription = '',
+  items,
+  taxMode,
+  deductions,
+  onChange,
+}: ItemsEditorProps): ReactElement {
   const { createId } = useAccount();
   const { gstRegistered } = useBusiness();
   const pricing: Pricing = { items, taxMode, gstRegistered };
@@ -97,6 +106,7 @@ export function ItemsEditor({ title = 'Items', items, taxMode, deductions, onCha
         <ItemModal
           item={editing.item}
           otherPricing={{ ...pricing, items: otherItems }}
+          newItemValues={{ description: items.length === 0 ? firstDescription : '' }}
           onSave={(item) => onChange({ items: items.toSpliced(editedIndex, 1, item) })}
           onRemove={() => removeItem.run(otherItems)}
           onClose={() => setEditing(null)}

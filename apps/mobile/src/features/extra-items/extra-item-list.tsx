@@ -88,6 +88,8 @@ export function ExtraItemList({ visit, extraItems, invoices, pricing }: ExtraIte
         <ItemModal
           item={editing.item}
           otherPricing={{ ...pricing, items: pricing.items.filter(({ id }) => id !== editing.item?.id) }}
+          newItemValues={{ kind: 'material' }}
+          shouldSaveNewItem
           receiptOptions={expenses.length > 0 ? getReceiptOptions(expenses) : undefined}
           onSave={saveItem}
           onRemove={removeEditedItem.run}

@@ -31,6 +31,7 @@ import { JobMenu } from './job-menu.tsx';
 import { findJobDetail, type JobDetail } from './job-queries.ts';
 import { describeSchedule, jobBadges } from './job-row.tsx';
 import { JobVisitsSection } from './job-visits-section.tsx';
+import { NextClientCard } from './next-client-card.tsx';
 
 export function JobDetailScreen(): ReactElement {
   const { jobId } = useLocalSearchParams<{ jobId: string }>();
@@ -86,6 +87,7 @@ function JobDetailView(detail: JobDetail): ReactElement {
             <Row leading={<IconTile icon={KeyRound} />} title="Access" subtitle={location.accessNotes} lineCount={0} />
           ) : null}
         </Card>
+        <NextClientCard job={job} />
         <JobVisitsSection {...detail} />
         <JobFormsSection jobId={job.id} />
         <JobNotesSection job={job} />

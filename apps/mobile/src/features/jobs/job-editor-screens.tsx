@@ -8,12 +8,14 @@ import { RecordView } from '../../ui/states/query-view.tsx';
 import { NewContent } from '../documents/new-content.tsx';
 import { JobEditor } from './job-editor.tsx';
 import { findJobDetail } from './job-queries.ts';
+import { NextClientJobEditor } from './next-client-job-editor.tsx';
 import { suggestTimes } from './suggest-times.ts';
 
 export function NewJobScreen(): ReactElement {
-  const { clientId, projectId, date, time } = useLocalSearchParams<{
+  const { clientId, projectId, sourceJobId, date, time } = useLocalSearchParams<{
     clientId?: string;
     projectId?: string;
+    sourceJobId?: string;
     date?: string;
     time?: string;
   }>();
@@ -21,17 +23,22 @@ export function NewJobScreen(): ReactElement {
   const { timezone } = useBusiness();
   const [jobId] = useState(createId);
   const [schedule] = useState(() => buildOneOffSchedule(suggestTimes({ now: clock.now(), date, time, timezone })));
+  const openJob = (): void => router.replace(`/jobs/${jobId}`);
 
   return (
     <NewContent clientId={clientId}>
-      {(content) => (
-        <JobEditor
-          jobId={jobId}
-          job={null}
-          initialFields={{ ...content, billing: 'per_visit', projectId: projectId ?? null, schedule }}
-          onSaved={() => router.replace(`/jobs/${jobId}`)}
-        />
-      )}
+      {(content) =>
+        sourceJobId ? (
+          <NextClientJobEditor jobId={jobId} sourceJobId={sourceJobId} content={content} onSaved={openJob} />
+        ) : (
+          <JobEditor
+            jobId={jobId}
+            job={null}
+            initialFields={{ ...content, billing: 'per_visit', projectId: projectId ?? null, schedule }}
+            onSaved={openJob}
+          />
+        )
+      }
     </NewContent>
   );
 }

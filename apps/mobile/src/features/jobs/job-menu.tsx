@@ -52,7 +52,9 @@ export function JobMenu({ job, client, location, visits }: JobDetail): ReactElem
     if (!isConfirmed) return;
     const visit = visits.find((candidate) => isVisitUpcoming(candidate) && isVisitExpected(candidate, dateOptions));
     await mutate('cancelJob', { jobId: job.id });
-    if (visit && canSend) openCancellationSheet([{ visit, job: { ...job, status: 'cancelled' }, client, location }]);
+    if (!visit || !canSend) return;
+    await mutate('setSkipReminders', { visitIds: [visit.id], hasSkipReminder: true });
+    openCancellationSheet([{ visit, job: { ...job, status: 'cancelled' }, client, location }]);
   });
 
   return (

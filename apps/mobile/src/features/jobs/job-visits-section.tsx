@@ -88,8 +88,9 @@ function VisitCard({ job, client, location, visits, extraItems }: JobDetail): Re
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
 
   function describeVisit(visit: Visit): string {
-    const progress = joinDetails(describeProgress(visit, timezone), visit.invoiceId && 'Invoiced');
     const visitItems = extraItems.filter(({ visitId }) => visitId === visit.id);
+    const billing = visitItems.some(({ invoiceId }) => invoiceId === null) ? 'Extras to invoice' : 'Invoiced';
+    const progress = joinDetails(describeProgress(visit, timezone), visit.invoiceId && billing);
     return visitItems.length > 0 ? `${progress}\n+ ${formatExtraItems(visitItems)}` : progress;
   }
   return (

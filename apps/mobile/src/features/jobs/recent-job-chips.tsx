@@ -8,7 +8,7 @@ import { useLiveQuery } from '../../sync/use-live-query.ts';
 import { Chips } from '../../ui/inputs/chips.tsx';
 import { Text } from '../../ui/text.tsx';
 import { useAction } from '../../ui/use-action.ts';
-import { listTemplateOptions } from '../forms/template-queries.ts';
+import { findCopySource } from './find-copy-source.ts';
 import { listJobs } from './job-queries.ts';
 
 const RECENT_JOB_COUNT = 40;
@@ -26,9 +26,8 @@ export function RecentJobChips({
   const chooseJob = useAction(async (job: Job | null) => {
     if (!job) return;
     Keyboard.dismiss();
-    const templateOptions = await listTemplateOptions(database.reader, { jobId: job.id });
-    const attachedOptions = templateOptions.filter(({ isAttached }) => isAttached);
-    onChoose(job, Object.fromEntries(attachedOptions.map(({ template }) => [template.id, true])));
+    const source = await findCopySource(database.reader, { jobId: job.id });
+    if (source) onChoose(source.job, source.formChoices);
   });
   if (query.status !== 'success' || query.data.length === 0) return null;
 

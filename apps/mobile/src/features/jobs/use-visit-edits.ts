@@ -24,18 +24,12 @@ import type { VisitSummary } from './visit-queries.ts';
 interface VisitEditCallbacks {
   /** Called after a completion that leaves something to invoice now. */
   onBillable: (summary: VisitSummary) => void;
-  onAddExtraItems: (summary: VisitSummary) => void;
   /** Called with the visits at their new times. */
   onTellClients: (summaries: VisitSummary[]) => void;
   onTellSkippedClients: (summaries: VisitSummary[]) => void;
 }
 
-export function useVisitEdits({
-  onBillable,
-  onAddExtraItems,
-  onTellClients,
-  onTellSkippedClients,
-}: VisitEditCallbacks): VisitEdits {
+export function useVisitEdits({ onBillable, onTellClients, onTellSkippedClients }: VisitEditCallbacks): VisitEdits {
   const { feedback } = useServices();
   const { mutate, database, clock } = useAccount();
   const { timezone } = useBusiness();
@@ -104,13 +98,8 @@ export function useVisitEdits({
       const isLastVisit = laterVisits.length === 0 && dueVisits.every(({ startAt }) => startAt < summary.visit.startAt);
       if (isLastVisit && dueVisits.length > 0) await completeRemainingVisits(summary);
     }
-    if (await isReadyToBill(database.reader, summary.visit.id)) return onBillable(summary);
-    const followUp = { label: 'Add extras', onPress: () => onAddExtraItems(summary) };
-    offerUndo({
-      message: 'Visit completed',
-      undo: () => saveReopening(summary),
-      followUp: summary.job.scheduleType === 'recurring' ? followUp : undefined,
-    });
+    if (await isReadyToBill(database.reader, summary.visit.id)) onBillable(summary);
+    else offerUndo({ message: 'Visit completed', undo: () => saveReopening(summary) });
   });
 
   const completeJob = useAction(async (summary: VisitSummary) => {
@@ -120,7 +109,7 @@ export function useVisitEdits({
   });
 
   const skipVisits = useAction(async (summaries: VisitSummary[]) => {
-    for (const { visit } of summaries) await mutate('skipVisit', { visit: toVisitReference(visit) });
+    await mutate('skipVisits', { visits: summaries.map(({ visit }) => toVisitReference(visit)) });
     const today = getLocalDate(clock.now(), timezone);
     const expectedSummaries = summaries.filter(({ visit }) => isVisitExpected(visit, { today, timezone }));
     const followUp = {

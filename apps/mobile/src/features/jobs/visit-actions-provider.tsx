@@ -38,12 +38,8 @@ export function VisitActionsProvider({ children }: PropsWithChildren): ReactElem
     if (first) setSheet({ kind: 'cancellation', summaries: [first, ...others] });
   }
 
-  const openExtraItems: VisitActions['openExtraItems'] = (summary, options) =>
-    setSheet({ kind: 'extraItems', summary, ...options });
-
   const edits = useVisitEdits({
     onBillable: (summary) => setSheet({ kind: isUnpriced(summary.job) ? 'price' : 'complete', summary }),
-    onAddExtraItems: openExtraItems,
     onTellClients: openTellClientsSheet,
     onTellSkippedClients: openCancellationSheet,
   });
@@ -54,7 +50,7 @@ export function VisitActionsProvider({ children }: PropsWithChildren): ReactElem
     openBookingSheet: createOpener('booking'),
     openOnMyWaySheet: createOpener('onMyWay'),
     openPriceModal: createOpener('price'),
-    openExtraItems,
+    openExtraItems: (summary, options) => setSheet({ kind: 'extraItems', summary, ...options }),
     openTellClientsSheet,
     openCancellationSheet,
   };

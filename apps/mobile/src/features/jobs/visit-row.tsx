@@ -16,6 +16,9 @@ export function VisitRow({
   onPress: () => void;
 }): ReactElement {
   const [clockTime, meridiem] = formatTime(visit.startAt, useBusiness().timezone).split(' ');
+  const street = location && formatStreet(location.address);
+  // The visits of a round share one title, so the client tells them apart.
+  const isRecurring = job.scheduleType === 'recurring';
   return (
     <Row
       leading={
@@ -28,8 +31,8 @@ export function VisitRow({
           </Text>
         </View>
       }
-      title={job.title}
-      subtitle={joinDetails(client.name, location && formatStreet(location.address))}
+      title={isRecurring ? client.name : job.title}
+      subtitle={isRecurring ? joinDetails(street, job.title) : joinDetails(client.name, street)}
       trailing={<Badge {...getVisitBadge({ job, visit })} />}
       onPress={onPress}
     />

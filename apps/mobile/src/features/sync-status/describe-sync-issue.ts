@@ -69,6 +69,8 @@ const titles: Record<string, string> = {
   moveVisits: 'Visit not moved',
   undoVisitMoves: 'Visit not moved back',
   setBookingStatuses: 'Booking not marked as confirmed',
+  skipVisits: 'Visit not skipped',
+  setSkipReminders: 'Reminder to tell clients not changed',
   acceptRequestedTime: 'Requested time not accepted',
   endSeries: 'Series not ended',
   saveExtraItem: 'Extra item not saved',
@@ -160,6 +162,7 @@ const inputSchema = z.looseObject({
   jobId: z.string().optional(),
   invoiceId: z.string().optional(),
   visit: visitReferenceSchema.optional(),
+  visits: z.array(visitReferenceSchema).optional(),
   entry: z.looseObject({ jobId: z.string() }).optional(),
   moves: z.array(z.looseObject({ visit: visitReferenceSchema })).optional(),
   items: lineItemsSchema.optional(),
@@ -198,7 +201,7 @@ async function describeSubject(reader: LocalReader, input: Input): Promise<Entry
     (await findRow(
       reader,
       'jobs',
-      input.jobId ?? (input.entry ?? input.visit ?? input.moves?.[0]?.visit)?.jobId ?? null,
+      input.jobId ?? (input.entry ?? input.visit ?? input.visits?.[0] ?? input.moves?.[0]?.visit)?.jobId ?? null,
     ));
   const client = await findRow(reader, 'clients', input.clientId ?? document?.clientId ?? null);
   const text = [client?.name, document && 'number' in document && document.number, document?.title]
@@ -212,7 +215,7 @@ function describeFields(input: Input, timezone: string): Entry[] {
     if (path.startsWith('entry.') || path.includes('items.')) return [];
     const field = path.slice(path.lastIndexOf('.') + 1);
     // A visit reference repeats the stored times; the user did not enter them.
-    const label = /(^|\.)visit\./.test(path) ? undefined : fieldLabels[field];
+    const label = /(^|\.)visits?\./.test(path) ? undefined : fieldLabels[field];
     const text = label && formatValue(field, value, timezone);
     return label && text ? [{ label, text }] : [];
   });

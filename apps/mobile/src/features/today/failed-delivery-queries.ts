@@ -92,8 +92,9 @@ export async function listFailedBookings(reader: LocalReader, earliestStartAt: s
     .filter(isStillNeeded);
 }
 
-function isStillNeeded({ delivery: { purpose }, summary: { visit } }: FailedBooking): boolean {
-  if (purpose === 'cancellation') return visit.state === 'skipped';
+function isStillNeeded({ delivery: { purpose, failureCode }, summary: { visit } }: FailedBooking): boolean {
+  // Any other failure leaves `hasSkipReminder` set, so `listUnannouncedSkips` lists the visit.
+  if (purpose === 'cancellation') return visit.state === 'skipped' && failureCode === 'not_delivered';
   const isUnanswered = visit.bookingStatus === 'unconfirmed' || visit.bookingStatus === 'sent';
   return purpose === 'booking' && visit.state === 'planned' && isUnanswered;
 }

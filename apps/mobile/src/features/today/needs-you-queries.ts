@@ -12,6 +12,7 @@ import { countOpenLeads, listLeads } from '../leads/lead-queries.ts';
 import { getAmountsOwed, type AmountsOwed } from '../money/money-queries.ts';
 import { listQuotes, type QuoteSummary } from '../quotes/quote-queries.ts';
 import { listUnannouncedMoves } from '../visits/moved-visit-queries.ts';
+import { listUnannouncedSkips } from '../visits/skipped-visit-queries.ts';
 import { findXeroAttention, type XeroAttention } from '../xero/xero-attention.ts';
 import {
   listFailedBookings,
@@ -54,6 +55,7 @@ export interface NeedsYou {
   bouncedClients: Client[];
   rescheduleRequests: VisitSummary[];
   unannouncedMoves: VisitSummary[];
+  unannouncedSkips: VisitSummary[];
   unscheduledJobs: JobSummary[];
   unfinishedJobs: UnfinishedJob[];
   uninvoicedJobs: JobSummary[];
@@ -92,6 +94,7 @@ export async function getNeedsYou(reader: LocalReader, { today, timezone }: Need
       limit,
     }),
     unannouncedMoves: await listUnannouncedMoves(reader, { today, timezone }),
+    unannouncedSkips: await listUnannouncedSkips(reader, { today, timezone }),
     unscheduledJobs: await listJobs(reader, { statuses: ['draft'], limit }),
     unfinishedJobs: await listUnfinishedJobs(reader, { today, timezone }),
     uninvoicedJobs: await listUninvoicedJobs(reader, getDayStart(firstUninvoicedDate)),

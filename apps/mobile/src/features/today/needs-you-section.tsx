@@ -34,6 +34,7 @@ import { summarizeLead } from '../leads/lead-wording.ts';
 import { useCreateRecord } from '../shell/use-create-record.ts';
 import { MovedVisitsRow } from '../visits/moved-visits-row.tsx';
 import { RescheduleRequestRow } from '../visits/reschedule-request-row.tsx';
+import { SkippedVisitsRow } from '../visits/skipped-visits-row.tsx';
 import { XeroAttentionRow } from '../xero/xero-attention-row.tsx';
 import { getNeedsYou, type NeedsYou, type UnfinishedJob } from './needs-you-queries.ts';
 
@@ -151,12 +152,14 @@ function useFailedMessageRows({ bouncedClients, failedDocuments, failedBookings,
   ];
 }
 
-function renderScheduleRows({ rescheduleRequests, unannouncedMoves, unscheduledJobs, unfinishedJobs }: NeedsYou): Rows {
+function renderScheduleRows(needsYou: NeedsYou): Rows {
+  const { rescheduleRequests, unannouncedMoves, unannouncedSkips, unscheduledJobs, unfinishedJobs } = needsYou;
   return [
     ...rescheduleRequests.map((summary) => (
       <RescheduleRequestRow key={`request ${summary.visit.id}`} summary={summary} />
     )),
     unannouncedMoves.length > 0 && <MovedVisitsRow key="moves" summaries={unannouncedMoves} />,
+    unannouncedSkips.length > 0 && <SkippedVisitsRow key="skips" summaries={unannouncedSkips} />,
     ...unscheduledJobs.map(({ job, clientName }) => (
       <TileRow
         key={job.id}

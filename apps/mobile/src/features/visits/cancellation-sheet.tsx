@@ -1,11 +1,11 @@
 import { formatDayAndTime } from '@trade-service/domain';
-import { noop } from 'es-toolkit/function';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
-import { useBusiness } from '../../sync/account-context.ts';
+import { useAccount, useBusiness } from '../../sync/account-context.ts';
 import { formatCount } from '../../ui/format-count.ts';
 import { ActionSheet } from '../../ui/overlays/action-sheet.tsx';
 import { preventTimeWrap } from '../../ui/prevent-time-wrap.ts';
+import { useConcurrentAction } from '../../ui/use-action.ts';
 import type { VisitSummary } from '../jobs/visit-queries.ts';
 import { SheetGate } from '../subscription/subscription-gates.tsx';
 import { formatNames } from './booking-wording.ts';
@@ -22,11 +22,15 @@ interface CancellationSheetProps {
 /** Offers to tell clients that their visits were skipped, or their job cancelled. */
 export function CancellationSheet({ summaries, onSend, onClose }: CancellationSheetProps): ReactElement {
   const { timezone } = useBusiness();
+  const { mutate } = useAccount();
   const [summary] = summaries;
   const { visit, job, client } = summary;
   const clients = listClients(summaries);
   const destinationActions = useDestinationActions(client, (destination) => onSend([{ summary, destination }]));
   const batchActions = useBatchActions(summaries, onSend);
+  const clearReminders = useConcurrentAction(() =>
+    mutate('setSkipReminders', { visitIds: summaries.map(({ visit: { id } }) => id), hasSkipReminder: false }),
+  );
 
   const hasLaterVisits = job.status === 'cancelled' && job.scheduleType !== 'oneoff';
   const when = preventTimeWrap(formatDayAndTime(visit.startAt, timezone));
@@ -48,7 +52,7 @@ export function CancellationSheet({ summaries, onSend, onClose }: CancellationSh
       <ActionSheet
         title={`Tell ${recipients} you're not coming`}
         subtitle={subtitle}
-        actions={[...actions, { label: "Don't send", subtitle: 'They already know', icon: X, onPress: noop }]}
+        actions={[...actions, { label: "Don't send", subtitle: 'They already know', icon: X, onPress: clearReminders }]}
         onClose={onClose}
       />
     </SheetGate>

@@ -2,7 +2,7 @@ import { addDays } from '@trade-service/domain';
 import type { LocalReader } from '../../database/local-schema.ts';
 import { listVisits, type VisitSummary } from '../jobs/visit-queries.ts';
 
-const LOOKAHEAD_DAY_COUNT = 28;
+export const LOOKAHEAD_DAY_COUNT = 28;
 
 /** Returns the moved visits of the next four weeks whose clients have been neither sent nor marked with the new time. */
 export async function listUnannouncedMoves(

@@ -17,6 +17,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       add is_exception boolean not null default false,
       add booking_status text not null default 'unconfirmed',
       add requested_time timestamptz,
+      add has_skip_reminder boolean not null default false,
       add public_token text unique,
       add invoice_id uuid,
       add frozen_pricing jsonb,

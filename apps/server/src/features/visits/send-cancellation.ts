@@ -1,6 +1,13 @@
-import { DomainError, formatDayAndTime, type CancellationRequest, type DeliveryOutcome } from '@trade-service/domain';
+import {
+  DomainError,
+  formatDayAndTime,
+  setSkipReminders,
+  type CancellationRequest,
+  type DeliveryOutcome,
+} from '@trade-service/domain';
 import { compact } from 'es-toolkit';
 import type { Dependencies } from '../../dependencies.ts';
+import { writeBusiness } from '../../sync/write-business.ts';
 import { sendMessage } from '../documents/send-message.ts';
 import { loadCancellation, type Cancellation } from './cancellation.ts';
 import { deliverVisitMessage, loadVisitView, type VisitKey, type VisitMessage, type VisitView } from './visit-view.ts';
@@ -25,6 +32,9 @@ export function sendCancellation(
       const view = await loadVisitView(dependencies, command);
       const cancellation = await loadCancellation(dependencies, command, view);
       await deliverVisitMessage(dependencies, command, view, buildCancellationMessage(view, cancellation));
+      await writeBusiness(dependencies, command.businessId, (context) =>
+        setSkipReminders(context, { visitIds: [command.visitId], hasSkipReminder: false }),
+      );
     },
   });
 }
