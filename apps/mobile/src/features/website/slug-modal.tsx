@@ -29,14 +29,12 @@ export function SlugModal({ slug, onClose }: { slug: string; onClose: () => void
   const form = useForm({ resolver: zodResolver(slugRequestSchema), defaultValues: { requestedSlug: slug } });
   const typedSlug = slugifyText(useWatch({ control: form.control, name: 'requestedSlug' }));
 
-  async function saveSlug({ requestedSlug }: { requestedSlug: string }): Promise<boolean> {
+  async function saveSlug({ requestedSlug }: { requestedSlug: string }): Promise<void> {
     try {
       await changeSlug(account, requestedSlug);
-      return true;
     } catch (error) {
       if (getErrorCode(error) !== 'slug_taken') throw error;
       form.setError('requestedSlug', { message: errorWording.slug_taken });
-      return false;
     }
   }
 
