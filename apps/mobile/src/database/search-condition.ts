@@ -49,17 +49,16 @@ export async function buildSearchCondition(
   search: string,
 ): Promise<RawBuilder<boolean>> {
   const words = splitSearch(search);
-  const commonWords: string[] = [];
+  const conditions: RawBuilder<unknown>[] = [];
   let matches: number[] | null = null;
   for (const word of words) {
-    const limit =
-      words.length > 1 && word.length > MAX_SHORT_WORD_LENGTH ? COMBINED_COMMON_ROW_COUNT : COMMON_ROW_COUNT;
+    const isCombined = words.length > 1 && word.length > MAX_SHORT_WORD_LENGTH;
+    const limit = isCombined ? COMBINED_COMMON_ROW_COUNT : COMMON_ROW_COUNT;
     const rowNumbers = await listRowNumbers(reader, { table, word, limit });
-    if (rowNumbers.length === limit) commonWords.push(word);
+    if (rowNumbers.length === limit) conditions.push(matchRow(table, word, isCombined));
     else matches = matches ? intersection<number>(matches, rowNumbers) : rowNumbers;
     if (matches?.length === 0) break;
   }
-  const conditions = commonWords.map((word) => matchRow(table, word));
   if (matches) conditions.unshift(matchRowNumbers(table, matches));
   return sql`(${sql.join(conditions, sql` and `)})`;
 }
@@ -99,15 +98,14 @@ function matchRowNumbers(table: SearchedTable, rowNumbers: number[]): RawBuilder
   return sql`${sql.raw(column)} in (select value from json_each(${toJsonText(rowNumbers)}))`;
 }
 
-function matchRow(table: SearchedTable, word: string): RawBuilder<unknown> {
+function matchRow(table: SearchedTable, word: string, isCombined: boolean): RawBuilder<unknown> {
   const conditions = sourcesByTable[table].map(({ table: source, join }) => {
     const isMatch = matchWord(sql.raw(`${source}.searchText`), word);
-    if (!join) return isMatch;
+    const sourceRows = sql`(select rowNumber from searchTerms where tableName = ${source} and ${matchTerm(word)})`;
+    // A combined word can be tested on the whole table, and testing rowNumber needs no read of the row.
+    if (!join) return isCombined ? sql`${sql.raw(`+${table}.rowNumber`)} in ${sourceRows}` : isMatch;
     // SQLite runs the first subquery once. It skips the join for every row if no row of the source has the word.
-    return sql`(
-      exists (select 1 from searchTerms where tableName = ${source} and ${matchTerm(word)})
-      and exists (select 1 from ${sql.raw(`${source} where ${join}`)} and ${isMatch})
-    )`;
+    return sql`(exists ${sourceRows} and exists (select 1 from ${sql.raw(`${source} where ${join}`)} and ${isMatch}))`;
   });
   return sql`(${sql.join(conditions, sql` or `)})`;
 }
