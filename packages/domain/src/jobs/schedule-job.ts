@@ -37,7 +37,7 @@ export async function scheduleJob(
   await refreshJobStatus(context, jobId);
 }
 
-export function hasOccurrences(schedule: Schedule, timezone: string): boolean {
+function hasOccurrences(schedule: Schedule, timezone: string): boolean {
   const recurrence = getRecurrence(schedule, timezone);
   return !recurrence || listOccurrenceDates(recurrence, { limit: 1 }).length > 0;
 }

@@ -6,7 +6,7 @@ export const errorResponseSchema = z.object({ code: z.string(), message: z.strin
 
 export const emptyResponseSchema = z.object({});
 
-export const identityProviderSchema = z.enum(['apple', 'google']);
+const identityProviderSchema = z.enum(['apple', 'google']);
 export type IdentityProvider = z.infer<typeof identityProviderSchema>;
 
 export const nonceResponseSchema = z.object({ nonce: z.string() });

@@ -4,7 +4,7 @@ import { limits } from '../limits.ts';
 import { instantSchema } from '../time/time-schemas.ts';
 import { serverFeaturesSchema } from './server-features.ts';
 
-export const pushedMutationSchema = z.object({
+const pushedMutationSchema = z.object({
   id: idSchema,
   name: z.string().max(100),
   input: z.unknown(),
@@ -15,7 +15,7 @@ export type PushedMutation = z.infer<typeof pushedMutationSchema>;
 
 export const pushRequestSchema = z.object({ mutations: z.array(pushedMutationSchema).max(limits.pushMutationCount) });
 
-export const mutationResultSchema = z.object({
+const mutationResultSchema = z.object({
   id: idSchema,
   /** Null if the mutation was applied. */
   rejection: z.object({ code: z.string(), message: z.string() }).nullable(),
@@ -29,7 +29,7 @@ export const pushResponseSchema = z.object({
 });
 export type PushResponse = z.infer<typeof pushResponseSchema>;
 
-export const cursorSchema = z.object({ epoch: idSchema, version: z.int().nonnegative() });
+const cursorSchema = z.object({ epoch: idSchema, version: z.int().nonnegative() });
 export type Cursor = z.infer<typeof cursorSchema>;
 
 export const pullRequestSchema = z.object({
