@@ -25,7 +25,7 @@ test('a first sync of several pages brings every row', async ({ owner }) => {
 test('an interrupted pull shows nothing until it resumes and finishes', async ({ owner, phone }) => {
   await insertTwoPages(owner);
   phone.nextFetches = [fetch, loseRequest];
-  await expect(phone.sync()).rejects.toThrow();
+  await expect(phone.sync()).rejects.toMatchObject({ code: 'server_unavailable' });
   const clientsWhileInterrupted = (await phone.getAllRows()).clients;
   await phone.restart();
 

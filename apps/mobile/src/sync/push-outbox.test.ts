@@ -1,3 +1,4 @@
+import { DomainError } from '@trade-service/domain';
 import { buildClientInput } from '@trade-service/domain/testing';
 import { expect } from 'vitest';
 import { test } from '../../../../dev/testing/server-test.ts';
@@ -28,7 +29,7 @@ test('a mutation that a proxy always refuses moves to Sync issues and unblocks t
   const phone = await TestPhone.connect(owner.session, { serverUrl: server.url, fetch: fetchThroughProxy, clock });
   await phone.mutate('createClient', buildClientInput({ notes: 'a'.repeat(PROXY_LIMIT_BYTES) }));
   await phone.mutate('createClient', buildClientInput({ name: 'Queued behind it' }));
-  for (let count = 0; count < MAX_FAILURE_COUNT; count += 1) await expect(phone.sync()).rejects.toThrow();
+  for (let count = 0; count < MAX_FAILURE_COUNT; count += 1) await expect(phone.sync()).rejects.toThrow(DomainError);
 
   await phone.sync();
 

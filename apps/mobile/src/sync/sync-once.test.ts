@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { answerQuote, deleteClient, hashContent, hashItems } from '@trade-service/domain';
+import { answerQuote, deleteClient, DomainError, hashContent, hashItems } from '@trade-service/domain';
 import {
   buildClientInput,
   buildContent,
@@ -17,7 +17,7 @@ import { loseRequest, loseResponse } from '../../../../dev/testing/test-phone.ts
 import type { Fetch } from '../services/services.ts';
 import { MAX_FAILURE_COUNT } from './sync-once.ts';
 
-const answerWith =
+const createFixedFetch =
   (status: number, body: string): Fetch =>
   () =>
     Promise.resolve(new Response(body, { status }));
@@ -45,15 +45,15 @@ test('an edit that the phone refuses is neither applied nor queued', async ({ ph
 test.for([
   { name: 'a lost request', fetch: loseRequest },
   { name: 'a lost response', fetch: loseResponse },
-  { name: 'a 401', fetch: answerWith(401, '{"code":"unauthenticated","message":""}') },
-  { name: 'a 429', fetch: answerWith(429, 'Too many requests') },
-  { name: 'a 502', fetch: answerWith(502, '<h1>Bad gateway</h1>') },
-  { name: "a captive portal's page", fetch: answerWith(200, '<h1>Log in to Wi-Fi</h1>') },
+  { name: 'a 401', fetch: createFixedFetch(401, '{"code":"unauthenticated","message":""}') },
+  { name: 'a 429', fetch: createFixedFetch(429, 'Too many requests') },
+  { name: 'a 502', fetch: createFixedFetch(502, '<h1>Bad gateway</h1>') },
+  { name: "a captive portal's page", fetch: createFixedFetch(200, '<h1>Log in to Wi-Fi</h1>') },
 ])('$name removes nothing from the outbox', async ({ fetch }, { phone }) => {
   await phone.mutate('createClient', buildClientInput());
   phone.nextFetches = [fetch];
 
-  await expect(phone.sync()).rejects.toThrow();
+  await expect(phone.sync()).rejects.toThrow(DomainError);
 
   expect(await phone.listOutbox()).toMatchObject([{ name: 'createClient' }]);
 });
@@ -157,7 +157,7 @@ test('a mutation that keeps failing moves to Sync issues and unblocks the rest',
   await sql`alter table clients add check (name <> 'Fails in PostgreSQL')`.execute(server.dependencies.database);
   await phone.mutate('createClient', buildClientInput({ name: 'Fails in PostgreSQL' }));
   await phone.mutate('createClient', buildClientInput({ name: 'Queued behind it' }));
-  for (let count = 0; count < MAX_FAILURE_COUNT; count += 1) await expect(phone.sync()).rejects.toThrow();
+  for (let count = 0; count < MAX_FAILURE_COUNT; count += 1) await expect(phone.sync()).rejects.toThrow(DomainError);
 
   await phone.sync();
 

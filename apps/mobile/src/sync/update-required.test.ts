@@ -25,7 +25,7 @@ test('the edits of an app that was too old reach the server after the update', a
   const client = buildClientInput();
   await phone.mutate('createClient', client);
   phone.nextFetches = [fetchAsOldApp];
-  await expect(phone.sync()).rejects.toThrow();
+  await expect(phone.sync()).rejects.toMatchObject({ code: 'update_required' });
   await phone.restart();
 
   await phone.sync();

@@ -12,7 +12,6 @@ import {
 } from '@trade-service/domain/testing';
 import { expect } from 'vitest';
 import { test } from '../../../../../dev/testing/server-test.ts';
-import { TestPhone } from '../../../../../dev/testing/test-phone.ts';
 import { findProjectDetail, listLinkableJobs } from './project-queries.ts';
 
 test("a project adds its jobs' margins to its own expenses", async ({ owner, phone }) => {
@@ -62,10 +61,9 @@ test("only the client's jobs outside a project can be linked", async ({ owner, p
   expect(await listLinkableJobs(phone.account.database.reader, { clientId: job.clientId, limit: 10 })).toEqual([job]);
 });
 
-test('milestones added on two offline phones are both kept', async ({ owner, phone }) => {
+test('milestones added on two offline phones are both kept', async ({ owner, phone, otherPhone }) => {
   const projectId = await owner.write(async (context) => insertProject(context, await insertClient(context)));
-  const otherPhone = await TestPhone.create(owner);
-  await phone.sync();
+  await Promise.all([phone.sync(), otherPhone.sync()]);
   const milestone = { dueOn: null, isDone: false };
 
   await phone.mutate('addMilestone', { projectId, milestone: { ...milestone, id: randomUUID(), title: 'Rough-in' } });
@@ -75,7 +73,6 @@ test('milestones added on two offline phones are both kept', async ({ owner, pho
   });
   await phone.sync();
   await otherPhone.sync();
-  otherPhone.stop();
 
   const { milestones } = await owner.store.get('projects', projectId);
   expect(milestones.map(({ title }) => title)).toEqual(['Rough-in', 'Fit-off']);

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { startVisit } from '@trade-service/domain';
 import { insertVisit } from '@trade-service/domain/testing';
 import { expect, vi } from 'vitest';
+import { createMemorySecureStorage } from '../../../../../dev/fakes/node/memory-secure-storage.ts';
 import { test } from '../../../../../dev/testing/server-test.ts';
 import { EMAIL_DESTINATION, type TestOwner } from '../../../../../dev/testing/test-owner.ts';
 import { loseRequest } from '../../../../../dev/testing/test-phone.ts';
@@ -21,18 +22,13 @@ async function setUpPendingTracking(owner: TestOwner) {
     shouldTrack: true,
   });
 
-  const values = new Map<string, string>();
   const stopUpdates = vi.fn();
   const services = {
     serverUrl: owner.server.url,
     fetch: fetch as Fetch,
     clock: owner.server.dependencies.clock,
     location: { startUpdates: vi.fn(), stopUpdates } as unknown as LocationService,
-    secureStorage: {
-      get: (key: string) => Promise.resolve(values.get(key) ?? null),
-      set: (key: string, value: string) => Promise.resolve(void values.set(key, value)),
-      delete: (key: string) => Promise.resolve(void values.delete(key)),
-    },
+    secureStorage: createMemorySecureStorage(),
   };
   await storeSession(services.secureStorage, owner.session);
   await prepareTracking(services);

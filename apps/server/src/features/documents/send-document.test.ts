@@ -6,15 +6,14 @@ import { insertDraftInvoice, insertDraftQuote, TEST_NOW } from '@trade-service/d
 import { range } from 'es-toolkit';
 import { expect } from 'vitest';
 import { REFUSED_MOBILE } from '../../../../../dev/fakes/server/fake-sms-sender.ts';
-import { readPdfText } from '../../../../../dev/testing/read-pdf-text.ts';
+import { getAttachedPdf, readPdfText } from '../../../../../dev/testing/read-pdf-text.ts';
 import { test } from '../../../../../dev/testing/server-test.ts';
+import { SMS_DESTINATION } from '../../../../../dev/testing/test-owner.ts';
 import { expireDelivery } from './finish-delivery.ts';
-
-const smsDestination = { channel: 'sms', recipient: '+61491570156' } as const;
 
 function buildDelivery(overrides: Partial<Delivery>): Delivery {
   return {
-    ...smsDestination,
+    ...SMS_DESTINATION,
     id: randomUUID(),
     documentTable: 'quotes',
     purpose: 'document',
@@ -49,7 +48,7 @@ test('an emailed invoice has text, HTML, the link and the PDF', async ({ server,
 test('a quote by SMS names the business and has the link', async ({ server, owner }) => {
   const quote = await owner.write(insertDraftQuote);
 
-  await owner.send('quotes', quote, { destination: smsDestination });
+  await owner.send('quotes', quote, { destination: SMS_DESTINATION });
 
   const { publicToken } = await owner.store.get('quotes', quote.id);
   expect(server.inbox.messages).toMatchObject([
@@ -132,8 +131,8 @@ test("the 201st SMS of the business's day is refused", async ({ owner }) => {
       await store.insert('deliveries', buildDelivery({ createdAt: '2027-01-11T13:00:00.000Z' }));
   });
 
-  const lastAllowed = await owner.send('quotes', quote, { destination: smsDestination });
-  const firstRefused = await owner.send('quotes', quote, { destination: smsDestination });
+  const lastAllowed = await owner.send('quotes', quote, { destination: SMS_DESTINATION });
+  const firstRefused = await owner.send('quotes', quote, { destination: SMS_DESTINATION });
 
   expect([lastAllowed.status, firstRefused.status]).toEqual([200, 429]);
 });
@@ -146,7 +145,7 @@ test('a missing PDF is rendered again from the frozen data', async ({ server, ow
 
   const response = await owner.request('GET', `/api/invoices/${invoice.id}/pdf`);
 
-  const emailedPdf = server.inbox.messages[0]?.attachments[0]?.content ?? Buffer.alloc(0);
+  const emailedPdf = getAttachedPdf(server.inbox.messages[0]);
   expect(await readPdfText(await response.arrayBuffer())).toBe(await readPdfText(emailedPdf));
 });
 

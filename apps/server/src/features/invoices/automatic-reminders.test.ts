@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { recordCardCharge, toInstant, updateBusiness, type Invoice } from '@trade-service/domain';
 import { insertDraftInvoice, insertIssuedInvoice, insertPaymentFor } from '@trade-service/domain/testing';
-import { expect, vi } from 'vitest';
+import { expect } from 'vitest';
 import { test, type TestServer } from '../../../../../dev/testing/server-test.ts';
 import { EMAIL_DESTINATION, type TestOwner } from '../../../../../dev/testing/test-owner.ts';
 import { enqueueReminders, sendDueReminders } from './automatic-reminders.ts';
@@ -39,10 +39,9 @@ test('the hourly task reminds the client of the balance 3 days after the due dat
 
   await enqueueReminders(server.dependencies);
 
-  await vi.waitFor(
-    () => expect(server.inbox.messages.at(-1)?.text).toContain('$70.00 is still owing on Tax Invoice INV-0001'),
-    { timeout: 15_000 },
-  );
+  await expect
+    .poll(() => server.inbox.messages.at(-1)?.text)
+    .toContain('$70.00 is still owing on Tax Invoice INV-0001');
 });
 
 test('each of the three reminders is sent once', async ({ server, owner }) => {
