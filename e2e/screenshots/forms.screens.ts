@@ -1,9 +1,9 @@
-import { mkdir, writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
 import { renderGlyph } from '../../dev/scripts/render-glyph.ts';
+import { getAttachedPdf } from '../../dev/testing/read-pdf-text.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { addPhotos, completeForm, drawSignature, makeTemplateDefault, openJob } from '../support/form-steps.ts';
-import { captureScreen, screenshotDirectory } from './capture.ts';
+import { captureScreen } from './capture.ts';
+import { savePdf } from './save-pdf.ts';
 import { LATER_CHANGES_WORDING } from '@trade-service/domain';
 
 const LONG_LABEL =
@@ -113,9 +113,7 @@ test('filling in and sending a form', async ({ phone, page, server }) => {
   await phone.tapButtons('Send');
   await expect(phone.getText(/^Emailed to/)).toBeVisible();
   await captureScreen(page, 'form-completed');
-  await mkdir(join(screenshotDirectory, 'pdf'), { recursive: true });
-  const pdf = server.inbox.messages[0]?.attachments[0]?.content ?? '';
-  await writeFile(join(screenshotDirectory, 'pdf', 'form-report.pdf'), pdf);
+  await savePdf('form-report', getAttachedPdf(server.inbox.messages[0]));
 });
 
 test('an every-visit form', async ({ phone, page }) => {

@@ -13,7 +13,7 @@ test('working offline', async ({ phone, page }) => {
   await phone.tapButtons('More');
   await phone.pickSheetRow('Record payment');
   await phone.tapButtons('Save payment');
-  await captureScreen(page, 'invoice-waiting-to-sync');
+  await captureScreen(page, 'invoice-paid-offline');
   await phone.tapButtons('Back', 'Settings', 'Sign out');
   await captureScreen(page, 'sign-out-warning');
 });

@@ -124,7 +124,7 @@ test('a series', async ({ phone, page }) => {
   await phone.tapButtons('Grease trap service');
   await captureScreen(page, 'job-recurring');
   for (const [buttonName, name] of Object.entries({
-    'Visit options': 'visit-sheet',
+    'Visit options': 'series-visit-sheet',
     More: 'job-menu',
     'Add visit': 'add-visit-sheet',
   })) {

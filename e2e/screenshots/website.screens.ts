@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import { range } from 'es-toolkit';
 import { TestOwner } from '../../dev/testing/test-owner.ts';
 import { addDnsRecords, publishSite, requestPreviewUrl, uploadPhoto } from '../../dev/testing/test-website.ts';
+import { chooseImages } from '../support/choose-images.ts';
 import { drawPhoto } from '../support/draw-photo.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { getWebsiteByDomain, visitWebsite } from '../support/website-steps.ts';
@@ -61,12 +62,8 @@ test('a live website with photos', async ({ phone, page }) => {
   await captureSite(visitorPage, 'website-logo');
 
   await phone.tapButtons('Add photo');
-  const [fileChooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    phone.pickSheetRow('Choose from gallery'),
-  ]);
-  const buffers = await Promise.all(range(6).map(drawPhoto));
-  await fileChooser.setFiles(buffers.map((buffer) => ({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer })));
+  const photos = await Promise.all(range(6).map(drawPhoto));
+  await chooseImages(phone, photos, () => phone.pickSheetRow('Choose from gallery'));
   await phone.getButton('View photo 6 of 6').scrollIntoViewIfNeeded();
   await captureScreen(page, 'website-photos');
   await phone.tapButtons('Publish');
