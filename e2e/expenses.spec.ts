@@ -3,7 +3,6 @@ import { buildImage } from '../dev/testing/build-image.ts';
 import { renderReceipt, SAMPLE_RECEIPT } from '../dev/testing/render-receipt.ts';
 import { chooseImages, denyCamera, scanSampleReceipt } from './support/choose-images.ts';
 import { expect, test } from './support/fixtures.ts';
-import { openJob } from './support/form-steps.ts';
 import type { PhoneDriver } from './support/phone-driver.ts';
 import { getBusinessId } from './support/write-records.ts';
 
@@ -32,7 +31,7 @@ test.beforeEach(({ phone }) => phone.signInToDemo());
 test("acceptance check 7: a receipt scanned offline updates the job's costs, and uploads after reconnecting", async ({
   phone,
 }) => {
-  await openJob(phone, 'Hot water replacement');
+  await phone.openJob('Hot water replacement');
   await expect(phone.getText('Expenses $0')).toBeVisible();
   await phone.setOffline(true);
 
@@ -51,7 +50,7 @@ test("acceptance check 7: a receipt scanned offline updates the job's costs, and
 });
 
 test('a receipt saved without a connection uploads after the app restarts', async ({ phone, page }) => {
-  await openJob(phone, 'Hot water replacement');
+  await phone.openJob('Hot water replacement');
   // The preview needs the network to load, so only the API is cut off.
   await page.route('**/api/**', (route) => route.abort());
   await scanSampleReceipt(phone, 'Receipt');
@@ -99,7 +98,7 @@ test('Export shares the filtered expenses of a period', async ({ phone, page }) 
 });
 
 test('the viewer moves between photos, and deletes the one in view', async ({ phone }) => {
-  await openJob(phone, 'Hot water replacement');
+  await phone.openJob('Hot water replacement');
   await phone.tapButtons('Add photo');
   const images = await Promise.all([buildImage().jpeg().toBuffer(), buildImage().jpeg().toBuffer()]);
   await chooseImages(phone, images, () => phone.pickSheetRow('Choose from gallery'));

@@ -2,7 +2,7 @@ import { extractImages } from 'unpdf';
 import { buildImage } from '../dev/testing/build-image.ts';
 import { getAttachedPdf, readPdfText } from '../dev/testing/read-pdf-text.ts';
 import { expect, test } from './support/fixtures.ts';
-import { addPhotos, completeForm, drawSignature, makeTemplateDefault, openJob } from './support/form-steps.ts';
+import { addPhotos, completeForm, drawSignature, makeTemplateDefault } from './support/form-steps.ts';
 
 test('acceptance check 8: a default checklist is attached to a new job', async ({ phone }) => {
   await phone.setUpBusiness();
@@ -34,7 +34,7 @@ test("a client's acceptance makes a job with the default form", async ({ phone }
 
   await expect(phone.getText('Accepted')).toBeVisible();
   await phone.tapButtons('Back');
-  await openJob(phone, 'Ensuite rough-in');
+  await phone.openJob('Ensuite rough-in');
   await expect(phone.getButton('Condition report')).toBeVisible();
 });
 
@@ -106,7 +106,7 @@ test('text typed just before leaving is saved', async ({ phone, page }) => {
 
 test('an every-visit form shows the previous readings', async ({ phone }) => {
   await phone.signInToDemo();
-  await openJob(phone, 'Pump room check');
+  await phone.openJob('Pump room check');
 
   await phone.tapButtons('Pump log');
 

@@ -1,14 +1,13 @@
 import { reportBounce } from '../dev/fakes/server/fake-delivery-reports.ts';
-import { readPdfText } from '../dev/testing/read-pdf-text.ts';
+import { getAttachedPdf, readPdfText } from '../dev/testing/read-pdf-text.ts';
 import { connectStripe } from './support/connect-stripe.ts';
 import { expect, test } from './support/fixtures.ts';
 import type { PhoneDriver } from './support/phone-driver.ts';
 
 /** Sends a 10% deposit of $179.85 for the job that is next on Today. */
 async function sendDeposit(phone: PhoneDriver): Promise<void> {
-  await phone.openTab('Work');
-  await phone.chooseOption('Jobs');
-  await phone.tapButtons('Hot water replacement', 'More');
+  await phone.openJob('Hot water replacement');
+  await phone.tapButtons('More');
   await phone.pickSheetRow('Deposit or progress invoice');
   await phone.tapButtons('Create invoice');
   await phone.sendDocument('Email');
@@ -70,7 +69,7 @@ test('the app, the PDF, the public page and Stripe show the same total', async (
 
   await expect(phone.getLabelled('GST $28.08')).toBeVisible();
   await expect(phone.getLabelled('Total $318.88')).toBeVisible();
-  const pdf = server.inbox.messages.at(-1)?.attachments[0]?.content ?? Buffer.alloc(0);
+  const pdf = getAttachedPdf(server.inbox.messages.at(-1));
   expect(await readPdfText(pdf)).toContain('GST $28.08 Total (AUD) $318.88');
   await expect(clientPage.locator('main')).toContainText(/GST\s*\$28\.08\s*Total \(AUD\)\s*\$318\.88/);
   await clientPage.getByRole('button', { name: 'Pay by card' }).click();

@@ -1,4 +1,4 @@
-import { readPdfText } from '../dev/testing/read-pdf-text.ts';
+import { getAttachedPdf, readPdfText } from '../dev/testing/read-pdf-text.ts';
 import { expect, test } from './support/fixtures.ts';
 
 test('a new user goes from sign-in to a paid tax invoice', async ({ phone, page, server }) => {
@@ -25,7 +25,7 @@ test('a new user goes from sign-in to a paid tax invoice', async ({ phone, page,
   await phone.tapButtons('Record payment', 'Save payment');
 
   await expect(phone.getText('Paid in full')).toBeVisible();
-  const pdfText = await readPdfText(server.inbox.messages[1]?.attachments[0]?.content ?? Buffer.alloc(0));
+  const pdfText = await readPdfText(getAttachedPdf(server.inbox.messages[1]));
   expect(pdfText).toMatch(/Tax Invoice INV-0001.*Nguyễn Thị.*GST \$12\.08 Total \(AUD\) \$132\.83/);
   const clientPage = await phone.openLatestLink();
   await expect
@@ -59,9 +59,7 @@ test('acceptance check 3: accepting from the public link makes a job with the sa
 
   await expect(phone.getText('Accepted')).toBeVisible();
   await phone.tapButtons('Back');
-  await phone.openTab('Work');
-  await phone.chooseOption('Jobs');
-  await phone.tapButtons('Ensuite rough-in');
+  await phone.openJob('Ensuite rough-in');
   for (const text of ['Needs scheduling', '14 × $120.00', 'Pipe and fittings', '$2,552.00'])
     await expect(phone.getText(text)).toBeVisible();
 });

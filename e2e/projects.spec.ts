@@ -9,9 +9,7 @@ test('offline, a $400 part added to a $1,000 job is linked to its receipt in one
     await issueJobInvoice(context, await context.store.get('jobs', jobId), { items: [buildItem({ qty: 10 })] });
     await insertReceipt(context, { jobId });
   });
-  await phone.openTab('Work');
-  await phone.chooseOption('Jobs');
-  await phone.tapButtons('Leaking tap');
+  await phone.openJob('Leaking tap');
   await expect(phone.getLabelled('Profit $600.00, margin 60%')).toBeVisible();
   await phone.setOffline(true);
 
@@ -62,9 +60,8 @@ test("an invoice for extra work counts in its job's profit", async ({ phone }) =
   await signInWithRecords(phone, 'Leaking tap', async (context, { jobId }) => {
     await issueJobInvoice(context, await context.store.get('jobs', jobId), { items: [buildItem({ qty: 10 })] });
   });
-  await phone.openTab('Work');
-  await phone.chooseOption('Jobs');
-  await phone.tapButtons('Leaking tap', 'More');
+  await phone.openJob('Leaking tap');
+  await phone.tapButtons('More');
   await phone.pickSheetRow('Invoice extra work');
   await phone.addItem({ description: 'Second tap', price: '200' });
 

@@ -1,10 +1,10 @@
 import type { Page } from '@playwright/test';
 import { delay } from 'es-toolkit/promise';
 import { seedDemoBusiness } from '../dev/demo/seed-demo-business.ts';
+import { buildPath } from '../dev/testing/app-routes.ts';
 import { expect, test } from './support/fixtures.ts';
 import type { PhoneDriver } from './support/phone-driver.ts';
 import {
-  buildPath,
   FAILURE_TITLE,
   followLink,
   getDemoRecordIds,

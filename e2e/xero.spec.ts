@@ -1,6 +1,5 @@
 import { scanSampleReceipt } from './support/choose-images.ts';
 import { expect, test } from './support/fixtures.ts';
-import { openJob } from './support/form-steps.ts';
 import { connectXero, resetXero, sendInvoice, submitConsent, syncNow, tapSyncNow } from './support/xero-steps.ts';
 
 test.beforeEach(({ phone }) => phone.signInToDemo());
@@ -11,7 +10,7 @@ test('an invoice, its payment and an expense each reach Xero once, with equal to
   await connectXero(phone, { startDateShortcut: 'This month' });
   await sendInvoice(phone);
   await phone.tapButtons('Record payment', 'Save payment', 'Back');
-  await openJob(phone, 'Hot water replacement');
+  await phone.openJob('Hot water replacement');
   await scanSampleReceipt(phone, 'Receipt');
   await phone.tapButtons('Save expense', 'Back');
   await phone.openTab('Today');

@@ -72,9 +72,7 @@ test('a first expense', async ({ phone, page }) => {
 
 test("a job's notes and photos", async ({ phone, page }) => {
   await phone.signInToDemo();
-  await phone.openTab('Work');
-  await phone.chooseOption('Jobs');
-  await phone.tapButtons('Hot water replacement');
+  await phone.openJob('Hot water replacement');
   await captureScreen(page, 'job-quick-actions');
   await phone.getButton('Add photo').evaluate((element) => element.scrollIntoView({ block: 'center' }));
   await captureScreen(page, 'job-records-empty');

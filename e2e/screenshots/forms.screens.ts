@@ -1,7 +1,7 @@
 import { renderGlyph } from '../../dev/scripts/render-glyph.ts';
 import { getAttachedPdf } from '../../dev/testing/read-pdf-text.ts';
 import { expect, test } from '../support/fixtures.ts';
-import { addPhotos, completeForm, drawSignature, makeTemplateDefault, openJob } from '../support/form-steps.ts';
+import { addPhotos, completeForm, drawSignature, makeTemplateDefault } from '../support/form-steps.ts';
 import { captureScreen } from './capture.ts';
 import { savePdf } from './save-pdf.ts';
 import { LATER_CHANGES_WORDING } from '@trade-service/domain';
@@ -118,7 +118,7 @@ test('filling in and sending a form', async ({ phone, page, server }) => {
 
 test('an every-visit form', async ({ phone, page }) => {
   await phone.signInToDemo();
-  await openJob(phone, 'Pump room check');
+  await phone.openJob('Pump room check');
   await phone.getButton('All visits of Pump log').scrollIntoViewIfNeeded();
   await captureScreen(page, 'job-visit-form');
   await phone.tapButtons('All visits of Pump log');

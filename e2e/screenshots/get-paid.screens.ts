@@ -1,18 +1,16 @@
-import { mkdir, writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
 import { reportBounce } from '../../dev/fakes/server/fake-delivery-reports.ts';
 import { INBOX_PATH } from '../../dev/server/inbox-page.ts';
-import { connectStripe, submitOnboarding } from '../support/connect-stripe.ts';
+import { connectStripe } from '../support/connect-stripe.ts';
 import { expect, test } from '../support/fixtures.ts';
 import type { PhoneDriver } from '../support/phone-driver.ts';
-import { capturePage, captureScreen, screenshotDirectory } from './capture.ts';
+import { submitProviderPage } from '../support/provider-page.ts';
+import { capturePage, captureScreen } from './capture.ts';
+import { savePdf } from './save-pdf.ts';
 
 async function saveLatestPdf({ server }: PhoneDriver, name: string): Promise<void> {
-  await mkdir(join(screenshotDirectory, 'pdf'), { recursive: true });
-  await writeFile(
-    join(screenshotDirectory, 'pdf', `${name}.pdf`),
-    server.inbox.messages.at(-1)?.attachments.at(-1)?.content ?? '',
-  );
+  const attachment = server.inbox.messages.at(-1)?.attachments.at(-1);
+  if (!attachment) throw new Error('The latest message has no attachment');
+  await savePdf(name, attachment.content);
 }
 
 test('the price book', async ({ phone, page }) => {
@@ -47,9 +45,9 @@ test('connecting Stripe', async ({ phone, page }) => {
   await phone.signInToDemo();
   await phone.tapButtons('Settings', 'Integrations');
   await captureScreen(page, 'integrations');
-  await (await submitOnboarding(phone, 'Connect Stripe', 'Save for later')).close();
+  await (await submitProviderPage(phone, 'Connect Stripe', 'Save for later')).close();
   await captureScreen(page, 'integrations-unfinished');
-  const stripePage = await submitOnboarding(phone, 'Continue setup', 'Finish setup');
+  const stripePage = await submitProviderPage(phone, 'Continue setup', 'Finish setup');
   await capturePage(stripePage, 'stripe-connected');
   await stripePage.close();
   await captureScreen(page, 'integrations-connected');
@@ -63,9 +61,8 @@ test('connecting Stripe', async ({ phone, page }) => {
 test('a deposit, paid by card and then adjusted', async ({ phone, page, server }) => {
   await phone.signInToDemo();
   await connectStripe(phone);
-  await phone.openTab('Work');
-  await phone.chooseOption('Jobs');
-  await phone.tapButtons('Hot water replacement', 'More');
+  await phone.openJob('Hot water replacement');
+  await phone.tapButtons('More');
   await phone.pickSheetRow('Deposit or progress invoice');
   await captureScreen(page, 'deposit');
   await phone.tapButtons('Create invoice');
@@ -120,9 +117,8 @@ test('a deposit, paid by card and then adjusted', async ({ phone, page, server }
 
 test('a final invoice whose deposit is unpaid', async ({ phone, page, server }) => {
   await phone.signInToDemo();
-  await phone.openTab('Work');
-  await phone.chooseOption('Jobs');
-  await phone.tapButtons('Hot water replacement', 'More');
+  await phone.openJob('Hot water replacement');
+  await phone.tapButtons('More');
   await phone.pickSheetRow('Deposit or progress invoice');
   await phone.tapButtons('Create invoice');
   await phone.sendDocument('Email');

@@ -68,9 +68,7 @@ test('a three-week job with a deposit, for a business that is not registered for
     await createStageInvoice(context, { invoiceId, jobId: job.id, stage: 'deposit', amountCents: 135_500 });
     await issueInvoice(context, { invoiceId, contentHash: null });
   });
-  await phone.openTab('Work');
-  await phone.chooseOption('Jobs');
-  await phone.tapButtons('Hot water replacement');
+  await phone.openJob('Hot water replacement');
   await expect(phone.getText('Profit so far')).toBeVisible();
   await captureScreen(page, 'job-forecast');
   await phone.tapButtons('Make it a project');

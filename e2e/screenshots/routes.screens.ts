@@ -3,17 +3,16 @@ import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import { mapValues } from 'es-toolkit';
 import { seedDemoBusiness } from '../../dev/demo/seed-demo-business.ts';
+import { buildPath, type RecordIds } from '../../dev/testing/app-routes.ts';
 import { insertExtremeRecords } from '../support/extreme-records.ts';
 import { expect, test } from '../support/fixtures.ts';
 import {
-  buildPath,
   FAILURE_TITLE,
   followLink,
   getDemoRecordIds,
   getSpinners,
   listAccountRoutes,
   listRoutes,
-  type RecordIds,
 } from '../support/screen-routes.ts';
 import { expireTrial } from '../support/subscription.ts';
 import { captureFullHeight, captureLightScreen, captureScreen, waitForLayout } from './capture.ts';

@@ -119,9 +119,7 @@ test('a new job', async ({ phone, page }) => {
 
 test('a series', async ({ phone, page }) => {
   await phone.signInToDemo();
-  await phone.openTab('Work');
-  await phone.chooseOption('Jobs');
-  await phone.tapButtons('Grease trap service');
+  await phone.openJob('Grease trap service');
   await captureScreen(page, 'job-recurring');
   for (const [buttonName, name] of Object.entries({
     'Visit options': 'series-visit-sheet',

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { buildService, DemoWriter } from '../../dev/demo/demo-writer.ts';
+import type { RecordIds } from '../../dev/testing/app-routes.ts';
 import { signIn, TestOwner } from '../../dev/testing/test-owner.ts';
 import type { PhoneDriver } from './phone-driver.ts';
-import type { RecordIds } from './screen-routes.ts';
 import { calculateIncludedGst, getLocalDate, limits, type LineItem, type TableName } from '@trade-service/domain';
 
 const LONG_NAME = 'Wolfeschlegelsteinhausen-Papadopoulos Strata and Facilities Management Pty Ltd';

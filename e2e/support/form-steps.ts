@@ -31,12 +31,6 @@ export async function completeForm(phone: PhoneDriver): Promise<void> {
   await expect(phone.getButton('Email report')).toBeVisible();
 }
 
-export async function openJob(phone: PhoneDriver, title: string): Promise<void> {
-  await phone.openTab('Work');
-  await phone.chooseOption('Jobs');
-  await phone.tapButtons(title);
-}
-
 export async function makeTemplateDefault(phone: PhoneDriver, name: string): Promise<void> {
   await phone.tapButtons('Settings', 'Forms', name);
   await phone.getLabelled('Default for new jobs').click();

@@ -90,6 +90,12 @@ export class PhoneDriver {
     await this.pickSheetRow(kind);
   }
 
+  async openJob(title: string): Promise<void> {
+    await this.openTab('Work');
+    await this.chooseOption('Jobs');
+    await this.tapButtons(title);
+  }
+
   async openApp(): Promise<void> {
     await this.page.goto(`${this.server.url}/?account=${this.accountName}`);
   }
@@ -149,18 +155,22 @@ export class PhoneDriver {
     return deliveryKeySchema.parse(messages.at(-1)?.deliveryKey);
   }
 
-  /** Opens the link in the latest message, as the client, in a separate browser that by default has no JavaScript. */
+  /** Opens the link in the latest message, as the client. */
   async openLatestLink({ javaScriptEnabled = false } = {}): Promise<Page> {
     const { messages } = this.server.inbox;
     await expect.poll(() => messages.length).toBeGreaterThan(0);
     const link = /http\S+/.exec(messages.at(-1)?.text ?? '')?.[0];
-    const clientPage = await this.page
-      .context()
-      .browser()
-      ?.newPage({ javaScriptEnabled, viewport: this.page.viewportSize() });
-    if (!link || !clientPage) throw new Error('The latest message has no link');
+    if (!link) throw new Error('The latest message has no link');
+    return this.openClientPage(link, { javaScriptEnabled });
+  }
+
+  /** Opens `url` in a separate browser, which by default has no JavaScript. */
+  async openClientPage(url: string, { javaScriptEnabled = false } = {}): Promise<Page> {
+    const browser = this.page.context().browser();
+    if (!browser) throw new Error('The page has no browser');
+    const clientPage = await browser.newPage({ javaScriptEnabled, viewport: this.page.viewportSize() });
     this.page.once('close', () => void clientPage.close());
-    await clientPage.goto(link);
+    await clientPage.goto(url);
     return clientPage;
   }
 }

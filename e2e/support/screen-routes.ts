@@ -5,8 +5,6 @@ import { listRoutePatterns, resolveDemoRecords, type RecordIds } from '../../dev
 import { signIn, TestOwner } from '../../dev/testing/test-owner.ts';
 import type { PhoneDriver } from './phone-driver.ts';
 
-export { buildPath, type RecordIds } from '../../dev/testing/app-routes.ts';
-
 export const FAILURE_TITLE = /^(Something went wrong|This link doesn't work|This .* was deleted)$/;
 
 export function listRoutes(): string[] {

@@ -7,14 +7,7 @@ import type { Website } from '@trade-service/domain';
 export async function visitWebsite(phone: PhoneDriver): Promise<Page> {
   const address = phone.getText(/\/s\/[\w-]+$/);
   await expect(address).toBeVisible();
-  const visitorPage = await phone.page
-    .context()
-    .browser()
-    ?.newPage({ javaScriptEnabled: false, viewport: phone.page.viewportSize() });
-  if (!visitorPage) throw new Error('The page has no browser');
-  phone.page.once('close', () => void visitorPage.close());
-  await visitorPage.goto(`http://${await address.textContent()}`);
-  return visitorPage;
+  return phone.openClientPage(`http://${await address.textContent()}`);
 }
 
 /** Returns the website that has claimed `domain`. */
