@@ -57,7 +57,7 @@ export function BillingWarnings(): ReactElement | null {
           leading={<IconTile icon={CalendarClock} tone="warning" />}
           title={`${formatCount(unfinishedVisits.length, 'past visit')} not completed`}
           subtitle={`Complete or skip ${oldestUnfinished.client.name}\n${formatDayAndTime(oldestUnfinished.visit.startAt, timezone)}`}
-          lineCount={2}
+          lineCount={4}
           onPress={() => openVisitSheet(oldestUnfinished)}
         />
       )}

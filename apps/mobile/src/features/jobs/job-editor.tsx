@@ -101,7 +101,7 @@ export function JobEditor({ jobId, job, initialFields, onSaved }: JobEditorProps
           label="Title"
           kind="sentence"
           placeholder="What the work is"
-          autoFocus={!job}
+          autoFocus={initialFields.title === ''}
           value={fields.title}
           error={errors.title}
           onChangeText={(title) => editFields({ title })}
@@ -157,6 +157,7 @@ export function JobEditor({ jobId, job, initialFields, onSaved }: JobEditorProps
         />
         <ItemsEditor
           title={isRecurring ? 'Items for each visit' : undefined}
+          firstDescription={isRecurring ? fields.title : undefined}
           items={fields.items}
           taxMode={fields.taxMode}
           onChange={editFields}
