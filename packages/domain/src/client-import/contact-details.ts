@@ -47,9 +47,10 @@ export function mergeClientDetails(target: ClientDetails, source: ClientDetails)
   return { phone, email, notes };
 }
 
-/** Appends each of `lines` that `notes` does not already contain. */
+/** Appends each of `lines` that is not empty, unless `notes` already has it as whole lines. */
 export function appendNotes(notes: string, lines: string[]): string {
-  return [notes, ...lines.filter((line) => !notes.includes(line))].join('\n').trim();
+  const newLines = lines.filter((line) => line !== '' && !`\n${notes}\n`.includes(`\n${line}\n`));
+  return [notes, ...newLines].join('\n').trim();
 }
 
 export interface AddressParts {

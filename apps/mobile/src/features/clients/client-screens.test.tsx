@@ -79,6 +79,16 @@ test('denied access to contacts leads to Settings', async () => {
   expect(openSettings).toHaveBeenCalled();
 });
 
+test('a typed name is kept when an invalid field stops the use of a matching client', async () => {
+  await renderDemoApp();
+  await act(() => router.push('/clients/new'));
+  await fillFields({ Name: 'Raj Raman', Phone: '04', Email: 'priya@example.com' });
+
+  await pressByLabel('Use Priya Raman');
+
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Raj Raman');
+});
+
 test('a file over 10 MB is refused without being read', async () => {
   const device = createTestDevice();
   const file = buildFile('', 10_000_001);

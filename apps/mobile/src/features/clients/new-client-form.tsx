@@ -60,7 +60,7 @@ export function NewClientFields({ clientId, form, onSelectExisting }: NewClientF
 
   const selectExisting = useAction(async (summary: ClientSummary) => {
     // A match by phone or email can come before any name is typed.
-    form.setValue('name', summary.client.name);
+    if (form.getValues('name').trim() === '') form.setValue('name', summary.client.name);
     const mergeValidValues = form.handleSubmit(async (values) => {
       const locationId = await mergeIntoClient(account, summary, values);
       onSelectExisting({ clientId: summary.client.id, locationId });
