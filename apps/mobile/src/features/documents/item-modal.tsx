@@ -80,8 +80,9 @@ export function ItemModal({
   }
 
   async function saveItem(editedItem: LineItem): Promise<void> {
-    await onSave(editedItem);
+    // After a failure the user can save again, and repeating `onSave` would add a second line with the same id.
     if (shouldSaveToPriceBook) await saveToPriceBook(account, editedItem, otherPricing.taxMode);
+    await onSave(editedItem);
   }
 
   return (
