@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { fillFields, pressByLabel, pressByText, renderDemoApp, type TestDevice } from '../../../test/render-app.tsx';
 
 jest.mock('@expo/ui/community/bottom-sheet', () => jest.requireActual<object>('../../../test/mock-bottom-sheet.tsx'));
@@ -28,6 +28,15 @@ test('a saved item is billed at its quantity', async () => {
   await waitFor(() =>
     expect(device.services.feedback.showToast).toHaveBeenCalledWith('$264.00 cash recorded', 'success'),
   );
+});
+
+test('a request to close discards an invalid price, after a confirmation', async () => {
+  await fillFields({ Price: '1.2.3' });
+
+  await fireEvent(screen.getByText('Job done'), 'requestClose');
+
+  await waitFor(() => expect(screen.queryByText('Job done')).toBeNull());
+  expect(device.services.feedback.confirm).toHaveBeenCalledTimes(1);
 });
 
 test('Later saves the price to the job', async () => {

@@ -34,7 +34,7 @@ interface PriceModalProps {
   onClose: () => void;
 }
 
-/** Prices a completed job, or adds to its price, and bills it. Every way out saves what was entered to the job. */
+/** Prices a completed job, or adds to its price, and bills it. Every way out saves valid entries to the job. */
 export function PriceModal({ summary, billingActions, onClose }: PriceModalProps): ReactElement {
   const { job, client } = summary;
   const { database } = useAccount();
@@ -43,7 +43,7 @@ export function PriceModal({ summary, billingActions, onClose }: PriceModalProps
   const { reopenVisit } = useVisitActions();
   const isLapsed = useCreationBlock() === 'subscription_lapsed';
   const { prerequisite, recipient, send, cash, otherPayment } = useBillingOptions(client, billingActions);
-  const { form, pricing, savePrice } = usePriceForm(job);
+  const { form, pricing, isValid, savePrice } = usePriceForm(job);
 
   const closeModal = useAction(async (afterClose: () => void) => {
     if (!(await savePrice({ isRequired: false }))) return;
@@ -58,7 +58,7 @@ export function PriceModal({ summary, billingActions, onClose }: PriceModalProps
   });
 
   return (
-    <PageModal onRequestClose={() => closeModal.run(noop)}>
+    <PageModal hasUnsavedEdits={!isValid} onRequestClose={isValid ? () => closeModal.run(noop) : onClose}>
       <Screen
         header={<EditorHeader title="Job done" closeLabel="Later" onClose={() => closeModal.run(noop)} />}
         footer={

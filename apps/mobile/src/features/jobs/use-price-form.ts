@@ -9,6 +9,7 @@ interface PriceForm {
   form: UseFormReturn<PriceFormValues>;
   /** The job's pricing with what has been entered so far. */
   pricing: Pricing;
+  isValid: boolean;
   /** Adds the entered lines to the job. Resolves with false if the form shows an error instead. */
   savePrice: (options: { isRequired: boolean }) => Promise<boolean>;
 }
@@ -17,8 +18,9 @@ export function usePriceForm(job: Job): PriceForm {
   const { mutate, createId } = useAccount();
   const guardUpdate = useGuardedUpdate();
   const context = { job, business: useBusiness() };
+  const schema = createPriceFormSchema(context);
   const form = useForm<PriceFormValues>({
-    resolver: zodResolver(createPriceFormSchema(context)),
+    resolver: zodResolver(schema),
     defaultValues: { amount: '', taxMode: job.taxMode, pickedItems: [] },
   });
   const values = useWatch({ control: form.control, compute: (formValues: PriceFormValues) => formValues });
@@ -38,5 +40,5 @@ export function usePriceForm(job: Job): PriceForm {
     return true;
   }
 
-  return { form, pricing, savePrice };
+  return { form, pricing, isValid: schema.safeParse(values).success, savePrice };
 }
