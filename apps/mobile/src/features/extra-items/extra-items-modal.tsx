@@ -18,6 +18,7 @@ import { Button } from '../../ui/buttons/button.tsx';
 import { EditorHeader } from '../../ui/layout/headers.tsx';
 import { Screen, ScrollBody } from '../../ui/layout/screen.tsx';
 import { PageModal } from '../../ui/overlays/page-modal.tsx';
+import { useModalDismissal } from '../../ui/overlays/use-modal-dismissal.ts';
 import { QueryView } from '../../ui/states/query-view.tsx';
 import { Text } from '../../ui/text.tsx';
 import { AmountLines } from '../documents/totals.tsx';
@@ -35,11 +36,13 @@ interface ExtraItemsModalProps {
 
 export function ExtraItemsModal({ summary, onClose }: ExtraItemsModalProps): ReactElement {
   const query = useLiveQuery(getVisitExtras, { visitId: summary.visit.id });
-  const header = <EditorHeader title="Extras" closeLabel="Close" onClose={onClose} />;
+  // Closing can open the billing sheet.
+  const { closeModal, modalProps } = useModalDismissal(onClose);
+  const header = <EditorHeader title="Extras" closeLabel="Close" onClose={() => closeModal()} />;
   return (
-    <PageModal onRequestClose={onClose}>
+    <PageModal {...modalProps}>
       {query.status === 'success' ? (
-        <ExtraItemsPage header={header} summary={summary} extras={query.data} onClose={onClose} />
+        <ExtraItemsPage header={header} summary={summary} extras={query.data} closeModal={closeModal} />
       ) : (
         <Screen header={header}>
           <ScrollBody>
@@ -51,12 +54,14 @@ export function ExtraItemsModal({ summary, onClose }: ExtraItemsModalProps): Rea
   );
 }
 
-interface ExtraItemsPageProps extends ExtraItemsModalProps {
+interface ExtraItemsPageProps {
   header: ReactElement;
+  summary: VisitSummary;
   extras: VisitExtras;
+  closeModal: (afterClose?: () => void) => void;
 }
 
-function ExtraItemsPage({ header, summary, extras, onClose }: ExtraItemsPageProps): ReactElement {
+function ExtraItemsPage({ header, summary, extras, closeModal }: ExtraItemsPageProps): ReactElement {
   const { job, client } = summary;
   const { extraItems, invoices } = extras;
   const visit = extras.visit ?? summary.visit;
@@ -71,10 +76,7 @@ function ExtraItemsPage({ header, summary, extras, onClose }: ExtraItemsPageProp
   const { totalCents } = calculateTotals(pricing);
   const visitInvoice = invoices.find(({ id }) => id === visit.invoiceId);
 
-  function closeAndComplete(): void {
-    onClose();
-    completeVisit(summary);
-  }
+  const closeAndComplete = (): void => closeModal(() => completeVisit(summary));
 
   const footer = (
     <>
@@ -90,7 +92,7 @@ function ExtraItemsPage({ header, summary, extras, onClose }: ExtraItemsPageProp
           label={canComplete ? 'Save' : 'Done'}
           variant={canComplete ? 'secondary' : 'primary'}
           shouldGrow={!canComplete}
-          onPress={onClose}
+          onPress={() => closeModal()}
         />
         {canComplete && <Button label="Complete visit" icon={Check} shouldGrow onPress={closeAndComplete} />}
       </ButtonRow>

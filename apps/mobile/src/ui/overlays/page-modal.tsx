@@ -13,6 +13,9 @@ interface PageModalProps {
   hasUnsavedEdits?: boolean;
   /** Replaces iOS's page sheet, which a downward drag moves, for content that handles such drags itself. */
   isFullScreen?: boolean;
+  /** This and `onDismiss` come from `useModalDismissal`. */
+  isVisible?: boolean;
+  onDismiss?: () => void;
   children: ReactNode;
 }
 
@@ -21,6 +24,8 @@ export function PageModal({
   onRequestClose,
   hasUnsavedEdits = false,
   isFullScreen,
+  isVisible = true,
+  onDismiss,
   children,
 }: PageModalProps): ReactElement {
   const colors = useColors();
@@ -32,7 +37,9 @@ export function PageModal({
       animationType="slide"
       presentationStyle={isFullScreen ? 'fullScreen' : 'pageSheet'}
       backdropColor={colors.background}
+      visible={isVisible}
       onRequestClose={requestClose}
+      onDismiss={onDismiss}
     >
       <SafeAreaProvider>
         <GestureHandlerRootView onAccessibilityEscape={requestClose}>{children}</GestureHandlerRootView>
