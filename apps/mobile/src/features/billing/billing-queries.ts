@@ -3,7 +3,6 @@ import {
   buildVisitInvoice,
   calculateTotals,
   findDocumentDestination,
-  getVisitPricing,
   UNFINISHED_STATES,
   type Client,
   type Job,
@@ -14,7 +13,7 @@ import {
 import { groupBy, sortBy } from 'es-toolkit/array';
 import type { LocalReader } from '../../database/local-schema.ts';
 import { listVisits, type VisitSummary } from '../jobs/visit-queries.ts';
-import { hasLines, listBillableVisits } from './billable-visit-queries.ts';
+import { groupByInvoice, hasLines, listBillableVisits } from './billable-visit-queries.ts';
 
 /** One invoice that monthly billing would send. */
 export interface PlannedInvoice extends VisitInvoice {
@@ -45,18 +44,10 @@ export async function listPlannedInvoices(
     timezone,
     billings: ['monthly', 'per_visit'],
   });
-  // An invoice has one tax mode, so a client whose jobs differ in it gets two.
-  const groups = groupBy(
-    summaries.filter(hasLines),
-    (summary) => `${summary.client.id} ${getVisitPricing(summary).taxMode}`,
-  );
-
-  const invoices = Object.entries(groups).flatMap(([key, [first, ...others]]): PlannedInvoice[] => {
+  const invoices = groupByInvoice(summaries).flatMap(([key, [first, ...others]]): PlannedInvoice[] => {
     if (!first) return [];
     const invoice = buildVisitInvoice([first, ...others], { timezone, gstRegistered });
     const { totalCents } = calculateTotals({ ...invoice.content, gstRegistered });
-    // A discount that was added to an invoiced visit waits for a visit to be deducted from.
-    if (invoice.visitIds.length === 0 && totalCents < 0) return [];
     return [
       {
         ...invoice,

@@ -25,6 +25,7 @@ import { QuantityButtons } from '../documents/quantity-buttons.tsx';
 import { listJobExpenses } from '../margins/margin-queries.ts';
 import { getReceiptOptions } from '../margins/receipt-options.ts';
 import { PriceBookSection } from '../price-book/suggestions.tsx';
+import { describeIssuedExtraItem } from './extra-item-wording.ts';
 
 interface ExtraItemListProps {
   visit: Visit;
@@ -58,7 +59,7 @@ export function ExtraItemList({ visit, extraItems, invoices, pricing }: ExtraIte
     const item = getExtraLine(extraItem, pricing);
     const invoice = invoices.find(({ id }) => id === extraItem.invoiceId);
     if (invoice && invoice.status !== 'draft') {
-      const note = `On ${invoice.number ?? 'an invoice'}`;
+      const note = describeIssuedExtraItem(extraItem, invoice);
       return <ItemRow key={item.id} item={item} gstRegistered={gstRegistered} note={note} />;
     }
     return (

@@ -1,4 +1,11 @@
-import { joinDetails, sortExtraItems, type ExtraItem, type Invoice, type Job } from '@trade-service/domain';
+import {
+  isExtraItemWaived,
+  joinDetails,
+  sortExtraItems,
+  type ExtraItem,
+  type Invoice,
+  type Job,
+} from '@trade-service/domain';
 
 /** Formats extra items as "2 × Acid · Filter sock". */
 export function formatExtraItems(extraItems: ExtraItem[]): string {
@@ -6,6 +13,11 @@ export function formatExtraItems(extraItems: ExtraItem[]): string {
     qty === 1 ? description : `${qty} × ${description}`,
   );
   return joinDetails(...labels);
+}
+
+/** Says whether the issued `invoice`, to which `extraItem` is linked, charged for it. */
+export function describeIssuedExtraItem(extraItem: ExtraItem, invoice: Invoice): string {
+  return `${isExtraItemWaived(extraItem, invoice) ? 'Not charged on' : 'On'} ${invoice.number ?? 'an invoice'}`;
 }
 
 /** Says which invoice a new extra item goes on. `visitInvoice` is the one that bills the visit. */

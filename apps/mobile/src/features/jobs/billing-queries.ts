@@ -1,4 +1,10 @@
-import { getBalanceCents, listUnpaidDeductedInvoices, type Invoice } from '@trade-service/domain';
+import {
+  buildBillableVisits,
+  getBalanceCents,
+  isLateChargeDue,
+  listUnpaidDeductedInvoices,
+  type Invoice,
+} from '@trade-service/domain';
 import { sumBy } from 'es-toolkit/math';
 import { parseJsonText } from '../../database/json-text.ts';
 import type { LocalReader } from '../../database/local-schema.ts';
@@ -10,8 +16,12 @@ export async function isReadyToBill(reader: LocalReader, visitId: string): Promi
   const store = createSqliteReader(reader);
   const visit = await store.get('visits', visitId);
   const job = await store.get('jobs', visit.jobId);
-  if (job.scheduleType === 'recurring') return job.billing === 'per_visit' && visit.invoiceId === null;
-  return job.status === 'completed' && (await findJobInvoice(reader, job.id)) === null;
+  if (job.scheduleType !== 'recurring') {
+    return job.status === 'completed' && (await findJobInvoice(reader, job.id)) === null;
+  }
+  if (job.billing !== 'per_visit') return false;
+  const extraItems = await store.list('extraItems', 'visitId', visitId);
+  return visit.invoiceId === null || isLateChargeDue(buildBillableVisits({ job, visits: [visit], extraItems }));
 }
 
 /** Returns what is unpaid of the deposit and progress invoices that the job's next invoice will deduct. */

@@ -1,4 +1,11 @@
-import { formatDayAndTime, getLocalDate, isBookingOpen, isRoutineVisit } from '@trade-service/domain';
+import {
+  buildBillableVisits,
+  formatDayAndTime,
+  getLocalDate,
+  isBookingOpen,
+  isLateChargeDue,
+  isRoutineVisit,
+} from '@trade-service/domain';
 import { spacing } from '@trade-service/theme';
 import { router, useLocalSearchParams } from 'expo-router';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
@@ -96,11 +103,12 @@ function VisitButtons({ summary }: { summary: VisitSummary }): ReactElement {
   );
 }
 
-function InvoiceButton({ job, visits, invoices }: JobDetail): ReactElement {
+function InvoiceButton({ job, visits, extraItems, invoices }: JobDetail): ReactElement {
   const { openNewInvoice } = useCreateRecord();
   const hasUnbilledVisit =
     job.scheduleType === 'recurring' && visits.some(({ state, invoiceId }) => state === 'done' && invoiceId === null);
-  const invoice = hasUnbilledVisit
+  const hasAmountToBill = hasUnbilledVisit || isLateChargeDue(buildBillableVisits({ job, visits, extraItems }));
+  const invoice = hasAmountToBill
     ? undefined
     : invoices.findLast(({ status, stage, extraJobId }) => status !== 'void' && stage === null && extraJobId === null);
   if (invoice)

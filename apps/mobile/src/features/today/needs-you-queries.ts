@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import { parseJsonText } from '../../database/json-text.ts';
 import type { LocalReader } from '../../database/local-schema.ts';
 import { getSyncSummary } from '../../sync/sync-summary.ts';
-import { hasLines, listBillableVisits } from '../billing/billable-visit-queries.ts';
+import { groupByInvoice, listBillableVisits, listUninvoicedVisits } from '../billing/billable-visit-queries.ts';
 import { listInvoices, type InvoiceSummary } from '../invoices/invoice-queries.ts';
 import { listJobs, type JobSummary } from '../jobs/job-queries.ts';
 import { listVisits, type VisitSummary } from '../jobs/visit-queries.ts';
@@ -98,14 +98,7 @@ export async function getNeedsYou(reader: LocalReader, { today, timezone }: Need
     unscheduledJobs: await listJobs(reader, { statuses: ['draft'], limit }),
     unfinishedJobs: await listUnfinishedJobs(reader, { today, timezone }),
     uninvoicedJobs: await listUninvoicedJobs(reader, getDayStart(firstUninvoicedDate)),
-    uninvoicedVisits: await listVisits(reader, {
-      firstDate: firstUninvoicedDate,
-      lastDate: null,
-      timezone,
-      states: ['done'],
-      unbilled: ['per_visit'],
-      limit,
-    }),
+    uninvoicedVisits: await listUninvoicedVisits(reader, { firstDate: firstUninvoicedDate, timezone, limit }),
     monthlyClientCount: await countMonthlyClients(reader, { today, timezone }),
     draftInvoices: await listInvoices(reader, { filter: { status: 'draft', today }, limit }),
     draftQuotes: await listQuotes(reader, { filter: { status: 'draft', today }, limit }),
@@ -178,7 +171,7 @@ async function listUninvoicedJobs(
   return rows.map(({ data, clientName }) => ({ job: parseJsonText(data), clientName }));
 }
 
-/** Leaves out visits with no items, as monthly billing does. */
+/** Counts only the clients for whom monthly billing plans an invoice. */
 async function countMonthlyClients(reader: LocalReader, { today, timezone }: NeedsYouOptions): Promise<number> {
   const summaries = await listBillableVisits(reader, {
     firstDate: addDays(today, -INVOICE_REMINDER_DAYS),
@@ -186,5 +179,6 @@ async function countMonthlyClients(reader: LocalReader, { today, timezone }: Nee
     timezone,
     billings: ['monthly'],
   });
-  return uniqBy(summaries.filter(hasLines), ({ client }) => client.id).length;
+  const dueSummaries = groupByInvoice(summaries).flatMap(([, group]) => group);
+  return uniqBy(dueSummaries, ({ client }) => client.id).length;
 }

@@ -206,7 +206,7 @@ function useBillingRows({ uninvoicedVisits, uninvoicedJobs, monthlyClientCount, 
         key={visit.id}
         icon={ReceiptText}
         tone="success"
-        title={`Invoice ${client.name}`}
+        title={visit.invoiceId === null ? `Invoice ${client.name}` : `Invoice ${client.name} for extras`}
         subtitle={joinDetails(formatDayAndTime(visit.startAt, timezone), job.title)}
         onPress={() => openNewInvoice({ jobId: job.id, visitId: visit.id })}
       />
