@@ -9,6 +9,7 @@ import {
   hasLateCharges,
   isLateChargeDue,
   listExtraLines,
+  splitByLineLimit,
   type BillableVisit,
   type InvoiceSettings,
   type VisitInvoice,
@@ -57,5 +58,8 @@ function selectSeriesVisits(job: Job, candidates: BillableVisit[], visitId: stri
     .map(({ visit }) => visit)
     .filter(({ id, state }) => (visitId === undefined ? state !== 'planned' || canBillInAdvance : id === visitId));
   const selectedVisits = selectVisitsToBill(job, eligibleVisits);
-  return candidates.filter((candidate) => selectedVisits.includes(candidate.visit) || hasLateCharges(candidate));
+  const [firstGroup = []] = splitByLineLimit(
+    candidates.filter((candidate) => selectedVisits.includes(candidate.visit) || hasLateCharges(candidate)),
+  );
+  return firstGroup;
 }

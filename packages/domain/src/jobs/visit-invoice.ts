@@ -4,6 +4,7 @@ import type { DocumentContent } from '../documents/document-content.ts';
 import { getExtraLine, sortExtraItems, type ExtraItem } from '../extra-items/extra-item.ts';
 import { buildExtraItemLinks, type ExtraItemLinks } from '../extra-items/link-extra-items.ts';
 import { deriveId } from '../fields/id.ts';
+import { limits } from '../limits.ts';
 import { calculateLineAmount } from '../money/calculate-totals.ts';
 import type { LineItem, TaxMode } from '../money/line-item.ts';
 import { formatDate } from '../time/format-time.ts';
@@ -60,6 +61,23 @@ export function buildVisitInvoice(
     visitIds: unbilledVisits.map(({ visit }) => visit.id),
     ...buildExtraItemLinks(billableVisits.flatMap(({ extraItems }) => extraItems)),
   };
+}
+
+/** Splits visits, in order, into groups whose lines fit on one invoice. */
+export function splitByLineLimit<Billable extends BillableVisit>(billableVisits: Billable[]): Billable[][] {
+  const groups: { visits: Billable[]; lineCount: number }[] = [];
+  for (const billableVisit of billableVisits) {
+    const regularLineCount = billableVisit.visit.invoiceId === null ? getVisitPricing(billableVisit).items.length : 0;
+    const lineCount = regularLineCount + billableVisit.extraItems.length;
+    const group = groups.at(-1);
+    if (group && group.lineCount + lineCount <= limits.lineCount) {
+      group.visits.push(billableVisit);
+      group.lineCount += lineCount;
+    } else {
+      groups.push({ visits: [billableVisit], lineCount });
+    }
+  }
+  return groups.map(({ visits }) => visits);
 }
 
 /** Returns the invoice lines of the items that a series has on every visit. */

@@ -1,10 +1,18 @@
-import { getVisitPricing, hasLateCharges, isLateChargeDue, type BillableVisit, type Job } from '@trade-service/domain';
+import {
+  getVisitPricing,
+  hasLateCharges,
+  isLateChargeDue,
+  splitByLineLimit,
+  type BillableVisit,
+  type Job,
+} from '@trade-service/domain';
 import { groupBy, sortBy } from 'es-toolkit/array';
 import { parseJsonText } from '../../database/json-text.ts';
 import type { LocalReader } from '../../database/local-schema.ts';
 import { listVisits, type VisitSummary } from '../jobs/visit-queries.ts';
 
 type BillableSummary = VisitSummary & BillableVisit;
+type InvoiceGroup = [key: string, summaries: BillableSummary[]];
 
 interface BillableVisitOptions {
   firstDate: string | null;
@@ -54,14 +62,19 @@ export async function listUninvoicedVisits(
   return sortBy(dueSummaries, [({ visit }) => visit.startAt]).slice(0, options.limit);
 }
 
-/** Returns the visits of each monthly invoice, with its key. A client whose visits differ in tax mode gets two. */
-export function groupByInvoice(summaries: BillableSummary[]): [key: string, summaries: BillableSummary[]][] {
+/**
+ * Returns the visits of each monthly invoice, with its key. A client gets several if their visits differ in tax mode
+ * or exceed the line limit.
+ */
+export function groupByInvoice(summaries: BillableSummary[]): InvoiceGroup[] {
   const groups = groupBy(summaries.filter(hasLines), (summary) => {
     // Late charges are converted to the tax mode of the series' next visit.
     const { taxMode } = isUnbilled(summary) ? getVisitPricing(summary) : summary.job;
     return `${summary.client.id} ${taxMode}`;
   });
-  return Object.entries(groups).filter(([, group]) => group.some(isUnbilled) || isLateChargeDue(group));
+  return Object.entries(groups)
+    .filter(([, group]) => group.some(isUnbilled) || isLateChargeDue(group))
+    .flatMap(([key, group]) => splitByLineLimit(group).map((part, index): InvoiceGroup => [`${key} ${index}`, part]));
 }
 
 export function hasLines(billableVisit: BillableVisit): boolean {

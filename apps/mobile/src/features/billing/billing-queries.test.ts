@@ -1,5 +1,5 @@
 import { completeVisit, getOccurrenceVisitId, updateJob, voidInvoice, type Job } from '@trade-service/domain';
-import { buildSeriesSchedule, insertJob } from '@trade-service/domain/testing';
+import { buildItem, buildSeriesSchedule, insertJob } from '@trade-service/domain/testing';
 import { expect } from 'vitest';
 import { test } from '../../../../../dev/testing/server-test.ts';
 import type { TestOwner } from '../../../../../dev/testing/test-owner.ts';
@@ -38,6 +38,15 @@ test.for([
   await insertServicedJob(owner);
 
   expect(await planInvoices(phone, lastDate)).toMatchObject([{ totalCents }]);
+});
+
+test('visits with more than 500 lines in all are split between invoices', async ({ owner, phone }) => {
+  const items = Array.from({ length: 251 }, (_, index) => buildItem({ description: `Unit ${index}` }));
+  await insertServicedJob(owner, { items });
+
+  const results = await sendAll(phone, await planInvoices(phone));
+
+  expect(results).toMatchObject([{ outcome: 'sent' }, { outcome: 'sent' }]);
 });
 
 test('two phones that bill at once send one invoice', async ({ server, owner, phone, otherPhone }) => {
