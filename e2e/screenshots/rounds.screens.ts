@@ -1,5 +1,5 @@
 import { expect, test } from '../support/fixtures.ts';
-import { addAcid, setUpPoolRound } from '../support/pool-round.ts';
+import { ACID, addAcid, setUpPoolRound } from '../support/pool-round.ts';
 import { captureScreen } from './capture.ts';
 
 test('extras on a visit of a round', async ({ phone, page }) => {
@@ -26,6 +26,22 @@ test('extras on a visit of a round', async ({ phone, page }) => {
   await phone.pickSheetRow('Extras');
   await phone.tapButtons('Pool salt, 20 kg');
   await captureScreen(page, 'extras-invoiced');
+});
+
+test('linking an extra to a receipt', async ({ phone, page }) => {
+  await setUpPoolRound(phone);
+  await phone.tapButtons('Add extras');
+  await addAcid(phone);
+  await phone.tapButtons('Complete visit');
+  await phone.openTab('Clients');
+  await phone.tapButtons('Ana Silva', 'Pool service', 'Add expense');
+  await phone.fillFields({ Amount: '44', Supplier: 'Pool Supplies' });
+  await phone.tapButtons('Save expense');
+  await phone.getText('Expenses $40').click();
+  await phone.tapButtons(ACID);
+  await phone.pickSheetRow('Pool Supplies');
+  await expect(phone.getText('Counted in the Pool Supplies receipt')).toBeVisible();
+  await captureScreen(page, 'extras-receipt');
 });
 
 test('monthly billing with past visits that were not completed', async ({ phone, page }) => {

@@ -20,7 +20,7 @@ const suburbs = splitList(`
   Ashfield NSW 2131, Dulwich Hill NSW 2203, Five Dock NSW 2046, Redfern NSW 2016, Earlwood NSW 2206, Mascot NSW 2020`);
 const rooms = splitList('kitchen, ensuite, laundry, main bathroom, garage, back deck, granny flat, roof');
 
-export const jobTitles = splitList(`
+const jobTitles = splitList(`
   Hot water replacement, Blocked drain, Leaking tap, Toilet repair, Gas bayonet, Burst pipe, Gutter clean, Rough-in,
   Dishwasher connection, Backflow test, Shower reseal, Stormwater repair, Pump service, Water filter installation`);
 export const suppliers = splitList(`

@@ -8,7 +8,7 @@ import { listVisitMaterials, type MaterialSources, type VisitMaterial } from './
 
 /** Where a line is stored. */
 export interface LineReference {
-  table: 'jobs' | 'invoices';
+  table: 'jobs' | 'invoices' | 'extraItems';
   documentId: string;
   lineId: string;
 }
@@ -17,7 +17,7 @@ export interface LineReference {
 export interface MaterialUse {
   /** Its `qty` is the quantity that this use accounts for. */
   item: LineItem;
-  /** Null on a visit of a series. */
+  /** Null for a material that a series has on every visit. */
   reference: LineReference | null;
 }
 
@@ -50,12 +50,16 @@ export function priceMaterialUses(uses: MaterialUse[], expenses: Expense[]): Mat
   return uses.map((use) => {
     const costCents = calculateMaterialCost(use.item);
     const expense = expensesById.get(use.item.expenseId) ?? null;
-    if (expense === null || use.reference !== null) return { ...use, costCents, expense };
+    if (expense === null || !isVisitUse(use)) return { ...use, costCents, expense };
 
     const previousCents = usedCents.get(expense.id) ?? 0;
     usedCents.set(expense.id, previousCents + costCents);
     return { ...use, costCents, expense: previousCents < getExpenseCostCents(expense) ? expense : null };
   });
+}
+
+export function isVisitUse({ reference }: MaterialUse): boolean {
+  return reference === null || reference.table === 'extraItems';
 }
 
 export function calculateMaterialCost(item: LineItem): number {
@@ -87,8 +91,8 @@ function listWholeJobUses(job: Job, visitMaterials: VisitMaterial[], shares: Inv
   return [...jobUses, ...subtractJobUses(shares.flatMap(listInvoiceUses), jobUses)];
 }
 
-function toVisitUse({ item }: VisitMaterial): MaterialUse {
-  return { item, reference: null };
+function toVisitUse({ item, isExtra }: VisitMaterial): MaterialUse {
+  return { item, reference: isExtra ? { table: 'extraItems', documentId: item.id, lineId: item.id } : null };
 }
 
 function hasCost({ item }: { item: LineItem }): boolean {

@@ -40,14 +40,16 @@ export function listReceiptMatches(jobMargins: JobMargin[], projectExpenses: Exp
   return matches;
 }
 
-/** Returns the job's materials, then those that only its invoices have. */
+/** Returns the job's materials, then its extra ones and those that only its invoices have. */
 function listMaterialLines({ job, materials }: JobMargin): StoredLine[] {
   return [
     ...job.items.map((item): StoredLine => ({
       item,
       reference: { table: 'jobs', documentId: job.id, lineId: item.id },
     })),
-    ...materials.flatMap(({ item, reference }) => (reference?.table === 'invoices' ? [{ item, reference }] : [])),
+    ...materials.flatMap(({ item, reference }) =>
+      reference && reference.table !== 'jobs' ? [{ item, reference }] : [],
+    ),
   ].filter(({ item }) => item.kind === 'material');
 }
 

@@ -1,7 +1,9 @@
 import { describe, expect, test } from 'vitest';
 import { getOccurrenceVisitId } from '../jobs/generate-visits.ts';
 import type { LineItem } from '../money/line-item.ts';
+import { runMutation } from '../mutations/phone-mutations.ts';
 import {
+  buildExpenseInput,
   buildMaterial,
   createTestContext,
   insertDoneVisits,
@@ -42,6 +44,20 @@ describe('an extra material', () => {
     await saveVisitItem(context, jobVisit);
 
     expect((await getJobMargin(context, jobVisit.job)).materialCents).toBe(840);
+  });
+
+  test('counts in a receipt that is linked after it is invoiced', async () => {
+    const context = await createTestContext();
+    const jobVisit = await insertPoolVisit(context);
+    const { id } = await saveVisitItem(context, jobVisit);
+    await issueVisitInvoice(context, [jobVisit]);
+    const expense = buildExpenseInput({ jobId: jobVisit.job.id });
+    await runMutation(context, 'createExpense', expense);
+    const { expenseId } = expense;
+
+    await runMutation(context, 'linkMaterial', { table: 'extraItems', documentId: id, lineId: id, expenseId });
+
+    expect((await getJobMargin(context, jobVisit.job)).materialCents).toBe(0);
   });
 
   test('does not count on a planned visit', async () => {

@@ -19,6 +19,7 @@ export interface VisitMaterial {
   /** Has the `id` of its line on the invoice. */
   item: LineItem;
   invoiceId: string | null;
+  isExtra: boolean;
 }
 
 /**
@@ -27,15 +28,18 @@ export interface VisitMaterial {
  */
 export function listVisitMaterials({ job, visits, extraItems, shares }: MaterialSources): VisitMaterial[] {
   const linesByInvoice = new Map<string | null, LineItem[]>(shares.map(({ invoice }) => [invoice.id, invoice.items]));
-  const extraMaterials = sortExtraItems(extraItems).filter(({ item }) => item.kind === 'material');
+  const extraMaterials = sortExtraItems(extraItems)
+    .filter(({ item }) => item.kind === 'material')
+    .map((extraItem) => ({ ...extraItem, isExtra: true }));
   const extraMaterialsByVisit = groupBy(extraMaterials, ({ visitId }) => visitId);
 
   return sortBy(visits, ['startAt']).flatMap((visit) =>
     [...listRegularMaterials(job, visit), ...(extraMaterialsByVisit[visit.id] ?? [])]
       .filter(({ invoiceId }) => visit.state === 'done' || linesByInvoice.has(invoiceId))
-      .map(({ item, invoiceId }) => {
+      .map(({ item, invoiceId, isExtra }) => {
         const invoiceLine = linesByInvoice.get(invoiceId)?.find(({ id }) => id === item.id);
-        return { item: { ...item, unitCostCents: invoiceLine?.unitCostCents ?? item.unitCostCents }, invoiceId };
+        const unitCostCents = invoiceLine?.unitCostCents ?? item.unitCostCents;
+        return { item: { ...item, unitCostCents }, invoiceId, isExtra };
       }),
   );
 }
@@ -47,6 +51,7 @@ function listRegularMaterials(job: Job, visit: Visit): VisitMaterial[] {
     .map((item) => ({
       item: { ...addLaterCost(item, job), id: getVisitLineId(visit, item) },
       invoiceId: visit.invoiceId,
+      isExtra: false,
     }));
 }
 

@@ -1,9 +1,11 @@
 import {
   formatMoney,
+  isVisitUse,
   joinDetails,
   listLinkableExpenses,
   type Expense,
   type JobMargin,
+  type LineReference,
   type Margin,
   type MaterialCost,
 } from '@trade-service/domain';
@@ -23,7 +25,7 @@ interface MaterialCostSectionProps {
 }
 
 export function MaterialCostSection({ margin, jobMargins }: MaterialCostSectionProps): ReactElement {
-  function listReceipts({ reference }: MaterialCost): Expense[] {
+  function listReceipts({ references: [reference] }: MergedMaterialCost): Expense[] {
     const jobMargin = jobMargins.find(({ materials }) => materials.some((use) => isEqual(use.reference, reference)));
     return jobMargin ? listLinkableExpenses(jobMargin, margin.expenses) : [];
   }
@@ -36,16 +38,21 @@ export function MaterialCostSection({ margin, jobMargins }: MaterialCostSectionP
   );
 }
 
+interface MergedMaterialCost extends MaterialCost {
+  /** The lines that choosing a receipt links. */
+  references: LineReference[];
+}
+
 interface MaterialCostRowProps {
-  material: MaterialCost;
+  material: MergedMaterialCost;
   linkableExpenses: Expense[];
 }
 
 function MaterialCostRow({ material, linkableExpenses }: MaterialCostRowProps): ReactElement {
-  const { item, reference, expense, costCents } = material;
+  const { item, reference, references, expense, costCents } = material;
   const linkMaterial = useLinkMaterial();
   const [isChoosing, setIsChoosing] = useState(false);
-  const canLink = reference !== null && linkableExpenses.length > 0;
+  const canLink = references.length > 0 && linkableExpenses.length > 0;
   const subtitle = expense
     ? `Counted in the ${expense.supplier} receipt`
     : joinDetails(
@@ -63,12 +70,12 @@ function MaterialCostRow({ material, linkableExpenses }: MaterialCostRowProps): 
         isExcluded={expense !== null}
         onPress={canLink ? () => setIsChoosing(true) : undefined}
       />
-      {isChoosing && reference && (
+      {isChoosing && (
         <Sheet title="Which receipt paid for it?" subtitle={item.description} onClose={() => setIsChoosing(false)}>
           <ReceiptChoices
             expenses={linkableExpenses}
             linkedId={expense?.id}
-            onChoose={(expenseId) => linkMaterial({ item, reference }, expenseId)}
+            onChoose={(expenseId) => linkMaterial(references, expenseId)}
           />
         </Sheet>
       )}
@@ -77,9 +84,9 @@ function MaterialCostRow({ material, linkableExpenses }: MaterialCostRowProps): 
 }
 
 /** Merges the uses of one material on a series' visits into one row. */
-function mergeVisitUses(materials: MaterialCost[]): MaterialCost[] {
-  const groups = groupBy(materials, ({ item, reference, expense }) =>
-    JSON.stringify(reference ?? [item.description, item.unitCostCents, expense?.id]),
+function mergeVisitUses(materials: MaterialCost[]): MergedMaterialCost[] {
+  const groups = groupBy(materials, (use) =>
+    JSON.stringify(isVisitUse(use) ? [use.item.description, use.item.unitCostCents, use.expense?.id] : use.reference),
   );
   return Object.values(groups).flatMap((uses) =>
     uses.slice(0, 1).map((first) => ({
@@ -92,6 +99,7 @@ function mergeVisitUses(materials: MaterialCost[]): MaterialCost[] {
         ),
       },
       costCents: sumBy(uses, ({ costCents }) => costCents),
+      references: uses.flatMap(({ reference }) => reference ?? []),
     })),
   );
 }

@@ -18,7 +18,7 @@ export function ReceiptMatchRow({ item, reference, expense }: ReceiptMatch): Rea
         <TextButton
           label="Link"
           accessibleName={`Link ${item.description} to its receipt`}
-          onPress={() => linkMaterial({ item, reference }, expense.id)}
+          onPress={() => linkMaterial([reference], expense.id)}
         />
       }
     />
