@@ -33,7 +33,7 @@ test('a saved item is billed at its quantity', async () => {
 test('a request to close discards an invalid price, after a confirmation', async () => {
   await fillFields({ Price: '1.2.3' });
 
-  await fireEvent(screen.getByText('Job done'), 'requestClose');
+  for (const modal of screen.container.queryAll(({ type }) => type === 'Modal')) await fireEvent(modal, 'requestClose');
 
   await waitFor(() => expect(screen.queryByText('Job done')).toBeNull());
   expect(device.services.feedback.confirm).toHaveBeenCalledTimes(1);
