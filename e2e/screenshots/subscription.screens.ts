@@ -38,6 +38,7 @@ test('a lapse', async ({ phone, page }) => {
   await captureScreen(page, 'subscribe-sheet');
   await phone.pickSheetRow('Not now');
   await phone.tapButtons('Start', 'Complete');
+  await expect(phone.getText('Subscribe to send invoices')).toBeVisible();
   await captureScreen(page, 'complete-lapsed');
   await phone.pickSheetRow('Later');
   await phone.startRecord('Quote');
