@@ -91,7 +91,7 @@ export function createPostgresStore(transaction: Database, businessId: string, v
 }
 
 function listColumns(fields: string[]): RawBuilder<unknown> {
-  return sql.join(fields.map((field) => sql.ref(field)));
+  return sql.join(fields.map((field) => sql.id(field)));
 }
 
 // pg would send an array as a PostgreSQL array, not as JSON.

@@ -6,6 +6,7 @@ import {
   type PushedMutation,
   type PushResponse,
 } from '@trade-service/domain';
+import { sql } from 'kysely';
 import type { Database } from '../database/database-schema.ts';
 import { isDatabaseOutage } from '../database/is-database-outage.ts';
 import type { Dependencies } from '../dependencies.ts';
@@ -62,12 +63,12 @@ async function insertResult(
   businessId: string,
   result: MutationResult,
 ): Promise<MutationResult | null> {
-  const { numInsertedOrUpdatedRows } = await database
-    .insertInto('mutationResults')
-    .values({ ...result, businessId })
-    .onConflict((conflict) => conflict.doNothing())
-    .executeTakeFirstOrThrow();
-  if (numInsertedOrUpdatedRows) return null;
+  // This runs for every mutation, and a template is quicker to build than a chain of the query builder.
+  const { numAffectedRows } = await sql`
+    insert into mutation_results (business_id, id, rejection) values (${businessId}, ${result.id}, ${result.rejection})
+    on conflict do nothing
+  `.execute(database);
+  if (numAffectedRows) return null;
 
   return database
     .selectFrom('mutationResults')

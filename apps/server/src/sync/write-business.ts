@@ -1,5 +1,6 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { createNotFoundError, type Business, type MutationContext } from '@trade-service/domain';
+import { omit } from 'es-toolkit';
 import { sql } from 'kysely';
 import type { Database } from '../database/database-schema.ts';
 import { createPostgresStore, getRowColumns } from '../database/postgres-store.ts';
@@ -41,14 +42,11 @@ async function lockBusiness(
   transaction: Database,
   businessId: string,
 ): Promise<{ business: Business; version: number }> {
-  const { rows } = await sql<Business & { changeCounter: number }>`
-    with locked as (
-      update businesses set change_counter = change_counter + 1 where id = ${businessId}
-      returning change_counter, ${getRowColumns('businesses')}
-    )
-    select locked.* from locked, pg_notify(${CHANGE_CHANNEL}, locked.id::text)
+  const { rows } = await sql<Business & { changeCounter: number; pgNotify: string }>`
+    update businesses set change_counter = change_counter + 1 where id = ${businessId}
+    returning change_counter, pg_notify(${CHANGE_CHANNEL}, id::text), ${getRowColumns('businesses')}
   `.execute(transaction);
   if (!rows[0]) throw createNotFoundError('businesses', businessId);
-  const { changeCounter, ...business } = rows[0];
+  const { changeCounter, ...business } = omit(rows[0], ['pgNotify']);
   return { business, version: changeCounter };
 }
