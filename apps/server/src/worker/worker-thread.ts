@@ -16,7 +16,7 @@ export interface ThreadCall {
 
 /**
  * Renders PDFs and parses CSV files off the event loop, where they would block every request.
- * They share one thread, because each further thread takes about 100 MB.
+ * They share one thread, because each thread loads its own copy of the domain.
  */
 export interface WorkerThread {
   /** Businesses take turns, so a call waits for at most one call of each other business. */
@@ -34,7 +34,7 @@ export function createWorkerThread(): WorkerThread {
     maxThreads: 1,
     idleTimeout: IDLE_TIMEOUT_MS,
     // V8 lets a heap hold garbage in proportion to its limits, whose defaults follow the machine's memory.
-    // With a young generation of 12 MB, a long invoice takes 40% longer. Decoding a 10 MB CSV file takes about 430 MB.
+    // Decoding a 10 MB CSV file takes about 430 MB.
     resourceLimits: { maxYoungGenerationSizeMb: 48, maxOldGenerationSizeMb: 768 },
   });
 
