@@ -13,7 +13,7 @@ export async function hasVisitOnWay(reader: LocalReader): Promise<boolean> {
   return (await reader.selectFrom('visits').select('id').where('state', '=', 'on_way').limit(1).execute()).length > 0;
 }
 
-interface VisitListOptions {
+export interface VisitListOptions {
   /** The first local date, or null for no lower bound. */
   firstDate: string | null;
   /** The last local date, or null for no upper bound. */

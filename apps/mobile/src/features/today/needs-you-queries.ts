@@ -11,8 +11,7 @@ import { listVisits, type VisitSummary } from '../jobs/visit-queries.ts';
 import { countOpenLeads, listLeads } from '../leads/lead-queries.ts';
 import { getAmountsOwed, type AmountsOwed } from '../money/money-queries.ts';
 import { listQuotes, type QuoteSummary } from '../quotes/quote-queries.ts';
-import { listUnannouncedMoves } from '../visits/moved-visit-queries.ts';
-import { listUnannouncedSkips } from '../visits/skipped-visit-queries.ts';
+import { listUnannouncedMoves, listUnannouncedSkips } from '../visits/unannounced-visit-queries.ts';
 import { findXeroAttention, type XeroAttention } from '../xero/xero-attention.ts';
 import {
   listFailedBookings,

@@ -9,7 +9,8 @@ import { useConcurrentAction } from '../../ui/use-action.ts';
 import type { VisitSummary } from '../jobs/visit-queries.ts';
 import { SheetGate } from '../subscription/subscription-gates.tsx';
 import { formatNames } from './booking-wording.ts';
-import { listClients, useBatchActions, useDestinationActions } from './use-send-actions.ts';
+import { listVisitClients } from './list-visit-clients.ts';
+import { useBatchActions, useDestinationActions } from './use-send-actions.ts';
 import type { BookingMessage } from './use-visit-messages.ts';
 
 interface CancellationSheetProps {
@@ -25,7 +26,7 @@ export function CancellationSheet({ summaries, onSend, onClose }: CancellationSh
   const { mutate } = useAccount();
   const [summary] = summaries;
   const { visit, job, client } = summary;
-  const clients = listClients(summaries);
+  const clients = listVisitClients(summaries);
   const destinationActions = useDestinationActions(client, (destination) => onSend([{ summary, destination }]));
   const batchActions = useBatchActions(summaries, onSend);
   const clearReminders = useConcurrentAction(() =>

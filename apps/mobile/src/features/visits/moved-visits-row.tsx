@@ -1,4 +1,3 @@
-import { uniqBy } from 'es-toolkit/array';
 import Send from 'lucide-react-native/icons/send';
 import type { ReactElement } from 'react';
 import { formatCount } from '../../ui/format-count.ts';
@@ -7,11 +6,12 @@ import { Row } from '../../ui/lists/row.tsx';
 import { useVisitActions } from '../jobs/visit-actions-context.ts';
 import type { VisitSummary } from '../jobs/visit-queries.ts';
 import { formatNames } from './booking-wording.ts';
+import { listVisitClients } from './list-visit-clients.ts';
 
 /** The Needs you row for moved visits whose clients don't know yet. */
 export function MovedVisitsRow({ summaries }: { summaries: VisitSummary[] }): ReactElement {
   const { openTellClientsSheet } = useVisitActions();
-  const clientCount = uniqBy(summaries, ({ client }) => client.id).length;
+  const clientCount = listVisitClients(summaries).length;
   return (
     <Row
       leading={<IconTile icon={Send} tone="warning" />}

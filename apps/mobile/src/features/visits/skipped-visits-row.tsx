@@ -6,12 +6,12 @@ import { Row } from '../../ui/lists/row.tsx';
 import { useVisitActions } from '../jobs/visit-actions-context.ts';
 import type { VisitSummary } from '../jobs/visit-queries.ts';
 import { formatNames } from './booking-wording.ts';
-import { listClients } from './use-send-actions.ts';
+import { listVisitClients } from './list-visit-clients.ts';
 
 /** The Needs you row for skipped visits whose clients have not been told. */
 export function SkippedVisitsRow({ summaries }: { summaries: VisitSummary[] }): ReactElement {
   const { openCancellationSheet } = useVisitActions();
-  const clients = listClients(summaries);
+  const clients = listVisitClients(summaries);
   return (
     <Row
       leading={<IconTile icon={CalendarX} tone="warning" />}

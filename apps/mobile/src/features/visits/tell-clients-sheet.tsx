@@ -6,7 +6,8 @@ import { useVisitActions } from '../jobs/visit-actions-context.ts';
 import type { VisitSummary } from '../jobs/visit-queries.ts';
 import { SheetGate } from '../subscription/subscription-gates.tsx';
 import { formatNames } from './booking-wording.ts';
-import { listClients, useBatchActions } from './use-send-actions.ts';
+import { listVisitClients } from './list-visit-clients.ts';
+import { useBatchActions } from './use-send-actions.ts';
 import type { BookingMessage } from './use-visit-messages.ts';
 
 interface TellClientsSheetProps {
@@ -20,7 +21,7 @@ interface TellClientsSheetProps {
 export function TellClientsSheet({ summaries, onSend, onClose }: TellClientsSheetProps): ReactElement {
   const { confirmVisits } = useVisitActions();
   const sendActions = useBatchActions(summaries, onSend);
-  const clients = listClients(summaries);
+  const clients = listVisitClients(summaries);
 
   return (
     <SheetGate onClose={onClose}>

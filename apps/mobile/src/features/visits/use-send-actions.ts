@@ -5,7 +5,6 @@ import {
   type Client,
   type MessageDestination,
 } from '@trade-service/domain';
-import { uniqBy } from 'es-toolkit/array';
 import { router } from 'expo-router';
 import Mail from 'lucide-react-native/icons/mail';
 import MessageSquare from 'lucide-react-native/icons/message-square';
@@ -16,6 +15,7 @@ import type { Action, ActionList } from '../../ui/buttons/quick-actions.tsx';
 import { formatCount } from '../../ui/format-count.ts';
 import { describeMissingDestination } from '../documents/describe-missing-destination.ts';
 import type { VisitSummary } from '../jobs/visit-queries.ts';
+import { listVisitClients } from './list-visit-clients.ts';
 import type { BookingMessage } from './use-visit-messages.ts';
 
 /** Returns an action for each way to reach `client`, or else one that adds a way. */
@@ -47,7 +47,9 @@ export function useBatchActions(summaries: VisitSummary[], onSend: (messages: Bo
     const [destination] = listDestinations(summary.client, features);
     return destination ? [{ summary, destination }] : [];
   });
-  const unreachableClients = listClients(summaries).filter((client) => listDestinations(client, features).length === 0);
+  const unreachableClients = listVisitClients(summaries).filter(
+    (client) => listDestinations(client, features).length === 0,
+  );
 
   function describeChannel(channel: MessageDestination['channel'], label: string): string | false {
     const messageCount = messages.filter(({ destination }) => destination.channel === channel).length;
@@ -68,8 +70,4 @@ export function useBatchActions(summaries: VisitSummary[], onSend: (messages: Bo
       onPress: () => router.push(`/clients/${id}/edit`),
     })),
   ];
-}
-
-export function listClients(summaries: VisitSummary[]): Client[] {
-  return uniqBy(summaries, ({ client }) => client.id).map(({ client }) => client);
 }

@@ -5,7 +5,7 @@ import { expect } from 'vitest';
 import { test } from '../../../../../dev/testing/server-test.ts';
 import { SMS_DESTINATION, type TestOwner } from '../../../../../dev/testing/test-owner.ts';
 import type { TestPhone } from '../../../../../dev/testing/test-phone.ts';
-import { listUnannouncedSkips } from './skipped-visit-queries.ts';
+import { listUnannouncedSkips } from './unannounced-visit-queries.ts';
 
 async function insertSkippedVisit(owner: TestOwner): Promise<Visit> {
   const visit = await owner.write(insertVisit);

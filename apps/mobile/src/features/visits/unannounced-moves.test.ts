@@ -4,7 +4,7 @@ import { expect } from 'vitest';
 import { test } from '../../../../../dev/testing/server-test.ts';
 import type { TestOwner } from '../../../../../dev/testing/test-owner.ts';
 import type { TestPhone } from '../../../../../dev/testing/test-phone.ts';
-import { listUnannouncedMoves } from './moved-visit-queries.ts';
+import { listUnannouncedMoves } from './unannounced-visit-queries.ts';
 
 const thursday = { startAt: '2027-01-13T23:00:00.000Z', endAt: '2027-01-14T00:00:00.000Z' };
 
