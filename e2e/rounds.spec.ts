@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures.ts';
-import { ACID, addAcid, setUpPoolRound } from './support/pool-round.ts';
+import { ACID, addAcid, openWaivedAcid, setUpPoolRound } from './support/pool-round.ts';
 
 test('extras added offline, in 4 taps with completing the visit, are on the monthly invoice', async ({ phone }) => {
   await setUpPoolRound(phone);
@@ -40,6 +40,14 @@ test('extras added after the visit was paid wait in monthly billing, without tho
 
   await phone.openTab('Money');
   await expect(phone.getText('$19.69 ready for 1 client')).toBeVisible();
+});
+
+test("an extra whose line was removed from its invoice is not in the visit's total", async ({ phone }) => {
+  await setUpPoolRound(phone, { billing: 'per_visit' });
+
+  await openWaivedAcid(phone);
+
+  await expect(phone.getLabelled('This visit, inc GST $66.00')).toBeVisible();
 });
 
 test('an extra typed at one pool is in the price book at the next', async ({ phone }) => {

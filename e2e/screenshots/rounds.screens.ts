@@ -1,5 +1,5 @@
 import { expect, test } from '../support/fixtures.ts';
-import { ACID, addAcid, setUpPoolRound } from '../support/pool-round.ts';
+import { ACID, addAcid, openWaivedAcid, setUpPoolRound } from '../support/pool-round.ts';
 import { captureScreen } from './capture.ts';
 
 test('extras on a visit of a round', async ({ phone, page }) => {
@@ -26,6 +26,12 @@ test('extras on a visit of a round', async ({ phone, page }) => {
   await phone.pickSheetRow('Extras');
   await phone.tapButtons('Pool salt, 20 kg');
   await captureScreen(page, 'extras-invoiced');
+});
+
+test('an extra whose line was removed from its invoice', async ({ phone, page }) => {
+  await setUpPoolRound(phone, { billing: 'per_visit' });
+  await openWaivedAcid(phone);
+  await captureScreen(page, 'extras-waived');
 });
 
 test('linking an extra to a receipt', async ({ phone, page }) => {

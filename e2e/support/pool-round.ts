@@ -67,3 +67,15 @@ export async function addAcid(phone: PhoneDriver): Promise<void> {
   await phone.tapButtons(ACID, `One more ${ACID}`);
   await expect(phone.getText(/^2 × \$8\.95/)).toBeVisible();
 }
+
+/** Adds acid to a visit that is billed by itself, sends its invoice without that line, and opens the visit's Extras page. */
+export async function openWaivedAcid(phone: PhoneDriver): Promise<void> {
+  await phone.tapButtons('Add extras', ACID, 'Complete visit');
+  await phone.pickSheetRow('Edit invoice first');
+  await phone.tapButtons(`Tue 12 Jan: ${ACID}`, 'Remove item');
+  await phone.sendDocument('Email');
+  await expect(phone.getText('INV-0001 sent')).toBeVisible();
+  await phone.tapButtons('Back', 'Done');
+  await phone.pickSheetRow('Extras');
+  await expect(phone.getText(/Not charged on INV-0001/)).toBeVisible();
+}

@@ -4,8 +4,10 @@ import {
   getExtraLine,
   getLocalDate,
   getVisitPricing,
+  isExtraItemWaived,
   isVisitMovable,
   joinDetails,
+  type ExtraItem,
 } from '@trade-service/domain';
 import { spacing } from '@trade-service/theme';
 import Check from 'lucide-react-native/icons/check';
@@ -71,7 +73,8 @@ function ExtraItemsPage({ header, summary, extras, closeModal }: ExtraItemsPageP
 
   const { items, taxMode } = getVisitPricing({ job, visit });
   const usualPricing = { items, taxMode, gstRegistered };
-  const pricing = { ...usualPricing, items: [...items, ...extraItems.map((item) => getExtraLine(item, usualPricing))] };
+  const extraLines = listChargedItems(extras).map((item) => getExtraLine(item, usualPricing));
+  const pricing = { ...usualPricing, items: [...items, ...extraLines] };
   const usualCents = calculateTotals(usualPricing).totalCents;
   const { totalCents } = calculateTotals(pricing);
   const visitInvoice = invoices.find(({ id }) => id === visit.invoiceId);
@@ -114,6 +117,13 @@ function ExtraItemsPage({ header, summary, extras, closeModal }: ExtraItemsPageP
       </ScrollBody>
     </Screen>
   );
+}
+
+function listChargedItems({ extraItems, invoices }: VisitExtras): ExtraItem[] {
+  return extraItems.filter((extraItem) => {
+    const invoice = invoices.find(({ id }) => id === extraItem.invoiceId);
+    return !invoice || !isExtraItemWaived(extraItem, invoice);
+  });
 }
 
 const styles = StyleSheet.create({ heading: { gap: spacing.xs, paddingHorizontal: spacing.xs } });
