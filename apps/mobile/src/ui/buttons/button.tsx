@@ -9,7 +9,7 @@ import { GrowButtonsContext } from './button-row.tsx';
 
 const variants = {
   primary: { background: 'primary', foreground: 'onPrimary' },
-  secondary: { background: 'surfaceMuted', foreground: 'text' },
+  secondary: { background: 'secondaryButton', foreground: 'text' },
   accent: { background: 'accent', foreground: 'onAccent' },
   onBrand: { background: 'brandSurfaceRaised', foreground: 'onBrand' },
   danger: { background: 'dangerSurface', foreground: 'danger' },
