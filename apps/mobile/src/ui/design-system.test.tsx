@@ -5,6 +5,7 @@ import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { TextField } from './inputs/text-field.tsx';
 import { useContentPadding } from './layout/use-content-padding.ts';
 import { Row } from './lists/row.tsx';
+import { Text } from './text.tsx';
 import { useOnBackground } from './use-on-background.ts';
 
 const isIos = Platform.OS === 'ios';
@@ -43,6 +44,12 @@ test.each([
   await render(<Row title="Hot water replacement" />);
 
   expect(screen.getByText('Hot water replacement')).toHaveProp('numberOfLines', expectedLineCount);
+});
+
+test('a text has a no-break space in each time', async () => {
+  await render(<Text>Starts at {'9:00 am'}</Text>);
+
+  expect(screen.getByText(/^Starts/).children).toEqual(['Starts at ', '9:00\u00a0am']);
 });
 
 test("content with no footer ends 48 pt above Android's three-button navigation bar", async () => {

@@ -1,8 +1,9 @@
 import { typography, type ColorName, type TextVariant } from '@trade-service/theme';
 import { mapValues } from 'es-toolkit/object';
-import type { ReactElement } from 'react';
+import { Children, type ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import { fontFamilies } from './fonts.ts';
+import { preventTimeWrap } from './prevent-time-wrap.ts';
 import { useColors } from './theme.ts';
 
 export const MAX_FONT_SCALE = 2;
@@ -23,6 +24,7 @@ export function Text({
   isNumeric,
   isCentered,
   style,
+  children,
   ...props
 }: TextProps): ReactElement {
   const colors = useColors();
@@ -38,7 +40,9 @@ export function Text({
         style,
       ]}
       {...props}
-    />
+    >
+      {Children.map(children, (child) => (typeof child === 'string' ? preventTimeWrap(child) : child))}
+    </NativeText>
   );
 }
 

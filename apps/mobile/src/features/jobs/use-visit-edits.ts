@@ -14,7 +14,6 @@ import { useServices } from '../../services/services-context.ts';
 import { useAccount, useBusiness } from '../../sync/account-context.ts';
 import { formatCount } from '../../ui/format-count.ts';
 import { useOfferUndo } from '../../ui/overlays/snackbar.tsx';
-import { preventTimeWrap } from '../../ui/prevent-time-wrap.ts';
 import { useAction } from '../../ui/use-action.ts';
 import { isReadyToBill } from './billing-queries.ts';
 import { isVisitExpected, splitUnfinishedVisits } from './select-visits.ts';
@@ -54,7 +53,7 @@ export function useVisitEdits({ onBillable, onTellClients, onTellSkippedClients 
     offerUndo({
       message:
         moves.length === 1
-          ? `Moved to ${preventTimeWrap(formatDayAndTime(firstMove.startAt, timezone))}`
+          ? `Moved to ${formatDayAndTime(firstMove.startAt, timezone)}`
           : `${moves.length} visits moved to ${formatDate(getLocalDate(firstMove.startAt, timezone), 'day')}`,
       undo: () => mutate('undoVisitMoves', { priorVisits: moves.map(({ summary }) => toPriorVisit(summary.visit)) }),
       followUp: movedSummaries.length > 0 ? followUp : undefined,

@@ -13,7 +13,6 @@ import { useBusiness, useToday } from '../../sync/account-context.ts';
 import { CornerDot } from '../../ui/corner-dot.tsx';
 import { IconTile } from '../../ui/icon-tile.tsx';
 import type { IconGlyph } from '../../ui/icon.tsx';
-import { preventTimeWrap } from '../../ui/prevent-time-wrap.ts';
 import { Text } from '../../ui/text.tsx';
 import { Touchable } from '../../ui/touchable.tsx';
 import { formatReceivedTime } from './format-received-time.ts';
@@ -46,7 +45,7 @@ export function NotificationListRow({ notification, onPress }: NotificationListR
       <View style={styles.texts}>
         <Text variant={isRead ? 'body' : 'bodyStrong'}>{title}</Text>
         <Text variant="secondary" color="textSecondary">
-          {preventTimeWrap(body)}
+          {body}
         </Text>
         <Text variant="caption" color={isRead ? 'textSecondary' : 'primary'} style={styles.time}>
           {joinDetails(!isRead && 'New', receivedTime)}

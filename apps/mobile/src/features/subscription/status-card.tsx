@@ -4,7 +4,6 @@ import { range } from 'es-toolkit/math';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon } from '../../ui/icon.tsx';
-import { preventTimeWrap } from '../../ui/prevent-time-wrap.ts';
 import { Text } from '../../ui/text.tsx';
 import { createStyles } from '../../ui/theme.ts';
 import type { SubscriptionSummary } from './describe-subscription.ts';
@@ -31,7 +30,7 @@ export function StatusCard({ summary }: { summary: SubscriptionSummary }): React
           ))}
         </View>
       )}
-      <Text color="onBrandSecondary">{preventTimeWrap(detail)}</Text>
+      <Text color="onBrandSecondary">{detail}</Text>
     </View>
   );
 }

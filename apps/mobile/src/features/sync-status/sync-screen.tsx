@@ -14,7 +14,6 @@ import { Screen, ScrollBody } from '../../ui/layout/screen.tsx';
 import { Card, CardBody } from '../../ui/lists/card.tsx';
 import { Row } from '../../ui/lists/row.tsx';
 import { Section } from '../../ui/lists/section.tsx';
-import { preventTimeWrap } from '../../ui/prevent-time-wrap.ts';
 import { QueryView } from '../../ui/states/query-view.tsx';
 import { Text } from '../../ui/text.tsx';
 import { listSyncIssues } from './describe-sync-issue.ts';
@@ -96,7 +95,7 @@ function StatusCard({ summary: { pendingCount, lastSyncedAt } }: { summary: Sync
           problem === null ? <IconTile icon={CloudCheck} tone="success" /> : <IconTile icon={CloudOff} tone="warning" />
         }
         title={problem ?? 'Connected'}
-        subtitle={`${progress}\n${preventTimeWrap(lastSync)}`}
+        subtitle={`${progress}\n${lastSync}`}
         lineCount={0}
       />
     </Card>

@@ -10,7 +10,6 @@ import { Button } from '../../ui/buttons/button.tsx';
 import { IconTile } from '../../ui/icon-tile.tsx';
 import { Card } from '../../ui/lists/card.tsx';
 import { Row } from '../../ui/lists/row.tsx';
-import { preventTimeWrap } from '../../ui/prevent-time-wrap.ts';
 import { EmptyState } from '../../ui/states/empty-state.tsx';
 import { listVisits } from '../jobs/visit-queries.ts';
 import { useCreateRecord } from '../shell/use-create-record.ts';
@@ -31,7 +30,7 @@ export function NoVisits({ isCompact }: { isCompact: boolean }): ReactElement {
   });
   const upcoming = query.status === 'success' ? query.data[0] : undefined;
   const message = upcoming
-    ? `Your next visit is ${preventTimeWrap(formatDayAndTime(upcoming.visit.startAt, timezone))} with ${upcoming.client.name}.`
+    ? `Your next visit is ${formatDayAndTime(upcoming.visit.startAt, timezone)} with ${upcoming.client.name}.`
     : 'Jobs you book show up here on the day.';
   const action = { label: 'Add a job', icon: Plus, onPress: () => openNewJob({ date: today }) };
 

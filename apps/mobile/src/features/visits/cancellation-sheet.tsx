@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 import { useAccount, useBusiness } from '../../sync/account-context.ts';
 import { formatCount } from '../../ui/format-count.ts';
 import { ActionSheet } from '../../ui/overlays/action-sheet.tsx';
-import { preventTimeWrap } from '../../ui/prevent-time-wrap.ts';
 import { useConcurrentAction } from '../../ui/use-action.ts';
 import type { VisitSummary } from '../jobs/visit-queries.ts';
 import { SheetGate } from '../subscription/subscription-gates.tsx';
@@ -34,7 +33,7 @@ export function CancellationSheet({ summaries, onSend, onClose }: CancellationSh
   );
 
   const hasLaterVisits = job.status === 'cancelled' && job.scheduleType !== 'oneoff';
-  const when = preventTimeWrap(formatDayAndTime(visit.startAt, timezone));
+  const when = formatDayAndTime(visit.startAt, timezone);
   const { recipients, subtitle, actions } =
     summaries.length === 1
       ? {

@@ -8,7 +8,6 @@ import { ButtonRow } from '../../ui/buttons/button-row.tsx';
 import { Button } from '../../ui/buttons/button.tsx';
 import { IconTile } from '../../ui/icon-tile.tsx';
 import { Row } from '../../ui/lists/row.tsx';
-import { preventTimeWrap } from '../../ui/prevent-time-wrap.ts';
 import { useVisitActions } from '../jobs/visit-actions-context.ts';
 import type { VisitSummary } from '../jobs/visit-queries.ts';
 
@@ -24,9 +23,7 @@ export function RescheduleRequestRow({ summary }: { summary: VisitSummary }): Re
       <Row
         leading={<IconTile icon={CalendarClock} tone="warning" />}
         title={`${summary.client.name} asked to reschedule`}
-        subtitle={preventTimeWrap(
-          `Prefers ${formatDayAndTime(requestedTime, timezone)}\nBooked ${formatDayAndTime(startAt, timezone)}`,
-        )}
+        subtitle={`Prefers ${formatDayAndTime(requestedTime, timezone)}\nBooked ${formatDayAndTime(startAt, timezone)}`}
         lineCount={0}
         onPress={() => openVisitSheet(summary)}
       />
