@@ -52,8 +52,11 @@ export class PhoneDriver {
     await this.getTopmost(this.page.getByRole('radio', { name: option, exact: true })).click();
   }
 
+  /** Waits for the tab to be selected, so that the next locator cannot match the previous tab's screen. */
   async openTab(name: string): Promise<void> {
-    await this.page.getByRole('tab', { name }).click();
+    const tab = this.page.getByRole('tab', { name });
+    await tab.click();
+    await expect(tab).toHaveAttribute('aria-selected', 'true');
   }
 
   async fillFields(valuesByLabel: Record<string, string>): Promise<void> {
