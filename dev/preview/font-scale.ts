@@ -2,6 +2,8 @@ import { Dimensions, type TextProps } from 'react-native';
 
 type ScalingProps = Pick<TextProps, 'allowFontScaling' | 'maxFontSizeMultiplier' | 'adjustsFontSizeToFit'>;
 
+type TextSize = Pick<CSSStyleDeclaration, 'fontSize' | 'lineHeight'>;
+
 interface Fiber {
   type: unknown;
   return: Fiber | null;
@@ -11,20 +13,37 @@ interface Fiber {
 /** What react-native-web renders for `Text` and `TextInput`. */
 const TEXT_SELECTOR = '[dir=auto], [dir=auto] span, input, textarea';
 
-/** Stands in for a phone's text size setting, which react-native-web fixes at 1. */
-export function emulateFontScale(fontScale: number): void {
+/**
+ * Stands in for a phone's text size setting, which react-native-web fixes at 1. A change of `localStorage.fontScale`
+ * applies at the next resize, which is when `useWindowDimensions` updates.
+ */
+export function emulateFontScale(): void {
   const getDimensions = Dimensions.get.bind(Dimensions);
   // `useWindowDimensions` compares snapshots by identity, so the object is not copied.
-  Dimensions.get = (name) => Object.assign(getDimensions(name), { fontScale });
+  Dimensions.get = (name) => Object.assign(getDimensions(name), { fontScale: readFontScale() });
 
-  const scaledElements = new WeakSet<HTMLElement>();
-  new MutationObserver(() => {
+  const unscaledSizes = new Map<HTMLElement, TextSize>();
+  const scaleNewElements = (): void => {
+    const fontScale = readFontScale();
+    if (fontScale === 1) return;
     // Children come first, so that a nested text is measured before it inherits a scaled size.
     for (const element of Array.from(document.querySelectorAll<HTMLElement>(TEXT_SELECTOR)).reverse()) {
-      if (!scaledElements.has(element)) scaleText(element, fontScale);
-      scaledElements.add(element);
+      if (unscaledSizes.has(element)) continue;
+      unscaledSizes.set(element, { fontSize: element.style.fontSize, lineHeight: element.style.lineHeight });
+      scaleText(element, fontScale);
     }
-  }).observe(document.body, { childList: true, subtree: true });
+  };
+
+  new MutationObserver(scaleNewElements).observe(document.body, { childList: true, subtree: true });
+  Dimensions.addEventListener('change', () => {
+    for (const [element, size] of unscaledSizes) Object.assign(element.style, size);
+    unscaledSizes.clear();
+    scaleNewElements();
+  });
+}
+
+function readFontScale(): number {
+  return Number(localStorage.getItem('fontScale') ?? 1);
 }
 
 function scaleText(element: HTMLElement, fontScale: number): void {

@@ -27,8 +27,7 @@ const webServices: Pick<Services, 'serverUrl' | 'fetch' | 'browser'> = {
   browser: { open: (url) => Promise.resolve(void open(url, '_blank', 'noopener')) },
 };
 
-const fontScale = localStorage.getItem('fontScale');
-if (fontScale !== null) emulateFontScale(Number(fontScale));
+emulateFontScale();
 
 const getPushPermission = (): Promise<PermissionStatus> =>
   Promise.resolve(localStorage.getItem('pushPermission') === 'denied' ? 'denied' : 'granted');

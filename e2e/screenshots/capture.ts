@@ -17,10 +17,14 @@ const appVariants = [
 // There is no event for the end of a modal's transition or of the re-layout after a resize.
 const SETTLE_MS = 450;
 
-/** Saves the app's screen in dark, at 320 pt wide, and in light. Fails if `name` is an overlay's and none is open. */
+/**
+ * Saves the app's screen in dark, at 320 pt wide, and in light. If `name` is an overlay's, it fails unless one is open,
+ * and also saves it with text at 200%.
+ */
 export async function captureScreen(page: Page, name: string): Promise<void> {
   if (Object.values(overlayPictureNames).flat().includes(name)) {
     await expect(page.locator('dialog[open], [aria-modal]').last(), name).toBeVisible();
+    await captureLargeText(page, name);
   }
   for (const { directory, colorScheme, viewport } of appVariants) {
     await page.emulateMedia({ colorScheme });
@@ -28,6 +32,15 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
     await waitForLayout(page);
     await page.screenshot({ path: join(screenshotDirectory, directory, `${name}.png`) });
   }
+}
+
+async function captureLargeText(page: Page, name: string): Promise<void> {
+  await page.evaluate(() => localStorage.setItem('fontScale', '2'));
+  // A font scale applies at a resize, so this size is one that no other picture has.
+  await page.setViewportSize({ width: 375, height: 812 });
+  await waitForLayout(page);
+  await page.screenshot({ path: join(screenshotDirectory, 'large-text', `${name}.png`) });
+  await page.evaluate(() => localStorage.removeItem('fontScale'));
 }
 
 /** Saves the app's screen as it is, which is in light unless the test changed that. */
