@@ -15,7 +15,6 @@ test('acceptance check 8: a default checklist is attached to a new job', async (
   await phone.tapButtons('Save field', 'Save form', 'Back', 'Back');
 
   await phone.startRecord('Job');
-  await phone.tapButtons('New client');
   await phone.fillFields({ Name: 'Ana Silva' });
   await phone.tapButtons('Save client');
   await phone.fillFields({ Title: 'Ceiling fan' });

@@ -4,7 +4,6 @@ import { expect, test } from './support/fixtures.ts';
 test('a new user goes from sign-in to a paid tax invoice', async ({ phone, page, server }) => {
   await phone.setUpBusiness();
   await phone.startRecord('Quote');
-  await phone.tapButtons('New client');
   await phone.fillFields({
     Name: 'Nguyễn Thị',
     Phone: '0491 570 156',
@@ -67,7 +66,6 @@ test('acceptance check 3: accepting from the public link makes a job with the sa
 test('an unregistered business sends an Invoice with no GST', async ({ phone }) => {
   await phone.setUpBusiness({ isGstRegistered: false });
   await phone.startRecord('Invoice');
-  await phone.tapButtons('New client');
   await phone.fillFields({ Name: 'Sam Lee', Email: 'sam@example.com' });
   await phone.tapButtons('Save client');
   await phone.addItem({ description: 'Mowing', price: '60' });

@@ -118,6 +118,7 @@ export function getListQueries({ clientId }: Subjects): QueriesByScreen {
     Clients: [
       bindQuery(clients.listClients, { search: '', isArchived: false, limit }),
       bindQuery(clients.hasArchivedClients, null),
+      bindQuery(clients.hasNoClients, null),
     ],
     Notifications: [bindQuery(listNotifications, { limit })],
     'Price book': [bindQuery(listSavedItems, { search: '', limit }), bindQuery(findSavedItemId, 'Labour')],

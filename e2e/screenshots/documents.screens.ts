@@ -95,7 +95,6 @@ test('an expired quote', async ({ phone, page }) => {
 test("a new business's first invoice, for a client with no contact details", async ({ phone, page }) => {
   await phone.setUpBusiness();
   await phone.startRecord('Invoice');
-  await phone.tapButtons('New client');
   await phone.fillFields({ Name: 'The Owners Corporation of Strata Plan 104872 Woolloomooloo Wharf' });
   await phone.tapButtons('Save client');
   await phone.addItem({ description: 'Call-out', price: '150' });
@@ -146,6 +145,10 @@ test('long names and the largest amount', async ({ phone, page }) => {
   await phone.startRecord('Invoice');
   await captureScreen(page, 'client-picker');
   await phone.tapButtons('New client');
+  await phone.fillFields({ Phone: '9555 1234', Email: 'sam@example' });
+  await phone.tapButtons('Save client');
+  await captureScreen(page, 'client-new-invalid');
+  await phone.fillFields({ Phone: '' });
   await phone.fillFields({
     Name: 'The Owners Corporation of Strata Plan 104872 Woolloomooloo Wharf',
     Email: 'accounts.payable.woolloomooloo.wharf@example.com',

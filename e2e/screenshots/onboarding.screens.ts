@@ -35,11 +35,11 @@ test('a new business', async ({ phone, page }) => {
     await captureScreen(page, `${tab.toLowerCase()}-empty`);
   }
   await phone.startRecord('Quote');
-  await captureScreen(page, 'client-picker-empty');
-  await phone.tapButtons('New client');
+  await expect(phone.getButton('Save client')).toBeVisible();
+  await captureScreen(page, 'client-first');
   await phone.fillFields({ Phone: '9555 1234', Email: 'sam@example' });
   await phone.tapButtons('Save client');
-  await captureScreen(page, 'client-new-invalid');
+  await captureScreen(page, 'client-first-invalid');
   await phone.fillFields({ Name: 'Sam Lee', Phone: '', Email: '' });
   await phone.tapButtons('Save client');
   await captureScreen(page, 'quote-new');

@@ -109,7 +109,7 @@ test('a first project', async ({ phone, page, server }) => {
   await phone.setUpBusiness();
   await openProjects(phone);
   await captureScreen(page, 'projects-empty');
-  await phone.tapButtons('Add a project', 'New client');
+  await phone.tapButtons('Add a project');
   await phone.fillFields({ Name: 'Priya Raman' });
   await phone.tapButtons('Save client', 'Save project');
   await captureScreen(page, 'project-editor-invalid');

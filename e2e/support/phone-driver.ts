@@ -127,7 +127,6 @@ export class PhoneDriver {
   /** Books "Blocked drain" for today, for the new client Sam Lee, and returns to Today. */
   async bookUnpricedJob(): Promise<void> {
     await this.startRecord('Job');
-    await this.tapButtons('New client');
     await this.fillFields({ Name: 'Sam Lee', Email: 'sam.lee@example.com' });
     await this.tapButtons('Save client');
     await this.fillFields({ Title: 'Blocked drain' });

@@ -18,6 +18,8 @@ import { ClientRow } from './client-row.tsx';
 import { NewClientFields, useNewClient, type ClientSelection } from './new-client-form.tsx';
 import { getSearchPrefill } from './search-prefill.ts';
 
+export const CLIENT_PICKER_TITLE = 'Who is it for?';
+
 interface ClientPickerProps {
   onSelect: (selection: ClientSelection) => void;
   onCancel?: () => void;
@@ -31,7 +33,7 @@ export function ClientPicker({ onSelect, onCancel }: ClientPickerProps): ReactEl
   const query = usePagedQuery(listClients, { search, isArchived: isSearching ? null : false });
 
   return (
-    <Screen header={<EditorHeader title="Who is it for?" onClose={onCancel} />}>
+    <Screen header={<EditorHeader title={CLIENT_PICKER_TITLE} onClose={onCancel} />}>
       <View style={styles.toolbar}>
         <SearchField label="Name, phone or address" value={search} onChangeText={setSearch} />
         <Card>

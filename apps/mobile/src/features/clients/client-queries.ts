@@ -3,6 +3,7 @@ import { parseJsonText } from '../../database/json-text.ts';
 import type { LocalReader } from '../../database/local-schema.ts';
 import { buildSearchCondition } from '../../database/search-condition.ts';
 import { findRow } from '../../database/synced-rows.ts';
+import { findFirstSyncPercent } from '../../sync/first-sync.ts';
 
 export interface ClientSummary {
   client: Client;
@@ -45,6 +46,17 @@ export async function listClients(
 
 export async function hasArchivedClients(reader: LocalReader): Promise<boolean> {
   return (await reader.selectFrom('clients').select('id').where('isArchived', '=', 1).limit(1).execute()).length > 0;
+}
+
+/** Archived clients count. Returns false during a first sync, which may yet deliver clients. */
+export async function hasNoClients(reader: LocalReader): Promise<boolean> {
+  const row = await reader
+    .selectFrom('clients')
+    .select('id')
+    .where('isArchived', 'in', [0, 1])
+    .limit(1)
+    .executeTakeFirst();
+  return row === undefined && (await findFirstSyncPercent(reader)) === null;
 }
 
 export interface ClientDetail {

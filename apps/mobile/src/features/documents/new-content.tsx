@@ -3,8 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { useBusiness } from '../../sync/account-context.ts';
 import { useLiveQuery } from '../../sync/use-live-query.ts';
 import { RecordView } from '../../ui/states/query-view.tsx';
-import { ClientPicker } from '../clients/client-picker.tsx';
 import { findClientDetail } from '../clients/client-queries.ts';
+import { ClientStep } from '../clients/client-step.tsx';
 import type { ClientSelection } from '../clients/new-client-form.tsx';
 
 interface NewContentProps {
@@ -21,7 +21,7 @@ export function NewContent({ clientId, children }: NewContentProps): ReactElemen
     children({ ...selection, title: '', items: [], taxMode: defaultTaxMode, notes: '' });
 
   if (clientId === undefined)
-    return pickedClient ? renderContent(pickedClient) : <ClientPicker onSelect={setPickedClient} />;
+    return pickedClient ? renderContent(pickedClient) : <ClientStep onSelect={setPickedClient} />;
   return (
     <RecordView query={givenClientQuery} noun="client">
       {({ locations }) =>
