@@ -12,44 +12,44 @@ interface PeriodBarProps {
   unit: PeriodUnit;
   selectedDate: string;
   onSelect: (date: string) => void;
-  /** A control left of the arrows, which stay in one position for repeated taps. With large text it is below them. */
+  /** A control left of the arrows, which stay in one position for repeated taps. With large text the title is above both. */
   children: ReactNode;
 }
 
 export function PeriodBar({ unit, selectedDate, onSelect, children }: PeriodBarProps): ReactElement {
-  const isLargeText = useIsLargeText();
+  const isStacked = useIsLargeText() && Boolean(children);
   return (
-    <>
-      <View style={styles.bar}>
-        <Text
-          variant="heading"
-          role="heading"
-          aria-live="polite"
-          numberOfLines={1}
-          adjustsFontSizeToFit
-          style={styles.title}
-        >
-          {formatPeriod(unit, selectedDate)}
-        </Text>
-        {!isLargeText && children}
-        <IconButton
-          label={`Previous ${unit}`}
-          icon={ChevronLeft}
-          onPress={() => onSelect(shiftDate(selectedDate, unit, -1))}
-        />
-        <IconButton
-          label={`Next ${unit}`}
-          icon={ChevronRight}
-          onPress={() => onSelect(shiftDate(selectedDate, unit, 1))}
-        />
-      </View>
-      {isLargeText && children && <View style={styles.controlRow}>{children}</View>}
-    </>
+    <View style={[styles.bar, isStacked && styles.wrappingBar]}>
+      <Text
+        variant="heading"
+        role="heading"
+        aria-live="polite"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        style={[styles.title, isStacked ? styles.fullWidth : styles.growing]}
+      >
+        {formatPeriod(unit, selectedDate)}
+      </Text>
+      <View style={isStacked && styles.stackedControl}>{children}</View>
+      <IconButton
+        label={`Previous ${unit}`}
+        icon={ChevronLeft}
+        onPress={() => onSelect(shiftDate(selectedDate, unit, -1))}
+      />
+      <IconButton
+        label={`Next ${unit}`}
+        icon={ChevronRight}
+        onPress={() => onSelect(shiftDate(selectedDate, unit, 1))}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center', marginVertical: -spacing.sm, marginRight: -spacing.md },
-  controlRow: { alignItems: 'flex-start', marginLeft: -spacing.xs },
-  title: { flex: 1, marginLeft: spacing.xs },
+  wrappingBar: { flexWrap: 'wrap', paddingTop: spacing.sm },
+  title: { paddingLeft: spacing.xs },
+  growing: { flex: 1 },
+  fullWidth: { width: '100%' },
+  stackedControl: { flex: 1, alignItems: 'flex-start', marginLeft: -spacing.xs },
 });

@@ -84,32 +84,28 @@ function HeaderBar({
   title?: string;
   trailing: ReactNode;
 }): ReactElement {
-  // Large buttons leave no room between them, so the title gets its own line.
-  if (useIsLargeText()) {
-    return (
-      <>
-        <View style={[styles.bar, styles.wrappingBar]}>
-          {leading}
-          <View style={styles.actions}>{trailing}</View>
-        </View>
-        {title ? (
-          <Text variant="heading" role="heading" numberOfLines={2} style={styles.stackedTitle}>
+  // Large buttons leave no room between them, so the title gets its own line. Both layouts are one tree, so that
+  // a change of text size does not remount `trailing` and close its sheet or form.
+  const isLargeText = useIsLargeText();
+  return (
+    <>
+      <View style={[styles.bar, isLargeText && styles.wrappingBar]}>
+        <View style={[styles.buttons, !isLargeText && styles.side]}>{leading}</View>
+        {!isLargeText && title !== undefined && (
+          <Text variant="heading" role="heading" numberOfLines={1} style={styles.title}>
             {title}
           </Text>
-        ) : null}
-      </>
-    );
-  }
-  return (
-    <View style={styles.bar}>
-      <View style={styles.side}>{leading}</View>
-      {title !== undefined && (
-        <Text variant="heading" role="heading" numberOfLines={1} style={styles.title}>
+        )}
+        <View style={[styles.buttons, styles.trailing, !isLargeText && styles.side, !trailing && styles.emptySide]}>
+          {trailing}
+        </View>
+      </View>
+      {isLargeText && title ? (
+        <Text variant="heading" role="heading" numberOfLines={2} style={styles.stackedTitle}>
           {title}
         </Text>
-      )}
-      <View style={[styles.side, styles.trailingSide, !trailing && styles.emptySide]}>{trailing}</View>
-    </View>
+      ) : null}
+    </>
   );
 }
 
@@ -121,12 +117,12 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.sm,
     marginBottom: spacing.xs,
   },
-  side: { flex: 1, flexDirection: 'row', alignItems: 'center', minWidth: 80 },
-  trailingSide: { justifyContent: 'flex-end' },
+  buttons: { flexDirection: 'row', alignItems: 'center' },
+  side: { flex: 1, minWidth: 80 },
+  trailing: { justifyContent: 'flex-end' },
   emptySide: { minWidth: spacing.sm },
   title: { flexShrink: 1 },
   wrappingBar: { flexWrap: 'wrap', justifyContent: 'space-between' },
-  actions: { flexDirection: 'row', alignItems: 'center' },
   stackedTitle: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
   backButton: { flexDirection: 'row', alignItems: 'center', minHeight: sizes.touchTarget, paddingRight: spacing.sm },
   heading: { gap: spacing.xs },
