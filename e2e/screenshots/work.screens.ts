@@ -1,4 +1,5 @@
 import { expect, test } from '../support/fixtures.ts';
+import { followLink } from '../support/screen-routes.ts';
 import { captureScreen } from './capture.ts';
 
 test('tabs and search', async ({ phone, page }) => {
@@ -20,6 +21,16 @@ test('tabs and search', async ({ phone, page }) => {
   await captureScreen(page, 'search-no-results');
   await phone.tapButtons('Cancel', 'Create');
   await captureScreen(page, 'create-sheet');
+});
+
+test('each invoice filter with no invoice', async ({ phone, page }) => {
+  await phone.setUpBusiness();
+
+  for (const status of ['draft', 'sent', 'overdue', 'paid', 'void']) {
+    await followLink(page, `/money?status=${status}`);
+    await expect(phone.getText(`No ${status} invoices`)).toBeVisible();
+    await captureScreen(page, `invoices-${status}-empty`);
+  }
 });
 
 test('a job', async ({ phone, page }) => {
