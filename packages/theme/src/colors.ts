@@ -4,7 +4,7 @@ export const lightColors = {
   surface: '#FFFFFF',
   surfaceMuted: '#EBECE6',
   surfaceSelected: '#FFFFFF',
-  secondaryButton: '#2028101A',
+  secondaryButton: '#4A52101C',
   border: '#E2E3DC',
   switchTrackOff: '#8A9490',
   text: '#12201D',
