@@ -3,7 +3,8 @@ import { assertValidContent } from '../documents/document-content.ts';
 import { DomainError } from '../errors/domain-error.ts';
 import { idSchema } from '../fields/id.ts';
 import type { Invoice } from '../invoices/invoice.ts';
-import { visitReferenceSchema, type Visit } from '../jobs/visit.ts';
+import { findReplacementVisit } from '../jobs/remove-visits.ts';
+import { visitReferenceSchema, type Visit, type VisitReference } from '../jobs/visit.ts';
 import { getOrRecreateVisit } from '../jobs/write-visit.ts';
 import type { MutationContext } from '../mutations/mutation-context.ts';
 import type { Store } from '../store/store.ts';
@@ -21,9 +22,7 @@ export async function saveExtraItem(
 ): Promise<void> {
   const { store, createdAt } = context;
   const storedItem = await store.find('extraItems', item.id);
-  // The lookup comes first because `getOrRecreateVisit` refuses a cancelled job, whose done visits are still billed.
-  const visit =
-    (await store.find('visits', storedItem?.visitId ?? reference.id)) ?? (await getOrRecreateVisit(context, reference));
+  const visit = storedItem ? await store.get('visits', storedItem.visitId) : await resolveVisit(context, reference);
   const draft = (await findLinkedDraft(store, storedItem)) ?? (await findVisitDraft(store, visit));
 
   const changes = { item, taxMode, invoiceId: draft?.id ?? null };
@@ -46,6 +45,15 @@ export async function deleteExtraItem(
   const draft = await findLinkedDraft(store, extraItem);
   await store.delete('extraItems', extraItemId);
   if (draft) await updateDraftLines(context, removeExtraLine(draft, extraItemId));
+}
+
+/** Returns the visit. If a schedule edit has removed it, returns its replacement, or else recreates it. */
+async function resolveVisit(context: MutationContext, reference: VisitReference): Promise<Visit> {
+  // The lookup comes first because `getOrRecreateVisit` refuses a cancelled job, whose done visits are still billed.
+  const storedVisit = await context.store.find('visits', reference.id);
+  if (storedVisit) return storedVisit;
+  const jobVisits = await context.store.list('visits', 'jobId', reference.jobId);
+  return (await findReplacementVisit(context, reference, jobVisits)) ?? getOrRecreateVisit(context, reference);
 }
 
 /** Returns the invoice that bills `extraItem`, and refuses one that has been issued. */

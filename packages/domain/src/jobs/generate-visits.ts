@@ -10,6 +10,7 @@ import {
 } from '../time/local-time.ts';
 import { listOccurrenceDates } from './expand-recurrence.ts';
 import { getRecurrence } from './job.ts';
+import { removeVisits } from './remove-visits.ts';
 import type { Schedule, TimeRange } from './schedule.ts';
 import { buildPlannedVisit, type Visit } from './visit.ts';
 import { buildTimeChanges, updateVisit } from './write-visit.ts';
@@ -26,10 +27,9 @@ interface GenerationOptions {
 /** Makes a multi-day or recurring job's visits match its schedule, keeping each that the owner has acted on. */
 export async function regenerateVisits(context: MutationContext, options: GenerationOptions): Promise<void> {
   const visits = await context.store.list('visits', 'jobId', options.jobId);
-  const extraItems = await context.store.list('extraItems', 'jobId', options.jobId);
-  const visitIdsWithExtraItems = new Set(extraItems.map(({ visitId }) => visitId));
   const dates = new Set(listScheduledDates(context, options, visits));
   const getTimes = createTimeResolver(options.schedule, context.business.timezone);
+  const removedVisits: Visit[] = [];
 
   for (const visit of visits) {
     const { occurrenceDate, state, isException, invoiceId } = visit;
@@ -39,13 +39,14 @@ export async function regenerateVisits(context: MutationContext, options: Genera
     if (state !== 'planned' || isException || isBilledByItself) continue;
 
     if (!dates.has(occurrenceDate)) {
-      if (!visitIdsWithExtraItems.has(visit.id)) await context.store.delete('visits', visit.id);
+      removedVisits.push(visit);
       continue;
     }
     const changes = buildTimeChanges(visit, getTimes(occurrenceDate));
     if (Object.keys(changes).length > 0) await updateVisit(context, visit, changes);
   }
   await insertMissingVisits(context, options, visits);
+  await removeVisits(context, options.jobId, removedVisits);
 }
 
 /**
