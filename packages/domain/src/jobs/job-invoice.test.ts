@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { calculateTotals } from '../money/calculate-totals.ts';
 import { runMutation } from '../mutations/phone-mutations.ts';
 import {
@@ -84,16 +84,51 @@ test('a discount added to an invoiced visit is not billed alone', async () => {
   expect(listDescriptions(invoice)).toEqual(['Tue 12 Jan: Discount', 'Tue 19 Jan: Pool service']);
 });
 
-test("an extra item's price is converted when the series changes its tax mode", async () => {
-  const context = await createTestContext();
-  const { job } = await insertPoolVisit(context);
-  const visit = await context.store.get('visits', getOccurrenceVisitId(job.id, '2027-01-19'));
-  await saveVisitItem(context, { job, visit }, buildAcid({ unitPriceCents: 1000 }));
-  await runMutation(context, 'updateJob', { jobId: job.id, changes: { taxMode: 'inclusive' }, baseItemsHash: null });
+describe('after a series changes from excluding GST to including it', () => {
+  function changeTaxMode(context: TestContext, jobId: string): Promise<void> {
+    return runMutation(context, 'updateJob', { jobId, changes: { taxMode: 'inclusive' }, baseItemsHash: null });
+  }
 
-  const { content } = await buildInvoice(context, job.id, visit.id);
+  function getTotalCents({ content }: VisitInvoice): number {
+    return calculateTotals({ ...content, gstRegistered: true }).totalCents;
+  }
 
-  expect(content).toMatchObject({ taxMode: 'inclusive', items: [{ unitPriceCents: 6000 }, { unitPriceCents: 1100 }] });
+  test("a planned visit's extra item keeps its unit price, as the job's item does", async () => {
+    const context = await createTestContext();
+    const { job } = await insertPoolVisit(context);
+    const visit = await context.store.get('visits', getOccurrenceVisitId(job.id, '2027-01-19'));
+    await saveVisitItem(context, { job, visit });
+    await changeTaxMode(context, job.id);
+
+    const { content } = await buildInvoice(context, job.id, visit.id);
+
+    expect(content).toMatchObject({ taxMode: 'inclusive', items: [{ unitPriceCents: 6000 }, { unitPriceCents: 895 }] });
+  });
+
+  test('a done visit and its extra item keep their total', async () => {
+    const context = await createTestContext();
+    const jobVisit = await insertPoolVisit(context);
+    await saveVisitItem(context, jobVisit);
+    await changeTaxMode(context, jobVisit.job.id);
+
+    expect(getTotalCents(await buildInvoice(context, jobVisit.job.id))).toBe(6600 + 1969);
+  });
+
+  test("a done visit's late extra item stays off the next visit's invoice", async () => {
+    const { context, jobId } = await setUpLateExtraItem();
+    await changeTaxMode(context, jobId);
+
+    const invoice = await buildInvoice(context, jobId, getOccurrenceVisitId(jobId, '2027-01-19'));
+
+    expect(listDescriptions(invoice)).toEqual(['Tue 19 Jan: Pool service']);
+  });
+
+  test("a done visit's late extra item keeps its total on an invoice of its own", async () => {
+    const { context, jobId } = await setUpLateExtraItem();
+    await changeTaxMode(context, jobId);
+
+    expect(getTotalCents(await buildInvoice(context, jobId))).toBe(1969);
+  });
 });
 
 test('a series that becomes a multi-day job still bills its extra items', async () => {

@@ -6,6 +6,7 @@ import type { Job } from './job.ts';
 import { selectVisitsToBill } from './visit-billing.ts';
 import {
   buildVisitInvoice,
+  getInvoiceTaxMode,
   hasLateCharges,
   isLateChargeDue,
   listExtraLines,
@@ -51,7 +52,7 @@ export function buildBillableVisits({ job, visits, extraItems }: Omit<JobInvoice
     .map((visit) => ({ job, visit, extraItems: unbilledItems.filter((item) => item.visitId === visit.id) }));
 }
 
-/** Late charges join any invoice of the series. If they are all that is due, no visit is billed in advance. */
+/** Late charges join the series' next invoice. If they are all that is due, no visit is billed in advance. */
 function selectSeriesVisits(job: Job, candidates: BillableVisit[], visitId: string | undefined): BillableVisit[] {
   const canBillInAdvance = !isLateChargeDue(candidates);
   const eligibleVisits = candidates
@@ -59,7 +60,18 @@ function selectSeriesVisits(job: Job, candidates: BillableVisit[], visitId: stri
     .filter(({ id, state }) => (visitId === undefined ? state !== 'planned' || canBillInAdvance : id === visitId));
   const selectedVisits = selectVisitsToBill(job, eligibleVisits);
   const [firstGroup = []] = splitByLineLimit(
-    candidates.filter((candidate) => selectedVisits.includes(candidate.visit) || hasLateCharges(candidate)),
+    omitOtherTaxMode(
+      candidates.filter((candidate) => selectedVisits.includes(candidate.visit) || hasLateCharges(candidate)),
+    ),
   );
   return firstGroup;
+}
+
+/** A late charge in the other tax mode gets an invoice of its own, because converting it would round its unit prices. */
+function omitOtherTaxMode([first, ...others]: BillableVisit[]): BillableVisit[] {
+  if (!first) return [];
+  const taxMode = getInvoiceTaxMode([first, ...others]);
+  return [first, ...others].filter(
+    (candidate) => !isLateChargeDue([candidate]) || getInvoiceTaxMode([candidate]) === taxMode,
+  );
 }

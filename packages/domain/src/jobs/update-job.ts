@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { assertItemsUnchanged, baseItemsHashSchema, hashItems } from '../documents/content-hash.ts';
 import { assertValidContent } from '../documents/document-content.ts';
 import { DomainError } from '../errors/domain-error.ts';
+import { setExtraTaxMode } from '../extra-items/set-extra-tax-mode.ts';
 import { idSchema } from '../fields/id.ts';
 import { keepReceiptLinks } from '../margins/keep-receipt-links.ts';
 import type { MutationContext } from '../mutations/mutation-context.ts';
@@ -30,6 +31,7 @@ export async function updateJob(
   }
   const hasNewItems = changes.items && hashItems(changes.items) !== hashItems(job.items);
   if (hasNewItems || changes.taxMode) await freezeVisitPricing(context.store, job);
+  if (changes.taxMode) await setExtraTaxMode(context.store, job, changes.taxMode);
 
   // A job that moves to another client leaves the previous client's project.
   const { projectId = clientId === job.clientId ? job.projectId : null } = changes;

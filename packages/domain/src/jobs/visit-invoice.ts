@@ -41,7 +41,7 @@ export function buildVisitInvoice(
 ): VisitInvoice {
   const { job: firstJob } = billableVisits[0];
   const unbilledVisits = billableVisits.filter(({ visit }) => visit.invoiceId === null);
-  const { taxMode } = getVisitPricing(unbilledVisits[0] ?? billableVisits[0]);
+  const taxMode = getInvoiceTaxMode(billableVisits);
   const titles = uniq(billableVisits.map(({ job }) => job.title));
   const hasOneLocation = billableVisits.every(({ job }) => job.locationId === firstJob.locationId);
 
@@ -61,6 +61,17 @@ export function buildVisitInvoice(
     visitIds: unbilledVisits.map(({ visit }) => visit.id),
     ...buildExtraItemLinks(billableVisits.flatMap(({ extraItems }) => extraItems)),
   };
+}
+
+/**
+ * Returns the tax mode of the first visit that is unbilled, or else has a late charge due. A late discount can't have an
+ * invoice of its own, so it takes the tax mode of the series' next visit.
+ */
+export function getInvoiceTaxMode(billableVisits: [BillableVisit, ...BillableVisit[]]): TaxMode {
+  const dueVisit =
+    billableVisits.find(({ visit }) => visit.invoiceId === null) ??
+    billableVisits.find((billableVisit) => isLateChargeDue([billableVisit]));
+  return (dueVisit ? getVisitPricing(dueVisit) : billableVisits[0].job).taxMode;
 }
 
 /** Splits visits, in order, into groups whose lines fit on one invoice. */
@@ -85,6 +96,7 @@ export function listRegularLines({ job, visit }: JobVisit, timezone: string): Li
   return getVisitPricing({ job, visit }).items.map((item) => ({
     ...addVisitDate(item, visit, timezone),
     id: getVisitLineId(visit, item),
+    visitId: visit.id,
   }));
 }
 

@@ -37,6 +37,8 @@ export const lineItemSchema = z
     unitCostCents: amountCentsSchema.nonnegative("A cost can't be less than $0.").optional(),
     /** The expense that paid for a material. It may since have been deleted or moved. Never shown to a client. */
     expenseId: idSchema.optional(),
+    /** On an invoice's copy of a series' item, the visit that it bills. */
+    visitId: idSchema.optional(),
   })
   .refine((item) => Math.abs(item.qty * item.unitPriceCents) <= limits.amountCents, {
     path: ['unitPriceCents'],

@@ -1,4 +1,5 @@
 import {
+  getInvoiceTaxMode,
   getVisitPricing,
   hasLateCharges,
   isLateChargeDue,
@@ -67,18 +68,18 @@ export async function listUninvoicedVisits(
  * or exceed the line limit.
  */
 export function groupByInvoice(summaries: BillableSummary[]): InvoiceGroup[] {
-  const groups = groupBy(summaries.filter(hasLines), (summary) => {
-    // Late charges are converted to the tax mode of the series' next visit.
-    const { taxMode } = isUnbilled(summary) ? getVisitPricing(summary) : summary.job;
-    return `${summary.client.id} ${taxMode}`;
-  });
+  const groups = groupBy(
+    summaries.filter((summary) => !needsPrice(summary)),
+    (summary) => `${summary.client.id} ${getInvoiceTaxMode([summary])}`,
+  );
   return Object.entries(groups)
     .filter(([, group]) => group.some(isUnbilled) || isLateChargeDue(group))
     .flatMap(([key, group]) => splitByLineLimit(group).map((part, index): InvoiceGroup => [`${key} ${index}`, part]));
 }
 
-export function hasLines(billableVisit: BillableVisit): boolean {
-  return billableVisit.extraItems.length > 0 || getVisitPricing(billableVisit).items.length > 0;
+/** True for an unbilled visit with no usual price. Billing its extra items alone would mark the service as billed. */
+export function needsPrice(billableVisit: BillableVisit): boolean {
+  return isUnbilled(billableVisit) && getVisitPricing(billableVisit).items.length === 0;
 }
 
 function isUnbilled({ visit }: BillableVisit): boolean {

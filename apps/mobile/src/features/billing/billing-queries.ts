@@ -13,7 +13,7 @@ import {
 import { groupBy, sortBy } from 'es-toolkit/array';
 import type { LocalReader } from '../../database/local-schema.ts';
 import { listVisits, type VisitSummary } from '../jobs/visit-queries.ts';
-import { groupByInvoice, hasLines, listBillableVisits } from './billable-visit-queries.ts';
+import { groupByInvoice, listBillableVisits, needsPrice } from './billable-visit-queries.ts';
 
 /** One invoice that monthly billing would send. */
 export interface PlannedInvoice extends VisitInvoice {
@@ -33,7 +33,7 @@ interface BillingOptions {
   features?: Pick<ServerFeatures, 'sms'>;
 }
 
-/** Groups the billable visits of recurring jobs into an invoice per client. Visits with no lines are left out. */
+/** Groups the billable visits of recurring jobs into an invoice per client. Visits with no usual price are left out. */
 export async function listPlannedInvoices(
   reader: LocalReader,
   { lastDate, timezone, gstRegistered, features = { sms: true } }: BillingOptions,
@@ -79,7 +79,7 @@ export async function listUnpricedJobs(
     timezone,
     billings: ['monthly'],
   });
-  const unpricedSummaries = summaries.filter((summary) => !hasLines(summary));
+  const unpricedSummaries = summaries.filter(needsPrice);
   return Object.values(groupBy(unpricedSummaries, ({ job }) => job.id)).flatMap(([first, ...others]) =>
     first ? [{ job: first.job, client: first.client, visitCount: 1 + others.length }] : [],
   );

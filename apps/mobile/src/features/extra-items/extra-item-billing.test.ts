@@ -1,8 +1,17 @@
-import { buildAcid, insertPoolVisit, issueVisitInvoice, saveVisitItem } from '@trade-service/domain/testing';
-import { expect } from 'vitest';
+import { getOccurrenceVisitId, runMutation, type Job, type MutationContext } from '@trade-service/domain';
+import {
+  buildAcid,
+  buildItem,
+  buildSeriesSchedule,
+  insertDoneVisits,
+  insertPoolVisit,
+  issueVisitInvoice,
+  saveVisitItem,
+} from '@trade-service/domain/testing';
+import { describe, expect } from 'vitest';
 import { test } from '../../../../../dev/testing/server-test.ts';
 import type { TestPhone } from '../../../../../dev/testing/test-phone.ts';
-import { listPlannedInvoices, type PlannedInvoice } from '../billing/billing-queries.ts';
+import { listPlannedInvoices, listUnpricedJobs, type PlannedInvoice } from '../billing/billing-queries.ts';
 import { findJobMargin } from '../margins/margin-queries.ts';
 
 function planInvoices({ account }: TestPhone): Promise<PlannedInvoice[]> {
@@ -69,4 +78,58 @@ test("the invoice's public page shows an extra item without its cost", async ({ 
 
   expect(page).toContain('Tue 12 Jan: Acid');
   expect(page).not.toContain('43.21');
+});
+
+test.for(['the extra item', 'the weekday'])(
+  'an extra item goes on the new weekday when %s syncs first',
+  async (firstEdit, { owner, phone, otherPhone }) => {
+    const { job } = await owner.write(insertPoolVisit);
+    const visit = await owner.write(({ store }) => store.get('visits', getOccurrenceVisitId(job.id, '2027-01-19')));
+    for (const device of [phone, otherPhone]) await device.sync();
+    await phone.mutate('saveExtraItem', { visit, item: buildAcid(), taxMode: 'exclusive' });
+    await otherPhone.mutate('scheduleJob', { jobId: job.id, schedule: buildSeriesSchedule('FREQ=WEEKLY;BYDAY=FR') });
+
+    if (firstEdit === 'the weekday') await otherPhone.sync();
+    for (const device of [phone, otherPhone, phone]) await device.sync();
+
+    const { visits, extraItems } = await phone.getAllRows();
+    expect(extraItems).toMatchObject([{ visitId: getOccurrenceVisitId(job.id, '2027-01-22') }]);
+    expect(visits).not.toContainEqual(expect.objectContaining({ id: visit.id }));
+  },
+);
+
+describe('a done visit with an extra item and no usual price', () => {
+  async function insertUnpricedVisit(context: MutationContext): Promise<Job> {
+    const { job, jobVisits } = await insertDoneVisits(context, [], { doneCount: 1 });
+    await context.store.update('jobs', job.id, { billing: 'monthly' });
+    for (const jobVisit of jobVisits) await saveVisitItem(context, jobVisit);
+    return job;
+  }
+
+  test('is reported as unpriced', async ({ owner, phone }) => {
+    await owner.write(insertUnpricedVisit);
+
+    await phone.sync();
+
+    const unpricedJobs = await listUnpricedJobs(phone.account.database.reader, { timezone: 'Australia/Sydney' });
+    expect(unpricedJobs).toMatchObject([{ visitCount: 1 }]);
+  });
+
+  test('is left out of the monthly bill', async ({ owner, phone }) => {
+    await owner.write(insertUnpricedVisit);
+
+    await phone.sync();
+
+    expect(await planInvoices(phone)).toEqual([]);
+  });
+
+  test('is billed with the item once the job has a price', async ({ owner, phone }) => {
+    const { id: jobId } = await owner.write(insertUnpricedVisit);
+    const changes = { items: [buildItem({ unitPriceCents: 6000 })] };
+    await owner.write((context) => runMutation(context, 'updateJob', { jobId, changes, baseItemsHash: null }));
+
+    await phone.sync();
+
+    expect(await planInvoices(phone)).toMatchObject([{ totalCents: 6600 + 1969 }]);
+  });
 });

@@ -102,3 +102,13 @@ test('a late discount joins the next monthly bill after the series changes its t
 
   expect(await syncAndPlanInvoices(phone)).toMatchObject([{ totalCents: 6000 - 550 }]);
 });
+
+test('a late extra item keeps its total after the series changes its tax mode', async ({ owner, phone }) => {
+  await owner.write(async (context) => {
+    const { job, visit } = await getNextVisit(context, await insertLateItem(context));
+    await runMutation(context, 'updateJob', { jobId: job.id, changes: { taxMode: 'inclusive' }, baseItemsHash: null });
+    await runMutation(context, 'completeVisit', { visit });
+  });
+
+  expect(await syncAndPlanInvoices(phone)).toMatchObject([{ totalCents: 1969 }, { totalCents: 6000 }]);
+});
