@@ -3,11 +3,12 @@ import { hashItems } from '../documents/content-hash.ts';
 import { DomainError } from '../errors/domain-error.ts';
 import type { Invoice } from '../invoices/invoice.ts';
 import { addVisitDate, getVisitDatePrefix, removeVisitDate } from '../jobs/visit-invoice.ts';
+import { isVisitUpcoming } from '../jobs/visit.ts';
 import { limits } from '../limits.ts';
 import { setReceiptLink } from '../margins/keep-receipt-links.ts';
 import type { MutationContext } from '../mutations/mutation-context.ts';
+import type { Store } from '../store/store.ts';
 import { getExtraLine, sortExtraItems, type ExtraItem } from './extra-item.ts';
-import { isExtraItemWaived } from './link-extra-items.ts';
 
 // An extra item and its line on a draft share an id. These functions keep the two equal.
 
@@ -41,21 +42,36 @@ export function removeExtraLine(invoice: Invoice, extraItemId: string): Invoice 
   };
 }
 
-/** Returns `voidInvoice` with its extra items as they are now. Any may have been added, edited, deleted or billed. */
+/** Returns `voidInvoice` with its extra items as they are now. Any may have been added, edited, moved, deleted or billed. */
 export async function refreshExtraLines(context: MutationContext, voidInvoice: Invoice): Promise<Invoice> {
   const { store } = context;
   let invoice = voidInvoice;
   for (const id of voidInvoice.extraItemIds) {
     const extraItem = await store.find('extraItems', id);
-    if (!extraItem || extraItem.invoiceId) invoice = removeExtraLine(invoice, id);
-    else if (!isExtraItemWaived(extraItem, invoice)) invoice = await upsertExtraLine(context, invoice, extraItem);
+    if (!extraItem || !(await canBillAgain(store, extraItem, voidInvoice))) invoice = removeExtraLine(invoice, id);
+    else if (isLineOutdated(invoice, extraItem)) invoice = await upsertExtraLine(context, invoice, extraItem);
   }
   for (const visitId of voidInvoice.visitIds) {
     const extraItems = sortExtraItems(await store.list('extraItems', 'visitId', visitId));
-    const newItems = extraItems.filter(({ id, invoiceId }) => !invoiceId && !voidInvoice.extraItemIds.includes(id));
-    for (const extraItem of newItems) invoice = await upsertExtraLine(context, invoice, extraItem);
+    for (const extraItem of extraItems.filter(({ id }) => !voidInvoice.extraItemIds.includes(id))) {
+      if (await canBillAgain(store, extraItem, voidInvoice))
+        invoice = await upsertExtraLine(context, invoice, extraItem);
+    }
   }
   return invoice;
+}
+
+/** An extra item that has moved to an upcoming visit waits for that visit's invoice. */
+async function canBillAgain(store: Store, { invoiceId, visitId }: ExtraItem, voidInvoice: Invoice): Promise<boolean> {
+  const visit = await store.get('visits', visitId);
+  if (invoiceId !== null || visit.state === 'skipped') return false;
+  return voidInvoice.visitIds.includes(visitId) || !isVisitUpcoming(visit);
+}
+
+/** False if the line of `extraItem` was removed to waive it, or if only the item's `taxMode` has changed. */
+function isLineOutdated({ items }: Invoice, { id, item }: ExtraItem): boolean {
+  const line = items.find((candidate) => candidate.id === id);
+  return line !== undefined && hashItems([removeVisitDate(line)]) !== hashItems([item]);
 }
 
 /** Writes each line that the owner has edited on `draft` to its extra item. The receipt link stays as it is. */

@@ -12,6 +12,12 @@ test('editing a material keeps its link to a receipt', () => {
   });
 });
 
+test("editing an invoice's line keeps its visit", () => {
+  const visitId = randomUUID();
+
+  expect(lineItemFormSchema.parse(getItemFormValues({ ...material, visitId }))).toMatchObject({ visitId });
+});
+
 test('a material that becomes a service loses its link', () => {
   const item = lineItemFormSchema.parse({ ...getItemFormValues(material), kind: 'service' });
 

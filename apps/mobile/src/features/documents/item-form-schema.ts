@@ -24,6 +24,7 @@ const itemFormSchema = z.object({
   gstCode: gstCodeSchema,
   unitCostCents: z.string(),
   expenseId: z.string().nullable(),
+  visitId: lineItemSchema.shape.visitId,
 });
 
 export type ItemFormValues = z.input<typeof itemFormSchema>;
@@ -73,6 +74,7 @@ export function getItemFormValues(item: LineItem): ItemFormValues {
     gstCode: item.gstCode,
     unitCostCents: item.unitCostCents === undefined ? '' : formatPlainAmount(item.unitCostCents),
     expenseId: item.expenseId ?? null,
+    ...(item.visitId !== undefined && { visitId: item.visitId }),
   };
 }
 

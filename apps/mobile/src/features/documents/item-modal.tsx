@@ -75,8 +75,8 @@ export function ItemModal({
   const shouldSaveToPriceBook = priceBookChoice ?? (savedIdQuery.status === 'success' && savedIdQuery.data === null);
 
   function fillForm(savedLine: LineItem): void {
-    const { qty, expenseId } = form.getValues();
-    form.reset({ ...getItemFormValues(savedLine), id, qty, expenseId }, { keepDefaultValues: true });
+    const { qty, expenseId, visitId } = form.getValues();
+    form.reset({ ...getItemFormValues(savedLine), id, qty, expenseId, visitId }, { keepDefaultValues: true });
   }
 
   async function saveItem(editedItem: LineItem): Promise<void> {
