@@ -16,6 +16,8 @@ const LATENCY_MS = 5000;
 const REQUEST_TIMEOUT_MS = 40_000;
 /** The stall timeout, with the allowance for a small push. */
 const STALL_TIMEOUT_MS = 11_000;
+const PROBE_DELAY_MS = 2000;
+const UNCONFIRMED_MESSAGE = "We can't tell if it was sent. Check its timeline before you send it again.";
 const UNREACHABLE_MESSAGE = "We can't reach the server right now. Try again in a moment. Your draft is saved.";
 
 test('every screen opens, and stops loading, while the connection hangs', async ({ phone, page }) => {
@@ -99,8 +101,70 @@ test('a publish that hangs ends at the stall timeout, with the draft kept', asyn
   await expect(phone.getButton('Publish')).toBeEnabled();
 });
 
-async function hangRequests(page: Page, pattern = '**/api/**'): Promise<void> {
+test('a send that hangs after the sync ends at the stall timeout', async ({ phone, page }) => {
+  await phone.signInToDemo();
+  await phone.tapButtons('Invoice Tom Nguyen');
+  await hangRequests(page, /\/(send|health)$/);
+  const sendRequest = page.waitForRequest('**/send');
+  await phone.sendDocument('Email');
+  await sendRequest;
+
+  await waitForProbeTimeout(page);
+
+  await expect(phone.getText(UNCONFIRMED_MESSAGE)).toBeVisible();
+});
+
+test('a send whose response hung is delivered once when it is repeated', async ({ phone, page, server }) => {
+  // Otherwise the poll would report the delivery, and the draft's editor would close.
+  await hangRequests(page, '**/api/sync/poll');
+  await phone.signInToDemo();
+  await phone.tapButtons('Invoice Tom Nguyen');
+  let isHanging = true;
+  await page.route(/\/(send|health)$/, async (route) => {
+    const response = await route.fetch();
+    if (!isHanging) await route.fulfill({ response });
+  });
+  await phone.sendDocument('Email');
+  await expect(phone.getText(UNCONFIRMED_MESSAGE)).toBeVisible({ timeout: REQUEST_TIMEOUT_MS / 2 });
+  isHanging = false;
+
+  await phone.sendDocument('Email');
+
+  await expect(phone.getText(/^INV-\d+ sent$/)).toBeVisible();
+  expect(server.inbox.messages).toHaveLength(1);
+});
+
+test('a send that takes the server 15 s completes', async ({ phone, page }) => {
+  await phone.signInToDemo();
+  await phone.tapButtons('Invoice Tom Nguyen');
+  await page.route('**/send', (route) => delay(15_000).then(() => route.continue()));
+
+  await phone.sendDocument('Email');
+
+  await expect(phone.getText(/^INV-\d+ sent$/)).toBeVisible({ timeout: REQUEST_TIMEOUT_MS });
+});
+
+test('a publish that hangs after the sync ends at the stall timeout', async ({ phone, page }) => {
+  await phone.setUpBusiness();
+  await phone.tapButtons('Settings', 'Website', 'Electrical');
+  await hangRequests(page, /\/(publish|health)$/);
+  const publishRequest = page.waitForRequest('**/publish');
+  await phone.tapButtons('Publish');
+  await publishRequest;
+
+  await waitForProbeTimeout(page);
+
+  await expect(phone.getText(UNREACHABLE_MESSAGE)).toBeVisible();
+});
+
+async function hangRequests(page: Page, pattern: string | RegExp = /\/api\/|\/health$/): Promise<void> {
   await page.route(pattern, () => undefined);
+}
+
+/** Advances the browser's clock until the first probe of a hung command has timed out. */
+async function waitForProbeTimeout(page: Page): Promise<void> {
+  await page.clock.fastForward(PROBE_DELAY_MS);
+  await page.clock.fastForward(STALL_TIMEOUT_MS);
 }
 
 async function listScreenPaths(phone: PhoneDriver): Promise<string[]> {

@@ -2,13 +2,12 @@ import { billingPageResponseSchema, planSchema, subscriptionSchema } from '@trad
 import type { Billing } from '../services/billing.ts';
 import type { Services } from '../services/services.ts';
 import { createApiClient, type ApiClient } from '../sync/api-client.ts';
+import { createStallDetector } from '../sync/stall-detector.ts';
 
 /** Reads the subscription from our server, and opens Stripe's pages in the browser. */
-export function createServerBilling({
-  serverUrl,
-  fetch,
-  browser,
-}: Pick<Services, 'serverUrl' | 'fetch' | 'browser'>): Billing {
+export function createServerBilling(services: Pick<Services, 'serverUrl' | 'fetch' | 'browser'>): Billing {
+  const { serverUrl, browser } = services;
+  const { fetch } = createStallDetector(services);
   const createApi = (token: string): ApiClient => createApiClient({ serverUrl, fetch, token });
 
   async function openPage(token: string, path: string): Promise<void> {

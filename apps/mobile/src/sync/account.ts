@@ -33,13 +33,15 @@ export async function openUserDatabase(
 }
 
 export function createAccount({ services, session, database, signal, onUnauthenticated }: AccountOptions): Account {
-  const { serverUrl, fetch, clock, createId, fileStorage } = services;
+  const { serverUrl, clock, createId, fileStorage } = services;
   const { token, userId } = session;
 
-  const stallDetector = createStallDetector(fetch);
-  const api = createApiClient({ serverUrl, fetch: stallDetector.fetch, token, signal, onUnauthenticated });
+  const stallDetector = createStallDetector(services);
+  const apiOptions = { serverUrl, token, signal, onUnauthenticated };
+  const api = createApiClient({ ...apiOptions, fetch: stallDetector.fetch });
+  const backgroundApi = createApiClient({ ...apiOptions, fetch: stallDetector.backgroundFetch });
   const dependencies = { userId, database, api, clock, createId, fileStorage };
-  const sync = createSyncEngine(dependencies, stallDetector, signal);
+  const sync = createSyncEngine(dependencies, { stallDetector, backgroundApi, signal });
 
   return {
     ...dependencies,

@@ -2,9 +2,9 @@ import { PROTOCOL_VERSION, PROTOCOL_VERSION_HEADER } from '@trade-service/domain
 import { delay } from 'es-toolkit/promise';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { z } from 'zod';
-import { hangRequest } from '../../../../dev/testing/test-phone.ts';
+import { hangRequest, loseRequest } from '../../../../dev/testing/test-phone.ts';
 import type { Fetch } from '../services/services.ts';
-import { createApiClient, type ApiClient } from './api-client.ts';
+import { createApiClient, isTimeoutError, type ApiClient } from './api-client.ts';
 
 beforeEach(() => void vi.useFakeTimers());
 afterEach(() => void vi.useRealTimers());
@@ -38,6 +38,17 @@ test.for(requests)('$name fails after $timeoutMs ms if the body stalls', async (
   await vi.advanceTimersByTimeAsync(timeoutMs);
 
   expect(await result).toMatchObject({ code: 'server_unavailable' });
+});
+
+test.for([
+  { name: 'hangs', fetch: hangRequest, expectedIsTimeout: true },
+  { name: 'is lost', fetch: loseRequest, expectedIsTimeout: false },
+])('isTimeoutError is $expectedIsTimeout for a request that $name', async ({ fetch, expectedIsTimeout }) => {
+  const result = createApi(fetch).post('/', {}, responseSchema).catch(isTimeoutError);
+
+  await vi.runAllTimersAsync();
+
+  expect(await result).toBe(expectedIsTimeout);
 });
 
 test('a 25 s long poll completes with 5 s of latency each way', async () => {

@@ -6,6 +6,7 @@ import {
   PROTOCOL_VERSION,
   PROTOCOL_VERSION_HEADER,
 } from '@trade-service/domain';
+import { TimeoutError } from 'es-toolkit/error';
 import type { z } from 'zod';
 import type { Bytes, Fetch } from '../services/services.ts';
 
@@ -69,6 +70,8 @@ export function createApiClient({ serverUrl, fetch, token, signal, onUnauthentic
       throw new DomainError(isErrorCode(code) ? code : 'internal_error', message);
     } catch (error) {
       if (error instanceof DomainError) throw error;
+      const hasTimedOut = controller.signal.aborted && !signal?.aborted;
+      if (hasTimedOut) throw createTimeoutError(`${method} ${path} did not complete in ${timeoutMs} ms`);
       throw new DomainError('server_unavailable', `${method} ${path} got no valid response`, { cause: error });
     } finally {
       clearTimeout(timer);
@@ -118,6 +121,15 @@ export function createApiClient({ serverUrl, fetch, token, signal, onUnauthentic
 
 export function isUnreachableError(error: unknown): boolean {
   return ['offline', 'server_unavailable'].includes(getErrorCode(error));
+}
+
+export function createTimeoutError(message: string): DomainError {
+  return new DomainError('server_unavailable', message, { cause: new TimeoutError() });
+}
+
+/** Returns true if the request hung, and false if it failed. */
+export function isTimeoutError(error: unknown): boolean {
+  return error instanceof DomainError && error.cause instanceof TimeoutError;
 }
 
 /** A response whose only fault is an unknown enum value comes from a newer server. */

@@ -1,5 +1,6 @@
 import { changePollResponseSchema, DomainError, getErrorCode, type ErrorCode } from '@trade-service/domain';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { ApiClient } from './api-client.ts';
 import { uploadFiles } from './files.ts';
 import { getSyncState } from './pull-changes.ts';
 import { createRetryingTask } from './retrying-task.ts';
@@ -28,11 +29,17 @@ export interface SyncEngine {
   flush(): Promise<void>;
 }
 
+interface SyncEngineOptions {
+  stallDetector: StallDetector;
+  /** The client for the uploads that no user waits for. */
+  backgroundApi: ApiClient;
+  signal: AbortSignal;
+}
+
 /** Decides when to sync: after an edit, on reconnecting or resuming, when the long poll reports a change, and on retry. */
 export function createSyncEngine(
   dependencies: SyncDependencies,
-  stallDetector: StallDetector,
-  signal: AbortSignal,
+  { stallDetector, backgroundApi, signal }: SyncEngineOptions,
 ): SyncEngine {
   const status = createStore<SyncStatus>(() => ({ isOnline: null, isInForeground: true, errorCode: null }));
 
@@ -56,7 +63,7 @@ export function createSyncEngine(
 
   const uploadTask = createRetryingTask(async () => {
     assertOnline();
-    await uploadFiles(dependencies);
+    await uploadFiles({ ...dependencies, api: backgroundApi });
   }, signal);
 
   const pollTask = createRetryingTask(async () => {

@@ -8,7 +8,8 @@ import type { App } from './create-app.ts';
 export function registerStatusRoutes(app: App, { database }: Dependencies): void {
   const options = { logLevel: 'warn' } as const;
 
-  app.get('/health', options, () => ({ status: 'ok' }));
+  // The app probes its connection with this route, so no cache may answer for it.
+  app.get('/health', options, (_request, reply) => reply.header('cache-control', 'no-store').send({ status: 'ok' }));
 
   app.get('/ready', options, async (request, reply) => {
     try {

@@ -11,6 +11,7 @@ import type { LocalDatabase } from '../../database/local-database.ts';
 import type { AuthProvider, Services } from '../../services/services.ts';
 import { createAccount, openUserDatabase, type Account } from '../../sync/account.ts';
 import { createApiClient } from '../../sync/api-client.ts';
+import { createStallDetector } from '../../sync/stall-detector.ts';
 import { eraseCopy, eraseCopyIfSynced } from './erase-account-copy.ts';
 import { queueRevocation, sendQueuedRevocation } from './revoke-session.ts';
 import { readStoredSession, storeSession } from './stored-session.ts';
@@ -40,7 +41,8 @@ export interface SessionManager {
 }
 
 export function createSessionManager(services: Services): SessionManager {
-  const { serverUrl, fetch, secureStorage } = services;
+  const { serverUrl, secureStorage } = services;
+  const { fetch } = createStallDetector(services);
   const state = createStore<SessionState>(() => ({ status: 'loading' }));
   let accountController = new AbortController();
   // The erasure that the last sign-out began. A new sign-in waits for it.

@@ -12,7 +12,7 @@ import type { z } from 'zod';
 import { findBusiness } from '../../database/find-business.ts';
 import { createSqliteReader } from '../../database/sqlite-store.ts';
 import type { Account } from '../../sync/account.ts';
-import { isUnreachableError, type ApiClient } from '../../sync/api-client.ts';
+import { isTimeoutError, isUnreachableError, type ApiClient } from '../../sync/api-client.ts';
 import { uploadFileIfQueued } from '../../sync/files.ts';
 
 export interface DocumentReference {
@@ -38,6 +38,7 @@ export async function sendDocument(
 /**
  * Posts a send. If the response is lost or is a server error, repeats it once, which `deliveryId` makes safe.
  * Throws `delivery_unconfirmed` if the repeat fails in the same way, since the message may have been sent.
+ * A request that hung throws that at once, because a repeat would double the user's wait.
  */
 export async function postDelivery<Request extends { deliveryId: string }, Outcome>(
   api: ApiClient,
@@ -46,7 +47,8 @@ export async function postDelivery<Request extends { deliveryId: string }, Outco
   outcomeSchema: z.ZodType<Outcome>,
 ): Promise<Outcome> {
   try {
-    const retryOptions = { retries: 1, delay: RETRY_DELAY_MS, shouldRetry: isOutcomeUnknown };
+    const shouldRetry = (error: unknown): boolean => isOutcomeUnknown(error) && !isTimeoutError(error);
+    const retryOptions = { retries: 1, delay: RETRY_DELAY_MS, shouldRetry };
     return await retry(() => api.post(path, request, outcomeSchema), retryOptions);
   } catch (error) {
     if (!isOutcomeUnknown(error)) throw error;

@@ -9,7 +9,7 @@ import {
 import type { Account } from '../../sync/account.ts';
 import { isUnreachableError } from '../../sync/api-client.ts';
 import { uploadFileIfQueued } from '../../sync/files.ts';
-import { flushForRendering } from '../documents/document-commands.ts';
+import { flushForRendering, postDelivery } from '../documents/document-commands.ts';
 
 export async function postReportEmail(
   account: Account,
@@ -17,7 +17,7 @@ export async function postReportEmail(
   request: EmailFormReportRequest,
 ): Promise<DeliveryOutcome> {
   await flushEntry(account, entry);
-  return account.api.post(`/api/formEntries/${entry.id}/email`, request, deliveryOutcomeSchema);
+  return postDelivery(account.api, `/api/formEntries/${entry.id}/email`, request, deliveryOutcomeSchema);
 }
 
 /** Returns the local URI of a completed entry's report. Without a connection, an earlier download serves. */
