@@ -86,6 +86,7 @@ test('a typed name is kept when an invalid field stops the use of a matching cli
 
   await pressByLabel('Use Priya Raman');
 
+  await screen.findByText('Enter a mobile number, or a landline with its area code.');
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Raj Raman');
 });
 

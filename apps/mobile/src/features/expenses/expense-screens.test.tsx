@@ -1,10 +1,10 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { openSearchResult } from '../../../test/demo-steps.ts';
 import {
   createTestDevice,
   fillFields,
   pressByText,
-  pressByLabel,
   renderDemoApp,
   type TestDevice,
 } from '../../../test/render-app.tsx';
@@ -18,13 +18,6 @@ function renderWithCamera(recognizeText: () => Promise<string[]>): Promise<TestD
   device.services.imagePicker.takePhoto = () => Promise.resolve(new Uint8Array(1));
   device.services.textRecognizer = { recognizeText };
   return renderDemoApp(device);
-}
-
-async function openJob(): Promise<void> {
-  await pressByLabel('Search');
-  await fillFields({ 'Search everything': 'Backflow' });
-  await screen.findByText('Jobs');
-  await pressByText('Backflow test');
 }
 
 test("a scanned receipt takes its supplier's last category", async () => {
@@ -70,9 +63,8 @@ test('Cancel asks before discarding a scanned receipt', async () => {
 
 test("an edited expense's GST follows its new amount", async () => {
   await renderDemoApp();
-  await pressByLabel('Search');
-  await fillFields({ 'Search everything': 'Southern' });
-  await pressByText('Southern Mobile', 'Edit');
+  await openSearchResult('Southern Mobile', 'Expenses');
+  await pressByText('Edit');
 
   await fillFields({ Amount: '77' });
   await pressByText('Save expense');
@@ -103,7 +95,7 @@ test("Export shares a period's expenses as a CSV", async () => {
 
 test('a new note shows on its job with its date', async () => {
   await renderDemoApp();
-  await openJob();
+  await openSearchResult('Backflow test', 'Jobs');
 
   await pressByText('Add note');
   await fillFields({ Note: 'Valve passed at 35 kPa' });

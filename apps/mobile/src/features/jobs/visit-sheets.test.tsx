@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { openNewSeriesVisit } from '../../../test/demo-steps.ts';
 import { fillFields, pressByLabel, pressByText, renderDemoApp, type TestDevice } from '../../../test/render-app.tsx';
 
 jest.mock('@expo/ui/community/bottom-sheet', () => jest.requireActual<object>('../../../test/mock-bottom-sheet.tsx'));
@@ -33,11 +34,7 @@ test("an extra charge is billed with a completed job's price", async () => {
 });
 
 test("a series' completed visit returns to its bill after Add extras", async () => {
-  await pressByLabel('Create');
-  await pressByText('Job', 'Mia Chen');
-  await fillFields({ Title: 'Pool service' });
-  await pressByText('Recurring', 'Call-out and first hour', 'Save job');
-  await pressByLabel('Visit options');
+  await openNewSeriesVisit();
   await pressByText('Complete');
   await screen.findByText('Done. $176.00 to bill');
   await pressByText('Add extras', 'Labour, per hour');

@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { pullPageSchema } from '@trade-service/domain';
-import { fillFields, pressByLabel, pressByText, renderDemoApp, type TestDevice } from '../../../test/render-app.tsx';
+import { typeNewClientName } from '../../../test/demo-steps.ts';
+import { pressByLabel, renderDemoApp, type TestDevice } from '../../../test/render-app.tsx';
 import { createApiClient } from '../../sync/api-client.ts';
 import { readStoredSession } from '../auth/stored-session.ts';
 
@@ -12,14 +13,6 @@ async function tapDeclinedQuotePush({ services }: TestDevice): Promise<void> {
   const { rowsByTable } = await api.post('/api/sync/pull', { cursor: null, pendingMutationIds: [] }, pullPageSchema);
   const notification = rowsByTable.notifications?.find(({ kind }) => kind === 'quote_declined');
   await act(() => jest.mocked(services.push.subscribeToTaps).mock.lastCall?.[0](notification));
-}
-
-/** Opens two modals, the client picker and its form, and types in the upper one. */
-async function typeNewClientName(name: string): Promise<void> {
-  await pressByText('Send quote to Sam O’Brien');
-  await screen.findByText('Add item');
-  await pressByText('Sam O’Brien', 'New client');
-  await fillFields({ Name: name });
 }
 
 test('tapping a push opens its record', async () => {

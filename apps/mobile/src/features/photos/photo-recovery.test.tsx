@@ -1,9 +1,9 @@
 import { act, cleanup, screen, waitFor } from '@testing-library/react-native';
 import { noop } from 'es-toolkit/function';
 import { router } from 'expo-router';
+import { openSearchResult } from '../../../test/demo-steps.ts';
 import {
   createSignedInDevice,
-  fillFields,
   pressByLabel,
   pressByText,
   renderApp,
@@ -23,8 +23,8 @@ async function launchApp(): Promise<TestDevice> {
   return device;
 }
 
-/** Ends the app once its picker is open, and launches it again with the picker's result pending. */
-async function restartBehindPicker(device: TestDevice): Promise<void> {
+/** Unmounts the app once its picker is open, and launches it again with the picker's result pending. */
+async function restartWithPendingImage(device: TestDevice): Promise<void> {
   const { imagePicker } = device.services;
   await waitFor(() => expect(imagePicker.takePhoto).toHaveBeenCalled());
   await cleanup();
@@ -32,19 +32,12 @@ async function restartBehindPicker(device: TestDevice): Promise<void> {
   await renderApp(device);
 }
 
-async function openSearchResult(text: string, sectionTitle: string): Promise<void> {
-  await pressByLabel('Search');
-  await fillFields({ 'Search everything': text });
-  await screen.findByText(sectionTitle);
-  await pressByText(text);
-}
-
 test('an interrupted job photo is added to its job', async () => {
   const device = await launchApp();
   await openSearchResult('Backflow test', 'Jobs');
   await pressByText('Photo');
 
-  await restartBehindPicker(device);
+  await restartWithPendingImage(device);
 
   expect(await screen.findByLabelText('View photo 1 of 1')).toBeOnTheScreen();
   expect(screen.getByRole('heading', { name: 'Backflow test' })).toBeOnTheScreen();
@@ -56,7 +49,7 @@ test('an interrupted form photo is added to its answer', async () => {
   await pressByLabel(/^Add to /);
   await pressByText('Take a photo');
 
-  await restartBehindPicker(device);
+  await restartWithPendingImage(device);
 
   expect(await screen.findByLabelText('View photo 1 of 1')).toBeOnTheScreen();
   expect(screen.getByText('Complete form')).toBeOnTheScreen();
@@ -68,7 +61,7 @@ test('an interrupted scan is read into a new expense for the same job', async ()
   await openSearchResult('Backflow test', 'Jobs');
   await pressByText('Receipt');
 
-  await restartBehindPicker(device);
+  await restartWithPendingImage(device);
 
   expect(await screen.findByDisplayValue('$55.00')).toBeOnTheScreen();
   expect(await screen.findByText(/Backflow test/)).toBeOnTheScreen();
@@ -79,7 +72,7 @@ test('an interrupted receipt is attached to its saved expense', async () => {
   await openSearchResult('Southern Mobile', 'Expenses');
   await pressByText('Scan receipt');
 
-  await restartBehindPicker(device);
+  await restartWithPendingImage(device);
 
   expect(await screen.findByText('Waiting to upload')).toBeOnTheScreen();
 });
@@ -94,21 +87,24 @@ test('an interrupted logo is saved to the business', async () => {
   await pressByText('Harbour Plumbing');
   await pressByLabel('Add logo');
 
-  await restartBehindPicker(device);
+  await restartWithPendingImage(device);
 
   await screen.findByText('Price book');
   await pressByText('Harbour Plumbing');
   expect(await screen.findByLabelText('Remove logo')).toBeOnTheScreen();
 });
 
-test("an interrupted website photo is added after the website's others", async () => {
+test("an interrupted website photo is added to the website's other photos", async () => {
   const device = await launchApp();
+  device.services.imagePicker.pickFromLibrary = () => Promise.resolve([new Uint8Array(2)]);
   await act(() => router.push('/settings/website'));
   await pressByLabel('Add photo');
-  const expectedCount = screen.queryAllByLabelText(/^View photo/).length + 1;
+  await pressByText('Choose from gallery');
+  await screen.findByLabelText('View photo 1 of 1');
+  await pressByLabel('Add photo');
   await pressByText('Take a photo');
 
-  await restartBehindPicker(device);
+  await restartWithPendingImage(device);
 
-  expect(await screen.findByLabelText(`View photo ${expectedCount} of ${expectedCount}`)).toBeOnTheScreen();
+  expect(await screen.findByLabelText('View photo 2 of 2')).toBeOnTheScreen();
 });

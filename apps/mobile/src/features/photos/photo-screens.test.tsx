@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { createTestDevice, fillFields, pressByLabel, pressByText, renderDemoApp } from '../../../test/render-app.tsx';
+import { openSearchResult } from '../../../test/demo-steps.ts';
+import { createTestDevice, pressByLabel, pressByText, renderDemoApp } from '../../../test/render-app.tsx';
 import type { PermissionStatus } from '../../services/services.ts';
 
 jest.mock('@expo/ui/community/bottom-sheet', () => jest.requireActual<object>('../../../test/mock-bottom-sheet.tsx'));
@@ -9,10 +10,7 @@ async function takeJobPhoto(permission: PermissionStatus): Promise<void> {
   device.services.imagePicker.requestCameraPermission = () => Promise.resolve(permission);
   device.services.imagePicker.takePhoto = () => Promise.resolve(new Uint8Array(1));
   await renderDemoApp(device);
-  await pressByLabel('Search');
-  await fillFields({ 'Search everything': 'Backflow' });
-  await screen.findByText('Jobs');
-  await pressByText('Backflow test');
+  await openSearchResult('Backflow test', 'Jobs');
   await pressByLabel('Add photo');
   await pressByText('Take a photo');
 }

@@ -9,10 +9,10 @@ beforeEach(async () => {
   await pressByLabel('More');
 });
 
-test('Mark declined declines a sent quote', async () => {
+test('Mark declined shows in the badge and the timeline', async () => {
   await pressByText('Mark declined');
 
-  expect(await screen.findAllByText('Declined')).not.toHaveLength(0);
+  expect(await screen.findAllByText('Declined')).toHaveLength(2);
 });
 
 test("Duplicate opens an editor with the quote's title", async () => {

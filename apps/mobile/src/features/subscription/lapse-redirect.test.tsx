@@ -1,14 +1,12 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { createFakeBilling } from '../../../../../dev/fakes/device/fake-billing.ts';
-import { fillFields, pressByText, renderDemoApp, type TestDevice } from '../../../test/render-app.tsx';
+import { typeNewClientName } from '../../../test/demo-steps.ts';
+import { pressByText, renderDemoApp, type TestDevice } from '../../../test/render-app.tsx';
 
 /** Returns a phone whose subscription has lapsed while a new client was being typed in a modal. */
-async function lapseWhileTyping(): Promise<TestDevice> {
+async function expireTrialWhileTyping(): Promise<TestDevice> {
   const device = await renderDemoApp();
-  await pressByText('Send quote to Sam O’Brien');
-  await screen.findByText('Add item');
-  await pressByText('Sam O’Brien', 'New client');
-  await fillFields({ Name: 'Ada' });
+  await typeNewClientName('Ada');
 
   Object.assign(device.services.billing, createFakeBilling({ subscriptionState: 'expired' }));
   // Reconnecting reads the subscription again.
@@ -19,7 +17,7 @@ async function lapseWhileTyping(): Promise<TestDevice> {
 }
 
 test('a save that the lapse refuses closes its modal and shows Subscribe', async () => {
-  await lapseWhileTyping();
+  await expireTrialWhileTyping();
 
   await pressByText('Save client');
 
@@ -28,7 +26,7 @@ test('a save that the lapse refuses closes its modal and shows Subscribe', async
 });
 
 test('a save that the lapse refuses keeps typed text if the user keeps editing', async () => {
-  const { services } = await lapseWhileTyping();
+  const { services } = await expireTrialWhileTyping();
   const confirm = jest.mocked(services.feedback.confirm).mockResolvedValue(false);
 
   await pressByText('Save client');
