@@ -11,6 +11,7 @@ import {
 import { addDemoJobs, listServerStarts } from './support/calendar-records.ts';
 import { installCommitCounter } from './support/count-commits.ts';
 import { expect, test } from './support/fixtures.ts';
+import { pickClient } from './support/record-steps.ts';
 
 test.beforeEach(async ({ phone }) => {
   await phone.signInToDemo();
@@ -189,7 +190,8 @@ test('the Move button moves a visit without dragging', async ({ phone, page }) =
 });
 
 test('tapping an empty slot starts a job at that time', async ({ phone, page }) => {
-  await phone.tapButtons('Next day', 'Add a job, Wed 13 Jan, 10 am', 'Tom Nguyen');
+  await phone.tapButtons('Next day', 'Add a job, Wed 13 Jan, 10 am');
+  await pickClient(phone, 'Tom Nguyen');
 
   await expect(page.getByRole('button', { name: /^Date:.*Wed 13 Jan/ })).toBeVisible();
   await expect(page.getByRole('button', { name: /^Start.*: 10:00 am/ })).toBeVisible();

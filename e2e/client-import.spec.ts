@@ -9,6 +9,7 @@ test('contacts are imported offline, without the duplicates', async ({ phone }) 
 
   await phone.tapButtons('Continue', 'Select all', 'Import 7 clients');
 
+  await expect(phone.getButton('Import clients')).toBeVisible();
   await expect(phone.getText('8 Alma Ave, Enmore')).toBeVisible();
   await expect(phone.getText('Tom hot water')).toBeHidden();
 });

@@ -1,4 +1,5 @@
 import { expect, test } from './support/fixtures.ts';
+import { saveJob } from './support/record-steps.ts';
 
 test.beforeEach(async ({ phone }) => {
   await phone.signInToDemo();
@@ -12,6 +13,7 @@ test('deleting a client with invoices is blocked, and archives them instead', as
   await phone.confirmDialog('Archive');
 
   await phone.tapButtons('Back');
+  await expect(phone.getText('Dev Patel')).toBeVisible();
   await expect(phone.getText('Mia Chen')).toBeHidden();
   await phone.chooseOption('Archived');
   await expect(phone.getText('Mia Chen')).toBeVisible();
@@ -44,7 +46,7 @@ test("a job at a client's second address shows that address's access notes", asy
   await phone.pickSheetRow('Rozelle block · 12 Evans St, Rozelle');
 
   await phone.fillFields({ Title: 'Plant room leak' });
-  await phone.tapButtons('Save job');
+  await saveJob(phone);
 
   await expect(phone.getText('Ask the building manager for the plant room key.')).toBeVisible();
 });

@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { readPdfText } from '../dev/testing/read-pdf-text.ts';
 import { expect, test } from './support/fixtures.ts';
+import { pickClient } from './support/record-steps.ts';
 
 test.beforeEach(({ phone }) => phone.signInToDemo());
 
@@ -21,11 +22,15 @@ test('closing a draft straight after typing keeps the text', async ({ phone }) =
   await expect(phone.getText('Draft · Main bathroom')).toBeVisible();
 });
 
-test('a new quote that was never edited is not kept', async ({ phone }) => {
+test('a new quote that was never edited is not kept', async ({ phone, page }) => {
   await phone.startRecord('Quote');
+  await pickClient(phone, 'Ana Silva');
 
-  await phone.tapButtons('Ana Silva', 'Close');
+  await phone.tapButtons('Close');
 
+  await expect(phone.getText('Also today')).toBeVisible();
+  // Until its query has run again, Today shows its earlier rows, which would lack a kept draft too.
+  await page.reload();
   await expect(phone.getText('Send quote to Sam O’Brien')).toBeVisible();
   await expect(phone.getText('Send quote to Ana Silva')).toBeHidden();
 });

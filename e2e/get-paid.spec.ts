@@ -2,17 +2,7 @@ import { reportBounce } from '../dev/fakes/server/fake-delivery-reports.ts';
 import { getAttachedPdf, readPdfText } from '../dev/testing/read-pdf-text.ts';
 import { connectStripe } from './support/connect-stripe.ts';
 import { expect, test } from './support/fixtures.ts';
-import type { PhoneDriver } from './support/phone-driver.ts';
-
-/** Sends a 10% deposit of $179.85 for the job that is next on Today. */
-async function sendDeposit(phone: PhoneDriver): Promise<void> {
-  await phone.openJob('Hot water replacement');
-  await phone.tapButtons('More');
-  await phone.pickSheetRow('Deposit or progress invoice');
-  await phone.tapButtons('Create invoice');
-  await phone.sendDocument('Email');
-  await expect(phone.getButton('Record payment')).toBeVisible();
-}
+import { pickClient, sendDeposit } from './support/record-steps.ts';
 
 test.beforeEach(({ phone }) => phone.signInToDemo());
 
@@ -92,7 +82,7 @@ test('tap budget: a new quote with two saved items is sent in 8 taps', async ({ 
   const taps = [
     () => phone.tapButtons('Create'),
     () => phone.pickSheetRow('Quote'),
-    () => phone.tapButtons('Mia Chen'),
+    () => pickClient(phone, 'Mia Chen'),
     () => phone.tapButtons('Call-out and first hour'),
     () => search.click().then(() => search.fill('valve')),
     () => phone.tapButtons('Tempering valve'),
@@ -108,8 +98,11 @@ test('tap budget: a new quote with two saved items is sent in 8 taps', async ({ 
 
 test('the final invoice deducts the deposit', async ({ phone }) => {
   await sendDeposit(phone);
+  await phone.tapButtons('Back');
+  // The invoice has a More button too.
+  await expect(phone.getButton('Add material')).toBeVisible();
 
-  await phone.tapButtons('Back', 'More');
+  await phone.tapButtons('More');
   await phone.pickSheetRow('Create invoice');
 
   await expect(phone.getText(/^Less deposit INV-\d+$/)).toBeVisible();
@@ -189,6 +182,8 @@ test('a duplicated quote is sent under a new number', async ({ phone, page }) =>
   await phone.tapButtons('Dev Patel', 'More');
 
   await phone.pickSheetRow('Duplicate');
+  // The original has a Send button too.
+  await expect(phone.getButton('Add item')).toBeVisible();
   await phone.sendDocument('Email');
 
   await expect(page.getByRole('status')).toHaveText('Q-0034 sent');
@@ -215,5 +210,5 @@ test('the public page copies the account number', async ({ phone, page }) => {
 
   await clientPage.getByRole('button', { name: 'Copy Account number' }).click();
 
-  expect(await clientPage.evaluate('navigator.clipboard.readText()')).toBe('00000000');
+  await expect.poll(() => clientPage.evaluate('navigator.clipboard.readText()')).toBe('00000000');
 });

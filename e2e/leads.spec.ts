@@ -1,9 +1,11 @@
 import { expect, test } from './support/fixtures.ts';
+import { saveJob } from './support/record-steps.ts';
 
 test.beforeEach(({ phone }) => phone.signInToDemo());
 
 test('a lead is quoted with nothing typed twice, and is won when the client accepts', async ({ phone }) => {
   await phone.tapButtons('New lead: Jack Wu', 'Create quote');
+  await expect(phone.getButton('Add item')).toBeVisible();
   await expect(phone.getText(/27 Station St/)).toBeVisible();
   await phone.addItem({ description: 'Hot water repair', price: '320' });
   await phone.sendDocument('Email');
@@ -30,9 +32,8 @@ test('a call-out is booked from a lead with its address and message, which wins 
   await phone.tapButtons('New lead: Jack Wu', 'Book a job');
   await phone.fillFields({ Title: 'No hot water' });
 
-  await phone.tapButtons('Save job');
+  await saveJob(phone);
 
-  await expect(phone.getButton('Save job')).toBeHidden();
   await expect(phone.getText(/27 Station St/)).toBeVisible();
   await expect(phone.getText(/^No hot water since last night/)).toBeVisible();
   await phone.tapButtons('Back');
@@ -42,8 +43,7 @@ test('a call-out is booked from a lead with its address and message, which wins 
 test('a booked lead opens its job', async ({ phone }) => {
   await phone.tapButtons('New lead: Jack Wu', 'Book a job');
   await phone.fillFields({ Title: 'No hot water' });
-  await phone.tapButtons('Save job');
-  await expect(phone.getButton('Save job')).toBeHidden();
+  await saveJob(phone);
 
   await phone.tapButtons('Back', 'Open job');
 

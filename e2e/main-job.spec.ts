@@ -1,5 +1,6 @@
 import { getAttachedPdf, readPdfText } from '../dev/testing/read-pdf-text.ts';
 import { expect, test } from './support/fixtures.ts';
+import { pickClient } from './support/record-steps.ts';
 
 test('a new user goes from sign-in to a paid tax invoice', async ({ phone, page, server }) => {
   await phone.setUpBusiness();
@@ -35,7 +36,7 @@ test('a new user goes from sign-in to a paid tax invoice', async ({ phone, page,
 test('acceptance check 2: 2 × $100 GST and 1 × $50 FREE is a Tax Invoice for $270', async ({ phone }) => {
   await phone.signInToDemo();
   await phone.startRecord('Invoice');
-  await phone.tapButtons('Ana Silva');
+  await pickClient(phone, 'Ana Silva');
 
   await phone.addItem({ description: 'Labour', qty: '2', price: '100' });
   await phone.addItem({ description: 'Permit', price: '50', options: ['GST-free'] });

@@ -1,5 +1,6 @@
 import { expect, test } from './support/fixtures.ts';
 import { openProjects, signInWithRecords } from './support/margin-records.ts';
+import { pickClient } from './support/record-steps.ts';
 import { buildItem, insertReceipt, issueJobInvoice } from '@trade-service/domain/testing';
 
 test('offline, a $400 part added to a $1,000 job is linked to its receipt in one tap, for a margin of 60%', async ({
@@ -76,7 +77,7 @@ test('a project made offline, with a milestone and two jobs, reaches the server'
   await phone.setOffline(true);
   await phone.tapButtons('Create');
   await phone.pickSheetRow('Project');
-  await phone.tapButtons('Dev Patel');
+  await pickClient(phone, 'Dev Patel');
   await phone.fillFields({ 'Project name': 'Backyard drainage' });
   await phone.tapButtons('Save project', 'Add milestone');
   await phone.fillFields({ Milestone: 'Trench dug' });

@@ -21,7 +21,7 @@ test('a logo chosen in settings appears on the public page', async ({ phone, pag
   await phone.signInToDemo();
   await phone.tapButtons('Settings', 'Harbour Plumbing');
   const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), phone.tapButtons('Change logo')]);
-  const upload = page.waitForRequest((request) => request.method() === 'PUT');
+  const upload = page.waitForResponse((response) => response.request().method() === 'PUT');
   await fileChooser.setFiles({
     name: 'logo.webp',
     mimeType: 'image/webp',

@@ -1,4 +1,5 @@
 import { expect, test } from './support/fixtures.ts';
+import { pickClient, saveJob } from './support/record-steps.ts';
 
 test.beforeEach(({ phone }) => phone.signInToDemo());
 
@@ -60,7 +61,7 @@ test('with location denied, On My Way goes without a link', async ({ phone, cont
   await phone.pickSheetRow('Text message');
 
   await expect(phone.getText('On the way')).toBeVisible();
-  expect(server.inbox.messages).toMatchObject([{ text: expect.not.stringContaining('http') }]);
+  await expect.poll(() => server.inbox.messages).toMatchObject([{ text: expect.not.stringContaining('http') }]);
 });
 
 test('completing a visit and sending its invoice takes 3 taps', async ({ phone, server }) => {
@@ -89,7 +90,7 @@ test('completing a visit and recording cash takes 3 taps, and works offline', as
 test('a recurring job is picked in plain words, with its next five dates', async ({ phone, page }) => {
   await phone.setOffline(true);
   await phone.startRecord('Job');
-  await phone.tapButtons('Mia Chen');
+  await pickClient(phone, 'Mia Chen');
   await phone.fillFields({ Title: 'Pool service' });
 
   await phone.chooseOption('Recurring');
@@ -98,19 +99,19 @@ test('a recurring job is picked in plain words, with its next five dates', async
   await page.getByRole('checkbox', { name: 'Friday' }).click();
 
   await expect(phone.getText('Next: Tue 12 Jan, Fri 15 Jan, Tue 26 Jan, Fri 29 Jan, Tue 9 Feb')).toBeVisible();
-  await phone.tapButtons('Save job');
+  await saveJob(phone);
   for (const text of ['Every fortnight on Tue and Fri', 'Fri 29 Jan, 10:00 am'])
     await expect(phone.getText(text)).toBeVisible();
 });
 
 test("a second regular client's job is copied in one tap", async ({ phone }) => {
   await phone.startRecord('Job');
-  await phone.tapButtons('Mia Chen');
+  await pickClient(phone, 'Mia Chen');
 
   await phone.chooseOption('Grease trap service');
 
   await expect(phone.getButton('Invoice: Once a month')).toBeVisible();
-  await phone.tapButtons('Save job');
+  await saveJob(phone);
   for (const text of ['Every week on Tuesday', 'Pump out and clean']) await expect(phone.getText(text)).toBeVisible();
 });
 
@@ -119,7 +120,7 @@ test('a multi-day job has a visit on each chosen day', async ({ phone, page }) =
   await phone.chooseOption('Multi-day');
 
   await page.getByRole('checkbox', { name: 'Monday 18 January' }).click();
-  await phone.tapButtons('Save job');
+  await saveJob(phone);
 
   await phone.tapButtons('Gas bayonet for the deck');
   for (const day of ['Tue 12', 'Wed 13', 'Mon 18']) await expect(phone.getText(`${day} Jan, 7:00 am`)).toBeVisible();

@@ -62,7 +62,7 @@ test('a rejected invoice says what to do on its own screen, and Retry sends it',
   await phone.tapButtons('Retry');
 
   await expect(phone.getText('This date is locked in Xero')).toBeHidden();
-  expect(organisation.invoices).toHaveLength(1);
+  await expect.poll(() => organisation.invoices).toHaveLength(1);
 });
 
 test('revoked access shows Reconnect, which resumes syncing', async ({ phone, server }) => {

@@ -4,6 +4,7 @@ import { connectStripe } from '../support/connect-stripe.ts';
 import { expect, test } from '../support/fixtures.ts';
 import type { PhoneDriver } from '../support/phone-driver.ts';
 import { submitProviderPage } from '../support/provider-page.ts';
+import { sendDeposit } from '../support/record-steps.ts';
 import { capturePage, captureScreen } from './capture.ts';
 import { savePdf } from './save-pdf.ts';
 
@@ -106,7 +107,9 @@ test('a deposit, paid by card and then adjusted', async ({ phone, page, server }
   await clientPage.goto(`${server.url}${INBOX_PATH}/2`);
   await capturePage(clientPage, 'receipt-email');
 
-  await phone.tapButtons('Back', 'More');
+  await phone.tapButtons('Back');
+  await expect(phone.getButton('Add material')).toBeVisible();
+  await phone.tapButtons('More');
   await captureScreen(page, 'job-menu-with-deposit');
   await phone.pickSheetRow('Create invoice');
   await captureScreen(page, 'final-invoice');
@@ -117,12 +120,7 @@ test('a deposit, paid by card and then adjusted', async ({ phone, page, server }
 
 test('a final invoice whose deposit is unpaid', async ({ phone, page, server }) => {
   await phone.signInToDemo();
-  await phone.openJob('Hot water replacement');
-  await phone.tapButtons('More');
-  await phone.pickSheetRow('Deposit or progress invoice');
-  await phone.tapButtons('Create invoice');
-  await phone.sendDocument('Email');
-  await expect(phone.getButton('Record payment')).toBeVisible();
+  await sendDeposit(phone);
   await phone.tapButtons('Back', 'Complete');
   await expect(phone.getText('Edit invoice first')).toBeVisible();
   await captureScreen(page, 'complete-unpaid-deposit');

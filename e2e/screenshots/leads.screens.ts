@@ -1,6 +1,7 @@
 import { range } from 'es-toolkit';
 import { chooseCsv, openImport, SAMPLE_CSV } from '../support/client-import.ts';
 import { expect, test } from '../support/fixtures.ts';
+import { saveJob } from '../support/record-steps.ts';
 import { captureScreen } from './capture.ts';
 
 test('leads', async ({ phone, page }) => {
@@ -36,8 +37,7 @@ test('booking a job from a lead', async ({ phone, page }) => {
   await expect(phone.getButton('Save job')).toBeVisible();
   await captureScreen(page, 'lead-job');
   await phone.fillFields({ Title: 'No hot water' });
-  await phone.tapButtons('Save job');
-  await expect(phone.getButton('Save job')).toBeHidden();
+  await saveJob(phone);
   await phone.tapButtons('Back');
   await expect(phone.getButton('Open job')).toBeVisible();
   await captureScreen(page, 'lead-booked');

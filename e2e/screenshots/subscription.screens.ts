@@ -1,4 +1,5 @@
 import { expect, test } from '../support/fixtures.ts';
+import { pickClient } from '../support/record-steps.ts';
 import { expireTrial, setTrialEnd, stayOffline, submitBillingPage } from '../support/subscription.ts';
 import { capturePage, captureScreen } from './capture.ts';
 import { MINUTES_PER_DAY } from '@trade-service/domain';
@@ -90,7 +91,7 @@ test('a server without billing or SMS', async ({ phone, page, server: { dependen
     await captureScreen(page, 'on-my-way-without-sms');
     await phone.pickSheetRow('Email');
     await phone.startRecord('Quote');
-    await phone.tapButtons('Priya Raman');
+    await pickClient(phone, 'Priya Raman');
     await phone.addItem({ description: 'Replace the mixer', price: '180' });
     await phone.tapButtons('Send');
     await captureScreen(page, 'send-without-sms');

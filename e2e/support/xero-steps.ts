@@ -2,6 +2,7 @@ import { expect, type Page } from '@playwright/test';
 import type { FakeOrganisation } from '../../dev/fakes/xero/fake-organisation.ts';
 import type { PhoneDriver } from './phone-driver.ts';
 import { submitProviderPage } from './provider-page.ts';
+import { pickClient } from './record-steps.ts';
 
 /** Replaces the fake Xero's organisations with one that is empty. */
 export function resetXero({ server }: PhoneDriver, name = 'Harbour Plumbing Pty Ltd'): FakeOrganisation {
@@ -41,7 +42,7 @@ export async function tapSyncNow(phone: PhoneDriver): Promise<void> {
 /** From Today, texts Ana Silva an invoice for 1.5 × $10.03 plus GST, and stays on it. */
 export async function sendInvoice(phone: PhoneDriver): Promise<void> {
   await phone.startRecord('Invoice');
-  await phone.tapButtons('Ana Silva');
+  await pickClient(phone, 'Ana Silva');
   await phone.addItem({ description: 'Copper pipe', qty: '1.5', price: '10.03' });
   await phone.sendDocument('Text message');
   await expect(phone.getButton('Record payment')).toBeVisible();
