@@ -1,3 +1,4 @@
+import { endPoolSeries } from './support/end-series.ts';
 import { expect, test } from './support/fixtures.ts';
 import { addAcidAfterPayment } from './support/late-extras.ts';
 
@@ -10,12 +11,8 @@ test('Today opens an invoice for extras that were added after payment', async ({
 });
 
 test('an ended series offers an invoice for its unbilled extras', async ({ phone }) => {
-  await phone.openTab('Clients');
-  await phone.tapButtons('Ana Silva', 'Pool service');
-  await expect(phone.getText('Billed each visit')).toBeVisible();
-  await phone.tapButtons('More');
-  await phone.pickSheetRow('End series');
-  await phone.confirmDialog('End series');
+  await endPoolSeries(phone);
+  await phone.pickSheetRow("Don't send");
 
   await phone.tapButtons('Create invoice');
 

@@ -12,7 +12,7 @@ import { getOccurrenceVisitId } from './generate-visits.ts';
 import { moveVisits, undoVisitMoves } from './move-visits.ts';
 import { scheduleJob } from './schedule-job.ts';
 import { buildOneOffSchedule } from './schedule.ts';
-import { endSeries, extendSeries } from './series.ts';
+import { endSeries, extendSeries, isAfterSeriesEnd } from './series.ts';
 import { skipVisit } from './visit-progress.ts';
 import type { Visit } from './visit.ts';
 
@@ -112,9 +112,8 @@ test('Undo of a move restores the time and the confirmation', async () => {
   expect(await context.store.get('visits', visit.id)).toEqual(priorVisit);
 });
 
-test('ending a series keeps today, removes later visits and skips a moved one', async () => {
-  const { context, jobId, visit } = await setUpSeries('FREQ=WEEKLY');
-  await moveVisits(context, { moves: [{ visit, ...thursday21 }] });
+test('ending a series keeps today, skips the next visit and removes the rest', async () => {
+  const { context, jobId } = await setUpSeries('FREQ=WEEKLY');
 
   await endSeries(context, { jobId });
   await extendSeries(context, { jobId });
@@ -123,6 +122,29 @@ test('ending a series keeps today, removes later visits and skips a moved one', 
     { occurrenceDate: '2027-01-12', state: 'planned' },
     { occurrenceDate: '2027-01-19', state: 'skipped' },
   ]);
+});
+
+test('ending a series skips a moved visit that is not the next', async () => {
+  const { context, jobId } = await setUpSeries('FREQ=WEEKLY');
+  const visit = await context.store.get('visits', getOccurrenceVisitId(jobId, '2027-01-26'));
+  await moveVisits(context, { moves: [{ visit, ...thursday21 }] });
+
+  await endSeries(context, { jobId });
+
+  expect(await context.store.get('visits', visit.id)).toMatchObject({ state: 'skipped' });
+});
+
+test.for([
+  { rrule: 'FREQ=WEEKLY;UNTIL=20270112', today: '2027-01-12', expected: true },
+  { rrule: 'FREQ=WEEKLY;UNTIL=20270112', today: '2027-01-19', expected: true },
+  { rrule: 'FREQ=WEEKLY', today: '2027-01-12', expected: false },
+  { rrule: 'FREQ=WEEKLY;COUNT=2', today: '2027-01-19', expected: false },
+  { rrule: 'FREQ=DAILY;COUNT=2', today: '2027-01-12', expected: false },
+])('isAfterSeriesEnd of 19 January is $expected for $rrule on $today', async ({ rrule, today, expected }) => {
+  const { context, jobId, visit } = await setUpSeries();
+  const job = { ...(await context.store.get('jobs', jobId)), rrule };
+
+  expect(isAfterSeriesEnd({ job, visit }, { today, timezone: context.business.timezone })).toBe(expected);
 });
 
 test('a series that ends before it starts is refused', async () => {

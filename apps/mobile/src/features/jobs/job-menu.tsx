@@ -1,4 +1,4 @@
-import { isJobOpen, isVisitUpcoming } from '@trade-service/domain';
+import { isJobOpen, isVisitUpcoming, selectLaterVisits, type Visit } from '@trade-service/domain';
 import { router } from 'expo-router';
 import Ban from 'lucide-react-native/icons/ban';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
@@ -7,6 +7,7 @@ import FilePlus from 'lucide-react-native/icons/file-plus';
 import Percent from 'lucide-react-native/icons/percent';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { ReactElement } from 'react';
+import { findRow } from '../../database/synced-rows.ts';
 import { useServices } from '../../services/services-context.ts';
 import { useAccount, useBusiness, useToday } from '../../sync/account-context.ts';
 import { MoreMenu } from '../../ui/overlays/action-sheet.tsx';
@@ -20,7 +21,7 @@ import { useVisitActions } from './visit-actions-context.ts';
 
 export function JobMenu({ job, client, location, visits }: JobDetail): ReactElement {
   const { feedback } = useServices();
-  const { mutate } = useAccount();
+  const { mutate, database } = useAccount();
   const openJobInvoice = useOpenJobInvoice();
   const { openNewInvoice } = useCreateRecord();
   const { completeJob, openCancellationSheet } = useVisitActions();
@@ -30,6 +31,14 @@ export function JobMenu({ job, client, location, visits }: JobDetail): ReactElem
   const lastWorkedVisit = dueVisits.at(-1) ?? visits.findLast(({ state }) => state === 'done');
   const createInvoice = useAction(() => openJobInvoice(job.id));
 
+  /** `visit` is the first that the edit cancelled, if it cancelled any. */
+  async function offerToTellClient(visit: Visit | undefined): Promise<void> {
+    const editedJob = await findRow(database.reader, 'jobs', job.id);
+    if (!visit || !editedJob || !canSend) return;
+    await mutate('setSkipReminders', { visitIds: [visit.id], hasSkipReminder: true });
+    openCancellationSheet([{ visit, job: editedJob, client, location }]);
+  }
+
   const endSeries = useAction(async () => {
     const isConfirmed = await feedback.confirm({
       title: 'End this series?',
@@ -38,7 +47,10 @@ export function JobMenu({ job, client, location, visits }: JobDetail): ReactElem
       cancelLabel: 'Keep going',
       isDestructive: true,
     });
-    if (isConfirmed) await mutate('endSeries', { jobId: job.id });
+    if (!isConfirmed) return;
+    const [visit] = selectLaterVisits(visits, dateOptions);
+    await mutate('endSeries', { jobId: job.id });
+    await offerToTellClient(visit);
   });
 
   const cancelJob = useAction(async () => {
@@ -52,9 +64,7 @@ export function JobMenu({ job, client, location, visits }: JobDetail): ReactElem
     if (!isConfirmed) return;
     const visit = visits.find((candidate) => isVisitUpcoming(candidate) && isVisitExpected(candidate, dateOptions));
     await mutate('cancelJob', { jobId: job.id });
-    if (!visit || !canSend) return;
-    await mutate('setSkipReminders', { visitIds: [visit.id], hasSkipReminder: true });
-    openCancellationSheet([{ visit, job: { ...job, status: 'cancelled' }, client, location }]);
+    await offerToTellClient(visit);
   });
 
   return (

@@ -12,7 +12,7 @@ import { sendMessage } from '../documents/send-message.ts';
 import { loadCancellation, type Cancellation } from './cancellation.ts';
 import { deliverVisitMessage, loadVisitView, type VisitKey, type VisitMessage, type VisitView } from './visit-view.ts';
 
-/** Tells the client that a visit was skipped, or its job cancelled. */
+/** Tells the client that a visit was skipped, its series ended or its job cancelled. */
 export function sendCancellation(
   dependencies: Dependencies,
   command: VisitKey & CancellationRequest,
@@ -41,11 +41,11 @@ export function sendCancellation(
 
 function buildCancellationMessage(
   { visit, title, seller, buyer, timezone }: VisitView,
-  { noun, outlook }: Cancellation,
+  { noun, isSeriesEnded, outlook }: Cancellation,
 ): VisitMessage {
   const when = formatDayAndTime(visit.startAt, timezone);
   return {
-    heading: `Your ${noun} on ${when} is cancelled`,
+    heading: isSeriesEnded ? 'Your regular visits are ending' : `Your ${noun} on ${when} is cancelled`,
     summary: compact([`${seller.name} has cancelled your ${noun} on ${when}: ${title}.`, outlook]).join(' '),
     details: buyer.address ? [{ label: 'Address', value: buyer.address }] : [],
     action: null,
