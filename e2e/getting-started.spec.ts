@@ -1,4 +1,6 @@
 import { expect, test } from './support/fixtures.ts';
+import { writeRecords } from './support/write-records.ts';
+import { insertIssuedInvoice } from '@trade-service/domain/testing';
 
 test.beforeEach(({ phone }) => phone.setUpBusiness());
 
@@ -24,6 +26,15 @@ test('Getting started leads through its four steps, and then disappears', async 
 
   await expect(phone.getText('No visits today')).toBeVisible();
   await expect(phone.getText('Getting started')).toBeHidden();
+});
+
+test('Getting started drops the quote step for a business that invoices without quoting', async ({ phone }) => {
+  await expect(phone.getButton('Send your first quote')).toBeVisible();
+
+  await writeRecords(phone, (context) => insertIssuedInvoice(context));
+
+  await expect(phone.getText('2 steps to go')).toBeVisible();
+  await expect(phone.getButton('Send your first quote')).toBeHidden();
 });
 
 test('Getting started that was hidden offline stays hidden after a restart', async ({ phone, page }) => {

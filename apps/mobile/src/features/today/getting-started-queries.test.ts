@@ -1,5 +1,14 @@
 import { createWebsite, getStarterContent, getWebsiteId, updateBusiness } from '@trade-service/domain';
-import { buildClientInput, insertClient, insertDraftQuote, insertSentQuote } from '@trade-service/domain/testing';
+import {
+  buildClientInput,
+  insertClient,
+  insertDraftInvoice,
+  insertDraftQuote,
+  insertIssuedInvoice,
+  insertSentQuote,
+  insertVisit,
+} from '@trade-service/domain/testing';
+import { range } from 'es-toolkit/math';
 import { expect } from 'vitest';
 import { test } from '../../../../../dev/testing/server-test.ts';
 import type { TestOwner } from '../../../../../dev/testing/test-owner.ts';
@@ -23,6 +32,7 @@ test('a new business has no step done', async ({ phone }) => {
   expect(await syncAndFindProgress(phone)).toEqual({
     hasClient: false,
     hasSentQuote: false,
+    isQuoteStepOmitted: false,
     hasBankDetails: false,
     hasPublishedWebsite: false,
     onlyClientId: null,
@@ -59,6 +69,42 @@ test('a draft quote leaves its step open', async ({ owner, phone }) => {
   const quote = await owner.write(insertDraftQuote);
 
   expect(await syncAndFindProgress(phone)).toMatchObject({ hasSentQuote: false, draftQuoteId: quote.id });
+});
+
+test('an issued invoice omits the quote step', async ({ owner, phone }) => {
+  await owner.write(insertIssuedInvoice);
+
+  expect(await syncAndFindProgress(phone)).toMatchObject({ isQuoteStepOmitted: true });
+});
+
+test('a draft invoice keeps the quote step', async ({ owner, phone }) => {
+  await owner.write(insertDraftInvoice);
+
+  expect(await syncAndFindProgress(phone)).toMatchObject({ isQuoteStepOmitted: false });
+});
+
+test.for([
+  [2, false],
+  [3, true],
+] as const)('with %i booked jobs, isQuoteStepOmitted is %s', async ([jobCount, expected], { owner, phone }) => {
+  await Promise.all(range(jobCount).map(() => owner.write(insertVisit)));
+
+  expect(await syncAndFindProgress(phone)).toMatchObject({ isQuoteStepOmitted: expected });
+});
+
+test('a draft quote keeps the quote step after an invoice is issued', async ({ owner, phone }) => {
+  await owner.write(insertIssuedInvoice);
+  await owner.write(insertDraftQuote);
+
+  expect(await syncAndFindProgress(phone)).toMatchObject({ isQuoteStepOmitted: false });
+});
+
+test('the result is null once only the omitted quote step is left', async ({ owner, phone }) => {
+  await owner.write(insertIssuedInvoice);
+  await owner.write((context) => updateBusiness(context, { changes: { payId: 'pay@example.com' } }));
+  await insertWebsite(owner, `site-${owner.businessId}`);
+
+  expect(await syncAndFindProgress(phone)).toBeNull();
 });
 
 test('a PayID alone completes the bank details', async ({ phone }) => {

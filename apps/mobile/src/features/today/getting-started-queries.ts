@@ -4,9 +4,14 @@ import type { LocalReader } from '../../database/local-schema.ts';
 import { findRow } from '../../database/synced-rows.ts';
 import { findFirstSyncPercent } from '../../sync/first-sync.ts';
 
+/** A business with this many jobs and no quote is taken to work without quotes. */
+const JOB_COUNT_WITHOUT_QUOTES = 3;
+
 export interface GettingStartedProgress {
   hasClient: boolean;
   hasSentQuote: boolean;
+  /** True for a business that works without quotes, whose card leaves that step out. */
+  isQuoteStepOmitted: boolean;
   hasBankDetails: boolean;
   /** Stays true after the website is unpublished. */
   hasPublishedWebsite: boolean;
@@ -16,7 +21,7 @@ export interface GettingStartedProgress {
   draftQuoteId: string | null;
 }
 
-/** Returns null if every step is done, if the owner has hidden the card, and while a first sync is incomplete. */
+/** Returns null if every step is done or omitted, if the owner has hidden the card, and while a first sync is incomplete. */
 export async function findGettingStarted(reader: LocalReader): Promise<GettingStartedProgress | null> {
   const business = await findBusiness(reader);
   if (!business || business.isGettingStartedHidden) return null;
@@ -29,14 +34,37 @@ export async function findGettingStarted(reader: LocalReader): Promise<GettingSt
     hasBankDetails: business.bankAccount !== null || business.payId !== '',
     hasPublishedWebsite: website !== null && website.slug !== null,
   };
-  if (Object.values(steps).every(Boolean) || (await findFirstSyncPercent(reader)) !== null) return null;
+  const draftQuoteId = await findDraftQuoteId(reader);
+  const isQuoteStepOmitted = !steps.hasSentQuote && draftQuoteId === null && (await hasEstablishedWork(reader));
+  const isComplete =
+    steps.hasClient && (steps.hasSentQuote || isQuoteStepOmitted) && steps.hasBankDetails && steps.hasPublishedWebsite;
+  if (isComplete || (await findFirstSyncPercent(reader)) !== null) return null;
 
   const [firstClientId = null, secondClientId] = clientIds;
   return {
     ...steps,
     onlyClientId: secondClientId === undefined ? firstClientId : null,
-    draftQuoteId: await findDraftQuoteId(reader),
+    isQuoteStepOmitted,
+    draftQuoteId,
   };
+}
+
+/** Returns true if the business has issued an invoice, or has `JOB_COUNT_WITHOUT_QUOTES` jobs. */
+async function hasEstablishedWork(reader: LocalReader): Promise<boolean> {
+  const invoice = await reader
+    .selectFrom('invoices')
+    .select('status')
+    .where('status', 'in', ['sent', 'partially_paid', 'paid'])
+    .limit(1)
+    .executeTakeFirst();
+  if (invoice) return true;
+  const jobs = await reader
+    .selectFrom('jobs')
+    .select('status')
+    .where('status', 'in', ['scheduled', 'in_progress', 'completed'])
+    .limit(JOB_COUNT_WITHOUT_QUOTES)
+    .execute();
+  return jobs.length === JOB_COUNT_WITHOUT_QUOTES;
 }
 
 async function listClientIds(

@@ -1,4 +1,5 @@
 import type { Tone } from '@trade-service/theme';
+import { compact } from 'es-toolkit/array';
 import { router } from 'expo-router';
 import FileText from 'lucide-react-native/icons/file-text';
 import Globe from 'lucide-react-native/icons/globe';
@@ -28,7 +29,7 @@ export function useGettingStartedSteps(progress: GettingStartedProgress): Gettin
     else openNewQuote(onlyClientId === null ? undefined : { clientId: onlyClientId });
   }
 
-  return [
+  return compact<GettingStartedStep | false>([
     {
       isDone: progress.hasClient,
       title: 'Add your first client',
@@ -38,7 +39,7 @@ export function useGettingStartedSteps(progress: GettingStartedProgress): Gettin
       tone: 'info',
       onPress: openNewClient,
     },
-    {
+    !progress.isQuoteStepOmitted && {
       isDone: progress.hasSentQuote,
       title: 'Send your first quote',
       subtitle: draftQuoteId === null ? 'They accept it online' : 'Finish your draft',
@@ -65,5 +66,5 @@ export function useGettingStartedSteps(progress: GettingStartedProgress): Gettin
       tone: 'info',
       onPress: () => router.push('/settings/website'),
     },
-  ];
+  ]);
 }
