@@ -34,6 +34,7 @@ import { getReport, listFigureEntries } from '../../apps/mobile/src/features/rep
 import { searchRecords } from '../../apps/mobile/src/features/search/search-records.ts';
 import { findGettingStarted } from '../../apps/mobile/src/features/today/getting-started-queries.ts';
 import { getNeedsYou } from '../../apps/mobile/src/features/today/needs-you-queries.ts';
+import { listUnfinishedVisits } from '../../apps/mobile/src/features/visits/unfinished-visit-queries.ts';
 import { findXeroSummary, listXeroProblems } from '../../apps/mobile/src/features/xero/xero-queries.ts';
 import { findFirstSyncPercent } from '../../apps/mobile/src/sync/first-sync.ts';
 import { getSyncSummary } from '../../apps/mobile/src/sync/sync-summary.ts';
@@ -68,6 +69,7 @@ export const todayQueries = [
 export function getListQueries({ clientId }: Subjects): QueriesByScreen {
   return {
     Today: todayQueries,
+    'Visits not completed': [bindQuery(listUnfinishedVisits, { today, timezone, limit: 100 })],
     'Today, with no visits': [
       bindQuery(listVisits, { firstDate: addDays(today, 1), lastDate: null, timezone, states: ['planned'], limit: 1 }),
     ],

@@ -45,7 +45,7 @@ export const overlayPictureNames: Record<string, string[]> = {
   'features/reports/month-sheet.tsx': ['reports-months'],
   'features/shell/create-button.tsx': ['create-sheet'],
   'features/subscription/subscribe-prompt.tsx': ['subscribe-sheet', 'subscription-unverified-sheet'],
-  'features/visits/cancellation-sheet.tsx': ['tell-cancelled-client'],
+  'features/visits/cancellation-sheet.tsx': ['tell-cancelled-client', 'tell-ended-series-client'],
   'features/visits/message-sheets.tsx': ['booking-sheet', 'on-my-way'],
   'features/visits/tell-clients-sheet.tsx': ['tell-clients-sheet'],
   'features/website/faq-modal.tsx': ['website-question'],

@@ -1,12 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { writeBusiness } from '../../apps/server/src/sync/write-business.ts';
 import { findDemoJob } from '../support/calendar-records.ts';
+import { endPoolSeries } from '../support/end-series.ts';
 import { expect, test } from '../support/fixtures.ts';
+import { setUpPoolRound } from '../support/pool-round.ts';
+import { writeRecords } from '../support/write-records.ts';
 import { captureScreen } from './capture.ts';
 import { buildBlankEntry, type Delivery, type MutationContext } from '@trade-service/domain';
 import {
   buildFormField,
   buildSeriesSchedule,
+  insertIssuedInvoice,
   insertJob,
   insertJobWithForm,
   insertVisit,
@@ -47,4 +51,33 @@ test('the problems under Needs you', async ({ phone, page, server }) => {
   await captureScreen(page, 'today-unfinished-work');
   await phone.tapButtons('Confirmation not sent');
   await captureScreen(page, 'today-confirmation-retry');
+});
+
+test("completing a round's past visits together", async ({ phone, page }) => {
+  await setUpPoolRound(phone, { billing: 'per_visit', pastWeekCount: 2 });
+  await phone.getButton('4 visits not completed').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'today-unfinished-visits');
+  await phone.tapButtons('4 visits not completed');
+  await page.getByRole('checkbox').last().click();
+  await captureScreen(page, 'unfinished-visits');
+  await page.getByRole('checkbox').last().click();
+  await phone.tapButtons('Complete 4 visits');
+  await phone.getButton('Invoice Ben Okafor').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'today-visits-completed');
+});
+
+test('telling a client that their series has ended', async ({ phone, page }) => {
+  await setUpPoolRound(phone);
+  await endPoolSeries(phone);
+  await expect(phone.getText("Don't send")).toBeVisible();
+  await captureScreen(page, 'tell-ended-series-client');
+  await phone.pickSheetRow("Don't send");
+  await captureScreen(page, 'round-job-ended');
+});
+
+test('Getting started for a business that does not quote', async ({ phone, page }) => {
+  await phone.setUpBusiness();
+  await writeRecords(phone, (context) => insertIssuedInvoice(context));
+  await expect(phone.getText('2 steps to go')).toBeVisible();
+  await captureScreen(page, 'getting-started-without-quotes');
 });

@@ -63,6 +63,7 @@ const expectedTexts: Record<string, string> = {
   '/settings/xero': 'Connect Xero',
   '/settings/xero-setup': 'Xero setup',
   '/sign-in': 'Continue with Google',
+  '/unfinished-visits': 'All caught up',
   '/work': 'Q-0033 · Two toilets and a laundry tub',
 };
 

@@ -1,9 +1,7 @@
 import {
-  addDays,
   buildVisitInvoice,
   calculateTotals,
   findDocumentDestination,
-  UNFINISHED_STATES,
   type Client,
   type Job,
   type MessageDestination,
@@ -12,7 +10,8 @@ import {
 } from '@trade-service/domain';
 import { groupBy, sortBy } from 'es-toolkit/array';
 import type { LocalReader } from '../../database/local-schema.ts';
-import { listVisits, type VisitSummary } from '../jobs/visit-queries.ts';
+import type { VisitSummary } from '../jobs/visit-queries.ts';
+import { listUnfinishedVisits } from '../visits/unfinished-visit-queries.ts';
 import { groupByInvoice, listBillableVisits, needsPrice } from './billable-visit-queries.ts';
 
 /** One invoice that monthly billing would send. */
@@ -90,12 +89,7 @@ export async function findOmittedWork(
   reader: LocalReader,
   { today, timezone }: { today: string; timezone: string },
 ): Promise<{ unpricedJobs: UnpricedJob[]; unfinishedVisits: VisitSummary[] }> {
-  const pastSummaries = await listVisits(reader, {
-    firstDate: null,
-    lastDate: addDays(today, -1),
-    timezone,
-    states: UNFINISHED_STATES,
-  });
+  const pastSummaries = await listUnfinishedVisits(reader, { today, timezone });
   return {
     unpricedJobs: await listUnpricedJobs(reader, { timezone }),
     unfinishedVisits: pastSummaries.filter(

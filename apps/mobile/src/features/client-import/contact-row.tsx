@@ -1,12 +1,10 @@
 import { formatPhone } from '@trade-service/domain';
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import type { ReactElement } from 'react';
 import { Badge } from '../../ui/badge.tsx';
 import { Icon } from '../../ui/icon.tsx';
+import { CheckboxRow } from '../../ui/lists/checkbox-row.tsx';
 import { Row } from '../../ui/lists/row.tsx';
-import { Touchable } from '../../ui/touchable.tsx';
 import type { ContactCandidate } from './contact-candidates.ts';
 
 interface ContactRowProps {
@@ -28,17 +26,14 @@ export function ContactRow({ candidate, isSelected, onToggle }: ContactRowProps)
     );
   }
   return (
-    <Touchable role="checkbox" aria-checked={isSelected} onPress={onToggle}>
-      <Row
-        leading={
-          <Icon glyph={isSelected ? CircleCheck : Circle} color={isSelected ? 'primary' : 'textSecondary'} size={26} />
-        }
-        title={client.name}
-        subtitle={getSubtitle(candidate)}
-        lineCount={2}
-        trailing={similarClient && <Badge label="Duplicate?" tone="warning" />}
-      />
-    </Touchable>
+    <CheckboxRow
+      isChecked={isSelected}
+      onToggle={onToggle}
+      title={client.name}
+      subtitle={getSubtitle(candidate)}
+      lineCount={2}
+      trailing={similarClient && <Badge label="Duplicate?" tone="warning" />}
+    />
   );
 }
 

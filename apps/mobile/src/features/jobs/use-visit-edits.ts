@@ -15,6 +15,7 @@ import { useAccount, useBusiness } from '../../sync/account-context.ts';
 import { formatCount } from '../../ui/format-count.ts';
 import { useOfferUndo } from '../../ui/overlays/snackbar.tsx';
 import { useAction } from '../../ui/use-action.ts';
+import { reopenVisits } from '../visits/complete-visits.ts';
 import { isReadyToBill } from './billing-queries.ts';
 import { isVisitExpected, splitUnfinishedVisits } from './select-visits.ts';
 import type { VisitEdits, VisitMove } from './visit-actions-context.ts';
@@ -117,9 +118,7 @@ export function useVisitEdits({ onBillable, onTellClients, onTellSkippedClients 
     };
     offerUndo({
       message: summaries.length === 1 ? 'Visit skipped' : `${summaries.length} visits skipped`,
-      async undo() {
-        for (const summary of summaries) await saveReopening(summary);
-      },
+      undo: () => reopenVisits({ mutate }, summaries),
       followUp: expectedSummaries.length > 0 ? followUp : undefined,
     });
   });

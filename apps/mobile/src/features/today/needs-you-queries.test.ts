@@ -38,10 +38,14 @@ test('a monthly job with no items is not listed', async ({ owner, phone }) => {
   expect(await syncAndGetNeedsYou(phone, '2027-02-01')).toMatchObject({ monthlyClientCount: 0 });
 });
 
-test("a job's unfinished visits before today are counted in one row", async ({ owner, phone }) => {
+test('the unfinished visits of every job before today are counted in one row', async ({ owner, phone }) => {
   await owner.write((context) => insertJob(context, buildSeriesSchedule('FREQ=DAILY;COUNT=50')));
+  await owner.write(insertMonthlyJob);
 
-  expect(await syncAndGetNeedsYou(phone, '2027-02-21')).toMatchObject({ unfinishedJobs: [{ visitCount: 40 }] });
+  expect(await syncAndGetNeedsYou(phone, '2027-02-21')).toMatchObject({
+    unfinishedVisitCount: 41,
+    oldestUnfinishedVisit: { visit: { occurrenceDate: '2027-01-12' } },
+  });
 });
 
 test('bounces of archived clients do not count towards the row limit', async ({ owner, phone }) => {

@@ -1,4 +1,4 @@
-import { addDays, toInstant, UNFINISHED_STATES, type Client, type Job, type Lead } from '@trade-service/domain';
+import { addDays, toInstant, type Client, type Job, type Lead } from '@trade-service/domain';
 import { uniqBy } from 'es-toolkit/array';
 import { sql } from 'kysely';
 import { parseJsonText } from '../../database/json-text.ts';
@@ -12,6 +12,7 @@ import { countOpenLeads, listLeads } from '../leads/lead-queries.ts';
 import { getAmountsOwed, type AmountsOwed } from '../money/money-queries.ts';
 import { listQuotes, type QuoteSummary } from '../quotes/quote-queries.ts';
 import { listUnannouncedMoves, listUnannouncedSkips } from '../visits/unannounced-visit-queries.ts';
+import { countUnfinishedVisits, listUnfinishedVisits } from '../visits/unfinished-visit-queries.ts';
 import { findXeroAttention, type XeroAttention } from '../xero/xero-attention.ts';
 import {
   listFailedBookings,
@@ -33,15 +34,6 @@ const INVOICE_REMINDER_DAYS = 60;
 /** A report has no later state that shows that the client has it, since sharing the PDF leaves no delivery. */
 const REPORT_REMINDER_DAYS = 7;
 
-/** Enough that one long job does not hide the others. It bounds the work for an owner who never completes a visit. */
-const MAX_UNFINISHED_VISIT_COUNT = 30;
-
-export interface UnfinishedJob {
-  earliestVisit: VisitSummary;
-  /** The job's unfinished visits that started before today. */
-  visitCount: number;
-}
-
 export interface NeedsYou {
   syncIssueCount: number;
   xeroAttention: XeroAttention | null;
@@ -56,7 +48,9 @@ export interface NeedsYou {
   unannouncedMoves: VisitSummary[];
   unannouncedSkips: VisitSummary[];
   unscheduledJobs: JobSummary[];
-  unfinishedJobs: UnfinishedJob[];
+  /** The first of the `unfinishedVisitCount` that started before today. */
+  oldestUnfinishedVisit: VisitSummary | null;
+  unfinishedVisitCount: number;
   uninvoicedJobs: JobSummary[];
   uninvoicedVisits: VisitSummary[];
   /** The number of clients who are billed monthly and have an uninvoiced visit before this month. */
@@ -95,7 +89,8 @@ export async function getNeedsYou(reader: LocalReader, { today, timezone }: Need
     unannouncedMoves: await listUnannouncedMoves(reader, { today, timezone }),
     unannouncedSkips: await listUnannouncedSkips(reader, { today, timezone }),
     unscheduledJobs: await listJobs(reader, { statuses: ['draft'], limit }),
-    unfinishedJobs: await listUnfinishedJobs(reader, { today, timezone }),
+    oldestUnfinishedVisit: (await listUnfinishedVisits(reader, { today, timezone, limit: 1 }))[0] ?? null,
+    unfinishedVisitCount: await countUnfinishedVisits(reader, { today, timezone }),
     uninvoicedJobs: await listUninvoicedJobs(reader, getDayStart(firstUninvoicedDate)),
     uninvoicedVisits: await listUninvoicedVisits(reader, { firstDate: firstUninvoicedDate, timezone, limit }),
     monthlyClientCount: await countMonthlyClients(reader, { today, timezone }),
@@ -117,29 +112,6 @@ async function listBouncedClients(reader: LocalReader): Promise<Client[]> {
     .limit(ROWS_PER_KIND)
     .execute();
   return rows.map(({ data }) => parseJsonText(data));
-}
-
-async function listUnfinishedJobs(reader: LocalReader, { today, timezone }: NeedsYouOptions): Promise<UnfinishedJob[]> {
-  const summaries = await listVisits(reader, {
-    firstDate: null,
-    lastDate: addDays(today, -1),
-    timezone,
-    states: UNFINISHED_STATES,
-    limit: MAX_UNFINISHED_VISIT_COUNT,
-  });
-  const jobs: UnfinishedJob[] = [];
-  for (const earliestVisit of uniqBy(summaries, ({ job }) => job.id).slice(0, ROWS_PER_KIND)) {
-    const { visitCount } = await reader
-      .selectFrom('visits')
-      .select(({ fn }) => fn.countAll<number>().as('visitCount'))
-      .where('jobId', '=', earliestVisit.job.id)
-      .where('startAt', '>=', earliestVisit.visit.startAt)
-      .where('startAt', '<', toInstant(today, '00:00', timezone))
-      .where('state', 'in', UNFINISHED_STATES)
-      .executeTakeFirstOrThrow();
-    jobs.push({ earliestVisit, visitCount });
-  }
-  return jobs;
 }
 
 async function listUninvoicedJobs(

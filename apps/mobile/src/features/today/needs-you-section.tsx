@@ -1,14 +1,6 @@
-import {
-  formatDate,
-  formatDayAndTime,
-  formatMoney,
-  getDisplayTitle,
-  getLocalDate,
-  joinDetails,
-} from '@trade-service/domain';
+import { formatDayAndTime, formatMoney, getDisplayTitle, joinDetails } from '@trade-service/domain';
 import type { Tone } from '@trade-service/theme';
 import { router } from 'expo-router';
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import FilePen from 'lucide-react-native/icons/file-pen';
@@ -35,8 +27,9 @@ import { useCreateRecord } from '../shell/use-create-record.ts';
 import { MovedVisitsRow } from '../visits/moved-visits-row.tsx';
 import { RescheduleRequestRow } from '../visits/reschedule-request-row.tsx';
 import { SkippedVisitsRow } from '../visits/skipped-visits-row.tsx';
+import { UnfinishedVisitsRow } from '../visits/unfinished-visits-row.tsx';
 import { XeroAttentionRow } from '../xero/xero-attention-row.tsx';
-import { getNeedsYou, type NeedsYou, type UnfinishedJob } from './needs-you-queries.ts';
+import { getNeedsYou, type NeedsYou } from './needs-you-queries.ts';
 
 /** A row that does not apply is false or null. */
 type Rows = (ReactElement | false | null)[];
@@ -153,7 +146,8 @@ function useFailedMessageRows({ bouncedClients, failedDocuments, failedBookings,
 }
 
 function renderScheduleRows(needsYou: NeedsYou): Rows {
-  const { rescheduleRequests, unannouncedMoves, unannouncedSkips, unscheduledJobs, unfinishedJobs } = needsYou;
+  const { rescheduleRequests, unannouncedMoves, unannouncedSkips, unscheduledJobs } = needsYou;
+  const { oldestUnfinishedVisit, unfinishedVisitCount } = needsYou;
   return [
     ...rescheduleRequests.map((summary) => (
       <RescheduleRequestRow key={`request ${summary.visit.id}`} summary={summary} />
@@ -170,31 +164,10 @@ function renderScheduleRows(needsYou: NeedsYou): Rows {
         onPress={() => router.push(`/jobs/${job.id}/edit?shouldSchedule=true`)}
       />
     )),
-    ...unfinishedJobs.map((unfinishedJob) => (
-      <UnfinishedJobRow key={unfinishedJob.earliestVisit.visit.id} {...unfinishedJob} />
-    )),
+    oldestUnfinishedVisit && (
+      <UnfinishedVisitsRow key="unfinished" oldestVisit={oldestUnfinishedVisit} visitCount={unfinishedVisitCount} />
+    ),
   ];
-}
-
-/** Opens the actions of a single visit, and the job of several. */
-function UnfinishedJobRow({ earliestVisit, visitCount }: UnfinishedJob): ReactElement {
-  const { timezone } = useBusiness();
-  const { openVisitSheet } = useVisitActions();
-  const { visit, job, client } = earliestVisit;
-  const isSingle = visitCount === 1;
-  return (
-    <TileRow
-      icon={CalendarClock}
-      tone="warning"
-      title={`${isSingle ? 'Visit' : formatCount(visitCount, 'visit')} not completed`}
-      subtitle={joinDetails(
-        client.name,
-        isSingle ? formatDate(getLocalDate(visit.startAt, timezone), 'day') : job.title,
-      )}
-      lineCount={2}
-      onPress={() => (isSingle ? openVisitSheet(earliestVisit) : router.push(`/jobs/${job.id}`))}
-    />
-  );
 }
 
 function useBillingRows({ uninvoicedVisits, uninvoicedJobs, monthlyClientCount, owed }: NeedsYou): Rows {

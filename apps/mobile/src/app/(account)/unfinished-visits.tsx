@@ -1,0 +1,1 @@
+export { UnfinishedVisitsScreen as default } from '../../features/visits/unfinished-visits-screen.tsx';
