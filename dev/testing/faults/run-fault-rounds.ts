@@ -46,7 +46,7 @@ export async function runFaultRounds(
     await Promise.all([work, faults[index % faults.length]?.(system, { timing, work })]);
   }
 
-  // Without faults, so that no step of the checks meets a truncation that is still pending.
+  // Without faults, so that no pending truncation applies to a request of the checks.
   system.proxy.truncateResponses([]);
   await workload.runRound();
 }

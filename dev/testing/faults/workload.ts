@@ -10,7 +10,7 @@ import { buildClientInput, buildContent } from '@trade-service/domain/testing';
 
 export const INVOICE_TOTAL_CENTS = 11_000;
 
-// Outlasts a restart of the server.
+// Retries for 60 s, which is longer than a restart of the server takes.
 const RETRY_OPTIONS = { retries: 600, delay: 100 };
 
 type Activity = 'edit' | 'upload' | 'send' | 'cashPayment' | 'cardPayment';

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import type { JsonSchema } from '../route-schemas.ts';
 
-/** What steers generated values past the checks that a JSON schema cannot express. */
+/** Known values that satisfy the checks which a JSON schema cannot express. */
 export interface Hints {
   /** A valid value for this schema, if one is known. */
   example?: unknown;

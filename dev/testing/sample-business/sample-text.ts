@@ -59,7 +59,7 @@ export function pickJobTitle(random: Random): string {
   return random.isWithin(50) ? `${title}, ${random.pickItem(rooms)}` : title;
 }
 
-/** Returns 1 to 6 lines, or now and then up to 25. */
+/** Returns 1 to 6 lines, or up to 25 for 3% of the calls. */
 export function pickItems(random: Random): LineItem[] {
   const lineCount = random.pickInteger(1, random.isWithin(3) ? 25 : 6);
   return range(lineCount).map(() => ({

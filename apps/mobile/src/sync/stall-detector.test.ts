@@ -76,7 +76,7 @@ test('a pull that a file upload delays by 30 s completes', async () => {
   expect(await getOutcome(detector, postBytes(detector, '/api/sync/pull'))).toEqual(['completed', 30_000]);
 });
 
-test('a pull beside a file upload stalls before its request timeout', async () => {
+test('a pull during a file upload stalls before its request timeout', async () => {
   const detector = createDetector(hangRequest);
   postBytes(detector, '/api/files/1', 500_000).catch(noop);
 

@@ -33,7 +33,7 @@ test('the edits of an app that was too old reach the server after the update', a
   expect(await owner.store.find('clients', client.clientId)).not.toBeNull();
 });
 
-test('an idle app learns from its long poll that it is too old', async ({ phone }) => {
+test('the long poll of an idle app that is too old sets errorCode to update_required', async ({ phone }) => {
   phone.nextFetches = [fetch, fetchAsOldApp];
 
   phone.account.sync.setConditions({ isOnline: true });

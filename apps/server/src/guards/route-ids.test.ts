@@ -62,7 +62,7 @@ test("another business's logoFileId shows no logo", async ({ owner, otherOwner }
   expect(response.status).toBe(404);
 });
 
-test("importing another business's clientId leaves that client alone", async ({ owner, otherOwner }) => {
+test("importing another business's clientId leaves that client unchanged", async ({ owner, otherOwner }) => {
   const clientId = await owner.write(insertClient);
   const client = { clientId, name: 'Jack Wu', phone: null, email: null, addresses: [], notes: '' };
 
@@ -73,20 +73,20 @@ test("importing another business's clientId leaves that client alone", async ({ 
 });
 
 test("another business's mutation id gives neither its result nor its rejection", async ({ owner, otherOwner }) => {
-  const rejected = owner.buildMutation('voidInvoice', { invoiceId: randomUUID() });
-  await owner.push(rejected);
-  const pullRequest = { cursor: null, pendingMutationIds: [rejected.id] };
+  const rejectedMutation = owner.buildMutation('voidInvoice', { invoiceId: randomUUID() });
+  await owner.push(rejectedMutation);
+  const pullRequest = { cursor: null, pendingMutationIds: [rejectedMutation.id] };
 
   const page = pullPageSchema.parse(await (await otherOwner.request('POST', '/api/sync/pull', pullRequest)).json());
   const results = await otherOwner.push({
     ...otherOwner.buildMutation('updateBusiness', { changes: {} }),
-    id: rejected.id,
+    id: rejectedMutation.id,
   });
 
-  expect([page.results, results]).toEqual([[], [{ id: rejected.id, rejection: null }]]);
+  expect([page.results, results]).toEqual([[], [{ id: rejectedMutation.id, rejection: null }]]);
 });
 
-test("a pull with another business's cursor starts the caller's own rows again", async ({ owner, otherOwner }) => {
+test("a pull with another business's cursor resets to the caller's own rows", async ({ owner, otherOwner }) => {
   const cursor = await getLatestCursor(owner.server.dependencies.database, owner.businessId);
 
   const response = await otherOwner.request('POST', '/api/sync/pull', { cursor, pendingMutationIds: [] });

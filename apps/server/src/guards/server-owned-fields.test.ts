@@ -108,7 +108,7 @@ test('no mutation changes what a sent invoice says', async ({ owner }) => {
   const invoice = await owner.write((context) => insertIssuedInvoice(context, { items }));
   const { id, clientId, locationId } = invoice;
   const ids: Record<string, unknown> = { invoiceId: id, documentId: id, table: 'invoices', clientId, locationId };
-  // Voiding goes last, since it would shield the invoice from the others.
+  // Voiding goes last, since a void invoice would refuse the other mutations.
   const names = [...MUTATION_NAMES.filter((name) => name !== 'voidInvoice'), 'voidInvoice' as const];
 
   const results = await owner.push(

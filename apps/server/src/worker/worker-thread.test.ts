@@ -26,12 +26,12 @@ test('a Buffer returns from the thread as a Buffer', async () => {
 });
 
 test("a business's call does not wait for another's backlog", async () => {
-  const businessIds = [...range(5).map(() => 'busy'), 'other'];
+  const businessIds = [...range(5).map(() => 'backlogged'), 'other'];
   const finishedIds: string[] = [];
 
   await Promise.all(businessIds.map((id) => workerThread.run(id, emptyCall).then(() => finishedIds.push(id))));
 
-  expect(finishedIds).toEqual(['busy', 'other', 'busy', 'busy', 'busy', 'busy']);
+  expect(finishedIds).toEqual(['backlogged', 'other', 'backlogged', 'backlogged', 'backlogged', 'backlogged']);
 });
 
 test.for([

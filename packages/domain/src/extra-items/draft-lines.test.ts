@@ -70,7 +70,11 @@ describe('the replacement of a void invoice', () => {
     const { context, jobVisit, reissueAndListLines } = await setUpVoidInvoice();
     await saveVisitItem(context, jobVisit, buildAcid({ description: 'Salt' }));
 
-    expect(await reissueAndListLines()).toContain('2 Tue 12 Jan: Salt');
+    expect((await reissueAndListLines()).sort()).toEqual([
+      '1 Tue 12 Jan: Pool service',
+      '2 Tue 12 Jan: Salt',
+      '5 Tue 12 Jan: Acid',
+    ]);
   });
 
   test('is linked to the extra item that it gains', async () => {
@@ -103,6 +107,7 @@ describe('the replacement of a void invoice', () => {
 
     await runMutation(context, 'reissueInvoice', { invoiceId });
 
-    expect((await context.store.get('invoices', getReplacementInvoiceId(invoiceId))).items).toHaveLength(1);
+    const { items } = await context.store.get('invoices', getReplacementInvoiceId(invoiceId));
+    expect(items).toMatchObject([{ description: 'Tue 12 Jan: Pool service' }]);
   });
 });

@@ -16,8 +16,8 @@ async function setUpInvoiceInput() {
   const jobVisit = await insertPoolVisit(context);
   const acid = await saveVisitItem(context, jobVisit);
   const input = await buildVisitInvoiceInput(context, [jobVisit]);
-  const getInvoiceId = async (id: string): Promise<string | null> =>
-    (await context.store.get('extraItems', id)).invoiceId;
+  const getInvoiceId = async (extraItemId: string): Promise<string | null> =>
+    (await context.store.get('extraItems', extraItemId)).invoiceId;
   return { context, jobVisit, acid, input, getInvoiceId };
 }
 

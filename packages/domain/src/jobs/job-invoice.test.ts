@@ -27,12 +27,12 @@ function listDescriptions({ content }: VisitInvoice): string[] {
   return content.items.map(({ description }) => description);
 }
 
-/** A series whose first visit got acid after its invoice was issued. */
-async function setUpLateExtraItem() {
+/** A series whose first visit got `item` after its invoice was issued. */
+async function setUpLateExtraItem(item = buildAcid()) {
   const context = await createTestContext();
   const jobVisit = await insertPoolVisit(context);
   await issueVisitInvoice(context, [jobVisit]);
-  await saveVisitItem(context, jobVisit);
+  await saveVisitItem(context, jobVisit, item);
   return { context, jobId: jobVisit.job.id };
 }
 
@@ -74,12 +74,9 @@ test('an extra item added to an invoiced visit is billed alone while no visit is
 });
 
 test('a discount added to an invoiced visit is not billed alone', async () => {
-  const context = await createTestContext();
-  const jobVisit = await insertPoolVisit(context);
-  await issueVisitInvoice(context, [jobVisit]);
-  await saveVisitItem(context, jobVisit, buildAcid({ description: 'Discount', unitPriceCents: -500 }));
+  const { context, jobId } = await setUpLateExtraItem(buildAcid({ description: 'Discount', unitPriceCents: -500 }));
 
-  const invoice = await buildInvoice(context, jobVisit.job.id);
+  const invoice = await buildInvoice(context, jobId);
 
   expect(listDescriptions(invoice)).toEqual(['Tue 12 Jan: Discount', 'Tue 19 Jan: Pool service']);
 });

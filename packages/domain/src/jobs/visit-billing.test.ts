@@ -64,8 +64,7 @@ test('deleting its invoice makes a visit billable again', async () => {
 });
 
 test("an invoice for visits lists each visit's items under its date", async () => {
-  const context = await createTestContext();
-  const job = await insertJob(context, buildSeriesSchedule('FREQ=WEEKLY;COUNT=2'));
+  const { context, job } = await setUpSeries();
   const getJobVisit = async (date: string) => ({
     job,
     visit: await context.store.get('visits', getOccurrenceVisitId(job.id, date)),

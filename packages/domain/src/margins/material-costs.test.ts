@@ -29,14 +29,14 @@ describe('a material and its receipt', () => {
     expect(await getJobMargin(context, job)).toMatchObject({ materialCents: 40_000, expenseCents: 40_000 });
   });
 
-  test("deleting the receipt brings the material's cost back", async () => {
+  test("deleting the receipt restores the material's cost", async () => {
     const { context, job, expense } = await setUpLinkedPumpJob();
     await context.store.delete('expenses', expense.id);
 
     expect(await getJobMargin(context, job)).toMatchObject({ materialCents: 40_000, expenseCents: 0 });
   });
 
-  test("moving the receipt off the job brings the material's cost back", async () => {
+  test("moving the receipt off the job restores the material's cost", async () => {
     const { context, job, expense } = await setUpLinkedPumpJob();
     await context.store.update('expenses', expense.id, { jobId: null });
 
@@ -138,7 +138,7 @@ describe('a series', () => {
     expect((await getJobMargin(context, job)).costCents).toBe(40_000);
   });
 
-  test('has a linked receipt cover visits until its amount is used up', async () => {
+  test('offsets its materials with a linked receipt, up to the amount paid', async () => {
     const context = await createTestContext();
     const { job } = await insertDoneVisits(context, [chlorine], { doneCount: 3 });
     await linkFirstLine(

@@ -37,7 +37,7 @@ describe("three done visits with $8.00 of chlorine each, two of them on the seri
 });
 
 describe('an extra material', () => {
-  test('counts once its visit is done', async () => {
+  test('counts after its visit is done', async () => {
     const context = await createTestContext();
     const jobVisit = await insertPoolVisit(context);
 
@@ -70,7 +70,7 @@ describe('an extra material', () => {
     expect((await getJobMargin(context, job)).materialCents).toBe(0);
   });
 
-  test('counts once after it is invoiced', async () => {
+  test('is not counted twice after it is invoiced', async () => {
     const context = await createTestContext();
     const jobVisit = await insertPoolVisit(context);
     await saveVisitItem(context, jobVisit);

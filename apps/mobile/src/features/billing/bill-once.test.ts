@@ -4,11 +4,11 @@ import { buildSeriesSchedule, insertJob, listJobVisits } from '@trade-service/do
 import { partition } from 'es-toolkit/array';
 import * as fc from 'fast-check';
 import { expect } from 'vitest';
+import { planInvoices } from '../../../../../dev/testing/plan-invoices.ts';
 import { makeRandomEdit } from '../../../../../dev/testing/random-edits.ts';
 import { test } from '../../../../../dev/testing/server-test.ts';
 import { TestOwner } from '../../../../../dev/testing/test-owner.ts';
 import { TestPhone } from '../../../../../dev/testing/test-phone.ts';
-import { listPlannedInvoices } from './billing-queries.ts';
 import { createPlannedInvoice } from './create-planned-invoice.ts';
 
 type Action = MutationName | 'billVisits' | 'sync';
@@ -28,8 +28,7 @@ const visitDates = ['2027-01-12', '2027-01-13', '2027-01-14', '2027-01-15'];
 
 /** Bills the phone's unbilled visits through `lastDate`. Reversing a payment issues the invoice offline and leaves it voidable. */
 async function billVisits(phone: TestPhone, lastDate: string | null): Promise<void> {
-  const options = { lastDate, timezone: 'Australia/Sydney', gstRegistered: true };
-  for (const plannedInvoice of await listPlannedInvoices(phone.account.database.reader, options)) {
+  for (const plannedInvoice of await planInvoices(phone, lastDate)) {
     const invoiceId = await createPlannedInvoice(phone.account, plannedInvoice);
     const paymentId = randomUUID();
     const receivedAt = '2027-01-15T00:00:00.000Z';

@@ -1,10 +1,11 @@
 import { completeVisit, getOccurrenceVisitId, updateJob, voidInvoice, type Job } from '@trade-service/domain';
 import { buildItem, buildSeriesSchedule, insertJob } from '@trade-service/domain/testing';
 import { expect } from 'vitest';
+import { syncAndPlanInvoices } from '../../../../../dev/testing/plan-invoices.ts';
 import { test } from '../../../../../dev/testing/server-test.ts';
 import type { TestOwner } from '../../../../../dev/testing/test-owner.ts';
 import type { TestPhone } from '../../../../../dev/testing/test-phone.ts';
-import { findOmittedWork, listPlannedInvoices, type PlannedInvoice } from './billing-queries.ts';
+import { findOmittedWork, type PlannedInvoice } from './billing-queries.ts';
 import { sendPlannedInvoice, type BillingAttempt, type BillingResult } from './send-planned-invoice.ts';
 
 /** A weekly job of $110.00 a visit, with its visits of 12 and 19 January done. */
@@ -14,15 +15,6 @@ async function insertServicedJob(owner: TestOwner, changes: Partial<Job> = {}): 
     await updateJob(context, { jobId: job.id, changes, baseItemsHash: null });
     for (const date of ['2027-01-12', '2027-01-19'])
       await completeVisit(context, { visit: await context.store.get('visits', getOccurrenceVisitId(job.id, date)) });
-  });
-}
-
-async function planInvoices(phone: TestPhone, lastDate: string | null = null): Promise<PlannedInvoice[]> {
-  await phone.sync();
-  return listPlannedInvoices(phone.account.database.reader, {
-    lastDate,
-    timezone: 'Australia/Sydney',
-    gstRegistered: true,
   });
 }
 
@@ -37,21 +29,21 @@ test.for([
 ] as const)('the completed visits through %s come to %i cents', async ([lastDate, totalCents], { owner, phone }) => {
   await insertServicedJob(owner);
 
-  expect(await planInvoices(phone, lastDate)).toMatchObject([{ totalCents }]);
+  expect(await syncAndPlanInvoices(phone, lastDate)).toMatchObject([{ totalCents }]);
 });
 
 test('visits with more than 500 lines in all are split between invoices', async ({ owner, phone }) => {
   const items = Array.from({ length: 251 }, (_, index) => buildItem({ description: `Unit ${index}` }));
   await insertServicedJob(owner, { items });
 
-  const results = await sendAll(phone, await planInvoices(phone));
+  const results = await sendAll(phone, await syncAndPlanInvoices(phone));
 
   expect(results).toMatchObject([{ outcome: 'sent' }, { outcome: 'sent' }]);
 });
 
 test('two phones that bill at once send one invoice', async ({ server, owner, phone, otherPhone }) => {
   await insertServicedJob(owner);
-  const [invoices, otherInvoices] = [await planInvoices(phone), await planInvoices(otherPhone)];
+  const [invoices, otherInvoices] = [await syncAndPlanInvoices(phone), await syncAndPlanInvoices(otherPhone)];
 
   const results = await Promise.all([sendAll(phone, invoices), sendAll(otherPhone, otherInvoices)]);
 
@@ -67,13 +59,13 @@ test('two phones that bill at once send one invoice', async ({ server, owner, ph
 
 test('voiding the invoice makes its visits billable again', async ({ owner, phone, otherPhone }) => {
   await insertServicedJob(owner);
-  const [result] = await sendAll(phone, await planInvoices(phone));
-  const plannedAfterSending = await planInvoices(otherPhone);
+  const [result] = await sendAll(phone, await syncAndPlanInvoices(phone));
+  const plannedAfterSending = await syncAndPlanInvoices(otherPhone);
 
   await owner.write((context) => voidInvoice(context, { invoiceId: String(result?.invoiceId) }));
 
   expect(plannedAfterSending).toEqual([]);
-  expect(await planInvoices(otherPhone)).toMatchObject([{ totalCents: 22_000 }]);
+  expect(await syncAndPlanInvoices(otherPhone)).toMatchObject([{ totalCents: 22_000 }]);
 });
 
 /** Sends `invoices` again, as the attempts that follow `results`. */
@@ -87,7 +79,7 @@ async function retryAll(phone: TestPhone, invoices: PlannedInvoice[], results: B
 
 test('a retry after a failed delivery sends the same invoice', async ({ server, owner, phone }) => {
   await insertServicedJob(owner);
-  const invoices = await planInvoices(phone);
+  const invoices = await syncAndPlanInvoices(phone);
   server.inbox.isDown = true;
   const results = await sendAll(phone, invoices);
   server.inbox.isDown = false;
@@ -100,7 +92,7 @@ test('a retry after a failed delivery sends the same invoice', async ({ server, 
 
 test('a retry of an invoice that was delivered sends nothing', async ({ server, owner, phone }) => {
   await insertServicedJob(owner);
-  const invoices = await planInvoices(phone);
+  const invoices = await syncAndPlanInvoices(phone);
   const results = await sendAll(phone, invoices);
 
   const retryResults = await retryAll(phone, invoices, results);
@@ -109,7 +101,7 @@ test('a retry of an invoice that was delivered sends nothing', async ({ server, 
   expect(server.inbox.messages).toHaveLength(1);
 });
 
-async function findOmitted(phone: TestPhone, today: string) {
+async function syncAndFindOmittedWork(phone: TestPhone, today: string) {
   await phone.sync();
   return findOmittedWork(phone.account.database.reader, { today, timezone: 'Australia/Sydney' });
 }
@@ -117,13 +109,13 @@ async function findOmitted(phone: TestPhone, today: string) {
 test('a job with completed visits and no items is reported as unpriced', async ({ owner, phone }) => {
   await insertServicedJob(owner, { billing: 'monthly', items: [] });
 
-  expect(await findOmitted(phone, '2027-01-20')).toMatchObject({ unpricedJobs: [{ visitCount: 2 }] });
+  expect(await syncAndFindOmittedWork(phone, '2027-01-20')).toMatchObject({ unpricedJobs: [{ visitCount: 2 }] });
 });
 
 test('a past visit that was never completed is reported as unfinished', async ({ owner, phone }) => {
   await insertServicedJob(owner, { billing: 'monthly' });
 
-  expect(await findOmitted(phone, '2027-01-27')).toMatchObject({
+  expect(await syncAndFindOmittedWork(phone, '2027-01-27')).toMatchObject({
     unpricedJobs: [],
     unfinishedVisits: [{ visit: { occurrenceDate: '2027-01-26' } }],
   });

@@ -7,7 +7,7 @@ import type { ClientSummary } from './client-queries.ts';
 import { mergeIntoClient } from './merge-into-client.ts';
 import type { NewClientValues } from './new-client-schema.ts';
 
-const nameOnly: NewClientValues = {
+const nameOnlyValues: NewClientValues = {
   name: 'Priya Raman',
   phone: null,
   email: null,
@@ -31,7 +31,7 @@ async function insertClient(phone: TestPhone, { isArchived = false } = {}): Prom
 test('the client gains an email that they lack', async ({ phone }) => {
   const summary = await insertClient(phone);
 
-  await mergeIntoClient(phone.account, summary, { ...nameOnly, email: 'priya@example.com' });
+  await mergeIntoClient(phone.account, summary, { ...nameOnlyValues, email: 'priya@example.com' });
 
   expect(await phone.store.get('clients', summary.client.id)).toEqual({
     ...summary.client,
@@ -42,7 +42,7 @@ test('the client gains an email that they lack', async ({ phone }) => {
 test('a second phone is appended to the notes', async ({ phone }) => {
   const summary = await insertClient(phone);
 
-  await mergeIntoClient(phone.account, summary, { ...nameOnly, phone: '+61491570006' });
+  await mergeIntoClient(phone.account, summary, { ...nameOnlyValues, phone: '+61491570006' });
 
   expect(await phone.store.get('clients', summary.client.id)).toMatchObject({
     phone: '+61491570156',
@@ -53,7 +53,7 @@ test('a second phone is appended to the notes', async ({ phone }) => {
 test('an archived client is restored', async ({ phone }) => {
   const summary = await insertClient(phone, { isArchived: true });
 
-  await mergeIntoClient(phone.account, summary, nameOnly);
+  await mergeIntoClient(phone.account, summary, nameOnlyValues);
 
   expect(await phone.store.get('clients', summary.client.id)).toMatchObject({ isArchived: false });
 });
@@ -61,13 +61,13 @@ test('an archived client is restored', async ({ phone }) => {
 test("without an address, the client's first location is returned", async ({ phone }) => {
   const summary = await insertClient(phone);
 
-  expect(await mergeIntoClient(phone.account, summary, nameOnly)).toBe(getFirstLocationId(summary.client.id));
+  expect(await mergeIntoClient(phone.account, summary, nameOnlyValues)).toBe(getFirstLocationId(summary.client.id));
 });
 
 test('a new address becomes a location of the client', async ({ phone }) => {
   const summary = await insertClient(phone);
 
-  const locationId = await mergeIntoClient(phone.account, summary, { ...nameOnly, address: '9 Park Rd' });
+  const locationId = await mergeIntoClient(phone.account, summary, { ...nameOnlyValues, address: '9 Park Rd' });
 
   expect(await phone.store.get('locations', String(locationId))).toMatchObject({
     clientId: summary.client.id,
@@ -78,7 +78,11 @@ test('a new address becomes a location of the client', async ({ phone }) => {
 test('a known address gains the access notes', async ({ phone }) => {
   const summary = await insertClient(phone);
 
-  await mergeIntoClient(phone.account, summary, { ...nameOnly, address: '14 kent st.', accessNotes: 'Gate 1234' });
+  await mergeIntoClient(phone.account, summary, {
+    ...nameOnlyValues,
+    address: '14 kent st.',
+    accessNotes: 'Gate 1234',
+  });
 
   expect(await phone.store.list('locations', 'clientId', summary.client.id)).toMatchObject([
     { address: '14 Kent St', accessNotes: 'Dog\nGate 1234' },

@@ -3,19 +3,19 @@ import { buildItem } from '@trade-service/domain/testing';
 import { expect, test } from 'vitest';
 import { locateLine } from './locate-line.ts';
 
-const [labour, remote] = [buildItem(), buildItem({ description: 'Added on another device' })];
+const [labour, remoteLine] = [buildItem(), buildItem({ description: 'Added on another device' })];
 const secondLabour = buildItem({ id: randomUUID() });
 
 test.each([
-  { name: 'a new line goes after a line added meanwhile', items: [labour, remote], item: null, expected: 2 },
-  { name: 'a line that moved is followed', items: [remote, labour], item: labour, expected: 1 },
+  { name: 'a new line goes after a line added meanwhile', items: [labour, remoteLine], item: null, expected: 2 },
+  { name: 'a line that moved is found at its new index', items: [remoteLine, labour], item: labour, expected: 1 },
   {
     name: 'a line that another device edited is found',
-    items: [remote, { ...labour, qty: 2 }],
+    items: [remoteLine, { ...labour, qty: 2 }],
     item: labour,
     expected: 1,
   },
-  { name: 'a line that was removed replaces no other', items: [remote], item: labour, expected: 1 },
+  { name: 'a line that was removed gets the index after the last', items: [remoteLine], item: labour, expected: 1 },
   {
     name: 'the second of two equal lines stays the second',
     items: [labour, secondLabour],

@@ -9,18 +9,10 @@ import {
   saveVisitItem,
 } from '@trade-service/domain/testing';
 import { describe, expect } from 'vitest';
+import { planInvoices } from '../../../../../dev/testing/plan-invoices.ts';
 import { test } from '../../../../../dev/testing/server-test.ts';
-import type { TestPhone } from '../../../../../dev/testing/test-phone.ts';
-import { listPlannedInvoices, listUnpricedJobs, type PlannedInvoice } from '../billing/billing-queries.ts';
+import { listUnpricedJobs } from '../billing/billing-queries.ts';
 import { findJobMargin } from '../margins/margin-queries.ts';
-
-function planInvoices({ account }: TestPhone): Promise<PlannedInvoice[]> {
-  return listPlannedInvoices(account.database.reader, {
-    lastDate: null,
-    timezone: 'Australia/Sydney',
-    gstRegistered: true,
-  });
-}
 
 test('extra items added on two offline phones are both in the monthly bill', async ({ owner, phone, otherPhone }) => {
   const { visit } = await owner.write(insertPoolVisit);

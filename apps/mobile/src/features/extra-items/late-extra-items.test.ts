@@ -1,19 +1,14 @@
 import { getOccurrenceVisitId, runMutation, type JobVisit, type MutationContext } from '@trade-service/domain';
 import { buildAcid, insertPoolVisit, issueVisitInvoice, saveVisitItem } from '@trade-service/domain/testing';
 import { describe, expect } from 'vitest';
+import { syncAndPlanInvoices } from '../../../../../dev/testing/plan-invoices.ts';
 import { test } from '../../../../../dev/testing/server-test.ts';
 import type { TestPhone } from '../../../../../dev/testing/test-phone.ts';
-import { listPlannedInvoices, type PlannedInvoice } from '../billing/billing-queries.ts';
 import { isReadyToBill } from '../jobs/billing-queries.ts';
 import { getNeedsYou, type NeedsYou } from '../today/needs-you-queries.ts';
 
 const timezone = 'Australia/Sydney';
 const discount = buildAcid({ qty: 1, unitPriceCents: -500 });
-
-async function syncAndPlanInvoices(phone: TestPhone): Promise<PlannedInvoice[]> {
-  await phone.sync();
-  return listPlannedInvoices(phone.account.database.reader, { lastDate: null, timezone, gstRegistered: true });
-}
 
 async function syncAndGetNeedsYou(phone: TestPhone, today = '2027-01-12'): Promise<NeedsYou> {
   await phone.sync();

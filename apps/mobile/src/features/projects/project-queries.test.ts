@@ -37,9 +37,12 @@ test('a project gets only its own share of a monthly invoice', async ({ owner, p
   const projectId = await owner.write(async (context) => {
     const clientId = await insertClient(context);
     const id = await insertProject(context, clientId);
-    const inside = await insertDoneVisits(context, [buildItem()], { clientId, projectId: id, doneCount: 2 });
-    const outside = await insertDoneVisits(context, [buildItem({ unitPriceCents: 7000 })], { clientId, doneCount: 1 });
-    await issueVisitInvoice(context, [...inside.jobVisits, ...outside.jobVisits]);
+    const projectSeries = await insertDoneVisits(context, [buildItem()], { clientId, projectId: id, doneCount: 2 });
+    const otherSeries = await insertDoneVisits(context, [buildItem({ unitPriceCents: 7000 })], {
+      clientId,
+      doneCount: 1,
+    });
+    await issueVisitInvoice(context, [...projectSeries.jobVisits, ...otherSeries.jobVisits]);
     return id;
   });
   await phone.sync();

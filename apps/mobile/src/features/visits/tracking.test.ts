@@ -51,7 +51,7 @@ test('a position that arrives before the response is sent once the session start
   expect(await query.where('id', '=', deliveryId).execute()).toMatchObject([{ position }]);
 });
 
-test('updates go on while the message is being sent', async ({ owner }) => {
+test('updates continue while the message is being sent', async ({ owner }) => {
   const { services, stopUpdates } = await setUpPendingTracking(owner);
 
   await reportPosition(services, position);
@@ -67,7 +67,7 @@ test('updates stop when the message is not sent', async ({ owner }) => {
   expect(stopUpdates).toHaveBeenCalledOnce();
 });
 
-test('an earlier session goes on when a second message is not sent', async ({ owner }) => {
+test('an earlier session continues when a second message is not sent', async ({ owner }) => {
   const { services, stopUpdates } = await setUpTracking(owner);
   await prepareTracking(services);
 
@@ -76,7 +76,7 @@ test('an earlier session goes on when a second message is not sent', async ({ ow
   expect(stopUpdates).not.toHaveBeenCalled();
 });
 
-test('updates go on after a position is lost to poor reception', async ({ owner }) => {
+test('updates continue after a request fails', async ({ owner }) => {
   const { services, stopUpdates } = await setUpTracking(owner);
 
   await reportPosition({ ...services, fetch: loseRequest }, position);
@@ -93,7 +93,7 @@ test('updates stop when another phone has started the visit', async ({ owner }) 
   expect(stopUpdates).toHaveBeenCalledOnce();
 });
 
-test('updates stop after 2 hours, even with no reception', async ({ server, owner }) => {
+test('updates stop after 2 hours, even if the request fails', async ({ server, owner }) => {
   const { services, stopUpdates } = await setUpTracking(owner);
   server.time.now = '2027-01-12T00:00:00.000Z';
 

@@ -6,11 +6,11 @@ import type { TestOwner } from '../../../../../dev/testing/test-owner.ts';
 import type { TestPhone } from '../../../../../dev/testing/test-phone.ts';
 import { listUnannouncedMoves } from './unannounced-visit-queries.ts';
 
-const thursday = { startAt: '2027-01-13T23:00:00.000Z', endAt: '2027-01-14T00:00:00.000Z' };
+const thursdayTimes = { startAt: '2027-01-13T23:00:00.000Z', endAt: '2027-01-14T00:00:00.000Z' };
 
 async function insertMovedVisit(owner: TestOwner): Promise<Visit> {
   const visit = await owner.write(insertVisit);
-  await owner.write((context) => moveVisits(context, { moves: [{ visit, ...thursday }] }));
+  await owner.write((context) => moveVisits(context, { moves: [{ visit, ...thursdayTimes }] }));
   return visit;
 }
 
@@ -31,7 +31,7 @@ test('a moved visit that is marked as confirmed is not listed', async ({ owner, 
   const { id: visitId } = await insertMovedVisit(owner);
 
   await owner.write((context) =>
-    setBookingStatuses(context, { bookings: [{ visitId, startAt: thursday.startAt, bookingStatus: 'accepted' }] }),
+    setBookingStatuses(context, { bookings: [{ visitId, startAt: thursdayTimes.startAt, bookingStatus: 'accepted' }] }),
   );
 
   expect(await listVisitIds(phone)).toEqual([]);

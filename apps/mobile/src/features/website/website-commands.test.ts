@@ -18,11 +18,11 @@ test('publishWebsite first sends the edits and photos that were made offline', a
 
 test('publishWebsite refuses a draft that another device has changed', async ({ owner, phone }) => {
   await phone.mutate('createWebsite', { content: getStarterContent('plumbing') });
-  const seenDraft = await phone.store.get('websites', getWebsiteId(owner.businessId));
+  const staleDraft = await phone.store.get('websites', getWebsiteId(owner.businessId));
   await writeDraft(owner, { headline: 'From the other phone' });
   phone.account.sync.setConditions({ isOnline: true });
 
-  await expect(publishWebsite(phone.account, seenDraft)).rejects.toMatchObject({ code: 'stale_document' });
+  await expect(publishWebsite(phone.account, staleDraft)).rejects.toMatchObject({ code: 'stale_document' });
 });
 
 test('edits to different fields on two offline phones are both kept', async ({ owner, phone, otherPhone }) => {

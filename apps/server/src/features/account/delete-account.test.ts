@@ -126,7 +126,7 @@ test('deletion ends every public link, and the website', async ({ server }) => {
   expect(await getDistinctStatuses(urls)).toEqual(new Set([404]));
 });
 
-test('deletion leaves another business untouched', async ({ server, owner }) => {
+test('deletion leaves another business unchanged', async ({ server, owner }) => {
   const otherOwner = await createDemoOwner(server);
   const getState = async () => ({
     rows: await otherOwner.getAllRows(),
@@ -187,7 +187,7 @@ test("deletion revokes Apple's token, also before setup", async ({ server }) => 
   expect([...server.apple.subjectsByRefreshToken.values()]).not.toContain(subject);
 });
 
-test('deletion without an Apple token tells the app so', async ({ server }) => {
+test('deletion without an Apple token returns hasUnrevokedAppleAccess true', async ({ server }) => {
   const { token } = await signInWithApple(server, randomUUID(), 'unknown-code');
 
   const response = await sendRequest(server.url + DELETE_PATH, { token });
@@ -248,12 +248,12 @@ test('a file that is written after the deletion is discarded', async ({ server, 
   expect(await listOwnerFiles(owner)).toEqual([]);
 });
 
-test("another phone's request learns that the account was deleted", async ({ server }) => {
+test("another phone's request fails with account_deleted", async ({ server }) => {
   const accountName = randomUUID();
-  const [first, second] = [await signIn(server.url, accountName), await signIn(server.url, accountName)];
-  await sendRequest(server.url + DELETE_PATH, { token: first.token });
+  const [firstSession, secondSession] = [await signIn(server.url, accountName), await signIn(server.url, accountName)];
+  await sendRequest(server.url + DELETE_PATH, { token: firstSession.token });
 
-  const response = await sendRequest(`${server.url}/api/subscription`, { token: second.token });
+  const response = await sendRequest(`${server.url}/api/subscription`, { token: secondSession.token });
 
   expect(await response.json()).toMatchObject({ code: 'account_deleted' });
 });

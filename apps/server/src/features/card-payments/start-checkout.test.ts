@@ -16,19 +16,19 @@ test('Pay charges the current balance in AUD', async ({ owner }) => {
 test('two Pay requests at once share one session', async ({ owner }) => {
   const invoice = await sendCardInvoice(owner);
 
-  const [first, second] = await Promise.all([openCheckout(owner, invoice), openCheckout(owner, invoice)]);
+  const [firstSession, secondSession] = await Promise.all([openCheckout(owner, invoice), openCheckout(owner, invoice)]);
 
-  expect(first.id).toBe(second.id);
+  expect(firstSession.id).toBe(secondSession.id);
 });
 
 test('Pay after a part payment replaces the open session', async ({ owner }) => {
   const invoice = await sendCardInvoice(owner);
-  const first = await openCheckout(owner, invoice);
+  const firstSession = await openCheckout(owner, invoice);
   await owner.write((context) => insertPaymentFor(context, invoice, 4000));
 
-  const second = await openCheckout(owner, invoice);
+  const secondSession = await openCheckout(owner, invoice);
 
-  expect([first.status, second.amountCents]).toEqual(['expired', 7000]);
+  expect([firstSession.status, secondSession.amountCents]).toEqual(['expired', 7000]);
 });
 
 test('voiding expires the open session', async ({ owner }) => {
@@ -50,7 +50,7 @@ test('Pay records a paid session whose webhook is late, and charges nothing more
   expect(await owner.store.get('invoices', invoice.id)).toMatchObject({ status: 'paid', paidCents: 11_000 });
 });
 
-test('Pay says so while Stripe is down', async ({ server, owner }) => {
+test('Pay redirects to result=unavailable while Stripe is down', async ({ server, owner }) => {
   const invoice = await sendCardInvoice(owner);
   server.stripe.isDown = true;
 

@@ -65,7 +65,7 @@ test('a refund delivered before its payment gives one payment and one reversal',
   expect(await listAmounts(owner, invoice)).toEqual([11_000, -4000]);
 });
 
-test('a refund that later fails is put back', async ({ server: { stripe }, owner }) => {
+test('a refund that later fails is reversed', async ({ server: { stripe }, owner }) => {
   const invoice = await sendCardInvoice(owner);
   const session = await openCheckout(owner, invoice);
   await stripe.deliverEvent(stripe.paySession(session));

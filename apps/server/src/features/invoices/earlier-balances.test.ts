@@ -13,7 +13,7 @@ import { expect } from 'vitest';
 import { readPageText } from '../../../../../dev/testing/read-page-text.ts';
 import { readPdfText } from '../../../../../dev/testing/read-pdf-text.ts';
 import { test } from '../../../../../dev/testing/server-test.ts';
-import type { TestOwner } from '../../../../../dev/testing/test-owner.ts';
+import { SMS_DESTINATION, type TestOwner } from '../../../../../dev/testing/test-owner.ts';
 
 /** Inserts the issued $40.00 deposit INV-0001, which spans two GST codes, and the draft that deducts it. */
 async function insertInvoices(context: MutationContext): Promise<{ deposit: Invoice; finalDraft: Invoice }> {
@@ -51,7 +51,7 @@ test("the email states the deposit's balance", async ({ server, owner }) => {
 test("the SMS states the deposit's balance", async ({ server, owner }) => {
   const { finalDraft } = await owner.write(insertInvoices);
 
-  await owner.send('invoices', finalDraft, { destination: { channel: 'sms', recipient: '+61491570156' } });
+  await owner.send('invoices', finalDraft, { destination: SMS_DESTINATION });
 
   expect(server.inbox.messages[0]?.text).toContain('Also owing for this job: $40.00 on INV-0001.');
 });

@@ -70,7 +70,7 @@ test('a repeated event does not move the end time', async ({ server, owner }) =>
   expect(await getBusiness(owner)).toMatchObject({ subscriptionEndsAt: AFTER_TRIAL });
 });
 
-test('a late event does not revive an ended subscription', async ({ server, owner }) => {
+test('a late event does not reactivate an ended subscription', async ({ server, owner }) => {
   const { billing } = server.stripe;
   const subscription = await subscribeOwner(owner);
   const lateEvent = billing.updateSubscription(subscription, { status: 'active' });

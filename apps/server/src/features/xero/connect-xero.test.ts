@@ -49,7 +49,7 @@ test('reconnecting after access was revoked in Xero sends what waited', async ({
   expect(xero.organisation.invoices).toHaveLength(1);
 });
 
-test('disconnecting revokes the token and forgets the connection', async ({ xero, owner, server }) => {
+test('disconnecting revokes the token and deletes the connection', async ({ xero, owner, server }) => {
   await xero.post('disconnect');
 
   expect(server.xero.grants.at(-1)?.isRevoked).toBe(true);
@@ -67,10 +67,7 @@ test('reconnecting to the same organisation sends nothing twice', async ({ xero,
   expect(xero.listWrites()).toEqual(['PUT /Contacts', 'PUT /Invoices', 'PUT /Payments']);
 });
 
-test('reconnecting to a different organisation sends it everything, and leaves the first alone', async ({
-  xero,
-  owner,
-}) => {
+test('reconnecting to a different organisation sends it everything, and the first nothing', async ({ xero, owner }) => {
   const invoice = await owner.write(insertIssuedInvoice);
   await xero.sync();
   xero.organisation.reconcilePayment('INV-0001', { Amount: 110, Date: '2027-01-12' });

@@ -45,7 +45,7 @@ test('an access token that Xero refuses early is refreshed', async ({ xero, owne
 });
 
 test.for(['setup', 'active'])(
-  'an idle connection with status %s outlives 60 days',
+  'an idle connection with status %s is still valid after 60 days',
   async (status, { owner, server }) => {
     const xero = new XeroDriver(owner);
     await (status === 'active' ? xero.connect() : xero.authorize());
