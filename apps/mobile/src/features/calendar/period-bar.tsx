@@ -51,5 +51,5 @@ const styles = StyleSheet.create({
   title: { paddingLeft: spacing.xs },
   growing: { flex: 1 },
   fullWidth: { width: '100%' },
-  stackedControl: { flex: 1, alignItems: 'flex-start', marginLeft: -spacing.xs },
+  stackedControl: { flexGrow: 1, flexBasis: '50%', alignItems: 'flex-start', marginLeft: -spacing.xs },
 });

@@ -7,6 +7,7 @@ import { Field } from '../../ui/inputs/field.tsx';
 import { Text } from '../../ui/text.tsx';
 import { createStyles } from '../../ui/theme.ts';
 import { Touchable } from '../../ui/touchable.tsx';
+import { useIsLargeText } from '../../ui/use-is-large-text.ts';
 import { fieldTypes } from './field-types.ts';
 
 interface FieldTypePickerProps {
@@ -16,6 +17,7 @@ interface FieldTypePickerProps {
 
 export function FieldTypePicker({ value, onChange }: FieldTypePickerProps): ReactElement {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
     <Field label="Answer type">
       <View role="radiogroup" aria-label="Answer type" style={styles.grid}>
@@ -27,7 +29,7 @@ export function FieldTypePicker({ value, onChange }: FieldTypePickerProps): Reac
               role="radio"
               aria-checked={isSelected}
               onPress={() => onChange(type)}
-              style={[styles.tile, isSelected && styles.selectedTile]}
+              style={[styles.tile, isLargeText && styles.halfWidthTile, isSelected && styles.selectedTile]}
             >
               <Icon glyph={fieldTypes[type].icon} color={isSelected ? 'onPrimary' : 'primary'} />
               <Text variant="secondaryStrong" color={isSelected ? 'onPrimary' : 'text'} isCentered>
@@ -52,5 +54,6 @@ const useStyles = createStyles((colors) => ({
     borderRadius: radii.button,
     backgroundColor: colors.surface,
   },
+  halfWidthTile: { flexBasis: '40%' },
   selectedTile: { backgroundColor: colors.primary },
 }));

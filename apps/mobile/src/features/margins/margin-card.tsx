@@ -7,6 +7,7 @@ import { Card } from '../../ui/lists/card.tsx';
 import { Text } from '../../ui/text.tsx';
 import { useColors } from '../../ui/theme.ts';
 import { Touchable } from '../../ui/touchable.tsx';
+import { useIsLargeText } from '../../ui/use-is-large-text.ts';
 import { ReceiptMatchRow } from './receipt-match-row.tsx';
 
 interface MarginCardProps {
@@ -79,8 +80,9 @@ function getMarginColor({ marginPercent, profitCents, forecast }: Margin): Color
 function ForecastLine({ forecast, unbilledCents }: { forecast: Profit; unbilledCents: number }): ReactElement {
   const { gstRegistered } = useBusiness();
   const colors = useColors();
+  const isLargeText = useIsLargeText();
   return (
-    <View style={[styles.line, styles.forecast, { borderColor: colors.border }]}>
+    <View style={[isLargeText ? styles.stack : styles.line, styles.forecast, { borderColor: colors.border }]}>
       <View>
         <Text variant="caption" color="textSecondary">
           Expected profit
@@ -89,7 +91,7 @@ function ForecastLine({ forecast, unbilledCents }: { forecast: Profit; unbilledC
           {formatProfit(forecast)}
         </Text>
       </View>
-      <View style={styles.trailingFigure}>
+      <View style={!isLargeText && styles.trailingFigure}>
         <Text variant="caption" color="textSecondary">
           {gstRegistered ? 'To invoice, ex GST' : 'Left to invoice'}
         </Text>
@@ -157,6 +159,7 @@ function formatShortMoney(amountCents: number): string {
 const styles = StyleSheet.create({
   body: { gap: spacing.sm, padding: spacing.lg },
   line: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: spacing.sm, rowGap: 2 },
+  stack: { gap: spacing.sm },
   trailingFigure: { alignItems: 'flex-end', marginLeft: 'auto' },
   forecast: { marginTop: spacing.xs, paddingTop: spacing.md, borderTopWidth: StyleSheet.hairlineWidth },
   bar: { flexDirection: 'row', gap: 2, height: 10, borderRadius: radii.round, overflow: 'hidden' },

@@ -60,5 +60,5 @@ export function PeriodPicker({ period, onChange }: PeriodPickerProps): ReactElem
 const styles = StyleSheet.create({
   picker: { marginBottom: -spacing.sm },
   bar: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.md },
-  title: { flex: 1, marginLeft: spacing.xs },
+  title: { flex: 1, marginLeft: spacing.xs, marginVertical: spacing.sm },
 });

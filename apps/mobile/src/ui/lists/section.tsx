@@ -26,6 +26,6 @@ export function Section({ title, trailing, children }: SectionProps): ReactEleme
 const styles = StyleSheet.create({
   section: { marginTop: -spacing.xs },
   header: { flexDirection: 'row', alignItems: 'center', minHeight: sizes.touchTarget, paddingLeft: spacing.xs },
-  title: { flex: 1 },
+  title: { flex: 1, marginVertical: spacing.sm },
   content: { gap: spacing.md },
 });
