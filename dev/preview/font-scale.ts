@@ -34,12 +34,15 @@ export function emulateFontScale(): void {
     }
   };
 
-  new MutationObserver(scaleNewElements).observe(document.body, { childList: true, subtree: true });
-  Dimensions.addEventListener('change', () => {
+  const rescaleElements = (): void => {
     for (const [element, size] of unscaledSizes) Object.assign(element.style, size);
     unscaledSizes.clear();
     scaleNewElements();
-  });
+  };
+
+  new MutationObserver(scaleNewElements).observe(document.body, { childList: true, subtree: true });
+  // A text that shrinks to fit is measured after React has rendered the new layout.
+  Dimensions.addEventListener('change', () => requestAnimationFrame(rescaleElements));
 }
 
 function readFontScale(): number {
