@@ -68,7 +68,7 @@ test('an old position gives no arrival time', async ({ server, owner }) => {
   const trip = await startTrip(owner);
   server.time.now = '2027-01-11T22:10:00.000Z';
 
-  expect(await getStatus(trip)).toMatchObject({ heading: 'On the way', age: 'Updated 10 min ago' });
+  expect(await getStatus(trip)).toMatchObject({ heading: 'Heading to you', age: 'Updated 10 min ago' });
 });
 
 test.for([

@@ -38,7 +38,9 @@ export function renderTrackingPage({ view: { seller, title }, status, path, mapT
   `;
   const bodyHtml = html`
     <main class="tracking">
-      <div id="map" role="region" aria-label="Map" data-status-url="${path}/status" data-tile-url="${mapTiles.urlTemplate}" data-attribution="${mapTiles.attribution}"></div>
+      <div id="map" role="region" aria-label="Map" data-status-url="${path}/status" data-tile-url="${mapTiles.urlTemplate}" data-attribution="${mapTiles.attribution}">
+        <span class="emblem">!${icons.truck}</span>
+      </div>
       <section class="panel">
         <div class="status-line"><p class="badge success">On the way</p><p id="age" class="caption">${status.age}</p></div>
         <div aria-live="polite"><h1 id="heading">${status.heading}</h1><p id="detail">${status.detail}</p></div>

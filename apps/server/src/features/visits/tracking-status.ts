@@ -34,7 +34,7 @@ export function buildLiveStatus({ position, destination, now, timezone }: LiveSe
   if (!position)
     return {
       isLive: true,
-      heading: 'On the way',
+      heading: 'Heading to you',
       detail: 'Waiting for the first location.',
       age: '',
       position,
@@ -57,9 +57,12 @@ function describeArrival(
   timezone: string,
 ): Pick<TrackingStatus, 'heading' | 'detail'> {
   if (countMinutesBetween(updatedAt, now) > STALE_POSITION_MINUTES) {
-    return { heading: 'On the way', detail: `Last seen at ${formatTime(updatedAt, timezone)}. Reception may be poor.` };
+    return {
+      heading: 'Heading to you',
+      detail: `Last seen at ${formatTime(updatedAt, timezone)}. Reception may be poor.`,
+    };
   }
-  if (!arrival) return { heading: 'On the way', detail: 'The map shows their latest location.' };
+  if (!arrival) return { heading: 'Heading to you', detail: 'The map shows their latest location.' };
 
   const minuteCount = countMinutesBetween(now, arrival.arrivesAt);
   return {

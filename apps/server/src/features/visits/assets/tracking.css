@@ -8,6 +8,7 @@ html body {
   min-height: 100dvh;
 }
 #map {
+  position: relative;
   z-index: 0;
   margin-bottom: -24px;
   background: var(--surfaceMuted);
@@ -15,6 +16,17 @@ html body {
 }
 #map .leaflet-bottom {
   bottom: 24px;
+}
+/* Fills the map's area until there is a location to show. */
+#map > .emblem {
+  position: absolute;
+  inset: 0;
+  margin: auto;
+  background: var(--surface);
+  color: var(--textSecondary);
+}
+#map[data-has-view] > .emblem {
+  display: none;
 }
 
 .panel {
