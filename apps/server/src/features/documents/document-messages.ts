@@ -1,9 +1,9 @@
-import { formatDate, formatMoney, formatPhone, joinDetails } from '@trade-service/domain';
+import { formatDate, formatMoney, formatPhone } from '@trade-service/domain';
 import { compact } from 'es-toolkit';
 import { renderEmail, type Detail } from '../../pages/render-email.ts';
 import type { Email, EmailAttachment } from '../../services/email-sender.ts';
 import { formatEarlierBalances, getDocumentName, type DocumentView } from './document-view.ts';
-import { formatRegistration } from './seller-details.ts';
+import { formatEmailFooter } from './seller-details.ts';
 
 export type DocumentPurpose = 'document' | 'reminder' | 'receipt';
 
@@ -31,7 +31,7 @@ export function buildDocumentEmail(
     ]),
     details: getDetails(view, purpose),
     action: link === null ? null : { label: getActionLabel(view), link },
-    footer: `Questions? Reply to this email or call ${formatPhone(seller.phone)}.\n${joinDetails(seller.name, formatRegistration(seller))}`,
+    footer: formatEmailFooter(seller),
   });
 
   return {
@@ -64,7 +64,7 @@ function getWording(view: DocumentView, purpose: DocumentPurpose): Wording {
     case 'document':
       return {
         heading: name,
-        introduction: title ? `Here is your ${noun} for: ${title}` : `Here is your ${noun}.`,
+        introduction: title ? `Here is your ${noun} for “${title}”.` : `Here is your ${noun}.`,
         smsSummary: `${seller.name} sent you ${name} for ${formatMoney(totalCents)}.`,
       };
     case 'reminder': {

@@ -6,6 +6,11 @@ export function formatRegistration({ abn, licence }: Seller): string {
   return joinDetails(`ABN ${formatAbn(abn)}`, /^\S+$/.test(licence) ? `Lic. ${licence}` : licence);
 }
 
+export function formatEmailFooter(seller: Seller): string {
+  const contactLine = `Questions? Reply to this email or call ${formatPhone(seller.phone)}.`;
+  return [contactLine, seller.name, formatRegistration(seller)].join('\n');
+}
+
 /** Returns "Call Harbour Plumbing on 0491 570 006", with no-break spaces in the number. */
 export function formatCallPrompt({ name, phone }: Seller): string {
   return `Call ${name} on ${formatPhone(phone).replaceAll(' ', '\u00a0')}`;

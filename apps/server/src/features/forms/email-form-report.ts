@@ -1,14 +1,8 @@
-import {
-  formatPhone,
-  getFormReportFileName,
-  joinDetails,
-  type DeliveryOutcome,
-  type EmailFormReportRequest,
-} from '@trade-service/domain';
+import { getFormReportFileName, type DeliveryOutcome, type EmailFormReportRequest } from '@trade-service/domain';
 import type { Dependencies } from '../../dependencies.ts';
 import { renderEmail } from '../../pages/render-email.ts';
 import type { Email } from '../../services/email-sender.ts';
-import { formatRegistration } from '../documents/seller-details.ts';
+import { formatEmailFooter } from '../documents/seller-details.ts';
 import { sendMessage } from '../documents/send-message.ts';
 import { formatReportTime } from './format-report-time.ts';
 import { loadFormReport, type FormReport, type FormReportRequest } from './load-form-report.ts';
@@ -50,7 +44,7 @@ function buildReportEmail(report: FormReport, pdf: Buffer): Omit<Email, 'to'> {
       { label: 'Completed', value: formatReportTime(completedAt, timezone) },
     ],
     action: null,
-    footer: `Questions? Reply to this email or call ${formatPhone(seller.phone)}.\n${joinDetails(seller.name, formatRegistration(seller))}`,
+    footer: formatEmailFooter(seller),
   });
   return {
     ...body,

@@ -2,7 +2,6 @@ import {
   formatPhone,
   getBuyer,
   getSeller,
-  joinDetails,
   type Buyer,
   type MessageDestination,
   type Seller,
@@ -12,7 +11,7 @@ import { createPostgresReader } from '../../database/postgres-store.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { renderEmail, type EmailContent } from '../../pages/render-email.ts';
 import { getSmsSender } from '../../services/optional-services.ts';
-import { formatRegistration } from '../documents/seller-details.ts';
+import { formatEmailFooter } from '../documents/seller-details.ts';
 import { readLogo } from '../files/images.ts';
 
 export interface VisitKey {
@@ -58,8 +57,8 @@ export async function deliverVisitMessage(
 ): Promise<void> {
   const { emailSender, fileStorage } = dependencies;
   const envelope = { to: destination.recipient, deliveryKey: { businessId, deliveryId } };
-  const callLine = `Questions? Call ${formatPhone(seller.phone)}`;
   if (destination.channel === 'sms') {
+    const callLine = `Questions? Call ${formatPhone(seller.phone)}`;
     const linkLine = content.action && `${content.action.label}: ${content.action.link}`;
     return getSmsSender(dependencies).send({
       ...envelope,
@@ -73,7 +72,7 @@ export async function deliverVisitMessage(
     senderName: seller.name,
     logo: await readLogo(fileStorage, businessId, seller.logoFileId),
     paragraphs: [`Hi ${buyer.name},`, summary],
-    footer: `${callLine}\n${joinDetails(seller.name, formatRegistration(seller))}`,
+    footer: formatEmailFooter(seller),
   });
   await emailSender.send({
     ...body,
