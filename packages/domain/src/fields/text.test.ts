@@ -23,6 +23,7 @@ test('shortTextSchema puts pasted lines on one line', () => {
 
 test.each([
   ['Priya Raman', 'PR'],
+  ['Ana and Joe Silva', 'AJ'],
   ['王伟', '王'],
   ['(Old) élan & Co', 'OÉ'],
 ])('getInitials(%j) is %j', (name, expected) => {

@@ -25,7 +25,7 @@ export function allowBlank(schema: z.ZodType<string, string>): z.ZodType<string 
 }
 
 export function getInitials(name: string): string {
-  const firstLetters = name.split(/\s+/).flatMap((word) => /[\p{L}\p{N}]/u.exec(word) ?? []);
+  const firstLetters = name.split(/\s+(?:and\s+)?/i).flatMap((word) => /[\p{L}\p{N}]/u.exec(word) ?? []);
   return firstLetters.slice(0, 2).join('').toUpperCase();
 }
 
