@@ -64,7 +64,7 @@ export function BillingScreen(): ReactElement {
         header={
           <>
             {connectionProblem !== null && (
-              <Notice tone="warning" icon={CloudOff} title={connectionProblem} detail="Sending needs a connection" />
+              <Notice tone="warning" icon={CloudOff} title={connectionProblem} detail="Sending needs reception" />
             )}
             <BillingWarnings />
             <Chips label="Visits to bill" options={periodOptions} value={lastDate} onChange={setLastDate} />

@@ -15,6 +15,7 @@ import { LinkRow, Row } from '../../ui/lists/row.tsx';
 import { Section } from '../../ui/lists/section.tsx';
 import { QueryView } from '../../ui/states/query-view.tsx';
 import { useAction } from '../../ui/use-action.ts';
+import { ConnectionNotice } from '../sync-status/connection-notice.tsx';
 import { OfflineBanner } from '../sync-status/offline-banner.tsx';
 import { ConnectXeroButton, DisconnectXeroButton } from './xero-buttons.tsx';
 import { XeroCard } from './xero-card.tsx';
@@ -35,7 +36,7 @@ export function XeroScreen(): ReactElement {
     return (
       <Screen header={header}>
         <ScrollBody>
-          <OfflineBanner />
+          <ConnectionNotice />
           <QueryView query={query}>{() => <XeroCard />}</QueryView>
         </ScrollBody>
       </Screen>
