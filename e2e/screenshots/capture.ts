@@ -70,6 +70,8 @@ export async function capturePage(page: Page, name: string): Promise<void> {
     'public-phone': PHONE,
   })) {
     await page.setViewportSize(viewport);
+    // A sticky header is drawn at the scroll position.
+    await page.evaluate(() => scrollTo({ top: 0, behavior: 'instant' }));
     await page.screenshot({ path: join(screenshotDirectory, directory, `${name}.png`), fullPage: true });
   }
 }
