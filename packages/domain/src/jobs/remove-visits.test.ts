@@ -84,6 +84,18 @@ describe('a visit with an extra item, whose date leaves the schedule,', () => {
     expect(await describeVisits()).toEqual(['01-12', '01-19 Acid', '01-26']);
   });
 
+  test("keeps the item off today's visit if the series has ended", async () => {
+    const { context, jobVisit, changeRule, describeVisits } = await setUpSeries({
+      rrule: 'FREQ=WEEKLY;BYDAY=TU,FR;UNTIL=20270124',
+      visitDate: '2027-01-15',
+    });
+    await saveVisitItem(context, jobVisit);
+
+    await changeRule('FREQ=WEEKLY;BYDAY=TU,FR;UNTIL=20270112');
+
+    expect(await describeVisits()).toEqual(['01-12', '01-15 Acid']);
+  });
+
   test("is kept if it is today's", async () => {
     const { context, jobVisit, changeRule, describeVisits } = await setUpSeries({ visitDate: '2027-01-12' });
     await saveVisitItem(context, jobVisit);

@@ -1,7 +1,7 @@
 import { differenceBy, groupBy, sortBy } from 'es-toolkit/array';
 import { getMutationDate, type MutationContext } from '../mutations/mutation-context.ts';
 import { countDaysBetween, getLocalDate, getWeekStart } from '../time/local-time.ts';
-import { parseRecurrenceRule } from './recurrence-rule.ts';
+import { parseRecurrenceRule, type RecurrenceRule } from './recurrence-rule.ts';
 import { isVisitUpcoming, type Visit, type VisitReference } from './visit.ts';
 
 /**
@@ -26,7 +26,8 @@ export async function removeVisits(context: MutationContext, jobId: string, remo
 
 /**
  * Returns the nearest scheduled, upcoming and unbilled visit in the week of `removedVisit`, or in its month if the series is
- * monthly or yearly. A visit of today or earlier has no replacement, because its extra items may have been supplied.
+ * monthly or yearly. A visit of today or earlier has no replacement, because its extra items may have been supplied, and
+ * neither has one after the series' end.
  */
 export async function findReplacementVisit(
   context: MutationContext,
@@ -39,15 +40,17 @@ export async function findReplacementVisit(
   if (removedDate <= today) return null;
 
   const { rrule } = await context.store.get('jobs', removedVisit.jobId);
+  const rule = rrule === null ? null : parseRecurrenceRule(rrule);
+  if (rule?.until && rule.until < removedDate) return null;
+
   const periodVisits = candidates
     .filter((visit) => visit.occurrenceDate !== null && visit.invoiceId === null && isVisitUpcoming(visit))
-    .filter((visit) => getDate(visit) >= today && isSamePeriod(getDate(visit), removedDate, rrule));
+    .filter((visit) => getDate(visit) >= today && isSamePeriod(getDate(visit), removedDate, rule));
   const countDaysApart = (visit: Visit): number => Math.abs(countDaysBetween(removedDate, getDate(visit)));
   return sortBy(periodVisits, [countDaysApart, 'startAt', 'id'])[0] ?? null;
 }
 
-function isSamePeriod(date: string, otherDate: string, rrule: string | null): boolean {
-  const frequency = rrule === null ? null : parseRecurrenceRule(rrule).frequency;
-  if (frequency === 'MONTHLY' || frequency === 'YEARLY') return date.slice(0, 7) === otherDate.slice(0, 7);
+function isSamePeriod(date: string, otherDate: string, rule: RecurrenceRule | null): boolean {
+  if (rule?.frequency === 'MONTHLY' || rule?.frequency === 'YEARLY') return date.slice(0, 7) === otherDate.slice(0, 7);
   return getWeekStart(date) === getWeekStart(otherDate);
 }
