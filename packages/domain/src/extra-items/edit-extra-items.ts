@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { assertValidContent } from '../documents/document-content.ts';
 import { DomainError } from '../errors/domain-error.ts';
 import { idSchema } from '../fields/id.ts';
+import { findDraft } from '../invoices/find-draft.ts';
 import type { Invoice } from '../invoices/invoice.ts';
 import { findReplacementVisit } from '../jobs/remove-visits.ts';
 import { visitReferenceSchema, type Visit, type VisitReference } from '../jobs/visit.ts';
@@ -23,7 +24,7 @@ export async function saveExtraItem(
   const { store, createdAt } = context;
   const storedItem = await store.find('extraItems', item.id);
   const visit = storedItem ? await store.get('visits', storedItem.visitId) : await resolveVisit(context, reference);
-  const draft = (await findLinkedDraft(store, storedItem)) ?? (await findVisitDraft(store, visit));
+  const draft = (await findLinkedDraft(store, storedItem)) ?? (await findDraft(store, visit.invoiceId));
 
   const changes = { item, taxMode, invoiceId: draft?.id ?? null };
   const extraItem = { id: item.id, jobId: visit.jobId, visitId: visit.id, createdAt, ...changes };
@@ -64,11 +65,6 @@ async function findLinkedDraft(store: Store, extraItem: ExtraItem | null): Promi
     throw new DomainError('extra_item_billed', `Extra item ${extraItem.id} is on issued invoice ${invoice.id}`);
   }
   return invoice;
-}
-
-async function findVisitDraft(store: Store, { invoiceId }: Visit): Promise<Invoice | null> {
-  const invoice = invoiceId === null ? null : await store.get('invoices', invoiceId);
-  return invoice?.status === 'draft' ? invoice : null;
 }
 
 async function updateDraftLines(context: MutationContext, draft: Invoice): Promise<void> {

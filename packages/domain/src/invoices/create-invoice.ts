@@ -4,6 +4,7 @@ import { assertValidContent } from '../documents/document-content.ts';
 import { copyLinesToExtraItems } from '../extra-items/draft-lines.ts';
 import { linkExtraItems } from '../extra-items/link-extra-items.ts';
 import { idSchema } from '../fields/id.ts';
+import { assertNoCancelledVisit } from '../jobs/cancelled-visits.ts';
 import { linkVisits } from '../jobs/visit-billing.ts';
 import { limits } from '../limits.ts';
 import { copyNewInvoiceCostsToJob } from '../margins/copy-costs-to-job.ts';
@@ -17,7 +18,7 @@ export const createInvoiceInputSchema = invoiceFieldsSchema.extend({
   extraJobId: idSchema.nullable().default(null),
   /** The visits that the invoice bills. */
   visitIds: z.array(idSchema).max(limits.lineCount).default([]),
-  /** With `baseItemsHash`, the `ExtraItemLinks`. */
+  /** With `baseItemsHash`, the `ExtraItemLinks`. A null hash also accepts lines for a visit that has been cancelled. */
   extraItemIds: z.array(idSchema).max(limits.lineCount).default([]),
   baseItemsHash: baseItemsHashSchema.default(null),
   shouldAddPaymentLink: invoiceFieldsSchema.shape.shouldAddPaymentLink.default(true),
@@ -38,6 +39,7 @@ export async function createInvoice(
   for (const jobId of [fields.jobId, fields.extraJobId]) {
     if (jobId !== null) await context.store.get('jobs', jobId);
   }
+  if (baseItemsHash !== null) await assertNoCancelledVisit(context.store, fields);
   if (prefilledItemsHash !== undefined) await copyNewInvoiceCostsToJob(context.store, fields, prefilledItemsHash);
   await context.store.insert('invoices', {
     ...fields,

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import { idSchema } from '../fields/id.ts';
 import type { MutationContext } from '../mutations/mutation-context.ts';
+import { cancelVisit } from './cancelled-visits.ts';
 import { assertJobOpen } from './job.ts';
 import { isVisitMovable } from './visit.ts';
-import { updateVisit } from './write-visit.ts';
 
 export const cancelJobInputSchema = z.object({ jobId: idSchema });
 
@@ -19,6 +19,6 @@ export async function cancelJob(
 
   await store.update('jobs', jobId, { status: 'cancelled' });
   for (const visit of await store.list('visits', 'jobId', jobId)) {
-    if (isVisitMovable(visit)) await updateVisit(context, visit, { state: 'skipped' });
+    if (isVisitMovable(visit)) await cancelVisit(context, visit);
   }
 }

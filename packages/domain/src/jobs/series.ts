@@ -3,13 +3,13 @@ import { z } from 'zod';
 import { idSchema } from '../fields/id.ts';
 import { getMutationDate, type MutationContext } from '../mutations/mutation-context.ts';
 import { addDays, getLocalDate } from '../time/local-time.ts';
+import { cancelVisit } from './cancelled-visits.ts';
 import { listOccurrenceDates } from './expand-recurrence.ts';
 import { insertMissingVisits, regenerateVisits } from './generate-visits.ts';
 import { refreshJobStatus } from './job-status.ts';
 import { getJobSchedule, getRecurrence, isJobOpen, type Job } from './job.ts';
 import { formatRecurrenceRule, parseRecurrenceRule } from './recurrence-rule.ts';
 import { isVisitUpcoming, type Visit } from './visit.ts';
-import { updateVisit } from './write-visit.ts';
 
 export const seriesInputSchema = z.object({ jobId: idSchema });
 type SeriesInput = z.infer<typeof seriesInputSchema>;
@@ -42,7 +42,7 @@ export async function endSeries(context: MutationContext, { jobId }: SeriesInput
 
   const dateOptions = { today, timezone: business.timezone };
   const [firstLaterVisit] = selectLaterVisits(await store.list('visits', 'jobId', jobId), dateOptions);
-  if (firstLaterVisit) await updateVisit(context, firstLaterVisit, { state: 'skipped' });
+  if (firstLaterVisit) await cancelVisit(context, firstLaterVisit);
 
   if (listOccurrenceDates(recurrence, { firstDate: addDays(today, 1), limit: 1 }).length > 0) {
     const rrule = formatRecurrenceRule({ ...parseRecurrenceRule(recurrence.rrule), count: null, until: today });
@@ -50,7 +50,7 @@ export async function endSeries(context: MutationContext, { jobId }: SeriesInput
     await regenerateVisits(context, { jobId, schedule: { ...schedule, rrule }, firstDate: addDays(today, 1) });
   }
   for (const visit of selectLaterVisits(await store.list('visits', 'jobId', jobId), dateOptions)) {
-    await updateVisit(context, visit, { state: 'skipped' });
+    await cancelVisit(context, visit);
   }
   await refreshJobStatus(context, jobId);
 }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { DomainError } from '../errors/domain-error.ts';
 import type { MutationContext } from '../mutations/mutation-context.ts';
+import { cancelVisit } from './cancelled-visits.ts';
 import { refreshJobStatus } from './job-status.ts';
 import { isVisitMovable, visitReferenceSchema, type Visit } from './visit.ts';
 import { getOrRecreateVisit, updateVisit } from './write-visit.ts';
@@ -24,7 +25,8 @@ export async function skipVisit(context: MutationContext, input: VisitInput): Pr
   const visit = await getOrRecreateVisit(context, input.visit);
   if (visit.state === 'done') throw new DomainError('visit_finished', `Visit ${visit.id} has state done`);
   await assertNotOnSeriesDraft(context, visit);
-  await updateProgress(context, visit, { state: 'skipped' });
+  await cancelVisit(context, visit);
+  await refreshJobStatus(context, visit.jobId);
 }
 
 /** Undoes `completeVisit` or `skipVisit`. */
