@@ -1,4 +1,5 @@
 import { expect, test } from './support/fixtures.ts';
+import { moveSeriesWhileAddingExtras } from './support/moved-series.ts';
 import { ACID, addAcid, openWaivedAcid, setUpPoolRound } from './support/pool-round.ts';
 
 test('extras added offline, in 4 taps with completing the visit, are on the monthly invoice', async ({ phone }) => {
@@ -48,6 +49,15 @@ test("an extra whose line was removed from its invoice is not in the visit's tot
   await openWaivedAcid(phone);
 
   await expect(phone.getLabelled('This visit, inc GST $66.00')).toBeVisible();
+});
+
+test('an extra moves to the new weekday when another device changes the series', async ({ phone }) => {
+  await moveSeriesWhileAddingExtras(phone);
+
+  await phone.tapButtons('Close');
+
+  await expect(phone.getButton('Fri 22 Jan, 10:00 am')).toContainText('Algaecide');
+  await expect(phone.getButton('Tue 19 Jan, 10:00 am')).toHaveCount(0);
 });
 
 test('an extra typed at one pool is in the price book at the next', async ({ phone }) => {

@@ -1,4 +1,5 @@
 import { expect, test } from '../support/fixtures.ts';
+import { moveSeriesWhileAddingExtras } from '../support/moved-series.ts';
 import { ACID, addAcid, openWaivedAcid, setUpPoolRound } from '../support/pool-round.ts';
 import { captureScreen } from './capture.ts';
 
@@ -32,6 +33,11 @@ test('an extra whose line was removed from its invoice', async ({ phone, page })
   await setUpPoolRound(phone, { billing: 'per_visit' });
   await openWaivedAcid(phone);
   await captureScreen(page, 'extras-waived');
+});
+
+test('extras of a visit that another device has replaced', async ({ phone, page }) => {
+  await moveSeriesWhileAddingExtras(phone);
+  await captureScreen(page, 'extras-visit-replaced');
 });
 
 test('linking an extra to a receipt', async ({ phone, page }) => {

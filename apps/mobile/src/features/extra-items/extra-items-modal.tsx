@@ -10,6 +10,7 @@ import {
   type ExtraItem,
 } from '@trade-service/domain';
 import { spacing } from '@trade-service/theme';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -21,6 +22,7 @@ import { EditorHeader } from '../../ui/layout/headers.tsx';
 import { Screen, ScrollBody } from '../../ui/layout/screen.tsx';
 import { PageModal } from '../../ui/overlays/page-modal.tsx';
 import { useModalDismissal } from '../../ui/overlays/use-modal-dismissal.ts';
+import { EmptyState } from '../../ui/states/empty-state.tsx';
 import { QueryView } from '../../ui/states/query-view.tsx';
 import { Text } from '../../ui/text.tsx';
 import { AmountLines } from '../documents/totals.tsx';
@@ -43,12 +45,25 @@ export function ExtraItemsModal({ summary, onClose }: ExtraItemsModalProps): Rea
   const header = <EditorHeader title="Extras" closeLabel="Close" onClose={() => closeModal()} />;
   return (
     <PageModal {...modalProps}>
-      {query.status === 'success' ? (
-        <ExtraItemsPage header={header} summary={summary} extras={query.data} closeModal={closeModal} />
+      {query.status === 'success' && query.data.visit ? (
+        <ExtraItemsPage
+          header={header}
+          summary={{ ...summary, visit: query.data.visit }}
+          extras={query.data}
+          closeModal={closeModal}
+        />
       ) : (
         <Screen header={header}>
           <ScrollBody>
-            <QueryView query={query}>{() => null}</QueryView>
+            <QueryView query={query}>
+              {() => (
+                <EmptyState
+                  icon={CalendarClock}
+                  title="The schedule has changed"
+                  message="This visit was moved or removed on another device. Find the new one, with any extras, on the job."
+                />
+              )}
+            </QueryView>
           </ScrollBody>
         </Screen>
       )}
@@ -64,9 +79,8 @@ interface ExtraItemsPageProps {
 }
 
 function ExtraItemsPage({ header, summary, extras, closeModal }: ExtraItemsPageProps): ReactElement {
-  const { job, client } = summary;
+  const { job, client, visit } = summary;
   const { extraItems, invoices } = extras;
-  const visit = extras.visit ?? summary.visit;
   const { timezone, gstRegistered } = useBusiness();
   const { completeVisit } = useVisitActions();
   const canComplete = isVisitDue(visit, { today: useToday(), timezone }) && isVisitMovable(visit);
