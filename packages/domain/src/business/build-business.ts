@@ -15,6 +15,7 @@ export function buildBusiness(id: string, setup: BusinessSetup, createdAt: strin
     payId: '',
     paymentTermsDays: 7,
     defaultTaxMode: 'exclusive',
+    callOutTaxMode: 'exclusive',
     gstBasis: 'cash',
     nextInvoiceNo: 1,
     nextQuoteNo: 1,

@@ -55,6 +55,8 @@ export const businessFieldsSchema = businessSetupSchema.extend({
   payId: shortTextSchema,
   paymentTermsDays: z.int().min(0).max(365),
   defaultTaxMode: taxModeSchema,
+  /** The tax mode that the price of a job completed without one starts with: the one chosen last. */
+  callOutTaxMode: taxModeSchema,
   gstBasis: z.enum(['cash', 'accrual']),
   nextInvoiceNo: sequenceNumberSchema,
   nextQuoteNo: sequenceNumberSchema,

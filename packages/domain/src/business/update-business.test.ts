@@ -37,6 +37,25 @@ test('another change enqueues no email', async () => {
   expect(context.enqueuedTasks).toEqual([]);
 });
 
+test('a new defaultTaxMode replaces callOutTaxMode', async () => {
+  const context = await createTestContext();
+
+  await updateBusiness(context, { changes: { defaultTaxMode: 'inclusive' } });
+
+  expect(await context.store.get('businesses', context.business.id)).toMatchObject({ callOutTaxMode: 'inclusive' });
+});
+
+test('a new callOutTaxMode leaves defaultTaxMode', async () => {
+  const context = await createTestContext();
+
+  await updateBusiness(context, { changes: { callOutTaxMode: 'inclusive' } });
+
+  expect(await context.store.get('businesses', context.business.id)).toMatchObject({
+    callOutTaxMode: 'inclusive',
+    defaultTaxMode: 'exclusive',
+  });
+});
+
 test('a phone cannot set the subscription state', async () => {
   const context = await createTestContext();
 

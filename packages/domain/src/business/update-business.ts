@@ -16,7 +16,9 @@ export async function updateBusiness(
   if (changes.nextInvoiceNo !== undefined) await assertNextNumberUnused(store, updated, 'invoices');
   if (changes.nextQuoteNo !== undefined) await assertNextNumberUnused(store, updated, 'quotes');
 
-  await store.update('businesses', business.id, changes);
+  // A new default is a later choice than that of the last call-out.
+  const callOutChanges = changes.defaultTaxMode && { callOutTaxMode: changes.defaultTaxMode };
+  await store.update('businesses', business.id, { ...callOutChanges, ...changes });
 
   if (!isEqual(updated.bankAccount, business.bankAccount) || updated.payId !== business.payId) {
     await server?.enqueueTask({ name: 'emailBankDetailsChange', previousEmail: business.email });

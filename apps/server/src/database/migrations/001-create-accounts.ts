@@ -46,6 +46,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       pay_id text not null,
       payment_terms_days integer not null,
       default_tax_mode text not null,
+      call_out_tax_mode text not null,
       gst_basis text not null,
       next_invoice_no integer not null,
       next_quote_no integer not null,
