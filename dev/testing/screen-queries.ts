@@ -17,7 +17,7 @@ import * as entries from '../../apps/mobile/src/features/forms/entry-queries.ts'
 import * as templates from '../../apps/mobile/src/features/forms/template-queries.ts';
 import * as invoices from '../../apps/mobile/src/features/invoices/invoice-queries.ts';
 import { listJobNotes, listJobPhotos } from '../../apps/mobile/src/features/job-records/job-record-queries.ts';
-import { getEarlierBalanceCents } from '../../apps/mobile/src/features/jobs/billing-queries.ts';
+import { getStageBilling } from '../../apps/mobile/src/features/jobs/billing-queries.ts';
 import { findCopySource } from '../../apps/mobile/src/features/jobs/find-copy-source.ts';
 import { findJobDetail, listJobs } from '../../apps/mobile/src/features/jobs/job-queries.ts';
 import { hasVisitOnWay, listVisits } from '../../apps/mobile/src/features/jobs/visit-queries.ts';
@@ -169,7 +169,7 @@ export function getDetailQueries(subjects: Subjects): QueriesByScreen {
     ],
     'New invoice': [
       bindQuery(invoices.findInvoicePrefill, { jobId: seriesId, timezone }),
-      bindQuery(getEarlierBalanceCents, { jobId }),
+      bindQuery(getStageBilling, { jobId, gstRegistered: true }),
       bindQuery(invoices.listJobDeductions, subjects),
       bindQuery(invoices.findJobBilling, subjects),
     ],

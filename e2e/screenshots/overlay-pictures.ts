@@ -1,5 +1,6 @@
 /** The pictures of each sheet and modal, by the file under `apps/mobile/src` that renders it. */
 export const overlayPictureNames: Record<string, string[]> = {
+  'features/business/bank-details-modal.tsx': ['bank-details-modal'],
   'features/calendar/move-day-button.tsx': ['calendar-move-day'],
   'features/client-import/import-button.tsx': ['import-sources'],
   'features/clients/client-menu.tsx': ['client-menu'],
@@ -28,7 +29,7 @@ export const overlayPictureNames: Record<string, string[]> = {
   'features/job-records/job-note-modal.tsx': ['job-note'],
   'features/jobs/complete-sheet.tsx': ['complete-sheet'],
   'features/jobs/job-menu.tsx': ['job-menu-with-deposit'],
-  'features/jobs/price-modal.tsx': ['call-out-price'],
+  'features/jobs/price-modal.tsx': ['call-out-price', 'deposit-extras'],
   'features/jobs/visit-sheet.tsx': ['visit-sheet'],
   'features/jobs/visit-time-sheet.tsx': ['move-sheet'],
   'features/leads/lead-detail-screen.tsx': ['lead-menu'],

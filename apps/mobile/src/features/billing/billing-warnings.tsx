@@ -26,7 +26,7 @@ export function BillingWarnings(): ReactElement | null {
   const query = useLiveQuery(findOmittedWork, { today: useToday(), timezone });
   if (query.status !== 'success') return null;
 
-  const bankAction = getBankDetailsAction(business);
+  const bankAction = getBankDetailsAction(business, () => router.push('/settings/bank'));
   const { unpricedJobs, unfinishedVisits } = query.data;
   const [oldestUnfinished] = unfinishedVisits;
   if (!bankAction && unpricedJobs.length === 0 && !oldestUnfinished) return null;

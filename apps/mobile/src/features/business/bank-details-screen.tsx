@@ -1,57 +1,12 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { bankAccountSchema, businessFieldsSchema, formatBsb } from '@trade-service/domain';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
-import { z } from 'zod';
-import { FormTextField } from '../../ui/forms/form-fields.tsx';
 import { FormScreen } from '../../ui/forms/form-screen.tsx';
-import { FieldPair } from '../../ui/inputs/field.tsx';
-import { Notice } from '../../ui/notice.tsx';
-import { Text } from '../../ui/text.tsx';
-import { useBusinessSettings } from './use-business-settings.ts';
-
-const bankDetailsSchema = z.object({
-  bankAccount: z
-    .object({ name: z.string(), bsb: z.string(), number: z.string() })
-    .transform((account) => (account.bsb.trim() || account.number.trim() ? account : null))
-    .pipe(bankAccountSchema.nullable()),
-  payId: businessFieldsSchema.shape.payId,
-});
+import { BankDetailsFields, useBankDetailsForm } from './bank-details-form.tsx';
 
 export function BankDetailsScreen(): ReactElement {
-  const { original, saveSettings } = useBusinessSettings();
-  const { bankAccount, payId } = original;
-  const form = useForm({
-    resolver: zodResolver(bankDetailsSchema),
-    defaultValues: {
-      bankAccount: bankAccount
-        ? { ...bankAccount, bsb: formatBsb(bankAccount.bsb) }
-        : { name: original.name, bsb: '', number: '' },
-      payId,
-    },
-  });
-  const { control } = form;
-
+  const { form, saveBankDetails } = useBankDetailsForm();
   return (
-    <FormScreen title="Bank details" submitLabel="Save" form={form} onSubmit={saveSettings}>
-      <Text color="textSecondary">These go on your invoices, so clients can pay by transfer.</Text>
-      <FormTextField control={control} name="bankAccount.name" label="Account name" kind="name" />
-      <FieldPair
-        first={
-          <FormTextField control={control} name="bankAccount.bsb" label="BSB" kind="digits" placeholder="000-000" />
-        }
-        second={<FormTextField control={control} name="bankAccount.number" label="Account number" kind="digits" />}
-      />
-      <FormTextField
-        control={control}
-        name="payId"
-        label="PayID"
-        kind="email"
-        placeholder="Optional"
-        hint="The mobile, email or ABN that your bank has registered."
-      />
-      <Notice tone="info" icon={ShieldCheck} title="We email you whenever these change." />
+    <FormScreen title="Bank details" submitLabel="Save" form={form} onSubmit={saveBankDetails}>
+      <BankDetailsFields form={form} />
     </FormScreen>
   );
 }

@@ -16,7 +16,6 @@ import { useAccount, useBusiness, useToday } from '../../sync/account-context.ts
 import { useLiveQuery } from '../../sync/use-live-query.ts';
 import { DateRow } from '../../ui/inputs/picker-row.tsx';
 import { useAction } from '../../ui/use-action.ts';
-import { getBankDetailsAction } from '../business/bank-details-action.ts';
 import { DocumentEditor } from '../documents/document-editor.tsx';
 import { DraftButtons } from '../documents/draft-buttons.tsx';
 import { useDeleteDraft } from '../documents/use-delete-draft.ts';
@@ -108,7 +107,7 @@ export function InvoiceEditor({
         <DraftButtons
           content={draft.fields}
           actions={actions}
-          firstSendAction={getBankDetailsAction(business)}
+          shouldOfferBankDetails
           lastSendAction={paymentAction}
           sendSubtitle="Once sent, it's numbered and can't be edited."
         />

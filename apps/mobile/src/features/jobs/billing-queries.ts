@@ -1,8 +1,10 @@
 import {
   buildBillableVisits,
+  calculateTotals,
   getBalanceCents,
   isLateChargeDue,
   listUnpaidDeductedInvoices,
+  type Deduction,
   type Invoice,
 } from '@trade-service/domain';
 import { sumBy } from 'es-toolkit/math';
@@ -24,10 +26,32 @@ export async function isReadyToBill(reader: LocalReader, visitId: string): Promi
   return visit.invoiceId === null || isLateChargeDue(buildBillableVisits({ job, visits: [visit], extraItems }));
 }
 
-/** Returns what is unpaid of the deposit and progress invoices that the job's next invoice will deduct. */
-export async function getEarlierBalanceCents(reader: LocalReader, { jobId }: { jobId: string }): Promise<number> {
+/** A job's deposit and progress invoices. */
+export interface StageBilling {
+  /** What the job's next invoice will deduct. */
+  deductions: Deduction[];
+  /** What is unpaid of the invoices in `deductions`. */
+  balanceCents: number;
+  /** Those that are not issued, and so not deducted. */
+  drafts: { stage: NonNullable<Invoice['stage']>; totalCents: number }[];
+}
+
+export async function getStageBilling(
+  reader: LocalReader,
+  { jobId, gstRegistered }: { jobId: string; gstRegistered: boolean },
+): Promise<StageBilling> {
+  const store = createSqliteReader(reader);
   const deductions = await listJobDeductions(reader, { jobId });
-  return sumBy(await listUnpaidDeductedInvoices(createSqliteReader(reader), { deductions }), getBalanceCents);
+  const invoices = await store.list('invoices', 'jobId', jobId);
+  return {
+    deductions,
+    balanceCents: sumBy(await listUnpaidDeductedInvoices(store, { deductions }), getBalanceCents),
+    drafts: invoices.flatMap(({ stage, status, items, taxMode }) =>
+      stage !== null && status === 'draft'
+        ? [{ stage, totalCents: calculateTotals({ items, taxMode, gstRegistered }).totalCents }]
+        : [],
+    ),
+  };
 }
 
 /** Returns the job's latest invoice that is not void, a deposit or a progress invoice. */

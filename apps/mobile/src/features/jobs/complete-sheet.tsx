@@ -12,7 +12,8 @@ import { useExtraItemsAction } from '../extra-items/use-extra-items-action.ts';
 import { findInvoicePrefill } from '../invoices/invoice-queries.ts';
 import { useCreateRecord } from '../shell/use-create-record.ts';
 import { useCreationBlock } from '../subscription/subscription-context.ts';
-import { getEarlierBalanceCents } from './billing-queries.ts';
+import { getStageBilling } from './billing-queries.ts';
+import { listStageBillingNotes } from './stage-billing-wording.ts';
 import type { BillingActions } from './use-billing-actions.ts';
 import { useBillingOptions } from './use-billing-options.ts';
 import { useVisitActions } from './visit-actions-context.ts';
@@ -21,36 +22,44 @@ import type { VisitSummary } from './visit-queries.ts';
 interface CompleteSheetProps {
   summary: VisitSummary;
   billingActions: BillingActions;
+  /** Called once the sheet has closed. */
+  onAddBankDetails: () => void;
   onClose: () => void;
 }
 
 /** Opens once a visit is complete, to get it paid before leaving. */
-export function CompleteSheet({ summary, billingActions, onClose }: CompleteSheetProps): ReactElement | null {
+export function CompleteSheet({
+  summary,
+  billingActions,
+  onAddBankDetails,
+  onClose,
+}: CompleteSheetProps): ReactElement | null {
   const { visit, job, client } = summary;
   const { timezone, gstRegistered } = useBusiness();
   const { openNewInvoice } = useCreateRecord();
   const isLapsed = useCreationBlock() === 'subscription_lapsed';
-  const { prerequisite, send, cash, otherPayment } = useBillingOptions(client, billingActions);
+  const { subscribe, addBankDetails, send, cash, otherPayment } = useBillingOptions(
+    client,
+    billingActions,
+    onAddBankDetails,
+  );
   const { openPriceModal, reopenVisit } = useVisitActions();
   const extraItemsAction = useExtraItemsAction(summary, { shouldBillAfter: true });
   const source = { jobId: job.id, visitId: job.scheduleType === 'recurring' ? visit.id : undefined };
   const query = useLiveQuery(findInvoicePrefill, { ...source, timezone });
-  const balanceQuery = useLiveQuery(getEarlierBalanceCents, { jobId: job.id });
-  if (query.status !== 'success' || !query.data || balanceQuery.status !== 'success') return null;
+  const stageQuery = useLiveQuery(getStageBilling, { jobId: job.id, gstRegistered });
+  if (query.status !== 'success' || !query.data || stageQuery.status !== 'success') return null;
 
   const prefill = query.data;
   const { totalCents } = calculateTotals({ ...prefill.fields, deductions: prefill.deductions, gstRegistered });
   const hasPrice = totalCents > 0;
-  const balanceNote =
-    balanceQuery.data > 0 ? `\n${formatMoney(balanceQuery.data)} invoiced earlier is also owing.` : '';
-  // The price modal totals the job, which is not the amount to bill once a deposit is deducted.
-  const canAddToJob = job.scheduleType !== 'recurring' && prefill.deductions.length === 0;
-  const billingOptions = hasPrice ? [prerequisite, send, cash, otherPayment] : [];
+  const canAddToJob = job.scheduleType !== 'recurring';
+  const billingOptions = hasPrice ? [subscribe, addBankDetails, send, cash, otherPayment] : [];
 
   return (
     <ActionSheet
       title={hasPrice ? `Done. ${formatMoney(totalCents)} to bill` : 'Visit completed'}
-      subtitle={`${job.title} for ${client.name}${balanceNote}`}
+      subtitle={[`${job.title} for ${client.name}`, ...listStageBillingNotes(stageQuery.data)].join('\n')}
       onClose={onClose}
       actions={[
         ...billingOptions.map((option) => option && { ...option, onPress: () => option.onPress(prefill) }),

@@ -11,7 +11,7 @@ import { getTaxSuffix } from '../documents/item-fields.tsx';
 import { ItemRow } from '../documents/item-row.tsx';
 import { PriceBookSection } from '../price-book/suggestions.tsx';
 import { PickedItemRow } from './picked-item-row.tsx';
-import { getPickedLine, isUnpriced, type PriceFormValues } from './price-form.ts';
+import { canChooseTaxMode, getPickedLine, isUnpriced, type PriceFormValues } from './price-form.ts';
 
 const gstOptions: Option<TaxMode>[] = [
   { value: 'exclusive', label: 'On top' },
@@ -65,13 +65,13 @@ export function PriceFields({ job, form, pricing }: PriceFieldsProps): ReactElem
 }
 
 function AmountFields({ job, form, label }: Omit<PriceFieldsProps, 'pricing'> & { label: string }): ReactElement {
-  const { gstRegistered, defaultGstCode } = useBusiness();
+  const business = useBusiness();
+  const { gstRegistered, defaultGstCode } = business;
   const { field, fieldState } = useController({ control: form.control, name: 'amount' });
   const { ref, value, onChange } = field;
   const hasGst = gstRegistered && defaultGstCode === 'GST';
-  // Another tax mode would change what the job's existing prices come to.
-  const canChooseTaxMode = hasGst && isUnpriced(job);
-  const taxSuffix = hasGst && !canChooseTaxMode ? getTaxSuffix({ gstRegistered, taxMode: job.taxMode }) : '';
+  const hasTaxModeField = canChooseTaxMode({ job, business });
+  const taxSuffix = hasGst && !hasTaxModeField ? getTaxSuffix({ gstRegistered, taxMode: job.taxMode }) : '';
   const amountField = (
     <TextField
       ref={ref}
@@ -87,7 +87,7 @@ function AmountFields({ job, form, label }: Omit<PriceFieldsProps, 'pricing'> & 
       }}
     />
   );
-  if (!canChooseTaxMode) return amountField;
+  if (!hasTaxModeField) return amountField;
   return (
     <FieldPair
       first={amountField}

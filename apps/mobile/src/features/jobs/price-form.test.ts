@@ -1,16 +1,18 @@
-import { calculateTotals, type LineItem, type SavedItem } from '@trade-service/domain';
+import { calculateTotals, type Deduction, type LineItem, type SavedItem } from '@trade-service/domain';
 import { expect, test } from 'vitest';
 import {
   buildJobPricing,
   createPriceFormSchema,
+  findBillingErrorMessage,
+  getInitialTaxMode,
   isUnpriced,
   type PriceFormContext,
   type PriceFormValues,
 } from './price-form.ts';
 
 const context: PriceFormContext = {
-  job: { id: 'job', title: 'Blocked drain', items: [], scheduleType: 'oneoff' },
-  business: { gstRegistered: true, defaultGstCode: 'GST' },
+  job: { id: 'job', title: 'Blocked drain', items: [], taxMode: 'exclusive', scheduleType: 'oneoff' },
+  business: { gstRegistered: true, defaultGstCode: 'GST', callOutTaxMode: 'inclusive' },
 };
 const blankValues: PriceFormValues = { amount: '', taxMode: 'exclusive', pickedItems: [] };
 const unpricedMaterial: LineItem = {
@@ -74,6 +76,39 @@ test('an amount added to a priced job is described as extra work', () => {
   const { items } = buildJobPricing({ ...blankValues, amount: '90' }, { ...context, job });
 
   expect(items.at(-1)).toMatchObject({ description: 'Extra work', unitPriceCents: 9000 });
+});
+
+test.for([
+  ['90', "There's nothing left to bill."],
+  ['100', "There's nothing left to bill."],
+  ['100.01', undefined],
+] as const)('billing an amount of %s after a deposit of 100 has the error %s', ([amount, expectedMessage]) => {
+  const deposit: Deduction = {
+    invoiceId: '019a0000-0000-7000-8000-000000000001',
+    description: 'Less deposit',
+    gstCode: 'GST',
+    subtotalCents: 10_000,
+    gstCents: 1000,
+  };
+  const pricing = buildJobPricing({ ...blankValues, amount }, context);
+
+  expect(findBillingErrorMessage({ ...pricing, deductions: [deposit] })).toBe(expectedMessage);
+});
+
+test('an unpriced job starts with the tax mode of the last call-out', () => {
+  expect(getInitialTaxMode(context)).toBe('inclusive');
+});
+
+test('a priced job keeps its own tax mode', () => {
+  const job = { ...context.job, items: [{ ...unpricedMaterial, unitPriceCents: 500 }] };
+
+  expect(getInitialTaxMode({ ...context, job })).toBe('exclusive');
+});
+
+test('a job keeps its own tax mode if its price has no GST', () => {
+  const business = { ...context.business, defaultGstCode: 'FREE' } as const;
+
+  expect(getInitialTaxMode({ ...context, business })).toBe('exclusive');
 });
 
 test('a job whose only line records a cost is unpriced', () => {

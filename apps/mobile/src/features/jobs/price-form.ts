@@ -1,4 +1,5 @@
 import {
+  calculateTotals,
   errorWording,
   findTotalsError,
   getSavedLine,
@@ -28,8 +29,8 @@ export interface PriceFormValues {
 }
 
 export interface PriceFormContext {
-  job: Pick<Job, 'id' | 'title' | 'items' | 'scheduleType'>;
-  business: Pick<Business, 'gstRegistered' | 'defaultGstCode'>;
+  job: Pick<Job, 'id' | 'title' | 'items' | 'taxMode' | 'scheduleType'>;
+  business: Pick<Business, 'gstRegistered' | 'defaultGstCode' | 'callOutTaxMode'>;
 }
 
 const amountSchema = moneyTextSchema.pipe(positiveAmountCentsSchema);
@@ -37,6 +38,15 @@ const amountSchema = moneyTextSchema.pipe(positiveAmountCentsSchema);
 /** False for a series, whose items would price every visit. */
 export function isUnpriced({ scheduleType, items }: Pick<Job, 'scheduleType' | 'items'>): boolean {
   return scheduleType !== 'recurring' && items.every(({ unitPriceCents }) => unitPriceCents === 0);
+}
+
+/** False for a priced job, since another tax mode would change what its prices come to. */
+export function canChooseTaxMode({ job, business }: PriceFormContext): boolean {
+  return business.gstRegistered && business.defaultGstCode === 'GST' && isUnpriced(job);
+}
+
+export function getInitialTaxMode(context: PriceFormContext): TaxMode {
+  return canChooseTaxMode(context) ? context.business.callOutTaxMode : context.job.taxMode;
 }
 
 /**
@@ -59,6 +69,12 @@ export function buildJobPricing(
 
 export function getPickedLine({ savedItem, qty }: PickedItem, pricing: Omit<Pricing, 'items'>): LineItem {
   return { ...getSavedLine(savedItem, pricing), qty };
+}
+
+/** Returns the form's error if an invoice with `pricing` would bill nothing. */
+export function findBillingErrorMessage(pricing: Pricing): string | undefined {
+  if (calculateTotals(pricing).totalCents > 0) return undefined;
+  return pricing.deductions?.length ? "There's nothing left to bill." : 'Enter the price.';
 }
 
 /** A blank form is valid, since the job can be priced later. */

@@ -39,6 +39,15 @@ test('a request to close discards an invalid price, after a confirmation', async
   expect(device.services.feedback.confirm).toHaveBeenCalledTimes(1);
 });
 
+test.each(['Later', 'Undo, not done yet'])('%s discards an invalid price, after a confirmation', async (label) => {
+  await fillFields({ Price: '1.2.3' });
+
+  await pressByText(label);
+
+  await waitFor(() => expect(screen.queryByText('Job done')).toBeNull());
+  expect(device.services.feedback.confirm).toHaveBeenCalledTimes(1);
+});
+
 test('Later saves the price to the job', async () => {
   await fillFields({ Price: '180' });
 

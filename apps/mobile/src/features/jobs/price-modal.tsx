@@ -2,12 +2,14 @@ import { calculateTotals, getSubtotalRows, type Pricing } from '@trade-service/d
 import { noop } from 'es-toolkit/function';
 import FilePen from 'lucide-react-native/icons/file-pen';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useAccount, useBusiness } from '../../sync/account-context.ts';
+import { useLiveQuery } from '../../sync/use-live-query.ts';
 import { ButtonRow } from '../../ui/buttons/button-row.tsx';
 import { Button } from '../../ui/buttons/button.tsx';
 import type { ActionList } from '../../ui/buttons/quick-actions.tsx';
+import { useConfirmDiscard } from '../../ui/forms/use-leave-guard.ts';
 import { IconTile } from '../../ui/icon-tile.tsx';
 import { EditorHeader } from '../../ui/layout/headers.tsx';
 import { Screen, ScrollBody } from '../../ui/layout/screen.tsx';
@@ -17,11 +19,14 @@ import { Section } from '../../ui/lists/section.tsx';
 import { PageModal } from '../../ui/overlays/page-modal.tsx';
 import { Text } from '../../ui/text.tsx';
 import { useAction } from '../../ui/use-action.ts';
+import { BankDetailsModal } from '../business/bank-details-modal.tsx';
 import { AmountLines } from '../documents/totals.tsx';
 import { findInvoicePrefill } from '../invoices/invoice-queries.ts';
 import { useCreateRecord } from '../shell/use-create-record.ts';
 import { useCreationBlock } from '../subscription/subscription-context.ts';
+import { getStageBilling, type StageBilling } from './billing-queries.ts';
 import { PriceFields } from './price-fields.tsx';
+import { listStageBillingNotes } from './stage-billing-wording.ts';
 import type { BillingActions } from './use-billing-actions.ts';
 import { useBillingOptions, type BillingOption } from './use-billing-options.ts';
 import { usePriceForm } from './use-price-form.ts';
@@ -34,19 +39,37 @@ interface PriceModalProps {
   onClose: () => void;
 }
 
-/** Prices a completed job, or adds to its price, and bills it. Every way out saves valid entries to the job. */
-export function PriceModal({ summary, billingActions, onClose }: PriceModalProps): ReactElement {
+/**
+ * Prices a completed job, or adds to its price, and bills it. Every way out saves valid entries to the job, and asks
+ * before it discards invalid ones.
+ */
+export function PriceModal(props: PriceModalProps): ReactElement | null {
+  const { gstRegistered } = useBusiness();
+  const query = useLiveQuery(getStageBilling, { jobId: props.summary.job.id, gstRegistered });
+  return query.status === 'success' ? <LoadedPriceModal {...props} stageBilling={query.data} /> : null;
+}
+
+function LoadedPriceModal({
+  summary,
+  stageBilling,
+  billingActions,
+  onClose,
+}: PriceModalProps & { stageBilling: StageBilling }): ReactElement {
   const { job, client } = summary;
   const { database } = useAccount();
   const { timezone } = useBusiness();
   const { openNewInvoice } = useCreateRecord();
   const { reopenVisit } = useVisitActions();
   const isLapsed = useCreationBlock() === 'subscription_lapsed';
-  const { prerequisite, recipient, send, cash, otherPayment } = useBillingOptions(client, billingActions);
-  const { form, pricing, isValid, savePrice } = usePriceForm(job);
+  const confirmDiscard = useConfirmDiscard();
+  const [isAddingBankDetails, setIsAddingBankDetails] = useState(false);
+  const billingOptions = useBillingOptions(client, billingActions, () => setIsAddingBankDetails(true));
+  const { subscribe, addBankDetails, recipient, send, cash, otherPayment } = billingOptions;
+  const { form, pricing, isValid, savePrice } = usePriceForm(job, stageBilling.deductions);
 
   const closeModal = useAction(async (afterClose: () => void) => {
-    if (!(await savePrice({ isRequired: false }))) return;
+    const isSaved = await savePrice({ isRequired: false });
+    if (!isSaved && !(await confirmDiscard())) return;
     onClose();
     afterClose();
   });
@@ -86,11 +109,17 @@ export function PriceModal({ summary, billingActions, onClose }: PriceModalProps
                 Invoices go to {recipient}
               </Text>
             )}
+            {listStageBillingNotes(stageBilling).map((note, index) => (
+              <Text key={index} variant="secondary" color="textSecondary">
+                {note}
+              </Text>
+            ))}
           </View>
           <PriceFields job={job} form={form} pricing={pricing} />
           <OtherActions
             actions={[
-              prerequisite && { ...prerequisite, onPress: () => closeModal.run(prerequisite.onPress) },
+              subscribe && { ...subscribe, onPress: () => closeModal.run(subscribe.onPress) },
+              addBankDetails,
               { ...otherPayment, onPress: () => billJob.run(otherPayment) },
               !isLapsed && {
                 label: 'Edit invoice first',
@@ -102,6 +131,7 @@ export function PriceModal({ summary, billingActions, onClose }: PriceModalProps
           />
         </ScrollBody>
       </Screen>
+      {isAddingBankDetails && <BankDetailsModal onClose={() => setIsAddingBankDetails(false)} />}
     </PageModal>
   );
 }
@@ -109,8 +139,21 @@ export function PriceModal({ summary, billingActions, onClose }: PriceModalProps
 /** Omits the subtotal, to leave room for the fields above the keyboard. */
 function TotalLines({ pricing }: { pricing: Pricing }): ReactElement {
   const totals = calculateTotals(pricing);
-  const gstRows = getSubtotalRows(totals, pricing).slice(1);
-  return <AmountLines rows={gstRows} total={{ label: 'Total', amountCents: totals.totalCents }} />;
+  if (!pricing.deductions?.length) {
+    const gstRows = getSubtotalRows(totals, pricing).slice(1);
+    return <AmountLines rows={gstRows} total={{ label: 'Total', amountCents: totals.totalCents }} />;
+  }
+
+  const jobCents = calculateTotals({ ...pricing, deductions: [] }).totalCents;
+  return (
+    <AmountLines
+      rows={[
+        { label: pricing.gstRegistered ? 'Job total, inc GST' : 'Job total', amountCents: jobCents },
+        { label: 'Invoiced earlier', amountCents: totals.totalCents - jobCents },
+      ]}
+      total={{ label: 'Left to bill', amountCents: totals.totalCents }}
+    />
+  );
 }
 
 function OtherActions({ actions }: { actions: ActionList }): ReactElement {

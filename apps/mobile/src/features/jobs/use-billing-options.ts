@@ -18,8 +18,8 @@ export interface BillingOption extends Omit<Action, 'onPress'> {
 
 /** An entry is false when it does not apply. */
 interface BillingOptions {
-  /** What to do before an invoice is sent: subscribe, or add bank details. */
-  prerequisite: Action | false;
+  subscribe: Action | false;
+  addBankDetails: Action | false;
   /** The email address or mobile number that `send` uses, as it is shown. */
   recipient: string | false;
   send: BillingOption | false;
@@ -28,7 +28,11 @@ interface BillingOptions {
 }
 
 /** Returns the ways to bill `client` for a completed visit. */
-export function useBillingOptions(client: Client, billingActions: BillingActions): BillingOptions {
+export function useBillingOptions(
+  client: Client,
+  billingActions: BillingActions,
+  onAddBankDetails: () => void,
+): BillingOptions {
   const business = useBusiness();
   const isLapsed = useCreationBlock() === 'subscription_lapsed';
   const destination = findDocumentDestination(client, useServerFeatures());
@@ -37,9 +41,8 @@ export function useBillingOptions(client: Client, billingActions: BillingActions
   const recipient = canSend && (isEmail ? destination.recipient : formatPhone(destination.recipient));
 
   return {
-    prerequisite: isLapsed
-      ? { label: 'Subscribe to send invoices', icon: Lock, onPress: openSubscription }
-      : canSend && getBankDetailsAction(business),
+    subscribe: isLapsed && { label: 'Subscribe to send invoices', icon: Lock, onPress: openSubscription },
+    addBankDetails: canSend && getBankDetailsAction(business, onAddBankDetails),
     recipient,
     send: canSend && {
       label: 'Send invoice',

@@ -1,36 +1,51 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { calculateTotals, type Job, type Pricing } from '@trade-service/domain';
+import type { Deduction, Job, Pricing } from '@trade-service/domain';
 import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
 import { useAccount, useBusiness } from '../../sync/account-context.ts';
 import { useGuardedUpdate } from '../documents/use-guarded-update.ts';
-import { buildJobPricing, createPriceFormSchema, type PriceFormValues } from './price-form.ts';
+import {
+  buildJobPricing,
+  canChooseTaxMode,
+  createPriceFormSchema,
+  findBillingErrorMessage,
+  getInitialTaxMode,
+  type PriceFormValues,
+} from './price-form.ts';
 
 interface PriceForm {
   form: UseFormReturn<PriceFormValues>;
-  /** The job's pricing with what has been entered so far. */
+  /** The pricing of the job's invoice: the job's lines and those entered so far, less `deductions`. */
   pricing: Pricing;
   isValid: boolean;
-  /** Adds the entered lines to the job. Resolves with false if the form shows an error instead. */
+  /**
+   * Adds the entered lines to the job, and saves a chosen tax mode as the business's `callOutTaxMode`. Resolves with
+   * false if the form shows an error instead.
+   */
   savePrice: (options: { isRequired: boolean }) => Promise<boolean>;
 }
 
-export function usePriceForm(job: Job): PriceForm {
+export function usePriceForm(job: Job, deductions: Deduction[]): PriceForm {
   const { mutate, createId } = useAccount();
   const guardUpdate = useGuardedUpdate();
-  const context = { job, business: useBusiness() };
+  const business = useBusiness();
+  const context = { job, business };
   const schema = createPriceFormSchema(context);
   const form = useForm<PriceFormValues>({
     resolver: zodResolver(schema),
-    defaultValues: { amount: '', taxMode: job.taxMode, pickedItems: [] },
+    defaultValues: { amount: '', taxMode: getInitialTaxMode(context), pickedItems: [] },
   });
   const values = useWatch({ control: form.control, compute: (formValues: PriceFormValues) => formValues });
-  const pricing = buildJobPricing(values, context);
+  const pricing = { ...buildJobPricing(values, context), deductions };
 
   async function savePrice({ isRequired }: { isRequired: boolean }): Promise<boolean> {
     if (!(await form.trigger('amount', { shouldFocus: true }))) return false;
-    if (isRequired && calculateTotals(pricing).totalCents === 0) {
-      form.setError('amount', { message: 'Enter the price.' }, { shouldFocus: true });
+    const message = isRequired && findBillingErrorMessage(pricing);
+    if (message) {
+      form.setError('amount', { message }, { shouldFocus: true });
       return false;
+    }
+    if (canChooseTaxMode(context) && pricing.taxMode !== business.callOutTaxMode) {
+      await mutate('updateBusiness', { changes: { callOutTaxMode: pricing.taxMode } });
     }
     if (pricing.items.length === job.items.length) return true;
 

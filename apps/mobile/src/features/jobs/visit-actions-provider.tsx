@@ -1,4 +1,5 @@
 import { useState, type PropsWithChildren, type ReactElement } from 'react';
+import { BankDetailsModal } from '../business/bank-details-modal.tsx';
 import { ExtraItemsModal } from '../extra-items/extra-items-modal.tsx';
 import { CancellationSheet } from '../visits/cancellation-sheet.tsx';
 import { BookingSheet, OnMyWaySheet } from '../visits/message-sheets.tsx';
@@ -14,7 +15,7 @@ import type { VisitSummary } from './visit-queries.ts';
 import { VisitSheet } from './visit-sheet.tsx';
 import { VisitTimeSheet } from './visit-time-sheet.tsx';
 
-type SheetKind = 'actions' | 'move' | 'booking' | 'onMyWay' | 'complete' | 'price';
+type SheetKind = 'actions' | 'move' | 'booking' | 'onMyWay' | 'complete' | 'bankDetails' | 'price';
 type OpenSheet =
   | { kind: SheetKind; summary: VisitSummary }
   | { kind: 'extraItems'; summary: VisitSummary; shouldBillAfter?: boolean }
@@ -72,7 +73,15 @@ export function VisitActionsProvider({ children }: PropsWithChildren): ReactElem
         <OnMyWaySheet summary={sheet.summary} onSend={messages.sendOnMyWay} onClose={closeSheet} />
       )}
       {sheet?.kind === 'complete' && (
-        <CompleteSheet summary={sheet.summary} billingActions={billingActions} onClose={closeSheet} />
+        <CompleteSheet
+          summary={sheet.summary}
+          billingActions={billingActions}
+          onAddBankDetails={() => setSheet({ kind: 'bankDetails', summary: sheet.summary })}
+          onClose={closeSheet}
+        />
+      )}
+      {sheet?.kind === 'bankDetails' && (
+        <BankDetailsModal onClose={() => setSheet({ kind: 'complete', summary: sheet.summary })} />
       )}
       {sheet?.kind === 'price' && (
         <PriceModal summary={sheet.summary} billingActions={billingActions} onClose={closeSheet} />

@@ -26,15 +26,24 @@ export function FormScreen<Values extends FieldValues, Output>({
   return <FormLayout {...props} onCancel={goBack} onSaved={() => navigateUnguarded(onSaved)} />;
 }
 
+interface FormModalProps<Values extends FieldValues, Output> extends FormProps<Values, Output> {
+  onClose: () => void;
+  /** This and `onDismiss` come from `useModalDismissal`. */
+  isVisible?: boolean;
+  onDismiss?: () => void;
+}
+
 /** The same form in a modal over an editor. */
 export function FormModal<Values extends FieldValues, Output>({
   onClose,
+  isVisible,
+  onDismiss,
   ...props
-}: FormProps<Values, Output> & { onClose: () => void }): ReactElement {
+}: FormModalProps<Values, Output>): ReactElement {
   const { isDirty } = useFormState({ control: props.form.control });
   const cancelForm = useGuardedClose(isDirty, onClose);
   return (
-    <PageModal hasUnsavedEdits={isDirty} onRequestClose={onClose}>
+    <PageModal hasUnsavedEdits={isDirty} isVisible={isVisible} onRequestClose={onClose} onDismiss={onDismiss}>
       <FormLayout {...props} onCancel={cancelForm} onSaved={onClose} />
     </PageModal>
   );
