@@ -34,7 +34,7 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
   }
 }
 
-async function captureLargeText(page: Page, name: string): Promise<void> {
+export async function captureLargeText(page: Page, name: string): Promise<void> {
   await page.evaluate(() => localStorage.setItem('fontScale', '2'));
   // A font scale applies at a resize, so this size is one that no other picture has.
   await page.setViewportSize({ width: 375, height: 812 });

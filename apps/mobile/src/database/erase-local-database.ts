@@ -1,8 +1,10 @@
 import { tableNames } from '@trade-service/domain';
 import type { LocalTransaction } from './local-schema.ts';
 
+const LOCAL_TABLE_NAMES = ['outbox', 'syncIssues', 'priorRows', 'stagedPages', 'uploads', 'editBackups'] as const;
+
 export async function eraseLocalDatabase(transaction: LocalTransaction): Promise<void> {
-  for (const table of [...tableNames, 'outbox', 'syncIssues', 'priorRows', 'stagedPages', 'uploads'] as const) {
+  for (const table of [...tableNames, ...LOCAL_TABLE_NAMES]) {
     await transaction.deleteFrom(table).execute();
   }
   await transaction

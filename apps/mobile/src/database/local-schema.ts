@@ -80,7 +80,12 @@ export interface LocalSchema {
     firstSyncVersion: number | null;
   };
   uploads: { fileId: string };
+  /** The unsaved edits of each form that was open when the app left the foreground. */
+  editBackups: { key: string; edits: JsonText<FieldEdits>; expiresAt: string };
 }
+
+/** `baseValue` is the field's value before the edit. */
+export type FieldEdits = { field: string; value: unknown; baseValue: unknown }[];
 
 export interface StoredMutation {
   id: string;

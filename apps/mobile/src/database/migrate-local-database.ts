@@ -139,6 +139,7 @@ const migrations: string[][] = [
     'insert into syncState default values',
     'create table uploads (fileId text primary key)',
   ],
+  ['create table editBackups (key text primary key, edits text not null, expiresAt text not null)'],
 ];
 
 export async function migrateLocalDatabase(transaction: LocalTransaction): Promise<void> {

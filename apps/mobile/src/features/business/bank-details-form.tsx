@@ -1,13 +1,12 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { bankAccountSchema, businessFieldsSchema, formatBsb } from '@trade-service/domain';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
-import { useForm, type UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 import { FormTextField } from '../../ui/forms/form-fields.tsx';
 import { FieldPair } from '../../ui/inputs/field.tsx';
 import { Notice } from '../../ui/notice.tsx';
 import { Text } from '../../ui/text.tsx';
+import { useBackedUpForm, type BackedUpForm } from '../edit-backups/use-backed-up-form.ts';
 import { useBusinessSettings } from './use-business-settings.ts';
 
 const bankDetailsSchema = z.object({
@@ -20,15 +19,16 @@ const bankDetailsSchema = z.object({
 type BankDetails = z.output<typeof bankDetailsSchema>;
 
 interface BankDetailsForm {
-  form: UseFormReturn<z.input<typeof bankDetailsSchema>, unknown, BankDetails>;
+  form: BackedUpForm<z.input<typeof bankDetailsSchema>, BankDetails>;
   saveBankDetails: (bankDetails: BankDetails) => Promise<void>;
 }
 
 export function useBankDetailsForm(): BankDetailsForm {
   const { original, saveSettings } = useBusinessSettings();
   const { bankAccount, payId } = original;
-  const form = useForm({
-    resolver: zodResolver(bankDetailsSchema),
+  const form = useBackedUpForm({
+    backupKey: 'business bank details',
+    schema: bankDetailsSchema,
     defaultValues: {
       bankAccount: bankAccount
         ? { ...bankAccount, bsb: formatBsb(bankAccount.bsb) }

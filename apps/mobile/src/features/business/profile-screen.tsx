@@ -1,10 +1,10 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { businessFieldsSchema, formatAbn, formatPhone } from '@trade-service/domain';
 import type { ReactElement } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { FormSelectRow, FormTextField } from '../../ui/forms/form-fields.tsx';
 import { FormScreen } from '../../ui/forms/form-screen.tsx';
 import { Card } from '../../ui/lists/card.tsx';
+import { useBackedUpForm } from '../edit-backups/use-backed-up-form.ts';
 import { timezoneOptions } from './business-options.ts';
 import { LogoField } from './logo-field.tsx';
 import { useBusinessSettings } from './use-business-settings.ts';
@@ -22,8 +22,9 @@ const profileSchema = businessFieldsSchema.pick({
 
 export function ProfileScreen(): ReactElement {
   const { original, saveSettings } = useBusinessSettings();
-  const form = useForm({
-    resolver: zodResolver(profileSchema),
+  const form = useBackedUpForm({
+    backupKey: 'business profile',
+    schema: profileSchema,
     defaultValues: {
       ...profileSchema.parse(original),
       abn: formatAbn(original.abn),

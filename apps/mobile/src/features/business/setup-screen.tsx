@@ -1,19 +1,19 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { businessSetupSchema, emptyResponseSchema, timezoneSchema } from '@trade-service/domain';
 import { radii, spacing } from '@trade-service/theme';
 import { useEffect, useState, type ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
 import { BackHandler, View } from 'react-native';
 import { useServices } from '../../services/services-context.ts';
 import { useAccount } from '../../sync/account-context.ts';
 import { ButtonRow } from '../../ui/buttons/button-row.tsx';
 import { Button } from '../../ui/buttons/button.tsx';
 import { TextButton } from '../../ui/buttons/text-button.tsx';
+import { RestoredNotice } from '../../ui/forms/restored-notice.tsx';
 import { Screen, ScrollBody } from '../../ui/layout/screen.tsx';
 import { createStyles } from '../../ui/theme.ts';
 import { useAction } from '../../ui/use-action.ts';
 import { DeleteEmptyAccountButton } from '../account/delete-account-controls.tsx';
 import { useSessionManager, useSignInEmail } from '../auth/session-context.ts';
+import { useBackedUpForm } from '../edit-backups/use-backed-up-form.ts';
 import { ContactStep, IdentityStep } from './setup-steps.tsx';
 
 export function SetupScreen(): ReactElement {
@@ -22,8 +22,9 @@ export function SetupScreen(): ReactElement {
   const sessionManager = useSessionManager();
   const signInEmail = useSignInEmail();
   const [stepNumber, setStepNumber] = useState<1 | 2>(1);
-  const form = useForm({
-    resolver: zodResolver(businessSetupSchema),
+  const form = useBackedUpForm({
+    backupKey: 'business setup',
+    schema: businessSetupSchema,
     mode: 'onTouched',
     defaultValues: {
       name: '',
@@ -43,7 +44,7 @@ export function SetupScreen(): ReactElement {
   });
   const createBusiness = useAction(
     form.handleSubmit(async (setup) => {
-      await api.post('/api/business', setup, emptyResponseSchema);
+      await form.backup.runSave(() => api.post('/api/business', setup, emptyResponseSchema));
       await sessionManager.recordBusinessCreated();
     }),
   );
@@ -62,6 +63,7 @@ export function SetupScreen(): ReactElement {
     return (
       <Screen header={<Progress stepNumber={1} />} footer={<Button label="Continue" onPress={continueToContact.run} />}>
         <ScrollBody key="identity">
+          <RestoredNotice backup={form.backup} />
           <IdentityStep form={form} onSubmit={continueToContact.run} />
           <TextButton label="Use a different account" onPress={signOut.run} />
           <DeleteEmptyAccountButton />

@@ -1,13 +1,12 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { clientFieldsSchema, formatPhone, getChangedFields, hasInvalidEmail, type Client } from '@trade-service/domain';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
 import { useAccount } from '../../sync/account-context.ts';
 import { useLiveQuery } from '../../sync/use-live-query.ts';
 import { FormTextField } from '../../ui/forms/form-fields.tsx';
 import { FormScreen } from '../../ui/forms/form-screen.tsx';
 import { RecordView } from '../../ui/states/query-view.tsx';
+import { useBackedUpForm } from '../edit-backups/use-backed-up-form.ts';
 import { findClientDetail } from './client-queries.ts';
 
 export function EditClientScreen(): ReactElement {
@@ -23,8 +22,9 @@ export function EditClientScreen(): ReactElement {
 function ClientForm({ client }: { client: Client }): ReactElement {
   const { mutate } = useAccount();
   const [original] = useState(client);
-  const form = useForm({
-    resolver: zodResolver(clientFieldsSchema),
+  const form = useBackedUpForm({
+    backupKey: `client ${client.id}`,
+    schema: clientFieldsSchema,
     defaultValues: {
       name: client.name,
       phone: formatPhone(client.phone ?? ''),

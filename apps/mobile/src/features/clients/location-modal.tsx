@@ -1,7 +1,5 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { getChangedFields, locationFieldsSchema, type Location } from '@trade-service/domain';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
 import type { z } from 'zod';
 import { useAccount } from '../../sync/account-context.ts';
 import { TextButton } from '../../ui/buttons/text-button.tsx';
@@ -9,6 +7,7 @@ import { FormTextField } from '../../ui/forms/form-fields.tsx';
 import { FormModal } from '../../ui/forms/form-screen.tsx';
 import { useOfferUndo } from '../../ui/overlays/snackbar.tsx';
 import { useAction } from '../../ui/use-action.ts';
+import { useBackedUpForm } from '../edit-backups/use-backed-up-form.ts';
 
 interface LocationModalProps {
   clientId: string;
@@ -21,8 +20,9 @@ interface LocationModalProps {
 export function LocationModal({ clientId, location, onCreated, onClose }: LocationModalProps): ReactElement {
   const { mutate, createId } = useAccount();
   const offerUndo = useOfferUndo();
-  const form = useForm({
-    resolver: zodResolver(locationFieldsSchema),
+  const form = useBackedUpForm({
+    backupKey: `client ${clientId} location ${location?.id ?? 'new'}`,
+    schema: locationFieldsSchema,
     defaultValues: location ? locationFieldsSchema.parse(location) : { label: '', address: '', accessNotes: '' },
   });
   const { control } = form;

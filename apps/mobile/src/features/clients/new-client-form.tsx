@@ -1,12 +1,12 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { clientFieldsSchema, getFirstLocationId, type ClientMatch, type MatchReason } from '@trade-service/domain';
 import { useState, type ReactElement } from 'react';
-import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import type { z } from 'zod';
 import { useAccount } from '../../sync/account-context.ts';
 import { useLiveQuery } from '../../sync/use-live-query.ts';
 import { FormTextField } from '../../ui/forms/form-fields.tsx';
 import { useAction } from '../../ui/use-action.ts';
+import { useBackedUpForm, type BackedUpForm } from '../edit-backups/use-backed-up-form.ts';
 import type { ClientSummary } from './client-queries.ts';
 import { DuplicateCard } from './duplicate-card.tsx';
 import { listMatchingClients } from './matching-clients.ts';
@@ -14,7 +14,7 @@ import { mergeIntoClient } from './merge-into-client.ts';
 import { newClientSchema, type NewClientValues } from './new-client-schema.ts';
 import type { ClientPrefill } from './search-prefill.ts';
 
-type NewClientForm = UseFormReturn<z.input<typeof newClientSchema>, unknown, NewClientValues>;
+type NewClientForm = BackedUpForm<z.input<typeof newClientSchema>, NewClientValues>;
 
 export interface ClientSelection {
   clientId: string;
@@ -30,8 +30,9 @@ interface NewClient {
 export function useNewClient(prefill: ClientPrefill = {}): NewClient {
   const { mutate, createId } = useAccount();
   const [clientId] = useState(createId);
-  const form = useForm({
-    resolver: zodResolver(newClientSchema),
+  const form = useBackedUpForm({
+    backupKey: 'client new',
+    schema: newClientSchema,
     defaultValues: { name: '', phone: '', email: '', address: '', accessNotes: '', notes: '', ...prefill },
   });
 

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useBusiness } from '../../sync/account-context.ts';
 import type { ActionList } from '../../ui/buttons/quick-actions.tsx';
+import { RestoredNotice } from '../../ui/forms/restored-notice.tsx';
 import { TextField } from '../../ui/inputs/text-field.tsx';
 import { EditorHeader } from '../../ui/layout/headers.tsx';
 import { Screen, ScrollBody } from '../../ui/layout/screen.tsx';
@@ -22,7 +23,7 @@ const saveStateLabels = { new: '', unsaved: 'Saving…', saved: 'Saved', failed:
 
 interface DocumentEditorProps {
   title: string;
-  draft: Pick<DraftEditor<DocumentContent>, 'fields' | 'errors' | 'saveState' | 'editFields'>;
+  draft: Pick<DraftEditor<DocumentContent>, 'fields' | 'errors' | 'saveState' | 'backup' | 'backupKey' | 'editFields'>;
   /** False for a quote that the client already has, whose edits are saved by a button. */
   isDraft: boolean;
   dateRow: ReactNode;
@@ -49,7 +50,7 @@ export function DocumentEditor({
 }: DocumentEditorProps): ReactElement {
   const { gstRegistered } = useBusiness();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
-  const { fields, errors, saveState, editFields } = draft;
+  const { fields, errors, saveState, backup, backupKey, editFields } = draft;
 
   // With large text, the totals would make the footer cover half of the screen.
   const isLargeText = useIsLargeText();
@@ -83,6 +84,7 @@ export function DocumentEditor({
     >
       <ScrollBody>
         <OfflineBanner />
+        <RestoredNotice backup={backup} />
         <ClientCard selection={fields} isClientLocked={!isDraft} onChange={editFields}>
           {dateRow}
           {children}
@@ -95,7 +97,13 @@ export function DocumentEditor({
           error={errors.title}
           onChangeText={(text) => editFields({ title: text })}
         />
-        <ItemsEditor items={fields.items} taxMode={fields.taxMode} deductions={deductions} onChange={editFields} />
+        <ItemsEditor
+          backupKey={backupKey}
+          items={fields.items}
+          taxMode={fields.taxMode}
+          deductions={deductions}
+          onChange={editFields}
+        />
         {isLargeText && (
           <Card>
             <CardBody>{totals}</CardBody>

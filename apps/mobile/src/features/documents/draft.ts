@@ -24,6 +24,7 @@ export interface DraftOptions<Fields> {
 export interface Draft<Fields> {
   state: StoreApi<DraftState<Fields>>;
   editFields: (changes: Partial<Fields>) => void;
+  discardEdits: () => void;
   /** Shows the stored value of each field that has no unsaved edit, so that changes from another device appear. */
   receiveStoredFields: (storedFields: Fields) => void;
   /** Creates the record, or writes what changed. Rejects if the fields are invalid or the write is refused. */
@@ -54,6 +55,8 @@ export function createDraft<Fields extends object>(options: DraftOptions<Fields>
     state,
 
     editFields: (changes) => state.setState(({ fields }) => ({ fields: { ...fields, ...changes } })),
+
+    discardEdits: () => state.setState(({ base }) => ({ fields: base, hasSaveFailed: false })),
 
     receiveStoredFields: (storedFields) =>
       state.setState(({ fields, base }) => {

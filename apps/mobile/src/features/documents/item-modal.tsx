@@ -1,7 +1,6 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { LineItem, Pricing } from '@trade-service/domain';
 import { useState, type ReactElement } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useAccount, useBusiness } from '../../sync/account-context.ts';
 import { useLiveQuery } from '../../sync/use-live-query.ts';
 import { TextButton } from '../../ui/buttons/text-button.tsx';
@@ -11,6 +10,7 @@ import type { Option } from '../../ui/inputs/choice.ts';
 import { FieldPair } from '../../ui/inputs/field.tsx';
 import { SwitchRow } from '../../ui/inputs/switch-row.tsx';
 import { Card } from '../../ui/lists/card.tsx';
+import { useBackedUpForm } from '../edit-backups/use-backed-up-form.ts';
 import { findSavedItemId } from '../price-book/price-book-queries.ts';
 import { saveToPriceBook } from '../price-book/save-to-price-book.ts';
 import { DescriptionSuggestions } from '../price-book/suggestions.tsx';
@@ -23,6 +23,8 @@ import {
 } from './item-form-schema.ts';
 
 interface ItemModalProps {
+  /** Names the item's document or visit in the edit backup. */
+  parentBackupKey: string;
   /** Null adds an item. */
   item: LineItem | null;
   /** The document without this item. */
@@ -42,6 +44,7 @@ interface ItemModalProps {
 }
 
 export function ItemModal({
+  parentBackupKey,
   item,
   otherPricing,
   isNewMaterial,
@@ -58,8 +61,9 @@ export function ItemModal({
   const values = item ? getItemFormValues(item) : { ...getBlankItemFormValues(id, defaultGstCode), ...newItemValues };
   // A link to an expense that has been deleted or moved is not among the options.
   const hasStaleLink = receiptOptions?.every(({ value }) => value !== values.expenseId);
-  const form = useForm({
-    resolver: zodResolver(createItemFormSchema(otherPricing)),
+  const form = useBackedUpForm({
+    backupKey: `${parentBackupKey} item ${item?.id ?? 'new'}`,
+    schema: createItemFormSchema(otherPricing),
     defaultValues: {
       ...values,
       kind: isNewMaterial ? 'material' : values.kind,

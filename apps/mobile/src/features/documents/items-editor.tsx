@@ -26,6 +26,8 @@ import { ReorderCard } from './reorder-card.tsx';
 type PricedFields = Pick<DocumentContent, 'items' | 'taxMode'>;
 
 interface ItemsEditorProps extends PricedFields {
+  /** Names the document in the item modal's edit backup. */
+  backupKey: string;
   title?: string;
   /** The description that the first item starts with. */
   firstDescription?: string;
@@ -35,6 +37,7 @@ interface ItemsEditorProps extends PricedFields {
 }
 
 export function ItemsEditor({
+  backupKey,
   title = 'Items',
   firstDescription = '',
   items,
@@ -104,6 +107,7 @@ export function ItemsEditor({
       )}
       {editing && (
         <ItemModal
+          parentBackupKey={backupKey}
           item={editing.item}
           otherPricing={{ ...pricing, items: otherItems }}
           newItemValues={{ description: items.length === 0 ? firstDescription : '' }}

@@ -27,7 +27,7 @@ function EditExpenseForm({ expense }: { expense: Expense }): ReactElement {
   const { gstRegistered } = useBusiness();
   // Changes are measured from the expense as it was opened, so another phone's edit of other fields is kept.
   const [original] = useState(expense);
-  const expenseForm = useExpenseForm(getExpenseValues(original), gstRegistered || original.gstCents !== 0);
+  const expenseForm = useExpenseForm(original.id, getExpenseValues(original), gstRegistered || original.gstCents !== 0);
   const { form, values, updateValues } = expenseForm;
 
   async function saveExpense({ category, ...fields }: ExpenseFormOutput): Promise<void> {

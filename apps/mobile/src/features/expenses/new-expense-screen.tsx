@@ -33,7 +33,7 @@ export function NewExpenseScreen(): ReactElement {
   const { mutate, createId } = useAccount();
   const [expenseId] = useState(createId);
   const link = { jobId: params.jobId ?? null, projectId: params.projectId ?? null };
-  const expenseForm = useExpenseForm(buildNewExpenseValues(useToday(), link), useBusiness().gstRegistered);
+  const expenseForm = useExpenseForm(null, buildNewExpenseValues(useToday(), link), useBusiness().gstRegistered);
   const { form, values } = expenseForm;
   const reading = useReceiptReading(expenseForm);
   const changeReceipt = useConcurrentAction(reading.changeReceipt);

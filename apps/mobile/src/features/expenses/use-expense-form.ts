@@ -1,18 +1,28 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useToday } from '../../sync/account-context.ts';
+import { useBackedUpForm, type BackedUpForm } from '../edit-backups/use-backed-up-form.ts';
 import { createExpenseFormSchema, type ExpenseFormOutput, type ExpenseFormValues } from './expense-form-values.ts';
 
 export interface ExpenseForm {
-  form: UseFormReturn<ExpenseFormValues, unknown, ExpenseFormOutput>;
+  form: BackedUpForm<ExpenseFormValues, ExpenseFormOutput>;
   values: ExpenseFormValues;
   hasGstField: boolean;
   updateValues: (changes: Partial<ExpenseFormValues>) => void;
 }
 
-/** Without `hasGstField`, the expense is saved with no GST. */
-export function useExpenseForm(defaultValues: ExpenseFormValues, hasGstField: boolean): ExpenseForm {
-  const form = useForm({ resolver: zodResolver(createExpenseFormSchema(useToday(), hasGstField)), defaultValues });
+/** `expenseId` is null for a new expense. Without `hasGstField`, the expense is saved with no GST. */
+export function useExpenseForm(
+  expenseId: string | null,
+  defaultValues: ExpenseFormValues,
+  hasGstField: boolean,
+): ExpenseForm {
+  const form = useBackedUpForm({
+    backupKey: `expense ${expenseId ?? 'new'}`,
+    // A restored expense keeps its day and its job, whenever and wherever the form is next opened.
+    contextFields: expenseId === null ? ['date', 'jobId', 'projectId'] : [],
+    schema: createExpenseFormSchema(useToday(), hasGstField),
+    defaultValues,
+  });
   const values = useWatch({ control: form.control, compute: (formValues: ExpenseFormValues) => formValues });
   const { isSubmitted } = form.formState;
 

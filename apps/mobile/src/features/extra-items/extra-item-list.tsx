@@ -87,6 +87,7 @@ export function ExtraItemList({ visit, extraItems, invoices, pricing }: ExtraIte
       <PriceBookSection pricing={pricing} onPick={addSavedItem} />
       {editing && (
         <ItemModal
+          parentBackupKey={`visit ${visit.id}`}
           item={editing.item}
           otherPricing={{ ...pricing, items: pricing.items.filter(({ id }) => id !== editing.item?.id) }}
           newItemValues={{ kind: 'material' }}

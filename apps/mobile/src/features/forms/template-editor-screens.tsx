@@ -22,6 +22,7 @@ export function NewTemplateScreen(): ReactElement {
   return (
     <TemplateEditor
       title="New form"
+      backupKey="template new"
       initialContent={BLANK_CONTENT}
       onSave={(content) => mutate('createFormTemplate', { ...content, templateId })}
     />
@@ -80,5 +81,13 @@ function StoredTemplateEditor({ template, isDeleted }: { template: FormTemplate;
     return isConfirmed;
   }
 
-  return <TemplateEditor title="Edit form" initialContent={template} onSave={saveTemplate} onDelete={deleteTemplate} />;
+  return (
+    <TemplateEditor
+      title="Edit form"
+      backupKey={`template ${templateId}`}
+      initialContent={template}
+      onSave={saveTemplate}
+      onDelete={deleteTemplate}
+    />
+  );
 }

@@ -1,32 +1,41 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { formTemplateContentSchema, type FormTemplateContent } from '@trade-service/domain';
 import Eye from 'lucide-react-native/icons/eye';
 import { useState, type ReactElement } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { ButtonRow } from '../../ui/buttons/button-row.tsx';
 import { Button } from '../../ui/buttons/button.tsx';
 import { TextButton } from '../../ui/buttons/text-button.tsx';
 import { FormTextField } from '../../ui/forms/form-fields.tsx';
+import { RestoredNotice } from '../../ui/forms/restored-notice.tsx';
 import { useConfirmDiscard, useLeaveGuard } from '../../ui/forms/use-leave-guard.ts';
 import { SwitchRow } from '../../ui/inputs/switch-row.tsx';
 import { EditorHeader, goBack } from '../../ui/layout/headers.tsx';
 import { Screen, ScrollBody } from '../../ui/layout/screen.tsx';
 import { Card } from '../../ui/lists/card.tsx';
 import { useAction } from '../../ui/use-action.ts';
+import { useBackedUpForm } from '../edit-backups/use-backed-up-form.ts';
 import { FieldListEditor } from './field-list-editor.tsx';
 import { PreviewModal } from './preview-modal.tsx';
 
 interface TemplateEditorProps {
   title: string;
+  backupKey: string;
   initialContent: FormTemplateContent;
   onSave: (content: FormTemplateContent) => Promise<void>;
   /** Resolves true if the template was deleted. */
   onDelete?: () => Promise<boolean>;
 }
 
-export function TemplateEditor({ title, initialContent, onSave, onDelete }: TemplateEditorProps): ReactElement {
-  const { control, handleSubmit, getValues, formState } = useForm({
-    resolver: zodResolver(formTemplateContentSchema),
+export function TemplateEditor({
+  title,
+  backupKey,
+  initialContent,
+  onSave,
+  onDelete,
+}: TemplateEditorProps): ReactElement {
+  const { control, handleSubmit, getValues, formState, backup } = useBackedUpForm({
+    backupKey,
+    schema: formTemplateContentSchema,
     defaultValues: initialContent,
   });
   const fields = useController({ control, name: 'fields' });
@@ -37,7 +46,7 @@ export function TemplateEditor({ title, initialContent, onSave, onDelete }: Temp
 
   const saveTemplate = useAction(
     handleSubmit(async (content) => {
-      await onSave(content);
+      await backup.runSave(() => onSave(content));
       navigateUnguarded(goBack);
     }),
   );
@@ -56,6 +65,7 @@ export function TemplateEditor({ title, initialContent, onSave, onDelete }: Temp
   return (
     <Screen header={<EditorHeader title={title} />} footer={footer}>
       <ScrollBody>
+        <RestoredNotice backup={backup} />
         <FormTextField
           control={control}
           name="name"

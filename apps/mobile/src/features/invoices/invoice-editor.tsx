@@ -57,6 +57,7 @@ export function InvoiceEditor({
     initialFields,
     isStored: invoice !== null,
     shouldAutosave: true,
+    backupKey: invoice ? `invoice ${invoiceId}` : `client ${initialFields.clientId} job ${jobId} invoice new`,
     create: (fields) => {
       const prefilledItemsHash = hashItems(initialFields.items);
       return mutate('createInvoice', { ...fields, ...links, invoiceId, jobId, extraJobId, prefilledItemsHash });

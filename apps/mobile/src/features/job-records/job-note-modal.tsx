@@ -1,13 +1,12 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { jobNoteSchema, type JobNote } from '@trade-service/domain';
 import { useState, type ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
 import { useAccount } from '../../sync/account-context.ts';
 import { TextButton } from '../../ui/buttons/text-button.tsx';
 import { FormTextField } from '../../ui/forms/form-fields.tsx';
 import { FormModal } from '../../ui/forms/form-screen.tsx';
 import { useOfferUndo } from '../../ui/overlays/snackbar.tsx';
 import { useAction } from '../../ui/use-action.ts';
+import { useBackedUpForm } from '../edit-backups/use-backed-up-form.ts';
 
 const noteFormSchema = jobNoteSchema.pick({ text: true });
 
@@ -22,7 +21,11 @@ export function JobNoteModal({ jobId, note, onClose }: JobNoteModalProps): React
   const { mutate, createId } = useAccount();
   const offerUndo = useOfferUndo();
   const [jobNoteId] = useState(() => note?.id ?? createId());
-  const form = useForm({ resolver: zodResolver(noteFormSchema), defaultValues: { text: note?.text ?? '' } });
+  const form = useBackedUpForm({
+    backupKey: `job ${jobId} note ${note?.id ?? 'new'}`,
+    schema: noteFormSchema,
+    defaultValues: { text: note?.text ?? '' },
+  });
 
   async function saveNote({ text }: { text: string }): Promise<void> {
     if (note === null) await mutate('createJobNote', { jobNoteId, jobId, text });

@@ -13,6 +13,7 @@ import type { z } from 'zod';
 import { useAccount, useBusiness } from '../../sync/account-context.ts';
 import { Button } from '../../ui/buttons/button.tsx';
 import { TextButton } from '../../ui/buttons/text-button.tsx';
+import { RestoredNotice } from '../../ui/forms/restored-notice.tsx';
 import { FieldError } from '../../ui/inputs/field.tsx';
 import { SelectRow } from '../../ui/inputs/select-row.tsx';
 import { TextField } from '../../ui/inputs/text-field.tsx';
@@ -55,11 +56,12 @@ export function JobEditor({ jobId, job, initialFields, onSaved }: JobEditorProps
   const { shouldSchedule } = useLocalSearchParams<{ shouldSchedule?: string }>();
   const guardUpdate = useGuardedUpdate();
 
-  const { fields, errors, editFields, saveFields, leaveEditor } = useDraft<JobFormFields>({
+  const { fields, errors, backup, backupKey, editFields, saveFields, leaveEditor } = useDraft<JobFormFields>({
     schema: jobFormSchema,
     initialFields,
     isStored: job !== null,
     shouldAutosave: false,
+    backupKey: job ? `job ${jobId}` : `client ${initialFields.clientId} job new`,
     create: (validFields) => mutate('createJob', { ...validFields, jobId }),
     async update({ schedule, formChoices, ...changes }, base) {
       if (Object.keys(changes).length > 0) {
@@ -91,6 +93,7 @@ export function JobEditor({ jobId, job, initialFields, onSaved }: JobEditorProps
       footer={<Button label="Save job" isBusy={saveJob.isRunning} onPress={saveJob.run} />}
     >
       <ScrollBody>
+        <RestoredNotice backup={backup} />
         <ClientCard
           selection={fields}
           onChange={(selection) =>
@@ -156,6 +159,7 @@ export function JobEditor({ jobId, job, initialFields, onSaved }: JobEditorProps
           onChange={(formChoices) => editFields({ formChoices })}
         />
         <ItemsEditor
+          backupKey={backupKey}
           title={isRecurring ? 'Items for each visit' : undefined}
           firstDescription={isRecurring ? fields.title : undefined}
           items={fields.items}

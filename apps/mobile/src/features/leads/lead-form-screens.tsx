@@ -1,13 +1,12 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { formatPhone, getChangedFields, leadFieldsSchema, type Lead, type LeadFields } from '@trade-service/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
 import { useAccount } from '../../sync/account-context.ts';
 import { useLiveQuery } from '../../sync/use-live-query.ts';
 import { FormTextField } from '../../ui/forms/form-fields.tsx';
 import { FormScreen } from '../../ui/forms/form-screen.tsx';
 import { RecordView } from '../../ui/states/query-view.tsx';
+import { useBackedUpForm } from '../edit-backups/use-backed-up-form.ts';
 import { findLeadDetail } from './lead-queries.ts';
 
 export function NewLeadScreen(): ReactElement {
@@ -52,8 +51,9 @@ interface LeadFormProps {
 
 // Autofill is off, because it would offer the owner's own details.
 function LeadForm({ lead, ...handlers }: LeadFormProps): ReactElement {
-  const form = useForm({
-    resolver: zodResolver(leadFieldsSchema),
+  const form = useBackedUpForm({
+    backupKey: `lead ${lead?.id ?? 'new'}`,
+    schema: leadFieldsSchema,
     defaultValues: {
       name: lead?.name ?? '',
       phone: formatPhone(lead?.phone ?? ''),

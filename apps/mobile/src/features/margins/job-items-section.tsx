@@ -81,6 +81,7 @@ export function JobItemsSection({ job }: { job: Job }): ReactElement {
       </Card>
       {editing && (
         <ItemModal
+          parentBackupKey={`job ${jobId}`}
           item={editing.item}
           otherPricing={{ items: otherItems, taxMode, gstRegistered }}
           isNewMaterial={editing.item === null}

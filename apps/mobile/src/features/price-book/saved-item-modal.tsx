@@ -1,7 +1,5 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { getSavedItemFields, getSavedLine, type LineItem, type SavedItem } from '@trade-service/domain';
 import { useState, type ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
 import { useAccount, useBusiness } from '../../sync/account-context.ts';
 import { TextButton } from '../../ui/buttons/text-button.tsx';
 import { FormTextField } from '../../ui/forms/form-fields.tsx';
@@ -10,6 +8,7 @@ import { useOfferUndo } from '../../ui/overlays/snackbar.tsx';
 import { useAction } from '../../ui/use-action.ts';
 import { ItemDetailFields, PriceField } from '../documents/item-fields.tsx';
 import { getBlankItemFormValues, getItemFormValues, lineItemFormSchema } from '../documents/item-form-schema.ts';
+import { useBackedUpForm } from '../edit-backups/use-backed-up-form.ts';
 
 interface SavedItemModalProps {
   /** Null adds an item. */
@@ -23,8 +22,9 @@ export function SavedItemModal({ savedItem, onClose }: SavedItemModalProps): Rea
   const offerUndo = useOfferUndo();
   const [savedItemId] = useState(() => savedItem?.id ?? createId());
   const pricing = { taxMode: savedItem?.taxMode ?? defaultTaxMode, gstRegistered };
-  const form = useForm({
-    resolver: zodResolver(lineItemFormSchema),
+  const form = useBackedUpForm({
+    backupKey: `saved item ${savedItem?.id ?? 'new'}`,
+    schema: lineItemFormSchema,
     defaultValues: savedItem
       ? getItemFormValues(getSavedLine(savedItem, pricing))
       : getBlankItemFormValues(savedItemId, defaultGstCode),

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import {
   getChangedFields,
   milestoneSchema,
@@ -7,7 +6,7 @@ import {
   type Project,
 } from '@trade-service/domain';
 import { useState, type ReactElement } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { useAccount, useToday } from '../../sync/account-context.ts';
 import { TextButton } from '../../ui/buttons/text-button.tsx';
 import { FormTextField } from '../../ui/forms/form-fields.tsx';
@@ -17,6 +16,7 @@ import { SwitchRow } from '../../ui/inputs/switch-row.tsx';
 import { Card } from '../../ui/lists/card.tsx';
 import { useOfferUndo } from '../../ui/overlays/snackbar.tsx';
 import { useAction } from '../../ui/use-action.ts';
+import { useBackedUpForm } from '../edit-backups/use-backed-up-form.ts';
 
 const milestoneFormSchema = milestoneSchema.pick({ title: true, dueOn: true });
 
@@ -35,7 +35,11 @@ export function MilestoneModal({ project, milestone, onClose }: MilestoneModalPr
   const [milestoneId] = useState(() => milestone?.id ?? createId());
   const defaultDueOn = suggestMilestoneDate(project.milestones, today);
   const defaultValues = { title: milestone?.title ?? '', dueOn: milestone ? milestone.dueOn : defaultDueOn };
-  const form = useForm({ resolver: zodResolver(milestoneFormSchema), defaultValues });
+  const form = useBackedUpForm({
+    backupKey: `project ${projectId} milestone ${milestone?.id ?? 'new'}`,
+    schema: milestoneFormSchema,
+    defaultValues,
+  });
   const { field: dueOn } = useController({ control: form.control, name: 'dueOn' });
 
   const saveMilestone = (fields: typeof defaultValues): Promise<void> =>

@@ -39,6 +39,7 @@ export function QuoteEditor({ quoteId, quote, initialFields, leadId }: QuoteEdit
     initialFields,
     isStored: quote !== null,
     shouldAutosave: isDraft,
+    backupKey: quote ? `quote ${quoteId}` : `client ${initialFields.clientId} quote new`,
     create: (fields) => mutate('createQuote', { ...fields, quoteId, leadId }),
     update: (changes, base) =>
       guardUpdate(base.items, (baseItemsHash) => mutate('updateQuote', { quoteId, changes, baseItemsHash })),

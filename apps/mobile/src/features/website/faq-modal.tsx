@@ -1,12 +1,11 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { faqSchema, type Faq } from '@trade-service/domain';
 import { isEqual } from 'es-toolkit/predicate';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
 import { TextButton } from '../../ui/buttons/text-button.tsx';
 import { FormTextField } from '../../ui/forms/form-fields.tsx';
 import { FormModal } from '../../ui/forms/form-screen.tsx';
 import { useAction } from '../../ui/use-action.ts';
+import { useBackedUpForm } from '../edit-backups/use-backed-up-form.ts';
 import { useRemoveListItem } from './use-remove-list-item.ts';
 import { useEditWebsite } from './use-website.ts';
 
@@ -19,7 +18,11 @@ interface FaqModalProps {
 export function FaqModal({ faq, onClose }: FaqModalProps): ReactElement {
   const editWebsite = useEditWebsite();
   const removeListItem = useRemoveListItem();
-  const form = useForm({ resolver: zodResolver(faqSchema), defaultValues: faq ?? { question: '', answer: '' } });
+  const form = useBackedUpForm({
+    backupKey: `website question ${faq?.question ?? ''}`,
+    schema: faqSchema,
+    defaultValues: faq ?? { question: '', answer: '' },
+  });
 
   // If another device has changed the question meanwhile, both versions are kept.
   const saveFaq = (editedFaq: Faq): Promise<void> =>

@@ -1,9 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { FormTextField } from '../../ui/forms/form-fields.tsx';
 import { FormModal } from '../../ui/forms/form-screen.tsx';
+import { useBackedUpForm } from '../edit-backups/use-backed-up-form.ts';
 import { listTextSchemas } from './list-text.ts';
 import { useEditWebsite } from './use-website.ts';
 
@@ -27,8 +26,9 @@ interface ListModalProps {
 export function ListModal({ field, items, onClose }: ListModalProps): ReactElement {
   const editWebsite = useEditWebsite();
   const { title, label, hint } = wording[field];
-  const form = useForm({
-    resolver: zodResolver(z.object({ items: listTextSchemas[field] })),
+  const form = useBackedUpForm({
+    backupKey: `website ${field}`,
+    schema: z.object({ items: listTextSchemas[field] }),
     defaultValues: { items: items.join('\n') },
   });
 

@@ -1,9 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { getChangedFields, websiteContentSchema, type Website } from '@trade-service/domain';
 import { useState, type ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
 import { FormTextField } from '../../ui/forms/form-fields.tsx';
 import { FormModal } from '../../ui/forms/form-screen.tsx';
+import { useBackedUpForm } from '../edit-backups/use-backed-up-form.ts';
 import { useEditWebsite } from './use-website.ts';
 
 const textFormSchema = websiteContentSchema.pick({ headline: true, tagline: true, about: true });
@@ -11,7 +10,11 @@ const textFormSchema = websiteContentSchema.pick({ headline: true, tagline: true
 export function TextModal({ website, onClose }: { website: Website; onClose: () => void }): ReactElement {
   const editWebsite = useEditWebsite();
   const [original] = useState(() => textFormSchema.parse(website));
-  const form = useForm({ resolver: zodResolver(textFormSchema), defaultValues: original });
+  const form = useBackedUpForm({
+    backupKey: 'website text',
+    schema: textFormSchema,
+    defaultValues: original,
+  });
   const { control } = form;
 
   return (

@@ -5,12 +5,13 @@ import { EditorHeader, goBack } from '../layout/headers.tsx';
 import { Screen, ScrollBody } from '../layout/screen.tsx';
 import { PageModal } from '../overlays/page-modal.tsx';
 import { useAction } from '../use-action.ts';
+import { RestoredNotice, type EditBackup } from './restored-notice.tsx';
 import { useConfirmDiscard, useGuardedClose, useLeaveGuard } from './use-leave-guard.ts';
 
 interface FormProps<Values extends FieldValues, Output> {
   title: string;
   submitLabel: string;
-  form: UseFormReturn<Values, unknown, Output>;
+  form: UseFormReturn<Values, unknown, Output> & { backup?: EditBackup };
   /** Receives valid values. If it throws or sets a field's error, the form stays open with what was typed. */
   onSubmit: (values: Output) => unknown;
   children: ReactNode;
@@ -60,7 +61,7 @@ function FormLayout<Values extends FieldValues, Output>({
 }: FormProps<Values, Output> & { onCancel: () => void; onSaved: () => void }): ReactElement {
   const submitForm = useAction(
     form.handleSubmit(async (values) => {
-      await onSubmit(values);
+      await (form.backup ? form.backup.runSave(() => onSubmit(values)) : onSubmit(values));
       const fieldNames = Object.keys(form.getValues()) as Path<Values>[];
       if (!fieldNames.some((name) => form.getFieldState(name).invalid)) onSaved();
     }),
@@ -70,7 +71,10 @@ function FormLayout<Values extends FieldValues, Output>({
       header={<EditorHeader title={title} onClose={onCancel} />}
       footer={<Button label={submitLabel} isBusy={submitForm.isRunning} onPress={submitForm.run} />}
     >
-      <ScrollBody>{children}</ScrollBody>
+      <ScrollBody>
+        {form.backup && <RestoredNotice backup={form.backup} />}
+        {children}
+      </ScrollBody>
     </Screen>
   );
 }
