@@ -4,6 +4,8 @@ module.exports = {
   // The first test of a run transforms every route.
   testTimeout: 240_000,
   maxWorkers: 2,
+  // A worker ends with a heap of about 1.5 GB, which a loaded machine can take longer than the default 500 ms to free.
+  workerGracefulExitTimeout: 3000,
   projects: ['ios', 'android'].map(defineProject),
 };
 
