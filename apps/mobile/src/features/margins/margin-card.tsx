@@ -19,21 +19,22 @@ interface MarginCardProps {
 /** Profit and margin, above a bar that divides the income between materials, expenses and profit. */
 export function MarginCard({ margin, receiptMatches, onPress }: MarginCardProps): ReactElement {
   const isInvoiced = margin.invoiceShares.length > 0;
-  const profitText = isInvoiced ? formatMoney(margin.profitCents) : '—';
+  const profitText = formatMoney(margin.profitCents);
+  const costText = formatMoney(margin.costCents);
   // With no income and no cost, a forecast would only repeat the price.
   const forecast = isInvoiced || margin.costCents !== 0 ? margin.forecast : null;
   const summary = isInvoiced
     ? `Profit ${profitText}, margin ${formatMarginPercent(margin)}`
-    : `No profit yet: nothing invoiced, costs ${formatMoney(margin.costCents)}`;
+    : `No profit yet: nothing invoiced, costs ${costText}`;
   const label = forecast ? `${summary}. Expected profit ${formatProfit(forecast)}` : summary;
   const content = (
     <>
       <View style={styles.line}>
-        <Figure
-          label={isInvoiced && forecast ? 'Profit so far' : 'Profit'}
-          text={profitText}
-          color={isInvoiced ? 'text' : 'textSecondary'}
-        />
+        {isInvoiced ? (
+          <Figure label={forecast ? 'Profit so far' : 'Profit'} text={profitText} color="text" />
+        ) : (
+          <Figure label="Costs so far" text={costText} color="text" />
+        )}
         <Figure label="Margin" text={formatMarginPercent(margin)} color={getMarginColor(margin)} isTrailing />
       </View>
       <MarginBar margin={margin} />
@@ -123,15 +124,19 @@ function Figure({ label, text, color, isTrailing }: FigureProps): ReactElement {
   );
 }
 
-function MarginBar({ margin: { materialCents, expenseCents, profitCents } }: { margin: Margin }): ReactElement {
+/** Ends with a neutral segment for the expected profit that is not yet invoiced, so that costs keep their true share. */
+function MarginBar({ margin }: { margin: Margin }): ReactElement {
+  const { materialCents, expenseCents, profitCents, forecast } = margin;
   const colors = useColors();
+  const unbilledProfitCents = forecast ? forecast.profitCents - Math.max(0, profitCents) : 0;
   const segments = [
     { amountCents: materialCents, backgroundColor: colors.info },
     { amountCents: expenseCents, backgroundColor: colors.accent },
     { amountCents: profitCents, backgroundColor: colors.success },
+    { amountCents: unbilledProfitCents, backgroundColor: colors.border },
   ].filter(({ amountCents }) => amountCents > 0);
   return (
-    <View style={[styles.bar, segments.length === 0 && { backgroundColor: colors.surfaceMuted }]}>
+    <View style={[styles.bar, segments.length === 0 && { backgroundColor: colors.border }]}>
       {segments.map(({ amountCents, backgroundColor }) => (
         <View key={backgroundColor} style={[styles.segment, { flexGrow: amountCents, backgroundColor }]} />
       ))}
