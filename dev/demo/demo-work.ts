@@ -1,12 +1,19 @@
 import { randomUUID } from 'node:crypto';
 import type { DemoClientIds } from './demo-clients.ts';
 import { buildMaterial, buildService, type DemoWork, type DemoWriter } from './demo-writer.ts';
-import { answerQuote, getQuoteJobId } from '@trade-service/domain';
+import { answerQuote, getQuoteJobId, type LineItem } from '@trade-service/domain';
 
 /** Six months of invoices: mostly paid, two overdue, one part paid and one just sent. */
 export async function seedInvoices(demo: DemoWriter, clients: DemoClientIds): Promise<void> {
-  async function billJob(day: number, clientId: string, title: string, priceDollars: number): Promise<string> {
-    const work = { clientId, title, items: [buildService(title, 1, priceDollars)] };
+  async function billJob(
+    day: number,
+    clientId: string,
+    title: string,
+    labourDollars: number,
+    material?: LineItem,
+  ): Promise<string> {
+    const labour = buildService(title, 1, labourDollars);
+    const work = { clientId, title, items: material ? [labour, material] : [labour] };
     const jobId = await demo.addJob(work);
     await demo.scheduleJob(jobId, { day, time: day % 2 === 0 ? '08:00' : '13:00', minutes: 120, isDone: true });
     const invoiceId = await demo.addInvoice(day, work, jobId);
@@ -15,13 +22,13 @@ export async function seedInvoices(demo: DemoWriter, clients: DemoClientIds): Pr
   }
 
   await seedStagedJob(demo, clients.strata);
-  const paidJobs: [day: number, clientId: string, title: string, priceDollars: number][] = [
-    [-120, clients.cafe, 'Grease trap replacement', 3900],
-    [-90, clients.priya, 'Laundry rough-in', 3100],
-    [-60, clients.dev, 'Stormwater line', 4600],
+  const paidJobs: [day: number, clientId: string, title: string, labourDollars: number, material?: LineItem][] = [
+    [-120, clients.cafe, 'Grease trap replacement', 1300, buildMaterial('1,000 L grease trap', 2600, 2150)],
+    [-90, clients.priya, 'Laundry rough-in', 2200, buildMaterial('Copper pipe and fittings', 900, 690)],
+    [-60, clients.dev, 'Stormwater line', 2800, buildMaterial('PVC pipe and pits', 1800, 1420)],
     [-32, clients.sam, 'Kitchen replumb', 5400],
-    [-24, clients.ana, 'Shower mixer', 180],
-    [-22, clients.tom, 'Toilet cistern', 350],
+    [-24, clients.ana, 'Shower mixer', 120, buildMaterial('Mixer cartridge', 60, 32)],
+    [-22, clients.tom, 'Toilet cistern', 160, buildMaterial('Dual-flush cistern', 190, 135)],
   ];
   for (const [day, ...job] of paidJobs) await demo.pay(day + 2, await billJob(day, ...job), { method: 'transfer' });
 
