@@ -171,7 +171,7 @@ test('a bounced email is listed on Today until the address is corrected', async 
   await phone.tapButtons('Back', 'Email to Tom Nguyen bounced');
 
   await phone.fillFields({ Email: 'tom.nguyen@example.com' });
-  await phone.tapButtons('Save');
+  await phone.tapButtons('Save client');
 
   await expect(phone.getText('Needs you')).toBeVisible();
   await expect(phone.getText('Email to Tom Nguyen bounced')).toBeHidden();

@@ -56,6 +56,7 @@ export function SettingsScreen(): ReactElement {
               leading={<IconTile icon={Landmark} tone="success" />}
               title="Bank details"
               subtitle={describeBankDetails(business)}
+              lineCount={2}
               onPress={() => router.push('/settings/bank')}
             />
             <Row

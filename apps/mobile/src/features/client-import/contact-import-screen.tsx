@@ -5,6 +5,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
 import { Linking } from 'react-native';
 import { useServices } from '../../services/services-context.ts';
+import { Button } from '../../ui/buttons/button.tsx';
 import { TextButton } from '../../ui/buttons/text-button.tsx';
 import { EditorHeader } from '../../ui/layout/headers.tsx';
 import { Screen, ScrollBody } from '../../ui/layout/screen.tsx';
@@ -30,8 +31,12 @@ export function ContactImportScreen(): ReactElement {
     const onExtendAccess = query.data.access === 'limited' ? extendAccess.run : null;
     return <ContactPicker candidates={query.data.candidates} onExtendAccess={onExtendAccess} />;
   }
+  const canRequestAccess = query.status === 'success' && query.data.access !== 'denied';
   return (
-    <Screen header={<EditorHeader title="Contacts" />}>
+    <Screen
+      header={<EditorHeader title="Contacts" />}
+      footer={canRequestAccess && <Button label="Continue" onPress={requestAccess.run} />}
+    >
       <ScrollBody>
         <QueryView query={query}>
           {({ access }) =>
@@ -42,7 +47,6 @@ export function ContactImportScreen(): ReactElement {
                 icon={BookUser}
                 title="Add clients from your contacts"
                 message="You choose who to add. Everyone else stays on your phone, and your contacts are never changed."
-                action={{ label: 'Continue', icon: BookUser, onPress: requestAccess.run }}
               />
             )
           }

@@ -80,6 +80,6 @@ function ClientHeading({ client: { name, phone, email } }: { client: Client }): 
 }
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg, marginBottom: spacing.xs },
-  names: { flex: 1 },
+  heading: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.lg, marginBottom: spacing.xs },
+  names: { flex: 1, alignSelf: 'center' },
 });

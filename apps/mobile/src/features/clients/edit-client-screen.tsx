@@ -37,7 +37,7 @@ function ClientForm({ client }: { client: Client }): ReactElement {
   return (
     <FormScreen
       title="Edit client"
-      submitLabel="Save"
+      submitLabel="Save client"
       form={form}
       onSubmit={(fields) =>
         mutate('updateClient', { clientId: client.id, changes: getChangedFields(original, fields) })

@@ -37,7 +37,7 @@ export function AmountLines({ rows, total }: { rows: AmountRow[]; total: AmountR
       ))}
       <View accessible aria-label={`${total.label} ${formatMoney(total.amountCents)}`} style={styles.row}>
         <Text variant="heading">{total.label}</Text>
-        <Text variant="title" isNumeric>
+        <Text variant="title" isNumeric style={styles.total}>
           {formatMoney(total.amountCents)}
         </Text>
       </View>
@@ -64,5 +64,13 @@ export function ItemsSection({ pricing }: { pricing: Pricing }): ReactElement | 
 
 const styles = StyleSheet.create({
   totals: { gap: spacing.xs },
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  // Keeps the total under the other amounts when it wraps to its own line.
+  total: { marginLeft: 'auto' },
 });

@@ -84,6 +84,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
+    columnGap: spacing.sm,
+    paddingTop: spacing.xs,
     paddingLeft: spacing.xs,
     paddingRight: spacing.lg,
     paddingBottom: spacing.sm,

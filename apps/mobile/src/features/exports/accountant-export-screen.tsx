@@ -66,7 +66,9 @@ function ContentsCard({ counts }: { counts: PeriodCounts }): ReactElement {
       <Row
         leading={<IconTile icon={Receipt} tone="warning" />}
         title={formatCount(counts.expenseCount, 'expense')}
-        subtitle={`Spreadsheet and ${formatCount(counts.receiptCount, 'receipt')}`}
+        subtitle={
+          counts.receiptCount > 0 ? `Spreadsheet and ${formatCount(counts.receiptCount, 'receipt')}` : 'Spreadsheet'
+        }
         lineCount={2}
       />
     </Card>

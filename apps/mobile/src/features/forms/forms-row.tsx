@@ -11,6 +11,7 @@ export function FormsRow(): ReactElement {
       leading={<IconTile icon={ClipboardList} tone="success" />}
       title="Forms"
       subtitle="Checklists, reports and sign-offs"
+      lineCount={2}
       onPress={() => router.push('/settings/forms')}
     />
   );

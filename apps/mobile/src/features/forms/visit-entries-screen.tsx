@@ -8,6 +8,7 @@ import { Screen } from '../../ui/layout/screen.tsx';
 import { CardList } from '../../ui/lists/card-list.tsx';
 import { EmptyState } from '../../ui/states/empty-state.tsx';
 import { RecordView } from '../../ui/states/query-view.tsx';
+import { Text } from '../../ui/text.tsx';
 import { findJobFormName, listVisitEntries } from './entry-queries.ts';
 import { EntryRow } from './entry-row.tsx';
 
@@ -32,6 +33,11 @@ function VisitEntryList({ jobFormId, formName }: { jobFormId: string; formName: 
         query={query}
         getKey={({ id }) => id}
         renderRow={(entry) => <EntryRow entry={entry} titleKind="visit" />}
+        header={
+          <Text variant="secondary" color="textSecondary">
+            One copy for each visit, latest first.
+          </Text>
+        }
         emptyState={
           <EmptyState icon={CalendarDays} title="Nothing filled in" message="This form has no visits on this job." />
         }

@@ -86,6 +86,7 @@ function AdjustmentForm({ invoice, client, adjustmentNotes }: InvoiceDetail): Re
           leading={<Avatar name={client.name} />}
           title={client.name}
           subtitle={joinDetails(invoice.number, `${formatMoney(sumPortions(billedPortions).totalCents)} invoiced`)}
+          lineCount={2}
         />
         {gstRegistered && billedPortions.length > 1 && (
           <FormSelectRow control={control} name="gstCode" label="Take it off" options={gstCodeOptions} />

@@ -101,7 +101,7 @@ test('Remind asks for an email address when the client has no contact details', 
   await screen.findByText('Remind');
   await pressByText('Mia Chen', 'Edit');
   await fillFields({ Email: '', Phone: '' });
-  await pressByText('Save');
+  await pressByText('Save client');
   await waitFor(() => expect(screen.queryByText('Edit client')).toBeNull());
   await act(() => router.back());
 

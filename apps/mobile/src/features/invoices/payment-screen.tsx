@@ -90,6 +90,7 @@ function PaymentForm({ invoice, client }: InvoiceDetail): ReactElement {
           leading={<Avatar name={client.name} />}
           title={client.name}
           subtitle={joinDetails(invoice.number, `${formatMoney(balanceCents)} owing`)}
+          lineCount={2}
         />
       </Card>
       <FormTextField

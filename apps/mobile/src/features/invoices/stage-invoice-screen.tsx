@@ -96,7 +96,14 @@ function StageInvoiceForm({ job, client, unbilledCents }: JobBilling): ReactElem
       <FormSegmentedField control={control} name="stage" label="This is a" options={stageOptions} />
       <FormSegmentedField control={control} name="unit" label="Bill" options={unitOptions} />
       {unit === 'percentage' ? (
-        <FormTextField key={unit} control={control} name="percentage" label="Percentage of the job" kind="decimal" />
+        <FormTextField
+          key={unit}
+          control={control}
+          name="percentage"
+          label="Percentage of the job"
+          kind="decimal"
+          trailing={<Text color="textSecondary">%</Text>}
+        />
       ) : (
         <FormTextField
           key={unit}

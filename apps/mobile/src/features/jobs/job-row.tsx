@@ -12,6 +12,7 @@ import { useBusiness } from '../../sync/account-context.ts';
 import { Badge, type BadgeProps } from '../../ui/badge.tsx';
 import { formatCount } from '../../ui/format-count.ts';
 import { Row } from '../../ui/lists/row.tsx';
+import { Text } from '../../ui/text.tsx';
 
 export const jobBadges: Record<Job['status'], BadgeProps> = {
   draft: { label: 'Needs scheduling', tone: 'warning' },
@@ -34,11 +35,18 @@ export function describeSchedule(job: Job, timezone: string): string | null {
 }
 
 export function JobRow({ job, clientName }: { job: Job; clientName?: string }): ReactElement {
-  const { timezone } = useBusiness();
+  const scheduleText = describeSchedule(job, useBusiness().timezone);
   return (
     <Row
       title={job.title}
-      subtitle={[clientName, describeSchedule(job, timezone)].filter(Boolean).join('\n')}
+      subtitle={clientName}
+      footer={
+        scheduleText !== null && (
+          <Text variant="secondary" color="textSecondary">
+            {scheduleText}
+          </Text>
+        )
+      }
       lineCount={3}
       trailing={<Badge {...jobBadges[job.status]} />}
       onPress={() => router.push(`/jobs/${job.id}`)}

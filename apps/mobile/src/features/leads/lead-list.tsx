@@ -43,7 +43,7 @@ export function LeadList(): ReactElement {
           icon={Inbox}
           title={`No ${filter} leads`}
           message={emptyMessages[filter]}
-          action={{ label: 'New lead', icon: Plus, onPress: openNewLead }}
+          action={{ label: 'Add a lead', icon: Plus, onPress: openNewLead }}
         />
       }
       refreshControl={useSyncRefreshControl()}

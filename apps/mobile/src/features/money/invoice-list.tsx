@@ -37,6 +37,7 @@ export function InvoiceList(): ReactElement {
   const params = useLocalSearchParams<{ status?: string }>();
   const status = FILTERS.find((filter) => filter === params.status);
   const query = usePagedQuery(listInvoices, { filter: status && { status, today } });
+  const hasNoInvoices = !status && query.status === 'success' && query.data.length === 0;
 
   return (
     <CardList
@@ -45,14 +46,16 @@ export function InvoiceList(): ReactElement {
       renderRow={(summary) => <InvoiceRow {...summary} />}
       header={
         <>
-          <OwedCard />
+          {!hasNoInvoices && <OwedCard />}
           <BillingRow />
-          <Chips
-            label="Status"
-            options={filterOptions}
-            value={status}
-            onChange={(value) => router.setParams({ section: 'invoices', status: value })}
-          />
+          {!hasNoInvoices && (
+            <Chips
+              label="Status"
+              options={filterOptions}
+              value={status}
+              onChange={(value) => router.setParams({ section: 'invoices', status: value })}
+            />
+          )}
         </>
       }
       emptyState={
@@ -67,7 +70,7 @@ export function InvoiceList(): ReactElement {
             icon={ReceiptText}
             title="No invoices yet"
             message="Invoice a finished job, or start one from scratch."
-            action={{ label: 'New invoice', icon: Plus, onPress: openNewInvoice }}
+            action={{ label: 'Add an invoice', icon: Plus, onPress: openNewInvoice }}
           />
         )
       }

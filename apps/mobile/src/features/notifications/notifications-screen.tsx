@@ -33,7 +33,7 @@ export function NotificationsScreen(): ReactElement {
       header={
         <BackHeader
           title="Notifications"
-          trailing={unreadIds.length > 0 && <TextButton label="Read all" onPress={markAllRead.run} />}
+          trailing={unreadIds.length > 0 && <TextButton label="Mark read" onPress={markAllRead.run} />}
         />
       }
     >

@@ -38,7 +38,7 @@ export function QuoteList(): ReactElement {
           icon={FileText}
           title={status ? `No ${quoteBadges[status].label.toLowerCase()} quotes` : 'No quotes yet'}
           message="Send a quote, and it becomes a job when the client accepts."
-          action={{ label: 'New quote', icon: Plus, onPress: openNewQuote }}
+          action={{ label: 'Add a quote', icon: Plus, onPress: openNewQuote }}
         />
       }
       refreshControl={useSyncRefreshControl()}

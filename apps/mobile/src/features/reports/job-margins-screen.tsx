@@ -40,7 +40,7 @@ export function JobMarginsScreen(): ReactElement {
         header={
           <>
             <TotalCard
-              label="Total profit, over each whole job"
+              label="Total profit on these jobs"
               amountCents={jobs && sumBy(jobs, ({ profitCents }) => profitCents)}
               detail={`${jobs ? formatCount(jobs.length, 'job') : 'Jobs'} invoiced in ${formatReportPeriod(period)}`}
             />

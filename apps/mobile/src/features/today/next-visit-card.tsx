@@ -5,7 +5,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useBusiness } from '../../sync/account-context.ts';
 import { Badge } from '../../ui/badge.tsx';
 import { ButtonRow } from '../../ui/buttons/button-row.tsx';
@@ -17,6 +17,7 @@ import { Text } from '../../ui/text.tsx';
 import { createStyles } from '../../ui/theme.ts';
 import { Touchable } from '../../ui/touchable.tsx';
 import { useIsLargeText } from '../../ui/use-is-large-text.ts';
+import { useIsNarrowWindow } from '../../ui/use-is-narrow-window.ts';
 import { useContactActions } from '../clients/use-contact-actions.ts';
 import { useExtraItemsAction } from '../extra-items/use-extra-items-action.ts';
 import { useVisitActions } from '../jobs/visit-actions-context.ts';
@@ -24,14 +25,12 @@ import { getVisitBadge } from '../jobs/visit-badge.ts';
 import type { VisitSummary } from '../jobs/visit-queries.ts';
 import { useProgressActions } from '../jobs/visit-sheet.tsx';
 
-// On a narrower phone the three buttons fit on one line only without their icons.
-const MIN_WIDTH_FOR_ICONS = 375;
-
 export function NextVisitCard({ summary }: { summary: VisitSummary }): ReactElement {
   const { visit, job, client, location } = summary;
   const styles = useStyles();
   const { timezone } = useBusiness();
-  const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_ICONS;
+  // On a narrow phone the three buttons fit on one line only without their icons.
+  const isNarrow = useIsNarrowWindow();
   const isLargeText = useIsLargeText();
   const { openVisitSheet } = useVisitActions();
   const [nextStep, laterStep] = useProgressActions(summary);

@@ -53,6 +53,13 @@ const useStyles = createStyles((colors) => ({
     borderRadius: radii.round,
   },
   selectedTarget: { borderColor: colors.text },
-  swatch: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radii.round },
+  swatch: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radii.round,
+  },
   dot: { width: spacing.md, height: spacing.md, borderRadius: radii.round },
 }));

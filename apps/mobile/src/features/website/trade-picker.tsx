@@ -62,5 +62,5 @@ const useStyles = createStyles((colors) => ({
     borderRadius: radii.card,
     backgroundColor: colors.surface,
   },
-  disc: { padding: spacing.md, borderRadius: radii.round },
+  disc: { padding: spacing.md, borderWidth: 1, borderColor: colors.border, borderRadius: radii.round },
 }));

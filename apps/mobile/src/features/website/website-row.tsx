@@ -15,6 +15,7 @@ export function WebsiteRow(): ReactElement {
       leading={<IconTile icon={Globe} tone="success" />}
       title="Website"
       subtitle={website ? getWebsiteBadge(website).label : 'Get found, and take enquiries'}
+      lineCount={2}
       onPress={() => router.push('/settings/website')}
     />
   );

@@ -10,6 +10,8 @@ import { useIsLargeText } from '../use-is-large-text.ts';
 interface RowProps {
   title: string;
   subtitle?: string;
+  /** Goes below the subtitle, where a long title or subtitle can't truncate it. */
+  footer?: ReactNode;
   titleColor?: ColorName;
   leading?: ReactNode;
   /** Defaults to a chevron on a row that can be pressed. */
@@ -22,6 +24,7 @@ interface RowProps {
 export function Row({
   title,
   subtitle,
+  footer,
   titleColor,
   leading,
   trailing,
@@ -43,6 +46,7 @@ export function Row({
             {subtitle}
           </Text>
         ) : null}
+        {footer}
       </View>
       {trailing === undefined && onPress ? <Chevron /> : trailing}
     </>

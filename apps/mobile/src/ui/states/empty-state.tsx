@@ -3,12 +3,15 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Button } from '../buttons/button.tsx';
 import type { Action } from '../buttons/quick-actions.tsx';
 import { Icon, type IconGlyph } from '../icon.tsx';
 import { Text } from '../text.tsx';
 import { createStyles } from '../theme.ts';
+
+// On a shorter phone the full-size illustration would push the action below the tab bar.
+const MIN_FULL_SIZE_WINDOW_HEIGHT = 700;
 
 interface EmptyStateProps {
   icon: IconGlyph;
@@ -19,11 +22,12 @@ interface EmptyStateProps {
 
 export function EmptyState({ icon, title, message, action }: EmptyStateProps): ReactElement {
   const styles = useStyles();
+  const isCompact = useWindowDimensions().height < MIN_FULL_SIZE_WINDOW_HEIGHT;
   return (
-    <View style={styles.container}>
-      <View style={styles.halo}>
-        <View style={styles.disc}>
-          <Icon glyph={icon} color="onAccent" size={36} />
+    <View style={[styles.container, isCompact && styles.compactContainer]}>
+      <View style={[styles.halo, isCompact && styles.compactHalo]}>
+        <View style={[styles.disc, isCompact && styles.compactDisc]}>
+          <Icon glyph={icon} color="onAccent" size={isCompact ? 28 : 36} />
         </View>
       </View>
       <Text variant="title" role="heading" isCentered>
@@ -62,5 +66,8 @@ const useStyles = createStyles((colors) => ({
   container: { alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.xxl },
   halo: { marginBottom: spacing.md, padding: 20, borderRadius: radii.round, backgroundColor: colors.warningSurface },
   disc: { padding: 24, borderRadius: radii.round, backgroundColor: colors.accent },
+  compactContainer: { paddingVertical: spacing.lg },
+  compactHalo: { marginBottom: spacing.xs, padding: spacing.md },
+  compactDisc: { padding: spacing.lg },
   message: { maxWidth: 300, marginBottom: spacing.md },
 }));
