@@ -1,4 +1,4 @@
-import { formatDayAndTime, joinDetails, toVisitReference } from '@trade-service/domain';
+import { formatDayAndTime, joinDetails } from '@trade-service/domain';
 import { router } from 'expo-router';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CheckCheck from 'lucide-react-native/icons/check-check';
@@ -16,6 +16,7 @@ import { getBankDetailsAction } from '../business/bank-details-action.ts';
 import { useVisitActions } from '../jobs/visit-actions-context.ts';
 import type { VisitSummary } from '../jobs/visit-queries.ts';
 import { formatNames } from '../visits/booking-wording.ts';
+import { completeVisits } from '../visits/complete-visits.ts';
 import { findOmittedWork } from './billing-queries.ts';
 
 /** What would leave the invoices short or unpayable, each row leading to its fix. */
@@ -68,8 +69,8 @@ export function BillingWarnings(): ReactElement | null {
 
 function CompleteAllRow({ summaries }: { summaries: VisitSummary[] }): ReactElement {
   const { feedback } = useServices();
-  const { mutate } = useAccount();
-  const completeVisits = useAction(async () => {
+  const account = useAccount();
+  const completeAll = useAction(async () => {
     const isConfirmed = await feedback.confirm({
       title: `Complete ${summaries.length} visits?`,
       message: `They'll be added to the invoices for ${formatNames(summaries.map(({ client }) => client.name))}.`,
@@ -77,8 +78,7 @@ function CompleteAllRow({ summaries }: { summaries: VisitSummary[] }): ReactElem
       cancelLabel: 'Cancel',
       isDestructive: false,
     });
-    if (!isConfirmed) return;
-    for (const { visit } of summaries) await mutate('completeVisit', { visit: toVisitReference(visit) });
+    if (isConfirmed) await completeVisits(account, summaries);
   });
-  return <LinkRow label={`Complete all ${summaries.length}`} icon={CheckCheck} onPress={completeVisits.run} />;
+  return <LinkRow label={`Complete all ${summaries.length}`} icon={CheckCheck} onPress={completeAll.run} />;
 }
