@@ -27,8 +27,7 @@ test('reissuing a void deposit sends it again under a new number', async ({ phon
   await phone.pickSheetRow('Void invoice');
   await phone.confirmDialog('Void invoice');
 
-  await phone.tapButtons('More');
-  await phone.pickSheetRow('Reissue');
+  await phone.tapButtons('Reissue invoice');
   await phone.sendDocument('Email');
 
   await expect(phone.getText('Tax Invoice INV-0143')).toBeVisible();

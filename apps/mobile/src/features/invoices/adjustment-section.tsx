@@ -38,8 +38,8 @@ export function AdjustmentSection({ notes }: { notes: AdjustmentNote[] }): React
       </Card>
       {openNote && (
         <ActionSheet
-          title={openNote.number ?? 'Adjustment note'}
-          subtitle="It's also on the client's invoice page, and attached when you email the invoice again."
+          title="Adjustment note"
+          subtitle={`${openNote.number ?? 'It'} is also on the client's invoice page, and attached when you email the invoice again.`}
           actions={[
             { label: 'View PDF', icon: FileText, onPress: () => openPdf.run(openNote, 'preview') },
             { label: 'Share PDF', icon: Share, onPress: () => openPdf.run(openNote, 'share') },

@@ -12,6 +12,7 @@ import {
 import { router } from 'expo-router';
 import Ban from 'lucide-react-native/icons/ban';
 import Banknote from 'lucide-react-native/icons/banknote';
+import Copy from 'lucide-react-native/icons/copy';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useBusiness, useToday } from '../../sync/account-context.ts';
@@ -37,6 +38,7 @@ import type { InvoiceDetail } from './invoice-queries.ts';
 import { invoiceBadges, InvoiceRow } from './invoice-row.tsx';
 import { PaymentSection } from './payment-section.tsx';
 import { RefundButton } from './refund-button.tsx';
+import { useReissueInvoice } from './use-reissue-invoice.ts';
 
 export function InvoiceDetailView(detail: InvoiceDetail): ReactElement {
   const { invoice, client, location, payments, adjustmentNotes, deliveries, unpaidDeductedInvoices } = detail;
@@ -45,14 +47,19 @@ export function InvoiceDetailView(detail: InvoiceDetail): ReactElement {
   const overpaidCents = getOverpaidCents(invoice);
   const status = getInvoiceDisplayStatus(invoice, useToday());
   const heading = getInvoiceHeading(pricing.gstRegistered);
-  const paymentButton = getBalanceCents(invoice) > 0 && (
-    <Button label="Record payment" icon={Banknote} onPress={() => router.push(`/invoices/${invoice.id}/payment`)} />
-  );
-  const footer =
-    overpaidCents > 0 ? <RefundButton invoiceId={invoice.id} amountCents={overpaidCents} /> : paymentButton;
+  const reissueInvoice = useReissueInvoice(invoice.id);
+
+  function renderFooter(): ReactElement | null {
+    if (overpaidCents > 0) return <RefundButton invoiceId={invoice.id} amountCents={overpaidCents} />;
+    if (status === 'void') return <Button label="Reissue invoice" icon={Copy} onPress={reissueInvoice} />;
+    if (getBalanceCents(invoice) === 0) return null;
+    return (
+      <Button label="Record payment" icon={Banknote} onPress={() => router.push(`/invoices/${invoice.id}/payment`)} />
+    );
+  }
 
   return (
-    <Screen header={<BackHeader trailing={<InvoiceMenu invoice={invoice} />} />} footer={footer}>
+    <Screen header={<BackHeader trailing={<InvoiceMenu invoice={invoice} />} />} footer={renderFooter()}>
       <ScrollBody>
         <RecordHeading
           badge={findUndeliveredBadge(status, deliveries) ?? invoiceBadges[status]}
@@ -83,7 +90,7 @@ export function InvoiceDetailView(detail: InvoiceDetail): ReactElement {
             tone="neutral"
             icon={Ban}
             title="Nothing is owing on this invoice"
-            detail="To correct it and send it again, tap ••• and then Reissue."
+            detail="Reissue it to send a corrected invoice."
           />
         ) : (
           <BalanceCard invoice={invoice} isCardAccepted={acceptsCardPayment(invoice, business)} />

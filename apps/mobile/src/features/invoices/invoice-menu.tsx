@@ -1,4 +1,4 @@
-import { getBalanceCents, getReplacementInvoiceId, isInForce, type Invoice } from '@trade-service/domain';
+import { getBalanceCents, isInForce, type Invoice } from '@trade-service/domain';
 import { router } from 'expo-router';
 import Ban from 'lucide-react-native/icons/ban';
 import Copy from 'lucide-react-native/icons/copy';
@@ -13,6 +13,7 @@ import { MoreMenu } from '../../ui/overlays/action-sheet.tsx';
 import { useAction } from '../../ui/use-action.ts';
 import { addPaymentLink } from '../integrations/stripe-commands.ts';
 import { useCreateRecord } from '../shell/use-create-record.ts';
+import { useReissueInvoice } from './use-reissue-invoice.ts';
 
 /** The less used actions of an issued invoice. */
 export function InvoiceMenu({ invoice }: { invoice: Invoice }): ReactElement {
@@ -28,10 +29,7 @@ export function InvoiceMenu({ invoice }: { invoice: Invoice }): ReactElement {
     await addPaymentLink(account, invoiceId);
     feedback.showToast('They can now pay by card from the link', 'success');
   });
-  const reissueInvoice = useAction(async () => {
-    await account.mutate('reissueInvoice', { invoiceId });
-    router.push(`/invoices/${getReplacementInvoiceId(invoiceId)}`);
-  });
+  const reissueInvoice = useReissueInvoice(invoiceId);
   const voidInvoice = useAction(async () => {
     const isConfirmed = await feedback.confirm({
       title: `Void ${number ?? 'this invoice'}?`,
@@ -65,7 +63,7 @@ export function InvoiceMenu({ invoice }: { invoice: Invoice }): ReactElement {
           },
         // A copy has no job or visits, so a copy of a void invoice would leave them to be billed again.
         invoice.status === 'void'
-          ? { label: 'Reissue', subtitle: 'Correct it and send it again', icon: Copy, onPress: reissueInvoice.run }
+          ? { label: 'Reissue', subtitle: 'Correct it and send it again', icon: Copy, onPress: reissueInvoice }
           : { label: 'Duplicate', icon: Copy, onPress: () => openNewInvoice({ sourceInvoiceId: invoiceId }) },
         jobId !== null && { label: 'View job', icon: Wrench, onPress: () => router.push(`/jobs/${jobId}`) },
         isInForce(invoice) &&

@@ -1,6 +1,5 @@
 import {
   calculateTotals,
-  countDaysBetween,
   formatDate,
   formatMoney,
   getBalanceCents,
@@ -16,10 +15,10 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useBusiness, useToday } from '../../sync/account-context.ts';
 import type { BadgeProps } from '../../ui/badge.tsx';
-import { formatCount } from '../../ui/format-count.ts';
 import { Row } from '../../ui/lists/row.tsx';
 import { AmountBadge } from '../documents/amount-badge.tsx';
 import { undeliveredBadge } from '../documents/delivery-status.tsx';
+import { describeLateness } from './describe-lateness.ts';
 
 export const invoiceBadges: Record<InvoiceDisplayStatus, BadgeProps> = {
   draft: { label: 'Draft', tone: 'neutral' },
@@ -60,6 +59,5 @@ function describeAmountOwed(invoice: Invoice, today: string): string | null {
   if (overpaidCents > 0) return `${formatMoney(overpaidCents)} overpaid`;
   if (balanceCents === 0 || invoice.dueDate === null) return null;
   if (balanceCents !== invoice.totalCents) return `${formatMoney(balanceCents)} left`;
-  const lateDayCount = countDaysBetween(invoice.dueDate, today);
-  return lateDayCount > 0 ? `${formatCount(lateDayCount, 'day')} late` : `Due ${formatDate(invoice.dueDate, 'short')}`;
+  return describeLateness(invoice.dueDate, today) ?? `Due ${formatDate(invoice.dueDate, 'short')}`;
 }
