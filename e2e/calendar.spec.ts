@@ -224,6 +224,15 @@ test("Sunday's overnight visit also shows on Monday of the next week", async ({ 
   await expect(getVisitBlock(page, 'Night shutdown')).toHaveAccessibleName(/Mon 18 Jan, 10:00 pm – 2:00 am/);
 });
 
+test('the second day of an overnight visit shows its end time', async ({ phone, page }) => {
+  await addDemoJobs(phone, [{ title: 'Night shutdown', day: 5, time: '22:00', minutes: 240 }]);
+
+  await phone.chooseOption('Week');
+  await phone.tapButtons('Next week');
+
+  await expect(getVisitBlock(page, 'Night shutdown')).toContainText('Until 2:00 am');
+});
+
 test('dragging the second day of an overnight visit moves the whole visit', async ({ phone, page }) => {
   await addDemoJobs(phone, [{ title: 'Night shutdown', day: 0, time: '22:00', minutes: 240 }]);
   await phone.chooseOption('Wednesday 13 January, 4 visits');

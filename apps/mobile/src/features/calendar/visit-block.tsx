@@ -1,4 +1,11 @@
-import { formatDate, formatStreet, formatTimeRange, isVisitMovable, joinDetails } from '@trade-service/domain';
+import {
+  formatDate,
+  formatStreet,
+  formatTime,
+  formatTimeRange,
+  isVisitMovable,
+  joinDetails,
+} from '@trade-service/domain';
 import { radii, sizes, spacing, tones } from '@trade-service/theme';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import type { ReactElement } from 'react';
@@ -31,11 +38,18 @@ export function VisitBlock({ segment, frame, origin }: BlockLayout): ReactElemen
   const isOnTimeGrid = origin.axis === 'time';
   const startMove = (): void => openMoveSheet(segment.summary);
 
+  function describeTime(): string {
+    // On a later day of an overnight visit, the range would read as starting on that day.
+    if (segment.isContinuation) return `Until ${formatTime(visit.endAt, timezone)}`;
+    return isWide ? timeRange : formatTime(visit.startAt, timezone);
+  }
+
   function getLines(): { status?: string; details: string[] } {
-    if (!isWide) return { details: [client.name, status, timeRange] };
-    if (!isOnTimeGrid) return { status, details: [joinDetails(timeRange, client.name)] };
+    const time = describeTime();
+    if (!isWide) return { details: [client.name, status, time] };
+    if (!isOnTimeGrid) return { status, details: [joinDetails(time, client.name)] };
     const street = location && formatStreet(location.address);
-    return { details: [joinDetails(status, client.name), joinDetails(timeRange, street)] };
+    return { details: [joinDetails(status, client.name), joinDetails(time, street)] };
   }
 
   return (
