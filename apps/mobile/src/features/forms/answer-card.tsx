@@ -56,7 +56,9 @@ function AnswerInput({
     case 'yes_no':
       return <YesNoAnswer {...fieldProps} value={typeof answer === 'boolean' ? answer : null} onChange={onAnswer} />;
     case 'text':
-      return <TextField {...fieldProps} kind="paragraph" value={text} onChangeText={onType} />;
+      return (
+        <TextField {...fieldProps} kind="paragraph" placeholder="Type your answer" value={text} onChangeText={onType} />
+      );
     case 'number':
       return <NumberAnswer {...fieldProps} text={text} onChangeText={onType} />;
     case 'photo':

@@ -6,14 +6,19 @@ import {
   type FormAnswer,
   type FormField,
 } from '@trade-service/domain';
+import { spacing } from '@trade-service/theme';
 import Mail from 'lucide-react-native/icons/mail';
 import MailCheck from 'lucide-react-native/icons/mail-check';
 import Share from 'lucide-react-native/icons/share';
+import Square from 'lucide-react-native/icons/square';
+import SquareCheck from 'lucide-react-native/icons/square-check';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useBusiness } from '../../sync/account-context.ts';
 import { ButtonRow } from '../../ui/buttons/button-row.tsx';
 import { Button } from '../../ui/buttons/button.tsx';
 import { TextButton } from '../../ui/buttons/text-button.tsx';
+import { Icon } from '../../ui/icon.tsx';
 import { BackHeader } from '../../ui/layout/headers.tsx';
 import { Screen, ScrollBody } from '../../ui/layout/screen.tsx';
 import { Card, CardBody } from '../../ui/lists/card.tsx';
@@ -91,11 +96,26 @@ export function CompletedEntryView(detail: EntryDetail): ReactElement {
   );
 }
 
-function LockedAnswer({ field, answer }: { field: FormField; answer: FormAnswer | undefined }): ReactElement {
+interface AnswerProps {
+  field: FormField;
+  answer: FormAnswer | undefined;
+}
+
+function LockedAnswer({ field, answer }: AnswerProps): ReactElement {
   const signature = getSignature(answer);
   if (signature) return <SignatureView label={field.label} signature={signature} />;
   const photoIds = getPhotoIds(answer);
   if (photoIds.length > 0) return <PhotoGrid fileIds={photoIds} />;
+  if (field.type !== 'checkbox') return <AnswerText field={field} answer={answer} />;
+  return (
+    <View style={styles.checkbox}>
+      <Icon glyph={answer ? SquareCheck : Square} color={answer ? 'success' : 'textSecondary'} />
+      <AnswerText field={field} answer={answer} />
+    </View>
+  );
+}
+
+function AnswerText({ field, answer }: AnswerProps): ReactElement {
   if (answer === undefined) return <Text color="textSecondary">{formatAnswer(field, answer)}</Text>;
   return (
     <Text variant={field.type === 'text' ? 'body' : 'bodyStrong'} selectable>
@@ -103,3 +123,5 @@ function LockedAnswer({ field, answer }: { field: FormField; answer: FormAnswer 
     </Text>
   );
 }
+
+const styles = StyleSheet.create({ checkbox: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm } });

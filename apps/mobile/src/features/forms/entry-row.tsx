@@ -7,7 +7,7 @@ import { useBusiness, useToday } from '../../sync/account-context.ts';
 import { IconTile } from '../../ui/icon-tile.tsx';
 import { Row } from '../../ui/lists/row.tsx';
 import { fieldTypes } from './field-types.ts';
-import { describeProgress, describeReadings, describeVisit, hasAnswers } from './form-wording.ts';
+import { describeProgress, describeVisit, hasAnswers, listReadings } from './form-wording.ts';
 
 export function openEntry({ jobFormId, visitId }: FormEntryKey): void {
   router.push({ pathname: `/forms/${jobFormId}`, params: visitId === null ? {} : { visitId } });
@@ -19,13 +19,13 @@ export function EntryRow({ entry, titleKind }: { entry: FormEntry; titleKind: 'f
   const { timezone } = useBusiness();
   const visitDay = describeVisit(entry, today, timezone);
   const progress = describeProgress(entry, today, timezone);
-  const visitSummary = entry.completedAt === null ? progress : joinDetails('Completed', describeReadings(entry));
+  const visitSummary = entry.completedAt === null ? progress : ['Completed', ...listReadings(entry)].join('\n');
   return (
     <Row
       leading={<EntryTile entry={entry} />}
       title={titleKind === 'form' ? entry.name : (visitDay ?? entry.name)}
       subtitle={titleKind === 'form' ? joinDetails(visitDay, progress) : visitSummary}
-      lineCount={titleKind === 'form' ? 2 : 4}
+      lineCount={titleKind === 'form' ? 2 : 8}
       onPress={() => openEntry(entry)}
     />
   );

@@ -52,10 +52,10 @@ export function describePreviousAnswers(
   return `Previous: ${field.type === 'number' ? descriptions.join(', ') : descriptions[0]}`;
 }
 
-/** Returns "pH: 7.4 · Chlorine: 2", or empty text if the entry has no readings. */
-export function describeReadings({ fields, answers }: FormEntry): string {
+/** Returns a text such as "pH: 7.4" for each number field that has an answer. */
+export function listReadings({ fields, answers }: FormEntry): string[] {
   const readingFields = fields.filter(({ id, type }) => type === 'number' && answers[id] !== undefined);
-  return joinDetails(...readingFields.map((field) => `${field.label}: ${formatAnswer(field, answers[field.id])}`));
+  return readingFields.map((field) => `${field.label}: ${formatAnswer(field, answers[field.id])}`);
 }
 
 export function hasAnswers({ answers }: FormEntry): boolean {

@@ -1,5 +1,7 @@
+import { spacing } from '@trade-service/theme';
 import Diff from 'lucide-react-native/icons/diff';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../ui/buttons/icon-button.tsx';
 import type { FieldProps } from '../../ui/inputs/field.tsx';
 import { TextField } from '../../ui/inputs/text-field.tsx';
@@ -16,9 +18,17 @@ export function NumberAnswer({ text, onChangeText, ...fieldProps }: NumberAnswer
     <TextField
       {...fieldProps}
       kind="reading"
+      placeholder="Enter a number"
       value={text}
       onChangeText={onChangeText}
-      trailing={<IconButton label={`Change the sign of ${fieldProps.label}`} icon={Diff} onPress={toggleSign} />}
+      trailing={
+        <View style={styles.signButton}>
+          <IconButton label={`Change the sign of ${fieldProps.label}`} icon={Diff} onPress={toggleSign} />
+        </View>
+      }
     />
   );
 }
+
+// The negative margin cancels the field's padding, which the button's touch target already provides.
+const styles = StyleSheet.create({ signButton: { marginRight: -spacing.md } });
