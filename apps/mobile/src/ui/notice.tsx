@@ -56,6 +56,6 @@ const styles = StyleSheet.create({
     padding: spacing.md,
   },
   action: { alignItems: 'flex-end', paddingRight: spacing.xs },
-  texts: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: spacing.sm },
+  texts: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: spacing.lg },
   text: { flexShrink: 1 },
 });

@@ -2,6 +2,7 @@ import { DomainError, errorWording } from '@trade-service/domain';
 import { radii, sizes, spacing } from '@trade-service/theme';
 import { StatusBar } from 'expo-status-bar';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Wrench from 'lucide-react-native/icons/wrench';
 import { useState, type ReactElement } from 'react';
 import { ActivityIndicator, ScrollView, View } from 'react-native';
@@ -35,6 +36,7 @@ export function SignInScreen(): ReactElement {
   const reason = sessionState.status === 'signedOut' ? sessionState.reason : null;
   const [failureMessage, setFailureMessage] = useState<string | null>(null);
   const notice = failureMessage ?? (reason && signOutMessages[reason]);
+  const isConfirmation = failureMessage === null && reason === 'deleted';
 
   const signIn = useAction(async (provider: AuthProvider) => {
     setFailureMessage(null);
@@ -69,7 +71,13 @@ export function SignInScreen(): ReactElement {
         {!isLargeText && <SignInIllustration />}
       </ScrollView>
       <View style={styles.actions}>
-        {notice !== null && <Notice tone="warning" icon={CircleAlert} title={notice} />}
+        {notice !== null && (
+          <Notice
+            tone={isConfirmation ? 'success' : 'warning'}
+            icon={isConfirmation ? CircleCheck : CircleAlert}
+            title={notice}
+          />
+        )}
         {authProviders.map((provider, index) => (
           <provider.Button key={index} onPress={() => signIn.run(provider)} />
         ))}

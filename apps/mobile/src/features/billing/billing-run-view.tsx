@@ -46,7 +46,7 @@ export function BillingRunView({ invoices, results, isRetrying, onRetry }: Billi
       );
     const title = `${sentCount} of ${invoices.length} sent`;
     if (sentCount === invoices.length) return <Notice tone="success" icon={CircleCheck} title={title} />;
-    return <Notice tone="warning" icon={CircleAlert} title={title} detail="The rest are under Needs you" />;
+    return <Notice tone="warning" icon={CircleAlert} title={title} detail="Unsent invoices are under Needs you." />;
   }
 
   function renderFooter(): ReactElement {

@@ -49,7 +49,7 @@ export function ContactPicker({ candidates, onExtendAccess }: ContactPickerProps
   const selectAllButton = newIds.some((id) => !selectedIds.has(id)) ? (
     <TextButton label="Select all" onPress={() => setSelectedIds(new Set([...selectedIds, ...newIds]))} />
   ) : (
-    selectedIds.size > 0 && <TextButton label="Clear" onPress={() => setSelectedIds(new Set())} />
+    selectedIds.size > 0 && <TextButton label="Deselect" onPress={() => setSelectedIds(new Set())} />
   );
   const footer = selectedClients.length > 0 && (
     <ImportFooter

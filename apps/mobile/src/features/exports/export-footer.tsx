@@ -1,22 +1,20 @@
 import { spacing } from '@trade-service/theme';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Download from 'lucide-react-native/icons/download';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSyncStatus } from '../../sync/account-context.ts';
 import { Button } from '../../ui/buttons/button.tsx';
 import { Notice } from '../../ui/notice.tsx';
 import { Text } from '../../ui/text.tsx';
 import { ShareBar } from '../reports/share-bar.tsx';
+import { ConnectionNotice } from '../sync-status/connection-notice.tsx';
 import type { DownloadProgress } from './download-archive.ts';
 import { describeProgress, getProgressFraction } from './download-progress.ts';
 import type { ArchiveExport } from './use-archive-export.ts';
 
 export function ExportFooter({ label, archive }: { label: string; archive: ArchiveExport }): ReactElement {
-  const isOffline = useSyncStatus(({ isOnline }) => isOnline === false);
   const { state } = archive;
 
   if (state.status === 'running') {
@@ -40,9 +38,7 @@ export function ExportFooter({ label, archive }: { label: string; archive: Archi
       {state.status === 'failed' && (
         <Notice tone="danger" icon={CircleAlert} title="Not exported" detail={state.message} />
       )}
-      {state.status === 'idle' && isOffline && (
-        <Notice tone="warning" icon={CloudOff} title="You're offline" detail="This export needs a connection" />
-      )}
+      {state.status === 'idle' && <ConnectionNotice />}
       <Button label={state.status === 'failed' ? 'Try again' : label} icon={Download} onPress={archive.startExport} />
     </>
   );

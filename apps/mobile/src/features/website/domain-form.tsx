@@ -1,9 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { domainRequestSchema, errorWording, getErrorCode } from '@trade-service/domain';
+import { spacing } from '@trade-service/theme';
 import Copy from 'lucide-react-native/icons/copy';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 import { useAccount } from '../../sync/account-context.ts';
 import { Button } from '../../ui/buttons/button.tsx';
 import { FormTextField } from '../../ui/forms/form-fields.tsx';
@@ -39,10 +41,12 @@ export function DomainForm(): ReactElement {
     >
       <ScrollBody>
         <ConnectionNotice />
-        <Text variant="title" role="heading">
-          Use your own address
-        </Text>
-        <Text color="textSecondary">Show your website at a domain that you already own.</Text>
+        <View style={styles.heading}>
+          <Text variant="title" role="heading">
+            Use your own address
+          </Text>
+          <Text color="textSecondary">Show your website at a domain you own.</Text>
+        </View>
         <FormTextField
           control={form.control}
           name="domain"
@@ -72,3 +76,5 @@ export function DomainForm(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ heading: { gap: spacing.xs } });

@@ -59,7 +59,7 @@ export function DomainSetup({ website, domain }: { website: Website; domain: str
           title={domain}
           subtitle={
             isConnected
-              ? 'Keep both records in place, so that the domain stays yours.'
+              ? 'Keep both records in place to stay connected.'
               : 'Sign in where you bought the domain, open its DNS settings and add these two records. We check every hour.'
           }
         />
