@@ -1,5 +1,6 @@
+import sharp from 'sharp';
 import { renderGlyph } from '../../dev/scripts/render-glyph.ts';
-import { buildImage } from '../../dev/testing/build-image.ts';
+import { renderReceipt, SAMPLE_RECEIPT } from '../../dev/testing/render-receipt.ts';
 import { chooseImages, denyCamera, scanSampleReceipt } from '../support/choose-images.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { captureScreen } from './capture.ts';
@@ -16,6 +17,7 @@ test('expenses', async ({ phone, page }) => {
   await captureScreen(page, 'expense-no-receipt');
   await phone.tapButtons('More');
   await phone.pickSheetRow('Delete expense');
+  await expect(phone.getText('$638.90')).toBeVisible();
   await captureScreen(page, 'expense-deleted');
 
   await phone.setOffline(true);
@@ -51,9 +53,11 @@ test('a first expense', async ({ phone, page }) => {
   await denyCamera(phone);
   await phone.tapButtons('Scan receipt');
   await captureScreen(page, 'camera-denied');
-  await chooseImages(phone, [await buildImage(900, 1200).jpeg().toBuffer()], () =>
-    phone.pickSheetRow('Choose from gallery'),
-  );
+  // The copy has no metadata, so the stand-in text recognizer reads nothing from it.
+  const blurredReceipt = await sharp(await renderReceipt(SAMPLE_RECEIPT))
+    .blur(8)
+    .toBuffer();
+  await chooseImages(phone, [blurredReceipt], () => phone.pickSheetRow('Choose from gallery'));
   await phone.fillFields({ Amount: '110', GST: '11' });
   await phone.tapButtons('Save expense');
   await captureScreen(page, 'expense-invalid');
@@ -63,6 +67,7 @@ test('a first expense', async ({ phone, page }) => {
     Supplier: 'Wolloomooloo Commercial and Industrial Plumbing Supplies Pty Ltd',
   });
   await phone.tapButtons('Save expense');
+  await expect(phone.getText('12 Jan · Materials')).toBeVisible();
   await captureScreen(page, 'expenses-long');
   await page.getByText(/^Wolloomooloo/).click();
   await captureScreen(page, 'expense-long');

@@ -25,6 +25,7 @@ test('the price book', async ({ phone, page }) => {
   await captureScreen(page, 'saved-item');
   await phone.tapButtons('Cancel', 'Back', 'GST and invoicing');
   await phone.getLabelled('Automatic reminders').click();
+  await phone.getLabelled('Automatic reminders').evaluate((element) => element.scrollIntoView({ block: 'start' }));
   await captureScreen(page, 'automatic-reminders');
   await phone.tapButtons('Save', 'Back', 'Send quote to Sam O’Brien');
   await phone.getButton('Jet blast a drain').scrollIntoViewIfNeeded();
@@ -71,6 +72,7 @@ test('a deposit, paid by card and then adjusted', async ({ phone, page, server }
   await phone.getLabelled('Add payment link').scrollIntoViewIfNeeded();
   await captureScreen(page, 'invoice-payment-link');
   await phone.sendDocument('Email');
+  await expect(phone.getText('INV-0142 sent')).toBeVisible();
   const clientPage = await phone.openLatestLink();
   const scriptedPage = await page.context().newPage();
   await scriptedPage.goto(clientPage.url());

@@ -13,6 +13,7 @@ test('working offline', async ({ phone, page }) => {
   await phone.tapButtons('More');
   await phone.pickSheetRow('Record payment');
   await phone.tapButtons('Save payment');
+  await expect(phone.getText('Paid in full')).toBeVisible();
   await captureScreen(page, 'invoice-paid-offline');
   await phone.tapButtons('Back', 'Settings', 'Sign out');
   await captureScreen(page, 'sign-out-warning');
