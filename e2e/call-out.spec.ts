@@ -42,6 +42,7 @@ test.describe('after a call-out that was priced with GST included', () => {
 
   test('the next call-out starts with GST included', async ({ phone }) => {
     await phone.startRecord('Job');
+    await expect(phone.getButton('New client')).toBeVisible();
     await phone.tapButtons('Sam Lee');
     await phone.fillFields({ Title: 'Leaking tap' });
     await phone.tapButtons('Save job', 'Start visit', 'Complete visit');
@@ -53,6 +54,7 @@ test.describe('after a call-out that was priced with GST included', () => {
 
   test("a new quote starts with the business's default", async ({ phone }) => {
     await phone.startRecord('Quote');
+    await expect(phone.getButton('New client')).toBeVisible();
     await phone.tapButtons('Sam Lee');
 
     await expect(phone.getText('Exclude GST')).toBeVisible();

@@ -19,6 +19,7 @@ test('pricing a call-out by amount', async ({ phone, page }) => {
 
   await phone.tapButtons('Paid in cash');
   await phone.startRecord('Job');
+  await expect(phone.getButton('New client')).toBeVisible();
   await phone.tapButtons('Sam Lee');
   await phone.fillFields({ Title: 'Leaking tap' });
   await phone.tapButtons('Save job', 'Start visit', 'Complete visit');

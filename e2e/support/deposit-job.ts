@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { PhoneDriver } from './phone-driver.ts';
 import { writeRecords } from './write-records.ts';
+import { expect } from '@playwright/test';
 import { createStageInvoice, issueInvoice, recordPayment, updateJob } from '@trade-service/domain';
 import { buildItem, insertJobWithItems, TEST_NOW, TEST_TIMES } from '@trade-service/domain/testing';
 
@@ -27,4 +28,5 @@ export async function completeDepositJob(phone: PhoneDriver, depositStatus: 'dra
     }
   });
   await phone.tapButtons('Start', 'Complete');
+  await expect(phone.getText('Edit invoice first')).toBeVisible();
 }
