@@ -1,6 +1,7 @@
 import { expect, test } from './support/fixtures.ts';
 import { moveSeriesWhileAddingExtras } from './support/moved-series.ts';
 import { ACID, addAcid, openWaivedAcid, setUpPoolRound } from './support/pool-round.ts';
+import { pickClient, saveJob } from './support/record-steps.ts';
 
 test('extras added offline, in 4 taps with completing the visit, are on the monthly invoice', async ({ phone }) => {
   await setUpPoolRound(phone);
@@ -96,8 +97,7 @@ test('monthly billing completes the past visits of a round in 2 taps', async ({ 
 test("a series' first item starts with the job's title", async ({ phone }) => {
   await setUpPoolRound(phone);
   await phone.startRecord('Job');
-  await expect(phone.getText('Who is it for?')).toBeVisible();
-  await phone.tapButtons('Ana Silva');
+  await pickClient(phone, 'Ana Silva');
   await phone.fillFields({ Title: 'Spa service' });
   await phone.chooseOption('Recurring');
 
@@ -148,7 +148,8 @@ test('the next client of a round takes 4 taps, and starts when the last one ends
 
   await phone.tapButtons('Add the next client', 'New client');
   await phone.fillFields({ Name: 'Cara Nguyen' });
-  await phone.tapButtons('Save client', 'Save job');
+  await phone.tapButtons('Save client');
+  await saveJob(phone);
 
   for (const text of ['Billed monthly', 'Cara Nguyen', 'Tue 19 Jan, 12:00 pm']) {
     await expect(phone.getText(text)).toBeVisible();
