@@ -18,20 +18,9 @@ const TITLE = 'No visits today';
 
 /** With `isCompact`, it is a small card that leaves the rest of the screen to Getting started. */
 export function NoVisits({ isCompact }: { isCompact: boolean }): ReactElement {
-  const { timezone } = useBusiness();
   const today = useToday();
   const { openNewJob } = useCreateRecord();
-  const query = useLiveQuery(listVisits, {
-    firstDate: addDays(today, 1),
-    lastDate: null,
-    timezone,
-    states: ['planned'],
-    limit: 1,
-  });
-  const upcoming = query.status === 'success' ? query.data[0] : undefined;
-  const message = upcoming
-    ? `Your next visit is ${formatDayAndTime(upcoming.visit.startAt, timezone)} with ${upcoming.client.name}.`
-    : 'Jobs you book show up here on the day.';
+  const message = useUpcomingVisitMessage();
   const action = { label: 'Add a job', icon: Plus, onPress: () => openNewJob({ date: today }) };
 
   if (!isCompact) return <EmptyState icon={Coffee} title={TITLE} message={message} action={action} />;
@@ -45,6 +34,37 @@ export function NoVisits({ isCompact }: { isCompact: boolean }): ReactElement {
       </View>
     </Card>
   );
+}
+
+/** Takes the place of the list of other visits on a day with only one. */
+export function NoOtherVisits(): ReactElement {
+  const message = useUpcomingVisitMessage();
+  return (
+    <Card>
+      <Row
+        leading={<IconTile icon={Coffee} tone="warning" />}
+        title="Nothing else today"
+        subtitle={message}
+        lineCount={0}
+      />
+    </Card>
+  );
+}
+
+/** Describes the first planned visit after today. */
+function useUpcomingVisitMessage(): string {
+  const { timezone } = useBusiness();
+  const query = useLiveQuery(listVisits, {
+    firstDate: addDays(useToday(), 1),
+    lastDate: null,
+    timezone,
+    states: ['planned'],
+    limit: 1,
+  });
+  const upcoming = query.status === 'success' ? query.data[0] : undefined;
+  return upcoming
+    ? `Your next visit is ${formatDayAndTime(upcoming.visit.startAt, timezone)} with ${upcoming.client.name}.`
+    : 'Jobs you book show up here on the day.';
 }
 
 const styles = StyleSheet.create({ button: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg } });

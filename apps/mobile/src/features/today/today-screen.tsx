@@ -22,7 +22,7 @@ import { GettingStartedCard } from './getting-started-card.tsx';
 import { findGettingStarted } from './getting-started-queries.ts';
 import { NeedsYouSection } from './needs-you-section.tsx';
 import { NextVisitCard } from './next-visit-card.tsx';
-import { NoVisits } from './no-visits.tsx';
+import { NoOtherVisits, NoVisits } from './no-visits.tsx';
 import { TodayVisitRow } from './today-visit-row.tsx';
 
 export function TodayScreen(): ReactElement {
@@ -90,6 +90,7 @@ function DayVisits({ visits }: { visits: VisitSummary[] }): ReactElement {
   return (
     <>
       {nextVisit && <NextVisitCard summary={nextVisit} />}
+      {otherVisits.length === 0 && <NoOtherVisits />}
       {otherVisits.length > 0 && (
         <Section title={nextVisit ? 'Also today' : 'All done for today'} trailing={progress}>
           <Card>
