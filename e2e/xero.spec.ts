@@ -75,3 +75,15 @@ test('revoked access shows Reconnect, which resumes syncing', async ({ phone, se
 
   await expect(phone.getText('Up to date')).toBeVisible();
 });
+
+test('setup leads back to Disconnect if the only organisation does not use AUD', async ({ phone }) => {
+  resetXero(phone).baseCurrency = 'NZD';
+  await phone.tapButtons('Settings', 'Integrations');
+  await (await submitConsent(phone, 'Connect Xero')).close();
+
+  await phone.tapButtons('Set up Xero');
+  await expect(phone.getText('Not in Australian dollars')).toBeVisible();
+  await phone.tapButtons('Go to Integrations');
+
+  await expect(phone.getButton('Disconnect Xero')).toBeVisible();
+});

@@ -21,8 +21,9 @@ test('connecting Xero', async ({ phone, page, server }) => {
   await expect(phone.getText('Which organisation?')).toBeVisible();
   await captureScreen(page, 'xero-organisations');
   await phone.tapButtons(LONG_NAME);
-  await captureScreen(page, 'xero-setup-failed');
-  await phone.tapButtons('Try again', 'Harbour Plumbing Pty Ltd');
+  await expect(phone.getText('Not in Australian dollars')).toBeVisible();
+  await captureScreen(page, 'xero-setup-wrong-currency');
+  await phone.tapButtons('Choose another', 'Harbour Plumbing Pty Ltd');
   await captureScreen(page, 'xero-setup');
   await phone.getText('Other').scrollIntoViewIfNeeded();
   await captureScreen(page, 'xero-setup-expenses');

@@ -25,8 +25,15 @@ type SetupStep =
   | { name: 'loading' }
   | { name: 'disconnected' }
   | { name: 'failed'; message: string }
+  | { name: 'wrong_currency'; hasOtherOrganisations: boolean }
   | { name: 'organisation'; organisations: XeroOrganisation[] }
   | { name: 'accounts'; organisation: XeroOrganisation; accounts: XeroAccountsResponse; isFirstSetup: boolean };
+
+const integrationsAction = {
+  label: 'Go to Integrations',
+  icon: Plug,
+  onPress: () => router.dismissTo('/settings/integrations'),
+};
 
 export function XeroSetupScreen(): ReactElement {
   const account = useAccount();
@@ -47,11 +54,19 @@ export function XeroSetupScreen(): ReactElement {
           icon={Unplug}
           title="Xero isn't connected"
           message="Connect it first, then choose your accounts."
-          action={{
-            label: 'Go to Integrations',
-            icon: Plug,
-            onPress: () => router.dismissTo('/settings/integrations'),
-          }}
+          action={integrationsAction}
+        />
+      )}
+      {step.name === 'wrong_currency' && (
+        <EmptyState
+          icon={CircleAlert}
+          title="Not in Australian dollars"
+          message={`This Xero organisation uses another currency. ${step.hasOtherOrganisations ? 'Choose' : 'Disconnect it, then connect'} one that uses AUD.`}
+          action={
+            step.hasOtherOrganisations
+              ? { label: 'Choose another', icon: Building2, onPress: () => showStep(null) }
+              : integrationsAction
+          }
         />
       )}
       {step.name === 'failed' && (
@@ -100,7 +115,10 @@ async function loadStep(account: Account, chosenOrganisation: XeroOrganisation |
     const accounts = await fetchXeroAccounts(account, organisation.id);
     return { name: 'accounts', organisation, accounts, isFirstSetup: organisation.id !== currentId };
   } catch (error) {
-    if (getErrorCode(error) === 'xero_not_connected') return { name: 'disconnected' };
+    const errorCode = getErrorCode(error);
+    if (errorCode === 'xero_not_connected') return { name: 'disconnected' };
+    if (errorCode === 'xero_not_aud')
+      return { name: 'wrong_currency', hasOtherOrganisations: chosenOrganisation !== null };
     return { name: 'failed', message: describeFailure(error) };
   }
 }
