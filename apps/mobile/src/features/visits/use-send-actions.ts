@@ -36,6 +36,7 @@ export function useDestinationActions(client: Client, onChoose: (destination: Me
     ...(destination.channel === 'sms'
       ? { label: 'Text message', subtitle: formatPhone(destination.recipient), icon: MessageSquare }
       : { label: 'Email', subtitle: destination.recipient, icon: Mail }),
+    trailingLabel: 'Send',
     onPress: () => onChoose(destination),
   }));
 }

@@ -15,6 +15,8 @@ export interface Action {
   icon: IconGlyph;
   onPress: () => void;
   subtitle?: string;
+  /** In a sheet, a verb at the end of the row, for a `label` that names a destination. */
+  trailingLabel?: string;
   isDestructive?: boolean;
 }
 

@@ -5,6 +5,7 @@ import type { Action, ActionList } from '../buttons/quick-actions.tsx';
 import { IconTile } from '../icon-tile.tsx';
 import { Card } from '../lists/card.tsx';
 import { Row } from '../lists/row.tsx';
+import { Text } from '../text.tsx';
 import { Sheet, useCloseSheet, type SheetProps } from './sheet.tsx';
 
 interface ActionSheetProps extends Omit<SheetProps, 'children'> {
@@ -31,7 +32,8 @@ export function MoreMenu({ title, actions }: Pick<ActionSheetProps, 'title' | 'a
   );
 }
 
-function ActionRow({ action: { label, subtitle, icon, isDestructive, onPress } }: { action: Action }): ReactElement {
+function ActionRow({ action }: { action: Action }): ReactElement {
+  const { label, subtitle, trailingLabel, icon, isDestructive, onPress } = action;
   const closeSheet = useCloseSheet();
   return (
     <Row
@@ -40,7 +42,13 @@ function ActionRow({ action: { label, subtitle, icon, isDestructive, onPress } }
       lineCount={2}
       titleColor={isDestructive ? 'danger' : 'text'}
       leading={<IconTile icon={icon} tone={isDestructive ? 'danger' : 'neutral'} />}
-      trailing={null}
+      trailing={
+        trailingLabel !== undefined && (
+          <Text variant="bodyStrong" color="primary">
+            {trailingLabel}
+          </Text>
+        )
+      }
       onPress={() => closeSheet(onPress)}
     />
   );
