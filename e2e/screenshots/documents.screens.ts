@@ -17,6 +17,7 @@ test('a quote', async ({ phone, page, server }) => {
   await captureScreen(page, 'send-sheet');
   await phone.pickSheetRow('Email');
   await expect(phone.getButton('Mark accepted')).toBeVisible();
+  await expect(phone.getText('Sent')).toBeVisible();
   await captureScreen(page, 'quote-sent');
 
   const clientPage = await phone.openLatestLink();

@@ -35,6 +35,7 @@ test('booking a job from a lead', async ({ phone, page }) => {
   await phone.signInToDemo();
   await phone.tapButtons('New lead: Jack Wu', 'Book a job');
   await expect(phone.getButton('Save job')).toBeVisible();
+  await expect(phone.getButton('Forms: None')).toBeVisible();
   await captureScreen(page, 'lead-job');
   await phone.fillFields({ Title: 'No hot water' });
   await saveJob(phone);

@@ -57,6 +57,7 @@ test('the steps of Getting started', async ({ phone, page }) => {
   await phone.tapButtons('Save client');
   await expect(phone.getButton('Edit')).toBeVisible();
   await phone.tapButtons('Back');
+  await expect(phone.getText('First client added')).toBeVisible();
   await captureScreen(page, 'today-getting-started');
 
   await phone.tapButtons('Add a job', 'Sam Lee');

@@ -39,8 +39,10 @@ test('a job', async ({ phone, page }) => {
   await captureScreen(page, 'visit-sheet');
   await page.keyboard.press('Escape');
   await phone.tapButtons('Start');
+  await expect(phone.getText('In progress')).toBeVisible();
   await captureScreen(page, 'today-started');
   await phone.tapButtons('Hot water replacement');
+  await expect(phone.getText('Expected profit')).toBeVisible();
   await captureScreen(page, 'job');
   await phone.tapButtons('Complete visit');
   await phone.pickSheetRow('Later');
