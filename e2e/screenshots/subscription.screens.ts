@@ -58,7 +58,7 @@ test('a subscription that could not be checked', async ({ phone, page }) => {
   await stayOffline(phone, 4);
   await phone.tapButtons('Send quote to Sam O’Brien', 'Send');
   await captureScreen(page, 'subscription-unverified-sheet');
-  await phone.pickSheetRow('Not now');
+  await phone.pickSheetRow('Got it');
   await phone.tapButtons('Close');
   await phone.startRecord('Client');
   await captureScreen(page, 'subscription-unverified');

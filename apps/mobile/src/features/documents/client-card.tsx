@@ -40,7 +40,7 @@ export function ClientCard({
       <Card>
         {detail ? (
           <ClientRow
-            summary={{ client: detail.client, location }}
+            summary={{ client: detail.client, location: hasOtherLocations ? null : location }}
             onPress={isClientLocked ? undefined : () => setOpenModal('client')}
           />
         ) : (

@@ -101,7 +101,7 @@ test('a stray touch is refused as a signature', async () => {
 
   await pressByText('Save signature');
 
-  expect(await screen.findByText('Sign in the box first.')).toBeOnTheScreen();
+  expect(await screen.findByText('Sign above the line first.')).toBeOnTheScreen();
   expect(screen.getByText('Clear')).toBeOnTheScreen();
 });
 

@@ -77,7 +77,7 @@ export function SignatureModal({ label, subject, onSave, onClose }: SignatureMod
             onStartStroke={startStroke}
             onExtendStroke={extendStroke}
           />
-          {typedName === null && shouldShowError && <FieldError message="Sign in the box first." />}
+          {typedName === null && shouldShowError && <FieldError message="Sign above the line first." />}
           {typedName === null && !shouldShowError && (
             <Text variant="secondary" color="textSecondary">
               Sign above the line with your finger.

@@ -10,6 +10,7 @@ import {
 } from '@trade-service/domain';
 import { partition } from 'es-toolkit/array';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactElement } from 'react';
 import { useAccount, useBusiness, useToday } from '../../sync/account-context.ts';
@@ -99,8 +100,14 @@ function VisitCard({ job, client, location, visits, extraItems }: JobDetail): Re
       {visits.slice(0, rowCount).map((visit) => (
         <Row
           key={visit.id}
-          leading={<IconTile icon={CalendarCheck} tone={getVisitBadge({ job, visit }).tone} />}
+          leading={
+            <IconTile
+              icon={visit.state === 'skipped' ? CalendarX : CalendarCheck}
+              tone={getVisitBadge({ job, visit }).tone}
+            />
+          }
           title={formatDayAndTime(visit.startAt, timezone)}
+          titleColor={visit.state === 'skipped' ? 'textSecondary' : 'text'}
           subtitle={describeVisit(visit)}
           lineCount={4}
           trailing={<Badge {...getVisitBadge({ job, visit })} />}

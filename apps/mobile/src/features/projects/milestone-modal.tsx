@@ -65,7 +65,7 @@ export function MilestoneModal({ project, milestone, onClose }: MilestoneModalPr
         name="title"
         label="Milestone"
         kind="sentence"
-        placeholder="First stage finished"
+        placeholder="Such as First stage finished"
         autoFocus={!milestone}
       />
       <Card>

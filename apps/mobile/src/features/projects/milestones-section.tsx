@@ -83,7 +83,7 @@ function MilestoneRow({ projectId, milestone, onEdit }: MilestoneRowProps): Reac
           </Text>
           {dueOn !== null && (
             <Text variant="secondary" color="textSecondary">
-              Due {formatDate(dueOn, 'day')}
+              {isDone ? 'Was due' : 'Due'} {formatDate(dueOn, 'day')}
             </Text>
           )}
         </View>

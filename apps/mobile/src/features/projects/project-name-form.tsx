@@ -18,7 +18,7 @@ export function ProjectNameField({ form }: { form: ProjectNameForm }): ReactElem
       name="name"
       label="Project name"
       kind="sentence"
-      placeholder="Bathroom renovation"
+      placeholder="Such as Bathroom renovation"
       autoFocus
     />
   );

@@ -58,7 +58,7 @@ export function SubscribePromptSheet({ block, onClose }: { block: CreationBlock;
   if (block === 'subscription_unverified' || !summary) {
     return (
       <Sheet title={UNVERIFIED_TITLE} subtitle={UNVERIFIED_MESSAGE} onClose={onClose}>
-        <SheetButtons />
+        <DismissButton />
       </Sheet>
     );
   }
@@ -70,11 +70,16 @@ export function SubscribePromptSheet({ block, onClose }: { block: CreationBlock;
   );
 }
 
-function SheetButtons({ onSubscribe }: { onSubscribe?: () => void }): ReactElement {
+function DismissButton(): ReactElement {
+  const closeSheet = useCloseSheet();
+  return <Button label="Got it" onPress={() => closeSheet()} />;
+}
+
+function SheetButtons({ onSubscribe }: { onSubscribe: () => void }): ReactElement {
   const closeSheet = useCloseSheet();
   return (
     <>
-      {onSubscribe && <Button label="Subscribe" onPress={() => closeSheet(onSubscribe)} />}
+      <Button label="Subscribe" onPress={() => closeSheet(onSubscribe)} />
       <TextButton label="Not now" onPress={() => closeSheet()} />
     </>
   );

@@ -25,7 +25,7 @@ export function XeroStatusRow({ summary, onPress }: { summary: XeroSummary; onPr
   const lines = [
     lastSyncedAt ? `Last synced ${formatInstant(lastSyncedAt)}` : 'Not synced yet',
     waitingRecords && `Waiting: ${waitingRecords}`,
-    delay && `Trying again ${formatInstant(delay.retryAt)}`,
+    delay && `Next try ${formatInstant(delay.retryAt)}`,
     hasAutomaticReminders && (status === 'expired' || delay) && 'Reminders are paused',
   ];
   return (

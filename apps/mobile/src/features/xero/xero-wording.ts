@@ -113,7 +113,7 @@ export function describeProblem(cause: XeroProblemCause): { title: string; advic
     case 'possible_duplicate':
       return {
         title: 'Is this the same payment?',
-        advice: `${formatMoney(cause.amountCents)} was recorded here on ${formatDate(cause.localDate, 'short')}, and in Xero on ${formatDate(cause.xeroDate, 'short')}. It counts once until you say.`,
+        advice: `${formatMoney(cause.amountCents)} was recorded here on ${formatDate(cause.localDate, 'short')}, and in Xero on ${formatDate(cause.xeroDate, 'short')}. It counts as one payment until you answer.`,
       };
     case 'rejected':
       return { title: "Xero didn't accept this", advice: `Xero says: “${cause.message}” Fix that, then retry.` };

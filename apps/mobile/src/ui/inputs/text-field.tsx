@@ -16,7 +16,12 @@ const inputKinds = {
   article: { autoCapitalize: 'sentences', multiline: true },
   url: { inputMode: 'url', autoCapitalize: 'none', autoCorrect: false },
   name: { autoCapitalize: 'words', autoCorrect: false },
-  address: { autoCapitalize: 'words', autoCorrect: false, autoComplete: 'street-address' },
+  address: {
+    autoCapitalize: 'words',
+    autoCorrect: false,
+    autoComplete: 'street-address',
+    placeholder: 'Street, suburb and postcode',
+  },
   email: { inputMode: 'email', autoCapitalize: 'none', autoCorrect: false, autoComplete: 'email' },
   phone: { inputMode: 'tel', autoComplete: 'tel' },
   code: { autoCapitalize: 'characters', autoCorrect: false },

@@ -68,5 +68,5 @@ export function useCloseSheet(): CloseSheet {
 const useStyles = createStyles((colors) => ({
   background: { backgroundColor: colors.sheetBackground },
   content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.sm },
-  heading: { paddingHorizontal: spacing.xs },
+  heading: { gap: spacing.xs, paddingHorizontal: spacing.xs },
 }));
