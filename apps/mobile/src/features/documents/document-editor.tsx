@@ -9,13 +9,12 @@ import { RestoredNotice } from '../../ui/forms/restored-notice.tsx';
 import { TextField } from '../../ui/inputs/text-field.tsx';
 import { EditorHeader } from '../../ui/layout/headers.tsx';
 import { Screen, ScrollBody } from '../../ui/layout/screen.tsx';
-import { Card, CardBody } from '../../ui/lists/card.tsx';
 import { MoreMenu } from '../../ui/overlays/action-sheet.tsx';
 import { Text } from '../../ui/text.tsx';
-import { useIsLargeText } from '../../ui/use-is-large-text.ts';
 import { OfflineBanner } from '../sync-status/offline-banner.tsx';
 import { ClientCard } from './client-card.tsx';
 import { ItemsEditor } from './items-editor.tsx';
+import { BodyTotals, FooterTotals } from './totals-placement.tsx';
 import { Totals } from './totals.tsx';
 import type { DraftEditor } from './use-draft.ts';
 
@@ -52,8 +51,6 @@ export function DocumentEditor({
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const { fields, errors, saveState, backup, backupKey, editFields } = draft;
 
-  // With large text, the totals would make the footer cover half of the screen.
-  const isLargeText = useIsLargeText();
   const totals = <Totals pricing={{ ...fields, deductions, gstRegistered }} />;
 
   const headerTrailing = isDraft && (
@@ -72,7 +69,7 @@ export function DocumentEditor({
   // On a small phone, the totals and the keyboard together would leave no room for the field.
   const footer = (
     <>
-      {!isKeyboardVisible && !isLargeText && totals}
+      {!isKeyboardVisible && <FooterTotals>{totals}</FooterTotals>}
       {buttons}
     </>
   );
@@ -104,11 +101,7 @@ export function DocumentEditor({
           deductions={deductions}
           onChange={editFields}
         />
-        {isLargeText && (
-          <Card>
-            <CardBody>{totals}</CardBody>
-          </Card>
-        )}
+        <BodyTotals>{totals}</BodyTotals>
         {optionsCard}
         <TextField
           label="Notes for the client"

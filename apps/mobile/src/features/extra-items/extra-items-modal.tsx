@@ -25,6 +25,7 @@ import { useModalDismissal } from '../../ui/overlays/use-modal-dismissal.ts';
 import { EmptyState } from '../../ui/states/empty-state.tsx';
 import { QueryView } from '../../ui/states/query-view.tsx';
 import { Text } from '../../ui/text.tsx';
+import { BodyTotals, FooterTotals } from '../documents/totals-placement.tsx';
 import { AmountLines } from '../documents/totals.tsx';
 import { isVisitDue } from '../jobs/select-visits.ts';
 import { useVisitActions } from '../jobs/visit-actions-context.ts';
@@ -95,15 +96,18 @@ function ExtraItemsPage({ header, summary, extras, closeModal }: ExtraItemsPageP
 
   const closeAndComplete = (): void => closeModal(() => completeVisit(summary));
 
+  const totals = (
+    <AmountLines
+      rows={[
+        { label: 'Usual price', amountCents: usualCents },
+        { label: 'Extras', amountCents: totalCents - usualCents },
+      ]}
+      total={{ label: gstRegistered ? 'This visit, inc GST' : 'This visit', amountCents: totalCents }}
+    />
+  );
   const footer = (
     <>
-      <AmountLines
-        rows={[
-          { label: 'Usual price', amountCents: usualCents },
-          { label: 'Extras', amountCents: totalCents - usualCents },
-        ]}
-        total={{ label: gstRegistered ? 'This visit, inc GST' : 'This visit', amountCents: totalCents }}
-      />
+      <FooterTotals>{totals}</FooterTotals>
       <ButtonRow>
         <Button
           label={canComplete ? 'Save' : 'Done'}
@@ -128,6 +132,7 @@ function ExtraItemsPage({ header, summary, extras, closeModal }: ExtraItemsPageP
           </Text>
         </View>
         <ExtraItemList visit={visit} extraItems={extraItems} invoices={invoices} pricing={pricing} />
+        <BodyTotals>{totals}</BodyTotals>
       </ScrollBody>
     </Screen>
   );

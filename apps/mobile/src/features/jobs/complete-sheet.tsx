@@ -1,4 +1,5 @@
 import { calculateTotals, formatMoney } from '@trade-service/domain';
+import { compact } from 'es-toolkit/array';
 import { noop } from 'es-toolkit/function';
 import Clock from 'lucide-react-native/icons/clock';
 import FilePen from 'lucide-react-native/icons/file-pen';
@@ -51,15 +52,23 @@ export function CompleteSheet({
   if (query.status !== 'success' || !query.data || stageQuery.status !== 'success') return null;
 
   const prefill = query.data;
-  const { totalCents } = calculateTotals({ ...prefill.fields, deductions: prefill.deductions, gstRegistered });
+  const { fields, deductions, visitIds, extraItemIds } = prefill;
+  const { totalCents } = calculateTotals({ ...fields, deductions, gstRegistered });
   const hasPrice = totalCents > 0;
   const canAddToJob = job.scheduleType !== 'recurring';
   const billingOptions = hasPrice ? [subscribe, addBankDetails, send, cash, otherPayment] : [];
+  const isExtrasOnly =
+    hasPrice && visitIds.includes(visit.id) && fields.items.every(({ id }) => extraItemIds.includes(id));
+  const subtitleLines = compact([
+    `${job.title} for ${client.name}`,
+    isExtrasOnly && "That's the extras only: this job has no usual price.",
+    ...listStageBillingNotes(stageQuery.data),
+  ]);
 
   return (
     <ActionSheet
       title={hasPrice ? `Done. ${formatMoney(totalCents)} to bill` : 'Visit completed'}
-      subtitle={[`${job.title} for ${client.name}`, ...listStageBillingNotes(stageQuery.data)].join('\n')}
+      subtitle={subtitleLines.join('\n')}
       onClose={onClose}
       actions={[
         ...billingOptions.map((option) => option && { ...option, onPress: () => option.onPress(prefill) }),

@@ -1,4 +1,4 @@
-import { calculateTotals, getSubtotalRows, type Pricing } from '@trade-service/domain';
+import { calculateTotals, getSubtotalRows, type LineItem, type Pricing } from '@trade-service/domain';
 import { noop } from 'es-toolkit/function';
 import FilePen from 'lucide-react-native/icons/file-pen';
 import Undo2 from 'lucide-react-native/icons/undo-2';
@@ -20,6 +20,7 @@ import { PageModal } from '../../ui/overlays/page-modal.tsx';
 import { Text } from '../../ui/text.tsx';
 import { useAction } from '../../ui/use-action.ts';
 import { BankDetailsModal } from '../business/bank-details-modal.tsx';
+import { BodyTotals, FooterTotals } from '../documents/totals-placement.tsx';
 import { AmountLines } from '../documents/totals.tsx';
 import { findInvoicePrefill } from '../invoices/invoice-queries.ts';
 import { useCreateRecord } from '../shell/use-create-record.ts';
@@ -44,17 +45,24 @@ interface PriceModalProps {
  * before it discards invalid ones.
  */
 export function PriceModal(props: PriceModalProps): ReactElement | null {
-  const { gstRegistered } = useBusiness();
-  const query = useLiveQuery(getStageBilling, { jobId: props.summary.job.id, gstRegistered });
-  return query.status === 'success' ? <LoadedPriceModal {...props} stageBilling={query.data} /> : null;
+  const { gstRegistered, timezone } = useBusiness();
+  const jobId = props.summary.job.id;
+  const stageQuery = useLiveQuery(getStageBilling, { jobId, gstRegistered });
+  const prefillQuery = useLiveQuery(findInvoicePrefill, { jobId, timezone });
+  if (stageQuery.status !== 'success' || prefillQuery.status !== 'success' || !prefillQuery.data) return null;
+
+  const { fields, extraItemIds } = prefillQuery.data;
+  const extraLines = fields.items.filter(({ id }) => extraItemIds.includes(id));
+  return <LoadedPriceModal {...props} stageBilling={stageQuery.data} extraLines={extraLines} />;
 }
 
 function LoadedPriceModal({
   summary,
   stageBilling,
+  extraLines,
   billingActions,
   onClose,
-}: PriceModalProps & { stageBilling: StageBilling }): ReactElement {
+}: PriceModalProps & { stageBilling: StageBilling; extraLines: LineItem[] }): ReactElement {
   const { job, client } = summary;
   const { database } = useAccount();
   const { timezone } = useBusiness();
@@ -65,7 +73,7 @@ function LoadedPriceModal({
   const [isAddingBankDetails, setIsAddingBankDetails] = useState(false);
   const billingOptions = useBillingOptions(client, billingActions, () => setIsAddingBankDetails(true));
   const { subscribe, addBankDetails, recipient, send, cash, otherPayment } = billingOptions;
-  const { form, pricing, isValid, savePrice } = usePriceForm(job, stageBilling.deductions);
+  const { form, billedJob, pricing, isValid, savePrice } = usePriceForm(job, extraLines, stageBilling.deductions);
 
   const closeModal = useAction(async (afterClose: () => void) => {
     const isSaved = await savePrice({ isRequired: false });
@@ -86,7 +94,9 @@ function LoadedPriceModal({
         header={<EditorHeader title="Job done" closeLabel="Later" onClose={() => closeModal.run(noop)} />}
         footer={
           <>
-            <TotalLines pricing={pricing} />
+            <FooterTotals>
+              <TotalLines pricing={pricing} />
+            </FooterTotals>
             <ButtonRow>
               <Button
                 label={cash.label}
@@ -115,7 +125,10 @@ function LoadedPriceModal({
               </Text>
             ))}
           </View>
-          <PriceFields job={job} form={form} pricing={pricing} />
+          <PriceFields job={billedJob} form={form} pricing={pricing} />
+          <BodyTotals>
+            <TotalLines pricing={pricing} />
+          </BodyTotals>
           <OtherActions
             actions={[
               subscribe && { ...subscribe, onPress: () => closeModal.run(subscribe.onPress) },

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { Deduction, Job, Pricing } from '@trade-service/domain';
+import type { Deduction, Job, LineItem, Pricing } from '@trade-service/domain';
 import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
 import { useAccount, useBusiness } from '../../sync/account-context.ts';
 import { useGuardedUpdate } from '../documents/use-guarded-update.ts';
@@ -14,7 +14,9 @@ import {
 
 interface PriceForm {
   form: UseFormReturn<PriceFormValues>;
-  /** The pricing of the job's invoice: the job's lines and those entered so far, less `deductions`. */
+  /** The job, with `extraLines` after its own. */
+  billedJob: Job;
+  /** The pricing of the job's invoice: the lines of `billedJob` and those entered so far, less `deductions`. */
   pricing: Pricing;
   isValid: boolean;
   /**
@@ -24,11 +26,13 @@ interface PriceForm {
   savePrice: (options: { isRequired: boolean }) => Promise<boolean>;
 }
 
-export function usePriceForm(job: Job, deductions: Deduction[]): PriceForm {
+/** `extraLines` are the unbilled extra items of a job that used to be a series. */
+export function usePriceForm(job: Job, extraLines: LineItem[], deductions: Deduction[]): PriceForm {
   const { mutate, createId } = useAccount();
   const guardUpdate = useGuardedUpdate();
   const business = useBusiness();
-  const context = { job, business };
+  const billedJob = { ...job, items: [...job.items, ...extraLines] };
+  const context = { job: billedJob, business };
   const schema = createPriceFormSchema(context);
   const form = useForm<PriceFormValues>({
     resolver: zodResolver(schema),
@@ -47,13 +51,14 @@ export function usePriceForm(job: Job, deductions: Deduction[]): PriceForm {
     if (canChooseTaxMode(context) && pricing.taxMode !== business.callOutTaxMode) {
       await mutate('updateBusiness', { changes: { callOutTaxMode: pricing.taxMode } });
     }
-    if (pricing.items.length === job.items.length) return true;
+    const enteredLines = pricing.items.slice(billedJob.items.length);
+    if (enteredLines.length === 0) return true;
 
-    const items = pricing.items.map((item) => (job.items.includes(item) ? item : { ...item, id: createId() }));
+    const items = [...job.items, ...enteredLines.map((line) => ({ ...line, id: createId() }))];
     const changes = { items, taxMode: pricing.taxMode };
     await guardUpdate(job.items, (baseItemsHash) => mutate('updateJob', { jobId: job.id, changes, baseItemsHash }));
     return true;
   }
 
-  return { form, pricing, isValid: schema.safeParse(values).success, savePrice };
+  return { form, billedJob, pricing, isValid: schema.safeParse(values).success, savePrice };
 }
