@@ -31,7 +31,9 @@ export class PhoneDriver {
   }
 
   getText(text: string | RegExp): Locator {
-    return this.getTopmost(this.page.getByText(text, { exact: true }));
+    // Playwright normalizes the no-break spaces of dates and times for a string, but not for a pattern.
+    const matcher = typeof text === 'string' ? text : new RegExp(text.source.replaceAll(' ', '\\s'), text.flags);
+    return this.getTopmost(this.page.getByText(matcher, { exact: true }));
   }
 
   getLabelled(label: string): Locator {

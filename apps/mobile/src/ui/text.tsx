@@ -3,7 +3,7 @@ import { mapValues } from 'es-toolkit/object';
 import { Children, type ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import { fontFamilies } from './fonts.ts';
-import { preventTimeWrap } from './prevent-time-wrap.ts';
+import { preventDateTimeWrap } from './prevent-wrap.ts';
 import { useColors } from './theme.ts';
 
 export const MAX_FONT_SCALE = 2;
@@ -41,7 +41,7 @@ export function Text({
       ]}
       {...props}
     >
-      {Children.map(children, (child) => (typeof child === 'string' ? preventTimeWrap(child) : child))}
+      {Children.map(children, (child) => (typeof child === 'string' ? preventDateTimeWrap(child) : child))}
     </NativeText>
   );
 }

@@ -14,7 +14,6 @@ import { useServices } from '../../services/services-context.ts';
 import { useAccount, useBusiness } from '../../sync/account-context.ts';
 import { formatCount } from '../../ui/format-count.ts';
 import { useOfferUndo } from '../../ui/overlays/snackbar.tsx';
-import { preventWrap } from '../../ui/prevent-wrap.ts';
 import { useAction } from '../../ui/use-action.ts';
 import { reopenVisits } from '../visits/complete-visits.ts';
 import { isReadyToBill } from './billing-queries.ts';
@@ -56,7 +55,7 @@ export function useVisitEdits({ onBillable, onTellClients, onTellSkippedClients 
       message:
         moves.length === 1
           ? `Moved to ${formatDayAndTime(firstMove.startAt, timezone)}`
-          : `${moves.length} visits moved to ${preventWrap(formatDate(getLocalDate(firstMove.startAt, timezone), 'day'))}`,
+          : `${moves.length} visits moved to ${formatDate(getLocalDate(firstMove.startAt, timezone), 'day')}`,
       undo: () => mutate('undoVisitMoves', { priorVisits: moves.map(({ summary }) => toPriorVisit(summary.visit)) }),
       followUp: movedSummaries.length > 0 ? followUp : undefined,
     });
