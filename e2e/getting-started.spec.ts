@@ -44,6 +44,7 @@ test('Getting started that was hidden offline stays hidden after a restart', asy
 
   await page.reload();
 
+  await expect(phone.getText('1 change will sync')).toBeVisible();
   await expect(phone.getText('No visits today')).toBeVisible();
   await expect(phone.getText('Getting started')).toBeHidden();
 });

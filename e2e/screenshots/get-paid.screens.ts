@@ -27,6 +27,8 @@ test('the price book', async ({ phone, page }) => {
   await phone.getLabelled('Automatic reminders').click();
   await phone.getLabelled('Automatic reminders').evaluate((element) => element.scrollIntoView({ block: 'start' }));
   await captureScreen(page, 'automatic-reminders');
+  // Saved reminders would reach the inbox during a later scenario.
+  await phone.getLabelled('Automatic reminders').click();
   await phone.tapButtons('Save', 'Back', 'Send quote to Sam O’Brien');
   await phone.getButton('Jet blast a drain').scrollIntoViewIfNeeded();
   await captureScreen(page, 'price-book-suggestions');
