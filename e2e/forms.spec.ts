@@ -53,7 +53,7 @@ test("the job editor changes a job's forms", async ({ phone }) => {
 test('a form filled in offline is emailed with its photo and signature', async ({ phone, server }) => {
   await phone.signInToDemo();
   await phone.setOffline(true);
-  await phone.tapButtons('Hot water replacement', 'Add a form');
+  await phone.tapButtons('Hot water replacement', 'Add form');
   await phone.pickSheetRow('Inspection report');
   await phone.tapButtons('Inspection report');
   await phone.fillFields({ 'What was inspected': 'Relief valve', 'Test reading': '0' });
@@ -96,7 +96,7 @@ test('text typed just before leaving is saved', async ({ phone, page }) => {
 
   await phone.fillFields({ 'Work carried out': 'Replaced the unit' });
   await phone.tapButtons('Back');
-  await expect(phone.getButton('Add a form')).toBeVisible();
+  await expect(phone.getButton('Add form')).toBeVisible();
   await page.reload();
   await phone.tapButtons('Completion sign-off');
 

@@ -58,7 +58,7 @@ test("a job's forms", async ({ phone, page }) => {
   await phone.pickSheetRow('Open job');
   await phone.getButton('Completion sign-off').scrollIntoViewIfNeeded();
   await captureScreen(page, 'job-forms');
-  await phone.tapButtons('Add a form');
+  await phone.tapButtons('Add form');
   await captureScreen(page, 'job-add-form');
   await phone.pickSheetRow('Condition report');
   await phone.tapButtons('Edit');

@@ -36,7 +36,7 @@ test.each([
 test("a job's Add button lists the templates", async () => {
   await pressByText('Hot water replacement');
 
-  await pressByLabel('Add a form');
+  await pressByLabel('Add form');
 
   expect(await screen.findByText('Condition report')).toBeOnTheScreen();
 });

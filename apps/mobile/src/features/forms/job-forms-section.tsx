@@ -30,7 +30,7 @@ export function JobFormsSection({ jobId }: { jobId: string }): ReactElement | nu
   return (
     <Section
       title="Forms"
-      trailing={summaries.length > 0 && <TextButton label="Add" accessibleName="Add a form" onPress={openAddSheet} />}
+      trailing={summaries.length > 0 && <TextButton label="Add" accessibleName="Add form" onPress={openAddSheet} />}
     >
       <QueryView query={query}>
         {() => (
@@ -38,7 +38,7 @@ export function JobFormsSection({ jobId }: { jobId: string }): ReactElement | nu
             {summaries.map((summary) => (
               <JobFormRow key={summary.id} summary={summary} />
             ))}
-            {summaries.length === 0 && <LinkRow label="Add a form" icon={CirclePlus} onPress={openAddSheet} />}
+            {summaries.length === 0 && <LinkRow label="Add form" icon={CirclePlus} onPress={openAddSheet} />}
           </Card>
         )}
       </QueryView>

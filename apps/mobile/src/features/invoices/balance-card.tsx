@@ -33,7 +33,7 @@ export function BalanceCard({ invoice, isCardAccepted }: { invoice: Invoice; isC
       <Text variant="secondary" color="onBrandSecondary">
         {joinDetails(
           issueDate && `Issued ${formatDate(issueDate, 'full')}`,
-          isOwing && dueDate && `Due ${formatDate(dueDate, 'day')}`,
+          isOwing && dueDate && `Due ${formatDate(dueDate, 'full')}`,
         )}
       </Text>
       {isOwing && paidCents > 0 && (

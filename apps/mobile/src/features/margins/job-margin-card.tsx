@@ -10,7 +10,7 @@ import { findJobMargin } from './margin-queries.ts';
 export function JobMarginSummary({ jobId }: { jobId: string }): ReactElement {
   const query = useLiveQuery(findJobMargin, { jobId });
   return (
-    <QueryView query={query}>
+    <QueryView query={query} skeletonRowCount={2}>
       {(margin) =>
         margin && (
           <MarginCard

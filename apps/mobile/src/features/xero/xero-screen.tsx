@@ -59,8 +59,8 @@ export function XeroScreen(): ReactElement {
           />
         </Card>
         {summary.problemCount > 0 && <ProblemSection problemCount={summary.problemCount} />}
-        <XeroLogSection entries={log} />
         <DisconnectXeroButton />
+        <XeroLogSection entries={log} />
       </ScrollBody>
     </Screen>
   );

@@ -10,12 +10,12 @@ const TITLE_WIDTHS = ['70%', '50%', '60%', '45%'] as const;
 // Local queries usually finish within a frame or two, and a skeleton that showed at once would only flicker.
 const delayedFadeIn = FadeIn.delay(150);
 
-export function Skeleton(): ReactElement {
+export function Skeleton({ rowCount }: { rowCount?: number }): ReactElement {
   const styles = useStyles();
   return (
     <Animated.View entering={delayedFadeIn} accessible role="progressbar" aria-label="Loading">
       <Card>
-        {TITLE_WIDTHS.map((width) => (
+        {TITLE_WIDTHS.slice(0, rowCount).map((width) => (
           <View key={width} style={styles.row}>
             <View style={styles.disc} />
             <View style={styles.bars}>
