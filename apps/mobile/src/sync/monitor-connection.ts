@@ -12,27 +12,35 @@ interface MonitorOptions {
 }
 
 /**
- * Requests `/health` after 2 s, and again 2 s after each response of any status, which tells a slow server from a hung
- * connection. Calls `onStall` if a probe gets no response in time. Returns the function that stops it.
+ * Requests `/health` after 2 s, and again 2 s after each probe settles, which tells a slow server from a hung connection.
+ * Calls `onStall` if no probe gets a response, of any status, in time. Returns the function that stops it.
  */
 export function monitorConnection({ fetch, serverUrl, getTimeoutMs, onStall }: MonitorOptions): () => void {
   const controller = new AbortController();
   const { signal } = controller;
-  let timer = setTimeout(sendProbe, PROBE_DELAY_MS);
+  let probeTimer = setTimeout(sendProbe, PROBE_DELAY_MS);
+  let stallTimer: ReturnType<typeof setTimeout> | undefined;
 
   function sendProbe(): void {
-    timer = setTimeout(onStall, getTimeoutMs());
-    // A failed probe leaves the timer running, since the monitored request can still complete on its own socket.
-    fetch(`${serverUrl}/health`, { method: 'GET', headers: {}, signal }).then(scheduleNextProbe, noop);
+    stallTimer ??= setTimeout(onStall, getTimeoutMs());
+    // A failed probe leaves `stallTimer` running, since the monitored request can still complete on its own socket.
+    void fetch(`${serverUrl}/health`, { method: 'GET', headers: {}, signal })
+      .then(clearStallTimer, noop)
+      .then(scheduleNextProbe);
+  }
+
+  function clearStallTimer(): void {
+    clearTimeout(stallTimer);
+    stallTimer = undefined;
   }
 
   function scheduleNextProbe(): void {
-    clearTimeout(timer);
-    if (!signal.aborted) timer = setTimeout(sendProbe, PROBE_DELAY_MS);
+    if (!signal.aborted) probeTimer = setTimeout(sendProbe, PROBE_DELAY_MS);
   }
 
   return () => {
-    clearTimeout(timer);
+    clearTimeout(probeTimer);
+    clearStallTimer();
     controller.abort();
   };
 }

@@ -135,6 +135,18 @@ test('a failed probe does not abort a command before the stall timeout', async (
   expect(await measureOutcome(postBytes(detector, SEND_PATH))).toEqual(['completed', 11_000]);
 });
 
+test('a command that takes 35 s completes after one probe fails', async () => {
+  const detector = createDetector(respondAfter(35_000), vi.fn(respondAfter(100)).mockImplementationOnce(loseRequest));
+
+  expect(await measureOutcome(postBytes(detector, SEND_PATH))).toEqual(['completed', 35_000]);
+});
+
+test('a command is aborted after 12 s if every probe fails', async () => {
+  const detector = createDetector(hangRequest, loseRequest);
+
+  expect(await measureOutcome(postBytes(detector, SEND_PATH))).toEqual(['rejected', 12_000]);
+});
+
 test('a command that gets a response within 2 s sends no probe', async () => {
   const probeFetch = vi.fn(hangRequest);
 
@@ -194,4 +206,14 @@ test('a background upload starts after the command in flight', async () => {
   void postBytes(detector, SEND_PATH);
 
   expect(await measureOutcome(uploadInBackground(detector))).toEqual(['completed', 10_000]);
+});
+
+test('a waiting background upload also waits for a command that starts later', async () => {
+  const detector = createDetector(respondAfter(5000));
+  void postBytes(detector, SEND_PATH);
+  const upload = uploadInBackground(detector);
+  await vi.advanceTimersByTimeAsync(4000);
+  void postBytes(detector, SEND_PATH);
+
+  expect(await measureOutcome(upload)).toEqual(['completed', 10_000]);
 });

@@ -18,7 +18,7 @@ export function createUploadScheduler(fetch: Fetch): UploadScheduler {
 
   return {
     async fetch(url, options) {
-      await Promise.allSettled(prioritizedWork);
+      while (prioritizedWork.size > 0) await Promise.allSettled(prioritizedWork);
       const controller = createChildController(options.signal);
       uploadControllers.add(controller);
       try {
