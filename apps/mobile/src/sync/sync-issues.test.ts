@@ -1,6 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { hashContent, hashItems, updateInvoice, type Invoice } from '@trade-service/domain';
-import { buildItem, insertDraftInvoice, TEST_NOW } from '@trade-service/domain/testing';
+import { hashContent, hashItems, runMutation, updateInvoice, type Invoice } from '@trade-service/domain';
+import {
+  buildItem,
+  buildVisitInvoiceInput,
+  insertDraftInvoice,
+  insertPoolVisit,
+  listJobVisits,
+  TEST_NOW,
+} from '@trade-service/domain/testing';
 import { expect } from 'vitest';
 import { test } from '../../../../dev/testing/server-test.ts';
 import type { TestOwner } from '../../../../dev/testing/test-owner.ts';
@@ -42,6 +49,27 @@ test('retrying an edit also retries the edits that depended on it', async ({ own
 
   expect(await owner.store.get('invoices', invoice.id)).toMatchObject({ status: 'paid', totalCents: 22_000 });
   expect(await phone.listIssues()).toEqual([]);
+});
+
+test('retrying a paid invoice whose visit another device cancelled records its payment', async ({ owner, phone }) => {
+  const { job } = await owner.write(insertPoolVisit);
+  const plannedVisits = (await listJobVisits(owner.store, job.id)).filter(({ state }) => state === 'planned');
+  const jobVisits = plannedVisits.slice(0, 1).map((visit) => ({ job, visit }));
+  const input = await owner.write((context) => buildVisitInvoiceInput(context, jobVisits));
+  const { invoiceId } = input;
+  await phone.sync();
+  await phone.mutate('createInvoice', input);
+  const payment = { paymentId: randomUUID(), amountCents: 6600, method: 'cash', receivedAt: TEST_NOW } as const;
+  await phone.mutate('recordPayment', { ...payment, invoiceId, contentHash: hashContent(input, true) });
+  await owner.write((context) => runMutation(context, 'cancelJob', { jobId: job.id }));
+  await phone.sync();
+  const [invoiceIssue] = await phone.listIssues();
+
+  await retrySyncIssue(phone.account, String(invoiceIssue?.id));
+  await phone.sync();
+
+  expect(invoiceIssue).toMatchObject({ name: 'createInvoice', errorCode: 'stale_items' });
+  expect(await owner.store.get('invoices', invoiceId)).toMatchObject({ status: 'paid', paidCents: 6600 });
 });
 
 test('a retry that the phone refuses keeps the issue', async ({ owner, phone }) => {
