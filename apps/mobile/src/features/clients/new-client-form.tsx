@@ -12,7 +12,7 @@ import { DuplicateCard } from './duplicate-card.tsx';
 import { listMatchingClients } from './matching-clients.ts';
 import { mergeIntoClient } from './merge-into-client.ts';
 import { newClientSchema, type NewClientValues } from './new-client-schema.ts';
-import type { ClientPrefill } from './search-prefill.ts';
+import { matchesPrefill, PREFILL_FIELDS, type ClientPrefill } from './search-prefill.ts';
 
 type NewClientForm = BackedUpForm<z.input<typeof newClientSchema>, NewClientValues>;
 
@@ -32,6 +32,8 @@ export function useNewClient(prefill: ClientPrefill = {}): NewClient {
   const [clientId] = useState(createId);
   const form = useBackedUpForm({
     backupKey: 'client new',
+    contextFields: PREFILL_FIELDS.filter((field) => field in prefill),
+    isSameRecord: (values) => matchesPrefill(values, prefill),
     schema: newClientSchema,
     defaultValues: { name: '', phone: '', email: '', address: '', accessNotes: '', notes: '', ...prefill },
   });

@@ -1,8 +1,13 @@
-export interface ClientPrefill {
-  name?: string;
-  phone?: string;
-  email?: string;
-  address?: string;
+export const PREFILL_FIELDS = ['name', 'phone', 'email', 'address'] as const;
+type PrefillField = (typeof PREFILL_FIELDS)[number];
+
+export type ClientPrefill = Partial<Record<PrefillField, string>>;
+
+/** Returns true if each field of `values` contains its text in `prefill`, ignoring case. */
+export function matchesPrefill(values: Partial<Record<PrefillField, string | null>>, prefill: ClientPrefill): boolean {
+  return PREFILL_FIELDS.every((field) =>
+    (values[field] ?? '').toLowerCase().includes((prefill[field] ?? '').toLowerCase()),
+  );
 }
 
 /** Returns the field of a new client that `search` was most likely typed for. */

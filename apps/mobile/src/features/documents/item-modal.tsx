@@ -61,8 +61,9 @@ export function ItemModal({
   const values = item ? getItemFormValues(item) : { ...getBlankItemFormValues(id, defaultGstCode), ...newItemValues };
   // A link to an expense that has been deleted or moved is not among the options.
   const hasStaleLink = receiptOptions?.every(({ value }) => value !== values.expenseId);
+  const noun = isNewMaterial ? 'material' : 'item';
   const form = useBackedUpForm({
-    backupKey: `${parentBackupKey} item ${item?.id ?? 'new'}`,
+    backupKey: `${parentBackupKey} ${noun} ${item?.id ?? 'new'}`,
     schema: createItemFormSchema(otherPricing),
     defaultValues: {
       ...values,
@@ -72,7 +73,6 @@ export function ItemModal({
   });
   const { control } = form;
   const [description, kind] = useWatch({ control, name: ['description', 'kind'] });
-  const noun = isNewMaterial ? 'material' : 'item';
 
   const [priceBookChoice, setPriceBookChoice] = useState<boolean | null>(null);
   const savedIdQuery = useLiveQuery(findSavedItemId, description, { isSuspended: item !== null || !shouldSaveNewItem });

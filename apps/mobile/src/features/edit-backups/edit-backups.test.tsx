@@ -1,9 +1,10 @@
-import { act, cleanup, screen, waitFor } from '@testing-library/react-native';
+import { act, cleanup, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { addMinutes, MINUTES_PER_DAY } from '@trade-service/domain';
 import { TEST_NOW } from '@trade-service/domain/testing';
 import { noop } from 'es-toolkit/function';
 import { router } from 'expo-router';
 import { setAppState } from '../../../test/app-state.ts';
+import { openSearchResult } from '../../../test/demo-steps.ts';
 import {
   createSignedInDevice,
   createTestDevice,
@@ -61,6 +62,25 @@ async function openNewClient(): Promise<void> {
 async function openClient(address: string): Promise<void> {
   await act(() => router.push('/clients'));
   await pressByText(address);
+}
+
+/** Opens the new-client form from the client picker, after searching for `search`. */
+async function openSearchedClient(search: string): Promise<void> {
+  await act(() => router.push('/jobs/new'));
+  await fillFields({ 'Name, phone or address': search });
+  await pressByText('New client');
+}
+
+/** Types the supplier of a new expense for the job "Backflow test", and relaunches the app. */
+async function interruptJobExpense(): Promise<BackupDevice> {
+  const device = await launchApp();
+  device.services.imagePicker.takePhoto = jest.fn(() => new Promise<never>(noop));
+  await openSearchResult('Backflow test', 'Jobs');
+  await pressByText('Add expense');
+  await fillFields({ Supplier: 'Timber Yard' });
+  await backUpForms(device);
+  await relaunchApp(device);
+  return device;
 }
 
 /** Types a new client's name, and opens that form again after the system has ended the app. */
@@ -199,4 +219,107 @@ test('a recovered receipt joins what was typed in the new expense', async () => 
   expect(await screen.findByDisplayValue('$55.00')).toBeOnTheScreen();
   expect(screen.getByDisplayValue('Timber Yard')).toBeOnTheScreen();
   expect(screen.getByText('Retake')).toBeOnTheScreen();
+});
+
+test("a job's new expense is not restored for another job", async () => {
+  const { listBackupKeys } = await interruptJobExpense();
+
+  await openSearchResult('Hot water replacement', 'Jobs');
+  await pressByText('Add expense');
+
+  expect(await listBackupKeys()).toHaveLength(1);
+  expect(screen.getByLabelText('Supplier')).toHaveDisplayValue('');
+});
+
+test('Receipt shows a restored expense without opening the camera', async () => {
+  const { services } = await interruptJobExpense();
+
+  await openSearchResult('Backflow test', 'Jobs');
+  await pressByText('Receipt');
+
+  expect(await screen.findByDisplayValue('Timber Yard')).toBeOnTheScreen();
+  expect(services.imagePicker.takePhoto).not.toHaveBeenCalled();
+});
+
+test('Receipt opens the camera once the restored expense is discarded', async () => {
+  const { services } = await interruptJobExpense();
+  await openSearchResult('Backflow test', 'Jobs');
+  await pressByText('Receipt');
+
+  await pressByText('Discard');
+
+  await waitFor(() => expect(services.imagePicker.takePhoto).toHaveBeenCalledTimes(1));
+});
+
+test('a new client is not restored over a search for someone else', async () => {
+  const device = await launchApp();
+  await openNewClient();
+  await fillFields({ Name: 'Sam Lee', Phone: '0491 579 212' });
+  await backUpForms(device);
+  await relaunchApp(device);
+
+  await openSearchedClient('Nora Bell');
+
+  expect(await device.listBackupKeys()).toHaveLength(1);
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Nora Bell');
+  expect(screen.getByLabelText('Phone')).toHaveDisplayValue('');
+});
+
+test('a restored client keeps the name that came from a search', async () => {
+  const device = await launchApp();
+  await openSearchedClient('Nora Bell');
+  await fillFields({ Phone: '0491 579 212' });
+  await backUpForms(device);
+  await relaunchApp(device);
+
+  await openSearchedClient('nora');
+
+  await screen.findByText(NOTICE);
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Nora Bell');
+});
+
+test('a new job is not restored at another time of the calendar', async () => {
+  const device = await launchApp();
+  const openNewJob = async (date: string): Promise<void> => {
+    await act(() => router.push({ pathname: '/jobs/new', params: { date, time: '09:00' } }));
+    await pressByText('19 Bourne St, Petersham');
+  };
+  await openNewJob('2027-01-14');
+  await pressByText('Recurring');
+  await backUpForms(device);
+  await relaunchApp(device);
+
+  await openNewJob('2027-01-21');
+
+  await screen.findByText('Save job');
+  expect(await device.listBackupKeys()).toHaveLength(1);
+  expect(screen.queryByText('Items for each visit')).toBeNull();
+});
+
+test('Schedule job restores its edited schedule in place of the suggested one', async () => {
+  const device = await launchApp();
+  const openScheduleEditor = async (): Promise<void> => fireEvent.press(await screen.findByText(/^Schedule /));
+  await openScheduleEditor();
+  await pressByText('Recurring');
+  await backUpForms(device);
+  await relaunchApp(device);
+
+  await openScheduleEditor();
+
+  expect(await screen.findByText('Items for each visit')).toBeOnTheScreen();
+});
+
+test("a job's new item is not restored as a material", async () => {
+  const device = await launchApp();
+  await openSearchResult('Backflow test', 'Jobs');
+  await pressByText('Edit', 'Add item');
+  await fillFields({ Description: 'Extra hour' });
+  await backUpForms(device);
+  await relaunchApp(device);
+
+  await openSearchResult('Backflow test', 'Jobs');
+  await pressByText('Add material');
+
+  expect(await device.listBackupKeys()).toHaveLength(1);
+  expect(screen.getByLabelText('Description')).toHaveDisplayValue('');
 });

@@ -62,6 +62,13 @@ test('an edited list is not restored if the stored list has changed since', asyn
   expect(await selectRestorableValues([linesEdit], base, { schema })).toEqual({});
 });
 
+test('a chosen file is not restored if another has been stored since', async () => {
+  const edits = [{ field: 'receiptFileId', value: 'first', baseValue: null }];
+  const fileSchema = z.object({ receiptFileId: z.string().nullable() });
+
+  expect(await selectRestorableValues(edits, { receiptFileId: 'retaken' }, { schema: fileSchema })).toEqual({});
+});
+
 test("a new record's list is restored although its default has changed", async () => {
   const values = await selectRestorableValues([linesEdit], base, { schema, isNewRecord: true });
 

@@ -48,9 +48,13 @@ export async function selectRestorableValues<Values extends object>(
   return omitBy(values, (_value, field) => mismatchedFields.includes(field)) as Partial<Values>;
 }
 
-/** A list or an object is stored whole, with parts that the user did not edit, and those may have changed since. */
-function wouldRevertOtherEdit({ value, baseValue }: FieldEdits[number], currentBaseValue: unknown): boolean {
-  return typeof value === 'object' && value !== null && !isEqual(baseValue, currentBaseValue);
+/**
+ * A list or an object is stored whole, with parts that the user did not edit, and those may have changed since.
+ * A file id changes when `PhotoRecovery` attaches a photo that was taken after the backup.
+ */
+function wouldRevertOtherEdit({ field, value, baseValue }: FieldEdits[number], currentBaseValue: unknown): boolean {
+  const isListOrObject = typeof value === 'object' && value !== null;
+  return (isListOrObject || field.endsWith('FileId')) && !isEqual(baseValue, currentBaseValue);
 }
 
 /** Half-typed text can fail every option of a union, and still belongs in its field. */

@@ -9,7 +9,10 @@ export type BackedUpForm<Values extends FieldValues, Output> = UseFormReturn<Val
   backup: EditBackup;
 };
 
-interface BackedUpFormOptions<Values, Output> extends Pick<EditBackupOptions<Values>, 'backupKey' | 'contextFields'> {
+interface BackedUpFormOptions<Values, Output> extends Pick<
+  EditBackupOptions<Values>,
+  'backupKey' | 'contextFields' | 'isSameRecord'
+> {
   schema: z.ZodType<Output, Values>;
   defaultValues: NoInfer<Values>;
   mode?: Mode;

@@ -14,6 +14,8 @@ export interface EditBackupOptions<Values> extends RestoreRules {
   backupKey: string | null;
   /** The fields whose defaults depend on when or where the form opens. They are stored along with any edit. */
   contextFields?: (keyof Values)[];
+  /** Returns false if the backup's `values` are another record's than the one that the form was opened for. */
+  isSameRecord?: (values: Partial<Values>) => boolean;
   getSnapshot: () => FormSnapshot<Values>;
   applyValues: (values: Partial<Values>) => void;
   resetValues: () => void;
@@ -24,9 +26,10 @@ export interface EditBackupOptions<Values> extends RestoreRules {
  * same form next opens. A save, a discard or closing the form deletes them.
  */
 export function useEditBackup<Values extends object>(options: EditBackupOptions<Values>): EditBackup {
-  const { contextFields, getSnapshot, applyValues, resetValues } = options;
+  const { contextFields, isSameRecord, getSnapshot, applyValues, resetValues } = options;
   const { database, clock } = useAccount();
   const [key] = useState(options.backupKey);
+  const [isLoading, setIsLoading] = useState(key !== null);
   const [isRestored, setIsRestored] = useState(false);
   const hasBackupRef = useRef(false);
   const submittedValuesRef = useRef<Values | null>(null);
@@ -35,8 +38,9 @@ export function useEditBackup<Values extends object>(options: EditBackupOptions<
   async function restoreBackup(): Promise<boolean> {
     const edits = key === null ? null : await findEditBackup(database.reader, key, clock.now());
     if (!edits) return false;
-    hasBackupRef.current = true;
     const restorableValues = await selectRestorableValues(edits, getSnapshot().base, options);
+    if (isSameRecord && !isSameRecord(restorableValues)) return false;
+    hasBackupRef.current = true;
     // A value that was set while the backup loaded, such as a recovered receipt, is the later one.
     const { base, values } = getSnapshot();
     const newerValues = getChangedFields(base, values);
@@ -62,7 +66,11 @@ export function useEditBackup<Values extends object>(options: EditBackupOptions<
   }
 
   const logFailure = (error: unknown): void => console.error(`The edit backup "${key}" failed`, error);
-  const handleMount = useEffectEvent(() => void restoreBackup().then(setIsRestored, logFailure));
+  const handleMount = useEffectEvent(() => {
+    void restoreBackup()
+      .then(setIsRestored, logFailure)
+      .then(() => setIsLoading(false));
+  });
   const handleUnmount = useEffectEvent(() => {
     // Android unmounts the app when it destroys the activity in the background, which is not the user's choice.
     if (AppState.currentState !== 'background') deleteBackup().catch(logFailure);
@@ -74,6 +82,7 @@ export function useEditBackup<Values extends object>(options: EditBackupOptions<
   useOnBackground(() => void updateBackup().catch(logFailure));
 
   return {
+    isLoading,
     isRestored,
 
     async discardEdits() {

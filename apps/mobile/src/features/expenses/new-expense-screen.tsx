@@ -48,6 +48,9 @@ export function NewExpenseScreen(): ReactElement {
   const lastExpense = lastExpenseQuery.status === 'success' ? lastExpenseQuery.data : null;
   const defaultCategory = lastExpense?.category ?? 'materials';
 
+  // A restored expense is shown first, because a scan would replace its receipt and keep its typed amount.
+  const shouldScan = params.scan === 'true' && !form.backup.isLoading && !form.backup.isRestored;
+
   async function saveExpense({ category, ...fields }: ExpenseFormOutput): Promise<void> {
     await mutate('createExpense', { ...fields, category: category ?? defaultCategory, expenseId });
     feedback.showToast('Expense saved', 'success');
@@ -57,8 +60,8 @@ export function NewExpenseScreen(): ReactElement {
     <FormScreen title="New expense" submitLabel="Save expense" form={form} onSubmit={saveExpense}>
       <ReceiptField
         fileId={values.receiptFileId}
-        destination={{ kind: 'newExpense', jobId: values.jobId, projectId: values.projectId }}
-        shouldScan={params.scan === 'true'}
+        destination={{ kind: 'newExpense', ...link }}
+        shouldScan={shouldScan}
         onChange={changeReceipt}
       />
       <ReadingMessage message={readingMessages[reading.status]} />

@@ -15,7 +15,7 @@ interface ReceiptFieldProps {
   fileId: string | null;
   destination: PhotoDestination;
   onChange: (fileId: string | null) => void;
-  /** Opens the camera when the field first appears. */
+  /** Opens the camera when it becomes true. */
   shouldScan?: boolean;
 }
 

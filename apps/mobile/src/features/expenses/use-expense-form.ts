@@ -16,10 +16,11 @@ export function useExpenseForm(
   defaultValues: ExpenseFormValues,
   hasGstField: boolean,
 ): ExpenseForm {
+  const { jobId, projectId } = defaultValues;
   const form = useBackedUpForm({
-    backupKey: `expense ${expenseId ?? 'new'}`,
-    // A restored expense keeps its day and its job, whenever and wherever the form is next opened.
-    contextFields: expenseId === null ? ['date', 'jobId', 'projectId'] : [],
+    backupKey: expenseId === null ? `job ${jobId} project ${projectId} expense new` : `expense ${expenseId}`,
+    // A restored expense keeps its date, whenever the form is next opened.
+    contextFields: expenseId === null ? ['date'] : [],
     schema: createExpenseFormSchema(useToday(), hasGstField),
     defaultValues,
   });

@@ -35,6 +35,7 @@ export function NewJobScreen(): ReactElement {
             jobId={jobId}
             job={null}
             initialFields={{ ...content, billing: 'per_visit', projectId: projectId ?? null, schedule }}
+            backupKey={`client ${content.clientId} project ${projectId} start ${date} ${time} job new`}
             onSaved={openJob}
           />
         )
@@ -55,5 +56,7 @@ export function EditJobScreen(): ReactElement {
 
 function StoredJobEditor({ job }: { job: Job }): ReactElement {
   const storedFields = useMemo(() => ({ ...job, schedule: getJobSchedule(job) }), [job]);
-  return <JobEditor jobId={job.id} job={job} initialFields={storedFields} onSaved={goBack} />;
+  return (
+    <JobEditor jobId={job.id} job={job} initialFields={storedFields} backupKey={`job ${job.id}`} onSaved={goBack} />
+  );
 }

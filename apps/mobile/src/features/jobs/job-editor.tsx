@@ -47,21 +47,23 @@ interface JobEditorProps {
   /** Null for a new job. */
   job: Job | null;
   initialFields: JobFormFields;
+  /** Names the job or, for a new one, everything that was chosen to open its editor. */
+  backupKey: string;
   onSaved: () => void;
 }
 
-export function JobEditor({ jobId, job, initialFields, onSaved }: JobEditorProps): ReactElement {
+export function JobEditor({ jobId, job, initialFields, backupKey, onSaved }: JobEditorProps): ReactElement {
   const { mutate, createId, clock } = useAccount();
   const { timezone } = useBusiness();
   const { shouldSchedule } = useLocalSearchParams<{ shouldSchedule?: string }>();
   const guardUpdate = useGuardedUpdate();
 
-  const { fields, errors, backup, backupKey, editFields, saveFields, leaveEditor } = useDraft<JobFormFields>({
+  const { fields, errors, backup, editFields, saveFields, leaveEditor } = useDraft<JobFormFields>({
     schema: jobFormSchema,
     initialFields,
     isStored: job !== null,
     shouldAutosave: false,
-    backupKey: job ? `job ${jobId}` : `client ${initialFields.clientId} job new`,
+    backupKey,
     create: (validFields) => mutate('createJob', { ...validFields, jobId }),
     async update({ schedule, formChoices, ...changes }, base) {
       if (Object.keys(changes).length > 0) {
@@ -80,8 +82,8 @@ export function JobEditor({ jobId, job, initialFields, onSaved }: JobEditorProps
   const addSchedule = (): void => setSchedule(buildOneOffSchedule(suggestTimes({ now: clock.now(), timezone })));
   const addScheduleIfMissing = useEffectEvent(() => fields.schedule ?? addSchedule());
   useEffect(() => {
-    if (shouldSchedule) addScheduleIfMissing();
-  }, [shouldSchedule]);
+    if (shouldSchedule && !backup.isLoading) addScheduleIfMissing();
+  }, [shouldSchedule, backup.isLoading]);
   const isRecurring = fields.schedule?.scheduleType === 'recurring';
   const editTitle = shouldSchedule ? 'Schedule job' : 'Edit job';
   const isBlank = !job && fields.title === '' && fields.items.length === 0;

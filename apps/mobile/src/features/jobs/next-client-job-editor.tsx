@@ -28,7 +28,15 @@ export function NextClientJobEditor({ jobId, sourceJobId, content, onSaved }: Ne
         const schedule = sourceSchedule && { ...sourceSchedule, ...moveStart(sourceSchedule, sourceSchedule.endAt) };
         const copiedFields = copyJobFields(job, { schedule: null, timezone, createId });
         const initialFields = { ...content, ...copiedFields, schedule, projectId: null, formChoices };
-        return <JobEditor jobId={jobId} job={null} initialFields={initialFields} onSaved={onSaved} />;
+        return (
+          <JobEditor
+            jobId={jobId}
+            job={null}
+            initialFields={initialFields}
+            backupKey={`client ${content.clientId} job ${sourceJobId} copy`}
+            onSaved={onSaved}
+          />
+        );
       }}
     </RecordView>
   );

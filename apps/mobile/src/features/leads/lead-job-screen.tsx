@@ -21,6 +21,7 @@ export function LeadJobScreen(): ReactElement {
           jobId={jobId}
           job={null}
           initialFields={{ ...content, notes: message, billing: 'per_visit', projectId: null, leadId, schedule }}
+          backupKey={`lead ${leadId} job new`}
           onSaved={() => router.replace(`/jobs/${jobId}`)}
         />
       )}

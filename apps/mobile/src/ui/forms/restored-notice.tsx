@@ -9,6 +9,8 @@ const MESSAGE = 'We kept your unsaved changes';
 
 /** The copy of a form's unsaved edits that outlasts the app's process. */
 export interface EditBackup {
+  /** True until the backup has been read. A default that is applied before then would replace the restored value. */
+  isLoading: boolean;
   isRestored: boolean;
   /** Deletes the backup, and resets the form. */
   discardEdits: () => Promise<void>;
