@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { DomainError } from '../errors/domain-error.ts';
+import { findDraft } from '../invoices/find-draft.ts';
 import type { MutationContext } from '../mutations/mutation-context.ts';
 import { cancelVisit } from './cancelled-visits.ts';
 import { refreshJobStatus } from './job-status.ts';
@@ -42,10 +43,9 @@ export async function reopenVisit(context: MutationContext, input: VisitInput): 
 
 /** A series' draft has lines for each of its visits, and would still charge for a skipped one. */
 async function assertNotOnSeriesDraft({ store }: MutationContext, { id, jobId, invoiceId }: Visit): Promise<void> {
-  if (invoiceId === null) return;
+  if (!(await findDraft(store, invoiceId))) return;
   const { scheduleType } = await store.get('jobs', jobId);
-  const { status } = await store.get('invoices', invoiceId);
-  if (scheduleType === 'recurring' && status === 'draft') {
+  if (scheduleType === 'recurring') {
     throw new DomainError('visit_on_draft', `Visit ${id} is on draft invoice ${invoiceId}`);
   }
 }

@@ -69,7 +69,7 @@ export async function listUninvoicedVisits(
  */
 export function groupByInvoice(summaries: BillableSummary[]): InvoiceGroup[] {
   const groups = groupBy(
-    summaries.filter((summary) => !needsPrice(summary)),
+    summaries.filter((summary) => !isPriceMissing(summary)),
     (summary) => `${summary.client.id} ${getInvoiceTaxMode([summary])}`,
   );
   return Object.entries(groups)
@@ -78,7 +78,7 @@ export function groupByInvoice(summaries: BillableSummary[]): InvoiceGroup[] {
 }
 
 /** True for an unbilled visit with no usual price. Billing its extra items alone would mark the service as billed. */
-export function needsPrice(billableVisit: BillableVisit): boolean {
+export function isPriceMissing(billableVisit: BillableVisit): boolean {
   return isUnbilled(billableVisit) && getVisitPricing(billableVisit).items.length === 0;
 }
 

@@ -12,7 +12,7 @@ import { groupBy, sortBy } from 'es-toolkit/array';
 import type { LocalReader } from '../../database/local-schema.ts';
 import type { VisitSummary } from '../jobs/visit-queries.ts';
 import { listUnfinishedVisits } from '../visits/unfinished-visit-queries.ts';
-import { groupByInvoice, listBillableVisits, needsPrice } from './billable-visit-queries.ts';
+import { groupByInvoice, listBillableVisits, isPriceMissing } from './billable-visit-queries.ts';
 
 /** One invoice that monthly billing would send. */
 export interface PlannedInvoice extends VisitInvoice {
@@ -78,7 +78,7 @@ export async function listUnpricedJobs(
     timezone,
     billings: ['monthly'],
   });
-  const unpricedSummaries = summaries.filter(needsPrice);
+  const unpricedSummaries = summaries.filter(isPriceMissing);
   return Object.values(groupBy(unpricedSummaries, ({ job }) => job.id)).flatMap(([first, ...others]) =>
     first ? [{ job: first.job, client: first.client, visitCount: 1 + others.length }] : [],
   );

@@ -32,7 +32,7 @@ const MAX_VISIT_COUNT = 100;
 export function UnfinishedVisitsScreen(): ReactElement {
   const { timezone } = useBusiness();
   const [excludedIds, setExcludedIds] = useState<string[]>([]);
-  const completeChecked = useCompleteChecked();
+  const completeChecked = useCompleteVisits();
   // Each completion changes the visits, so the list would be read again once for each of its rows.
   const query = useLiveQuery(
     listUnfinishedVisits,
@@ -92,7 +92,7 @@ export function UnfinishedVisitsScreen(): ReactElement {
   );
 }
 
-function useCompleteChecked(): AsyncAction<[VisitSummary[], { shouldClose: boolean }]> {
+function useCompleteVisits(): AsyncAction<[VisitSummary[], { shouldClose: boolean }]> {
   const { feedback } = useServices();
   const account = useAccount();
   const offerUndo = useOfferUndo();
