@@ -55,8 +55,7 @@ test('the steps of Getting started', async ({ phone, page }) => {
   await phone.tapButtons('Save', 'Add your first client');
   await phone.fillFields({ Name: 'Sam Lee' });
   await phone.tapButtons('Save client');
-  await expect(phone.getButton('Edit')).toBeVisible();
-  await phone.tapButtons('Back');
+  await expect(phone.getButton('Save client')).toBeHidden();
   await expect(phone.getText('First client added')).toBeVisible();
   await captureScreen(page, 'today-getting-started');
 

@@ -38,7 +38,7 @@ export function ClientListScreen(): ReactElement {
       icon={Users}
       title="No clients yet"
       message="Add or import a client once, and their details fill in every quote, job and invoice."
-      action={{ label: 'Add a client', icon: Plus, onPress: openNewClient }}
+      action={{ label: 'Add a client', icon: Plus, onPress: () => openNewClient() }}
     />
   );
 

@@ -29,7 +29,7 @@ export function CreateButton(): ReactElement {
             { label: 'Expense', subtitle: 'Scan a receipt, or type it in', icon: ScanLine, onPress: openNewExpense },
             { label: 'Project', subtitle: 'Group jobs and milestones', icon: FolderKanban, onPress: openNewProject },
             { label: 'Lead', subtitle: 'Note down an enquiry', icon: Inbox, onPress: openNewLead },
-            { label: 'Client', subtitle: 'Add a person or business', icon: UserPlus, onPress: openNewClient },
+            { label: 'Client', subtitle: 'Add a person or business', icon: UserPlus, onPress: () => openNewClient() },
           ]}
         />
       )}

@@ -2,7 +2,8 @@ import { router } from 'expo-router';
 import { useServices } from '../../services/services-context.ts';
 
 interface RecordCreators {
-  openNewClient: () => void;
+  /** With `shouldReturn`, saving returns to the current screen instead of opening the client. */
+  openNewClient: (options?: { shouldReturn: 'true' }) => void;
   openClientImport: (source: 'contacts' | 'csv') => void;
   openNewLead: () => void;
   openNewFormTemplate: () => void;
@@ -23,7 +24,7 @@ export function useCreateRecord(): RecordCreators {
   const { createId } = useServices();
   // A quote or invoice opens at its final address, so the same screen carries on after it is saved and sent.
   return {
-    openNewClient: () => router.push('/clients/new'),
+    openNewClient: (options) => router.push({ pathname: '/clients/new', params: options }),
     openClientImport: (source) => router.push(`/clients/import/${source}`),
     openNewLead: () => router.push('/leads/new'),
     openNewFormTemplate: () => router.push('/settings/forms/new'),

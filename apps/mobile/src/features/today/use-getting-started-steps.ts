@@ -37,7 +37,7 @@ export function useGettingStartedSteps(progress: GettingStartedProgress): Gettin
       doneTitle: 'First client added',
       icon: UserPlus,
       tone: 'info',
-      onPress: openNewClient,
+      onPress: () => openNewClient({ shouldReturn: 'true' }),
     },
     !progress.isQuoteStepOmitted && {
       isDone: progress.hasSentQuote,
