@@ -71,7 +71,9 @@ function VisitButtons({ summary }: { summary: VisitSummary }): ReactElement {
   const { visit } = summary;
   const { startVisit, completeVisit, openBookingSheet, openMoveSheet, skipVisits } = useVisitActions();
   const isDue = getLocalDate(visit.startAt, useBusiness().timezone) <= useToday();
-  const canConfirm = isBookingOpen(visit, useNow());
+  const now = useNow();
+  // From the start time on, the owner is more likely to complete the visit than to ask the client to confirm it.
+  const canConfirm = isBookingOpen(visit, now) && visit.startAt > now;
 
   if (visit.state === 'started')
     return <Button label="Complete visit" icon={Check} onPress={() => completeVisit(summary)} />;
