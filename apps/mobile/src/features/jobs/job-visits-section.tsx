@@ -1,6 +1,5 @@
 import {
   formatDayAndTime,
-  formatTime,
   getLocalDate,
   isVisitMovable,
   isVisitUpcoming,
@@ -23,6 +22,7 @@ import { Section } from '../../ui/lists/section.tsx';
 import { useAction } from '../../ui/use-action.ts';
 import { formatExtraItems } from '../extra-items/extra-item-wording.ts';
 import { RescheduleRequestRow } from '../visits/reschedule-request-row.tsx';
+import { describeVisitProgress } from './describe-visit-progress.ts';
 import type { JobDetail } from './job-queries.ts';
 import { suggestTimes } from './suggest-times.ts';
 import { useVisitActions } from './visit-actions-context.ts';
@@ -91,7 +91,7 @@ function VisitCard({ job, client, location, visits, extraItems }: JobDetail): Re
   function describeVisit(visit: Visit): string {
     const visitItems = extraItems.filter(({ visitId }) => visitId === visit.id);
     const billing = visitItems.some(({ invoiceId }) => invoiceId === null) ? 'Extras to invoice' : 'Invoiced';
-    const progress = joinDetails(describeProgress(visit, timezone), visit.invoiceId && billing);
+    const progress = joinDetails(describeVisitProgress(visit, timezone), visit.invoiceId && billing);
     return visitItems.length > 0 ? `${progress}\n+ ${formatExtraItems(visitItems)}` : progress;
   }
   return (
@@ -123,9 +123,4 @@ function VisitCard({ job, client, location, visits, extraItems }: JobDetail): Re
       )}
     </Card>
   );
-}
-
-function describeProgress({ endAt, startedAt, completedAt }: Visit, timezone: string): string {
-  if (completedAt) return `Completed ${formatTime(completedAt, timezone)}`;
-  return startedAt ? `Started ${formatTime(startedAt, timezone)}` : `Until ${formatTime(endAt, timezone)}`;
 }
