@@ -32,8 +32,8 @@ export function DescriptionSuggestions({ search, ...props }: PickerProps & { sea
 export function PriceBookSection({ pricing, onPick }: PickerProps): ReactElement | null {
   const [search, setSearch] = useState('');
   const savedItems = useSuggestions(search, pricing);
-  const firstItemQuery = useLiveQuery(listSavedItems, { search: '', limit: 1 });
-  if (firstItemQuery.status !== 'success' || firstItemQuery.data.length === 0) return null;
+  const hasUnusedItem = useSuggestions('', pricing).length > 0;
+  if (!hasUnusedItem && search === '') return null;
 
   function pickItem(item: LineItem, savedItem: SavedItem): void {
     onPick(item, savedItem);
