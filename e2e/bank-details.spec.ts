@@ -1,15 +1,10 @@
 import { getAttachedPdf, readPdfText } from '../dev/testing/read-pdf-text.ts';
 import { completeDepositJob } from './support/deposit-job.ts';
 import { expect, test } from './support/fixtures.ts';
+import { saveBankDetails } from './support/invoice-steps.ts';
 import type { PhoneDriver } from './support/phone-driver.ts';
 
 const ADD_BANK_DETAILS = 'Add bank details first';
-
-async function saveBankDetails(phone: PhoneDriver): Promise<void> {
-  await phone.fillFields({ BSB: '062000', 'Account number': '12345678' });
-  await phone.tapButtons('Save and continue');
-  await expect(phone.getLabelled('BSB')).toBeHidden();
-}
 
 /** The inbox also gets the owner's email about the change of bank details. */
 async function readSentInvoice(phone: PhoneDriver): Promise<string> {

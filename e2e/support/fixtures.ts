@@ -6,23 +6,29 @@ import { previewDirectory } from './global-setup.ts';
 import { PhoneDriver } from './phone-driver.ts';
 
 /** Tuesday 12 January 2027, 9:41 am in Sydney. In each test, the server's and the browser's clocks run on from here. */
-const START_TIME_MS = Date.parse('2027-01-11T22:41:00Z');
+const START_TIME = '2027-01-11T22:41:00Z';
 
-class ResettableClock {
-  private resetAtMs = Date.now();
+class SettableClock {
+  private offsetMs = Date.parse(START_TIME) - Date.now();
 
   now(): string {
-    return new Date(START_TIME_MS + Date.now() - this.resetAtMs).toISOString();
+    return new Date(Date.now() + this.offsetMs).toISOString();
   }
 
-  reset(): void {
-    this.resetAtMs = Date.now();
+  setTime(instant: string): void {
+    this.offsetMs = Date.parse(instant) - Date.now();
   }
 }
 
-export const test = baseTest.extend<{ phone: PhoneDriver }, { serverClock: ResettableClock; server: TemporaryServer }>({
+interface TestFixtures {
+  phone: PhoneDriver;
+  /** Sets the server's and the browser's clocks to `instant`, and restarts the app on Today. It needs a connection. */
+  restartAppAt: (instant: string) => Promise<void>;
+}
+
+export const test = baseTest.extend<TestFixtures, { serverClock: SettableClock; server: TemporaryServer }>({
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
-  serverClock: [({}, provide) => provide(new ResettableClock()), { scope: 'worker' }],
+  serverClock: [({}, provide) => provide(new SettableClock()), { scope: 'worker' }],
 
   server: [
     async ({ serverClock }, provide) => {
@@ -47,7 +53,7 @@ export const test = baseTest.extend<{ phone: PhoneDriver }, { serverClock: Reset
     server.inbox.isDown = false;
     server.stripe.isDown = false;
     // Otherwise a worker that has run for 19 minutes would pass 10 am, the expected start of a new job.
-    serverClock.reset();
+    serverClock.setTime(START_TIME);
     // The reset would keep each earlier rate limit's window open.
     await server.dependencies.database.deleteFrom('rateLimits').execute();
     await page.clock.setSystemTime(serverClock.now());
@@ -55,6 +61,14 @@ export const test = baseTest.extend<{ phone: PhoneDriver }, { serverClock: Reset
     await provide(new PhoneDriver(page, server, `owner${randomBytes(3).toString('hex')}`));
     if (pageErrors.length > 0) throw new AggregateError(pageErrors, `The app threw: ${pageErrors.join('\n')}`);
   },
+
+  restartAppAt: ({ phone, serverClock }, provide) =>
+    provide(async (instant) => {
+      await phone.page.goto('about:blank');
+      serverClock.setTime(instant);
+      await phone.page.clock.setSystemTime(serverClock.now());
+      await phone.openApp();
+    }),
 });
 
 export { expect } from '@playwright/test';

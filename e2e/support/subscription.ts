@@ -4,7 +4,7 @@ import { submitProviderPage } from './provider-page.ts';
 import { writeRecords } from './write-records.ts';
 import { addMinutes, MINUTES_PER_DAY } from '@trade-service/domain';
 
-/** Puts the owner on a trial that ends in `minuteCount` minutes. The server's clock is shared, so it cannot move. */
+/** Puts the owner on a trial that ends in `minuteCount` minutes. */
 export async function setTrialEnd(phone: PhoneDriver, minuteCount: number): Promise<void> {
   await writeRecords(phone, ({ store, business, createdAt }) =>
     store.update('businesses', business.id, {
@@ -23,6 +23,14 @@ export async function expireTrial(phone: PhoneDriver): Promise<void> {
 /** Taps `button`, which opens one of the fake Stripe's pages, and submits that page with `choice`. */
 export async function submitBillingPage(phone: PhoneDriver, button: string, choice: string): Promise<void> {
   await (await submitProviderPage(phone, button, choice)).close();
+}
+
+/** Subscribes from Today's notice that the trial has ended, and returns to Today. */
+export async function subscribeAfterTrial(phone: PhoneDriver): Promise<void> {
+  await phone.tapButtons('Your free trial has ended');
+  await submitBillingPage(phone, 'Subscribe', 'Subscribe');
+  await expect(phone.getText("You're subscribed")).toBeVisible();
+  await phone.tapButtons('Back');
 }
 
 /** Goes offline, and resumes the app `dayCount` days later. */
