@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { expect } from '@playwright/test';
 import type { PhoneDriver } from './phone-driver.ts';
 import { writeRecords } from './write-records.ts';
-import { expect } from '@playwright/test';
 import { createStageInvoice, issueInvoice, recordPayment, updateJob } from '@trade-service/domain';
 import { buildItem, insertJobWithItems, TEST_NOW, TEST_TIMES } from '@trade-service/domain/testing';
 
