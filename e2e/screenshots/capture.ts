@@ -34,6 +34,7 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
   }
 }
 
+/** Saves the app's screen with text at 200%. The text returns to its usual size at the next resize. */
 export async function captureLargeText(page: Page, name: string): Promise<void> {
   await page.evaluate(() => localStorage.setItem('fontScale', '2'));
   // A font scale applies at a resize, so this size is one that no other picture has.

@@ -5,7 +5,7 @@ import { endPoolSeries } from '../support/end-series.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { setUpPoolRound } from '../support/pool-round.ts';
 import { writeRecords } from '../support/write-records.ts';
-import { captureScreen } from './capture.ts';
+import { captureLargeText, captureScreen } from './capture.ts';
 import { buildBlankEntry, type Delivery, type MutationContext } from '@trade-service/domain';
 import {
   buildFormField,
@@ -59,6 +59,7 @@ test("completing a round's past visits together", async ({ phone, page }) => {
   await captureScreen(page, 'today-unfinished-visits');
   await phone.tapButtons('4 visits not completed');
   await page.getByRole('checkbox').last().click();
+  await captureLargeText(page, 'unfinished-visits');
   await captureScreen(page, 'unfinished-visits');
   await page.getByRole('checkbox').last().click();
   await phone.tapButtons('Complete 4 visits');
