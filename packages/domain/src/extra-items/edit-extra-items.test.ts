@@ -1,12 +1,11 @@
 import { describe, expect, test } from 'vitest';
-import { getOccurrenceVisitId } from '../jobs/generate-visits.ts';
 import { runMutation } from '../mutations/phone-mutations.ts';
 import {
   buildAcid,
   buildItem,
   buildVisitInvoiceInput,
   createTestContext,
-  insertPoolVisit,
+  insertPoolSeries,
   issueVisitInvoice,
   saveVisitItem,
 } from '../testing/index.ts';
@@ -14,10 +13,8 @@ import {
 /** A series with a done visit on 12 January and a planned one on 19 January. */
 async function setUpSeries() {
   const context = await createTestContext();
-  const doneVisit = await insertPoolVisit(context);
-  const { job } = doneVisit;
-  const nextVisit = { job, visit: await context.store.get('visits', getOccurrenceVisitId(job.id, '2027-01-19')) };
-  return { context, job, doneVisit, nextVisit };
+  const { doneVisit, nextVisit } = await insertPoolSeries(context);
+  return { context, job: doneVisit.job, doneVisit, nextVisit };
 }
 
 /** A draft invoice for both visits of `setUpSeries`. */

@@ -4,19 +4,16 @@ import {
   buildSeriesSchedule,
   buildVisitInvoiceInput,
   createTestContext,
-  insertPoolVisit,
+  insertPoolSeries,
   issueVisitInvoice,
   saveVisitItem,
 } from '../testing/index.ts';
-import { getOccurrenceVisitId } from './generate-visits.ts';
 
 /** A series with a done visit on 12 January, and `visit` planned for 19 January. */
 async function setUpSeries() {
   const context = await createTestContext();
-  const doneVisit = await insertPoolVisit(context);
-  const { job } = doneVisit;
-  const visit = await context.store.get('visits', getOccurrenceVisitId(job.id, '2027-01-19'));
-  return { context, job, doneVisit, visit };
+  const { doneVisit, nextVisit } = await insertPoolSeries(context);
+  return { context, doneVisit, ...nextVisit };
 }
 
 describe.for(['endSeries', 'cancelJob'] as const)('when %s skips a visit that is on a draft', (mutationName) => {

@@ -23,6 +23,16 @@ export async function insertPoolVisit(
   return { job, visit: await context.store.get('visits', getOccurrenceVisitId(job.id, '2027-01-12')) };
 }
 
+/** Inserts the series of `insertPoolVisit`, and also returns its visit of 19 January, which is planned. */
+export async function insertPoolSeries(
+  context: MutationContext,
+): Promise<{ doneVisit: JobVisit; nextVisit: JobVisit }> {
+  const doneVisit = await insertPoolVisit(context);
+  const { job } = doneVisit;
+  const visit = await context.store.get('visits', getOccurrenceVisitId(job.id, '2027-01-19'));
+  return { doneVisit, nextVisit: { job, visit } };
+}
+
 /** Saves `item` on the visit in its job's tax mode, and returns it. */
 export async function saveVisitItem(
   context: MutationContext,
