@@ -2,7 +2,7 @@ import { sortBy } from 'es-toolkit/array';
 import { z } from 'zod';
 import { idSchema } from '../fields/id.ts';
 import { getMutationDate, type MutationContext } from '../mutations/mutation-context.ts';
-import { addDays, getLocalDate } from '../time/local-time.ts';
+import { addDays, getLocalDate, type DateOptions } from '../time/local-time.ts';
 import { cancelVisit } from './cancelled-visits.ts';
 import { listOccurrenceDates } from './expand-recurrence.ts';
 import { insertMissingVisits, regenerateVisits } from './generate-visits.ts';
@@ -13,11 +13,6 @@ import { isVisitUpcoming, type Visit } from './visit.ts';
 
 export const seriesInputSchema = z.object({ jobId: idSchema });
 type SeriesInput = z.infer<typeof seriesInputSchema>;
-
-interface DateOptions {
-  today: string;
-  timezone: string;
-}
 
 /** Adds the visits that have come within 12 months. The server runs it daily. */
 export async function extendSeries(context: MutationContext, { jobId }: SeriesInput): Promise<void> {

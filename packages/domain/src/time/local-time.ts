@@ -1,5 +1,11 @@
 import { DateTime } from 'luxon';
 
+/** The business's current date, and the time zone in which instants are compared with it. */
+export interface DateOptions {
+  today: string;
+  timezone: string;
+}
+
 export const MINUTES_PER_DAY = 24 * 60;
 
 const DAY_MS = 86_400_000;

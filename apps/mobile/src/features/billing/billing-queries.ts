@@ -3,6 +3,7 @@ import {
   calculateTotals,
   findDocumentDestination,
   type Client,
+  type DateOptions,
   type Job,
   type MessageDestination,
   type ServerFeatures,
@@ -87,7 +88,7 @@ export async function listUnpricedJobs(
 /** Returns the work of jobs billed monthly that `listPlannedInvoices` omits. `unfinishedVisits` is oldest first. */
 export async function findOmittedWork(
   reader: LocalReader,
-  { today, timezone }: { today: string; timezone: string },
+  { today, timezone }: DateOptions,
 ): Promise<{ unpricedJobs: UnpricedJob[]; unfinishedVisits: VisitSummary[] }> {
   const pastSummaries = await listUnfinishedVisits(reader, { today, timezone });
   return {

@@ -1,10 +1,5 @@
-import { getLocalDate, isVisitMovable, type Visit } from '@trade-service/domain';
+import { getLocalDate, isVisitMovable, type DateOptions, type Visit } from '@trade-service/domain';
 import { partition } from 'es-toolkit/array';
-
-interface DateOptions {
-  today: string;
-  timezone: string;
-}
 
 /** Returns true if work on the visit has started, or its date has come. */
 export function isVisitDue({ state, startAt }: Visit, { today, timezone }: DateOptions): boolean {

@@ -1,4 +1,4 @@
-import { addDays, toInstant } from '@trade-service/domain';
+import { addDays, toInstant, type DateOptions } from '@trade-service/domain';
 import { sql } from 'kysely';
 import type { LocalReader } from '../../database/local-schema.ts';
 import { UNPAID_STATUSES } from '../invoices/invoice-queries.ts';
@@ -35,7 +35,7 @@ export interface MonthlyTotal {
 /** Returns the payments received in each of the last six months, oldest first. */
 export async function listMonthlyPayments(
   reader: LocalReader,
-  { today, timezone }: { today: string; timezone: string },
+  { today, timezone }: DateOptions,
 ): Promise<MonthlyTotal[]> {
   const totals: MonthlyTotal[] = [];
   let lastDate = today;

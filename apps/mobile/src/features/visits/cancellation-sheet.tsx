@@ -1,4 +1,4 @@
-import { formatDate, formatDayAndTime, getLocalDate, isAfterSeriesEnd } from '@trade-service/domain';
+import { formatDate, formatDayAndTime, getLocalDate, isAfterSeriesEnd, type DateOptions } from '@trade-service/domain';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useAccount, useBusiness, useToday } from '../../sync/account-context.ts';
@@ -52,10 +52,7 @@ interface Heading {
   subtitle: string;
 }
 
-function describeVisit(
-  { visit, job, client }: VisitSummary,
-  dateOptions: { today: string; timezone: string },
-): Heading {
+function describeVisit({ visit, job, client }: VisitSummary, dateOptions: DateOptions): Heading {
   const { timezone } = dateOptions;
   if (job.status !== 'cancelled' && isAfterSeriesEnd({ job, visit }, dateOptions)) {
     const dayText = formatDate(getLocalDate(visit.startAt, timezone), 'day');

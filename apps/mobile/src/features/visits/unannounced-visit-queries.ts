@@ -1,13 +1,8 @@
-import { addDays } from '@trade-service/domain';
+import { addDays, type DateOptions } from '@trade-service/domain';
 import type { LocalReader } from '../../database/local-schema.ts';
 import { listVisits, type VisitListOptions, type VisitSummary } from '../jobs/visit-queries.ts';
 
 const LOOKAHEAD_DAY_COUNT = 28;
-
-interface DateOptions {
-  today: string;
-  timezone: string;
-}
 
 /** Returns the moved visits of the next four weeks whose clients have been neither sent nor marked with the new time. */
 export async function listUnannouncedMoves(reader: LocalReader, options: DateOptions): Promise<VisitSummary[]> {

@@ -1,11 +1,6 @@
-import { addDays, toInstant, UNFINISHED_STATES } from '@trade-service/domain';
+import { addDays, toInstant, UNFINISHED_STATES, type DateOptions } from '@trade-service/domain';
 import type { LocalReader } from '../../database/local-schema.ts';
 import { listVisits, type VisitSummary } from '../jobs/visit-queries.ts';
-
-interface DateOptions {
-  today: string;
-  timezone: string;
-}
 
 /** Returns the visits that start before today and are neither done nor skipped, oldest first. */
 export function listUnfinishedVisits(
