@@ -18,7 +18,6 @@ import { IconTile } from '../../ui/icon-tile.tsx';
 import { Card } from '../../ui/lists/card.tsx';
 import { Row } from '../../ui/lists/row.tsx';
 import { Section } from '../../ui/lists/section.tsx';
-import { preventWrap } from '../../ui/prevent-wrap.ts';
 import { useAction } from '../../ui/use-action.ts';
 import { useXeroConnection } from '../xero/use-xero-connection.ts';
 
@@ -69,7 +68,7 @@ export function PaymentSection({ payments }: { payments: Payment[] }): ReactElem
               title={formatMoney(payment.amountCents)}
               subtitle={joinDetails(
                 describePaymentKind(payment),
-                preventWrap(formatDate(getLocalDate(payment.receivedAt, timezone), 'day')),
+                formatDate(getLocalDate(payment.receivedAt, timezone), 'day'),
               )}
               lineCount={2}
               trailing={canReverse && <TextButton label="Reverse" onPress={() => reversePayment.run(payment)} />}

@@ -26,7 +26,6 @@ import { DateRow } from '../../ui/inputs/picker-row.tsx';
 import { SelectRow } from '../../ui/inputs/select-row.tsx';
 import { Card } from '../../ui/lists/card.tsx';
 import { Row } from '../../ui/lists/row.tsx';
-import { preventWrap } from '../../ui/prevent-wrap.ts';
 import { DayToggle } from './day-toggle.tsx';
 import { getMonthlyDay, listOrdinals } from './monthly-day.ts';
 
@@ -122,7 +121,7 @@ export function RecurrenceEditor({ recurrence, onChange }: RecurrenceEditorProps
 function describeNextDates(nextDates: string[], today: string): string {
   if (nextDates.length === 0) return 'No visits to come';
   const dateTexts = nextDates.map((date) => formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'day' : 'full'));
-  return `Next: ${dateTexts.map(preventWrap).join(', ')}`;
+  return `Next: ${dateTexts.join(', ')}`;
 }
 
 function WeekdayToggles({

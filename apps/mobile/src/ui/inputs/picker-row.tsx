@@ -7,7 +7,6 @@ import type { DateTimePickerProps } from '../../services/services.ts';
 import { Button } from '../buttons/button.tsx';
 import { ValueRow } from '../lists/row.tsx';
 import { Sheet, useCloseSheet } from '../overlays/sheet.tsx';
-import { preventWrap } from '../prevent-wrap.ts';
 import { Chips } from './chips.tsx';
 import type { Option } from './choice.ts';
 import { FieldError } from './field.tsx';
@@ -59,7 +58,7 @@ export function DateRow({ today, dayOffsets, error, ...props }: DateRowProps): R
     <>
       <PickerRow
         mode="date"
-        displayValue={joinDetails(formatRelativeDate(props.value, today), preventWrap(formatDate(props.value, 'day')))}
+        displayValue={joinDetails(formatRelativeDate(props.value, today), formatDate(props.value, 'day'))}
         shortcuts={getDateShortcuts(today, dayOffsets)}
         {...props}
       />
