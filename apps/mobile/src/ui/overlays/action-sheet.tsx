@@ -6,6 +6,7 @@ import { IconTile } from '../icon-tile.tsx';
 import { Card } from '../lists/card.tsx';
 import { Row } from '../lists/row.tsx';
 import { Text } from '../text.tsx';
+import { useIsNarrowWindow } from '../use-is-narrow-window.ts';
 import { Sheet, useCloseSheet, type SheetProps } from './sheet.tsx';
 
 interface ActionSheetProps extends Omit<SheetProps, 'children'> {
@@ -34,6 +35,8 @@ export function MoreMenu({ title, actions }: Pick<ActionSheetProps, 'title' | 'a
 
 function ActionRow({ action }: { action: Action }): ReactElement {
   const { label, subtitle, trailingLabel, icon, isDestructive, onPress } = action;
+  // In a narrow window, `trailingLabel` would leave too little width for an email address.
+  const isNarrow = useIsNarrowWindow();
   const closeSheet = useCloseSheet();
   return (
     <Row
@@ -43,7 +46,8 @@ function ActionRow({ action }: { action: Action }): ReactElement {
       titleColor={isDestructive ? 'danger' : 'text'}
       leading={<IconTile icon={icon} tone={isDestructive ? 'danger' : 'neutral'} />}
       trailing={
-        trailingLabel !== undefined && (
+        trailingLabel !== undefined &&
+        !isNarrow && (
           <Text variant="bodyStrong" color="primary">
             {trailingLabel}
           </Text>
