@@ -49,7 +49,7 @@ export function ItemModal({
   otherPricing,
   isNewMaterial,
   newItemValues,
-  shouldSaveNewItem,
+  shouldSaveNewItem = false,
   receiptOptions,
   onSave,
   onRemove,
@@ -75,8 +75,10 @@ export function ItemModal({
   const [description, kind] = useWatch({ control, name: ['description', 'kind'] });
 
   const [priceBookChoice, setPriceBookChoice] = useState<boolean | null>(null);
-  const savedIdQuery = useLiveQuery(findSavedItemId, description, { isSuspended: item !== null || !shouldSaveNewItem });
-  const shouldSaveToPriceBook = priceBookChoice ?? (savedIdQuery.status === 'success' && savedIdQuery.data === null);
+  const isSavedByDefault = item === null && shouldSaveNewItem;
+  const savedIdQuery = useLiveQuery(findSavedItemId, description, { isSuspended: !isSavedByDefault });
+  const isInPriceBook = savedIdQuery.status === 'success' && savedIdQuery.data !== null;
+  const shouldSaveToPriceBook = (isExisting: boolean): boolean => priceBookChoice ?? (isSavedByDefault && !isExisting);
 
   function fillForm(savedLine: LineItem): void {
     const { qty, expenseId, visitId } = form.getValues();
@@ -84,8 +86,10 @@ export function ItemModal({
   }
 
   async function saveItem(editedItem: LineItem): Promise<void> {
+    // `savedIdQuery` can still hold the result for an earlier description.
+    const savedId = await findSavedItemId(account.database.reader, editedItem.description);
     // After a failure the user can save again, and repeating `onSave` would add a second line with the same id.
-    if (shouldSaveToPriceBook) await saveToPriceBook(account, editedItem, otherPricing.taxMode);
+    if (shouldSaveToPriceBook(savedId !== null)) await saveToPriceBook(account, editedItem, otherPricing.taxMode);
     await onSave(editedItem);
   }
 
@@ -118,7 +122,11 @@ export function ItemModal({
         receiptOptions={receiptOptions}
       />
       <Card>
-        <SwitchRow label="Save to price book" value={shouldSaveToPriceBook} onChange={setPriceBookChoice} />
+        <SwitchRow
+          label="Save to price book"
+          value={shouldSaveToPriceBook(isInPriceBook)}
+          onChange={setPriceBookChoice}
+        />
       </Card>
       {item && <TextButton label="Remove item" color="danger" onPress={onRemove} />}
     </FormModal>

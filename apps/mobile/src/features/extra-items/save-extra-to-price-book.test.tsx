@@ -1,0 +1,55 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { createSqliteOpener } from '../../../../../dev/fakes/node/node-sqlite.ts';
+import { createTestDevice, fillFields, pressByLabel, pressByText, renderDemoApp } from '../../../test/render-app.tsx';
+
+jest.mock('@expo/ui/community/bottom-sheet', () => jest.requireActual<object>('../../../test/mock-bottom-sheet.tsx'));
+
+/** Opens a visit's extras. The returned function blocks the database, as a long sync does, while `action` runs. */
+async function openExtras() {
+  const device = createTestDevice();
+  const connection = await createSqliteOpener()('phone');
+  let unblocked = Promise.resolve();
+  device.services.openDatabase = () =>
+    Promise.resolve({ query: (sql, parameters) => unblocked.then(() => connection.query(sql, parameters)) });
+  await renderDemoApp(device);
+  await pressByText('Work', 'Jobs', 'Grease trap service');
+  await pressByLabel('Visit options');
+  await pressByText('Add extras');
+  await screen.findByText('Labour, per hour');
+
+  return async (action: () => Promise<void>) => {
+    const { promise, resolve } = Promise.withResolvers<undefined>();
+    unblocked = promise;
+    await action();
+    resolve(undefined);
+  };
+}
+
+test('an extra saved while the database is busy joins the price book', async () => {
+  const runWhileBlocked = await openExtras();
+
+  await runWhileBlocked(async () => {
+    await pressByText('Add item');
+    await fillFields({ Description: 'Degreaser', 'Price ex GST': '22' });
+    await pressByText('Save item');
+  });
+
+  await screen.findByLabelText('Extras $24.20');
+  await fillFields({ 'Search saved items': 'Degreaser' });
+  expect(await screen.findByText('$22.00 ex GST · Material')).toBeOnTheScreen();
+});
+
+test('an extra saved while the database is busy does not overwrite a saved item', async () => {
+  const runWhileBlocked = await openExtras();
+  await pressByText('Add item');
+  await waitFor(() => expect(screen.getByRole('switch', { name: 'Save to price book' })).toBeChecked());
+
+  await runWhileBlocked(async () => {
+    await fillFields({ Description: 'Labour, per hour', 'Price ex GST': '22' });
+    await pressByText('Save item');
+  });
+
+  await screen.findByLabelText('Extras $24.20');
+  await fillFields({ 'Search saved items': 'Labour' });
+  expect(await screen.findByText('$120.00 ex GST')).toBeOnTheScreen();
+});
