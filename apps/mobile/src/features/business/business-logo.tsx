@@ -35,6 +35,12 @@ export function BusinessLogo({ name, fileId, size }: BusinessLogoProps): ReactEl
 }
 
 const useStyles = createStyles((colors) => ({
+  // A tap that started on the placeholder would be lost when the image replaces it.
+  placeholder: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.brandSurface,
+    pointerEvents: 'none',
+  },
   image: { backgroundColor: colors.onBrand },
-  placeholder: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.brandSurface },
 }));

@@ -25,7 +25,7 @@ const tabOptions = [
   { value: 'invoices', label: 'Invoices' },
 ] as const;
 
-export function ClientHistory({ clientId }: { clientId: string }): ReactElement {
+export function ClientHistory({ clientId }: { clientId: string }): ReactElement | null {
   const { openNewJob, openNewQuote, openNewInvoice, openNewProject } = useCreateRecord();
   const [tab, setTab] = useState<(typeof tabOptions)[number]['value']>('jobs');
   const jobsQuery = usePagedQuery(listJobs, { clientId });
@@ -33,6 +33,8 @@ export function ClientHistory({ clientId }: { clientId: string }): ReactElement 
   const quotesQuery = usePagedQuery(listQuotes, { clientId });
   const invoicesQuery = usePagedQuery(listInvoices, { clientId });
 
+  // Projects would otherwise push History down after its first frame.
+  if (projectsQuery.status === 'loading') return null;
   const hasProjects = projectsQuery.status === 'success' && projectsQuery.data.length > 0;
 
   return (
