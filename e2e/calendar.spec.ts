@@ -48,7 +48,7 @@ test("the week shows each visit's status in words", async ({ phone, page }) => {
 test('the buttons of a job opened from a later visit act on that visit', async ({ phone, page }) => {
   await phone.chooseOption('Week');
   await phone.tapButtons('Next week');
-  await page.getByRole('button', { name: /^Grease trap service, .*Wed 20 Jan/ }).click();
+  await phone.tapElement(page.getByRole('button', { name: /^Grease trap service, .*Wed 20 Jan/ }));
 
   await phone.tapButtons('Move');
 
@@ -67,7 +67,7 @@ test('a drag through several slots renders nothing', async ({ phone, page, serve
   const getCommitCount = await installCommitCounter(page);
   // A fixed clock and no connection leave the drag as the only possible cause of a render.
   await page.clock.setFixedTime(server.dependencies.clock.now());
-  await page.reload();
+  await phone.reloadApp();
   await phone.openTab('Calendar');
   await phone.setOffline(true);
   await expect(phone.getText(/You're offline/)).toBeVisible();
@@ -173,14 +173,14 @@ test('one Undo puts a whole day back', async ({ phone }) => {
 });
 
 test('tapping a visit opens its job', async ({ phone, page }) => {
-  await getVisitBlock(page, 'Backflow test').click();
+  await phone.tapElement(getVisitBlock(page, 'Backflow test'));
 
   await expect(phone.getText('Key safe beside the bin room.')).toBeVisible();
 });
 
 test('the Move button moves a visit without dragging', async ({ phone, page }) => {
   await phone.tapButtons('Move Backflow test');
-  await page.getByRole('button', { name: /^Start:/ }).click();
+  await phone.tapElement(page.getByRole('button', { name: /^Start:/ }));
   await phone.chooseOption('3:00 pm');
   await expect(phone.getButton('Start: 3:00 pm')).toBeVisible();
 

@@ -22,7 +22,7 @@ test('closing a draft straight after typing keeps the text', async ({ phone }) =
   await expect(phone.getText('Draft · Main bathroom')).toBeVisible();
 });
 
-test('a new quote that was never edited is not kept', async ({ phone, page }) => {
+test('a new quote that was never edited is not kept', async ({ phone }) => {
   await phone.startRecord('Quote');
   await pickClient(phone, 'Ana Silva');
 
@@ -30,7 +30,7 @@ test('a new quote that was never edited is not kept', async ({ phone, page }) =>
 
   await expect(phone.getText('Also today')).toBeVisible();
   // Until its query has run again, Today shows its earlier rows, which would lack a kept draft too.
-  await page.reload();
+  await phone.reloadApp();
   await expect(phone.getText('Send quote to Sam O’Brien')).toBeVisible();
   await expect(phone.getText('Send quote to Ana Silva')).toBeHidden();
 });

@@ -56,7 +56,7 @@ test('a receipt saved without a connection uploads after the app restarts', asyn
   await scanSampleReceipt(phone, 'Receipt');
   await phone.tapButtons('Save expense');
   await expect(phone.getText('Expenses $64')).toBeVisible();
-  await page.goto('about:blank');
+  await phone.closeApp();
   expect(await isReceiptOnServer(phone)).toBe(false);
   await page.unroute('**/api/**');
 

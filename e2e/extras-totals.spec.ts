@@ -11,7 +11,7 @@ test.beforeEach(async ({ phone }) => {
 
 test("the price page's total includes the extras of a job that used to be a series", async ({ phone, page }) => {
   await phone.chooseOption('Multi-day');
-  await page.getByRole('checkbox', { name: 'Wednesday 13 January' }).click();
+  await phone.tapElement(page.getByRole('checkbox', { name: 'Wednesday 13 January' }));
   await phone.tapButtons('Save job');
   await expect(phone.getText('Edit job')).toBeHidden();
   await expect(phone.getText('Billed each visit')).toBeHidden();

@@ -8,10 +8,10 @@ test('acceptance check 8: a default checklist is attached to a new job', async (
   await phone.setUpBusiness();
   await phone.tapButtons('Settings', 'Forms', 'New form');
   await phone.fillFields({ Name: 'Pre-start checklist' });
-  await phone.getLabelled('Default for new jobs').click();
+  await phone.tapElement(phone.getLabelled('Default for new jobs'));
   await phone.tapButtons('Add field');
   await phone.fillFields({ 'Question or label': 'Power isolated' });
-  await phone.getLabelled('Required').click();
+  await phone.tapElement(phone.getLabelled('Required'));
   await phone.tapButtons('Save field', 'Save form', 'Back', 'Back');
 
   await phone.startRecord('Job');
@@ -41,8 +41,8 @@ test("the job editor changes a job's forms", async ({ phone }) => {
   await phone.signInToDemo();
   await phone.tapButtons('Hot water replacement', 'Edit', 'Forms');
 
-  await phone.getLabelled('Completion sign-off').click();
-  await phone.getLabelled('Inspection report').click();
+  await phone.tapElement(phone.getLabelled('Completion sign-off'));
+  await phone.tapElement(phone.getLabelled('Inspection report'));
   await phone.pickSheetRow('Done');
   await phone.tapButtons('Save job');
 
@@ -90,14 +90,14 @@ test('changing an answer withdraws the Undo of a removed signature', async ({ ph
   expect(await phone.getButton('Undo').isVisible()).toBe(false);
 });
 
-test('text typed just before leaving is saved', async ({ phone, page }) => {
+test('text typed just before leaving is saved', async ({ phone }) => {
   await phone.signInToDemo();
   await phone.tapButtons('Hot water replacement', 'Completion sign-off');
 
   await phone.fillFields({ 'Work carried out': 'Replaced the unit' });
   await phone.tapButtons('Back');
   await expect(phone.getButton('Add form')).toBeVisible();
-  await page.reload();
+  await phone.reloadApp();
   await phone.tapButtons('Completion sign-off');
 
   await expect(phone.getLabelled('Work carried out')).toHaveValue('Replaced the unit');

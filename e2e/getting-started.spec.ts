@@ -40,7 +40,7 @@ test('Getting started that was hidden offline stays hidden after a restart', asy
   await phone.tapButtons('Hide Getting started');
   await expect(phone.getText('Getting started is hidden')).toBeVisible();
 
-  await page.reload();
+  await phone.reloadApp();
 
   await expect(phone.getText('1 change will sync')).toBeVisible();
   await expect(phone.getText('No visits today')).toBeVisible();

@@ -33,7 +33,7 @@ test('the app starts with its data and unsent edits when the server is unreachab
   await phone.tapButtons('Start');
   await expect(phone.getText('In progress')).toBeVisible();
 
-  await page.reload();
+  await phone.reloadApp();
 
   await expect(phone.getText('In progress')).toBeVisible();
   await expect(phone.getText('1 change will sync')).toBeVisible();

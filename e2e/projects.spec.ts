@@ -43,10 +43,7 @@ test('a material whose description and cost change on the invoice counts once, a
   await phone.pickSheetRow('Create invoice');
   await phone.getButton('Preview PDF').waitFor();
   // The price book's row of the same name comes after the invoice's.
-  await page
-    .getByRole('button', { name: /^Tempering valve/ })
-    .first()
-    .click();
+  await phone.tapElement(page.getByRole('button', { name: /^Tempering valve/ }).first());
   await phone.fillFields({ Description: 'Mixing valve, 20 mm', 'Your cost each ex GST': '70' });
   await phone.tapButtons('Save item');
 
@@ -82,7 +79,7 @@ test('a project made offline, with a milestone and two jobs, reaches the server'
   await phone.tapButtons('Save project', 'Add milestone');
   await phone.fillFields({ Milestone: 'Trench dug' });
   await phone.tapButtons('Save milestone');
-  await page.getByRole('checkbox', { name: 'Trench dug' }).click();
+  await phone.tapElement(page.getByRole('checkbox', { name: 'Trench dug' }));
   await expect(phone.getText('1 of 1 milestone done')).toBeVisible();
 
   await phone.tapButtons('Link an existing job', 'Stormwater line');

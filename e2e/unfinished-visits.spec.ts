@@ -24,7 +24,7 @@ test('an unticked visit is not completed', async ({ phone, page }) => {
   await setUpPoolRound(phone, { pastWeekCount: 1 });
   await phone.tapButtons('2 visits not completed');
 
-  await page.getByRole('checkbox', { name: 'Ben Okafor' }).click();
+  await phone.tapElement(page.getByRole('checkbox', { name: 'Ben Okafor' }));
   await phone.tapButtons('Complete 1 visit');
 
   await expect(page.getByRole('checkbox')).toHaveText([/Ben Okafor/]);

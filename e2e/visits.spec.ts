@@ -96,7 +96,7 @@ test('a recurring job is picked in plain words, with its next five dates', async
   await phone.chooseOption('Recurring');
   await phone.tapButtons('Repeats: Every week');
   await phone.pickSheetRow('Every fortnight');
-  await page.getByRole('checkbox', { name: 'Friday' }).click();
+  await phone.tapElement(page.getByRole('checkbox', { name: 'Friday' }));
 
   await expect(phone.getText('Next: Tue 12 Jan, Fri 15 Jan, Tue 26 Jan, Fri 29 Jan, Tue 9 Feb')).toBeVisible();
   await saveJob(phone);
@@ -119,7 +119,7 @@ test('a multi-day job has a visit on each chosen day', async ({ phone, page }) =
   await phone.tapButtons('Schedule Lena Kovač');
   await phone.chooseOption('Multi-day');
 
-  await page.getByRole('checkbox', { name: 'Monday 18 January' }).click();
+  await phone.tapElement(page.getByRole('checkbox', { name: 'Monday 18 January' }));
   await saveJob(phone);
 
   await phone.tapButtons('Gas bayonet for the deck');

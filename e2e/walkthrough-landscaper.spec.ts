@@ -110,7 +110,7 @@ test("an unregistered landscaper's three-week project, from quote to final invoi
     await phone.openTab('Work');
     await phone.chooseOption('Projects');
     await phone.tapButtons(TITLE);
-    await page.getByRole('checkbox', { name: 'Paving laid' }).click();
+    await phone.tapElement(page.getByRole('checkbox', { name: 'Paving laid' }));
 
     await expect(phone.getText('1 of 1 milestone done')).toBeVisible();
     // $9,975.31 + $385.50, less the receipt's $70.40 with its GST.

@@ -48,7 +48,7 @@ test("a pool cleaner's first month, from entering 15 clients to their invoices",
     await saveClient(phone, 'Ana');
     await phone.fillFields({ Title: 'Pool service' });
     await phone.chooseOption('Recurring');
-    await page.getByRole('button', { name: /^Finish:/ }).click();
+    await phone.tapElement(page.getByRole('button', { name: /^Finish:/ }));
     await phone.chooseOption('30 min');
     await phone.tapButtons('Invoice: After each visit');
     await phone.pickSheetRow('Once a month');
@@ -65,9 +65,9 @@ test("a pool cleaner's first month, from entering 15 clients to their invoices",
       await pickClient(phone, 'New client');
       await saveClient(phone, name);
       if (name === THURSDAY_CLIENTS[0]) {
-        await page.getByRole('button', { name: /^From:/ }).click();
+        await phone.tapElement(page.getByRole('button', { name: /^From:/ }));
         await phone.chooseOption('In 2 days');
-        await page.getByRole('button', { name: /^Start:/ }).click();
+        await phone.tapElement(page.getByRole('button', { name: /^Start:/ }));
         await phone.chooseOption('8:00 am');
         await expect(phone.getButton('Start: 8:00 am')).toBeVisible();
       }
@@ -113,8 +113,8 @@ test("a pool cleaner's first month, from entering 15 clients to their invoices",
   await test.step("change Ben's weekday to Wednesday", async () => {
     await openSeries(phone, 'Ben');
     await phone.tapButtons('Edit');
-    await page.getByRole('checkbox', { name: 'Wednesday' }).click();
-    await page.getByRole('checkbox', { name: 'Tuesday' }).click();
+    await phone.tapElement(page.getByRole('checkbox', { name: 'Wednesday' }));
+    await phone.tapElement(page.getByRole('checkbox', { name: 'Tuesday' }));
     await saveJob(phone);
 
     await expect(phone.getButton('Wed 20 Jan, 10:30 am')).toBeVisible();

@@ -23,7 +23,7 @@ const UNREACHABLE_MESSAGE = "We can't reach the server right now. Try again in a
 test('every screen opens, and stops loading, while the connection hangs', async ({ phone, page }) => {
   await phone.signInToDemo();
   await hangRequests(page);
-  await page.reload();
+  await phone.reloadApp();
   await expect(phone.getText('Also today')).toBeVisible();
 
   for (const path of await listScreenPaths(phone)) {

@@ -15,6 +15,7 @@ import { createBrowserLocation } from './browser-location.ts';
 import { addDatabaseFaults } from './database-faults.ts';
 import { emulateFontScale } from './font-scale.ts';
 import { addSignInFaults } from './sign-in-faults.ts';
+import { trackQueries, waitUntilIdle } from './track-queries.ts';
 import './preview.css';
 
 // The exported preview that tests use has neither variable, and is served by the server itself.
@@ -28,6 +29,8 @@ const webServices: Pick<Services, 'serverUrl' | 'fetch' | 'browser'> = {
 };
 
 emulateFontScale();
+// The end-to-end tests call it before each action.
+Object.assign(globalThis, { waitUntilIdle });
 
 const getPushPermission = (): Promise<PermissionStatus> =>
   Promise.resolve(localStorage.getItem('pushPermission') === 'denied' ? 'denied' : 'granted');
@@ -38,7 +41,7 @@ registerApp({
   clock: { now: () => new Date().toISOString() },
   createId: () => crypto.randomUUID(),
   getDeviceTimezone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
-  openDatabase: addDatabaseFaults(openSqliteDatabase),
+  openDatabase: addDatabaseFaults(trackQueries(openSqliteDatabase)),
   secureStorage: {
     get: (key) => Promise.resolve(localStorage.getItem(key)),
     set: (key, value) => Promise.resolve(localStorage.setItem(key, value)),

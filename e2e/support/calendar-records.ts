@@ -33,7 +33,7 @@ export async function addDemoJobs(phone: PhoneDriver, jobs: ExtraJob[]): Promise
   for (const { title, ...schedule } of jobs) {
     await demo.scheduleJob(await demo.addJob({ clientId, title, items: [] }), schedule);
   }
-  await phone.page.reload();
+  await phone.reloadApp();
   await phone.openTab('Calendar');
 }
 

@@ -4,6 +4,7 @@ import { test as baseTest } from '@playwright/test';
 import { startTemporaryServer, type TemporaryServer } from '../../dev/server/temporary-server.ts';
 import { previewDirectory } from './global-setup.ts';
 import { PhoneDriver } from './phone-driver.ts';
+import { installSynchronousHistory } from './synchronous-history.ts';
 
 /** Tuesday 12 January 2027, 9:41 am in Sydney. In each test, the server's and the browser's clocks run on from here. */
 const START_TIME = '2027-01-11T22:41:00Z';
@@ -57,6 +58,7 @@ export const test = baseTest.extend<TestFixtures, { serverClock: SettableClock; 
     // The reset would keep each earlier rate limit's window open.
     await server.dependencies.database.deleteFrom('rateLimits').execute();
     await page.clock.setSystemTime(serverClock.now());
+    await installSynchronousHistory(page);
 
     await provide(new PhoneDriver(page, server, `owner${randomBytes(3).toString('hex')}`));
     if (pageErrors.length > 0) throw new AggregateError(pageErrors, `The app threw: ${pageErrors.join('\n')}`);
@@ -64,7 +66,7 @@ export const test = baseTest.extend<TestFixtures, { serverClock: SettableClock; 
 
   restartAppAt: ({ phone, serverClock }, provide) =>
     provide(async (instant) => {
-      await phone.page.goto('about:blank');
+      await phone.closeApp();
       serverClock.setTime(instant);
       await phone.page.clock.setSystemTime(serverClock.now());
       await phone.openApp();

@@ -33,7 +33,7 @@ export async function completeForm(phone: PhoneDriver): Promise<void> {
 
 export async function makeTemplateDefault(phone: PhoneDriver, name: string): Promise<void> {
   await phone.tapButtons('Settings', 'Forms', name);
-  await phone.getLabelled('Default for new jobs').click();
+  await phone.tapElement(phone.getLabelled('Default for new jobs'));
   await phone.tapButtons('Save form');
   await expect(phone.getText('Default')).toBeVisible();
   await phone.tapButtons('Back', 'Back');

@@ -45,23 +45,36 @@ export class PhoneDriver {
     return locator.and(this.page.locator(':not([inert] *)')).filter({ visible: true }).last();
   }
 
+  /** Waits for the app's queries and renders. The function is missing until the preview has loaded. */
+  private async waitUntilIdle(): Promise<void> {
+    await this.page.evaluate('globalThis.waitUntilIdle?.()');
+  }
+
+  /** Waits for the app to be idle first, so that the tap cannot hit a screen that is closing or a row that is moving. */
+  async tapElement(locator: Locator): Promise<void> {
+    await locator.waitFor();
+    await this.waitUntilIdle();
+    await locator.click();
+  }
+
   /** Taps each button in turn. */
   async tapButtons(...names: string[]): Promise<void> {
-    for (const name of names) await this.getButton(name).click();
+    for (const name of names) await this.tapElement(this.getButton(name));
   }
 
   async chooseOption(option: string): Promise<void> {
-    await this.getTopmost(this.page.getByRole('radio', { name: option, exact: true })).click();
+    await this.tapElement(this.getTopmost(this.page.getByRole('radio', { name: option, exact: true })));
   }
 
   /** Waits for the tab to be selected, so that the next locator cannot match the previous tab's screen. */
   async openTab(name: string): Promise<void> {
     const tab = this.page.getByRole('tab', { name });
-    await tab.click();
+    await this.tapElement(tab);
     await expect(tab).toHaveAttribute('aria-selected', 'true');
   }
 
   async fillFields(valuesByLabel: Record<string, string>): Promise<void> {
+    await this.waitUntilIdle();
     for (const [label, value] of Object.entries(valuesByLabel)) await this.getLabelled(label).fill(value);
   }
 
@@ -73,14 +86,15 @@ export class PhoneDriver {
   }
 
   async confirmDialog(label: string): Promise<void> {
-    await this.page.getByRole('alertdialog').getByRole('button', { name: label, exact: true }).click();
+    await this.tapElement(this.page.getByRole('alertdialog').getByRole('button', { name: label, exact: true }));
   }
 
   /** Picks a row of the open sheet, and waits for that sheet to close. */
   async pickSheetRow(name: string): Promise<void> {
     const row = this.page.locator('dialog[open]:not([role=alertdialog])').getByText(name, { exact: true }).last();
+    await this.waitUntilIdle();
     const element = await row.elementHandle();
-    await row.click();
+    await this.tapElement(row);
     await element?.waitForElementState('hidden');
   }
 
@@ -101,8 +115,21 @@ export class PhoneDriver {
     await this.tapButtons(title);
   }
 
+  /** Starts the app on Today, or restarts it there. */
   async openApp(): Promise<void> {
+    await this.waitUntilIdle();
     await this.page.goto(`${this.server.url}/?account=${this.accountName}`);
+  }
+
+  /** Restarts the app on the current screen. */
+  async reloadApp(): Promise<void> {
+    await this.waitUntilIdle();
+    await this.page.reload();
+  }
+
+  async closeApp(): Promise<void> {
+    await this.waitUntilIdle();
+    await this.page.goto('about:blank');
   }
 
   async signIn(): Promise<void> {
