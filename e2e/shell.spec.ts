@@ -29,3 +29,16 @@ test('after a screen throws, Start again returns to Today', async ({ phone }) =>
 
   await expect(phone.getText('Also today')).toBeVisible();
 });
+
+test("a record's title moves to the header when its heading scrolls away", async ({ phone, page }) => {
+  await phone.signInToDemo();
+  await phone.openJob('Hot water replacement');
+  await expect(phone.getButton('Add form')).toBeVisible();
+  const titles = page.getByText('Hot water replacement', { exact: true }).filter({ visible: true });
+  await expect(titles).toHaveCount(1);
+
+  await phone.getButton('Add material').scrollIntoViewIfNeeded();
+
+  await expect(titles).toHaveCount(2);
+  await expect(titles.first()).toBeInViewport();
+});

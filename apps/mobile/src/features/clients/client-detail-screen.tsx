@@ -9,7 +9,7 @@ import { useLiveQuery } from '../../sync/use-live-query.ts';
 import { Avatar } from '../../ui/avatar.tsx';
 import { QuickActions } from '../../ui/buttons/quick-actions.tsx';
 import { TextButton } from '../../ui/buttons/text-button.tsx';
-import { BackHeader } from '../../ui/layout/headers.tsx';
+import { RecordHeader } from '../../ui/layout/headers.tsx';
 import { Screen, ScrollBody } from '../../ui/layout/screen.tsx';
 import { Notice } from '../../ui/notice.tsx';
 import { RecordView } from '../../ui/states/query-view.tsx';
@@ -43,7 +43,7 @@ function ClientDetailView({ client, locations }: ClientDetail): ReactElement {
   );
 
   return (
-    <Screen header={<BackHeader trailing={headerActions} />}>
+    <Screen header={<RecordHeader title={client.name} trailing={headerActions} />}>
       <ScrollBody>
         <ClientHeading client={client} />
         {client.isArchived && (

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useBusiness } from '../../sync/account-context.ts';
 import { useLiveQuery } from '../../sync/use-live-query.ts';
 import { TextButton } from '../../ui/buttons/text-button.tsx';
-import { BackHeader, RecordHeading } from '../../ui/layout/headers.tsx';
+import { RecordHeader, RecordHeading } from '../../ui/layout/headers.tsx';
 import { Screen, ScrollBody } from '../../ui/layout/screen.tsx';
 import { Card, CardBody } from '../../ui/lists/card.tsx';
 import { RecordView } from '../../ui/states/query-view.tsx';
@@ -42,7 +42,7 @@ function ExpenseView({ expense }: { expense: Expense }): ReactElement {
   );
 
   return (
-    <Screen header={<BackHeader trailing={headerActions} />}>
+    <Screen header={<RecordHeader title={expense.supplier} trailing={headerActions} />}>
       <ScrollBody>
         <RecordHeading
           badge={{ label: expenseCategoryLabels[expense.category], tone: 'neutral' }}

@@ -19,7 +19,7 @@ import { ButtonRow } from '../../ui/buttons/button-row.tsx';
 import { Button } from '../../ui/buttons/button.tsx';
 import { TextButton } from '../../ui/buttons/text-button.tsx';
 import { Icon } from '../../ui/icon.tsx';
-import { BackHeader } from '../../ui/layout/headers.tsx';
+import { RecordHeader } from '../../ui/layout/headers.tsx';
 import { Screen, ScrollBody } from '../../ui/layout/screen.tsx';
 import { Card, CardBody } from '../../ui/lists/card.tsx';
 import { Notice } from '../../ui/notice.tsx';
@@ -55,7 +55,7 @@ export function CompletedEntryView(detail: EntryDetail): ReactElement {
   );
 
   return (
-    <Screen header={<BackHeader trailing={headerActions} />} footer={footer}>
+    <Screen header={<RecordHeader title={entry.name} trailing={headerActions} />} footer={footer}>
       <ScrollBody>
         <EntryHeading
           detail={detail}

@@ -6,7 +6,7 @@ import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controlle
 import { useServices } from '../../services/services-context.ts';
 import { useBusiness } from '../../sync/account-context.ts';
 import { Button } from '../../ui/buttons/button.tsx';
-import { BackHeader } from '../../ui/layout/headers.tsx';
+import { RecordHeader } from '../../ui/layout/headers.tsx';
 import { Screen, ScrollBody } from '../../ui/layout/screen.tsx';
 import { useOfferUndo } from '../../ui/overlays/snackbar.tsx';
 import { Text } from '../../ui/text.tsx';
@@ -83,7 +83,7 @@ export function EntryFiller(detail: EntryDetail): ReactElement {
   );
 
   return (
-    <Screen header={<BackHeader trailing={headerActions} />} footer={footer}>
+    <Screen header={<RecordHeader title={entry.name} trailing={headerActions} />} footer={footer}>
       <ScrollBody ref={scrollRef}>
         <EntryHeading
           detail={detail}

@@ -17,7 +17,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useBusiness, useToday } from '../../sync/account-context.ts';
 import { Button } from '../../ui/buttons/button.tsx';
-import { BackHeader, RecordHeading } from '../../ui/layout/headers.tsx';
+import { RecordHeader, RecordHeading } from '../../ui/layout/headers.tsx';
 import { Screen, ScrollBody } from '../../ui/layout/screen.tsx';
 import { Card } from '../../ui/lists/card.tsx';
 import { Section } from '../../ui/lists/section.tsx';
@@ -59,7 +59,10 @@ export function InvoiceDetailView(detail: InvoiceDetail): ReactElement {
   }
 
   return (
-    <Screen header={<BackHeader trailing={<InvoiceMenu invoice={invoice} />} />} footer={renderFooter()}>
+    <Screen
+      header={<RecordHeader title={invoice.number ?? heading} trailing={<InvoiceMenu invoice={invoice} />} />}
+      footer={renderFooter()}
+    >
       <ScrollBody>
         <RecordHeading
           badge={findUndeliveredBadge(status, deliveries) ?? invoiceBadges[status]}

@@ -7,7 +7,7 @@ import { useBusiness } from '../../sync/account-context.ts';
 import { useLiveQuery } from '../../sync/use-live-query.ts';
 import { TextButton } from '../../ui/buttons/text-button.tsx';
 import { IconTile } from '../../ui/icon-tile.tsx';
-import { BackHeader, RecordHeading } from '../../ui/layout/headers.tsx';
+import { RecordHeader, RecordHeading } from '../../ui/layout/headers.tsx';
 import { Screen, ScrollBody } from '../../ui/layout/screen.tsx';
 import { Card } from '../../ui/lists/card.tsx';
 import { Row } from '../../ui/lists/row.tsx';
@@ -58,7 +58,7 @@ function JobDetailView(detail: JobDetail): ReactElement {
 
   return (
     <Screen
-      header={<BackHeader trailing={headerActions} />}
+      header={<RecordHeader title={job.title} trailing={headerActions} />}
       footer={job.status !== 'cancelled' && <JobButtons {...detail} />}
     >
       <ScrollBody>

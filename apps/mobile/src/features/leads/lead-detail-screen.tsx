@@ -12,7 +12,7 @@ import { QuickActions } from '../../ui/buttons/quick-actions.tsx';
 import { TextButton } from '../../ui/buttons/text-button.tsx';
 import { Icon, type IconGlyph } from '../../ui/icon.tsx';
 import { SelectRow } from '../../ui/inputs/select-row.tsx';
-import { BackHeader, goBack, RecordHeading } from '../../ui/layout/headers.tsx';
+import { goBack, RecordHeader, RecordHeading } from '../../ui/layout/headers.tsx';
 import { Screen, ScrollBody } from '../../ui/layout/screen.tsx';
 import { Card } from '../../ui/lists/card.tsx';
 import { Row } from '../../ui/lists/row.tsx';
@@ -58,7 +58,7 @@ function LeadDetailView(detail: LeadDetail): ReactElement {
   );
 
   return (
-    <Screen header={<BackHeader trailing={headerActions} />} footer={<LeadButtons {...detail} />}>
+    <Screen header={<RecordHeader title={lead.name} trailing={headerActions} />} footer={<LeadButtons {...detail} />}>
       <ScrollBody>
         <RecordHeading
           badge={leadBadges[lead.status]}

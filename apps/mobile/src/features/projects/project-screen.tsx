@@ -3,7 +3,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useToday } from '../../sync/account-context.ts';
 import { useLiveQuery } from '../../sync/use-live-query.ts';
-import { BackHeader, RecordHeading } from '../../ui/layout/headers.tsx';
+import { RecordHeader, RecordHeading } from '../../ui/layout/headers.tsx';
 import { Screen, ScrollBody } from '../../ui/layout/screen.tsx';
 import { Card } from '../../ui/lists/card.tsx';
 import { Section } from '../../ui/lists/section.tsx';
@@ -35,7 +35,7 @@ function ProjectView({ project, client, jobMargins, margin }: ProjectDetail): Re
   const progress = getProjectProgress(project.milestones, jobStatuses, useToday());
 
   return (
-    <Screen header={<BackHeader trailing={<ProjectMenu project={project} />} />}>
+    <Screen header={<RecordHeader title={project.name} trailing={<ProjectMenu project={project} />} />}>
       <ScrollBody>
         <RecordHeading badge={projectBadges[progress.status]} note={describeProgress(progress)} title={project.name} />
         {progress.totalCount > 0 && <ProgressBar label="Progress" {...progress} />}

@@ -22,7 +22,7 @@ import { useServices } from '../../services/services-context.ts';
 import { useAccount, useBusiness, useToday } from '../../sync/account-context.ts';
 import { Button } from '../../ui/buttons/button.tsx';
 import { TextButton } from '../../ui/buttons/text-button.tsx';
-import { BackHeader, RecordHeading } from '../../ui/layout/headers.tsx';
+import { RecordHeader, RecordHeading } from '../../ui/layout/headers.tsx';
 import { Screen, ScrollBody } from '../../ui/layout/screen.tsx';
 import { Card } from '../../ui/lists/card.tsx';
 import { MoreMenu } from '../../ui/overlays/action-sheet.tsx';
@@ -89,7 +89,10 @@ export function QuoteDetailView({ quote, job, client, location, deliveries }: Qu
   );
 
   return (
-    <Screen header={<BackHeader trailing={headerActions} />} footer={<NextStepButton quote={quote} job={job} />}>
+    <Screen
+      header={<RecordHeader title={quote.number ?? 'Quote'} trailing={headerActions} />}
+      footer={<NextStepButton quote={quote} job={job} />}
+    >
       <ScrollBody>
         <RecordHeading
           badge={findUndeliveredBadge(status, deliveries) ?? quoteBadges[status]}

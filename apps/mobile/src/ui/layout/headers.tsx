@@ -1,7 +1,7 @@
 import { sizes, spacing } from '@trade-service/theme';
 import { router } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import type { ReactElement, ReactNode } from 'react';
+import { use, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge, type BadgeProps } from '../badge.tsx';
 import { TextButton } from '../buttons/text-button.tsx';
@@ -9,6 +9,7 @@ import { Icon } from '../icon.tsx';
 import { Text } from '../text.tsx';
 import { Touchable } from '../touchable.tsx';
 import { useIsLargeText } from '../use-is-large-text.ts';
+import { HeadingScrollContext } from './heading-scroll-context.ts';
 
 /** Goes back, or to Today if the screen was opened by a link. */
 export function goBack(): void {
@@ -16,9 +17,8 @@ export function goBack(): void {
   else router.replace('/');
 }
 
-/** The header of a screen that shows a record. */
-export function BackHeader({ title, trailing }: { title?: string; trailing?: ReactNode }): ReactElement {
-  const backButton = (
+function BackButton(): ReactElement {
+  return (
     <Touchable aria-label="Back" onPress={goBack} style={styles.backButton}>
       <Icon glyph={ChevronLeft} color="primary" size={26} />
       <Text variant="bodyStrong" color="primary">
@@ -26,7 +26,31 @@ export function BackHeader({ title, trailing }: { title?: string; trailing?: Rea
       </Text>
     </Touchable>
   );
-  return <HeaderBar leading={backButton} title={title} trailing={trailing} />;
+}
+
+/** The header of a list, report or settings screen. */
+export function BackHeader({ title, trailing }: { title?: string; trailing?: ReactNode }): ReactElement {
+  return <HeaderBar leading={<BackButton />} title={title} trailing={trailing} />;
+}
+
+/** The header of a screen that shows a record. It shows `title` once the record's own heading has scrolled away. */
+export function RecordHeader({ title, trailing }: { title: string; trailing: ReactNode }): ReactElement {
+  const { isHeadingHidden } = use(HeadingScrollContext);
+  // Large buttons leave no room for the title, and a second line would move the content while it scrolls.
+  const isLargeText = useIsLargeText();
+  return (
+    <View style={[styles.bar, isLargeText && styles.wrappingBar]}>
+      <View style={[styles.buttons, styles.recordSide]}>
+        <BackButton />
+      </View>
+      {!isLargeText && (
+        <Text variant="heading" aria-hidden numberOfLines={1} isCentered style={styles.scrolledTitle}>
+          {isHeadingHidden ? title : ''}
+        </Text>
+      )}
+      <View style={[styles.buttons, styles.trailing, styles.recordSide]}>{trailing}</View>
+    </View>
+  );
 }
 
 interface EditorHeaderProps {
@@ -124,6 +148,8 @@ const styles = StyleSheet.create({
   title: { flexShrink: 1 },
   wrappingBar: { flexWrap: 'wrap', justifyContent: 'space-between' },
   stackedTitle: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  recordSide: { minWidth: 80 },
+  scrolledTitle: { flex: 1 },
   backButton: { flexDirection: 'row', alignItems: 'center', minHeight: sizes.touchTarget, paddingRight: spacing.sm },
   heading: { gap: spacing.xs },
   statusLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },

@@ -1,5 +1,5 @@
 import { spacing } from '@trade-service/theme';
-import { use, useState, type PropsWithChildren, type ReactElement, type ReactNode, type Ref } from 'react';
+import { use, useMemo, useState, type PropsWithChildren, type ReactElement, type ReactNode, type Ref } from 'react';
 import { View, type RefreshControlProps } from 'react-native';
 import {
   KeyboardAwareScrollView,
@@ -10,7 +10,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Snackbar } from '../overlays/snackbar.tsx';
 import { createStyles } from '../theme.ts';
 import { FooterHeightContext } from './footer-height-context.ts';
+import { HeadingScrollContext } from './heading-scroll-context.ts';
 import { useContentPadding } from './use-content-padding.ts';
+
+/** The scroll offset at which a record's title starts to pass under the header. */
+const HEADING_SCROLL_OFFSET = 32;
 
 interface ScreenProps {
   header: ReactNode;
@@ -23,16 +27,20 @@ export function Screen({ header, footer, children }: ScreenProps): ReactElement 
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  const [isHeadingHidden, setIsHeadingHidden] = useState(false);
+  const headingScroll = useMemo(() => ({ isHeadingHidden, setIsHeadingHidden }), [isHeadingHidden]);
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
-      {header}
-      <FooterHeightContext value={footer ? footerHeight : 0}>
-        <View style={styles.body}>
-          {children}
-          <Snackbar bottomInset={footer ? 0 : insets.bottom} />
-        </View>
-      </FooterHeightContext>
+      <HeadingScrollContext value={headingScroll}>
+        {header}
+        <FooterHeightContext value={footer ? footerHeight : 0}>
+          <View style={styles.body}>
+            {children}
+            <Snackbar bottomInset={footer ? 0 : insets.bottom} />
+          </View>
+        </FooterHeightContext>
+      </HeadingScrollContext>
       {footer ? (
         <KeyboardStickyView offset={{ opened: insets.bottom }}>
           <View
@@ -58,6 +66,7 @@ export function ScrollBody({
 }>): ReactElement {
   const styles = useStyles();
   const footerHeight = use(FooterHeightContext);
+  const { setIsHeadingHidden } = use(HeadingScrollContext);
   const contentPadding = useContentPadding();
   return (
     <KeyboardAwareScrollView
@@ -66,6 +75,7 @@ export function ScrollBody({
       keyboardDismissMode="interactive"
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
+      onScroll={({ nativeEvent }) => setIsHeadingHidden(nativeEvent.contentOffset.y > HEADING_SCROLL_OFFSET)}
       contentContainerStyle={[styles.content, contentPadding]}
     >
       {children}
