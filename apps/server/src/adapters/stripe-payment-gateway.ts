@@ -87,7 +87,13 @@ export function createStripePaymentGateway({
     },
 
     async expireCheckout({ accountId, sessionId }) {
-      await stripe.checkout.sessions.expire(sessionId, {}, { stripeContext: accountId }).catch(throwUnavailable);
+      const options = { stripeContext: accountId };
+      try {
+        await stripe.checkout.sessions.expire(sessionId, {}, options);
+      } catch (error) {
+        const { status } = await stripe.checkout.sessions.retrieve(sessionId, {}, options).catch(throwUnavailable);
+        if (status !== 'expired') throwUnavailable(error);
+      }
     },
 
     async findSessionId(accountId, chargeReference) {

@@ -44,6 +44,7 @@ export interface PaymentGateway {
   getAccountStatus(accountId: string): Promise<AccountStatus>;
   createCheckout(request: CheckoutRequest): Promise<{ sessionId: string; url: string | null }>;
   getCheckout(key: SessionKey): Promise<CheckoutState>;
+  /** Accepts a session that has already expired. Throws for a paid one, so that the caller does not start a second. */
   expireCheckout(key: SessionKey): Promise<void>;
   findSessionId(accountId: string, chargeReference: string): Promise<string | null>;
   /** Returns null for an event that needs no action. Throws `invalid_signature` unless the provider signed `body`. */
