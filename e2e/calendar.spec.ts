@@ -72,6 +72,7 @@ test('a drag through several slots renders nothing', async ({ phone, page, serve
   await phone.setOffline(true);
   await expect(phone.getText(/You're offline/)).toBeVisible();
   const { x, y } = await liftVisit(getVisitBlock(page, 'Hot water replacement'));
+  await phone.waitUntilIdle();
   const priorCommitCount = await getCommitCount();
 
   await page.mouse.move(x, y - HOUR_HEIGHT, { steps: 8 });

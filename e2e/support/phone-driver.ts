@@ -46,7 +46,7 @@ export class PhoneDriver {
   }
 
   /** Waits for the app's queries and renders. The function is missing until the preview has loaded. */
-  private async waitUntilIdle(): Promise<void> {
+  async waitUntilIdle(): Promise<void> {
     await this.page.evaluate('globalThis.waitUntilIdle?.()');
   }
 
