@@ -3,6 +3,9 @@ import { deliveryKeySchema, type DeliveryKey } from '../../apps/server/src/servi
 import { seedDemoBusiness } from '../../dev/demo/seed-demo-business.ts';
 import type { TemporaryServer } from '../../dev/server/temporary-server.ts';
 
+/** Creating the phone's database and filling it takes several times as long as any other step. */
+const FIRST_SYNC_TIMEOUT_MS = 45_000;
+
 export interface ItemInput {
   description: string;
   qty?: string;
@@ -140,7 +143,7 @@ export class PhoneDriver {
   async signInToDemo(): Promise<void> {
     await seedDemoBusiness(this.server.dependencies, this.accountName);
     await this.signIn();
-    await expect(this.getText('Also today')).toBeVisible();
+    await expect(this.getText('Also today')).toBeVisible({ timeout: FIRST_SYNC_TIMEOUT_MS });
   }
 
   async setUpBusiness({ isGstRegistered = true } = {}): Promise<void> {
