@@ -4,30 +4,28 @@ import { createTestDevice, fillFields, pressByLabel, pressByText, renderDemoApp 
 
 jest.mock('@expo/ui/community/bottom-sheet', () => jest.requireActual<object>('../../../test/mock-bottom-sheet.tsx'));
 
-/** Opens a visit's extras. The returned function blocks the database, as a long sync does, while `action` runs. */
-async function openExtras() {
+let databaseLock = Promise.resolve();
+
+/** Blocks the database while `action` runs, as a long sync does. */
+async function runWhileBlocked(action: () => Promise<void>): Promise<void> {
+  const { promise, resolve } = Promise.withResolvers<undefined>();
+  databaseLock = promise;
+  await action().finally(() => resolve(undefined));
+}
+
+beforeEach(async () => {
   const device = createTestDevice();
   const connection = await createSqliteOpener()('phone');
-  let unblocked = Promise.resolve();
   device.services.openDatabase = () =>
-    Promise.resolve({ query: (sql, parameters) => unblocked.then(() => connection.query(sql, parameters)) });
+    Promise.resolve({ query: (sql, parameters) => databaseLock.then(() => connection.query(sql, parameters)) });
   await renderDemoApp(device);
   await pressByText('Work', 'Jobs', 'Grease trap service');
   await pressByLabel('Visit options');
   await pressByText('Add extras');
   await screen.findByText('Labour, per hour');
-
-  return async (action: () => Promise<void>) => {
-    const { promise, resolve } = Promise.withResolvers<undefined>();
-    unblocked = promise;
-    await action();
-    resolve(undefined);
-  };
-}
+});
 
 test('an extra saved while the database is busy joins the price book', async () => {
-  const runWhileBlocked = await openExtras();
-
   await runWhileBlocked(async () => {
     await pressByText('Add item');
     await fillFields({ Description: 'Degreaser', 'Price ex GST': '22' });
@@ -40,7 +38,6 @@ test('an extra saved while the database is busy joins the price book', async () 
 });
 
 test('an extra saved while the database is busy does not overwrite a saved item', async () => {
-  const runWhileBlocked = await openExtras();
   await pressByText('Add item');
   await screen.findByLabelText('Save to price book');
 
