@@ -83,7 +83,7 @@ test('tap budget: a new quote with two saved items is sent in 8 taps', async ({ 
     () => phone.pickSheetRow('Quote'),
     () => pickClient(phone, 'Mia Chen'),
     () => phone.tapButtons('Call-out and first hour'),
-    () => search.click().then(() => search.fill('valve')),
+    () => phone.tapElement(search).then(() => search.fill('valve')),
     () => phone.tapButtons('Tempering valve'),
     () => phone.tapButtons('Send'),
     () => phone.pickSheetRow('Email'),
